@@ -1,0 +1,3 @@
+const PrinterSettings = () => null;
+
+export default PrinterSettings;

@@ -1,0 +1,3 @@
+const ReaderSettings = () => null;
+
+export default ReaderSettings;

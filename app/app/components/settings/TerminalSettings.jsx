@@ -1,0 +1,3 @@
+const TerminalSettings = () => null;
+
+export default TerminalSettings;

@@ -1,0 +1,1 @@
+export const ensureOpenTill = async () => null;

@@ -1,0 +1,3 @@
+const CashUpScreen = () => null;
+
+export default CashUpScreen;

@@ -1,0 +1,3 @@
+const CountEntryScreen = () => null;
+
+export default CountEntryScreen;

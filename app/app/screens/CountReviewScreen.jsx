@@ -1,0 +1,3 @@
+const CountReviewScreen = () => null;
+
+export default CountReviewScreen;

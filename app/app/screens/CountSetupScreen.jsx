@@ -1,0 +1,3 @@
+const CountSetupScreen = () => null;
+
+export default CountSetupScreen;

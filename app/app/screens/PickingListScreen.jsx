@@ -1,0 +1,3 @@
+const PickingListScreen = () => null;
+
+export default PickingListScreen;

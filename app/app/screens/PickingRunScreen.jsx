@@ -1,0 +1,3 @@
+const PickingRunScreen = () => null;
+
+export default PickingRunScreen;

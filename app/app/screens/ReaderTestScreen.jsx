@@ -1,0 +1,3 @@
+const ReaderTestScreen = () => null;
+
+export default ReaderTestScreen;

@@ -1,0 +1,3 @@
+const ReceivingDetailScreen = () => null;
+
+export default ReceivingDetailScreen;

@@ -1,0 +1,3 @@
+const ReceivingListScreen = () => null;
+
+export default ReceivingListScreen;

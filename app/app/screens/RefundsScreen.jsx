@@ -1,0 +1,3 @@
+const RefundsScreen = () => null;
+
+export default RefundsScreen;

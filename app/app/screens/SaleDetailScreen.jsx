@@ -1,0 +1,3 @@
+const SaleDetailScreen = () => null;
+
+export default SaleDetailScreen;

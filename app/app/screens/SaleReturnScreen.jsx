@@ -1,0 +1,3 @@
+const SaleReturnScreen = () => null;
+
+export default SaleReturnScreen;

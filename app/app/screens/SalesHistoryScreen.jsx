@@ -1,0 +1,3 @@
+const SalesHistoryScreen = () => null;
+
+export default SalesHistoryScreen;

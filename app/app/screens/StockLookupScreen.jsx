@@ -1,0 +1,3 @@
+const StockLookupScreen = () => null;
+
+export default StockLookupScreen;

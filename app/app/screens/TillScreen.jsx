@@ -1,0 +1,3 @@
+const TillScreen = () => null;
+
+export default TillScreen;

@@ -1,0 +1,24 @@
+import { hmac } from '@noble/hashes/hmac.js';
+import { pbkdf2Async } from '@noble/hashes/pbkdf2.js';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
+import { canonical, sha256Hex } from './digest.js';
+
+// About 0.4 s on Hermes: the longest that a queue can be asked to wait for a manager's PIN.
+export const STRETCH_ROUNDS = 10_000;
+
+export const PIN_PATTERN = /^\d{6,12}$/;
+
+/** The key behind a PIN or a password. Devices keep only its verifier, which can check a secret but not sign. */
+export const stretch = async (secret, { salt, rounds }) =>
+  bytesToHex(await pbkdf2Async(sha256, secret, salt, { c: rounds, dkLen: 32 }));
+
+export const verifierOf = (key) => sha256Hex(key);
+
+const proofOf = (key, { approverId, at, subject }) =>
+  bytesToHex(hmac(sha256, hexToBytes(key), utf8ToBytes(canonical([approverId, at, subject]))));
+
+/** `subject` is what the manager was shown: `{ action, entityId, ...terms }`. `salt` names the PIN used. */
+export const signApproval = (key, approval) => ({ ...approval, proof: proofOf(key, approval) });
+
+export const isSignedBy = (key, approval) => proofOf(key, approval) === approval.proof;

@@ -1,0 +1,26 @@
+/** Every size limit of the product. The app, its forms and the server all read them from here. */
+export const LIMITS = Object.freeze({
+  bodyBytes: 16 * 1024 * 1024,
+  itemBytes: 4 * 1024 * 1024,
+  batchItems: 500,
+  nesting: 16,
+  idLength: 64,
+  codeLength: 128,
+  nameLength: 250,
+  reasonLength: 500,
+  emailLength: 254,
+  linesPerSale: 2000,
+  paymentsPerSale: 100,
+  linesPerDocument: 20000,
+  auditEntriesPerItem: 1000,
+  photoBytes: 1024 * 1024,
+  wholeDigits: 10,
+  decimalPlaces: 6,
+});
+
+export const DAY_MS = 24 * 60 * 60 * 1000;
+export const REQUEST_TIMEOUT_MS = 15_000;
+export const SESSION_MS = 3 * DAY_MS;
+export const MAX_ATTEMPTS = 5;
+export const KEEP_ACKNOWLEDGED_MS = 35 * DAY_MS;
+export const KEEP_EMAIL_MS = 90 * DAY_MS;

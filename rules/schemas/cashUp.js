@@ -1,0 +1,2 @@
+/** Outbox payload schemas by entity type. */
+export const payloads = {};

@@ -1,0 +1,79 @@
+import { Type } from '@sinclair/typebox';
+import { LIMITS } from '../limits.js';
+
+export const oneOf = (values) => Type.Union(values.map((value) => Type.Literal(value)));
+
+/** A field that may be left out or null. */
+export const maybe = (schema) => Type.Optional(Type.Union([schema, Type.Null()]));
+
+// PostgreSQL cannot store NUL in text.
+const NO_NUL = '^[^\\u0000]*$';
+
+export const text = (maxLength, minLength = 0) => Type.String({ minLength, maxLength, pattern: NO_NUL });
+
+export const Id = text(LIMITS.idLength, 1);
+export const Code = text(LIMITS.codeLength);
+export const Name = text(LIMITS.nameLength);
+export const Reason = text(LIMITS.reasonLength, 1);
+export const Currency = Type.String({ pattern: '^[A-Z]{3}$' });
+export const Hash = Type.String({ pattern: '^[0-9a-f]{64}$' });
+
+const DAY = '[12]\\d{3}-(0[1-9]|1[0-2])-(0[1-9]|[12]\\d|3[01])';
+const HOUR_MINUTE = '([01]\\d|2[0-3]):[0-5]\\d';
+
+export const Day = Type.String({ pattern: `^${DAY}$`, description: 'a date such as 2026-07-14' });
+export const Instant = Type.String({
+  pattern: `^${DAY}T${HOUR_MINUTE}(:[0-5]\\d(\\.\\d{1,9})?)?(Z|[+-]${HOUR_MINUTE})$`,
+  description: 'an ISO 8601 time with its zone, such as 2026-07-14T21:50:00Z',
+});
+
+const decimal = (sign, description) => {
+  const bound = 10 ** LIMITS.wholeDigits;
+  return Type.Union(
+    [
+      Type.String({ pattern: `^${sign}\\d{1,${LIMITS.wholeDigits}}(\\.\\d{1,${LIMITS.decimalPlaces}})?$` }),
+      Type.Number({ minimum: sign ? -bound : 0, exclusiveMaximum: bound }),
+    ],
+    { description },
+  );
+};
+
+export const Unsigned = decimal('', 'a decimal of zero or more, such as "12.50"');
+export const Signed = decimal('-?', 'a decimal, such as "-0.02"');
+
+export const Seal = Type.Object({
+  seq: Type.Integer({ minimum: 1, maximum: 2 ** 31 - 1 }),
+  previous: Hash,
+  hash: Hash,
+});
+
+export const Approval = Type.Object({
+  approverId: Id,
+  salt: Code,
+  at: Instant,
+  subject: Type.Object({ action: Code, entityId: Id }),
+  proof: Hash,
+});
+
+export const AuditEntry = Type.Object({
+  id: Id,
+  userId: Id,
+  deviceId: Id,
+  action: text(LIMITS.codeLength, 1),
+  entityType: text(LIMITS.codeLength, 1),
+  entityId: Id,
+  at: Instant,
+  details: maybe(Type.Object({})),
+});
+
+export const OutboxItem = Type.Object({
+  id: Id,
+  entityType: text(LIMITS.codeLength, 1),
+  entityId: Id,
+  payload: Type.Object({}),
+  storeId: maybe(Id),
+  authorId: maybe(Id),
+  audit: maybe(Type.Array(AuditEntry, { maxItems: LIMITS.auditEntriesPerItem })),
+  clockErrorMs: maybe(Type.Integer({ minimum: -(2 ** 43), maximum: 2 ** 43 })),
+  replay: maybe(Type.Boolean()),
+});

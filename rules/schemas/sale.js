@@ -1,0 +1,79 @@
+import { Type } from '@sinclair/typebox';
+import { TENDERS } from '../ledger.js';
+import { LIMITS } from '../limits.js';
+import {
+  Approval,
+  Code,
+  Currency,
+  Day,
+  Id,
+  Instant,
+  maybe,
+  Name,
+  oneOf,
+  Seal,
+  Signed,
+  Unsigned,
+} from './common.js';
+
+export const TaxTable = Type.Array(Type.Object({ rate: Unsigned, net: Signed, tax: Signed }), {
+  maxItems: LIMITS.linesPerSale,
+});
+
+/** What a till adds to each ledger entry. Another system may leave these out. */
+export const tillFields = {
+  deviceId: maybe(Id),
+  number: maybe(Code),
+  tillSessionId: maybe(Id),
+  currency: maybe(Currency),
+  taxes: maybe(TaxTable),
+  cashRounding: maybe(Signed),
+  approval: maybe(Approval),
+  seal: maybe(Seal),
+};
+
+export const SaleLine = Type.Object({
+  productId: Id,
+  qty: Unsigned,
+  unitPrice: Unsigned,
+  lineDiscount: maybe(Unsigned),
+  lineTotal: maybe(Signed),
+  id: maybe(Id),
+  name: maybe(Name),
+  sku: maybe(Code),
+  unit: maybe(Code),
+  taxRate: maybe(Unsigned),
+  // What leaves stock where that is not `qty`: the weight behind a price label.
+  stockQty: maybe(Unsigned),
+  lot: maybe(Code),
+  expiry: maybe(Day),
+});
+
+export const Payment = Type.Object({
+  id: Id,
+  saleId: maybe(Id),
+  method: oneOf(TENDERS),
+  // Cash is what the customer handed over; the sale's `change` is what went back.
+  amount: Unsigned,
+  status: oneOf(['approved', 'declined', 'pending']),
+  terminalRef: maybe(Code),
+  reference: maybe(Code),
+  approval: maybe(Approval),
+});
+
+export const Sale = Type.Object({
+  id: Id,
+  storeId: Id,
+  cashierId: Id,
+  createdAt: Instant,
+  status: maybe(oneOf(['open', 'paid', 'cancelled'])),
+  lines: Type.Array(SaleLine, { minItems: 1, maxItems: LIMITS.linesPerSale }),
+  cartDiscount: maybe(Unsigned),
+  total: Unsigned,
+  payments: Type.Array(Payment, { maxItems: LIMITS.paymentsPerSale }),
+  taxMode: maybe(oneOf(['inclusive', 'exclusive'])),
+  change: maybe(Unsigned),
+  ...tillFields,
+});
+
+export const payloads = { sale: Sale };
