@@ -1,2 +1,104 @@
-/** Outbox payload schemas by entity type. */
-export const payloads = {};
+import { Type } from '@sinclair/typebox';
+import { LIMITS } from '../limits.js';
+import { COUNT_KINDS } from '../warehouse/counting.js';
+import { PICK_ORDER_TYPES } from '../warehouse/picking.js';
+import { REJECTION_REASONS } from '../warehouse/receiving.js';
+import { Code, Day, Id, Instant, maybe, Name, oneOf, Signed, text, Unsigned } from './common.js';
+
+const lines = (fields) => Type.Array(Type.Object(fields), { minItems: 1, maxItems: LIMITS.linesPerDocument });
+
+/** A delivery as the ERP or a file announces it. */
+export const ExpectedDelivery = Type.Object({
+  id: Id,
+  supplierName: Name,
+  noteRef: text(LIMITS.codeLength, 1),
+  sscc: maybe(
+    Type.Array(Type.String({ pattern: '^\\d{18}$', description: 'an SSCC of 18 digits' }), {
+      maxItems: LIMITS.linesPerDocument,
+    }),
+  ),
+  expectedOn: maybe(Day),
+  lines: lines({ productId: Id, orderedQty: Unsigned }),
+});
+
+/** An order to pick as the ERP or a file announces it. A missing location is the sales floor. */
+export const PickOrder = Type.Object({
+  id: Id,
+  type: oneOf(PICK_ORDER_TYPES),
+  reference: maybe(Code),
+  customerName: maybe(Name),
+  destinationLocationId: maybe(Id),
+  lines: lines({ productId: Id, locationId: maybe(Id), requestedQty: Unsigned }),
+});
+
+// `id` names this validation, which tells a second device's from the same one sent again.
+const ValidatedDelivery = Type.Object({
+  id: Id,
+  deliveryId: Id,
+  storeId: Id,
+  validatedBy: Id,
+  validatedAt: Instant,
+  lines: lines({
+    productId: Id,
+    orderedQty: Unsigned,
+    scannedQty: Unsigned,
+    acceptedQty: Unsigned,
+    rejectedQty: Unsigned,
+    reason: maybe(oneOf(REJECTION_REASONS)),
+    photoId: maybe(Id),
+  }),
+});
+
+// An item of its own, so that a slow upload never holds back the stock.
+const DeliveryPhoto = Type.Object({
+  id: Id,
+  deliveryId: Id,
+  storeId: Id,
+  productId: Id,
+  jpegBase64: Type.String({
+    maxLength: Math.ceil(LIMITS.photoBytes / 3) * 4,
+    pattern: '^/9j/[A-Za-z0-9+/]*={0,2}$',
+    description: `a JPEG picture of ${LIMITS.photoBytes} bytes at most, in base64`,
+  }),
+});
+
+// `revision` counts the picks that the order already held; `pickedQty` is this round's alone.
+const Pick = Type.Object({
+  id: Id,
+  orderId: Id,
+  storeId: Id,
+  revision: Type.Integer({ minimum: 0, maximum: 2 ** 31 - 1 }),
+  pickedBy: Id,
+  confirmedAt: Instant,
+  lines: lines({ productId: Id, locationId: Id, pickedQty: Unsigned }),
+});
+
+// Tells the store's tills that a full count is in progress. Submitting the count ends it too.
+const FullCount = Type.Object({ id: Id, storeId: Id, status: oneOf(['started', 'abandoned']), at: Instant });
+
+// `expectedQty` is what the device believed; the server works out its own from `countedAt`.
+const Count = Type.Object({
+  id: Id,
+  storeId: Id,
+  kind: oneOf(COUNT_KINDS),
+  scanMode: Type.Boolean(),
+  scope: Type.Array(Id, { maxItems: LIMITS.linesPerDocument }),
+  countedBy: Id,
+  submittedAt: Instant,
+  lines: lines({
+    productId: Id,
+    locationId: Id,
+    expectedQty: maybe(Signed),
+    countedQty: Unsigned,
+    countedAt: Instant,
+  }),
+});
+
+/** Outbox payload schemas by entity type. The entity of a `delivery` or a `pick` is its delivery or order. */
+export const payloads = {
+  delivery: ValidatedDelivery,
+  deliveryPhoto: DeliveryPhoto,
+  pick: Pick,
+  fullCount: FullCount,
+  count: Count,
+};

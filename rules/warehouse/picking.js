@@ -1,0 +1,54 @@
+import { Decimal, toPlain } from '../decimal.js';
+import { Refusal } from '../Refusal.js';
+import { stockKey } from './stockKey.js';
+
+export const PICK_ORDER_TYPES = Object.freeze(['customer', 'internal']);
+export const PICK_ORDER_STATUSES = Object.freeze(['open', 'in_progress', 'partial', 'completed']);
+
+export const leftToPick = ({ requestedQty, pickedQty }) =>
+  toPlain(new Decimal(requestedQty).minus(pickedQty));
+
+/** The status that confirming gives an order with these lines. */
+export const confirmedStatus = (lines) =>
+  lines.every((line) => new Decimal(leftToPick(line)).lte(0)) ? 'completed' : 'partial';
+
+/** Refuses a round's quantity that, with the earlier rounds in `line.pickedQty`, exceeds the request. */
+export const checkPickedQty = (line, qty) => {
+  const left = leftToPick(line);
+  if (new Decimal(qty).gt(left)) {
+    throw new Refusal('more_than_requested', `Only ${left} can still be picked`, {
+      left,
+      productId: line.productId,
+    });
+  }
+};
+
+/** The order after one more round. Refuses a round that the order has no room for. */
+export const applyPick = (order, pickLines) => {
+  const lines = new Map(order.lines.map((line) => [stockKey(line), line]));
+  for (const picked of pickLines.filter(({ pickedQty }) => new Decimal(pickedQty).gt(0))) {
+    const line = lines.get(stockKey(picked));
+    if (!line) {
+      throw new Refusal('pick_order_changed', 'The order has no such line', { productId: picked.productId });
+    }
+    checkPickedQty(line, picked.pickedQty);
+    const pickedQty = toPlain(new Decimal(line.pickedQty).plus(picked.pickedQty));
+    lines.set(stockKey(line), { ...line, pickedQty });
+  }
+  const after = [...lines.values()];
+  return { ...order, lines: after, revision: order.revision + 1, status: confirmedStatus(after) };
+};
+
+/** Where an order's goods go: a location for an internal order, null for one that leaves the store. */
+export const destinationOf = (store, order) =>
+  order.type === 'internal' ? (order.destinationLocationId ?? store.salesLocationId) : null;
+
+export const pickMovements = (store, order, pickLines) => {
+  const destination = destinationOf(store, order);
+  return pickLines
+    .filter(({ pickedQty, locationId }) => new Decimal(pickedQty).gt(0) && locationId !== destination)
+    .flatMap(({ productId, locationId, pickedQty }) => [
+      { productId, locationId, qty: toPlain(new Decimal(pickedQty).neg()) },
+      ...(destination ? [{ productId, locationId: destination, qty: toPlain(pickedQty) }] : []),
+    ]);
+};

@@ -1,0 +1,10 @@
+import { Refusal } from '../Refusal.js';
+
+/** Names a document's line: one product, at one location where the document has locations. */
+export const stockKey = ({ productId, locationId }) => JSON.stringify([productId, locationId ?? null]);
+
+export const checkDistinctLines = (lines) => {
+  if (new Set(lines.map(stockKey)).size < lines.length) {
+    throw new Refusal('invalid', 'payload.lines holds the same item twice', { field: 'payload.lines' });
+  }
+};
