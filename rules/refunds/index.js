@@ -1,1 +1,4 @@
-export {};
+export { heldQuantities, refundSubject, saleStanding, whyNotCancel, whyNotReturn } from './standing.js';
+export * from './priceRefund.js';
+export * from './restock.js';
+export { exceedsTenders, refundableTenders } from './tenders.js';

@@ -1,2 +1,63 @@
-/** Outbox payload schemas by entity type. */
-export const payloads = {};
+import { Type } from '@sinclair/typebox';
+import { TENDERS } from '../ledger.js';
+import { LIMITS } from '../limits.js';
+import { Code, Id, Instant, maybe, Name, oneOf, Reason, Signed, Unsigned } from './common.js';
+import { tillFields } from './sale.js';
+
+/** Goods that come back. `saleLine` is the line's place in the sale; `lineTotal` is what was really paid for `qty`. */
+export const RefundLine = Type.Object({
+  saleLine: Type.Integer({ minimum: 0, maximum: LIMITS.linesPerSale - 1 }),
+  productId: Id,
+  qty: Unsigned,
+  lineTotal: Unsigned,
+  // False for damaged goods, which stay out of stock.
+  restock: Type.Boolean(),
+  name: maybe(Name),
+  sku: maybe(Code),
+  unit: maybe(Code),
+  unitPrice: maybe(Unsigned),
+  taxRate: maybe(Unsigned),
+  tax: maybe(Signed),
+});
+
+/** Money that goes back to one payment of the sale. */
+export const Refund = Type.Object({
+  paymentId: Id,
+  method: oneOf(TENDERS),
+  amount: Unsigned,
+  reference: maybe(Code),
+});
+
+const Refunds = Type.Array(Refund, { maxItems: LIMITS.paymentsPerSale });
+const lines = (minItems) => Type.Array(RefundLine, { minItems, maxItems: LIMITS.linesPerSale });
+
+export const Cancellation = Type.Object({
+  saleId: Id,
+  cancelReason: Reason,
+  cancelledBy: Id,
+  createdAt: Instant,
+  id: maybe(Id),
+  saleNumber: maybe(Code),
+  storeId: maybe(Id),
+  cashierId: maybe(Id),
+  total: maybe(Unsigned),
+  refunds: maybe(Refunds),
+  lines: maybe(lines(0)),
+  ...tillFields,
+});
+
+export const Return = Type.Object({
+  id: Id,
+  saleId: Id,
+  storeId: Id,
+  cashierId: Id,
+  createdAt: Instant,
+  reason: Reason,
+  total: Unsigned,
+  refunds: Refunds,
+  lines: lines(1),
+  saleNumber: maybe(Code),
+  ...tillFields,
+});
+
+export const payloads = { cancellation: Cancellation, return: Return };

@@ -1,0 +1,80 @@
+import { Decimal, sum, toAmount, toPlain } from '../decimal.js';
+import { paidShares } from './shares.js';
+import { heldQuantities, takenBack } from './standing.js';
+import { planRefunds } from './tenders.js';
+
+// Each return pays up to the running share, less what went back before. No rounding can then pile up.
+const priceLine = (sale, share, earlier, { saleLine, qty, restock }) => {
+  const sold = sale.lines[saleLine];
+  const backQty = sum([qty, ...earlier.map((line) => line.qty)]);
+  const owed = (whole, field) => {
+    const running = backQty.gte(sold.qty) ? whole : whole.times(backQty).div(sold.qty);
+    const rest = new Decimal(toAmount(running, sale.currency)).minus(
+      sum(earlier.map((line) => line[field] ?? 0)),
+    );
+    return toAmount(rest.gt(0) ? rest : 0, sale.currency);
+  };
+  return {
+    saleLine,
+    productId: sold.productId,
+    name: sold.name ?? null,
+    sku: sold.sku ?? null,
+    unit: sold.unit ?? null,
+    unitPrice: toPlain(sold.unitPrice),
+    taxRate: share.rate,
+    qty: toPlain(qty),
+    lineTotal: owed(share.paid, 'lineTotal'),
+    tax: owed(share.tax, 'tax'),
+    restock,
+  };
+};
+
+/** The tax table of refund lines. */
+export const refundTaxes = (lines, currency) => {
+  const rateOf = (line) => toPlain(line.taxRate ?? 0);
+  return [...new Set(lines.map(rateOf))]
+    .sort((a, b) => new Decimal(a).cmp(b))
+    .map((rate) => {
+      const taxed = lines.filter((line) => rateOf(line) === rate);
+      const tax = sum(taxed.map((line) => line.tax ?? 0));
+      const net = sum(taxed.map((line) => line.lineTotal)).minus(tax);
+      return { rate, net: toAmount(net, currency), tax: toAmount(tax, currency) };
+    });
+};
+
+/**
+ * The figures of a return of `lines` (`[{ saleLine, qty, restock }]`), all positive but for `cashRounding`:
+ * `{ saleId, saleNumber, lines, total, taxes, refunds, cashRounding }`.
+ */
+export const priceReturn = ({ store, sale: sold, linked, lines: chosen }) => {
+  const sale = { ...sold, currency: sold.currency ?? store.currency };
+  const shares = paidShares(sale);
+  const lines = [];
+  const withThis = [...linked, { record: { lines } }];
+  for (const line of chosen) {
+    lines.push(priceLine(sale, shares[line.saleLine], takenBack(withThis, line.saleLine), line));
+  }
+  const total = sum(lines.map(({ lineTotal }) => lineTotal));
+  const isLast = sum(heldQuantities(sale, withThis)).eq(0);
+  const refunds = planRefunds({ sale, linked, total, isLast, cashStep: store.cashRounding });
+  return {
+    saleId: sale.id,
+    saleNumber: sale.number ?? null,
+    lines,
+    total: toAmount(total, sale.currency),
+    taxes: refundTaxes(lines, sale.currency),
+    refunds,
+    cashRounding: toAmount(sum(refunds.map(({ amount }) => amount)).minus(total), sale.currency),
+  };
+};
+
+/** The figures of a cancellation: all that the customer still holds comes back, and goes back on sale. */
+export const priceCancellation = ({ store, sale, linked }) =>
+  priceReturn({
+    store,
+    sale,
+    linked,
+    lines: heldQuantities(sale, linked).flatMap((qty, saleLine) =>
+      qty === '0' ? [] : [{ saleLine, qty, restock: true }],
+    ),
+  });

@@ -1,0 +1,63 @@
+import { businessDay } from '../businessDay.js';
+import { Decimal, sum, toPlain } from '../decimal.js';
+
+// Throughout this folder `linked` is a sale's cancellations and returns, each as `{ kind, record }`.
+
+/** The lines of `linked` that took back part of one line of the sale. */
+export const takenBack = (linked, saleLine) =>
+  linked.flatMap(({ record }) => record.lines.filter((line) => line.saleLine === saleLine));
+
+/** How much of each line the customer still holds. */
+export const heldQuantities = (sale, linked) => {
+  const held = sale.lines.map(({ qty }) => new Decimal(qty));
+  for (const { saleLine, qty } of linked.flatMap(({ record }) => record.lines)) {
+    if (held[saleLine]) held[saleLine] = held[saleLine].minus(qty);
+  }
+  return held.map((qty) => (qty.gt(0) ? toPlain(qty) : '0'));
+};
+
+const holds = (linked, kind) => linked.some((entry) => entry.kind === kind);
+
+/** `paid`, `cancelled`, `partly_returned` or `returned`. A sale is never edited, so this is always derived. */
+export const saleStanding = (sale, linked) => {
+  if (holds(linked, 'cancellation')) return 'cancelled';
+  if (!holds(linked, 'return')) return 'paid';
+  return sum(heldQuantities(sale, linked)).gt(0) ? 'partly_returned' : 'returned';
+};
+
+const whyClosed = (sale, linked) => {
+  if (holds(linked, 'cancellation') || sale.status === 'cancelled') return 'sale_cancelled';
+  return sale.status === 'open' ? 'sale_not_paid' : null;
+};
+
+/** The refusal code that bars cancelling a sale at the instant `at`, or null. */
+export const whyNotCancel = ({ store, sale, linked, at }) => {
+  const closed = whyClosed(sale, linked);
+  if (closed) return closed;
+  if (holds(linked, 'return')) return 'sale_has_return';
+  return businessDay(store, at) === businessDay(store, sale.createdAt) ? null : 'cancel_too_late';
+};
+
+/** The refusal code that bars returning `lines` (`[{ saleLine, qty }]`), or anything at all without them; or null. */
+export const whyNotReturn = ({ sale, linked, lines }) => {
+  const closed = whyClosed(sale, linked);
+  if (closed) return closed;
+  const left = heldQuantities(sale, linked).map((qty) => new Decimal(qty));
+  if (sum(left).eq(0)) return 'sale_returned';
+  if (!lines) return null;
+  if (lines.length === 0 || lines.some(({ qty }) => new Decimal(qty).lte(0))) return 'return_empty';
+  for (const { saleLine, qty } of lines) {
+    if (!left[saleLine]?.gte(qty)) return 'return_exceeds_sale';
+    left[saleLine] = left[saleLine].minus(qty);
+  }
+  return null;
+};
+
+const ACTIONS = { cancellation: 'sale.cancel', return: 'sale.return' };
+
+/** What the manager's PIN signs: this sale, for this amount. */
+export const refundSubject = (kind, { saleId, total }) => ({
+  action: ACTIONS[kind],
+  entityId: saleId,
+  amount: total,
+});
