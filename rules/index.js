@@ -1,6 +1,7 @@
 export * from './approvals.js';
 export * from './barcodes/index.js';
 export * from './businessDay.js';
+export * from './cards/index.js';
 export * from './decimal.js';
 export * from './digest.js';
 export * from './ledger.js';

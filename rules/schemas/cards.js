@@ -1,2 +1,53 @@
+import { Type } from '@sinclair/typebox';
+import { LIMITS } from '../limits.js';
+import { Approval, Code, Id, maybe, oneOf, Reason, Unsigned } from './common.js';
+
+export const CardCharge = Type.Object({
+  id: Id,
+  amount: Unsigned,
+  saleId: maybe(Id),
+  storeId: maybe(Id),
+  terminalId: maybe(Id),
+  // Set when the device has asked before: the feed cursor that it held the first time.
+  askedAtCursor: maybe(Code),
+});
+
+/** Without `attempt` this only asks for the refund. With it, the customer is at the terminal with their card. */
+export const RefundAsk = Type.Object({
+  requestId: maybe(Id),
+  attempt: maybe(Type.Object({ id: Id, terminalId: maybe(Id), askedAtCursor: maybe(Code) })),
+});
+
+/** What a manager may say of a refund request: the money went back, none is due, or the last try failed. */
+export const SETTLEMENTS = Object.freeze(['refunded', 'waived', 'open']);
+
 /** Outbox payload schemas by entity type. */
-export const payloads = {};
+export const payloads = {
+  // A manager read the terminal's slip, because the outcome of a payment could not be learnt.
+  card_slip: Type.Object({
+    id: Id,
+    saleId: Id,
+    amount: Unsigned,
+    status: oneOf(['approved', 'declined']),
+    terminalRef: maybe(Code),
+    approval: Approval,
+  }),
+  // Card payments of a cart that will never become a sale.
+  cart_refund: Type.Object({
+    saleId: Id,
+    payments: Type.Array(Type.Object({ id: Id, amount: Unsigned }), {
+      minItems: 1,
+      maxItems: LIMITS.paymentsPerSale,
+    }),
+  }),
+  // The terminal approved a refund. The server knows already, unless it is later restored from a backup.
+  refund_slip: Type.Object({ requestId: Id, attemptId: Id, terminalRef: maybe(Code) }),
+  refund_settlement: Type.Object({
+    requestId: Id,
+    status: oneOf(SETTLEMENTS),
+    // The try that the manager was judging, so that a late settlement can't reopen a newer one.
+    attemptId: maybe(Id),
+    note: Reason,
+    approval: Approval,
+  }),
+};
