@@ -1,1 +1,4 @@
-export {};
+export * from './discounts.js';
+export * from './largestRemainder.js';
+export * from './priceSale.js';
+export * from './settlement.js';

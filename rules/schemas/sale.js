@@ -32,6 +32,22 @@ export const tillFields = {
   seal: maybe(Seal),
 };
 
+const DiscountTerms = { amount: Unsigned, percent: Unsigned };
+
+// `discountToApprove` reads these terms, so their shape is checked like any other figure.
+const DiscountApproval = Type.Object({
+  ...Approval.properties,
+  subject: Type.Object({
+    ...Approval.properties.subject.properties,
+    cart: maybe(Type.Object(DiscountTerms)),
+    lines: maybe(
+      Type.Array(Type.Object({ key: Id, productId: Id, ...DiscountTerms }), {
+        maxItems: LIMITS.linesPerSale,
+      }),
+    ),
+  }),
+});
+
 export const SaleLine = Type.Object({
   productId: Id,
   qty: Unsigned,
@@ -74,6 +90,7 @@ export const Sale = Type.Object({
   taxMode: maybe(oneOf(['inclusive', 'exclusive'])),
   change: maybe(Unsigned),
   ...tillFields,
+  approval: maybe(DiscountApproval),
 });
 
 export const payloads = { sale: Sale };

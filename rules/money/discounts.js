@@ -1,0 +1,115 @@
+import { toPlain } from '../decimal.js';
+import {
+  addUp,
+  atLeastZero,
+  divideRounded,
+  exactGross,
+  HUNDRED,
+  minorUnit,
+  spell,
+  toExact,
+  toMillionths,
+} from './units.js';
+
+export const DEFAULT_DISCOUNT_LIMIT = '20';
+
+const exactNet = (line) => exactGross(line) - toExact(line.lineDiscount);
+
+const amountOff = (base, { kind, value }, minor) => {
+  const asked =
+    kind === 'percent'
+      ? divideRounded(base * toMillionths(value), HUNDRED * minor.size)
+      : minor.round(toExact(value));
+  const whole = minor.round(base);
+  return minor.spell(asked < whole ? asked : whole);
+};
+
+/** What `{ kind: 'percent' | 'amount' | 'price', value }` takes off a line. `price` is a lower unit price. */
+export const lineDiscountAmount = (line, discount, currency) => {
+  const minor = minorUnit(currency);
+  const gross = exactGross(line);
+  return discount.kind === 'price'
+    ? minor.spell(minor.round(gross - exactGross({ qty: line.qty, unitPrice: discount.value })))
+    : amountOff(gross, discount, minor);
+};
+
+/** What `{ kind: 'percent' | 'amount', value }` takes off a cart, after the lines' own discounts. */
+export const cartDiscountAmount = (lines, discount, currency) =>
+  amountOff(atLeastZero(addUp(lines.map(exactNet))), discount, minorUnit(currency));
+
+// The part of a base that a discount leaves to pay, as a fraction.
+const kept = (base, discount) =>
+  base > 0n ? { over: atLeastZero(base - atLeastZero(discount)), under: base } : { over: 1n, under: 1n };
+
+const both = (a, b) => ({ over: a.over * b.over, under: a.under * b.under });
+
+const isDeeperThan = ({ over, under }, percent) => over * HUNDRED < under * (HUNDRED - toMillionths(percent));
+
+// Rounded up, so that a discount is always within the percentage shown for it.
+const percentOff = ({ over, under }) => toPlain(spell(10_000n - (over * 10_000n) / under, 2));
+
+// A percentage gains up to half a minor unit when it becomes an amount. `judged` leaves that half out.
+const measure = (base, amount, minor) => {
+  const exact = toExact(amount);
+  return { exact, shown: kept(base, exact), judged: kept(base, exact - minor.size / 2n) };
+};
+
+const isWithin = (discount, terms) =>
+  discount.exact === 0n ||
+  (Boolean(terms) &&
+    discount.exact <= toExact(terms.amount) &&
+    !isDeeperThan(discount.judged, terms.percent));
+
+const measureSale = ({ currency, lines, cartDiscount }, limit) => {
+  const minor = minorUnit(currency);
+  const cart = measure(addUp(lines.map(exactNet)), cartDiscount, minor);
+  const discounted = lines
+    .map((line, index) => ({ line, key: line.id ?? String(index) }))
+    .filter(({ line }) => toMillionths(line.lineDiscount) > 0n)
+    .map((entry) => ({ ...entry, ...measure(exactGross(entry.line), entry.line.lineDiscount, minor) }));
+  const overLimit = discounted.filter(({ judged }) => isDeeperThan(both(judged, cart.judged), limit));
+  return { minor, cart, overLimit, needsApproval: overLimit.length > 0 || isDeeperThan(cart.judged, limit) };
+};
+
+const isCovered = ({ cart, overLimit }, sale, subject) => {
+  if (subject?.action !== 'discount' || subject.entityId !== sale.id) return false;
+  const terms = new Map((subject.lines ?? []).map((line) => [`${line.key} ${line.productId}`, line]));
+  return (
+    isWithin(cart, subject.cart) &&
+    overLimit.every((entry) => {
+      const name = `${entry.key} ${entry.line.productId}`;
+      return isWithin(entry, terms.get(name)) && terms.delete(name);
+    })
+  );
+};
+
+/**
+ * Null when a sale's discounts are within the store's limit, or within the `approved` subject that a manager
+ * signed. Otherwise the subject to show a manager. Line and cart discounts count together, and an approval covers
+ * neither a larger amount nor a deeper percentage than it names.
+ *
+ * `sale` is `{ id, currency, lines, cartDiscount }`; `limit` is a percentage.
+ */
+export const discountToApprove = (sale, limit, approved) => {
+  if (!toMillionths(sale.cartDiscount) && !sale.lines.some((line) => toMillionths(line.lineDiscount))) {
+    return null;
+  }
+  const measured = measureSale(sale, limit ?? DEFAULT_DISCOUNT_LIMIT);
+  if (!measured.needsApproval || isCovered(measured, sale, approved)) return null;
+
+  const { minor, cart, overLimit } = measured;
+  const termsOf = ({ exact, shown }) => ({
+    amount: minor.spell(minor.round(exact)),
+    percent: percentOff(shown),
+  });
+  const deepest = overLimit
+    .map(({ shown }) => both(shown, cart.shown))
+    .reduce((a, b) => (b.over * a.under < a.over * b.under ? b : a), cart.shown);
+  return {
+    action: 'discount',
+    entityId: sale.id,
+    ...termsOf({ exact: cart.exact + addUp(overLimit.map(({ exact }) => exact)), shown: deepest }),
+    cart: termsOf(cart),
+    lines: overLimit.map((entry) => ({ key: entry.key, productId: entry.line.productId, ...termsOf(entry) })),
+  };
+};
