@@ -1,1 +1,41 @@
-export default {};
+export default {
+  common: {
+    all: 'All',
+    anyDate: 'Any date',
+    back: 'Back',
+    cancel: 'Cancel',
+    close: 'Close',
+    confirm: 'Confirm',
+    decimalPoint: 'Decimal point',
+    delete: 'Delete',
+    done: 'Done',
+    enterNumber: 'Enter a number.',
+    erase: 'Erase',
+    invalid: 'Check this field.',
+    loading: 'Loading',
+    no: 'No',
+    nothingYet: 'Nothing yet',
+    required: 'This field is required.',
+    retry: 'Retry',
+    save: 'Save',
+    search: 'Search',
+    today: 'Today',
+    undo: 'Undo',
+    unexpected: 'That did not work. Try again, and tell a manager if it keeps failing.',
+    yes: 'Yes',
+  },
+  shell: {
+    crash: {
+      title: 'This screen has stopped',
+      message: 'Your cart and your saved work are safe.',
+    },
+  },
+  sync: {
+    badge: 'Sync: {{state}}',
+    synced: 'Synced',
+    offline: 'Offline',
+    pending: '{{count}} pending',
+    failed_one: '{{count}} error',
+    failed_other: '{{count}} errors',
+  },
+};

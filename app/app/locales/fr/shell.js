@@ -1,1 +1,41 @@
-export default {};
+export default {
+  common: {
+    all: 'Tous',
+    anyDate: 'Toutes les dates',
+    back: 'Retour',
+    cancel: 'Annuler',
+    close: 'Fermer',
+    confirm: 'Confirmer',
+    decimalPoint: 'Virgule',
+    delete: 'Supprimer',
+    done: 'Terminé',
+    enterNumber: 'Saisissez un nombre.',
+    erase: 'Effacer',
+    invalid: 'Vérifiez ce champ.',
+    loading: 'Chargement',
+    no: 'Non',
+    nothingYet: 'Rien pour l’instant',
+    required: 'Ce champ est obligatoire.',
+    retry: 'Réessayer',
+    save: 'Enregistrer',
+    search: 'Rechercher',
+    today: 'Aujourd’hui',
+    undo: 'Rétablir',
+    unexpected: 'L’opération a échoué. Réessayez, et prévenez un responsable si cela persiste.',
+    yes: 'Oui',
+  },
+  shell: {
+    crash: {
+      title: 'Cet écran s’est arrêté',
+      message: 'Votre panier et vos saisies sont conservés.',
+    },
+  },
+  sync: {
+    badge: 'Synchronisation : {{state}}',
+    synced: 'À jour',
+    offline: 'Hors ligne',
+    pending: '{{count}} en attente',
+    failed_one: '{{count}} erreur',
+    failed_other: '{{count}} erreurs',
+  },
+};

@@ -1,0 +1,34 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useLayoutEffect, useState } from 'react';
+import { LayerContext, useOpenLayers } from '../hooks/useIsFront';
+import DialogCard from './DialogCard';
+import Overlay from './Overlay';
+
+let lastLayer = 0;
+
+/**
+ * A card over the screen for as long as it is mounted. Without `onClose` it can't be dismissed.
+ * On a phone its children are drawn at the screen's root, so provide a context of your own inside it.
+ */
+const Dialog = ({ title, onClose, wide = false, scroll = true, ...card }) => {
+  const [layer] = useState(() => ++lastLayer);
+  const focused = useIsFocused();
+
+  useLayoutEffect(() => {
+    if (!focused) return undefined;
+    useOpenLayers.setState(({ layers }) => ({ layers: [...layers, layer] }));
+    return () =>
+      useOpenLayers.setState(({ layers }) => ({ layers: layers.filter((open) => open !== layer) }));
+  }, [focused, layer]);
+
+  if (!focused) return null;
+  return (
+    <Overlay layer={layer} label={title} onClose={onClose}>
+      <LayerContext value={layer}>
+        <DialogCard title={title} onClose={onClose} wide={wide} scroll={scroll} {...card} />
+      </LayerContext>
+    </Overlay>
+  );
+};
+
+export default Dialog;

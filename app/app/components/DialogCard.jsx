@@ -1,0 +1,60 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, Platform, ScrollView, Text, View } from 'react-native';
+import IconButton from './IconButton';
+import SafeFrame from './SafeFrame';
+import ToastHost from './ToastHost';
+
+const FADE = { toValue: 1, duration: 120, useNativeDriver: Platform.OS !== 'web' };
+const RAISED = { boxShadow: '0 8px 24px rgba(28, 25, 23, 0.25)', outlineStyle: 'solid', outlineWidth: 0 };
+
+// The card takes a browser's first focus. On the close button, a reader's Enter would shut the dialog.
+const FIRST_FOCUS = Platform.select({ web: { tabIndex: -1 } });
+
+const DialogCard = ({ title, subtitle, onClose, footer, wide, scroll, children }) => {
+  const { t } = useTranslation();
+  const [opacity] = useState(() => new Animated.Value(0));
+  useEffect(() => Animated.timing(opacity, FADE).start(), [opacity]);
+
+  return (
+    <Animated.View style={{ flex: 1, opacity }}>
+      <SafeFrame className="bg-ink/40">
+        <View className="flex-1 items-center justify-center p-2">
+          <View
+            {...FIRST_FOCUS}
+            style={RAISED}
+            className={`max-h-full w-full rounded-dialog bg-surface ${wide ? 'max-w-column' : 'max-w-md'}`}
+          >
+            <View className="min-h-14 flex-row items-center pl-4 pr-1">
+              <View className="flex-1 py-2 pr-3">
+                <Text role="heading" aria-level={2} className="text-xl font-bold leading-6 text-ink">
+                  {title}
+                </Text>
+                {subtitle ? <Text className="text-sm text-muted">{subtitle}</Text> : null}
+              </View>
+              {onClose && (
+                <IconButton icon="close" tone="muted" label={t('common.close')} onPress={onClose} />
+              )}
+            </View>
+            {scroll ? (
+              <ScrollView
+                className="shrink grow-0"
+                tabIndex={0}
+                keyboardShouldPersistTaps="handled"
+                contentContainerClassName="gap-3 px-4 pb-4"
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View className="shrink">{children}</View>
+            )}
+            {footer ? <View className="gap-2 border-t border-line px-4 py-3">{footer}</View> : null}
+          </View>
+          <ToastHost className="top-2" />
+        </View>
+      </SafeFrame>
+    </Animated.View>
+  );
+};
+
+export default DialogCard;

@@ -1,0 +1,75 @@
+import { useLayoutEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, Text, View } from 'react-native';
+import { useFormat } from '../hooks/useFormat';
+import Icon from './Icon';
+import { pressKey } from './pressKey';
+
+const ROWS = [
+  ['1', '2', '3'],
+  ['4', '5', '6'],
+  ['7', '8', '9'],
+  ['.', '0', 'Backspace'],
+];
+
+/**
+ * Edits a number as text, with a point whatever the language. `digitsOnly` keeps leading zeros, for a PIN.
+ * With `replace`, the next key starts afresh, as if the value were selected.
+ */
+const NumberPad = ({
+  value,
+  onChange,
+  onSubmit,
+  places = 0,
+  maxLength,
+  digitsOnly = false,
+  replace = false,
+}) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const labels = { '.': t('common.decimalPoint'), Backspace: t('common.erase') };
+
+  // Hardware keys can arrive faster than React renders.
+  const typed = useRef('');
+  useLayoutEffect(() => {
+    typed.current = replace ? '' : value;
+  });
+
+  const handleKey = (key) => {
+    if (key === 'Enter') return onSubmit?.(replace ? typed.current || value : typed.current);
+    const next = pressKey(typed.current, key, { places, maxLength, digitsOnly });
+    if (next === null) return undefined;
+    typed.current = next;
+    return onChange(next);
+  };
+
+  return (
+    <View className="gap-2">
+      {ROWS.map((row) => (
+        <View key={row[0]} className="flex-row gap-2">
+          {row.map((key) =>
+            key === '.' && (digitsOnly || places === 0) ? (
+              <View key={key} className="flex-1" />
+            ) : (
+              <Pressable
+                key={key}
+                role="button"
+                aria-label={labels[key] ?? key}
+                onPress={() => handleKey(key)}
+                className="min-h-12 flex-1 items-center justify-center rounded bg-ground active:bg-brand-soft md:min-h-14"
+              >
+                {key === 'Backspace' ? (
+                  <Icon name="backspace" tone="muted" />
+                ) : (
+                  <Text className="text-2xl font-semibold text-ink">{format.typed(key)}</Text>
+                )}
+              </Pressable>
+            ),
+          )}
+        </View>
+      ))}
+    </View>
+  );
+};
+
+export default NumberPad;

@@ -1,0 +1,30 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { useOverlays } from './overlays';
+
+/** Draws a screen with its open dialogs over it. A screen reader meets only the one in front. */
+const OverlayHost = ({ children }) => {
+  const navigation = useNavigation();
+  const focused = useIsFocused();
+  const open = useOverlays();
+  const overlays = focused ? Object.entries(open) : [];
+  const covered = overlays.length > 0;
+
+  useEffect(() => navigation.setOptions({ gestureEnabled: !covered }), [navigation, covered]);
+
+  return (
+    <View className="flex-1">
+      <View className="flex-1" aria-hidden={covered}>
+        {children}
+      </View>
+      {overlays.map(([layer, overlay], index) => (
+        <View key={layer} aria-hidden={index < overlays.length - 1} className="absolute inset-0">
+          {overlay.children}
+        </View>
+      ))}
+    </View>
+  );
+};
+
+export default OverlayHost;

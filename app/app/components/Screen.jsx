@@ -1,0 +1,68 @@
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, Text, View } from 'react-native';
+import IconButton from './IconButton';
+import SyncBadge from './SyncBadge';
+import ToastHost from './ToastHost';
+
+/** A header, a body and a footer that stays in view. `badge={false}` leaves the sync badge out. */
+const Screen = ({
+  title,
+  subtitle,
+  actions,
+  footer,
+  scroll = false,
+  wide = false,
+  badge = true,
+  children,
+}) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { key } = useRoute();
+  const first = useNavigationState((state) => state.routes[0].key === key);
+  const column = `w-full self-center ${wide ? '' : 'max-w-column'}`;
+
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  return (
+    <View className="flex-1 bg-surface">
+      <View className={`min-h-14 flex-row items-center border-b border-line pr-2 ${first ? 'pl-4' : 'pl-1'}`}>
+        {!first && <IconButton icon="arrow-back" label={t('common.back')} onPress={navigation.goBack} />}
+        <View className="min-w-[25%] flex-1 py-1">
+          <Text role="heading" numberOfLines={2} className="text-xl font-bold leading-6 text-ink">
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text numberOfLines={1} className="text-sm text-muted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {badge && <SyncBadge />}
+        {actions}
+      </View>
+      <View className="flex-1">
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            tabIndex={0}
+            contentContainerClassName={`grow gap-4 p-4 ${column}`}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View className={`flex-1 ${column}`}>{children}</View>
+        )}
+        <ToastHost className="bottom-3" />
+      </View>
+      {footer ? (
+        <View className="border-t border-line">
+          <View className={`gap-2 px-4 py-3 ${column}`}>{footer}</View>
+        </View>
+      ) : null}
+    </View>
+  );
+};
+
+export default Screen;

@@ -1,0 +1,14 @@
+import { Text, View } from 'react-native';
+import Icon from './Icon';
+import { TONES } from './tones';
+
+const StatusBadge = ({ tone = 'neutral', label, icon }) => (
+  <View className="flex-row">
+    <View className={`shrink flex-row items-center gap-1 rounded px-2 py-0.5 ${TONES[tone].ground}`}>
+      {icon && <Icon name={icon} size={16} tone={tone} />}
+      <Text className={`shrink text-sm font-semibold ${TONES[tone].text}`}>{label}</Text>
+    </View>
+  </View>
+);
+
+export default StatusBadge;

@@ -1,0 +1,13 @@
+import cards from './cards.js';
+import cashUp from './cashUp.js';
+import core from './core.js';
+import erp from './erp.js';
+import history from './history.js';
+import receipts from './receipts.js';
+import scan from './scan.js';
+import server from './server.js';
+import shell from './shell.js';
+import till from './till.js';
+import warehouse from './warehouse.js';
+
+export default [shell, core, server, scan, till, cashUp, cards, receipts, history, warehouse, erp];

@@ -1,0 +1,23 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import en from './en/index.js';
+import fr from './fr/index.js';
+
+const BUNDLES = { fr, en };
+
+export const LANGUAGES = Object.keys(BUNDLES);
+
+export const i18n = createInstance();
+
+i18n.use(initReactI18next).init({
+  lng: 'en',
+  fallbackLng: 'en',
+  resources: {},
+  initAsync: false,
+  // React escapes what it shows.
+  interpolation: { escapeValue: false },
+});
+
+for (const language of LANGUAGES) {
+  for (const bundle of BUNDLES[language]) i18n.addResourceBundle(language, 'translation', bundle, true);
+}

@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+import { parseTyped } from '../../../rules/index.js';
+import ActionButton from '../components/ActionButton';
+import Dialog from '../components/Dialog';
+import Notice from '../components/Notice';
+import NumberPad from '../components/NumberPad';
+import { useAction } from '../hooks/useAction';
+import { useFormat } from '../hooks/useFormat';
+
+/** Asks for one number. `validate` returns a sentence or null; `onSubmit` gets a decimal string. */
+const NumberEntry = ({
+  title,
+  subtitle,
+  initial = '',
+  places = 0,
+  unit,
+  confirmLabel,
+  validate,
+  onSubmit,
+  onCancel,
+  children,
+}) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [typed, setTyped] = useState(null);
+  const [problem, setProblem] = useState(null);
+  const text = typed ?? String(initial);
+
+  const submit = useAction(
+    async (entered) => {
+      const value = parseTyped(entered, places);
+      const refusal = value === null ? t('common.enterNumber') : validate?.(value);
+      setProblem(refusal);
+      if (!refusal) await onSubmit(value);
+    },
+    { onError: (_error, message) => setProblem(message) },
+  );
+
+  const handleChange = (next) => {
+    setTyped(next);
+    setProblem(null);
+  };
+
+  const footer = (
+    <ActionButton
+      label={confirmLabel ?? t('common.confirm')}
+      busy={submit.busy}
+      onPress={() => submit.run(text)}
+    />
+  );
+
+  return (
+    <Dialog title={title} subtitle={subtitle} onClose={onCancel} footer={footer}>
+      {children}
+      <View
+        role="status"
+        className="flex-row items-baseline justify-end gap-2 rounded border-2 border-brand px-3 py-2"
+      >
+        <Text
+          testID="number-entry"
+          className={`shrink text-total font-bold tabular-nums ${text ? 'text-ink' : 'text-muted'} ${typed === null && text ? 'bg-brand-soft' : ''}`}
+        >
+          {format.typed(text || '0')}
+        </Text>
+        {unit ? <Text className="text-xl text-muted">{unit}</Text> : null}
+      </View>
+      {problem ? <Notice tone="bad" message={problem} /> : null}
+      <NumberPad
+        value={text}
+        replace={typed === null}
+        places={places}
+        onChange={handleChange}
+        onSubmit={submit.run}
+      />
+    </Dialog>
+  );
+};
+
+export default NumberEntry;

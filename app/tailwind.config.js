@@ -1,0 +1,20 @@
+const colors = require('./app/colors.json');
+
+module.exports = {
+  content: ['./app/**/*.{js,jsx}', '!./app/{data,locales}/**'],
+  presets: [require('nativewind/preset')],
+  // The app is light only. With "media", NativeWind's web runtime throws when it sets the scheme.
+  darkMode: 'class',
+  theme: {
+    extend: {
+      colors,
+      borderRadius: { DEFAULT: '6px', dialog: '10px' },
+      fontSize: {
+        row: ['1.0625rem', '1.5rem'],
+        total: ['2rem', '2.5rem'],
+        hero: ['2.75rem', '3.25rem'],
+      },
+      maxWidth: { column: '720px' },
+    },
+  },
+};

@@ -1,0 +1,134 @@
+import js from '@eslint/js';
+import i18next from 'eslint-plugin-i18next';
+import react from 'eslint-plugin-react';
+import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+
+const TESTS = ['**/*.test.{js,jsx}', 'app/testing/**'];
+
+const folders = (names, message) => ({ regex: `^(\\.\\./)+(${names.join('|')})/`, message });
+const REACT = { regex: '^(react|expo|@react-|@expo/|nativewind)', message: 'Node must be able to run this.' };
+const NODE = { regex: '^node:', message: 'A phone has no Node modules.' };
+const DATE_FNS = {
+  regex: '^date-fns(/locale)?$',
+  message: 'Import date-fns/<name>: Metro bundles all of an index.',
+};
+const OUTSIDE_APP = folders(['server', 'testing', 'e2e'], 'The app reaches the server over HTTP only.');
+
+const forbid = (files, ...patterns) => ({
+  files,
+  ignores: TESTS,
+  rules: { 'no-restricted-imports': ['error', { patterns }] },
+});
+
+const NOT_IN_HERMES = 'Hermes lacks it, and Chromium will not reveal that.';
+
+export default [
+  { ignores: ['app/dist', 'app/android', 'app/ios', '**/.expo', '**/.cache', 'data', 'test-results'] },
+  js.configs.recommended,
+  {
+    files: ['**/*.{js,jsx}'],
+    rules: {
+      eqeqeq: ['error', 'always', { null: 'ignore' }],
+      'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+      'prefer-const': 'error',
+    },
+  },
+  { ignores: ['app/app/**', 'rules/**'], languageOptions: { globals: globals.node } },
+  { files: TESTS, languageOptions: { globals: globals.node } },
+  { files: ['app/**/*.test.jsx', 'app/testing/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['**/*.web.{js,jsx}', 'e2e/**', 'bench/**', 'scripts/**'],
+    languageOptions: { globals: globals.browser },
+  },
+
+  forbid(
+    ['rules/**'],
+    folders(['app', 'server', 'testing'], 'Rules depend on nothing.'),
+    REACT,
+    NODE,
+    DATE_FNS,
+  ),
+  forbid(['server/**'], folders(['app', 'testing'], 'The server shares only rules/ with the app.')),
+  forbid(['app/app/**'], OUTSIDE_APP, NODE, DATE_FNS),
+  forbid(
+    ['app/app/data/**'],
+    folders(
+      ['screens', 'modals', 'components', 'hooks', 'devices'],
+      'Screens import data, never the reverse.',
+    ),
+    OUTSIDE_APP,
+    REACT,
+    NODE,
+    DATE_FNS,
+  ),
+
+  {
+    files: ['app/app/**/*.{js,jsx}', 'rules/**/*.js'],
+    ignores: TESTS,
+    languageOptions: {
+      globals: { ...globals['shared-node-browser'], __DEV__: 'readonly', require: 'readonly' },
+    },
+    rules: {
+      'no-restricted-globals': ['error', { name: 'structuredClone', message: NOT_IN_HERMES }],
+      'no-restricted-properties': [
+        'error',
+        ...['toSorted', 'toReversed', 'toSpliced', 'formatToParts'].map((property) => ({
+          property,
+          message: NOT_IN_HERMES,
+        })),
+        ...[
+          ['Object', 'groupBy'],
+          ['Map', 'groupBy'],
+          ['Array', 'fromAsync'],
+          ['AbortSignal', 'timeout'],
+          ['AbortSignal', 'any'],
+          ['Intl', 'RelativeTimeFormat'],
+          ['Intl', 'ListFormat'],
+          ['Intl', 'Segmenter'],
+        ].map(([object, property]) => ({ object, property, message: NOT_IN_HERMES })),
+      ],
+    },
+  },
+
+  {
+    files: ['app/**/*.{js,jsx}'],
+    plugins: { react, 'react-hooks': reactHooks },
+    languageOptions: { parserOptions: { ecmaFeatures: { jsx: true } } },
+    settings: { react: { version: 'detect' } },
+    rules: {
+      'react/jsx-key': 'error',
+      'react/jsx-no-undef': 'error',
+      'react/jsx-uses-vars': 'error',
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+    },
+  },
+  {
+    files: ['app/app/**/*.jsx'],
+    ignores: TESTS,
+    plugins: { i18next },
+    rules: {
+      'i18next/no-literal-string': [
+        'error',
+        {
+          mode: 'jsx-only',
+          'jsx-attributes': {
+            include: [
+              'title',
+              'subtitle',
+              'message',
+              'hint',
+              'placeholder',
+              'label',
+              '.*Label',
+              'aria-label',
+            ],
+          },
+          callees: { include: ['toast'] },
+          words: { exclude: [/^[^\p{L}]*$/u] },
+        },
+      ],
+    },
+  },
+];
