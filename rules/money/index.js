@@ -2,3 +2,4 @@ export * from './discounts.js';
 export * from './largestRemainder.js';
 export * from './priceSale.js';
 export * from './settlement.js';
+export * from './tillFigures.js';

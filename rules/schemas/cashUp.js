@@ -1,2 +1,54 @@
+import { Type } from '@sinclair/typebox';
+import { LEDGER_KINDS, TENDERS } from '../ledger.js';
+import { Code, Currency, Id, Instant, maybe, Name, oneOf, Reason, Seal, Unsigned } from './common.js';
+import { TaxTable } from './sale.js';
+
+const Count = Type.Integer({ minimum: 0, maximum: 2 ** 31 - 1 });
+
+// A sum over many sales outgrows the digits of any one amount.
+const Sum = Type.String({ pattern: '^-?\\d{1,18}(\\.\\d{1,3})?$', description: 'a decimal, such as "-0.02"' });
+
+const keyedBy = (keys, schema) => Type.Object(Object.fromEntries(keys.map((key) => [key, schema])));
+
+const signature = {
+  id: Id,
+  storeId: Id,
+  deviceId: Id,
+  cashierId: Id,
+  cashierName: maybe(Name),
+  createdAt: Instant,
+  currency: Currency,
+  seal: Seal,
+};
+
 /** Outbox payload schemas by entity type. */
-export const payloads = {};
+export const payloads = {
+  cash_move: Type.Object({
+    ...signature,
+    tillSessionId: Id,
+    kind: oneOf(['float', 'in', 'out']),
+    amount: Unsigned,
+    reason: maybe(Reason),
+  }),
+  // The Z report. Its id is its till session's.
+  till_closing: Type.Object({
+    ...signature,
+    tillCode: Code,
+    number: Count,
+    openedAt: Instant,
+    kinds: keyedBy(LEDGER_KINDS, Type.Object({ count: Count, total: Sum })),
+    total: Sum,
+    grandTotal: Sum,
+    cashRounding: Sum,
+    tenders: keyedBy(TENDERS, Sum),
+    taxes: Type.Array(Type.Object({ rate: Unsigned, net: Sum, tax: Sum }), { maxItems: TaxTable.maxItems }),
+    moveCount: Count,
+    float: Sum,
+    cashIn: Sum,
+    cashOut: Sum,
+    expectedCash: Sum,
+    countedCash: Unsigned,
+    difference: Sum,
+    note: maybe(Reason),
+  }),
+};

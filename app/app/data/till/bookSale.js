@@ -1,0 +1,37 @@
+import { Decimal, toAmount, toPlain } from '../../../../rules/index.js';
+import { bookEntry } from '../ledger/bookEntry.js';
+
+const saleLine = ({ discount, ...line }, { lineTotal }, currency) => ({
+  ...line,
+  lineDiscount: toAmount(line.lineDiscount, currency),
+  lineTotal,
+  discountPercent: discount?.kind === 'percent' ? discount.value : undefined,
+});
+
+/** Turns a paid cart into its sealed ledger entry, with its stock movements and its outbox item. */
+export const bookSale = (op, cart, { priced, settlement }) => {
+  const { store } = op;
+  const sale = {
+    id: cart.id,
+    storeId: store.id,
+    cashierId: op.user.id,
+    cashierName: op.user.displayName,
+    createdAt: op.now,
+    status: 'paid',
+    taxMode: store.taxMode,
+    lines: cart.lines.map((line, index) => saleLine(line, priced.lines[index], store.currency)),
+    cartDiscount: priced.cartDiscount,
+    total: priced.total,
+    taxes: priced.taxes,
+    payments: cart.payments,
+    change: settlement.change,
+    cashRounding: settlement.cashRounding,
+    approval: cart.approval ?? undefined,
+  };
+  const movements = cart.lines.map((line) => ({
+    productId: line.productId,
+    locationId: store.salesLocationId,
+    qty: toPlain(new Decimal(line.stockQty ?? line.qty).neg()),
+  }));
+  return bookEntry(op, 'sale', sale, { movements, audit: { action: 'sale.paid' } });
+};

@@ -1,0 +1,36 @@
+import { openCartState } from './cartState.js';
+import { discountActions } from './discounts.js';
+import { goodsActions } from './goods.js';
+import { parkingActions } from './parking.js';
+import { tenderActions } from './tenders.js';
+
+const opened = new WeakMap();
+
+const createCart = async (data, store) => {
+  const core = await openCartState(data, store);
+  return {
+    state: core.state,
+    saved: core.saved,
+    ...goodsActions(core),
+    ...discountActions(core),
+    ...tenderActions(data, core),
+    ...parkingActions(core),
+  };
+};
+
+/**
+ * The open cart of the current store: one per device and store, whoever is signed in.
+ * `state` is a zustand store of `{ cart, priced, settlement, toApprove, markedId, isUnsaved }`, and
+ * `await saved()` waits for the disk. Actions are async, run in the order called, and throw a Refusal.
+ */
+export const openCart = (data) => {
+  const { store } = data.session.state.getState();
+  if (!opened.has(data)) opened.set(data, new Map());
+  const carts = opened.get(data);
+  if (!carts.has(store.id)) {
+    const opening = createCart(data, store);
+    opening.catch(() => carts.delete(store.id));
+    carts.set(store.id, opening);
+  }
+  return carts.get(store.id);
+};

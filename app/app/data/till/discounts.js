@@ -1,0 +1,65 @@
+import { Decimal, Refusal } from '../../../../rules/index.js';
+import { checkGoods } from './figures.js';
+import { findLine, replaceLine, withDiscount } from './lines.js';
+
+const ceilingOf = (kind, line, figures) => {
+  if (kind === 'percent') return '100';
+  if (kind === 'price') return line.unitPrice;
+  return line ? figures.lines[0].lineTotal : new Decimal(figures.subtotal).plus(figures.rounding);
+};
+
+/** The cart's actions on discounts. A discount is `{ kind: 'percent' | 'amount' | 'price', value }` or null. */
+export const discountActions = ({ state, inTurn, commit, price, store }) => {
+  const discounted = (cart, lineId, asked) => {
+    const line = lineId ? withDiscount(findLine(cart, lineId), null) : null;
+    const undiscounted = { ...cart, lines: line ? [line] : cart.lines };
+    if (asked && new Decimal(asked.value).gt(ceilingOf(asked.kind, line, price(undiscounted).priced))) {
+      throw asked.kind === 'price'
+        ? new Refusal('price_too_high', 'A price can only be lowered')
+        : new Refusal('discount_too_large', 'A discount cannot exceed the price');
+    }
+    const isNone = !asked || new Decimal(asked.value).eq(asked.kind === 'price' ? line.unitPrice : 0);
+    const discount = isNone ? null : asked;
+    return line ? replaceLine(cart, withDiscount(line, discount, store().currency)) : { ...cart, discount };
+  };
+
+  const commitDiscounts = (cart, action, details) => {
+    checkGoods(cart, price(cart));
+    return commit((op) => {
+      op.audit(action, 'sale', cart.id, details);
+      return { cart };
+    });
+  };
+
+  const requireCovered = (cart) => {
+    const subject = price(cart).toApprove;
+    if (subject) throw new Refusal('discount_needs_pin', 'This discount needs a manager’s PIN', { subject });
+  };
+
+  return {
+    /** The figures that a discount would give, with `toApprove` set if it needs a PIN. No `lineId` is the cart. */
+    previewDiscount: ({ lineId, discount }) => price(discounted(state.getState().cart, lineId, discount)),
+
+    /** Above the limit, this refuses unless `approval` covers it. Taking a discount away never needs one. */
+    setDiscount: ({ lineId, discount, approval }) =>
+      inTurn(async ({ cart }) => {
+        const next = { ...discounted(cart, lineId, discount), approval: approval ?? cart.approval };
+        const target = lineId ? findLine(next, lineId) : next;
+        if (target.discount) requireCovered(next);
+        await commitDiscounts(next, target.discount ? 'cart.discounted' : 'cart.discount_removed', {
+          name: target.name,
+          ...target.discount,
+          approverId: approval?.approverId,
+        });
+      }),
+
+    /** For discounts that outgrew the limit or their approval when the cart changed. */
+    approveDiscounts: (approval) =>
+      inTurn(async ({ cart }) => {
+        const next = { ...cart, approval };
+        requireCovered(next);
+        const { amount, percent } = approval.subject;
+        await commitDiscounts(next, 'cart.discount_approved', { amount, percent, approverId: approval.approverId });
+      }),
+  };
+};

@@ -1,0 +1,44 @@
+import {
+  cartDiscountAmount,
+  discountToApprove,
+  LIMITS,
+  priceSale,
+  Refusal,
+  settle,
+} from '../../../../rules/index.js';
+
+export const emptyCart = (id) => ({ id, lines: [], discount: null, approval: null, payments: [] });
+
+export const hasTenders = (cart) => cart.payments.some(({ status }) => status !== 'declined');
+
+/** All that follows from a cart: its prices, what remains to pay, and the discount that still needs a PIN. */
+export const priceCart = (cart, store) => {
+  const { currency, taxMode } = store;
+  const cartDiscount = cart.discount ? cartDiscountAmount(cart.lines, cart.discount, currency) : '0';
+  const sale = { id: cart.id, currency, taxMode, lines: cart.lines, cartDiscount };
+  const priced = priceSale(sale);
+  return {
+    priced,
+    settlement: settle({ total: priced.total, currency, payments: cart.payments, cashStep: store.cashRounding }),
+    toApprove: discountToApprove(sale, store.discountLimit, cart.approval?.subject),
+  };
+};
+
+export const checkFits = (figure) => {
+  if (figure.split('.')[0].length > LIMITS.wholeDigits) {
+    throw new Refusal('figure_too_large', 'That figure is too large for one sale');
+  }
+};
+
+/** Refuses a change to the goods that the sale's record could not hold, or that its tenders rule out. */
+export const checkGoods = (cart, { priced, settlement }) => {
+  if (settlement.isPending) throw new Refusal('tender_pending', 'A card payment is still pending');
+  if (cart.lines.length > LIMITS.linesPerSale) {
+    throw new Refusal('cart_full', 'The cart is full', { limit: LIMITS.linesPerSale });
+  }
+  checkFits(priced.subtotal);
+  checkFits(priced.total);
+  if (settlement.isPaid && hasTenders(cart)) {
+    throw new Refusal('cart_below_tendered', 'The total would fall to what is already paid');
+  }
+};

@@ -1,0 +1,68 @@
+import { Decimal, Refusal } from '../../../../rules/index.js';
+import { checkGoods } from './figures.js';
+import { describeLine, findLine, isPriceLabel, replaceLine, withItem, withQuantity } from './lines.js';
+
+/** The cart's actions on what is being bought. */
+export const goodsActions = ({ state, inTurn, show, commit, price, store, newId }) => {
+  const showGoods = (cart, markedId) => {
+    const figures = price(cart);
+    checkGoods(cart, figures);
+    show({ cart, ...figures, markedId });
+  };
+
+  const commitGoods = (cart, markedId, action, details) => {
+    checkGoods(cart, price(cart));
+    return commit((op) => {
+      op.audit(action, 'sale', cart.id, details);
+      return { cart, markedId };
+    });
+  };
+
+  const remove = async (cart, line) => {
+    const rest = { ...cart, lines: cart.lines.filter((each) => each !== line) };
+    const cleared = rest.lines.length === 0 ? { ...rest, discount: null } : rest;
+    await commitGoods(cleared, null, 'cart.line_removed', describeLine(line));
+    return { saleId: cart.id, line, index: cart.lines.indexOf(line), discount: cart.discount };
+  };
+
+  const changeQuantity = async (cart, line, qty) => {
+    if (isPriceLabel(line)) throw new Refusal('quantity_fixed', 'A price label has no quantity to change');
+    const changed = withQuantity(line, qty, store().currency);
+    const next = replaceLine(cart, changed);
+    if (new Decimal(changed.qty).gte(line.qty)) return showGoods(next, line.id);
+    return commitGoods(next, line.id, 'cart.quantity_lowered', { ...describeLine(changed), from: line.qty });
+  };
+
+  return {
+    /** `item` is `{ product, qty?, unitPrice?, stockQty?, lot?, expiry? }`. */
+    add: (item) =>
+      inTurn(({ cart }) => {
+        const next = withItem(cart, item, newId(), store().currency);
+        showGoods(next, next.lines.at(-1).id);
+      }),
+
+    mark: (lineId) => state.setState({ markedId: lineId }),
+
+    setQuantity: (lineId, qty) => inTurn(({ cart }) => changeQuantity(cart, findLine(cart, lineId), qty)),
+
+    /** Stepping down to nothing removes the line, and then answers as `removeLine` does. */
+    stepQuantity: (lineId, step) =>
+      inTurn(({ cart }) => {
+        const line = findLine(cart, lineId);
+        const qty = new Decimal(line.qty).plus(step);
+        return qty.gt(0) ? changeQuantity(cart, line, qty) : remove(cart, line);
+      }),
+
+    /** Answers what `restoreLine` needs to undo it. */
+    removeLine: (lineId) => inTurn(({ cart }) => remove(cart, findLine(cart, lineId))),
+
+    restoreLine: ({ saleId, line, index, discount }) =>
+      inTurn(async ({ cart }) => {
+        if (cart.id !== saleId) throw new Refusal('line_gone', 'That line belongs to another cart');
+        if (cart.lines.some(({ id }) => id === line.id)) return;
+        const lines = [...cart.lines.slice(0, index), line, ...cart.lines.slice(index)];
+        const next = { ...cart, lines, discount: cart.lines.length === 0 ? discount : cart.discount };
+        await commitGoods(next, line.id, 'cart.line_restored', describeLine(line));
+      }),
+  };
+};

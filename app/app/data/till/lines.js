@@ -1,0 +1,73 @@
+import { Decimal, lineDiscountAmount, Refusal, toPlain } from '../../../../rules/index.js';
+import { checkFits } from './figures.js';
+
+// A line that did not change keeps its identity, so the screen redraws only the rows that did.
+
+const QUANTITY_PLACES = 3;
+
+export const findLine = (cart, lineId) => {
+  const line = cart.lines.find(({ id }) => id === lineId);
+  if (!line) throw new Refusal('line_gone', 'That line is no longer in the cart');
+  return line;
+};
+
+export const replaceLine = (cart, line) => ({
+  ...cart,
+  lines: cart.lines.map((each) => (each.id === line.id ? line : each)),
+});
+
+export const withDiscount = (line, discount, currency) => {
+  const lineDiscount = discount ? lineDiscountAmount(line, discount, currency) : '0';
+  checkFits(lineDiscount);
+  return { ...line, discount, lineDiscount };
+};
+
+/** A price label is one weighed piece, so its line has no quantity to change. */
+export const isPriceLabel = (line) => line.stockQty !== undefined;
+
+export const withQuantity = (line, qty, currency) => {
+  const quantity = new Decimal(qty).round(QUANTITY_PLACES);
+  if (quantity.lte(0)) throw new Refusal('quantity_empty', 'A quantity must be more than zero');
+  checkFits(toPlain(quantity));
+  return withDiscount({ ...line, qty: toPlain(quantity) }, line.discount, currency);
+};
+
+const newLine = (id, { product, unitPrice, stockQty, lot, expiry }) => ({
+  id,
+  productId: product.id,
+  name: product.name,
+  sku: product.sku,
+  unit: product.unit ?? undefined,
+  unitPrice: unitPrice ?? product.price,
+  taxRate: product.taxRate,
+  stockQty: stockQty ?? undefined,
+  lot: lot ?? undefined,
+  expiry: expiry ?? undefined,
+  discount: null,
+});
+
+// Each weighing stays a line of its own, and a marked-down piece does not mark down the next one.
+const canJoin = (line, added) =>
+  line.productId === added.productId &&
+  line.unitPrice === added.unitPrice &&
+  line.taxRate === added.taxRate &&
+  line.lot === added.lot &&
+  line.expiry === added.expiry &&
+  line.unit !== 'kg' &&
+  !line.discount &&
+  !isPriceLabel(line) &&
+  !isPriceLabel(added);
+
+/** The cart with an item as its last line: a new one, or the same goods' line with a larger quantity. */
+export const withItem = (cart, item, id, currency) => {
+  if (!item.product.active) {
+    throw new Refusal('not_for_sale', 'This product is no longer sold', { name: item.product.name });
+  }
+  const added = withQuantity(newLine(id, item), item.qty ?? '1', currency);
+  const same = cart.lines.find((line) => canJoin(line, added));
+  const last = same ? withQuantity(same, new Decimal(same.qty).plus(added.qty), currency) : added;
+  return { ...cart, lines: [...cart.lines.filter((line) => line !== same), last] };
+};
+
+/** What the activity log keeps of a line. */
+export const describeLine = ({ productId, name, qty, unitPrice }) => ({ productId, name, qty, unitPrice });

@@ -1,0 +1,108 @@
+import { acceptTender, LIMITS, Refusal } from '../../../../rules/index.js';
+import { requestCartRefund } from '../cards/refunds.js';
+import { bookSale } from './bookSale.js';
+import { checkFits, emptyCart } from './figures.js';
+
+/** Why a card can't be taken now, as a refusal code; null when it can. */
+export const cardObstacle = (store, online) => {
+  if (!['standalone', 'linked'].includes(store.cardMode)) return 'card_not_set_up';
+  return online ? null : 'card_offline';
+};
+
+const describePayment = ({ id, method, amount, terminalRef, reference, approval }) => ({
+  paymentId: id,
+  method,
+  amount,
+  reference: terminalRef ?? reference,
+  approverId: approval?.approverId,
+});
+
+const checkPayable = ({ cart, toApprove }) => {
+  if (cart.lines.length === 0) throw new Refusal('cart_empty', 'The cart is empty');
+  if (toApprove) throw new Refusal('discount_needs_pin', 'A discount needs a manager’s PIN', { subject: toApprove });
+};
+
+/** The cart's actions on money. Each answers `{ payment?, sale? }`, with the sale once it is paid in full. */
+export const tenderActions = (data, { state, inTurn, commit, price, store, newId }) => {
+  // A second tap was aimed at a cart or a balance that the first one has since changed, so it does nothing.
+  const once = (action) => {
+    const seen = state.getState().cart;
+    return inTurn((now) => (now.cart.id === seen.id && now.cart.payments === seen.payments ? action(now) : {}));
+  };
+
+  const commitPayment = (cart, payment) =>
+    commit(async (op) => {
+      const figures = price(cart);
+      if (payment && (payment.method === 'card' || !figures.settlement.isPaid)) {
+        op.audit(`payment.${payment.status}`, 'sale', cart.id, describePayment(payment));
+      }
+      if (!figures.settlement.isPaid) return { cart, result: { payment } };
+      const sale = await bookSale(op, cart, figures);
+      return { cart: emptyCart(newId()), result: { payment, sale } };
+    });
+
+  const take = (tender, fields) =>
+    once((now) => {
+      checkPayable(now);
+      const { cart, settlement } = now;
+      const { amount } = acceptTender(settlement, tender, store().currency);
+      checkFits(amount);
+      const payment = { id: newId(), saleId: cart.id, method: tender.method, amount, ...fields };
+      const next = { ...cart, payments: [...cart.payments, payment] };
+      // The last place is kept for the tender that finishes the sale.
+      if (next.payments.length >= LIMITS.paymentsPerSale && !price(next).settlement.isPaid) {
+        throw new Refusal('too_many_tenders', 'Pay all that remains with one tender');
+      }
+      return commitPayment(next, payment);
+    });
+
+  const requireCard = () => {
+    const obstacle = cardObstacle(store(), data.sync.state.getState().online);
+    if (obstacle) throw new Refusal(obstacle);
+  };
+
+  return {
+    /** `amount` is what the customer handed over. */
+    payCash: (amount) => take({ method: 'cash', amount }, { status: 'approved' }),
+
+    payVoucher: (amount, reference) =>
+      take({ method: 'voucher', amount, reference }, { status: 'approved', reference: reference?.trim() }),
+
+    /** Saves a pending card payment. Only then may its id go to the terminal; `settleCard` takes the outcome. */
+    startCard: async (amount) => {
+      requireCard();
+      return take({ method: 'card', amount }, { status: 'pending' });
+    },
+
+    /** Takes a card's final state from the terminal, or from a slip. A state that is known already does nothing. */
+    settleCard: ({ id, status, terminalRef, approval }) =>
+      inTurn(({ cart }) => {
+        const pending = cart.payments.find((payment) => payment.id === id && payment.status === 'pending');
+        if (!pending || status === 'pending') return {};
+        const payment = { ...pending, status, terminalRef: terminalRef || undefined, approval: approval ?? undefined };
+        const payments = cart.payments.map((each) => (each === pending ? payment : each));
+        return commitPayment({ ...cart, payments }, payment);
+      }),
+
+    /** Finishes a sale that needs no tender, such as one given away. */
+    complete: () =>
+      once((now) => {
+        checkPayable(now);
+        if (!now.settlement.isPaid) throw new Refusal('sale_unpaid', 'The sale is not paid in full');
+        return commitPayment(now.cart);
+      }),
+
+    /** Hands a tender back. For a card, that is a refund request. */
+    removePayment: (paymentId) =>
+      inTurn(async ({ cart, settlement }) => {
+        const payment = cart.payments.find(({ id, status }) => id === paymentId && status === 'approved');
+        if (!payment) return;
+        if (settlement.isPending) throw new Refusal('tender_pending', 'A card payment is still pending');
+        await commit(async (op) => {
+          op.audit('payment.removed', 'sale', cart.id, describePayment(payment));
+          await requestCartRefund(op, { saleId: cart.id, payments: [payment] });
+          return { cart: { ...cart, payments: cart.payments.filter((each) => each !== payment) } };
+        });
+      }),
+  };
+};

@@ -1,0 +1,39 @@
+import { Decimal, sum, toAmount, toPlain } from '../decimal.js';
+import { LEDGER_KINDS, ledgerFigures, TENDERS } from '../ledger.js';
+
+/**
+ * The figures of an X or a Z report, from a till session's ledger `entries` (`{ kind, record }`) and cash `moves`.
+ * Cancellations and returns are negative throughout. The tenders add up to `total + cashRounding`.
+ */
+export const tillFigures = ({ currency, entries, moves }) => {
+  const add = (rows, pick) => toAmount(sum(rows.map(pick)), currency);
+  const booked = entries.map(({ kind, record }) => ({ kind, ...ledgerFigures(kind, record) }));
+  const ofKind = (rows, wanted) => rows.filter(({ kind }) => kind === wanted);
+
+  const taxRows = booked.flatMap(({ taxes }) => taxes);
+  const rates = [...new Set(taxRows.map(({ rate }) => toPlain(rate)))].sort((a, b) => new Decimal(a).cmp(b));
+  const tenders = Object.fromEntries(TENDERS.map((method) => [method, add(booked, (row) => row.tenders[method])]));
+  const [float, cashIn, cashOut] = ['float', 'in', 'out'].map((kind) =>
+    add(ofKind(moves, kind), ({ amount }) => amount),
+  );
+
+  return {
+    kinds: Object.fromEntries(
+      LEDGER_KINDS.map((kind) => {
+        const rows = ofKind(booked, kind);
+        return [kind, { count: rows.length, total: add(rows, ({ total }) => total) }];
+      }),
+    ),
+    total: add(booked, ({ total }) => total),
+    cashRounding: add(booked, ({ cashRounding }) => cashRounding),
+    tenders,
+    taxes: rates.map((rate) => {
+      const rows = taxRows.filter((row) => toPlain(row.rate) === rate);
+      return { rate, net: add(rows, ({ net }) => net), tax: add(rows, ({ tax }) => tax) };
+    }),
+    float,
+    cashIn,
+    cashOut,
+    expectedCash: toAmount(sum([float, cashIn, tenders.cash]).minus(cashOut), currency),
+  };
+};
