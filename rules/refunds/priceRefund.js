@@ -8,7 +8,7 @@ const priceLine = (sale, share, earlier, { saleLine, qty, restock }) => {
   const sold = sale.lines[saleLine];
   const backQty = sum([qty, ...earlier.map((line) => line.qty)]);
   const owed = (whole, field) => {
-    const running = backQty.gte(sold.qty) ? whole : whole.times(backQty).div(sold.qty);
+    const running = backQty.gte(sold.qty) ? whole : new Decimal(whole).times(backQty).div(sold.qty);
     const rest = new Decimal(toAmount(running, sale.currency)).minus(
       sum(earlier.map((line) => line[field] ?? 0)),
     );

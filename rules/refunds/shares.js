@@ -1,29 +1,8 @@
-import { Decimal, fromMinor, sum, toMinor, toPlain } from '../decimal.js';
+import { Decimal, sum, toPlain } from '../decimal.js';
+import { spreadAmount } from '../money/index.js';
 
-/** Splits an amount in proportion to weights, by largest remainder, so that the parts add up to it. */
-const split = (amount, weights, currency) => {
-  const whole = sum(weights);
-  if (whole.eq(0))
-    return split(
-      amount,
-      weights.map(() => new Decimal(1)),
-      currency,
-    );
-  const minor = toMinor(amount, currency);
-  const parts = weights.map((weight) => {
-    const scaled = weight.times(minor);
-    const rest = scaled.mod(whole);
-    return { minor: scaled.minus(rest).div(whole).toNumber(), rest };
-  });
-  const spare = minor - parts.reduce((total, part) => total + part.minor, 0);
-  for (const part of [...parts].sort((a, b) => b.rest.cmp(a.rest)).slice(0, spare)) part.minor += 1;
-  return parts.map((part) => new Decimal(fromMinor(part.minor, currency)));
-};
-
-const weightOf = ({ qty, unitPrice, lineDiscount }) => {
-  const value = new Decimal(qty).times(unitPrice).minus(lineDiscount ?? 0);
-  return value.gt(0) ? value : new Decimal(0);
-};
+const weightOf = ({ qty, unitPrice, lineDiscount }) =>
+  new Decimal(qty).times(unitPrice).minus(lineDiscount ?? 0);
 
 // Another system's tax table may not fit its lines or its total. Its lines then share the total as one group.
 const taxGroups = (sale) => {
@@ -47,8 +26,8 @@ export const paidShares = (sale) => {
   const shares = [];
   for (const { rate, paid, tax, places } of taxGroups(sale)) {
     const weights = places.map((place) => weightOf(sale.lines[place]));
-    const paidParts = split(paid, weights, sale.currency);
-    const taxParts = split(tax, paidParts, sale.currency);
+    const paidParts = spreadAmount(paid, weights, sale.currency);
+    const taxParts = spreadAmount(tax, paidParts, sale.currency);
     places.forEach((place, at) => (shares[place] = { rate, paid: paidParts[at], tax: taxParts[at] }));
   }
   return shares;
