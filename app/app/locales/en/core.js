@@ -1,1 +1,32 @@
-export default {};
+export default {
+  errors: {
+    offline: 'No connection to the server.',
+    timeout: 'The server took too long to answer.',
+    server_error: 'The server has a problem. It will be tried again.',
+    connection_needed: 'Connection needed',
+    wrong_credentials: 'Wrong credentials',
+    sign_in_locked: 'Too many wrong passwords. Try again in {{seconds}} s.',
+    signed_out: 'Your session has ended. Sign in again: nothing is lost.',
+    forbidden: 'Your account is not allowed to do this.',
+    invalid: 'A value is missing or not valid ({{field}}).',
+    too_large: 'This is too large to send. Split it into smaller parts.',
+    too_deep: 'This record is too deeply nested to send.',
+    database_newer:
+      'The data on this device comes from a newer version. Update the app: nothing was changed.',
+    no_approver: 'No manager of this store has set a PIN yet.',
+    pin_wrong: 'Wrong PIN',
+    pin_locked: 'Too many wrong PINs. Try again in {{seconds}} s.',
+    pin_format: 'A PIN has 6 to 12 digits.',
+    not_resolvable: 'This item can still be sent, so it cannot be set aside.',
+    other_store: 'Switch to the store of this item first.',
+  },
+  audit: {
+    session_signed_in: 'Session opened',
+    session_signed_out: 'Signed out',
+    approval_failed: 'Wrong manager PIN',
+    outbox_resolved: 'Sync conflict resolved',
+    sale_paid: 'Sale paid',
+    sale_cancelled: 'Sale cancelled',
+    sale_returned: 'Goods returned',
+  },
+};

@@ -1,1 +1,32 @@
-export default {};
+export default {
+  errors: {
+    offline: 'Pas de connexion au serveur.',
+    timeout: 'Le serveur met trop de temps à répondre.',
+    server_error: 'Le serveur rencontre un problème. Un nouvel essai suivra.',
+    connection_needed: 'Connexion requise',
+    wrong_credentials: 'Identifiants incorrects',
+    sign_in_locked: 'Trop de mots de passe erronés. Réessayez dans {{seconds}} s.',
+    signed_out: 'Votre session est terminée. Reconnectez-vous : rien n’est perdu.',
+    forbidden: 'Votre compte ne permet pas cette action.',
+    invalid: 'Une valeur est absente ou incorrecte ({{field}}).',
+    too_large: 'C’est trop volumineux pour être envoyé. Faites-le en plusieurs fois.',
+    too_deep: 'Cet enregistrement est trop imbriqué pour être envoyé.',
+    database_newer:
+      'Les données de cet appareil viennent d’une version plus récente. Mettez l’application à jour : rien n’a été modifié.',
+    no_approver: 'Aucun responsable de ce magasin n’a encore de code PIN.',
+    pin_wrong: 'Code PIN incorrect',
+    pin_locked: 'Trop de codes erronés. Réessayez dans {{seconds}} s.',
+    pin_format: 'Un code PIN compte 6 à 12 chiffres.',
+    not_resolvable: 'Cet élément peut encore être envoyé : il ne peut pas être écarté.',
+    other_store: 'Passez d’abord sur le magasin de cet élément.',
+  },
+  audit: {
+    session_signed_in: 'Session ouverte',
+    session_signed_out: 'Déconnexion',
+    approval_failed: 'Code PIN responsable incorrect',
+    outbox_resolved: 'Conflit de synchronisation résolu',
+    sale_paid: 'Vente encaissée',
+    sale_cancelled: 'Vente annulée',
+    sale_returned: 'Retour de marchandise',
+  },
+};

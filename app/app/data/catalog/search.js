@@ -1,0 +1,51 @@
+import { LIMITS } from '../../../../rules/index.js';
+import { productOf } from './products.js';
+import { foldWords } from './words.js';
+
+const RESULTS = 40;
+const MOST_WORDS = 8;
+// Counting further than this costs more than a poor choice of word does.
+const COUNTED_MATCHES = 3000;
+
+const prefixRange = (prefix) => [prefix, `${prefix}\u{10ffff}`];
+
+const rarestOf = async (db, words) => {
+  if (words.length === 1) return words[0];
+  const count = `(SELECT count(*) FROM (SELECT 1 FROM product_words WHERE word BETWEEN ? AND ? LIMIT ${COUNTED_MATCHES}))`;
+  const counts = await db.get(
+    `SELECT ${words.map((_, index) => `${count} AS n${index}`).join(', ')}`,
+    words.flatMap(prefixRange),
+  );
+  const ranked = words.map((word, index) => ({ word, matches: counts[`n${index}`] }));
+  return ranked.sort((a, b) => a.matches - b.matches || b.word.length - a.word.length)[0].word;
+};
+
+/** Products whose name or SKU has a word starting with each typed word, or whose barcode starts with the text. */
+export const searchProducts = async ({ db, storeId }, text, { includeInactive = false } = {}) => {
+  const typed = text.trim().slice(0, LIMITS.nameLength);
+  const words = foldWords(typed).slice(0, MOST_WORDS);
+  if (words.length === 0) return [];
+
+  const matching = (table, column, more) =>
+    `SELECT * FROM (SELECT DISTINCT key FROM ${table} CROSS JOIN products ON key = product_key
+     WHERE ${column} BETWEEN ? AND ? AND store_id = ? ${includeInactive ? '' : 'AND active'} ${more} LIMIT ${RESULTS})`;
+  const rows = await db.all(
+    `SELECT words, product FROM products WHERE key IN (
+       ${matching('product_words', 'word', 'AND instr(words, ?) '.repeat(words.length))}
+       UNION ${matching('product_codes', 'code', '')})`,
+    [
+      ...prefixRange(await rarestOf(db, words)),
+      storeId(),
+      ...words.map((word) => ` ${word}`),
+      ...prefixRange(typed),
+      storeId(),
+    ],
+  );
+
+  // Names that begin with what was typed come first; folded words sort without the cost of a collator.
+  const rank = (row) => `${row.words.startsWith(` ${words[0]}`) ? 0 : 1}${row.words}`;
+  return rows
+    .sort((a, b) => (rank(a) < rank(b) ? -1 : 1))
+    .slice(0, RESULTS)
+    .map(productOf);
+};

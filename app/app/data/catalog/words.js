@@ -1,0 +1,11 @@
+const LIGATURES = { œ: 'oe', æ: 'ae', ß: 'ss' };
+const WORD = /[a-z0-9\u00c0-\u1fff\u3040-\uffff]+/g;
+
+/** The words of a text as search sees them: lower case, with no accents or punctuation. */
+export const foldWords = (text) =>
+  text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[œæß]/g, (letter) => LIGATURES[letter])
+    .match(WORD) ?? [];

@@ -1,0 +1,86 @@
+import { sha256Hex } from '../../../rules/index.js';
+import { openClock } from './clock.js';
+import { createDatabase } from './db/database.js';
+import { readMeta, writeMeta } from './db/meta.js';
+import { migrate } from './db/migrate.js';
+import { runOperation } from './operation.js';
+import { forgetOldAcknowledgements } from './outbox/queue.js';
+import { upkeep } from './receipts/upkeep.js';
+import { openSession } from './session/session.js';
+import { createApi } from './sync/api.js';
+import { openSync } from './sync/sync.js';
+
+// No I, L, O or U: these are read aloud and typed from paper.
+const CODE_LETTERS = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+
+// From the device's own id, so that tills need no server to keep their receipt numbers apart.
+const tillCodeOf = (deviceId) =>
+  sha256Hex(deviceId)
+    .slice(0, 10)
+    .replace(/../g, (byte) => CODE_LETTERS[parseInt(byte, 16) % CODE_LETTERS.length]);
+
+const identify = (db, newId) =>
+  db.transaction(async (tx) => {
+    const known = await readMeta(tx, 'deviceId');
+    const deviceId = known ?? newId();
+    if (!known) await writeMeta(tx, 'deviceId', deviceId);
+    return deviceId;
+  });
+
+/**
+ * Opens everything that a device knows. The platform is passed in, so that a test can drive it:
+ * `driver` is one SQLite connection, `vault` is secure storage, and `transport` reaches the server.
+ */
+export const openData = async ({
+  driver,
+  vault,
+  transport,
+  newId,
+  wallClock = Date.now,
+  monotonicClock = () => performance.now(),
+  random = Math.random,
+  onError = console.error,
+}) => {
+  // A sale is on disk before it shows as paid, and an erased email leaves no bytes behind.
+  await driver.exec('PRAGMA synchronous = FULL; PRAGMA secure_delete = ON');
+  const db = createDatabase(driver);
+  await migrate(db);
+  const deviceId = await identify(db, newId);
+  const clock = await openClock(db, { wallClock, monotonicClock });
+
+  const data = {
+    db,
+    vault,
+    clock,
+    newId,
+    deviceId,
+    tillCode: tillCodeOf(deviceId),
+    storeId: () => data.session.state.getState().store?.id ?? null,
+    operate: async (work) => {
+      await data.session.checkExpiry();
+      return runOperation(data, data.session.state.getState(), work);
+    },
+    api: createApi({
+      transport,
+      clock,
+      getToken: () => data.session.token(),
+      onRejectedToken: (token) => data.session.rejectToken(token),
+      onReach: (online) =>
+        online === data.sync.state.getState().online || data.sync.state.setState({ online }),
+    }),
+    close: async () => {
+      await data.sync.stop();
+      await db.close();
+    },
+  };
+  data.session = await openSession(data);
+  data.sync = await openSync(data, { random, onError });
+  // Only the server's word on the date may throw away what a restored server would need.
+  const unsubscribe = data.sync.state.subscribe(({ progress }) => {
+    if (progress < 1) return;
+    unsubscribe();
+    forgetOldAcknowledgements(data).catch(onError);
+  });
+  await upkeep(data);
+  return data;
+};

@@ -1,0 +1,42 @@
+import { sha256Hex, stretch, STRETCH_ROUNDS, verifierOf } from '../../../../rules/index.js';
+
+// Secure storage takes few characters in a key and little in a value, so only the secrets go there.
+const vaultKey = (userId) => `account.${sha256Hex(userId)}`;
+
+const nameKey = (username) => username.trim().toLowerCase();
+
+/** The people who signed in online on this device, with what it takes to let them in again offline. */
+export const createAccounts = ({ db, vault, newId }) => {
+  const forget = async (userId) => {
+    await db.run('DELETE FROM accounts WHERE user_id = ?', [userId]);
+    await vault.remove(vaultKey(userId));
+  };
+
+  const load = async (column, value) => {
+    const row = await db.get(`SELECT * FROM accounts WHERE ${column} = ?`, [value]);
+    const secrets = row && (await vault.get(vaultKey(row.user_id)));
+    return secrets ? { user: JSON.parse(row.user), expiresMs: row.expires_ms, ...JSON.parse(secrets) } : null;
+  };
+
+  return {
+    forget,
+    byUserId: (userId) => load('user_id', userId),
+    byUsername: (username) => load('username', nameKey(username)),
+    users: async () => (await db.all('SELECT user FROM accounts')).map(({ user }) => JSON.parse(user)),
+    hasPassword: async (account, password) =>
+      verifierOf(await stretch(password, account)) === account.verifier,
+    updateUser: (user) =>
+      db.run('UPDATE accounts SET user = ? WHERE user_id = ?', [JSON.stringify(user), user.id]),
+
+    remember: async ({ username, password, token, user, expiresMs }) => {
+      const recipe = { salt: newId(), rounds: STRETCH_ROUNDS };
+      const verifier = verifierOf(await stretch(password, recipe));
+      await vault.set(vaultKey(user.id), JSON.stringify({ token, ...recipe, verifier }));
+      await db.run(
+        'INSERT OR REPLACE INTO accounts (user_id, username, user, expires_ms) VALUES (?, ?, ?, ?)',
+        [user.id, nameKey(username), JSON.stringify(user), expiresMs],
+      );
+      return { user, token, expiresMs };
+    },
+  };
+};

@@ -1,0 +1,33 @@
+import { toMilli } from '../../../../rules/index.js';
+import { IN_LIST, insertRows } from '../db/bulk.js';
+
+const COLUMNS = ['item_id', 'store_id', 'product_id', 'location_id', 'qty_milli', 'at'];
+
+export const addMovements = async (tx, item, movements, at) => {
+  if (movements.length === 0) return;
+  const rows = movements.map(({ productId, locationId, qty }) => [
+    item.id,
+    item.storeId,
+    productId,
+    locationId,
+    toMilli(qty),
+    at,
+  ]);
+  await insertRows(tx, 'movements', COLUMNS, rows);
+  tx.touch('stock');
+};
+
+export const dropMovements = async (tx, itemIds) => {
+  await tx.run(`DELETE FROM movements WHERE item_id ${IN_LIST}`, [JSON.stringify(itemIds)]);
+  tx.touch('stock');
+};
+
+/** Levels read up to `seq` hold every item acknowledged by then, even one that moved nothing on the server. */
+export const dropAcknowledgedMovements = async (tx, storeId, seq) => {
+  const dropped = await tx.all(
+    `DELETE FROM movements WHERE store_id = ?
+       AND (SELECT acknowledged_seq FROM outbox WHERE outbox.id = item_id) <= ? RETURNING 1`,
+    [storeId, seq],
+  );
+  if (dropped.length > 0) tx.touch('stock');
+};

@@ -1,0 +1,68 @@
+import { dropAcknowledgedMovements } from '../stock/movements.js';
+import { acknowledgedHeader, readCursors, seqOf, updateCursors } from './cursors.js';
+import { FEEDS } from './feeds.js';
+import { recoverFromRestore } from './restore.js';
+
+const applyPage = async (data, storeId, since, page) => {
+  // Another pull, or a restore, may have moved the cursor while this page was on its way.
+  const isNext = async (db) => (await readCursors(db, storeId)).since === since;
+  if (!(await isNext(data.db))) return false;
+  for (const store of page.stores ?? []) await data.session.updateStore(store);
+
+  return data.db.transaction(async (tx) => {
+    if (!(await isNext(tx))) return false;
+    for (const [key, { apply }] of FEEDS) {
+      if (page[key]?.length > 0) await apply(tx, storeId, page[key]);
+    }
+    if (page.hasMore) {
+      await updateCursors(tx, storeId, { since: page.cursor });
+      return true;
+    }
+    if ((await readCursors(tx, storeId)).sweeping) {
+      for (const [, { sweep }] of FEEDS) await sweep?.(tx, storeId);
+    }
+    await dropAcknowledgedMovements(tx, storeId, seqOf(page.cursor));
+    const lastSyncAt = new Date(data.clock.now()).toISOString();
+    await updateCursors(tx, storeId, { since: page.cursor, catalogReady: true, sweeping: false, lastSyncAt });
+    return true;
+  });
+};
+
+/**
+ * Reads a store's feed to its end. Each page commits with its cursor, so a download resumes where it stopped.
+ * With `waitSeconds`, the server holds the first answer until there is news.
+ */
+export const pullFeed = async (data, storeId, { waitSeconds, signal, onProgress }) => {
+  const cursors = await readCursors(data.db, storeId);
+  const ask = (since, wait) =>
+    data
+      .api({
+        url: `/stores/${encodeURIComponent(storeId)}/catalog`,
+        params: { since: since ?? undefined, wait },
+        headers: acknowledgedHeader(cursors),
+        signal,
+      })
+      .then(
+        (page) => ({ page }),
+        (error) => ({ error }),
+      );
+
+  let { since } = cursors;
+  let answer = ask(since, waitSeconds);
+  for (;;) {
+    const { page, error } = await answer;
+    if (error?.code === 'server_restored') {
+      await recoverFromRestore(data, storeId, { ...cursors, since });
+      break;
+    }
+    if (error) throw error;
+    if (page.cursor === since) return;
+    // The next page travels while this one is written.
+    if (page.hasMore) answer = ask(page.cursor);
+    if (!(await applyPage(data, storeId, since, page))) break;
+    if (!page.hasMore) return;
+    since = page.cursor;
+    onProgress(seqOf(since) / (seqOf(since) + page.remaining));
+  }
+  await pullFeed(data, storeId, { signal, onProgress });
+};
