@@ -1,0 +1,58 @@
+import { Mutex } from 'async-mutex';
+
+/** The layer of every screen. Each open dialog is a layer above it, with a higher `order`. */
+export const SCREENS = { order: 0 };
+
+/**
+ * Hands scans from every source, and a person's keys, to whoever is in front.
+ * A listener is `{layer, isActive(), handle(...)}`.
+ */
+export const createScanStream = ({ onRefused, onError }) => {
+  const layers = new Set([SCREENS]);
+  const scanListeners = new Map();
+  const keyListeners = new Set();
+
+  const frontOf = (candidates) =>
+    candidates.reduce((front, layer) => (layer.order > front.order ? layer : front));
+  const activeIn = (layer, listeners) =>
+    [...listeners].filter((each) => each.layer === layer && each.isActive());
+  const front = () => frontOf([...layers]);
+
+  return {
+    front,
+
+    open(layer) {
+      layers.add(layer);
+      return () => layers.delete(layer);
+    },
+
+    onScan(listener) {
+      // A queue for each listener, so that one which waits for a dialog doesn't hold up that dialog's scans.
+      scanListeners.set(listener, new Mutex());
+      return () => scanListeners.delete(listener);
+    },
+
+    onKey(listener) {
+      keyListeners.add(listener);
+      return () => keyListeners.delete(listener);
+    },
+
+    /** A scan belongs to whoever was in front when it was made, however long it then waits for its turn. */
+    async scan(text, source) {
+      const layer = frontOf([...layers].filter((each) => !each.passesScans));
+      const listener = activeIn(layer, scanListeners.keys()).pop();
+      if (!listener) return onRefused();
+      return scanListeners
+        .get(listener)
+        .runExclusive(() => (scanListeners.has(listener) ? listener.handle(text, source) : onRefused()))
+        .catch(onError);
+    },
+
+    /** Says whether anyone listened. */
+    type(key) {
+      const listeners = activeIn(front(), keyListeners);
+      listeners.forEach((listener) => listener.handle(key));
+      return listeners.length > 0;
+    },
+  };
+};

@@ -1,0 +1,116 @@
+// Bluetooth Classic serial links, shared by the reader and the printer.
+import { Mutex } from 'async-mutex';
+import { Linking, PermissionsAndroid, Platform } from 'react-native';
+import Classic from 'react-native-bluetooth-classic';
+import { Refusal } from '../../../../rules/index.js';
+
+const IS_ANDROID = Platform.OS === 'android';
+// Before Android 12 the permission comes with the install. iOS asks by itself at the first call.
+const mustAsk = () => IS_ANDROID && Platform.Version >= 31;
+const CONNECT = 'android.permission.BLUETOOTH_CONNECT';
+
+// With no delimiter the library hands over bytes as they come, whatever suffix the reader sends.
+// iOS crashes on a charset's name, and wants Core Foundation's number for Latin-1.
+const OPTIONS = { delimiter: '', charset: IS_ANDROID ? 'ISO-8859-1' : 0x0201 };
+
+// iOS drops what its stream has no room for, and a small printer's buffer overflows just as silently.
+const CHUNK_BYTES = 128;
+const CHUNK_PAUSE_MS = 20;
+const IOS_READ_MS = 40;
+
+const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+
+const queues = new Map();
+
+// Android rejects a second attempt to connect while one is under way, and two writes must not interleave.
+const inTurn = (address, work) => {
+  if (!queues.has(address)) queues.set(address, new Mutex());
+  return queues.get(address).runExclusive(work);
+};
+
+const hasAccess = async () => !mustAsk() || PermissionsAndroid.check(CONNECT);
+
+// Android throws a SecurityException, which ends the app, at a call made without the permission.
+const whenReady = async (work) => {
+  if (!(await hasAccess())) throw new Refusal('bluetooth_denied');
+  if (!(await Classic.isBluetoothEnabled())) throw new Refusal('bluetooth_off');
+  try {
+    return await work();
+  } catch (error) {
+    throw new Refusal('bluetooth_unreachable', error.message);
+  }
+};
+
+// Both platforms reject when there is no link, which is the state that was asked for.
+const close = (address) => Classic.disconnectFromDevice(address).catch(() => false);
+
+const writeChunks = async (address, bytes) => {
+  for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
+    const chunk = bytes.slice(start, start + CHUNK_BYTES);
+    if (!(await Classic.writeToDevice(address, chunk))) throw new Error('The link has no output stream');
+    await pause(CHUNK_PAUSE_MS);
+  }
+};
+
+const listenOnAndroid = (address, onText) => {
+  const subscription = Classic.onDeviceRead(address, ({ data }) => onText(data));
+  return () => subscription.remove();
+};
+
+// With no delimiter, a read listener makes iOS loop for ever. Asking for what has arrived is safe.
+const listenOnIos = (address, onText) => {
+  const read = async () => {
+    // A lost link rejects; whoever listens finds that out from isConnected.
+    const text = await Classic.readFromDevice(address).catch(() => '');
+    if (text) onText(text);
+  };
+  const timer = setInterval(read, IOS_READ_MS);
+  return () => clearInterval(timer);
+};
+
+/** Failures are the refusals `bluetooth_denied`, `bluetooth_off` and `bluetooth_unreachable`. */
+export const bluetooth = {
+  supported: true,
+
+  hasAccess,
+
+  /** 'granted', 'denied', or 'never_ask_again' when only the system's settings can grant it. */
+  requestAccess: async () => (mustAsk() ? PermissionsAndroid.request(CONNECT) : 'granted'),
+
+  isOn: () => Classic.isBluetoothEnabled(),
+
+  /** Android asks in a dialog of its own, and rejects on a no. iOS leaves it to the settings. */
+  switchOn: () =>
+    IS_ANDROID ? Classic.requestBluetoothEnabled().catch(() => false) : Linking.openSettings(),
+
+  openSettings: () => (IS_ANDROID ? Classic.openBluetoothSettings() : Linking.openSettings()),
+
+  /** Paired devices only: looking for others would need the location permission. */
+  listPaired: () =>
+    whenReady(async () =>
+      (await Classic.getBondedDevices()).map(({ address, name }) => ({ address, name: name || address })),
+    ),
+
+  connect: (address) => inTurn(address, () => whenReady(() => Classic.connectToDevice(address, OPTIONS))),
+
+  disconnect: (address) => inTurn(address, () => close(address)),
+
+  isConnected: (address) => Classic.isDeviceConnected(address).catch(() => false),
+
+  /** Call it once connected, and again after each new connection. Returns the function that stops it. */
+  listen: IS_ANDROID ? listenOnAndroid : listenOnIos,
+
+  /** Connects if need be. A failed write closes the link, so that the next one starts afresh. */
+  write: (address, bytes) =>
+    inTurn(address, () =>
+      whenReady(async () => {
+        await Classic.connectToDevice(address, OPTIONS);
+        try {
+          await writeChunks(address, bytes);
+        } catch (error) {
+          await close(address);
+          throw error;
+        }
+      }),
+    ),
+};

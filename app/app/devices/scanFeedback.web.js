@@ -1,0 +1,21 @@
+import { Asset } from 'expo-asset';
+import accepted from '../../assets/sounds/accepted.wav';
+import refused from '../../assets/sounds/refused.wav';
+
+const VIBRATIONS_MS = { accepted: [30], refused: [120, 60, 120] };
+
+const load = (sound) => new Audio(Asset.fromModule(sound).uri);
+const players = { accepted: load(accepted), refused: load(refused) };
+
+/**
+ * One high beep for 'accepted', two low ones for 'refused'. A browser refuses sound until the page has been
+ * touched, and expo-audio leaves that rejection unhandled, so the page's own player is used.
+ */
+export const scanFeedback = (outcome) => {
+  // After the frame that shows the scan.
+  setTimeout(() => {
+    players[outcome].currentTime = 0;
+    Promise.allSettled([players[outcome].play()]);
+    navigator.vibrate?.(VIBRATIONS_MS[outcome]);
+  });
+};

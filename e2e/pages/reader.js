@@ -1,0 +1,26 @@
+/**
+ * A barcode reader that acts as a keyboard. Like a real one it doesn't wait for the page between keys, so a busy
+ * machine can't make it look like a person typing.
+ */
+const NAMED = { Enter: { windowsVirtualKeyCode: 13, text: '\r' }, Tab: { windowsVirtualKeyCode: 9 } };
+
+const eventsOf = (key) => [
+  { type: 'keyDown', key, ...(NAMED[key] ? { code: key, ...NAMED[key] } : { text: key }) },
+  { type: 'keyUp', key },
+];
+
+/** Scans each of `codes`, `apartMs` apart. `suffix` is the list of keys that the reader sends after a code. */
+export const scanAll = async (page, codes, { suffix = ['Enter'], apartMs = 20 } = {}) => {
+  const session = await page.context().newCDPSession(page);
+  const sent = [];
+  for (const code of codes) {
+    const timestamp = Date.now() / 1000;
+    const events = [...code, ...suffix].flatMap(eventsOf);
+    sent.push(...events.map((event) => session.send('Input.dispatchKeyEvent', { ...event, timestamp })));
+    await new Promise((resolve) => setTimeout(resolve, apartMs));
+  }
+  await Promise.all(sent);
+  await session.detach();
+};
+
+export const scan = (page, code, options) => scanAll(page, [code], options);
