@@ -3,6 +3,7 @@ import { useLayoutEffect, useState } from 'react';
 import { LayerContext, useOpenLayers } from '../hooks/useIsFront';
 import DialogCard from './DialogCard';
 import Overlay from './Overlay';
+import ScanLayer from './scan/ScanLayer';
 
 let lastLayer = 0;
 
@@ -10,7 +11,7 @@ let lastLayer = 0;
  * A card over the screen for as long as it is mounted. Without `onClose` it can't be dismissed.
  * On a phone its children are drawn at the screen's root, so provide a context of your own inside it.
  */
-const Dialog = ({ title, onClose, wide = false, scroll = true, ...card }) => {
+const Dialog = ({ title, onClose, wide = false, scroll = true, onScan, onTypedKey, passScans, ...card }) => {
   const [layer] = useState(() => ++lastLayer);
   const focused = useIsFocused();
 
@@ -25,7 +26,9 @@ const Dialog = ({ title, onClose, wide = false, scroll = true, ...card }) => {
   return (
     <Overlay layer={layer} label={title} onClose={onClose}>
       <LayerContext value={layer}>
-        <DialogCard title={title} onClose={onClose} wide={wide} scroll={scroll} {...card} />
+        <ScanLayer onScan={onScan} onTypedKey={onTypedKey} passScans={passScans}>
+          <DialogCard title={title} onClose={onClose} wide={wide} scroll={scroll} {...card} />
+        </ScanLayer>
       </LayerContext>
     </Overlay>
   );

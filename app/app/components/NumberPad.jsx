@@ -2,6 +2,7 @@ import { useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, Text, View } from 'react-native';
 import { useFormat } from '../hooks/useFormat';
+import { useTypedKeys } from '../hooks/useTypedKeys';
 import Icon from './Icon';
 import { pressKey } from './pressKey';
 
@@ -42,6 +43,7 @@ const NumberPad = ({
     typed.current = next;
     return onChange(next);
   };
+  useTypedKeys(handleKey);
 
   return (
     <View className="gap-2">

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Text, TextInput, View } from 'react-native';
 import colors from '../colors.json';
+import { useScanGuard } from '../hooks/useScanGuard';
 
 const NO_OUTLINE = { outlineStyle: 'solid', outlineWidth: 0 };
 
@@ -13,9 +14,13 @@ const TextField = ({
   className = '',
   onFocus,
   onBlur,
+  value,
+  onChangeText,
+  onSubmitEditing,
   ...input
 }) => {
   const [focused, setFocused] = useState(false);
+  const guard = useScanGuard({ value, onChangeText, onSubmitEditing });
   const restingBorder = focused ? 'border-brand' : 'border-edge';
 
   const handleFocus = (event) => {
@@ -42,6 +47,7 @@ const TextField = ({
           style={NO_OUTLINE}
           className="min-h-12 min-w-0 flex-1 px-3 py-2 text-[1rem] text-ink"
           {...input}
+          {...guard}
         />
         {trailing}
       </View>

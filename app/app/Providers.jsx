@@ -1,0 +1,34 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import colors from './colors.json';
+import { DataContext } from './hooks/useData';
+
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.surface } };
+
+// React Query would pause while the platform says "offline". The database needs no network, and a screen
+// would rather hear at once that the server is out of reach.
+const QUERY_DEFAULTS = {
+  queries: { networkMode: 'always', retry: false },
+  mutations: { networkMode: 'always' },
+};
+
+const Providers = ({ data, children }) => {
+  const [client] = useState(() => new QueryClient({ defaultOptions: QUERY_DEFAULTS }));
+
+  // What one user read from the server is not for the next one.
+  useEffect(
+    () => data.session.state.subscribe(({ user }, before) => before.user && !user && client.clear()),
+    [client, data],
+  );
+
+  return (
+    <DataContext value={data}>
+      <QueryClientProvider client={client}>
+        <NavigationContainer theme={THEME}>{children}</NavigationContainer>
+      </QueryClientProvider>
+    </DataContext>
+  );
+};
+
+export default Providers;

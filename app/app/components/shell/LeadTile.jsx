@@ -1,0 +1,21 @@
+import { Pressable, Text, View } from 'react-native';
+import Icon from '../Icon';
+
+/** The module that this user opens most, as the largest thing on Home. */
+const LeadTile = ({ icon, label, hint, onPress }) => (
+  <Pressable
+    role="button"
+    aria-label={label}
+    onPress={onPress}
+    className="min-h-28 flex-row items-center gap-4 rounded bg-brand p-4 active:bg-brand-dark md:min-h-40 md:p-8"
+  >
+    <Icon name={icon} size={48} tone="surface" />
+    <View className="flex-1">
+      <Text className="text-total font-bold text-surface">{label}</Text>
+      <Text className="text-base text-surface">{hint}</Text>
+    </View>
+    <Icon name="chevron-right" size={32} tone="surface" />
+  </Pressable>
+);
+
+export default LeadTile;

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+import { MAX_ATTEMPTS } from '../../../../rules/index.js';
+import { useErrorText } from '../../hooks/useErrorText';
+import { useFormat } from '../../hooks/useFormat';
+import { useNameOf } from '../../hooks/useNameOf';
+import ActionButton from '../ActionButton';
+import StatusBadge from '../StatusBadge';
+
+const QueueRow = ({ item, canResolve, onRetry, onResolve }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const errorText = useErrorText();
+  const nameOf = useNameOf();
+  const { lastError, failed, resolvable, attempts } = item;
+
+  const advice = () => {
+    if (!failed) return t('sync.attempts', { attempts, most: MAX_ATTEMPTS });
+    if (!resolvable) return t('sync.advice.passing');
+    return canResolve ? t('sync.advice.manager') : t('sync.advice.staff');
+  };
+
+  return (
+    <View className="gap-1 border-b border-line px-4 py-3">
+      <View className="flex-row items-start gap-3">
+        <Text className="flex-1 text-row font-bold text-ink">
+          {[t([`sync.kinds.${item.entityType}`, 'sync.kinds.other']), item.label].filter(Boolean).join(' ')}
+        </Text>
+        <StatusBadge tone={failed ? 'bad' : 'warn'} label={failed ? t('sync.inError') : t('sync.waiting')} />
+      </View>
+      <Text className="text-sm text-muted">{`${format.dateTime(item.createdAt)} · ${nameOf(item.authorId)}`}</Text>
+      {lastError && attempts > 0 && (
+        <>
+          <Text className={`text-base ${failed ? 'text-bad' : 'text-ink'}`}>
+            {errorText({ code: lastError.code, details: { field: lastError.field, ...lastError.details } })}
+          </Text>
+          <Text className="text-sm text-muted">{advice()}</Text>
+        </>
+      )}
+      {failed && (
+        <View className="flex-row flex-wrap justify-end gap-2 pt-1">
+          {resolvable && canResolve && (
+            <ActionButton variant="quiet" label={t('sync.resolve')} onPress={onResolve} />
+          )}
+          <ActionButton variant="secondary" label={t('common.retry')} onPress={onRetry} />
+        </View>
+      )}
+    </View>
+  );
+};
+
+export default QueueRow;

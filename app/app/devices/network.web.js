@@ -1,0 +1,8 @@
+// Where a browser has `navigator.connection`, NetInfo listens to that alone and not to these two events.
+export const watchNetwork = (onChange) => {
+  const report = () => onChange(navigator.onLine);
+  const events = ['online', 'offline'];
+  events.forEach((event) => window.addEventListener(event, report));
+  report();
+  return () => events.forEach((event) => window.removeEventListener(event, report));
+};

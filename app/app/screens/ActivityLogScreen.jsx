@@ -1,0 +1,3 @@
+const ActivityLogScreen = () => null;
+
+export default ActivityLogScreen;

@@ -1,0 +1,3 @@
+const DevicesScreen = () => null;
+
+export default DevicesScreen;

@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { ACCESS, hasRole } from '../../../rules/index.js';
+import ActionButton from '../components/ActionButton';
+import LanguageSwitch from '../components/LanguageSwitch';
+import Notice from '../components/Notice';
+import Screen from '../components/Screen';
+import LeadTile from '../components/shell/LeadTile';
+import ModuleTile from '../components/shell/ModuleTile';
+import SignOutButton from '../components/shell/SignOutButton';
+import { useSession } from '../hooks/useSession';
+import { useWide } from '../hooks/useWide';
+
+// The first one that a user may open leads their Home.
+const MODULES = [
+  { route: 'Till', access: 'till', icon: 'point-of-sale' },
+  { route: 'SalesHistory', access: 'history', icon: 'receipt-long' },
+  { route: 'CashUp', access: 'till', icon: 'payments' },
+  { route: 'Refunds', access: 'history', icon: 'credit-card' },
+  { route: 'ReceivingList', access: 'receiving', icon: 'local-shipping' },
+  { route: 'PickingList', access: 'picking', icon: 'shopping-basket' },
+  { route: 'CountSetup', access: 'counting', icon: 'fact-check' },
+  { route: 'StockLookup', access: 'stock', icon: 'inventory-2' },
+  { route: 'ActivityLog', access: 'management', icon: 'history' },
+  { route: 'SyncCenter', access: 'sync', icon: 'sync' },
+  { route: 'Settings', access: 'settings', icon: 'settings' },
+];
+const LARGE_TEXT = 1.3;
+
+const HomeScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const user = useSession((session) => session.user);
+  const store = useSession((session) => session.store);
+  const severalStores = useSession((session) => session.stores.length > 1);
+  const columns = (useWide() ? 3 : 2) - (useWindowDimensions().fontScale > LARGE_TEXT ? 1 : 0);
+  const [lead, ...others] = MODULES.filter(({ access }) => hasRole(user, ACCESS[access]));
+
+  const tile = ({ route, icon }) => ({
+    icon,
+    label: t(`home.modules.${route}`),
+    onPress: () => navigation.navigate(route),
+  });
+
+  return (
+    <Screen title={store.name} subtitle={user.displayName} scroll>
+      {lead && <LeadTile {...tile(lead)} hint={t(`home.hints.${lead.route}`)} />}
+      <View className="-m-1 flex-row flex-wrap">
+        {others.map((module) => (
+          <View key={module.route} className="p-1" style={{ width: `${Math.floor(1000 / columns) / 10}%` }}>
+            <ModuleTile {...tile(module)} />
+          </View>
+        ))}
+      </View>
+      <View className="grow" />
+      {store.demo && <Notice message={t('home.demo')} />}
+      <View className="flex-row flex-wrap items-center justify-center gap-2 md:justify-between">
+        <LanguageSwitch />
+        {severalStores && (
+          <ActionButton
+            variant="quiet"
+            icon="storefront"
+            label={t('home.switchStore')}
+            onPress={() => navigation.navigate('SwitchStore')}
+          />
+        )}
+        <SignOutButton />
+      </View>
+    </Screen>
+  );
+};
+
+export default HomeScreen;

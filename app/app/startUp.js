@@ -1,0 +1,47 @@
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import { getLocales } from 'expo-localization';
+import { nanoid } from 'nanoid';
+import { AppState } from 'react-native';
+import { openData } from './data/index.js';
+import { createTransport } from './data/sync/transport.js';
+import { watchNetwork } from './devices/network';
+import { getServerUrl } from './devices/server';
+import { openDriver } from './devices/sqlite';
+import { vault } from './devices/vault';
+import { i18n, LANGUAGES } from './locales/index.js';
+import { usePreferences } from './preferences';
+
+// The device's choice comes first, then the account's language, then the system's.
+const applyLanguage = (user) => {
+  const wishes = [
+    usePreferences.getState().language,
+    user?.locale,
+    ...getLocales().map((it) => it.languageCode),
+  ];
+  const language = wishes.find((wish) => LANGUAGES.includes(wish)) ?? 'en';
+  if (language !== i18n.language) i18n.changeLanguage(language);
+};
+
+/** Opens the data layer on this device's hardware, and keeps it syncing for as long as the app lives. */
+export const startUp = async () => {
+  await usePreferences.persist.rehydrate();
+  applyLanguage();
+
+  const [driver] = await Promise.all([openDriver(), MaterialIcons.loadFont()]);
+  const data = await openData({
+    driver,
+    vault,
+    transport: createTransport({ getServerUrl }),
+    newId: () => nanoid(),
+  });
+
+  const followUser = () => applyLanguage(data.session.state.getState().user);
+  followUser();
+  usePreferences.subscribe(followUser);
+  data.session.state.subscribe(followUser);
+
+  watchNetwork((online) => data.sync.setPlatformOnline(online));
+  AppState.addEventListener('change', (state) => state === 'active' && data.sync.wake());
+  data.sync.start();
+  return data;
+};
