@@ -1,3 +1,4 @@
+export { GS } from './gs1Elements.js';
 export { gtinSpellings, hasCheckDigit, withCheckDigit } from './gtin.js';
 export { codeVariants } from './keyboardLayouts.js';
 export { readBarcode } from './readBarcode.js';

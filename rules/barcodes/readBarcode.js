@@ -26,9 +26,7 @@ const readContent = (code, symbology) => {
   // ]E3 is an EAN-13 followed by the add-on of a book or a magazine.
   if (/E3/i.test(symbology) && /^\d{13}(\d{2}|\d{5})$/.test(code))
     return readKey(code.slice(0, 13), symbology);
-  if (symbology === ']E0' && !/^(\d{13}|0\d{7})$/.test(code)) {
-    return /^\d{12}$/.test(code) && hasCheckDigit(code) ? readKey(code, symbology) : MISREAD;
-  }
+  if (symbology === ']E0' && !/^(\d{13}|0\d{7})$/.test(code)) return MISREAD;
   if (/^\(\d{2,4}\)/.test(code)) return readGs1Fields(fromBrackets(code));
   if (GS1_SYMBOLOGY.test(symbology)) return code ? readGs1Fields(fromElementString(code)) : MISREAD;
   if (/^(\d{8}|\d{12,14}|\d{18})$/.test(code)) {
@@ -61,7 +59,8 @@ export const readBarcode = (text) => {
   const trimmed = String(text ?? '').trim();
   if (trimmed.length > LONGEST_CODE) return { code: trimmed.slice(0, LONGEST_CODE) };
   const literal = readLiterally(trimmed);
-  if (hasKey(literal) || literal.misread) return literal;
+  // A wrong layout leaves no digit standing, so a reference such as 2026-001 is never taken for one.
+  if (/\d/.test(trimmed)) return literal;
   // Only a check digit can vouch for another keyboard layout, so words are left as they are.
   const retyped = retypings(trimmed).map(readLiterally);
   return (

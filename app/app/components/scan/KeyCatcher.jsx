@@ -1,30 +1,26 @@
-import { useContext, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { TextInput } from 'react-native';
 import { createCaughtText } from '../../devices/keyboard/caughtText';
-import { ScanLayerContext, scanStream } from '../../devices/scanStream';
 
 const REFOCUS_MS = 200;
 
 /**
- * A phone gives keys only to a focused field. This unseen one takes the focus whenever no other field has it. Each
- * dialog has its own, because on Android a dialog is a window of its own. It has no `value`: a controlled field
- * glues fast scans together.
+ * A phone gives keys only to a focused field. This unseen one takes the focus whenever no other field has it.
+ * It has no `value`: a controlled field glues fast scans together.
  */
 const KeyCatcher = () => {
-  const layer = useContext(ScanLayerContext);
   const input = useRef(null);
   const [caught] = useState(createCaughtText);
 
   useEffect(() => {
     const takeFocus = () => {
-      if (scanStream.front() !== layer) input.current?.blur();
-      else if (!TextInput.State.currentlyFocusedInput()) input.current?.focus();
+      if (!TextInput.State.currentlyFocusedInput()) input.current?.focus();
       if (caught.isStale()) input.current?.clear();
     };
     takeFocus();
     const timer = setInterval(takeFocus, REFOCUS_MS);
     return () => clearInterval(timer);
-  }, [layer, caught]);
+  }, [caught]);
 
   // Android moves the focus on Tab and types nothing, so losing the focus in mid-scan is that suffix.
   const handleBlur = () => {

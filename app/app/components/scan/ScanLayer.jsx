@@ -1,6 +1,5 @@
 import { useLayoutEffect, useState } from 'react';
 import { ScanLayerContext, scanStream } from '../../devices/scanStream';
-import KeyCatcher from './KeyCatcher';
 import LayerListeners from './LayerListeners';
 
 let opened = 0;
@@ -21,7 +20,6 @@ const ScanLayer = ({ onScan, onTypedKey, passScans = false, children }) => {
     <ScanLayerContext.Provider value={layer}>
       <LayerListeners onScan={onScan} onTypedKey={onTypedKey} />
       {children}
-      <KeyCatcher />
     </ScanLayerContext.Provider>
   );
 };

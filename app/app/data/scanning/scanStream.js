@@ -16,11 +16,8 @@ export const createScanStream = ({ onRefused, onError }) => {
     candidates.reduce((front, layer) => (layer.order > front.order ? layer : front));
   const activeIn = (layer, listeners) =>
     [...listeners].filter((each) => each.layer === layer && each.isActive());
-  const front = () => frontOf([...layers]);
 
   return {
-    front,
-
     open(layer) {
       layers.add(layer);
       return () => layers.delete(layer);
@@ -50,7 +47,7 @@ export const createScanStream = ({ onRefused, onError }) => {
 
     /** Says whether anyone listened. */
     type(key) {
-      const listeners = activeIn(front(), keyListeners);
+      const listeners = activeIn(frontOf([...layers]), keyListeners);
       listeners.forEach((listener) => listener.handle(key));
       return listeners.length > 0;
     },

@@ -6,7 +6,8 @@ const MODIFIERS = ['Shift', 'Control', 'Alt', 'AltGraph', 'Meta', 'CapsLock', 'N
 const TEXT_FIELD = 'textarea, input:not([type=checkbox], [type=radio], [type=file])';
 // These take digits only from real key presses, so a held key can't be given back to them.
 const PICKER = 'select, input[type=date], input[type=time]';
-const CONTROL = 'a, button, input, select, [role=button], [role=link], [tabindex="0"]';
+const CONTROL =
+  'a, button, input, select, [role=button], [role=link], [role=radio], [role=checkbox], [role=tab]';
 
 const focusIs = (selector) => document.activeElement?.matches(selector) ?? false;
 

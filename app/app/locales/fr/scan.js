@@ -1,1 +1,116 @@
-export default {};
+export default {
+  scan: {
+    field: 'Scanner ou rechercher',
+    clear: 'Effacer le texte',
+    searchByName: 'Rechercher par nom',
+    understood: 'OK',
+    openSettings: 'Ouvrir les réglages',
+    missed: '{{problem}} : {{code}}',
+    notFound: { title: 'Article introuvable', message: 'Aucun article de ce magasin ne porte ce code.' },
+    misread: {
+      title: 'Code-barres mal lu',
+      message: 'La clé de contrôle est fausse. Scannez à nouveau ou vérifiez la saisie.',
+    },
+    inactive: { title: 'Article retiré de la vente', message: 'Cet article ne figure plus au catalogue.' },
+    sscc: {
+      title: 'Étiquette de palette',
+      message: 'Ce code désigne un colis. Scannez le code-barres de l’article.',
+    },
+    receipt: {
+      title: 'Code de ticket',
+      message: 'C’est un ticket de caisse. Scannez-le dans l’historique des ventes pour ouvrir la vente.',
+    },
+    location: {
+      title: 'Étiquette d’emplacement',
+      message: 'Ce code désigne un emplacement. Scannez le code-barres de l’article.',
+    },
+    several: { title: 'Quel article ?', message: 'Plusieurs articles portent ce code-barres.' },
+    camera: {
+      name: 'Vue de la caméra',
+      open: 'Scanner avec la caméra',
+      close: 'Fermer la caméra',
+      starting: 'Ouverture de la caméra…',
+      torchOn: 'Allumer la lampe',
+      torchOff: 'Éteindre la lampe',
+      deniedTitle: 'Accès à la caméra refusé',
+      unavailableTitle: 'Aucune caméra disponible',
+      denied:
+        'L’application a besoin de la caméra pour lire les codes-barres. Le scan ne prend aucune photo.',
+      blocked: 'Autorisez la caméra pour cette application dans les réglages de l’appareil, puis revenez.',
+      blockedInBrowser:
+        'Autorisez la caméra dans les paramètres du site, via l’icône à gauche de l’adresse, puis réessayez.',
+      unavailable:
+        'Aucune caméra n’a été trouvée, ou une autre application l’utilise. Dans un navigateur, il faut aussi une adresse en HTTPS.',
+      otherWays: 'Vous pouvez toujours saisir un code ou utiliser un lecteur.',
+      goOnWithout: 'Continuer sans caméra',
+    },
+    reader: {
+      section: 'Lecteur de codes-barres',
+      helpPhone:
+        'Un lecteur en mode clavier fonctionne dès qu’il est associé à l’appareil. Ne le choisissez ici que s’il est en mode série (SPP ou MFi).',
+      helpBrowser:
+        'Branchez ou associez un lecteur en mode clavier. Il fonctionne aussitôt, sans cliquer dans un champ.',
+      pair: 'Choisir un lecteur série',
+      change: 'Changer de lecteur',
+      forget: 'Oublier ce lecteur',
+      connected: 'Lecteur connecté',
+      connecting: 'Connexion au lecteur…',
+      bluetooth_unreachable: 'Lecteur hors de portée',
+      bluetooth_off: 'Lecteur : Bluetooth désactivé',
+      bluetooth_denied: 'Lecteur : Bluetooth non autorisé',
+    },
+    bluetooth: {
+      accessTitle: 'Autoriser le Bluetooth',
+      access:
+        'L’application a besoin de l’autorisation « Appareils à proximité » pour joindre un lecteur ou une imprimante.',
+      blocked: 'Autorisez « Appareils à proximité » pour cette application dans les réglages, puis revenez.',
+      allow: 'Autoriser',
+      offTitle: 'Bluetooth désactivé',
+      off: 'Activez le Bluetooth et vérifiez que cette application peut l’utiliser.',
+      switchOn: 'Activer',
+      settings: 'Réglages Bluetooth',
+      noneTitle: 'Aucun appareil associé',
+      none: 'Associez l’appareil dans les réglages Bluetooth, puis revenez ici.',
+      connecting: 'Connexion à {{name}}',
+    },
+    test: {
+      title: 'Test du lecteur',
+      field: 'Saisir un code',
+      empty: 'Scannez un code-barres pour voir les caractères reçus et leur sens. Rien n’est enregistré.',
+      received_one: '{{source}} · {{count}} caractère',
+      received_other: '{{source}} · {{count}} caractères',
+      sources: { keyboard: 'Lecteur clavier', serial: 'Lecteur série', camera: 'Caméra', typed: 'Saisie' },
+      kinds: {
+        product: 'Article trouvé',
+        several: 'Plusieurs articles',
+        inactive: 'Article retiré de la vente',
+        misread: 'Mal lu',
+        notFound: 'Article introuvable',
+        sscc: 'Étiquette de palette',
+        receipt: 'Ticket de caisse',
+        location: 'Étiquette d’emplacement',
+      },
+      facts: {
+        readAs: 'Lu comme',
+        gtin: 'GTIN',
+        sscc: 'SSCC',
+        lot: 'Lot',
+        serial: 'Numéro de série',
+        expiry: 'DLC',
+        bestBefore: 'DDM',
+        orderRef: 'Commande',
+        item: 'Article',
+        qty: 'Quantité',
+        price: 'Prix sur l’étiquette',
+        location: 'Emplacement',
+        sale: 'Vente',
+      },
+    },
+  },
+  errors: {
+    bluetooth_denied:
+      'Le Bluetooth n’est pas autorisé pour cette application. Autorisez-le dans les réglages.',
+    bluetooth_off: 'Le Bluetooth est désactivé. Activez-le et réessayez.',
+    bluetooth_unreachable: 'L’appareil ne répond pas. Vérifiez qu’il est allumé et à portée.',
+  },
+};

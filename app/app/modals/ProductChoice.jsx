@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Dialog from '../components/Dialog';
+import ListRow from '../components/ListRow';
+import { useFormat } from '../hooks/useFormat';
+
+/** Asks which of the products that share a barcode is meant. Closing it answers null. */
+const ProductChoice = ({ choices, onAnswer }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+
+  return (
+    <Dialog
+      title={t('scan.several.title')}
+      subtitle={t('scan.several.message')}
+      onClose={() => onAnswer(null)}
+    >
+      <View className="-mx-4 border-t border-line">
+        {choices.map((choice) => (
+          <ListRow
+            key={choice.product.id}
+            title={choice.product.name}
+            subtitle={choice.product.sku}
+            value={format.price(choice.price ?? choice.product.price)}
+            onPress={() => onAnswer(choice)}
+          />
+        ))}
+      </View>
+    </Dialog>
+  );
+};
+
+export default ProductChoice;
