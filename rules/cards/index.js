@@ -1,4 +1,5 @@
-import { sum, toAmount } from '../decimal.js';
+import { canonical, sha256Hex } from '../digest.js';
+import { Decimal } from '../decimal.js';
 
 /** What a manager signs when they record the slip of a card payment. */
 export const cardSlipSubject = ({ id, amount, status }) => ({
@@ -15,12 +16,27 @@ export const settlementSubject = ({ requestId, status }) => ({
   status,
 });
 
-/** A sale can be cancelled from two tills, so its request takes the sale's id and there is only ever one. */
-export const refundRequestId = (kind, record) => (kind === 'cancellation' ? record.saleId : record.id);
+/**
+ * The refund requests that a cancellation, a return or an abandoned cart makes: one for each card, since each
+ * must be shown to the terminal. Device and server derive the same ids, and so do two tills that cancel one sale.
+ */
+export const cardRefundsOf = (cause, { id, saleId, refunds }) =>
+  refunds
+    .filter(({ method, amount }) => method === 'card' && new Decimal(amount).gt(0))
+    .map(({ paymentId, amount }) => ({
+      id: sha256Hex(canonical([saleId, paymentId, cause === 'return' ? id : null])).slice(0, 32),
+      saleId,
+      paymentId,
+      amount,
+      cause,
+    }));
 
-/** What a cancellation or a return owes to cards. */
-export const cardShare = ({ refunds, currency }) =>
-  toAmount(sum(refunds.filter(({ method }) => method === 'card').map(({ amount }) => amount)), currency);
+/** As `cardRefundsOf`, for the card payments of a cart that will never become a sale. */
+export const cartRefundsOf = ({ saleId, payments }) =>
+  cardRefundsOf('cart', {
+    saleId,
+    refunds: payments.map(({ id, amount }) => ({ paymentId: id, method: 'card', amount })),
+  });
 
 /** Statuses in which a refund request still needs someone. `queued` exists on devices only. */
 export const UNSETTLED_REFUNDS = Object.freeze(['queued', 'open', 'held', 'running', 'unknown']);

@@ -9,7 +9,7 @@ export const plainLine = (value) =>
 
 /**
  * The blocks of a document, which screen, paper and email each draw in their own way.
- * A style is `{ bold, large }`, and for text also `{ center }`.
+ * A style is `{ bold, large, detail }`, and for text also `{ center }`. A detail belongs to the line above it.
  */
 export const block = Object.freeze({
   text: (text, style) => ({ type: 'text', text: plainLine(text), ...style }),

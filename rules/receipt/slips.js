@@ -1,34 +1,119 @@
-import { Decimal } from '../decimal.js';
-import { block } from './document.js';
-import { formatAmount, formatPercent } from './format.js';
+import { receiptCode } from '../barcodes/index.js';
+import { Decimal, sum, toAmount } from '../decimal.js';
+import { block, makeDocument } from './document.js';
+import { formatDateTime, formatMoney, formatPercent, formatPrice, formatQty } from './format.js';
+import { storeHeader, taxTable } from './parts.js';
 import { receiptWords } from './words.js';
 
-/** The head of every slip: who the shop is, and whether this paper is a demo or a duplicate. */
-export const storeHeader = (store, language, { duplicate } = {}) => {
-  const words = receiptWords(language);
-  const details = [
-    ...(store.address ?? '').split('\n'),
-    store.siret && `SIRET ${store.siret}`,
-    store.taxId && `${words.taxId} ${store.taxId}`,
+const isZero = (amount) => new Decimal(amount ?? 0).eq(0);
+const negative = (amount) => new Decimal(amount ?? 0).neg();
+
+const penOf = (currency, language) => {
+  const row = (label, amount, style) => block.row(label, formatMoney(amount, currency, language), style);
+  return {
+    currency,
+    language,
+    words: receiptWords(language),
+    row,
+    rowUnlessZero: (label, amount, style) => !isZero(amount) && row(label, amount, style),
+  };
+};
+
+const nameOf = (line) => line.name || line.sku || line.productId;
+
+const grossOf = (line, currency) => toAmount(new Decimal(line.qty).times(line.unitPrice), currency);
+
+const saleLine = (line, { currency, language, words, row, rowUnlessZero }) => {
+  const detail = [
+    `${formatQty(line.qty, language, line.stockQty ? undefined : line.unit)} x ${formatPrice(line.unitPrice, currency, language)}`,
+    line.stockQty && formatQty(line.stockQty, language, 'kg'),
+    `${words.rate} ${formatPercent(line.taxRate ?? 0, language)}`,
   ];
-  const marks = [store.demo && words.demo, duplicate && words.duplicate];
   return [
-    block.text(store.name, { center: true, bold: true, large: true }),
-    ...details.filter(Boolean).map((line) => block.text(line, { center: true })),
-    ...marks.filter(Boolean).map((mark) => block.text(mark, { center: true, bold: true })),
-    block.rule(),
+    row(nameOf(line), grossOf(line, currency)),
+    block.text(detail.filter(Boolean).join(', '), { detail: true }),
+    rowUnlessZero(words.discount, negative(line.lineDiscount), { detail: true }),
   ];
 };
 
-export const taxTable = (taxes, currency, language) => {
-  const words = receiptWords(language);
-  return [
-    block.columns([words.rate, words.net, words.tax, words.gross], { bold: true }),
-    ...taxes.map(({ rate, net, tax }) =>
-      block.columns([
-        formatPercent(rate, language),
-        ...[net, tax, new Decimal(net).plus(tax)].map((amount) => formatAmount(amount, currency, language)),
-      ]),
+const tenderLabel = ({ method, terminalRef, reference }, words) =>
+  [words[method], terminalRef ?? reference].filter(Boolean).join(' ');
+
+const saleBody = (sale, store, pen) => {
+  const { currency, words, row, rowUnlessZero } = pen;
+  const exclusive = (sale.taxMode ?? store.taxMode) === 'exclusive';
+  const tax = sum(sale.taxes.map((rate) => rate.tax));
+  const goods = new Decimal(sale.total).minus(exclusive ? tax : 0);
+  // The total is rounded once, so the rounded figures above it can be a cent or so away.
+  const shown = sum(
+    sale.lines.map((line) =>
+      new Decimal(grossOf(line, currency)).minus(toAmount(line.lineDiscount ?? 0, currency)),
     ),
+  ).minus(toAmount(sale.cartDiscount ?? 0, currency));
+  return [
+    sale.lines.map((line) => saleLine(line, pen)),
+    block.rule(),
+    rowUnlessZero(words.cartDiscount, negative(sale.cartDiscount)),
+    rowUnlessZero(words.rounding, goods.minus(shown)),
+    exclusive && [row(words.netTotal, goods), row(words.rate, tax)],
+    row(words.total, sale.total, { bold: true, large: true }),
+    rowUnlessZero(words.cashRounding, sale.cashRounding),
+    sale.payments
+      .filter(({ status }) => status === 'approved')
+      .map((payment) => row(tenderLabel(payment, words), payment.amount)),
+    rowUnlessZero(words.change, sale.change, { bold: true }),
   ];
+};
+
+const refundBody = (entry, { language, words, row, rowUnlessZero }) => [
+  entry.saleNumber && block.row(words.original, entry.saleNumber),
+  block.text(`${words.reason} ${entry.cancelReason ?? entry.reason}`),
+  block.rule(),
+  entry.lines.map((line) =>
+    row(`${formatQty(line.qty, language, line.unit)} x ${nameOf(line)}`, negative(line.lineTotal)),
+  ),
+  block.rule(),
+  row(words.refund, entry.total, { bold: true, large: true }),
+  rowUnlessZero(words.cashRounding, entry.cashRounding),
+  entry.refunds.map((refund) =>
+    row(refund.method === 'card' ? words.cardRefund : tenderLabel(refund, words), refund.amount),
+  ),
+];
+
+/** The receipt of a sale, or the slip of a cancellation or a return. Its QR code finds the sale again. */
+export const receiptDocument = ({ kind, record, store, language, cashierName, duplicate }) => {
+  const pen = penOf(record.currency ?? store.currency, language);
+  const title = [pen.words[kind], record.number].filter(Boolean).join(' ');
+  const isSale = kind === 'sale';
+  const taxes = isSale
+    ? record.taxes
+    : record.taxes.map(({ rate, net, tax }) => ({ rate, net: negative(net), tax: negative(tax) }));
+  return makeDocument(title, language, [
+    storeHeader(store, language, { duplicate }),
+    block.text(title, { bold: true }),
+    block.text(formatDateTime(store, record.createdAt, language)),
+    cashierName && block.text(`${pen.words.cashier} ${cashierName}`),
+    isSale ? [block.rule(), saleBody(record, store, pen)] : refundBody(record, pen),
+    block.rule(),
+    taxTable(taxes, pen.currency, language),
+    block.qr(receiptCode(isSale ? record.id : record.saleId)),
+    (store.receiptFooter ?? '')
+      .split('\n')
+      .filter(Boolean)
+      .map((line) => block.text(line, { center: true })),
+  ]);
+};
+
+/** Shows at a glance whether the paper width, the code page and QR codes are right for a printer. */
+export const testPageDocument = (store, language) => {
+  const words = receiptWords(language);
+  return makeDocument(words.testPage, language, [
+    storeHeader(store, language),
+    block.text(words.testPage, { bold: true, center: true }),
+    block.text(words.testSample),
+    block.text('àâçéèêëîïôùûü ÀÇÉ €'),
+    block.text(words.testEdge),
+    block.row('|<', '>|'),
+    block.qr(words.testPage),
+  ]);
 };

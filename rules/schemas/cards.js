@@ -40,8 +40,8 @@ export const payloads = {
       maxItems: LIMITS.paymentsPerSale,
     }),
   }),
-  // The terminal approved a refund. The server knows already, unless it is later restored from a backup.
-  refund_slip: Type.Object({ requestId: Id, attemptId: Id, terminalRef: maybe(Code) }),
+  // Saved before a refund is sent to the terminal. Its replay tells a restored server of a try that it has forgotten.
+  refund_attempt: Type.Object({ id: Id, requestId: Id }),
   refund_settlement: Type.Object({
     requestId: Id,
     status: oneOf(SETTLEMENTS),
