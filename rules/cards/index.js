@@ -40,3 +40,9 @@ export const cartRefundsOf = ({ saleId, payments }) =>
 
 /** Statuses in which a refund request still needs someone. `queued` exists on devices only. */
 export const UNSETTLED_REFUNDS = Object.freeze(['queued', 'open', 'held', 'running', 'unknown']);
+
+/** What a manager may say of a request: the money went back, none is due, or it can go to the terminal (again). */
+export const SETTLEMENTS = Object.freeze(['refunded', 'waived', 'open']);
+
+export const settlementsFrom = (status) =>
+  ['open', 'held', 'unknown'].includes(status) ? SETTLEMENTS.filter((other) => other !== status) : [];

@@ -1,4 +1,5 @@
 import { Type } from '@sinclair/typebox';
+import { SETTLEMENTS } from '../cards/index.js';
 import { LIMITS } from '../limits.js';
 import { Approval, Code, Id, maybe, oneOf, Reason, Unsigned } from './common.js';
 
@@ -17,9 +18,6 @@ export const RefundAsk = Type.Object({
   requestId: maybe(Id),
   attempt: maybe(Type.Object({ id: Id, terminalId: maybe(Id), askedAtCursor: maybe(Code) })),
 });
-
-/** What a manager may say of a refund request: the money went back, none is due, or the last try failed. */
-export const SETTLEMENTS = Object.freeze(['refunded', 'waived', 'open']);
 
 /** Outbox payload schemas by entity type. */
 export const payloads = {

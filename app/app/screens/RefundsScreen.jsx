@@ -1,3 +1,48 @@
-const RefundsScreen = () => null;
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import RefundRow from '../components/cards/RefundRow';
+import Chips from '../components/Chips';
+import EmptyState from '../components/EmptyState';
+import LongList from '../components/LongList';
+import Screen from '../components/Screen';
+import { listRefunds } from '../data/cards/refundList';
+import { useLocalQuery } from '../hooks/useLocalQuery';
+import RefundRequest from '../modals/RefundRequest';
+
+const RefundsScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const [settled, setSettled] = useState(false);
+  const [openId, setOpenId] = useState(null);
+  const requests = useLocalQuery(['refunds', settled], (data) => listRefunds(data, { settled }), ['refunds']);
+
+  return (
+    <Screen title={t('refunds.title')}>
+      <Chips
+        label={t('refunds.filter')}
+        className="border-b border-line px-4 py-3"
+        options={[
+          { value: false, label: t('refunds.toDo') },
+          { value: true, label: t('refunds.settled') },
+        ]}
+        value={settled}
+        onChange={setSettled}
+      />
+      <LongList
+        data={requests.data}
+        loading={requests.isPending}
+        renderItem={({ item }) => <RefundRow request={item} onPress={() => setOpenId(item.id)} />}
+        empty={
+          <EmptyState
+            icon="credit-card"
+            message={t(settled ? 'refunds.noneSettled' : 'refunds.noneToDo')}
+            actionLabel={t('refunds.findSale')}
+            onAction={() => navigation.navigate('SalesHistory')}
+          />
+        }
+      />
+      {openId && <RefundRequest requestId={openId} onClose={() => setOpenId(null)} />}
+    </Screen>
+  );
+};
 
 export default RefundsScreen;

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+const QR_SIZE = 132;
+
+const lookOf = ({ bold, large, detail }) =>
+  `tabular-nums ${large ? 'text-row' : 'text-sm'} ${bold ? 'font-bold' : ''} ${detail ? 'pl-3 text-muted' : 'text-ink'}`;
+
+const DocumentBlock = ({ block }) => {
+  const { t } = useTranslation();
+  const look = lookOf(block);
+
+  if (block.type === 'rule') return <View className="my-1.5 border-b border-line" />;
+  if (block.type === 'text') {
+    return <Text className={`${look} ${block.center ? 'text-center' : ''}`}>{block.text}</Text>;
+  }
+  if (block.type === 'qr') {
+    return (
+      <View accessible role="img" aria-label={t('receipts.qrCode')} className="items-center py-3">
+        <QRCode value={block.value} size={QR_SIZE} />
+      </View>
+    );
+  }
+  if (block.type === 'row') {
+    return (
+      <View className="flex-row gap-2">
+        <Text className={`min-w-0 flex-1 ${look}`}>{block.label}</Text>
+        <Text className={`max-w-[60%] text-right ${look}`}>{block.value}</Text>
+      </View>
+    );
+  }
+  return (
+    <View className="flex-row gap-1">
+      {block.cells.map((cell, index) => (
+        <Text key={index} className={`min-w-0 flex-1 ${look} ${index > 0 ? 'text-right' : ''}`}>
+          {cell}
+        </Text>
+      ))}
+    </View>
+  );
+};
+
+export default DocumentBlock;
