@@ -15,8 +15,14 @@ const styleOf = ({ bold, large, center, detail }) =>
 
 const line = (cells, style, layout = 'auto') => {
   const placeOf = (index) =>
-    index > 0 ? ';text-align:right;white-space:nowrap;padding-left:8px' : style.detail ? ';padding-left:10px' : '';
-  const html = cells.map((cell, index) => `<td style="${styleOf(style)}${placeOf(index)}">${escapeHtml(cell)}</td>`);
+    index > 0
+      ? ';text-align:right;white-space:nowrap;padding-left:8px'
+      : style.detail
+        ? ';padding-left:10px'
+        : '';
+  const html = cells.map(
+    (cell, index) => `<td style="${styleOf(style)}${placeOf(index)}">${escapeHtml(cell)}</td>`,
+  );
   return `<table role="presentation" style="width:100%;border-collapse:collapse;font-size:13px;table-layout:${layout}"><tr>${html.join('')}</tr></table>`;
 };
 

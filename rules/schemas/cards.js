@@ -16,6 +16,7 @@ export const CardCharge = Type.Object({
 /** Without `attempt` this only asks for the refund. With it, the customer is at the terminal with their card. */
 export const RefundAsk = Type.Object({
   requestId: maybe(Id),
+  storeId: maybe(Id),
   attempt: maybe(Type.Object({ id: Id, terminalId: maybe(Id), askedAtCursor: maybe(Code) })),
 });
 

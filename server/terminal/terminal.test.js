@@ -66,7 +66,9 @@ test('any fields come back as they were written', () => {
     noNullPrototype: true,
   });
   fc.assert(
-    fc.property(fields, (given) => assert.deepEqual(readFields(writeFields(given)), { fields: given, end: 'clean' })),
+    fc.property(fields, (given) =>
+      assert.deepEqual(readFields(writeFields(given)), { fields: given, end: 'clean' }),
+    ),
     SEEDED,
   );
 });

@@ -81,6 +81,6 @@ export const openData = async ({
     unsubscribe();
     forgetOldAcknowledgements(data).catch(onError);
   });
-  await upkeep(data);
+  await upkeep(data, onError);
   return data;
 };

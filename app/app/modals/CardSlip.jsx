@@ -26,7 +26,11 @@ const CardSlip = ({ payment, onRecorded, onCancel }) => {
   const footer = (
     <>
       <ActionButton label={t('cards.slip.approved')} onPress={() => setStatus('approved')} />
-      <ActionButton label={t('cards.slip.declined')} variant="secondary" onPress={() => setStatus('declined')} />
+      <ActionButton
+        label={t('cards.slip.declined')}
+        variant="secondary"
+        onPress={() => setStatus('declined')}
+      />
     </>
   );
 

@@ -6,7 +6,6 @@ import ActionButton from '../components/ActionButton';
 import Dialog from '../components/Dialog';
 import Notice from '../components/Notice';
 import DocumentView from '../components/receipts/DocumentView';
-import ScanListener from '../components/receipts/ScanListener';
 import { recordReceipt } from '../data/receipts/receipts';
 import { useAction } from '../hooks/useAction';
 import { useData } from '../hooks/useData';
@@ -46,7 +45,9 @@ const Receipt = ({ kind = 'sale', record, duplicate = false, onScan, onDone }) =
   const handleShown = useEffectEvent(() => !duplicate && !cash.eq(0) && printer.openDrawer());
   useEffect(() => void handleShown(), []);
 
-  const { run: saveChoice } = useAction((channel) => recordReceipt(data, { kind, record, channel, duplicate }));
+  const { run: saveChoice } = useAction((channel) =>
+    recordReceipt(data, { kind, record, channel, duplicate }),
+  );
   // A slow printer may finish after the cashier has moved on, and must not close the next customer's receipt.
   const finish = () => {
     if (finished.current) return;
@@ -89,18 +90,29 @@ const Receipt = ({ kind = 'sale', record, duplicate = false, onScan, onDone }) =
         />
       </View>
       {!duplicate && (
-        <ActionButton large label={t('receipts.none')} variant={fault ? 'secondary' : 'primary'} onPress={handleNone} />
+        <ActionButton
+          large
+          label={t('receipts.none')}
+          variant={fault ? 'secondary' : 'primary'}
+          onPress={handleNone}
+        />
       )}
     </>
   );
 
   return (
     <>
-      <Dialog title={t(duplicate ? 'receipts.duplicate' : 'receipts.title')} onClose={handleNone} footer={footer}>
-        {onScan && <ScanListener onScan={handleScan} />}
+      <Dialog
+        title={t(duplicate ? 'receipts.duplicate' : 'receipts.title')}
+        onClose={handleNone}
+        onScan={onScan && handleScan}
+        footer={footer}
+      >
         {!duplicate && (
           <View role="status" className="items-center rounded bg-ok-soft px-3 py-3">
-            <Text className="text-center text-base font-bold text-ok">{t(`receipts.headline.${headline}`)}</Text>
+            <Text className="text-center text-base font-bold text-ok">
+              {t(`receipts.headline.${headline}`)}
+            </Text>
             <Text className="text-center text-hero font-bold tabular-nums text-ink">
               {money(figure, record.currency)}
             </Text>

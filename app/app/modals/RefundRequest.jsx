@@ -25,7 +25,9 @@ const RefundRequest = ({ requestId, onClose }) => {
   const online = useSync((sync) => sync.online);
   const linked = useSession((session) => session.store.cardMode === 'linked');
   const staff = useSession((session) => session.staff);
-  const { data: request } = useLocalQuery(['refund', requestId], () => findRefund(data, requestId), ['refunds']);
+  const { data: request } = useLocalQuery(['refund', requestId], () => findRefund(data, requestId), [
+    'refunds',
+  ]);
   const [settling, setSettling] = useState(false);
   const asking = useRef(null);
   useEffect(() => () => asking.current?.abort(), []);
@@ -45,7 +47,13 @@ const RefundRequest = ({ requestId, onClose }) => {
   const footer = !waiting && settlementsFrom(status).length > 0 && (
     <>
       {onTerminal && (
-        <ActionButton large label={t('refunds.refund')} icon="credit-card" disabled={!online} onPress={refund.run} />
+        <ActionButton
+          large
+          label={t('refunds.refund')}
+          icon="credit-card"
+          disabled={!online}
+          onPress={refund.run}
+        />
       )}
       <ActionButton
         label={t('refunds.settle.open')}
@@ -63,9 +71,17 @@ const RefundRequest = ({ requestId, onClose }) => {
         ) : (
           <>
             <FigureRow strong label={t('refunds.amount')} value={money(request.amount)} />
-            <Notice tone={TONES[status]} title={t(`refunds.statuses.${status}`)} message={t(`refunds.advice.${advice}`)} />
+            <Notice
+              tone={TONES[status]}
+              title={t(`refunds.statuses.${status}`)}
+              message={t(`refunds.advice.${advice}`)}
+            />
             {status === 'open' && request.reason && (
-              <Notice tone="bad" title={t('refunds.lastTry')} message={t([`cards.reasons.${request.reason}`, 'cards.reasons.refused'])} />
+              <Notice
+                tone="bad"
+                title={t('refunds.lastTry')}
+                message={t([`cards.reasons.${request.reason}`, 'cards.reasons.refused'])}
+              />
             )}
           </>
         )}

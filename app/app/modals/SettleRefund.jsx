@@ -15,7 +15,9 @@ import { useFormat } from '../hooks/useFormat';
 import Approval from './Approval';
 
 const resolver = joiResolver(
-  Joi.object({ note: Joi.string().trim().max(LIMITS.reasonLength).required().messages({ '*': 'common.required' }) }),
+  Joi.object({
+    note: Joi.string().trim().max(LIMITS.reasonLength).required().messages({ '*': 'common.required' }),
+  }),
 );
 
 const SettleRefund = ({ request, onClose }) => {
@@ -44,7 +46,10 @@ const SettleRefund = ({ request, onClose }) => {
       >
         <Chips
           label={t('refunds.settle.outcome')}
-          options={settlementsFrom(request.status).map((value) => ({ value, label: t(`refunds.settle.as.${value}`) }))}
+          options={settlementsFrom(request.status).map((value) => ({
+            value,
+            label: t(`refunds.settle.as.${value}`),
+          }))}
           value={status}
           onChange={setStatus}
         />

@@ -34,13 +34,22 @@ const CardProgress = ({ payment: { id, saleId, amount }, onSettled }) => {
 
   if (failure) {
     return (
-      <Notice tone="bad" message={errorText(failure)} actionLabel={t('common.retry')} onAction={() => setFailure(null)} />
+      <Notice
+        tone="bad"
+        message={errorText(failure)}
+        actionLabel={t('common.retry')}
+        onAction={() => setFailure(null)}
+      />
     );
   }
   return (
     <View className="gap-3">
       {state.unknown ? (
-        <Notice tone="warn" title={t('cards.unknown.title', { amount: money(amount) })} message={t('cards.unknown.message')} />
+        <Notice
+          tone="warn"
+          title={t('cards.unknown.title', { amount: money(amount) })}
+          message={t('cards.unknown.message')}
+        />
       ) : (
         <TerminalWait amount={amount} unreachable={state.unreachable} />
       )}

@@ -11,7 +11,9 @@ import RefundRow from './RefundRow';
 const RefundRequests = ({ saleId }) => {
   const { t } = useTranslation();
   const [openId, setOpenId] = useState(null);
-  const { data: requests } = useLocalQuery(['saleRefunds', saleId], (data) => refundsOfSale(data, saleId), ['refunds']);
+  const { data: requests } = useLocalQuery(['saleRefunds', saleId], (data) => refundsOfSale(data, saleId), [
+    'refunds',
+  ]);
 
   if (!requests?.length) return null;
   return (

@@ -32,7 +32,12 @@ const PrivacySettings = () => {
   return (
     <Section title={t('receipts.privacy.title')}>
       <Text className="text-base text-muted">{t('receipts.privacy.about')}</Text>
-      <FormField {...EMAIL_FIELD} control={control} label={t('receipts.email.address')} onSubmitEditing={handleErase} />
+      <FormField
+        {...EMAIL_FIELD}
+        control={control}
+        label={t('receipts.email.address')}
+        onSubmitEditing={handleErase}
+      />
       <ActionButton
         label={t('receipts.privacy.erase')}
         icon="delete-outline"
@@ -43,7 +48,9 @@ const PrivacySettings = () => {
       {erased !== null && (
         <Notice
           tone={erased > 0 ? 'ok' : 'neutral'}
-          title={erased > 0 ? t('receipts.privacy.erased', { count: erased }) : t('receipts.privacy.notFound')}
+          title={
+            erased > 0 ? t('receipts.privacy.erased', { count: erased }) : t('receipts.privacy.notFound')
+          }
           message={t('receipts.privacy.devices')}
         />
       )}

@@ -13,7 +13,9 @@ const TerminalSettings = () => {
   const { t } = useTranslation();
   const data = useData();
   const store = useSession((session) => session.store);
-  const chosen = useLocalQuery(['terminal', store.terminalIds], () => chosenTerminal(data.db, store), ['terminal']);
+  const chosen = useLocalQuery(['terminal', store.terminalIds], () => chosenTerminal(data.db, store), [
+    'terminal',
+  ]);
   const { run: handleChoose } = useAction((terminalId) => chooseTerminal(data, terminalId));
 
   return (

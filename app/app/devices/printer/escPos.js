@@ -3,13 +3,22 @@ export const PAPER_COLUMNS = Object.freeze({ 58: 32, 80: 48 });
 const DETAIL_INDENT = 2;
 
 // Code page 858 has the French accents and the euro sign, and is the one that cheap printers share. It lacks these.
-const SPELLINGS = { œ: 'oe', Œ: 'OE', Ÿ: 'Y', '’': "'", '‘': "'", '“': '"', '”': '"', '–': '-', '—': '-', '…': '...' };
+const SPELLINGS = {
+  œ: 'oe',
+  Œ: 'OE',
+  Ÿ: 'Y',
+  '’': "'",
+  '‘': "'",
+  '“': '"',
+  '”': '"',
+  '–': '-',
+  '—': '-',
+  '…': '...',
+};
 
 // Anything else becomes a question mark: the code page keeps arrows and symbols on bytes that are also commands.
 const printable = (text) =>
-  text
-    .normalize('NFC')
-    .replace(/[^ -~¡-¦¨-µ·-ÿ€]/gu, (character) => SPELLINGS[character] ?? '?');
+  text.normalize('NFC').replace(/[^ -~¡-¦¨-µ·-ÿ€]/gu, (character) => SPELLINGS[character] ?? '?');
 
 const drawRow = (encoder, { label, value, detail }, columns) => {
   const figure = printable(value);
@@ -39,7 +48,10 @@ const drawColumns = (encoder, { cells }, columns) => {
 const DRAW = {
   text: (encoder, { text, center, detail }, columns) => {
     const marginLeft = detail ? DETAIL_INDENT : 0;
-    encoder.table([{ width: columns - marginLeft, marginLeft, align: center ? 'center' : 'left' }], [[printable(text)]]);
+    encoder.table(
+      [{ width: columns - marginLeft, marginLeft, align: center ? 'center' : 'left' }],
+      [[printable(text)]],
+    );
   },
   row: drawRow,
   columns: drawColumns,

@@ -4,7 +4,11 @@ let frame;
 export const printPage = (html) =>
   new Promise((resolve) => {
     frame?.remove();
-    frame = Object.assign(document.createElement('iframe'), { srcdoc: html, tabIndex: -1, ariaHidden: 'true' });
+    frame = Object.assign(document.createElement('iframe'), {
+      srcdoc: html,
+      tabIndex: -1,
+      ariaHidden: 'true',
+    });
     Object.assign(frame.style, { position: 'fixed', width: 0, height: 0, border: 0 });
     frame.addEventListener('load', ({ target }) => {
       target.contentWindow.print();

@@ -1,0 +1,30 @@
+import QRCode from 'qrcode';
+import { documentHtml, qrValuesOf, Refusal } from '../../../../rules/index.js';
+import { bluetooth } from '../bluetooth/link';
+import { encodeDocument, encodeDrawerKick } from './escPos';
+import { loadEncoder } from './loadEncoder';
+import { printPage } from './printPage';
+
+/** `device` is a paired `{ address, name }`; without one, printing goes through the system's dialog. */
+export const DEFAULT_PRINTER = Object.freeze({ device: null, paper: 58, drawer: false });
+
+const pageOf = async (document) => {
+  const pictures = await Promise.all(
+    qrValuesOf(document).map(async (value) => [value, await QRCode.toString(value, { type: 'svg' })]),
+  );
+  return documentHtml(document, new Map(pictures));
+};
+
+/** Rejects with a Bluetooth refusal, or with `print_failed`. */
+export const print = async ({ device, paper }, document) => {
+  try {
+    if (device) await bluetooth.write(device.address, encodeDocument(loadEncoder(), document, paper));
+    else await printPage(await pageOf(document));
+  } catch (error) {
+    throw error instanceof Refusal ? error : new Refusal('print_failed', error.message);
+  }
+};
+
+export const openDrawer = async ({ device, drawer }) => {
+  if (device && drawer) await bluetooth.write(device.address, encodeDrawerKick(loadEncoder()));
+};
