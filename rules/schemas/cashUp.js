@@ -6,7 +6,10 @@ import { TaxTable } from './sale.js';
 const Count = Type.Integer({ minimum: 0, maximum: 2 ** 31 - 1 });
 
 // A sum over many sales outgrows the digits of any one amount.
-const Sum = Type.String({ pattern: '^-?\\d{1,18}(\\.\\d{1,3})?$', description: 'a decimal, such as "-0.02"' });
+const Sum = Type.String({
+  pattern: '^-?\\d{1,18}(\\.\\d{1,3})?$',
+  description: 'a decimal, such as "-0.02"',
+});
 
 const keyedBy = (keys, schema) => Type.Object(Object.fromEntries(keys.map((key) => [key, schema])));
 
