@@ -1,0 +1,18 @@
+import { hashPassword, matchesPassword } from './passwords.js';
+import { foldUsername, toUser } from './users.js';
+
+/** The accounts of a shop that has no ERP. Gives the user, or null for wrong credentials. */
+export const checkAccount = async ({ db, config }, { username, password }) => {
+  const row = await db
+    .selectFrom('users')
+    .selectAll()
+    .where('username', '=', foldUsername(username))
+    .where('active', '=', 1)
+    .executeTakeFirst();
+  if (!row?.password_hash) {
+    // Takes as long as a real check, so that the delay doesn't tell which names exist.
+    await hashPassword(password, config.passwordCost);
+    return null;
+  }
+  return (await matchesPassword(password, row.password_hash)) ? toUser(row) : null;
+};

@@ -1,0 +1,50 @@
+import { Refusal } from '../../rules/index.js';
+import { recordAudit } from '../audit/record.js';
+import { insertRows, selectByKeys } from '../db/bulk.js';
+import { getStores } from '../stores/stores.js';
+import { writeStore } from '../stores/writeStore.js';
+import { limitSignIn } from './signInLimit.js';
+import { issueToken } from './tokens.js';
+import { saveUser } from './users.js';
+
+const refuseRevoked = async (db, deviceId, storeIds) => {
+  const revoked = db
+    .selectFrom('devices')
+    .select('id')
+    .where('id', '=', deviceId)
+    .where('revoked_at', 'is not', null);
+  if ((await selectByKeys(revoked, 'store_id', storeIds)).length > 0) {
+    throw new Refusal('device_revoked', 'A manager has revoked this device', { status: 403 });
+  }
+};
+
+const noteSignIn = async (write, userId, deviceId) => {
+  const device = { store_id: write.store.id, id: deviceId, user_id: userId, signed_in_at: write.now };
+  await insertRows(write.trx, 'devices', [device], { replaceOn: ['store_id', 'id'] });
+  await recordAudit(write, {
+    userId,
+    deviceId,
+    action: 'token.issued',
+    entityType: 'user',
+    entityId: userId,
+  });
+};
+
+export const signIn = async (services, { username, password, deviceId, address }) => {
+  const profile = await limitSignIn(services, { username, deviceId, address }, () =>
+    services.erp.authenticate({ username, password }),
+  );
+  if (!profile) throw new Refusal('wrong_credentials', 'Wrong credentials', { status: 401 });
+  const { id, erpUserId, displayName, roles, storeIds, locale } = await saveUser(services, {
+    username,
+    active: true,
+    ...profile,
+  });
+  await refuseRevoked(services.db, deviceId, storeIds);
+
+  const stores = await getStores(services.db, storeIds);
+  for (const store of stores)
+    await writeStore(services, store.id, (write) => noteSignIn(write, id, deviceId));
+  const user = { id, erpUserId, displayName, roles, storeIds, locale };
+  return { ...(await issueToken(services, id, deviceId)), user, stores };
+};

@@ -1,0 +1,29 @@
+import { insertRows } from '../db/bulk.js';
+
+const rowsOf = (db, storeId) =>
+  db
+    .selectFrom('locations')
+    .select(['id', 'record'])
+    .where('store_id', '=', storeId)
+    .orderBy('seq')
+    .execute();
+
+export const listLocations = async (db, storeId) =>
+  (await rowsOf(db, storeId)).map(({ record }) => JSON.parse(record)).filter(({ removed }) => !removed);
+
+/** Adds or replaces locations of the store, and returns how many changed. `{ id, removed: true }` removes one. */
+export const saveLocations = async (write, locations) => {
+  const storeId = write.store.id;
+  const stored = new Map((await rowsOf(write.trx, storeId)).map(({ id, record }) => [id, record]));
+  const records = new Map(
+    locations.map(({ id, code, zone = '', barcode = code, removed }) => [
+      id,
+      JSON.stringify(removed ? { id, removed } : { id, storeId, code, zone, barcode }),
+    ]),
+  );
+  const rows = [...records]
+    .filter(([id, record]) => stored.get(id) !== record)
+    .map(([id, record]) => ({ store_id: storeId, id, seq: write.nextSeq(), record }));
+  await insertRows(write.trx, 'locations', rows, { replaceOn: ['store_id', 'id'] });
+  return rows.length;
+};

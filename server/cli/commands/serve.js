@@ -1,0 +1,58 @@
+import { readFileSync } from 'node:fs';
+import { InvalidArgumentError } from 'commander';
+import { Refusal } from '../../../rules/index.js';
+import { buildApp } from '../../http/buildApp.js';
+import { registry } from '../../registry.js';
+import { openServices } from '../../services.js';
+import { storageOptions } from '../context.js';
+import { setting } from '../setting.js';
+
+const parsePort = (text) => {
+  if (!/^\d{1,5}$/.test(text) || Number(text) > 65535)
+    throw new InvalidArgumentError('A port is 0 to 65535.');
+  return Number(text);
+};
+
+const toConfig = ({ demo = false, tlsCert, tlsKey, ...options }) => {
+  if (Boolean(tlsCert) !== Boolean(tlsKey))
+    throw new Refusal('invalid', 'Give both --tls-cert and --tls-key');
+  return {
+    ...options,
+    demo,
+    tls: tlsCert && { cert: readFileSync(tlsCert), key: readFileSync(tlsKey) },
+  };
+};
+
+const serve = async (options) => {
+  const services = await openServices(toConfig(options));
+  const stopAsked = new Promise((resolve) => {
+    for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, resolve);
+  });
+  try {
+    const app = await buildApp(services);
+    await app.listen({ port: options.port, host: options.host });
+    services.jobs.start();
+    await stopAsked;
+    await app.close();
+  } finally {
+    await services.close();
+  }
+  services.log.info('Stopped');
+};
+
+export default (program) => {
+  const command = storageOptions(program.command('serve').description('serve the API and the web app'))
+    .addOption(setting('--demo', 'fill an empty database with demo stores and accounts'))
+    .addOption(setting('--port <port>', 'port to listen on').default(8080).argParser(parsePort))
+    .addOption(setting('--host <host>', 'address to listen on').default('127.0.0.1'))
+    .addOption(setting('--tls-cert <file>', 'certificate chain (PEM), to serve HTTPS'))
+    .addOption(setting('--tls-key <file>', 'private key (PEM) of that certificate'))
+    .addOption(setting('--trust-proxy <addresses>', 'proxies whose X-Forwarded-For counts, comma-separated'))
+    .addOption(
+      setting('--log-level <level>', 'debug logs every request')
+        .choices(['debug', 'info', 'warn', 'error', 'silent'])
+        .default('info'),
+    );
+  for (const option of registry.features.flatMap(({ options = [] }) => options)) command.addOption(option);
+  command.action(serve);
+};

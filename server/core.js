@@ -1,0 +1,20 @@
+// What features build on.
+export { flag, recordAudit, SERVER } from './audit/record.js';
+export { checkApproval } from './auth/approvals.js';
+export { findUser, getUser, listUsers, saveUser } from './auth/users.js';
+export { listLocations, saveLocations } from './catalog/locations.js';
+export { getProducts, listProducts, saveProducts } from './catalog/products.js';
+export { setting } from './cli/setting.js';
+export { insertRows, selectByKeys } from './db/bulk.js';
+export { isPostgres, makeAppendOnly, readSnapshot } from './db/dialect.js';
+export { getSetting, saveSetting } from './db/settings.js';
+export { nativeSha256 } from './digest.js';
+export { tableSource } from './feed/tableSource.js';
+export { requireStore, storesOf } from './http/access.js';
+export { pageOf, pageQuery, readPage, whereGiven } from './http/paging.js';
+export { entriesOfSale, findEntry, recordOf, storeEntry } from './ledger/entries.js';
+export { storeSeal } from './ledger/seals.js';
+export { bookCount } from './stock/bookCount.js';
+export { correctedTime, moveStock } from './stock/moveStock.js';
+export { createStore, getStore, getStores, listStores, saveStore } from './stores/stores.js';
+export { writeStore } from './stores/writeStore.js';

@@ -1,0 +1,61 @@
+import { CompiledQuery } from 'kysely';
+import { isPostgres } from './dialect.js';
+
+// Both stay far below either database's limit on parameters.
+const ROWS_PER_INSERT = 128;
+const KEYS_PER_SELECT = 1000;
+
+const insertTexts = new Map();
+
+const insertText = (postgres, table, columns, rowCount, tail) => {
+  const key = `${postgres} ${table} ${columns} ${rowCount} ${tail}`;
+  if (!insertTexts.has(key)) {
+    let position = 0;
+    const tuple = () => `(${columns.map(() => (postgres ? `$${++position}` : '?'))})`;
+    const names = columns.map((column) => `"${column}"`);
+    insertTexts.set(
+      key,
+      `insert into ${table} (${names}) values ${Array.from({ length: rowCount }, tuple)} ${tail}`,
+    );
+  }
+  return insertTexts.get(key);
+};
+
+const conflictClause = (columns, { skipDuplicates, replaceOn }) => {
+  if (skipDuplicates) return 'on conflict do nothing';
+  if (!replaceOn) return '';
+  const updates = columns.filter((column) => !replaceOn.includes(column));
+  return `on conflict (${replaceOn}) do update set ${updates.map((name) => `"${name}" = excluded."${name}"`)}`;
+};
+
+/**
+ * Inserts any number of rows that have the same keys. `skipDuplicates` leaves rows that exist alone;
+ * `replaceOn` names the unique columns by which they are overwritten.
+ *
+ * The text is written here because the query builder takes longer over many rows than SQLite does. Chunks are
+ * powers of two, so that a table needs only a few prepared statements.
+ */
+export const insertRows = async (db, table, rows, onConflict = {}) => {
+  if (rows.length === 0) return;
+  const columns = Object.keys(rows[0]);
+  const tail = conflictClause(columns, onConflict);
+  const postgres = isPostgres(db);
+  for (let start = 0, size = ROWS_PER_INSERT; start < rows.length; start += size) {
+    while (size > rows.length - start) size /= 2;
+    const parameters = [];
+    for (let index = start; index < start + size; index += 1) {
+      for (const column of columns) parameters.push(rows[index][column] ?? null);
+    }
+    await db.executeQuery(CompiledQuery.raw(insertText(postgres, table, columns, size, tail), parameters));
+  }
+};
+
+/** The rows of a select whose `column` is one of any number of `keys`. */
+export const selectByKeys = async (query, column, keys) => {
+  const unique = [...new Set(keys)];
+  const chunks = [];
+  for (let start = 0; start < unique.length; start += KEYS_PER_SELECT) {
+    chunks.push(await query.where(column, 'in', unique.slice(start, start + KEYS_PER_SELECT)).execute());
+  }
+  return chunks.flat();
+};

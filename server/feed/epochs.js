@@ -1,0 +1,49 @@
+import { randomBytes } from 'node:crypto';
+import { Refusal } from '../../rules/index.js';
+import { writeStore } from '../stores/writeStore.js';
+
+export const CURSOR_PATTERN = '^([0-9a-z]{1,32}\\.\\d{1,15})?$';
+
+// Random even where a test passes its own ids in: a restored server must never repeat an epoch.
+export const newEpoch = () => randomBytes(6).toString('hex');
+
+export const toCursor = (epoch, seq) => `${epoch}.${seq}`;
+
+export const parseCursor = (cursor) => {
+  const [epoch, seq] = cursor.split('.');
+  return { epoch, seq: Number(seq) };
+};
+
+/** Closes each store's epoch at its counter's value and opens a new one. */
+export const openEpochs = async (services) => {
+  for (const { id } of await services.db.selectFrom('stores').select('id').execute()) {
+    await writeStore(services, id, async ({ trx }) => {
+      await trx
+        .insertInto('closed_epochs')
+        .columns(['store_id', 'epoch', 'last_seq'])
+        .expression(trx.selectFrom('stores').select(['id', 'epoch', 'seq']).where('id', '=', id))
+        .execute();
+      await trx.updateTable('stores').set({ epoch: newEpoch() }).where('id', '=', id).execute();
+    });
+  }
+};
+
+/** Refuses a cursor from a history that this database no longer has. An epoch belongs to one store. */
+export const refuseLostCursor = async (db, cursor, storeId) => {
+  if (!cursor) return;
+  const { epoch, seq } = parseCursor(cursor);
+  const known = await db
+    .selectFrom('stores')
+    .select(['id', 'seq'])
+    .where('epoch', '=', epoch)
+    .unionAll(
+      db.selectFrom('closed_epochs').select(['store_id as id', 'last_seq as seq']).where('epoch', '=', epoch),
+    )
+    .executeTakeFirst();
+  if (!known || seq > known.seq) {
+    throw new Refusal('server_restored', 'The server was restored from a backup: send again what you kept');
+  }
+  if (storeId && known.id !== storeId) {
+    throw new Refusal('invalid', 'since is a cursor of another store', { field: 'since' });
+  }
+};

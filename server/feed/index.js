@@ -1,0 +1,54 @@
+import { Type } from '@sinclair/typebox';
+import { ROLES } from '../../rules/index.js';
+import { Id } from '../../rules/schemas/common.js';
+import { CURSOR_PATTERN, parseCursor, refuseLostCursor } from './epochs.js';
+import { counterOf, readFeed } from './readFeed.js';
+
+// Leaves a slow link time to answer inside the app's 15 s.
+const MAX_WAIT_SECONDS = 12;
+
+const Cursor = Type.Optional(
+  Type.String({ pattern: CURSOR_PATTERN, description: 'a cursor that the server issued' }),
+);
+
+export const AcknowledgedHeader = Type.Object({ 'x-acknowledged': Cursor });
+
+const rows = Type.Array(Type.Object({}, { additionalProperties: true }));
+
+const routes = (api, services) => {
+  api.get(
+    '/stores/:id/catalog',
+    {
+      schema: {
+        summary: "Read a store's changes since a cursor",
+        params: Type.Object({ id: Id }),
+        querystring: Type.Object({ since: Cursor, wait: Type.Optional(Type.Number({ minimum: 0 })) }),
+        headers: AcknowledgedHeader,
+        response: {
+          200: Type.Object({
+            products: rows,
+            locations: rows,
+            stockLevels: rows,
+            stores: rows,
+            applied: Type.Array(Id),
+            cursor: Type.String(),
+            hasMore: Type.Boolean(),
+            remaining: Type.Integer(),
+          }),
+        },
+      },
+      config: { access: { roles: ROLES, store: ({ params }) => params.id } },
+    },
+    async ({ params: { id: storeId }, query: { since, wait }, headers, deviceId }) => {
+      await refuseLostCursor(services.db, headers['x-acknowledged']);
+      await refuseLostCursor(services.db, since, storeId);
+      const after = since ? parseCursor(since).seq : 0;
+      if (wait && (await counterOf(services.db, storeId)).seq === after) {
+        await services.feedWatch.waitPast(storeId, after, Math.min(wait, MAX_WAIT_SECONDS) * 1000);
+      }
+      return readFeed(services, { storeId, deviceId, after });
+    },
+  );
+};
+
+export default { routes };

@@ -1,0 +1,24 @@
+const PAGE_ROWS = 5000;
+
+/**
+ * A feed source over a table with `store_id` and `seq`, where each row has a `seq` of its own.
+ * `toRow` gives a row its wire form, and `filter(query, window)` narrows the select.
+ *
+ * A source is `(db, { storeId, deviceId, after, upTo }) => { entries: [{ seq, row }], isFull }`, in order of `seq`.
+ */
+export const tableSource =
+  (table, toRow, { pageRows = PAGE_ROWS, columns, filter = (query) => query } = {}) =>
+  async (db, window) => {
+    const from = db.selectFrom(table);
+    const rows = await filter(columns ? from.select(['seq', ...columns]) : from.selectAll(), window)
+      .where('store_id', '=', window.storeId)
+      .where('seq', '>', window.after)
+      .where('seq', '<=', window.upTo)
+      .orderBy('seq')
+      .limit(pageRows)
+      .execute();
+    return {
+      entries: rows.map((row) => ({ seq: row.seq, row: toRow(row) })),
+      isFull: rows.length === pageRows,
+    };
+  };

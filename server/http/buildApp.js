@@ -1,0 +1,82 @@
+import { constants } from 'node:zlib';
+import compress from '@fastify/compress';
+import Fastify from 'fastify';
+import { sql } from 'kysely';
+import { guardRoutes } from './access.js';
+import { handleError } from './errors.js';
+import { validatorCompiler } from './validation.js';
+import { securityHeaders, serveWebApp } from './webApp.js';
+
+// A route that takes more says so.
+const DEFAULT_BODY_BYTES = 64 * 1024;
+const SLOWEST_UPLOAD_MS = 120_000;
+
+const apiRoutes = async (api, services) => {
+  await api.register(compress, {
+    encodings: ['br', 'gzip'],
+    globalDecompression: false,
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
+    zlibOptions: { level: 4 },
+  });
+  guardRoutes(api, services);
+  api.setValidatorCompiler(validatorCompiler);
+  // Response schemas describe the API. They don't strip the fields that features add.
+  api.setSerializerCompiler(() => JSON.stringify);
+  api.addHook('onSend', (request, reply, payload, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+
+  api.get(
+    '/health',
+    { schema: { summary: 'Whether the server and its database answer' }, config: { access: 'public' } },
+    async () => {
+      await sql`select 1`.execute(services.db);
+      return { status: 'ok', demo: Boolean(services.config.demo) };
+    },
+  );
+  for (const { routes } of services.registry.features) await routes?.(api, services);
+};
+
+/** The HTTP server, not yet listening. `extend(app)` runs before any route is added. */
+export const buildApp = async (services, { extend } = {}) => {
+  const { config, clock, log } = services;
+  const app = Fastify({
+    loggerInstance: log,
+    disableRequestLogging: true,
+    bodyLimit: DEFAULT_BODY_BYTES,
+    requestTimeout: SLOWEST_UPLOAD_MS,
+    trustProxy: config.trustProxy,
+    https: config.tls,
+    frameworkErrors: handleError,
+  });
+  extend?.(app);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler((request, reply) =>
+    reply.code(404).send({ code: 'not_found', message: 'There is no such route' }),
+  );
+  app.addHook('onSend', (request, reply, payload, done) => {
+    reply.header('x-server-time', clock.now());
+    // Otherwise a connection that was busy when the stop began would be kept alive, and delay it.
+    if (services.signal.aborted) reply.header('connection', 'close');
+    done();
+  });
+  // The route's pattern stands for the address, whose query may name a person.
+  app.addHook('onResponse', (request, reply, done) => {
+    const { statusCode: status } = reply;
+    const line = {
+      method: request.method,
+      route: request.routeOptions.url,
+      status,
+      ms: Math.round(reply.elapsedTime),
+    };
+    request.log[status >= 400 ? 'info' : 'debug'](line, 'Answered');
+    done();
+  });
+  app.addHook('preClose', async () => services.abort());
+
+  await securityHeaders(app);
+  await app.register((api) => apiRoutes(api, services));
+  await serveWebApp(app, config);
+  return app;
+};

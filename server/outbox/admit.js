@@ -1,0 +1,43 @@
+import { canonical, checkNesting, LIMITS, PAYLOADS, Refusal } from '../../rules/index.js';
+import { OutboxItem } from '../../rules/schemas/common.js';
+import { nativeSha256 } from '../digest.js';
+import { checkCompiled } from '../http/validation.js';
+
+const withoutFields = (payload, fields) =>
+  fields ? Object.fromEntries(Object.entries(payload).filter(([field]) => !fields.includes(field))) : payload;
+
+/** Checks all that needs no database, and gives the `{ item, handler, digest }` that the rest works on. */
+export const admit = ({ registry }, sent, { user, deviceId }) => {
+  checkNesting(sent);
+  checkCompiled(OutboxItem, sent, '');
+  const { id, entityType, entityId, payload, audit, clockErrorMs } = sent;
+  const handler = registry.outbox.get(entityType);
+  if (!handler)
+    throw new Refusal('unknown_type', `entityType ${entityType} is not known`, { field: 'entityType' });
+  checkCompiled(PAYLOADS[entityType], payload, 'payload');
+
+  // A digest of personal data would outlive its erasure, and could be matched against a guess.
+  const content = canonical([entityType, entityId, withoutFields(payload, handler.privateFields)]);
+  if (Buffer.byteLength(content) > LIMITS.itemBytes) {
+    throw new Refusal('too_large', `An item may have ${LIMITS.itemBytes} bytes at most`, {
+      limit: LIMITS.itemBytes,
+    });
+  }
+  if (sent.storeId && payload.storeId && sent.storeId !== payload.storeId) {
+    throw new Refusal('invalid', 'payload.storeId must be the same as storeId', { field: 'payload.storeId' });
+  }
+  const item = {
+    id,
+    entityType,
+    entityId,
+    payload,
+    audit,
+    clockErrorMs,
+    replay: Boolean(sent.replay),
+    storeId: sent.storeId ?? payload.storeId,
+    authorId: handler.authorOf?.(sent) ?? sent.authorId ?? user.id,
+    senderId: user.id,
+    deviceId,
+  };
+  return { item, handler, digest: nativeSha256(content) };
+};

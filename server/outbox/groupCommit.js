@@ -1,0 +1,46 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { LIMITS } from '../../rules/index.js';
+import { writeStore } from '../stores/writeStore.js';
+import { storeItems } from './storeItems.js';
+
+/**
+ * Gives `commit(storeId, jobs)`, which resolves once the jobs are on disk. Requests that arrive while a store is
+ * being written share its next transaction, and so one flush to disk.
+ */
+export const createGroupCommit = (services) => {
+  const queues = new Map();
+
+  const takeGroup = (queue) => {
+    let count = 0;
+    for (let items = 0; count < queue.length && items < LIMITS.batchItems; count += 1)
+      items += queue[count].jobs.length;
+    return queue.splice(0, count);
+  };
+
+  const drain = async (storeId, queue) => {
+    do {
+      // SQLite never yields, so the requests already on the sockets get their turn here.
+      await nextTurn();
+      const group = takeGroup(queue);
+      try {
+        await writeStore(services, storeId, (write) =>
+          storeItems(
+            write,
+            group.flatMap(({ jobs }) => jobs),
+          ),
+        );
+        for (const { resolve } of group) resolve();
+      } catch (error) {
+        for (const { reject } of group) reject(error);
+      }
+    } while (queue.length > 0);
+    queues.delete(storeId);
+  };
+
+  return (storeId, jobs) =>
+    new Promise((resolve, reject) => {
+      if (queues.has(storeId)) return queues.get(storeId).push({ jobs, resolve, reject });
+      queues.set(storeId, [{ jobs, resolve, reject }]);
+      drain(storeId, queues.get(storeId));
+    });
+};

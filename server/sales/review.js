@@ -1,0 +1,75 @@
+import { Decimal, discountToApprove, priceSale, sum, toAmount } from '../../rules/index.js';
+import { checkApproval } from '../auth/approvals.js';
+
+const MAX_NAMED_PRODUCTS = 20;
+
+const isSame = (a, b) => a === b || new Decimal(a).eq(b);
+
+// A price label is a line of one at the label's price, with the weight that it stands for beside it.
+const isPriceLabel = (line) => Boolean(line.stockQty) && !isSame(line.stockQty, line.qty);
+
+const LINE_DOUBTS = Object.entries({
+  product_unknown: (line, product) => !product,
+  product_retired: (line, product) => product?.active === false,
+  price_differs: (line, product) => product && !isPriceLabel(line) && !isSame(line.unitPrice, product.price),
+  tax_rate_differs: (line, product) => product && !isSame(line.taxRate, product.taxRate),
+});
+
+const catalogDoubts = (sale, products) =>
+  LINE_DOUBTS.flatMap(([code, applies]) => {
+    const lines = sale.lines.filter((line) => applies(line, products.get(line.productId)));
+    if (lines.length === 0) return [];
+    return { code, details: { products: lines.slice(0, MAX_NAMED_PRODUCTS).map(({ name }) => name) } };
+  });
+
+const isSameTaxTable = (a, b) =>
+  a.length === b.length &&
+  a.every((row, index) => ['rate', 'net', 'tax'].every((field) => isSame(row[field], b[index][field])));
+
+/** What the approved payments brought in, less the change. */
+export const amountPaid = ({ payments, change }) =>
+  sum(payments.filter(({ status }) => status === 'approved').map(({ amount }) => amount)).minus(change ?? 0);
+
+export const amountDue = ({ total, cashRounding }) => new Decimal(total).plus(cashRounding ?? 0);
+
+const figureDoubts = (sale, store) => {
+  const doubts = [];
+  const priced = priceSale(sale);
+  if (!isSame(priced.total, sale.total)) {
+    doubts.push({ code: 'total_differs', details: { total: sale.total, expected: priced.total } });
+  } else if (!isSameTaxTable(priced.taxes, sale.taxes)) {
+    doubts.push({ code: 'taxes_differ' });
+  }
+  const paid = amountPaid(sale);
+  if (!paid.eq(amountDue(sale)) || new Decimal(sale.cashRounding ?? 0).abs().gt(store.cashRounding ?? 0)) {
+    doubts.push({
+      code: 'payments_differ',
+      details: { total: sale.total, paid: toAmount(paid, sale.currency) },
+    });
+  }
+  if (sale.currency !== store.currency || sale.taxMode !== store.taxMode)
+    doubts.push({ code: 'settings_differ' });
+  return doubts;
+};
+
+const discountDoubts = async (write, sale) => {
+  const { discountLimit } = write.store;
+  const subject = discountToApprove(sale, discountLimit);
+  if (!subject) return [];
+  const details = { amount: subject.amount, percent: subject.percent };
+  if (discountToApprove(sale, discountLimit, sale.approval?.subject))
+    return [{ code: 'discount_unapproved', details }];
+  const { valid, reason } = await checkApproval(write, sale.approval, {
+    action: 'discount',
+    entityId: sale.id,
+  });
+  return valid ? [] : [{ code: reason, details }];
+};
+
+/** The flags of a complete sale. None of them refuses it: money was taken. */
+export const reviewSale = async (write, sale, products) =>
+  [
+    ...catalogDoubts(sale, products),
+    ...figureDoubts(sale, write.store),
+    ...(await discountDoubts(write, sale)),
+  ].map((doubt) => ({ ...doubt, entityType: 'sale', entityId: sale.id }));

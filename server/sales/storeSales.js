@@ -1,0 +1,84 @@
+import { canonical, Refusal } from '../../rules/index.js';
+import { flag } from '../audit/record.js';
+import { getProducts } from '../catalog/products.js';
+import { selectByKeys } from '../db/bulk.js';
+import { queuePosting } from '../erp/queue.js';
+import { storeEntries } from '../ledger/entries.js';
+import { correctedTime, moveStock } from '../stock/moveStock.js';
+import { completeSale, isComplete } from './complete.js';
+import { amountDue, amountPaid, reviewSale } from './review.js';
+
+const substanceOf = ({ storeId, cashierId, createdAt, lines, total, payments }) =>
+  canonical([storeId, cashierId, createdAt, lines, total, payments]);
+
+/** Leaves out the sales that came before under another outbox id. */
+const withoutStored = async (write, items) => {
+  const ids = items.map(({ payload }) => payload.id);
+  const rows = await selectByKeys(write.trx.selectFrom('ledger').select(['id', 'record']), 'id', ids);
+  const stored = new Map(rows.map(({ id, record }) => [id, JSON.parse(record)]));
+  return items.filter(({ payload }) => {
+    const earlier = stored.get(payload.id);
+    if (earlier && substanceOf(earlier) !== substanceOf(payload)) {
+      throw new Refusal('id_reused', 'Another sale already has this id', { field: 'payload.id' });
+    }
+    stored.set(payload.id, payload);
+    return !earlier;
+  });
+};
+
+const refuseUnpaid = (sale, { status }) => {
+  const tookNothing = !sale.payments.some((payment) => payment.status === 'approved');
+  if ((tookNothing || status === 'open') && amountPaid(sale).lt(amountDue(sale))) {
+    throw new Refusal('sale_not_paid', 'Only a paid sale can be stored', { field: 'payload.payments' });
+  }
+};
+
+const bookingOf = (write, item, record) => {
+  const at = correctedTime(write, item, record.createdAt);
+  const locationId = write.store.salesLocationId;
+  const movements = record.lines.map(({ productId, qty, stockQty }) => ({
+    productId,
+    locationId,
+    qty: `-${stockQty ?? qty}`,
+    kind: 'sale',
+    sourceId: record.id,
+    at,
+  }));
+  return { at, record, movements };
+};
+
+// One flag for the sale that takes a level below zero, and none for those that follow it.
+const negativeStockFlags = (belowZero, products) =>
+  belowZero.map(({ productId, sourceId }) => ({
+    code: 'stock_negative',
+    entityType: 'sale',
+    entityId: sourceId,
+    details: { products: [products.get(productId)?.name ?? productId] },
+  }));
+
+export const storeSales = async (write, sent) => {
+  const items = await withoutStored(write, sent);
+  const productIds = items.flatMap(({ payload }) => payload.lines.map(({ productId }) => productId));
+  const products = await getProducts(write.trx, write.store.id, productIds);
+  const entries = items.map((item) => {
+    const record = isComplete(item.payload)
+      ? item.payload
+      : completeSale(item.payload, write.store, products);
+    refuseUnpaid(record, item.payload);
+    return { item, record };
+  });
+  await storeEntries(write, 'sale', entries);
+
+  const documents = entries.map(({ item, record }) => bookingOf(write, item, record));
+  const { belowZero } = await moveStock(
+    write,
+    documents.flatMap(({ movements }) => movements),
+  );
+  const flags = negativeStockFlags(belowZero, products);
+  for (const { record } of entries) flags.push(...(await reviewSale(write, record, products)));
+  await flag(write, flags);
+  await queuePosting(
+    write,
+    documents.map((document) => ({ kind: 'sale', id: document.record.id, document, replay: write.replay })),
+  );
+};

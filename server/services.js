@@ -1,0 +1,51 @@
+import { nanoid } from 'nanoid';
+import { checkAccount } from './auth/accounts.js';
+import { migrate } from './db/migrate.js';
+import { openDatabase } from './db/open.js';
+import { prepareDemo } from './demo/index.js';
+import { openEpochs } from './feed/epochs.js';
+import { createFeedWatch } from './feed/watch.js';
+import { createJobs } from './jobs.js';
+import { createLog } from './log.js';
+import { registry } from './registry.js';
+
+/**
+ * Opens the database and all that features share. `config.demo` must match the database; a command that leaves
+ * it undefined works on either kind.
+ */
+export const openServices = async (
+  config,
+  { clock = Date, newId = nanoid, log = createLog(config.logLevel) } = {},
+) => {
+  const db = openDatabase(config, log);
+  const stopping = new AbortController();
+  const services = {
+    config: { ...config },
+    db,
+    clock,
+    newId,
+    log,
+    registry,
+    erp: { authenticate: (credentials) => checkAccount(services, credentials) },
+    signal: stopping.signal,
+    abort: () => stopping.abort(),
+    async close() {
+      stopping.abort();
+      await services.jobs.stop();
+      for (const { stop } of registry.features) await stop?.(services);
+      await db.destroy();
+    },
+  };
+  services.feedWatch = createFeedWatch(services);
+  services.jobs = createJobs(services);
+  try {
+    await migrate(db);
+    await openEpochs(services);
+    await prepareDemo(services);
+    for (const { start } of registry.features) await start?.(services);
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+  return services;
+};

@@ -1,0 +1,43 @@
+import { fromMilli, toMilli } from '../../rules/index.js';
+import { queuePosting } from '../erp/queue.js';
+import { openLevels } from './levels.js';
+
+/**
+ * When something happened by the server's clock. Never later than now: a count from the future would
+ * swallow every sale until then.
+ */
+export const correctedTime = (write, item, instant) =>
+  new Date(Math.min(Date.parse(instant) - (item.clockErrorMs ?? 0), Date.parse(write.now))).toISOString();
+
+/**
+ * Books signed movements `{ productId, locationId, qty, kind, sourceId, at }`; `at` is a corrected time, now by default.
+ *
+ * A count saw the effect of everything before it. So a movement that arrives late, from at or before the level's
+ * latest count, is booked together with its opposite, and the ERP hears of that as a correction of the count.
+ *
+ * Gives the movements that took a level `belowZero`.
+ */
+export const moveStock = async (write, movements) => {
+  const levels = await openLevels(write, movements);
+  const corrections = new Map();
+  const belowZero = [];
+  for (const movement of movements) {
+    const { productId, locationId, qty, kind, sourceId, at = write.now } = movement;
+    const level = levels.of(movement);
+    const qtyMilli = toMilli(qty);
+    levels.move(level, qtyMilli, { kind, sourceId, at });
+    if (qtyMilli === 0 || level.counted_at === null || at > level.counted_at) {
+      if (level.quantity_milli < 0 && level.quantity_milli >= qtyMilli) belowZero.push(movement);
+      continue;
+    }
+    levels.move(level, -qtyMilli, { kind: 'count_correction', sourceId, at: level.counted_at });
+    const id = `correction-${kind}-${sourceId}`;
+    if (!corrections.has(id)) corrections.set(id, { at: level.counted_at, movements: [] });
+    corrections.get(id).movements.push({ productId, locationId, qty: fromMilli(-qtyMilli) });
+  }
+  await levels.save();
+  for (const [id, document] of corrections) {
+    await queuePosting(write, { kind: 'count', id, document, replay: write.replay });
+  }
+  return { belowZero };
+};

@@ -1,0 +1,16 @@
+import { listStaff } from './staff.js';
+
+const stores = async (db, { storeId, after, upTo }) => {
+  const { record, changed_seq: seq } = await db
+    .selectFrom('stores')
+    .select(['record', 'changed_seq'])
+    .where('id', '=', storeId)
+    .executeTakeFirstOrThrow();
+  // A first page always carries the store, so that a device knows its rules and staff before its catalog.
+  if (after > 0 && (seq <= after || seq > upTo)) return { entries: [] };
+  return {
+    entries: [{ seq: after + 1, row: { ...JSON.parse(record), staff: await listStaff(db, storeId) } }],
+  };
+};
+
+export default { feed: { stores } };

@@ -1,0 +1,27 @@
+import { randomBytes } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import pg from 'pg';
+
+/** Set by `node testing/withPostgres.js <command>`. */
+export const POSTGRES_URL = process.env.TEST_POSTGRES_URL;
+
+const asAdmin = async (statement) => {
+  const client = new pg.Client(POSTGRES_URL);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+};
+
+/** An empty database of its own: `{ config, flags, remove() }`, as `openServices` and the command line name it. */
+export const createStorage = async () => {
+  if (POSTGRES_URL) {
+    const name = `test_${randomBytes(8).toString('hex')}`;
+    await asAdmin(`create database ${name}`);
+    const databaseUrl = new URL(name, POSTGRES_URL).href;
+    const remove = () => asAdmin(`drop database ${name} with (force)`);
+    return { config: { databaseUrl }, flags: ['--database-url', databaseUrl], remove };
+  }
+  const data = mkdtempSync(join(tmpdir(), 'warehouse-pos-'));
+  return { config: { data }, flags: ['--data', data], remove: async () => rmSync(data, { recursive: true }) };
+};
