@@ -52,19 +52,22 @@ const writeChunks = async (address, bytes) => {
   }
 };
 
+const readWaiting = async (address, onText) => {
+  // A lost link rejects; whoever listens finds that out from isConnected.
+  const text = await Classic.readFromDevice(address).catch(() => '');
+  if (text) onText(text);
+};
+
 const listenOnAndroid = (address, onText) => {
   const subscription = Classic.onDeviceRead(address, ({ data }) => onText(data));
+  // The scan that woke the reader may already be there, and would otherwise wait for the next one.
+  readWaiting(address, onText);
   return () => subscription.remove();
 };
 
 // With no delimiter, a read listener makes iOS loop for ever. Asking for what has arrived is safe.
 const listenOnIos = (address, onText) => {
-  const read = async () => {
-    // A lost link rejects; whoever listens finds that out from isConnected.
-    const text = await Classic.readFromDevice(address).catch(() => '');
-    if (text) onText(text);
-  };
-  const timer = setInterval(read, IOS_READ_MS);
+  const timer = setInterval(() => readWaiting(address, onText), IOS_READ_MS);
   return () => clearInterval(timer);
 };
 
