@@ -22,8 +22,8 @@ export const createFaults = () => {
   };
 
   const onSend = (request, reply, payload, done) => {
-    if (dropped.has(request)) reply.raw.destroy();
-    done();
+    if (dropped.has(request)) reply.raw.destroy(new Error('The reply was lost'));
+    else done();
   };
 
   return {

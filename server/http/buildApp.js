@@ -1,6 +1,6 @@
 import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
-import Fastify from 'fastify';
+import Fastify, { LogController } from 'fastify';
 import { sql } from 'kysely';
 import { guardRoutes } from './access.js';
 import { handleError } from './errors.js';
@@ -43,7 +43,7 @@ export const buildApp = async (services, { extend } = {}) => {
   const { config, clock, log } = services;
   const app = Fastify({
     loggerInstance: log,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: DEFAULT_BODY_BYTES,
     requestTimeout: SLOWEST_UPLOAD_MS,
     trustProxy: config.trustProxy,

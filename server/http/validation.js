@@ -2,6 +2,8 @@ import { TypeCompiler } from '@sinclair/typebox/compiler';
 import { Value } from '@sinclair/typebox/value';
 import { checkNesting, checkShape } from '../../rules/index.js';
 
+export const isObject = (value) => value !== null && typeof value === 'object' && !Array.isArray(value);
+
 const compiled = new WeakMap();
 
 /** The rules' `checkShape` at the speed of compiled code. Only a value that fails is walked again, to name the field. */
@@ -26,10 +28,7 @@ export const validatorCompiler =
   (data) => {
     try {
       const value = prepare(schema, httpPart, data);
-      const isNamedWhole =
-        httpPart === 'body' &&
-        (value === null || typeof value !== 'object' || schema.type === 'array' || Array.isArray(value));
-      checkCompiled(schema, value, isNamedWhole ? 'body' : '');
+      checkCompiled(schema, value, isObject(value) && schema.type !== 'array' ? '' : 'body');
       return { value };
     } catch (error) {
       return { error };

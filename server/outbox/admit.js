@@ -1,7 +1,7 @@
 import { canonical, checkNesting, LIMITS, PAYLOADS, Refusal } from '../../rules/index.js';
 import { OutboxItem } from '../../rules/schemas/common.js';
 import { nativeSha256 } from '../digest.js';
-import { checkCompiled } from '../http/validation.js';
+import { checkCompiled, isObject } from '../http/validation.js';
 
 const withoutFields = (payload, fields) =>
   fields ? Object.fromEntries(Object.entries(payload).filter(([field]) => !fields.includes(field))) : payload;
@@ -9,7 +9,7 @@ const withoutFields = (payload, fields) =>
 /** Checks all that needs no database, and gives the `{ item, handler, digest }` that the rest works on. */
 export const admit = ({ registry }, sent, { user, deviceId }) => {
   checkNesting(sent);
-  checkCompiled(OutboxItem, sent, '');
+  checkCompiled(OutboxItem, sent, isObject(sent) ? '' : 'item');
   const { id, entityType, entityId, payload, audit, clockErrorMs } = sent;
   const handler = registry.outbox.get(entityType);
   if (!handler)
