@@ -1,6 +1,6 @@
 import { toMilli } from '../../rules/index.js';
+import { insertRows, selectByKeys } from '../db/bulk.js';
 
-const ROWS_PER_INSERT = 500;
 // An ERP books a posting in one request, which a full count would make last for many minutes.
 const MOVEMENTS_PER_COUNT = 300;
 
@@ -19,32 +19,25 @@ const inParts = (posting) =>
     : [posting];
 
 const queueParts = async (write, parts) => {
-  const rows = new Map();
-  for (const { kind, id, document, replay } of parts) {
-    rows.set(`${kind}:${id}`, {
-      movements: document.movements,
-      posting: {
-        reference: `${kind}:${id}`,
-        store_id: write.store.id,
-        seq: await write.nextSeq(),
-        kind,
-        subject_id: document.record?.saleId ?? document.deliveryId ?? document.orderId ?? id,
-        document: JSON.stringify(document),
-        replay: Number(Boolean(replay)),
-        state: 'pending',
-        goods_posted: 0,
-        queued_at: write.now,
-      },
-    });
+  const byReference = new Map(parts.map((part) => [`${part.kind}:${part.id}`, part]));
+  const queued = write.trx.selectFrom('erp_postings').select('reference').where('store_id', '=', write.store.id);
+  for (const { reference } of await selectByKeys(queued, 'reference', byReference.keys())) {
+    byReference.delete(reference);
   }
-  const added = await write.trx
-    .insertInto('erp_postings')
-    .values([...rows.values()].map(({ posting }) => posting))
-    .onConflict((conflict) => conflict.columns(['store_id', 'reference']).doNothing())
-    .returning('reference')
-    .execute();
-  const movements = added.flatMap(({ reference }) =>
-    rows.get(reference).movements.map(({ productId, locationId, qty }) => ({
+  const postings = [...byReference].map(([reference, { kind, id, document, replay }]) => ({
+    store_id: write.store.id,
+    reference,
+    seq: write.nextSeq(),
+    kind,
+    subject_id: document.record?.saleId ?? document.deliveryId ?? document.orderId ?? id,
+    document: JSON.stringify(document),
+    replay: Number(Boolean(replay)),
+    state: 'pending',
+    goods_posted: 0,
+    queued_at: write.now,
+  }));
+  const movements = [...byReference].flatMap(([reference, { document }]) =>
+    document.movements.map(({ productId, locationId, qty }) => ({
       store_id: write.store.id,
       reference,
       product_id: productId,
@@ -53,9 +46,8 @@ const queueParts = async (write, parts) => {
       posted: 0,
     })),
   );
-  for (const chunk of inChunks(movements, ROWS_PER_INSERT)) {
-    await write.trx.insertInto('erp_movements').values(chunk).execute();
-  }
+  await insertRows(write.trx, 'erp_postings', postings);
+  await insertRows(write.trx, 'erp_movements', movements);
 };
 
 /**
@@ -73,7 +65,5 @@ const queueParts = async (write, parts) => {
 export const queuePosting = async (write, postings) => {
   // The built-in ERP keeps its books in this database, so it has heard already.
   if (!write.services.erp.connector) return;
-  for (const parts of inChunks([postings].flat().flatMap(inParts), ROWS_PER_INSERT)) {
-    await queueParts(write, parts);
-  }
+  await queueParts(write, [postings].flat().flatMap(inParts));
 };

@@ -1,0 +1,66 @@
+import { setImmediate as letRequestsIn } from 'node:timers/promises';
+import { canonical } from '../../rules/index.js';
+import { getSetting, saveSetting } from '../db/settings.js';
+import { nativeSha256 } from '../digest.js';
+import { writeStore } from '../stores/writeStore.js';
+import { importLocations, importStores, importUsers } from './importCompany.js';
+import { importOrders } from './importOrders.js';
+import { importProducts } from './importProducts.js';
+import { importStock } from './importStock.js';
+import { withLease } from './lease.js';
+import { postQueue } from './post.js';
+
+// Stock and orders are read after posting, when no posting is half done.
+const STAGES = [importUsers, importLocations, importProducts, postQueue, importStock, importOrders];
+
+const openLink = (services, assertHeld) => ({
+  services,
+  connector: services.erp.connector,
+  assertHeld,
+
+  /** One short transaction on a store, which commits only while the lease is ours. */
+  change: async (storeId, apply) => {
+    await writeStore(services, storeId, async (write) => {
+      await assertHeld(write.trx);
+      await apply(write);
+    });
+    await letRequestsIn();
+  },
+
+  /** Calls `save` unless `value` is what was last saved under `key`. */
+  whenChanged: async (key, value, save) => {
+    const digest = nativeSha256(canonical(value));
+    if (digest === (await getSetting(services.db, `erp.${key}`))) return;
+    await save();
+    await saveSetting(services.db, `erp.${key}`, digest);
+  },
+});
+
+/** Gives what went wrong, or null. A stage that is refused, over access rights say, does not stop the others. */
+const runStages = async (link) => {
+  let problem = null;
+  const note = (...codes) => (error) => {
+    if (!codes.includes(error.code)) throw error;
+    problem = error.message;
+  };
+  const run = async () => {
+    const stores = await importStores(link);
+    for (const stage of STAGES) await stage(link, stores).catch(note('erp_refused'));
+  };
+  await run().catch(note('erp_refused', 'erp_unavailable'));
+  return problem;
+};
+
+/** One round with the ERP, in both directions. Only one process runs it at a time, and no request waits for it. */
+export const exchange = async (services) => {
+  if (!services.erp.connector) return;
+  const { db, log, clock, signal } = services;
+  await withLease(services, async (assertHeld) => {
+    const problem = await runStages(openLink(services, assertHeld));
+    if (signal.aborted) return;
+    const before = await db.selectFrom('erp_link').select('problem').executeTakeFirst();
+    if (problem && problem !== before.problem) log.warn({ problem }, 'The exchange with the ERP stopped');
+    const synced = !problem && { synced_at: new Date(clock.now()).toISOString() };
+    await db.updateTable('erp_link').set({ problem, ...synced }).execute();
+  });
+};

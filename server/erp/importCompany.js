@@ -1,0 +1,52 @@
+import { findUser, listUsers, saveUser } from '../auth/users.js';
+import { listLocations, saveLocations } from '../catalog/locations.js';
+import { createStore, getStore, saveStore } from '../stores/stores.js';
+
+/** Saves the ERP's stores and gives them back with the settings that are kept here, such as the tax mode. */
+export const importStores = async ({ services, connector, change, whenChanged }) => {
+  const announced = await connector.readStores();
+  await whenChanged('stores', announced, async () => {
+    for (const store of announced) {
+      if (await getStore(services.db, store.id)) await change(store.id, (write) => saveStore(write, store));
+      else await createStore(services, store);
+    }
+  });
+  return Promise.all(announced.map(({ id }) => getStore(services.db, id)));
+};
+
+/** A name may pass from one account to another, and only one can hold it here. */
+export const releaseUsername = async (services, { id, username }) => {
+  const holder = await findUser(services.db, username);
+  if (holder && holder.id !== id) await saveUser(services, { id: holder.id, username: holder.id });
+};
+
+export const hasAccess = ({ roles, storeIds }) => roles.length > 0 && storeIds.length > 0;
+
+export const importUsers = async ({ services, connector }) => {
+  const users = (await connector.readUsers()).filter(hasAccess);
+  const ids = new Set(users.map(({ id }) => id));
+  for (const { id, active } of await listUsers(services.db)) {
+    if (active && !ids.has(id)) await saveUser(services, { id, active: false });
+  }
+  for (const user of users) {
+    await releaseUsername(services, user);
+    await saveUser(services, { ...user, active: true });
+  }
+};
+
+export const importLocations = async ({ connector, change, whenChanged }, stores) => {
+  const all = await connector.readLocations();
+  for (const store of stores) {
+    const locations = all.filter(({ storeId }) => storeId === store.id);
+    await whenChanged(`locations.${store.id}`, locations, () =>
+      change(store.id, async (write) => {
+        const ids = new Set(locations.map(({ id }) => id));
+        const gone = (await listLocations(write.trx, store.id)).filter(({ id }) => !ids.has(id));
+        await saveLocations(write, [...locations, ...gone.map(({ id }) => ({ id, removed: true }))]);
+        if (!ids.has(write.store.receivingLocationId)) {
+          await saveStore(write, { receivingLocationId: store.salesLocationId });
+        }
+      }),
+    );
+  }
+};

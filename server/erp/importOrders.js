@@ -1,0 +1,92 @@
+import { Refusal } from '../../rules/index.js';
+import { selectByKeys } from '../db/bulk.js';
+import {
+  findDocument,
+  openDeliveryIds,
+  openPickOrderIds,
+  saveDeliveries,
+  savePickOrders,
+} from '../warehouse/documents.js';
+import { roundId, UNFINISHED } from './postings.js';
+import { inChunks } from './queue.js';
+
+const DOCUMENTS_PER_WRITE = 25;
+
+const postingsOf = (db, storeId, kind) =>
+  db.selectFrom('erp_postings').select(['subject_id', 'state']).where('store_id', '=', storeId).where('kind', '=', kind);
+
+/** Each delivery under the id of its first round that has not reached the ERP. */
+const inRounds = async (db, storeId, deliveries, round = 1) => {
+  if (deliveries.length === 0) return [];
+  const ids = deliveries.map(({ id }) => roundId(id, round));
+  const finished = postingsOf(db, storeId, 'receipt').where('state', 'not in', UNFINISHED);
+  const over = new Set((await selectByKeys(finished, 'subject_id', ids)).map((row) => row.subject_id));
+  const isOver = ({ id }) => over.has(roundId(id, round));
+  return [
+    ...deliveries.filter((each) => !isOver(each)).map((each) => ({ ...each, id: roundId(each.id, round) })),
+    ...(await inRounds(db, storeId, deliveries.filter(isOver), round + 1)),
+  ];
+};
+
+/** Sends the picker to the fullest of each line's locations, and keeps to that choice while someone may be picking. */
+const withLocations = async (write, order) => {
+  const chosen = (await findDocument(write, 'pick_orders', order.id))?.document.lines ?? [];
+  const levels = await selectByKeys(
+    write.trx
+      .selectFrom('stock_levels')
+      .select(['product_id as productId', 'location_id as locationId'])
+      .where('store_id', '=', write.store.id)
+      .where('quantity_milli', '>', 0)
+      .orderBy('quantity_milli', 'desc'),
+    'product_id',
+    order.lines.map(({ productId }) => productId),
+  );
+  const candidates = [...chosen, ...levels];
+  const lines = order.lines.map(({ locationIds, ...line }) => ({
+    ...line,
+    locationId:
+      candidates.find((each) => each.productId === line.productId && locationIds.includes(each.locationId))
+        ?.locationId ?? (locationIds.includes(write.store.salesLocationId) ? null : locationIds[0]),
+  }));
+  return { ...order, lines };
+};
+
+const KINDS = {
+  receipt: { openIds: openDeliveryIds, save: (write, row) => saveDeliveries(write, [row]) },
+  pick: {
+    openIds: openPickOrderIds,
+    save: async (write, row) => savePickOrders(write, [row.removed ? row : await withLocations(write, row)]),
+  },
+};
+
+const importKind = async ({ services, change, whenChanged }, store, kind, documents) => {
+  const { openIds, save } = KINDS[kind];
+  // What the ERP says of a document is out of date until it has heard what was done with it.
+  const unfinished = await postingsOf(services.db, store.id, kind).where('state', 'in', UNFINISHED).execute();
+  const inFlight = new Set(unfinished.map((row) => row.subject_id));
+  const ids = new Set(documents.map(({ id }) => id));
+  const closed = (await openIds(services.db, store.id)).filter((id) => !ids.has(id));
+  const rows = [...documents, ...closed.map((id) => ({ id, removed: true }))].filter(({ id }) => !inFlight.has(id));
+
+  await whenChanged(`${kind}.${store.id}`, rows, async () => {
+    for (const chunk of inChunks(rows, DOCUMENTS_PER_WRITE)) {
+      await change(store.id, async (write) => {
+        for (const row of chunk) {
+          await save(write, row).catch((error) => {
+            if (!(error instanceof Refusal)) throw error;
+            services.log.warn({ id: row.id, reason: error.message }, 'A document of the ERP was left out');
+          });
+        }
+      });
+    }
+  });
+};
+
+export const importOrders = async (link, stores) => {
+  const { deliveries, orders } = await link.connector.readOrders();
+  for (const store of stores) {
+    const here = ({ storeId }) => storeId === store.id;
+    await importKind(link, store, 'receipt', await inRounds(link.services.db, store.id, deliveries.filter(here)));
+    await importKind(link, store, 'pick', orders.filter(here));
+  }
+};

@@ -1,0 +1,53 @@
+import { canonical, Decimal, toAmount, toPlain } from '../../rules/index.js';
+import { getProducts, saveProducts } from '../catalog/products.js';
+import { getSetting, saveSetting } from '../db/settings.js';
+import { inChunks } from './queue.js';
+
+const CURSOR = 'erp.products';
+const ROWS_PER_WRITE = 250;
+
+const shelfPrice = ({ taxMode, currency }, { netPrice, taxRate }) => {
+  if (taxMode === 'inclusive') return toAmount(new Decimal(taxRate).plus(100).times(netPrice).div(100), currency);
+  const amount = toAmount(netPrice, currency);
+  return new Decimal(netPrice).eq(amount) ? amount : toPlain(netPrice);
+};
+
+const save = async (write, products) => {
+  const stored = await getProducts(write.trx, write.store.id, products.map(({ id }) => id));
+  await saveProducts(
+    write,
+    products.map((product) => ({
+      quickKey: stored.get(product.id)?.quickKey,
+      ...product,
+      price: shelfPrice(write.store, product),
+    })),
+  );
+};
+
+const retireOthers = async ({ services, change }, store, seen) => {
+  const rows = await services.db.selectFrom('products').select('id').where('store_id', '=', store.id).execute();
+  const gone = rows.map(({ id }) => id).filter((id) => !seen.has(id));
+  for (const ids of inChunks(gone, ROWS_PER_WRITE)) {
+    await change(store.id, async (write) => {
+      const products = [...(await getProducts(write.trx, store.id, ids)).values()];
+      await saveProducts(write, products.map((product) => ({ ...product, active: false })));
+    });
+  }
+};
+
+export const importProducts = async (link, stores) => {
+  const { services, connector, change } = link;
+  // A new store, or another tax mode, needs every price.
+  const pricedFor = canonical(stores.map(({ id, taxMode, currency }) => [id, taxMode, currency]));
+  const last = await getSetting(services.db, CURSOR);
+  const seen = new Set();
+  const { cursor, complete } = await connector.pullProducts({
+    cursor: last?.pricedFor === pricedFor ? last.cursor : null,
+    save: async (products) => {
+      for (const { id } of products) seen.add(id);
+      for (const store of stores) await change(store.id, (write) => save(write, products));
+    },
+  });
+  for (const store of complete ? stores : []) await retireOthers(link, store, seen);
+  await saveSetting(services.db, CURSOR, { pricedFor, cursor });
+};

@@ -1,0 +1,73 @@
+import { toMilli } from '../../rules/index.js';
+import { selectByKeys } from '../db/bulk.js';
+import { getSetting, saveSetting } from '../db/settings.js';
+import { openLevels } from '../stock/levels.js';
+
+const CURSOR = 'erp.stock';
+
+/**
+ * Our level is the ERP's plus our own movements that it does not hold yet, and any difference is booked as a
+ * movement. So what we posted can never come back and count twice, and a drift of any cause mends itself.
+ */
+const matchLevels = async (write, locationId, theirs) => {
+  const lines = theirs.map((line) => ({ ...line, locationId }));
+  const unposted = await selectByKeys(
+    write.trx
+      .selectFrom('erp_movements')
+      .select(({ fn }) => ['product_id', fn.sum('qty_milli').as('qty_milli')])
+      .where('store_id', '=', write.store.id)
+      .where('location_id', '=', locationId)
+      .where('posted', '=', 0)
+      .groupBy('product_id'),
+    'product_id',
+    lines.map(({ productId }) => productId),
+  );
+  const ahead = new Map(unposted.map((row) => [row.product_id, Number(row.qty_milli)]));
+  const levels = await openLevels(write, lines);
+  for (const line of lines) {
+    const level = levels.of(line);
+    const difference = toMilli(line.quantity) + (ahead.get(line.productId) ?? 0) - level.quantity_milli;
+    if (difference !== 0) levels.move(level, difference, { kind: 'erp', sourceId: 'erp', at: write.now });
+  }
+  await levels.save();
+};
+
+const heldAt = async (db, storeId, locationId) => {
+  const rows = await db
+    .selectFrom('stock_levels')
+    .select('product_id')
+    .where('store_id', '=', storeId)
+    .where('location_id', '=', locationId)
+    .where('quantity_milli', '!=', 0)
+    .execute();
+  return rows.map((row) => row.product_id);
+};
+
+export const importStock = async ({ services: { db }, connector, change }, stores) => {
+  // The ERP may or may not hold a replay, so its levels say nothing until those have been looked for.
+  const replay = db.selectFrom('erp_postings').select('seq').where('state', '=', 'pending').where('replay', '=', 1);
+  if (await replay.limit(1).executeTakeFirst()) return;
+
+  const justPosted = await db
+    .selectFrom('erp_movements')
+    .select(['store_id', 'reference', 'product_id as productId', 'location_id as locationId'])
+    .where('posted', '=', 1)
+    .execute();
+  const storeIds = stores.map(({ id }) => id);
+  const last = await getSetting(db, CURSOR);
+  const cursor = await connector.pullStock({
+    cursor: last?.stores === String(storeIds) ? last.cursor : null,
+    doubtful: justPosted,
+    heldAt: (storeId, locationId) => heldAt(db, storeId, locationId),
+    save: (storeId, locationId, levels) =>
+      storeIds.includes(storeId) && change(storeId, (write) => matchLevels(write, locationId, levels)),
+  });
+  await saveSetting(db, CURSOR, { stores: String(storeIds), cursor });
+  for (const row of new Map(justPosted.map((each) => [`${each.store_id} ${each.reference}`, each])).values()) {
+    await db
+      .deleteFrom('erp_movements')
+      .where('store_id', '=', row.store_id)
+      .where('reference', '=', row.reference)
+      .execute();
+  }
+};

@@ -1,0 +1,111 @@
+import { Type } from '@sinclair/typebox';
+import { ACCESS, Refusal } from '../../rules/index.js';
+import { Id, Instant, text } from '../../rules/schemas/common.js';
+import { writeStore } from '../stores/writeStore.js';
+import { auditPosting, noteGoodsPosted, UNFINISHED, updatePosting } from './postings.js';
+
+export const JOB = 'erp';
+
+const FAILURES_SHOWN = 50;
+
+const orNull = (schema) => Type.Union([schema, Type.Null()]);
+const Reference = text(250, 1);
+const params = Type.Object({ id: Id });
+const access = (roles) => ({ access: { roles, store: (request) => request.params.id } });
+
+const Status = Type.Object({
+  name: orNull(Type.String()),
+  syncedAt: orNull(Instant),
+  problem: orNull(Type.String()),
+  pending: Type.Integer(),
+  failed: Type.Integer(),
+  failures: Type.Array(
+    Type.Object({
+      reference: Reference,
+      kind: Type.String(),
+      number: orNull(Type.String()),
+      at: Instant,
+      reason: Type.String(),
+    }),
+  ),
+});
+
+const failedIn = (db, storeId) =>
+  db.selectFrom('erp_postings').selectAll().where('store_id', '=', storeId).where('state', '=', 'failed');
+
+const toFailure = ({ reference, kind, reason, document }) => {
+  const { at, record } = JSON.parse(document);
+  return { reference, kind, number: record?.number ?? null, at, reason };
+};
+
+const readStatus = async ({ db, erp }, storeId) => {
+  const link = await db.selectFrom('erp_link').selectAll().executeTakeFirst();
+  const counts = await db
+    .selectFrom('erp_postings')
+    .select(({ fn }) => ['state', fn.countAll().as('count')])
+    .where('store_id', '=', storeId)
+    .where('state', 'in', UNFINISHED)
+    .groupBy('state')
+    .execute();
+  const count = (wanted) => Number(counts.find(({ state }) => state === wanted)?.count ?? 0);
+  return {
+    name: erp.connector?.name ?? null,
+    syncedAt: link.synced_at,
+    problem: link.problem,
+    pending: count('pending'),
+    failed: count('failed'),
+    failures: (await failedIn(db, storeId).orderBy('seq').limit(FAILURES_SHOWN).execute()).map(toFailure),
+  };
+};
+
+const retry = async (write, who, { reference }) => {
+  const failed = failedIn(write.trx, write.store.id);
+  for (const row of await (reference ? failed.where('reference', '=', reference) : failed).execute()) {
+    await updatePosting(write, row, { state: 'pending' });
+    await auditPosting(write, row, 'erp.retried', who);
+  }
+};
+
+const dismiss = async (write, who, { reference }) => {
+  const row = await failedIn(write.trx, write.store.id).where('reference', '=', reference).executeTakeFirst();
+  if (!row) throw new Refusal('posting_not_found', 'No refused posting has this reference');
+  await updatePosting(write, row, { state: 'dismissed' });
+  await noteGoodsPosted(write, row);
+  await auditPosting(write, row, 'erp.dismissed', { ...who, reason: row.reason });
+};
+
+export const routes = (api, services) => {
+  const schema = (summary, body) => ({ summary, params, ...(body && { body }), response: { 200: Status } });
+  const acting =
+    (action) =>
+    async ({ params: { id }, body, user, deviceId }) => {
+      await writeStore(services, id, (write) => action(write, { userId: user.id, deviceId }, body));
+      services.jobs.wake(JOB);
+      return readStatus(services, id);
+    };
+
+  api.get(
+    '/stores/:id/erp',
+    { schema: schema('What waits for the ERP, and what it refused'), config: access(ACCESS.sync) },
+    (request) => readStatus(services, request.params.id),
+  );
+  api.post(
+    '/stores/:id/erp/retry',
+    {
+      schema: schema('Send one refused posting again, or all', Type.Object({ reference: Type.Optional(Reference) })),
+      config: access(ACCESS.sync),
+    },
+    acting(retry),
+  );
+  api.post(
+    '/stores/:id/erp/dismiss',
+    {
+      schema: schema(
+        'Give up a refused posting that was entered in the ERP by hand',
+        Type.Object({ reference: Reference }),
+      ),
+      config: access(ACCESS.management),
+    },
+    acting(dismiss),
+  );
+};
