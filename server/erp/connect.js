@@ -7,7 +7,10 @@ import { connectTryton } from './tryton/index.js';
 const checkSettings = ({ erpUrl, erpUser, erpPassword, demo }) => {
   if (demo) throw new Refusal('invalid', '--demo has its own accounts and stock, and takes no --erp-url');
   if (!/^https?:\/\/[^/@]+\/.+/.test(erpUrl) || !URL.canParse(erpUrl)) {
-    throw new Refusal('invalid', "--erp-url ends with the database's name, as in https://erp.example.com/shop");
+    throw new Refusal(
+      'invalid',
+      "--erp-url ends with the database's name, as in https://erp.example.com/shop",
+    );
   }
   if (!erpUser || !erpPassword) throw new Refusal('invalid', '--erp-url needs --erp-user and --erp-password');
 };

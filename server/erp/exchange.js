@@ -39,10 +39,12 @@ const openLink = (services, assertHeld) => ({
 /** Gives what went wrong, or null. A stage that is refused, over access rights say, does not stop the others. */
 const runStages = async (link) => {
   let problem = null;
-  const note = (...codes) => (error) => {
-    if (!codes.includes(error.code)) throw error;
-    problem = error.message;
-  };
+  const note =
+    (...codes) =>
+    (error) => {
+      if (!codes.includes(error.code)) throw error;
+      problem = error.message;
+    };
   const run = async () => {
     const stores = await importStores(link);
     for (const stage of STAGES) await stage(link, stores).catch(note('erp_refused'));
@@ -61,6 +63,9 @@ export const exchange = async (services) => {
     const before = await db.selectFrom('erp_link').select('problem').executeTakeFirst();
     if (problem && problem !== before.problem) log.warn({ problem }, 'The exchange with the ERP stopped');
     const synced = !problem && { synced_at: new Date(clock.now()).toISOString() };
-    await db.updateTable('erp_link').set({ problem, ...synced }).execute();
+    await db
+      .updateTable('erp_link')
+      .set({ problem, ...synced })
+      .execute();
   });
 };

@@ -13,7 +13,11 @@ import { inChunks } from './queue.js';
 const DOCUMENTS_PER_WRITE = 25;
 
 const postingsOf = (db, storeId, kind) =>
-  db.selectFrom('erp_postings').select(['subject_id', 'state']).where('store_id', '=', storeId).where('kind', '=', kind);
+  db
+    .selectFrom('erp_postings')
+    .select(['subject_id', 'state'])
+    .where('store_id', '=', storeId)
+    .where('kind', '=', kind);
 
 /** Each delivery under the id of its first round that has not reached the ERP. */
 const inRounds = async (db, storeId, deliveries, round = 1) => {
@@ -66,7 +70,9 @@ const importKind = async ({ services, change, whenChanged }, store, kind, docume
   const inFlight = new Set(unfinished.map((row) => row.subject_id));
   const ids = new Set(documents.map(({ id }) => id));
   const closed = (await openIds(services.db, store.id)).filter((id) => !ids.has(id));
-  const rows = [...documents, ...closed.map((id) => ({ id, removed: true }))].filter(({ id }) => !inFlight.has(id));
+  const rows = [...documents, ...closed.map((id) => ({ id, removed: true }))].filter(
+    ({ id }) => !inFlight.has(id),
+  );
 
   await whenChanged(`${kind}.${store.id}`, rows, async () => {
     for (const chunk of inChunks(rows, DOCUMENTS_PER_WRITE)) {
@@ -86,7 +92,12 @@ export const importOrders = async (link, stores) => {
   const { deliveries, orders } = await link.connector.readOrders();
   for (const store of stores) {
     const here = ({ storeId }) => storeId === store.id;
-    await importKind(link, store, 'receipt', await inRounds(link.services.db, store.id, deliveries.filter(here)));
+    await importKind(
+      link,
+      store,
+      'receipt',
+      await inRounds(link.services.db, store.id, deliveries.filter(here)),
+    );
     await importKind(link, store, 'pick', orders.filter(here));
   }
 };

@@ -7,13 +7,18 @@ const CURSOR = 'erp.products';
 const ROWS_PER_WRITE = 250;
 
 const shelfPrice = ({ taxMode, currency }, { netPrice, taxRate }) => {
-  if (taxMode === 'inclusive') return toAmount(new Decimal(taxRate).plus(100).times(netPrice).div(100), currency);
+  if (taxMode === 'inclusive')
+    return toAmount(new Decimal(taxRate).plus(100).times(netPrice).div(100), currency);
   const amount = toAmount(netPrice, currency);
   return new Decimal(netPrice).eq(amount) ? amount : toPlain(netPrice);
 };
 
 const save = async (write, products) => {
-  const stored = await getProducts(write.trx, write.store.id, products.map(({ id }) => id));
+  const stored = await getProducts(
+    write.trx,
+    write.store.id,
+    products.map(({ id }) => id),
+  );
   await saveProducts(
     write,
     products.map((product) => ({
@@ -25,12 +30,19 @@ const save = async (write, products) => {
 };
 
 const retireOthers = async ({ services, change }, store, seen) => {
-  const rows = await services.db.selectFrom('products').select('id').where('store_id', '=', store.id).execute();
+  const rows = await services.db
+    .selectFrom('products')
+    .select('id')
+    .where('store_id', '=', store.id)
+    .execute();
   const gone = rows.map(({ id }) => id).filter((id) => !seen.has(id));
   for (const ids of inChunks(gone, ROWS_PER_WRITE)) {
     await change(store.id, async (write) => {
       const products = [...(await getProducts(write.trx, store.id, ids)).values()];
-      await saveProducts(write, products.map((product) => ({ ...product, active: false })));
+      await saveProducts(
+        write,
+        products.map((product) => ({ ...product, active: false })),
+      );
     });
   }
 };

@@ -45,7 +45,11 @@ const heldAt = async (db, storeId, locationId) => {
 
 export const importStock = async ({ services: { db }, connector, change }, stores) => {
   // The ERP may or may not hold a replay, so its levels say nothing until those have been looked for.
-  const replay = db.selectFrom('erp_postings').select('seq').where('state', '=', 'pending').where('replay', '=', 1);
+  const replay = db
+    .selectFrom('erp_postings')
+    .select('seq')
+    .where('state', '=', 'pending')
+    .where('replay', '=', 1);
   if (await replay.limit(1).executeTakeFirst()) return;
 
   const justPosted = await db
@@ -63,7 +67,9 @@ export const importStock = async ({ services: { db }, connector, change }, store
       storeIds.includes(storeId) && change(storeId, (write) => matchLevels(write, locationId, levels)),
   });
   await saveSetting(db, CURSOR, { stores: String(storeIds), cursor });
-  for (const row of new Map(justPosted.map((each) => [`${each.store_id} ${each.reference}`, each])).values()) {
+  for (const row of new Map(
+    justPosted.map((each) => [`${each.store_id} ${each.reference}`, each]),
+  ).values()) {
     await db
       .deleteFrom('erp_movements')
       .where('store_id', '=', row.store_id)

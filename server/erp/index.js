@@ -8,7 +8,7 @@ const EXCHANGE_EVERY_MS = 5_000;
 export default {
   routes,
   options: [
-    setting('--erp-url <url>', "a Tryton server and its database; without it, the built-in ERP"),
+    setting('--erp-url <url>', 'a Tryton server and its database; without it, the built-in ERP'),
     setting('--erp-user <login>', 'the Tryton account that reads and posts'),
     setting('--erp-password <password>', 'its password, best given by the environment'),
   ],

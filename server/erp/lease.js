@@ -16,7 +16,8 @@ export const withLease = async (services, work) => {
       .returning('id');
   const renew = (db) => extend(db).where('holder', '=', holder).executeTakeFirst();
 
-  if (!(await extend(services.db).where('held_until', '<=', services.clock.now()).executeTakeFirst())) return false;
+  if (!(await extend(services.db).where('held_until', '<=', services.clock.now()).executeTakeFirst()))
+    return false;
   const heartbeat = setInterval(
     () => renew(services.db).catch((err) => services.log.warn({ err }, 'The ERP lease was not renewed')),
     RENEW_EVERY_MS,

@@ -57,7 +57,9 @@ const post = async ({ services, connector, assertHeld, change }, row) => {
   }
   if (!(await passes('postMoney'))) return;
   // The row stays as proof that it was posted; the ledger has its content.
-  await change(store.id, (write) => updatePosting(write, row, { state: 'posted', reason: null, document: '{}' }));
+  await change(store.id, (write) =>
+    updatePosting(write, row, { state: 'posted', reason: null, document: '{}' }),
+  );
 };
 
 /** Posts the queue, oldest first. With no answer from the ERP it throws, and that posting is resumed next time. */

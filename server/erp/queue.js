@@ -20,7 +20,10 @@ const inParts = (posting) =>
 
 const queueParts = async (write, parts) => {
   const byReference = new Map(parts.map((part) => [`${part.kind}:${part.id}`, part]));
-  const queued = write.trx.selectFrom('erp_postings').select('reference').where('store_id', '=', write.store.id);
+  const queued = write.trx
+    .selectFrom('erp_postings')
+    .select('reference')
+    .where('store_id', '=', write.store.id);
   for (const { reference } of await selectByKeys(queued, 'reference', byReference.keys())) {
     byReference.delete(reference);
   }

@@ -92,7 +92,10 @@ export const routes = (api, services) => {
   api.post(
     '/stores/:id/erp/retry',
     {
-      schema: schema('Send one refused posting again, or all', Type.Object({ reference: Type.Optional(Reference) })),
+      schema: schema(
+        'Send one refused posting again, or all',
+        Type.Object({ reference: Type.Optional(Reference) }),
+      ),
       config: access(ACCESS.sync),
     },
     acting(retry),

@@ -60,7 +60,9 @@ const createFiscalYear = async (rpc, year) => {
     start_date: day(`${year}-01-01`),
     end_date: day(`${year}-12-31`),
     post_move_sequence: await sequence('ir.sequence', 'Account Move'),
-    invoice_sequences: [['create', [Object.fromEntries(kinds.map((kind) => [`${kind}_sequence`, invoices]))]]],
+    invoice_sequences: [
+      ['create', [Object.fromEntries(kinds.map((kind) => [`${kind}_sequence`, invoices]))]],
+    ],
   });
   await rpc.run('account.fiscalyear', 'create_period', [id]);
 };
@@ -172,7 +174,12 @@ const createOrder = async (rpc, model, values, lines) => {
     lines: [
       [
         'create',
-        lines.map(([{ product, uom }, quantity]) => ({ product, unit: uom, quantity, unit_price: decimal('1') })),
+        lines.map(([{ product, uom }, quantity]) => ({
+          product,
+          unit: uom,
+          quantity,
+          unit_price: decimal('1'),
+        })),
       ],
     ],
   });
@@ -200,7 +207,9 @@ export const fillCompany = async (rpc, year) => {
   await rpc.run('stock.move', 'do', opening);
 
   const supplier = await createParty(rpc, { name: 'Test supplier' });
-  await createOrder(rpc, 'purchase.purchase', { party: supplier, warehouse, reference: 'BL-1001' }, [[coffee, 10]]);
+  await createOrder(rpc, 'purchase.purchase', { party: supplier, warehouse, reference: 'BL-1001' }, [
+    [coffee, 10],
+  ]);
   const customer = await createParty(rpc, { name: 'Test customer' });
   await createOrder(rpc, 'sale.sale', { party: customer, warehouse, reference: 'WEB-2001' }, [[soap, 5]]);
   const refill = await rpc.create('stock.shipment.internal', {

@@ -25,7 +25,9 @@ export const openWindow = (now, cursor, key = '') => {
     // `write_date` is null until a row's first edit.
     changed: (...paths) => [
       'OR',
-      ...['', ...paths].flatMap((path) => ['create_date', 'write_date'].map((field) => [path + field, '>=', since])),
+      ...['', ...paths].flatMap((path) =>
+        ['create_date', 'write_date'].map((field) => [path + field, '>=', since]),
+      ),
     ],
     next: { ...cursor, at: now, ...(isRecheck && { checkedAt: now }) },
   };

@@ -26,12 +26,12 @@ const GOODS = {
 /** The connector for Tryton 6.0. docs/erp-connectors.md describes each function. */
 export const connectTryton = (settings) => {
   const rpc = createRpc(settings);
-  const readLocations = mirror(rpc, 'stock.location', [['type', 'in', ['warehouse', 'view', 'storage']]], [
-    'name',
-    'code',
-    'parent',
-    'type',
-  ]);
+  const readLocations = mirror(
+    rpc,
+    'stock.location',
+    [['type', 'in', ['warehouse', 'view', 'storage']]],
+    ['name', 'code', 'parent', 'type'],
+  );
   const readPlaces = async () => mapPlaces(await readWarehouses(rpc), await readLocations());
   const readOrders = createOrderReader(rpc);
 

@@ -15,7 +15,8 @@ const FIELDS = [
   'currency',
 ];
 
-export const readMoves = (rpc, domain) => rpc.find('stock.move', [...domain, ['state', '!=', 'cancelled']], FIELDS);
+export const readMoves = (rpc, domain) =>
+  rpc.find('stock.move', [...domain, ['state', '!=', 'cancelled']], FIELDS);
 
 /** Our movements in one direction (1 or -1), in Tryton's ids and without their sign. */
 export const goodsOf = ({ document }, sign) =>
@@ -88,4 +89,5 @@ export const placing = (moves, goods, side) =>
 /** A shipment that someone else made keeps its reference, and gets the tag after it. */
 export const withTag = (reference, tag) => [reference, tag].filter(Boolean).join(' ');
 
-export const findTagged = (rpc, model, tag) => findOwn(rpc, model, [['reference', 'like', `%${tag}`]], 'moves');
+export const findTagged = (rpc, model, tag) =>
+  findOwn(rpc, model, [['reference', 'like', `%${tag}`]], 'moves');

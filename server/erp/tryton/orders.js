@@ -58,7 +58,9 @@ export const createOrderReader = (rpc) => {
   const shipments = (model, domain, fields) => {
     const read = mirror(rpc, model, domain, [...HEADER, ...fields]);
     return async (moves) =>
-      (await read()).filter((row) => !isTagged(row)).map((row) => [row, moves.get(`${model},${row.id}`) ?? []]);
+      (await read())
+        .filter((row) => !isTagged(row))
+        .map((row) => [row, moves.get(`${model},${row.id}`) ?? []]);
   };
   const readIncoming = shipments(
     'stock.shipment.in',

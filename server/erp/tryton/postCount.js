@@ -8,7 +8,11 @@ const MODEL = 'stock.shipment.internal';
 
 export const readWarehouse = async (rpc, store) => {
   const id = trytonId('warehouse', store.id);
-  const [warehouse] = await rpc.read('stock.location', [id], ['name', 'storage_location', 'lost_found_location']);
+  const [warehouse] = await rpc.read(
+    'stock.location',
+    [id],
+    ['name', 'storage_location', 'lost_found_location'],
+  );
   return warehouse;
 };
 
@@ -21,7 +25,8 @@ const prepare = async (rpc, posting, warehouse, sign) => {
   const goods = goodsOf(posting, sign);
   if (goods.length === 0) return [];
   const lost = lostAndFound(warehouse);
-  const route = (shelf) => (sign > 0 ? { from_location: lost, to_location: shelf } : { from_location: shelf, to_location: lost });
+  const route = (shelf) =>
+    sign > 0 ? { from_location: lost, to_location: shelf } : { from_location: shelf, to_location: lost };
   const reference = `${tagOf(posting)}:${sign > 0 ? 'found' : 'lost'}`;
   const id =
     (await findOwn(rpc, MODEL, [['reference', '=', reference]], 'moves')) ??
@@ -34,7 +39,11 @@ const prepare = async (rpc, posting, warehouse, sign) => {
   await advance(rpc, MODEL, id, { draft: 'wait' }, ['waiting', 'assigned', 'done']);
   const shipment = await readOne(rpc, MODEL, id, ['moves']);
   if (shipment.moves.length === 0) {
-    const products = await rpc.read('product.product', [...new Set(goods.map(({ product }) => product))], ['default_uom']);
+    const products = await rpc.read(
+      'product.product',
+      [...new Set(goods.map(({ product }) => product))],
+      ['default_uom'],
+    );
     const moves = goods.map(({ product, location, qty }) => ({
       product,
       uom: products.find((row) => row.id === product).default_uom,
@@ -53,7 +62,10 @@ const prepare = async (rpc, posting, warehouse, sign) => {
  */
 export const postCount = async (rpc, posting) => {
   const warehouse = await readWarehouse(rpc, posting.store);
-  const ids = [...(await prepare(rpc, posting, warehouse, -1)), ...(await prepare(rpc, posting, warehouse, 1))];
+  const ids = [
+    ...(await prepare(rpc, posting, warehouse, -1)),
+    ...(await prepare(rpc, posting, warehouse, 1)),
+  ];
   // One call, so that a refusal moves nothing at all.
   if (ids.length > 0) await rpc.run(MODEL, 'done', ids);
 };

@@ -25,9 +25,18 @@ const postInvoice = async (rpc, id, saleDate) => {
       ['number', '!=', null],
       ['invoice_date', '>', day(saleDate)],
     ];
-    const [newest] = await rpc.run(INVOICE, 'search_read', numbered, 0, 1, [['invoice_date', 'DESC']], ['invoice_date']);
+    const [newest] = await rpc.run(
+      INVOICE,
+      'search_read',
+      numbered,
+      0,
+      1,
+      [['invoice_date', 'DESC']],
+      ['invoice_date'],
+    );
     const date = newest?.invoice_date ?? saleDate;
-    if (invoice.invoice_date !== date) await writeUnchanged(rpc, INVOICE, [invoice, { invoice_date: day(date) }]);
+    if (invoice.invoice_date !== date)
+      await writeUnchanged(rpc, INVOICE, [invoice, { invoice_date: day(date) }]);
   }
   await advance(rpc, INVOICE, id, { draft: 'post', validated: 'post' }, ['posted', 'paid']);
 };
@@ -83,7 +92,9 @@ export const postMoney = async (rpc, posting) => {
   for (const [tender, paid] of Object.entries(tenders)) {
     const [amount, rounding] = [new Decimal(paid), new Decimal(tender === 'cash' ? cashRounding : 0)];
     if (amount.eq(0) && rounding.eq(0)) continue;
-    moves.push(await postPayment(rpc, posting, invoice, { tender, amount, rounding, date: invoice.invoice_date }));
+    moves.push(
+      await postPayment(rpc, posting, invoice, { tender, amount, rounding, date: invoice.invoice_date }),
+    );
   }
 
   const lines = await rpc.find(

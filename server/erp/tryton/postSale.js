@@ -13,7 +13,8 @@ export const findSale = (rpc, posting) => findOwn(rpc, MODEL, [['reference', '='
 const createDraft = async (rpc, posting) => {
   const { record } = posting.document;
   const [party] = await rpc.find('party.party', [['code', '=', PARTY_CODE]], ['addresses']);
-  if (!party?.addresses.length) throw refused(`Tryton has no party with the code ${PARTY_CODE} and an address.`);
+  if (!party?.addresses.length)
+    throw refused(`Tryton has no party with the code ${PARTY_CODE} and an address.`);
   const original = record.saleId && (await findSale(rpc, { ...posting, reference: `sale:${record.saleId}` }));
   return rpc.create(MODEL, {
     reference: tagOf(posting),
@@ -36,7 +37,9 @@ const fill = async (rpc, posting, id) => {
   let sale = await readOne(rpc, MODEL, id, fields);
   if (sale.state !== 'draft') return;
   if (sale['currency.'].code !== record.currency) {
-    throw refused(`The till took ${record.currency}, and Tryton's company trades in ${sale['currency.'].code}.`);
+    throw refused(
+      `The till took ${record.currency}, and Tryton's company trades in ${sale['currency.'].code}.`,
+    );
   }
   if (sale.lines.length === 0) {
     const lines = await saleLines(rpc, posting, {
@@ -58,7 +61,11 @@ const fill = async (rpc, posting, id) => {
 export const postSale = async (rpc, posting) => {
   const id = (await findSale(rpc, posting)) ?? (await createDraft(rpc, posting));
   await fill(rpc, posting, id);
-  await advance(rpc, MODEL, id, { draft: 'quote', quotation: 'confirm' }, ['confirmed', 'processing', 'done']);
+  await advance(rpc, MODEL, id, { draft: 'quote', quotation: 'confirm' }, [
+    'confirmed',
+    'processing',
+    'done',
+  ]);
   const { moves } = await readOne(rpc, MODEL, id, ['moves']);
   const open = await rpc.search('stock.move', [
     ['id', 'in', moves],

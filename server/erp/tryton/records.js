@@ -14,7 +14,11 @@ export const readOne = async (rpc, model, id, fields) => {
 /** The id of the record in `domain` that got furthest, or undefined. `content` is its field of lines. */
 export const findOwn = async (rpc, model, domain, content) => {
   const rows = await rpc.find(model, domain, ['state', content]);
-  return (rows.find(({ state }) => state !== 'draft') ?? rows.find((row) => row[content].length > 0) ?? rows[0])?.id;
+  return (
+    rows.find(({ state }) => state !== 'draft') ??
+    rows.find((row) => row[content].length > 0) ??
+    rows[0]
+  )?.id;
 };
 
 /** Writes `[record, values]` pairs in one transaction, unless one of them changed since it was read. */

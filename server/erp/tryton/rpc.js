@@ -101,7 +101,8 @@ export const createRpc = ({ url, username, password, signal }) => {
     /** Any method of a model, such as a workflow's button. */
     run: (model, method, ...params) => call(`model.${model}.${method}`, params),
     read: (model, ids, fields, context) => call(`model.${model}.read`, [ids, fields], context),
-    search: (model, domain, context) => call(`model.${model}.search`, [domain, 0, null, [['id', 'ASC']]], context),
+    search: (model, domain, context) =>
+      call(`model.${model}.search`, [domain, 0, null, [['id', 'ASC']]], context),
     find: (model, domain, fields, context, options) =>
       call(`model.${model}.search_read`, [domain, 0, null, [['id', 'ASC']], fields], context, options),
     create: async (model, values) => (await call(`model.${model}.create`, [[values]]))[0],

@@ -17,7 +17,8 @@ export const pullStock = async (rpc, places, { cursor, doubtful, heldAt, save })
     for (const location of places.shelves) {
       const theirs = await rpc.search('product.product', [['quantity', '!=', 0]], at(location));
       const ours = await heldAt(places.storeOf(location), idOf('location', location));
-      for (const id of [...theirs, ...ours.map((productId) => findTrytonId('product', productId))]) want(location, id);
+      for (const id of [...theirs, ...ours.map((productId) => findTrytonId('product', productId))])
+        want(location, id);
     }
   } else {
     const moved = await rpc.search('stock.move', [['state', '=', 'done'], window.changed()]);

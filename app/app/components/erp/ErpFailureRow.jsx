@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+import { useFormat } from '../../hooks/useFormat';
+import ActionButton from '../ActionButton';
+import StatusBadge from '../StatusBadge';
+
+const ErpFailureRow = ({ failure, canDismiss, busy, onRetry, onDismiss }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const title = [t(`erp.kinds.${failure.kind}`), failure.number].filter(Boolean).join(' ');
+
+  return (
+    <View role="group" aria-label={title} className="gap-1 border-t border-line pt-3">
+      <View className="flex-row flex-wrap items-start gap-x-3">
+        <Text className="min-w-32 flex-1 text-row font-bold text-ink">{title}</Text>
+        <StatusBadge tone="bad" label={t('erp.refused')} />
+      </View>
+      <Text className="text-sm text-muted">{format.dateTime(failure.at)}</Text>
+      <Text selectable className="text-base text-bad">
+        {failure.reason}
+      </Text>
+      <View className="flex-row flex-wrap justify-end gap-2 pt-1">
+        {canDismiss && <ActionButton variant="quiet" label={t('erp.dismiss')} onPress={onDismiss} />}
+        <ActionButton variant="secondary" label={t('common.retry')} disabled={busy} onPress={onRetry} />
+      </View>
+    </View>
+  );
+};
+
+export default ErpFailureRow;
