@@ -34,9 +34,11 @@ export const createScanStream = ({ onRefused, onError }) => {
       return () => keyListeners.delete(listener);
     },
 
-    /** A scan belongs to whoever was in front when it was made, however long it then waits for its turn. */
-    async scan(text, source) {
-      const layer = frontOf([...layers].filter((each) => !each.passesScans));
+    /**
+     * A scan belongs to whoever was in front when it was made, however long it then waits for its turn.
+     * A dialog that closes on a scan names the `layer` that it hands that scan on to.
+     */
+    async scan(text, source, layer = frontOf([...layers].filter((each) => !each.passesScans))) {
       const listener = activeIn(layer, scanListeners.keys()).pop();
       if (!listener) return onRefused();
       return scanListeners
