@@ -74,6 +74,7 @@ export const Payment = Type.Object({
   amount: Unsigned,
   status: oneOf(['approved', 'declined', 'pending']),
   terminalRef: maybe(Code),
+  cardMode: maybe(oneOf(['standalone', 'linked'])),
   reference: maybe(Code),
   approval: maybe(Approval),
 });

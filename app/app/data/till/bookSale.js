@@ -33,5 +33,5 @@ export const bookSale = (op, cart, { priced, settlement }) => {
     locationId: store.salesLocationId,
     qty: toPlain(new Decimal(line.stockQty ?? line.qty).neg()),
   }));
-  return bookEntry(op, 'sale', sale, { movements, audit: { action: 'sale.paid' } });
+  return bookEntry(op, 'sale', sale, { movements, audit: { approverId: cart.approval?.approverId } });
 };

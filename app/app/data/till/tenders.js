@@ -71,7 +71,7 @@ export const tenderActions = (data, { state, inTurn, commit, price, store, newId
     /** Saves a pending card payment. Only then may its id go to the terminal; `settleCard` takes the outcome. */
     startCard: async (amount) => {
       requireCard();
-      return take({ method: 'card', amount }, { status: 'pending' });
+      return take({ method: 'card', amount }, { status: 'pending', cardMode: store().cardMode });
     },
 
     /** Takes a card's final state from the terminal, or from a slip. A state that is known already does nothing. */

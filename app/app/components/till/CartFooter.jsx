@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { useAction } from '../../hooks/useAction';
+import { useFormat } from '../../hooks/useFormat';
+import DiscountApproval from '../../modals/DiscountApproval';
+import ActionButton from '../ActionButton';
+import Notice from '../Notice';
+import CartTotals from './CartTotals';
+
+const selectStatus = ({ cart, settlement, toApprove, isUnsaved }) => ({
+  isEmpty: cart.lines.length === 0,
+  isPending: settlement.isPending,
+  percentToApprove: toApprove?.percent,
+  isUnsaved,
+});
+
+const CartFooter = ({ cart, onPay, onPaid, onDiscount }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { isEmpty, isPending, percentToApprove, isUnsaved } = useStore(cart.state, useShallow(selectStatus));
+  const [subject, setSubject] = useState(null);
+
+  const pay = useAction(async (exactCash) => {
+    const { settlement, toApprove } = cart.state.getState();
+    if (toApprove && !isPending) return setSubject(toApprove);
+    if (!exactCash && !settlement.isPaid) return onPay();
+    const { sale } = await (settlement.isPaid ? cart.complete() : cart.payCash(settlement.cashDue));
+    return sale && onPaid(sale);
+  });
+
+  const approve = useAction(async (approval) => {
+    setSubject(null);
+    await cart.approveDiscounts(approval);
+  });
+
+  return (
+    <>
+      {isUnsaved && <Notice tone="bad" message={t('till.unsaved')} />}
+      {isPending && <Notice tone="warn" message={t('errors.tender_pending')} />}
+      {percentToApprove && (
+        <Notice tone="warn" message={t('till.discount.outgrown', { percent: format.percent(percentToApprove) })} />
+      )}
+      <CartTotals cart={cart} onDiscount={onDiscount} />
+      <View className="flex-row flex-wrap gap-2">
+        <ActionButton
+          variant="secondary"
+          className="max-w-full grow"
+          label={t('till.exactCash')}
+          disabled={isEmpty || isPending}
+          onPress={() => pay.run(true)}
+        />
+        <ActionButton
+          large
+          className="min-w-36 max-w-full grow-[3]"
+          label={t('till.pay')}
+          disabled={isEmpty}
+          onPress={() => pay.run(false)}
+        />
+      </View>
+      {subject && <DiscountApproval subject={subject} onApproved={approve.run} onCancel={() => setSubject(null)} />}
+    </>
+  );
+};
+
+export default CartFooter;

@@ -1,0 +1,29 @@
+import { useCallback, useLayoutEffect, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import EmptyState from '../EmptyState';
+import LongList from '../LongList';
+import CartRow from './CartRow';
+
+/** Newest first, so the last line scanned is in view without a scroll however long the cart is. */
+const CartLines = ({ cart }) => {
+  const { t } = useTranslation();
+  const list = useRef(null);
+  const lines = useStore(cart.state, (state) => state.cart.lines);
+  const newestFirst = useMemo(() => [...lines].reverse(), [lines]);
+  const renderLine = useCallback(({ item }) => <CartRow cart={cart} line={item} />, [cart]);
+
+  const newest = lines.at(-1);
+  useLayoutEffect(() => {
+    if (list.current?.getAbsoluteLastScrollOffset() > 0 && cart.state.getState().markedId === newest?.id) {
+      list.current.scrollToOffset({ offset: 0, animated: false });
+    }
+  }, [cart, newest]);
+
+  if (lines.length === 0) {
+    return <EmptyState icon="qr-code-scanner" message={t('till.empty')} />;
+  }
+  return <LongList ref={list} data={newestFirst} renderItem={renderLine} drawDistance={64} />;
+};
+
+export default CartLines;

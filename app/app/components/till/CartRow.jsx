@@ -1,0 +1,48 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, Text, View } from 'react-native';
+import { useStore } from 'zustand';
+import { priceSale } from '../../../../rules/index.js';
+import { isPriceLabel } from '../../data/till/lines.js';
+import { useFormat } from '../../hooks/useFormat';
+import { useSession } from '../../hooks/useSession';
+import { usePriceText } from './usePriceText';
+
+const CartRow = ({ cart, line }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const priceText = usePriceText();
+  const currency = useSession((session) => session.store.currency);
+  const marked = useStore(cart.state, ({ markedId }) => markedId === line.id);
+  const [{ lineTotal }] = priceSale({ currency, lines: [line] }).lines;
+
+  const detail = isPriceLabel(line)
+    ? format.qty(line.stockQty, line.unit)
+    : `${format.qty(line.qty, line.unit)} × ${priceText(line.unitPrice, line.unit)}`;
+  const share = line.discount?.kind === 'percent' ? ` ${format.percent(line.discount.value)}` : '';
+
+  return (
+    <Pressable
+      role="button"
+      testID="cart-line"
+      aria-current={marked}
+      onPress={() => cart.mark(line.id)}
+      className={`min-h-16 flex-row items-center gap-3 border-b border-l-4 border-b-line py-2 pl-3 pr-4 active:bg-line ${marked ? 'border-l-brand bg-brand-soft' : 'border-l-surface bg-surface'}`}
+    >
+      <View className="flex-1">
+        <Text numberOfLines={2} className="text-row font-bold text-ink">
+          {line.name}
+        </Text>
+        <Text className="text-sm tabular-nums text-muted">{detail}</Text>
+        {line.discount && (
+          <Text className="text-sm font-semibold tabular-nums text-brand-dark">
+            {t('till.lineDiscounted', { share, amount: format.money(line.lineDiscount) })}
+          </Text>
+        )}
+      </View>
+      <Text className="text-row font-bold tabular-nums text-ink">{format.money(lineTotal)}</Text>
+    </Pressable>
+  );
+};
+
+export default memo(CartRow);

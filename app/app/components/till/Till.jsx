@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { hasTenders } from '../../data/till/figures.js';
+import { scanStream } from '../../devices/scanStream';
+import { useWide } from '../../hooks/useWide';
+import CartMenu from '../../modals/CartMenu';
+import DiscountEntry from '../../modals/DiscountEntry';
+import ParkedCarts from '../../modals/ParkedCarts';
+import Payment from '../../modals/Payment';
+import Receipt from '../../modals/Receipt';
+import IconButton from '../IconButton';
+import Screen from '../Screen';
+import CartFooter from './CartFooter';
+import CartLines from './CartLines';
+import ItemFinder from './ItemFinder';
+import LineTools from './LineTools';
+import ParkedButton from './ParkedButton';
+
+// Nothing here reads the cart's state, so a scan redraws only the small parts that do.
+const Till = ({ cart }) => {
+  const { t } = useTranslation();
+  const wide = useWide();
+  const [dialog, setDialog] = useState(() => (hasTenders(cart.state.getState().cart) ? 'payment' : null));
+  const [sale, setSale] = useState(null);
+
+  const handleClose = () => setDialog(null);
+  const handlePaid = (record) => {
+    setDialog(null);
+    setSale(record);
+  };
+  const handleLateScan = (text) => {
+    setDialog(null);
+    scanStream.redirect(text);
+  };
+
+  const actions = (
+    <>
+      <ParkedButton onPress={() => setDialog('parked')} />
+      <IconButton icon="more-vert" label={t('till.menu')} onPress={() => setDialog('menu')} />
+    </>
+  );
+  const lines = <CartLines cart={cart} />;
+  const tools = <LineTools cart={cart} />;
+  const footer = (
+    <CartFooter
+      cart={cart}
+      onPay={() => setDialog('payment')}
+      onPaid={handlePaid}
+      onDiscount={() => setDialog('discount')}
+    />
+  );
+
+  return (
+    <Screen wide title={t('till.title')} actions={actions} footer={wide ? null : footer}>
+      <View className="flex-1 flex-row">
+        <ItemFinder cart={cart}>
+          {wide ? null : (
+            <>
+              {lines}
+              {tools}
+            </>
+          )}
+        </ItemFinder>
+        {wide && (
+          <View className="w-[44%] max-w-xl border-l border-line">
+            {lines}
+            {tools}
+            <View className="gap-2 border-t border-line px-4 py-3">{footer}</View>
+          </View>
+        )}
+      </View>
+      {dialog === 'menu' && <CartMenu cart={cart} onOpen={setDialog} onClose={handleClose} />}
+      {dialog === 'parked' && <ParkedCarts cart={cart} onClose={handleClose} />}
+      {dialog === 'discount' && <DiscountEntry cart={cart} onClose={handleClose} />}
+      {dialog === 'payment' && (
+        <Payment cart={cart} onPaid={handlePaid} onScan={handleLateScan} onClose={handleClose} />
+      )}
+      {sale && <Receipt kind="sale" record={sale} onScan={handleLateScan} onDone={() => setSale(null)} />}
+    </Screen>
+  );
+};
+
+export default Till;
