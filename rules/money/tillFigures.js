@@ -12,7 +12,9 @@ export const tillFigures = ({ currency, entries, moves }) => {
 
   const taxRows = booked.flatMap(({ taxes }) => taxes);
   const rates = [...new Set(taxRows.map(({ rate }) => toPlain(rate)))].sort((a, b) => new Decimal(a).cmp(b));
-  const tenders = Object.fromEntries(TENDERS.map((method) => [method, add(booked, (row) => row.tenders[method])]));
+  const tenders = Object.fromEntries(
+    TENDERS.map((method) => [method, add(booked, (row) => row.tenders[method])]),
+  );
   const [float, cashIn, cashOut] = ['float', 'in', 'out'].map((kind) =>
     add(ofKind(moves, kind), ({ amount }) => amount),
   );

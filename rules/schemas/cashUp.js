@@ -45,7 +45,6 @@ export const payloads = {
     cashRounding: Sum,
     tenders: keyedBy(TENDERS, Sum),
     taxes: Type.Array(Type.Object({ rate: Unsigned, net: Sum, tax: Sum }), { maxItems: TaxTable.maxItems }),
-    moveCount: Count,
     float: Sum,
     cashIn: Sum,
     cashOut: Sum,

@@ -1,1 +1,38 @@
-export default {};
+import { Type } from '@sinclair/typebox';
+import { ACCESS, PAYLOADS } from '../../rules/index.js';
+import { Day, Id } from '../../rules/schemas/common.js';
+import { pageOf, pageQuery, readPage, whereGiven } from '../core.js';
+import { storeCashMove, storeClosing } from './records.js';
+
+const authorOf = ({ payload }) => payload.cashierId;
+
+const routes = (api, { db }) =>
+  api.get(
+    '/stores/:id/closings',
+    {
+      schema: {
+        summary: 'The Z reports of a store, newest first',
+        params: Type.Object({ id: Id }),
+        querystring: Type.Object({ date: Type.Optional(Day), ...pageQuery }),
+        response: { 200: pageOf('closings', PAYLOADS.till_closing) },
+      },
+      config: { access: { roles: ACCESS.management, store: ({ params }) => params.id } },
+    },
+    async ({ params, query }) => {
+      const select = whereGiven(db.selectFrom('till_records').select(['id', 'created_at', 'record']), {
+        store_id: params.id,
+        entity_type: 'till_closing',
+        business_day: query.date,
+      });
+      const { rows, ...page } = await readPage(select, ['created_at', 'id'], query);
+      return { closings: rows.map(({ record }) => JSON.parse(record)), ...page };
+    },
+  );
+
+export default {
+  routes,
+  outbox: {
+    cash_move: { roles: ACCESS.till, action: 'till.cash_moved', authorOf, apply: storeCashMove },
+    till_closing: { roles: ACCESS.till, action: 'till.closed', authorOf, apply: storeClosing },
+  },
+};

@@ -36,7 +36,12 @@ const CartMenu = ({ cart, onOpen, onClose }) => {
 
   if (step === 'park') {
     return (
-      <Confirm title={t('till.parked.park')} confirmLabel={t('till.parked.confirm')} onConfirm={handlePark} onCancel={onClose}>
+      <Confirm
+        title={t('till.parked.park')}
+        confirmLabel={t('till.parked.confirm')}
+        onConfirm={handlePark}
+        onCancel={onClose}
+      >
         <TextField
           label={t('till.parked.label')}
           hint={t('till.parked.hint')}
@@ -79,7 +84,11 @@ const CartMenu = ({ cart, onOpen, onClose }) => {
         {hasLines && <ListRow icon="pause" title={t('till.parked.park')} onPress={() => setStep('park')} />}
         <ListRow icon="play-arrow" title={t('till.parked.title')} onPress={() => onOpen('parked')} />
         {hasLines && (
-          <ListRow icon="remove-shopping-cart" title={t('till.abandon.title')} onPress={() => setStep('abandon')} />
+          <ListRow
+            icon="remove-shopping-cart"
+            title={t('till.abandon.title')}
+            onPress={() => setStep('abandon')}
+          />
         )}
         <ListRow icon="receipt-long" title={t('till.history')} onPress={() => handleGo('SalesHistory')} />
         <ListRow icon="calculate" title={t('cashUp.title')} onPress={() => handleGo('CashUp')} />

@@ -20,7 +20,12 @@ const ParkedCarts = ({ cart, onClose }) => {
   });
 
   return (
-    <Dialog title={t('till.parked.title')} subtitle={swaps && t('till.parked.swap')} scroll={false} onClose={onClose}>
+    <Dialog
+      title={t('till.parked.title')}
+      subtitle={swaps && t('till.parked.swap')}
+      scroll={false}
+      onClose={onClose}
+    >
       <ScrollView className="mb-3 shrink grow-0">
         {parked?.length === 0 && (
           <EmptyState

@@ -60,9 +60,13 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
   const handleSettled = (state) =>
     tender.run(async () => {
       const outcome = await cart.settleCard(state);
-      if (state.status === 'declined') setProblem(t([`cards.reasons.${state.reason}`, 'till.payment.declined']));
+      if (state.status === 'declined')
+        setProblem(t([`cards.reasons.${state.reason}`, 'till.payment.declined']));
       return outcome;
     });
+
+  // A late item goes back to the cart. The camera, though, sees whatever lies on the counter.
+  const handleScan = (text, source) => source !== 'camera' && onScan(text, source);
 
   const CardOutcome = pending?.cardMode === 'standalone' ? StandaloneSlip : CardProgress;
   const taken = payments.length > 0 && <TakenTenders payments={payments} onRemove={cart.removePayment} />;
@@ -88,7 +92,11 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
   );
   const footer = !pending && (
     <View style={guard} className="gap-2">
-      <TenderButtons onCash={() => handleCash(amount)} onCard={handleCard} onVoucher={() => setVoucher(true)} />
+      <TenderButtons
+        onCash={() => handleCash(amount)}
+        onCard={handleCard}
+        onVoucher={() => setVoucher(true)}
+      />
     </View>
   );
 
@@ -101,7 +109,7 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
         paid: format.money(settlement.tendered),
       })}
       footer={footer}
-      onScan={pending ? undefined : onScan}
+      onScan={pending ? undefined : handleScan}
       onClose={onClose}
     >
       <View style={guard} className={wide ? 'flex-row gap-6' : 'gap-2'}>

@@ -56,7 +56,9 @@ const VoucherEntry = ({ initial, remaining, onSubmit, onCancel }) => {
         selectTextOnFocus
         onSubmitEditing={() => submit()}
       />
-      {excess.gt(0) && <Notice tone="warn" message={t('till.voucher.excess', { amount: format.money(excess) })} />}
+      {excess.gt(0) && (
+        <Notice tone="warn" message={t('till.voucher.excess', { amount: format.money(excess) })} />
+      )}
     </Dialog>
   );
 };

@@ -41,7 +41,10 @@ const CartFooter = ({ cart, onPay, onPaid, onDiscount }) => {
       {isUnsaved && <Notice tone="bad" message={t('till.unsaved')} />}
       {isPending && <Notice tone="warn" message={t('errors.tender_pending')} />}
       {percentToApprove && (
-        <Notice tone="warn" message={t('till.discount.outgrown', { percent: format.percent(percentToApprove) })} />
+        <Notice
+          tone="warn"
+          message={t('till.discount.outgrown', { percent: format.percent(percentToApprove) })}
+        />
       )}
       <CartTotals cart={cart} onDiscount={onDiscount} />
       <View className="flex-row flex-wrap gap-2">
@@ -60,7 +63,9 @@ const CartFooter = ({ cart, onPay, onPaid, onDiscount }) => {
           onPress={() => pay.run(false)}
         />
       </View>
-      {subject && <DiscountApproval subject={subject} onApproved={approve.run} onCancel={() => setSubject(null)} />}
+      {subject && (
+        <DiscountApproval subject={subject} onApproved={approve.run} onCancel={() => setSubject(null)} />
+      )}
     </>
   );
 };

@@ -9,7 +9,8 @@ import FigureRow from '../FigureRow';
 const isZero = (amount) => new Decimal(amount).eq(0);
 
 // A weighing counts as one item, whatever it weighs.
-const countItems = (lines) => lines.reduce((count, { unit, qty }) => count + (unit === 'kg' ? 1 : Number(qty)), 0);
+const countItems = (lines) =>
+  lines.reduce((count, { unit, qty }) => count + (unit === 'kg' ? 1 : Number(qty)), 0);
 
 const CartTotals = ({ cart, onDiscount }) => {
   const { t } = useTranslation();
@@ -22,7 +23,9 @@ const CartTotals = ({ cart, onDiscount }) => {
   return (
     <View>
       {discount && <FigureRow label={t('till.subtotal')} value={format.money(priced.subtotal)} />}
-      {!isZero(priced.rounding) && <FigureRow label={t('till.rounding')} value={format.money(priced.rounding)} />}
+      {!isZero(priced.rounding) && (
+        <FigureRow label={t('till.rounding')} value={format.money(priced.rounding)} />
+      )}
       {discount && (
         <FigureRow
           label={t('till.cartDiscounted', { share })}

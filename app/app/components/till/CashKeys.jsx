@@ -22,7 +22,9 @@ const CashKeys = ({ due, currency, onCash }) => {
           className="min-h-12 grow items-center justify-center rounded border border-brand px-1 active:bg-brand-soft md:min-h-14"
         >
           {amount === due && <Text className="text-xs text-muted">{t('till.payment.exact')}</Text>}
-          <Text className="text-sm font-bold tabular-nums text-brand md:text-base">{format.money(amount)}</Text>
+          <Text className="text-sm font-bold tabular-nums text-brand md:text-base">
+            {format.money(amount)}
+          </Text>
         </Pressable>
       ))}
     </View>

@@ -14,7 +14,6 @@ import ReaderStatus from '../scan/ReaderStatus';
 import ScanField from '../scan/ScanField';
 import FullCountWarning from '../warehouse/FullCountWarning';
 import QuickKeys from './QuickKeys';
-import RunningTotal from './RunningTotal';
 import SearchResults from './SearchResults';
 
 /** Every way to get an item into the cart. On a phone, `children` is the cart, which a search covers. */
@@ -32,6 +31,7 @@ const ItemFinder = ({ cart, children }) => {
     await cart.add({ product, qty, unitPrice: price, stockQty, lot, expiry });
     setQuestion(null);
     setQuery('');
+    setPane((open) => (open === 'keys' ? null : open));
   };
 
   const handleProduct = (hit) => {
@@ -55,7 +55,6 @@ const ItemFinder = ({ cart, children }) => {
 
   const pick = useAction((product) => {
     Keyboard.dismiss();
-    setPane((open) => (open === 'keys' ? null : open));
     return handleProduct({ product });
   });
 
@@ -83,11 +82,7 @@ const ItemFinder = ({ cart, children }) => {
         <ReaderStatus />
         <FullCountWarning />
       </View>
-      {pane === 'camera' && (
-        <CameraPane onClose={() => setPane(null)}>
-          <RunningTotal cart={cart} />
-        </CameraPane>
-      )}
+      {pane === 'camera' && <CameraPane onClose={() => setPane(null)} />}
       {searching && <SearchResults query={query} onPick={pick.run} onClear={() => setQuery('')} />}
       {showsKeys && <QuickKeys onPick={pick.run} />}
       {!searching && !showsKeys && children}

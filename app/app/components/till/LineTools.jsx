@@ -58,7 +58,12 @@ const LineTools = ({ cart }) => {
         style={guard}
         className="flex-row flex-wrap items-center gap-1 bg-brand-soft px-4 py-1"
       >
-        <IconButton icon="remove" label={t('till.less')} disabled={weighed || fixed} onPress={() => handleStep(-1)} />
+        <IconButton
+          icon="remove"
+          label={t('till.less')}
+          disabled={weighed || fixed}
+          onPress={() => handleStep(-1)}
+        />
         <Pressable
           role="button"
           aria-label={t('till.quantityIs', { qty: format.qty(qty, fixed ? undefined : unit) })}
@@ -70,7 +75,12 @@ const LineTools = ({ cart }) => {
             {format.qty(qty, fixed ? undefined : unit)}
           </Text>
         </Pressable>
-        <IconButton icon="add" label={t('till.more')} disabled={weighed || fixed} onPress={() => handleStep(1)} />
+        <IconButton
+          icon="add"
+          label={t('till.more')}
+          disabled={weighed || fixed}
+          onPress={() => handleStep(1)}
+        />
         <View className="grow flex-row justify-end">
           <IconButton icon="percent" label={t('till.lineDiscount')} onPress={() => handleEdit('discount')} />
           <IconButton
@@ -92,7 +102,9 @@ const LineTools = ({ cart }) => {
           onCancel={handleClose}
         />
       )}
-      {editing?.what === 'discount' && <DiscountEntry cart={cart} line={editing.line} onClose={handleClose} />}
+      {editing?.what === 'discount' && (
+        <DiscountEntry cart={cart} line={editing.line} onClose={handleClose} />
+      )}
     </>
   );
 };

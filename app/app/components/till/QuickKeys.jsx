@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, Text, View } from 'react-native';
-import { listQuickKeys } from '../../data/catalog/products.js';
+import { listQuickKeys } from '../../data/catalog/index.js';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import EmptyState from '../EmptyState';
 import Icon from '../Icon';

@@ -1,6 +1,6 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { searchProducts } from '../../data/catalog/search.js';
+import { searchProducts } from '../../data/catalog/index.js';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import EmptyState from '../EmptyState';
 import ListRow from '../ListRow';

@@ -36,7 +36,11 @@ const StandaloneSlip = ({ payment, onSettled }) => {
           label={t('till.slip.declined')}
           onPress={() => handleSettle('declined')}
         />
-        <ActionButton className="grow" label={t('till.slip.approved')} onPress={() => handleSettle('approved')} />
+        <ActionButton
+          className="grow"
+          label={t('till.slip.approved')}
+          onPress={() => handleSettle('approved')}
+        />
       </View>
     </>
   );

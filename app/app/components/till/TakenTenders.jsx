@@ -23,7 +23,11 @@ const TakenTenders = ({ payments, onRemove }) => {
   return (
     <View>
       {payments.map((payment) => (
-        <View key={payment.id} testID="tender" className="min-h-12 flex-row items-center gap-2 border-t border-line">
+        <View
+          key={payment.id}
+          testID="tender"
+          className="min-h-12 flex-row items-center gap-2 border-t border-line"
+        >
           <Text className="flex-1 text-base font-bold tabular-nums text-ink">{nameOf(payment)}</Text>
           <StatusBadge tone={TONES[payment.status]} label={t(`till.payment.status.${payment.status}`)} />
           {payment.status === 'approved' && !isPending && (

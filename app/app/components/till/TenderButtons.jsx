@@ -14,7 +14,12 @@ const TenderButtons = ({ onCash, onCard, onVoucher }) => {
   return (
     <>
       <View className="flex-row flex-wrap gap-2">
-        <ActionButton variant="secondary" className="grow" label={t('till.tenders.voucher')} onPress={onVoucher} />
+        <ActionButton
+          variant="secondary"
+          className="grow"
+          label={t('till.tenders.voucher')}
+          onPress={onVoucher}
+        />
         <ActionButton
           large
           className="grow"

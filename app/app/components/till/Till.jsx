@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { SCREENS } from '../../data/scanning/scanStream.js';
 import { hasTenders } from '../../data/till/figures.js';
 import { scanStream } from '../../devices/scanStream';
 import { useWide } from '../../hooks/useWide';
@@ -29,9 +30,9 @@ const Till = ({ cart }) => {
     setDialog(null);
     setSale(record);
   };
-  const handleLateScan = (text) => {
+  const handleLateScan = (text, source) => {
     setDialog(null);
-    scanStream.redirect(text);
+    scanStream.scan(text, source, SCREENS);
   };
 
   const actions = (

@@ -5,5 +5,6 @@ import { useFormat } from '../../hooks/useFormat';
 export const usePriceText = () => {
   const { t } = useTranslation();
   const format = useFormat();
-  return (price, unit) => (unit === 'kg' ? t('till.perKg', { price: format.price(price) }) : format.price(price));
+  return (price, unit) =>
+    unit === 'kg' ? t('till.perKg', { price: format.price(price) }) : format.price(price);
 };

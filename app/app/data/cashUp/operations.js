@@ -49,8 +49,8 @@ export const moveCash = (data, { kind, amount, reason }) =>
 /** Closes the till session for good with the cash that was `counted`, and answers its sealed Z report. */
 export const closeTill = (data, { tillSessionId, counted, note }) =>
   data.operate(async (op) => {
-    const { moves, ...report } = (await reportOpenTill(op.db, op.store)) ?? {};
-    if (report.id !== tillSessionId) throw new Refusal('till_already_closed');
+    const { report } = await reportOpenTill(op.db, op.store);
+    if (report?.id !== tillSessionId) throw new Refusal('till_already_closed');
     // Such a tender is in the drawer but in no ledger entry, so the count would be wrong.
     const cart = await loadOpenCart(op.db, op.store.id);
     if (cart && hasTenders(cart)) throw new Refusal('till_has_tenders');
@@ -61,7 +61,6 @@ export const closeTill = (data, { tillSessionId, counted, note }) =>
       ...report,
       ...signature(op),
       tillCode: data.tillCode,
-      moveCount: moves.length,
       countedCash,
       difference,
       note: note?.trim() || undefined,

@@ -20,7 +20,7 @@ export const cashMovesOf = async (db, tillSessionId) => {
 
 export const reportOpenTill = async (db, { id: storeId, currency }) => {
   const session = await findOpenTill(db, storeId);
-  if (!session) return null;
+  if (!session) return {};
   const entries = await db.all('SELECT kind, record FROM ledger WHERE till_session_id = ?', [session.id]);
   const moves = await cashMovesOf(db, session.id);
   const [previous] = await closingsOf(db, storeId, 1);
@@ -29,20 +29,23 @@ export const reportOpenTill = async (db, { id: storeId, currency }) => {
     entries: entries.map(({ kind, record }) => ({ kind, record: JSON.parse(record) })),
     moves,
   });
-  return {
+  const report = {
     id: session.id,
     number: session.number,
     openedAt: session.opened_at,
     currency,
     ...figures,
     grandTotal: toAmount(new Decimal(previous?.grandTotal ?? 0).plus(figures.total), currency),
-    moves,
   };
+  return { report, moves };
 };
 
 /** The X report: the open till session so far, or null. Topics: `cashUp` and `ledger`. */
-export const readOpenTill = (data) =>
-  data.db.transaction((tx) => reportOpenTill(tx, data.session.state.getState().store));
+export const readOpenTill = async (data) => {
+  const { store } = data.session.state.getState();
+  const { report, moves } = await data.db.transaction((tx) => reportOpenTill(tx, store));
+  return report ? { ...report, moves } : null;
+};
 
 /** This device's latest Z reports in the store, newest first. Topic: `cashUp`. */
 export const listClosings = (data) =>

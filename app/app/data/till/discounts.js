@@ -59,7 +59,11 @@ export const discountActions = ({ state, inTurn, commit, price, store }) => {
         const next = { ...cart, approval };
         requireCovered(next);
         const { amount, percent } = approval.subject;
-        await commitDiscounts(next, 'cart.discount_approved', { amount, percent, approverId: approval.approverId });
+        await commitDiscounts(next, 'cart.discount_approved', {
+          amount,
+          percent,
+          approverId: approval.approverId,
+        });
       }),
   };
 };

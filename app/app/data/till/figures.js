@@ -19,7 +19,12 @@ export const priceCart = (cart, store) => {
   const priced = priceSale(sale);
   return {
     priced,
-    settlement: settle({ total: priced.total, currency, payments: cart.payments, cashStep: store.cashRounding }),
+    settlement: settle({
+      total: priced.total,
+      currency,
+      payments: cart.payments,
+      cashStep: store.cashRounding,
+    }),
     toApprove: discountToApprove(sale, store.discountLimit, cart.approval?.subject),
   };
 };

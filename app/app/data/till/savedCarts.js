@@ -13,21 +13,18 @@ export const saveOpenCart = (tx, storeId, cart) =>
   ]);
 
 export const saveParkedCart = async (op, cart, label) => {
-  await op.db.run('INSERT OR REPLACE INTO carts (id, store_id, parked_at, label, cart) VALUES (?, ?, ?, ?, ?)', [
-    cart.id,
-    op.store.id,
-    op.now,
-    label,
-    JSON.stringify(cart),
-  ]);
+  await op.db.run(
+    'INSERT OR REPLACE INTO carts (id, store_id, parked_at, label, cart) VALUES (?, ?, ?, ?, ?)',
+    [cart.id, op.store.id, op.now, label, JSON.stringify(cart)],
+  );
   op.db.touch('parked');
 };
 
 export const takeParkedCart = async (op, id) => {
-  const row = await op.db.get('SELECT cart FROM carts WHERE id = ? AND store_id = ? AND parked_at IS NOT NULL', [
-    id,
-    op.store.id,
-  ]);
+  const row = await op.db.get(
+    'SELECT cart FROM carts WHERE id = ? AND store_id = ? AND parked_at IS NOT NULL',
+    [id, op.store.id],
+  );
   if (!row) return null;
   await op.db.run('DELETE FROM carts WHERE id = ?', [id]);
   op.db.touch('parked');

@@ -19,7 +19,8 @@ const describePayment = ({ id, method, amount, terminalRef, reference, approval 
 
 const checkPayable = ({ cart, toApprove }) => {
   if (cart.lines.length === 0) throw new Refusal('cart_empty', 'The cart is empty');
-  if (toApprove) throw new Refusal('discount_needs_pin', 'A discount needs a manager’s PIN', { subject: toApprove });
+  if (toApprove)
+    throw new Refusal('discount_needs_pin', 'A discount needs a manager’s PIN', { subject: toApprove });
 };
 
 /** The cart's actions on money. Each answers `{ payment?, sale? }`, with the sale once it is paid in full. */
@@ -27,7 +28,9 @@ export const tenderActions = (data, { state, inTurn, commit, price, store, newId
   // A second tap was aimed at a cart or a balance that the first one has since changed, so it does nothing.
   const once = (action) => {
     const seen = state.getState().cart;
-    return inTurn((now) => (now.cart.id === seen.id && now.cart.payments === seen.payments ? action(now) : {}));
+    return inTurn((now) =>
+      now.cart.id === seen.id && now.cart.payments === seen.payments ? action(now) : {},
+    );
   };
 
   const commitPayment = (cart, payment) =>
@@ -79,7 +82,12 @@ export const tenderActions = (data, { state, inTurn, commit, price, store, newId
       inTurn(({ cart }) => {
         const pending = cart.payments.find((payment) => payment.id === id && payment.status === 'pending');
         if (!pending || status === 'pending') return {};
-        const payment = { ...pending, status, terminalRef: terminalRef || undefined, approval: approval ?? undefined };
+        const payment = {
+          ...pending,
+          status,
+          terminalRef: terminalRef || undefined,
+          approval: approval ?? undefined,
+        };
         const payments = cart.payments.map((each) => (each === pending ? payment : each));
         return commitPayment({ ...cart, payments }, payment);
       }),

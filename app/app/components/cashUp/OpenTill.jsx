@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+import { TENDERS } from '../../../../rules/index.js';
+import { useFormat } from '../../hooks/useFormat';
+import ActionButton from '../ActionButton';
+import FigureRow from '../FigureRow';
+import Notice from '../Notice';
+import Section from '../Section';
+
+const OpenTill = ({ report, onMove }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const hasFloat = report.moves.some(({ kind }) => kind === 'float');
+
+  return (
+    <>
+      <View>
+        <Text className="text-base text-muted">{t('cashUp.expected')}</Text>
+        <Text testID="expected-cash" className="text-hero font-bold tabular-nums text-ink">
+          {format.money(report.expectedCash)}
+        </Text>
+        <Text className="text-sm text-muted">
+          {t('cashUp.since', { time: format.dateTime(report.openedAt) })}
+        </Text>
+      </View>
+      {!hasFloat && (
+        <Notice
+          message={t('cashUp.noFloat')}
+          actionLabel={t('cashUp.enterFloat')}
+          onAction={() => onMove('float')}
+        />
+      )}
+      <View className="flex-row flex-wrap gap-2">
+        {['in', 'out'].map((kind) => (
+          <ActionButton
+            key={kind}
+            variant="secondary"
+            className="max-w-full grow"
+            icon={kind === 'in' ? 'add' : 'remove'}
+            label={t(`cashUp.moves.${kind}`)}
+            onPress={() => onMove(kind)}
+          />
+        ))}
+      </View>
+      <Section title={t('cashUp.salesCount', { count: report.kinds.sale.count })}>
+        {TENDERS.map((method) => (
+          <FigureRow
+            key={method}
+            label={t(`till.tenders.${method}`)}
+            value={format.money(report.tenders[method])}
+          />
+        ))}
+        <FigureRow strong label={t('cashUp.takings')} value={format.money(report.total)} />
+      </Section>
+      {report.moves.length > 0 && (
+        <Section title={t('cashUp.drawer')}>
+          {report.moves.map(({ id, kind, amount, reason, createdAt }) => (
+            <FigureRow
+              key={id}
+              label={`${format.time(createdAt)} · ${reason ?? t('cashUp.float')}`}
+              value={format.money(kind === 'out' ? `-${amount}` : amount)}
+            />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+};
+
+export default OpenTill;

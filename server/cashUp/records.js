@@ -1,0 +1,75 @@
+import { businessDay, canonical, DAY_MS, Decimal, Refusal, tillFigures } from '../../rules/index.js';
+import { flag, recordOf, storeSeal } from '../core.js';
+
+const recordsOf = (write, entityType) =>
+  write.trx
+    .selectFrom('till_records')
+    .select('record')
+    .where('store_id', '=', write.store.id)
+    .where('entity_type', '=', entityType);
+
+/** Says whether the record is new. The same record under another outbox id is stored once. */
+const storeRecord = async (write, entityType, record, tillSessionId) => {
+  const known = await recordsOf(write, entityType).where('id', '=', record.id).executeTakeFirst();
+  if (known && known.record !== canonical(record)) {
+    throw new Refusal('id_reused', 'That id names another record', { field: 'payload.id' });
+  }
+  if (known) return false;
+
+  await write.trx
+    .insertInto('till_records')
+    .values({
+      store_id: write.store.id,
+      entity_type: entityType,
+      id: record.id,
+      till_session_id: tillSessionId,
+      created_at: new Date(record.createdAt).toISOString(),
+      business_day: businessDay(write.store, record.createdAt),
+      record: canonical(record),
+    })
+    .execute();
+  await storeSeal(write, entityType, record);
+  return true;
+};
+
+export const storeCashMove = (write, { payload }) =>
+  storeRecord(write, 'cash_move', payload, payload.tillSessionId);
+
+const figuresHeld = async (write, closing) => {
+  // The days bound the search through the ledger's index, with a margin for a store that changed its time zone.
+  const dayOf = (instant, shiftMs) => businessDay(write.store, new Date(instant).getTime() + shiftMs);
+  const entries = await write.trx
+    .selectFrom('ledger')
+    .selectAll()
+    .where('store_id', '=', write.store.id)
+    .where('business_day', '>=', dayOf(closing.openedAt, -DAY_MS))
+    .where('business_day', '<=', dayOf(closing.createdAt, DAY_MS))
+    .where('till_session_id', '=', closing.id)
+    .execute();
+  const moves = await recordsOf(write, 'cash_move').where('till_session_id', '=', closing.id).execute();
+  return tillFigures({
+    currency: closing.currency,
+    entries: entries.map((row) => ({ kind: row.kind, record: recordOf(row) })),
+    moves: moves.map(({ record }) => JSON.parse(record)),
+  });
+};
+
+/** A closing is a fact. It is worked out again from what the server holds, and any doubt becomes a flag. */
+export const storeClosing = async (write, { payload: closing }) => {
+  if (!(await storeRecord(write, 'till_closing', closing, closing.id))) return;
+  const raise = (code, details) =>
+    flag(write, {
+      code,
+      entityType: 'till_session',
+      entityId: closing.id,
+      details: { number: closing.number, ...details },
+    });
+
+  const held = await figuresHeld(write, closing);
+  if (Object.keys(held).some((figure) => canonical(held[figure]) !== canonical(closing[figure]))) {
+    await raise('closing_mismatch', { total: closing.total, expected: held.total });
+  }
+  if (!new Decimal(closing.countedCash).eq(closing.expectedCash)) {
+    await raise('cash_difference', { expectedCash: closing.expectedCash, countedCash: closing.countedCash });
+  }
+};
