@@ -1,5 +1,5 @@
 import { businessDay, canonical, DAY_MS, Decimal, Refusal, tillFigures } from '../../rules/index.js';
-import { flag, recordOf, storeSeal } from '../core.js';
+import { flag, recordOf, selectByKeys, storeSeal } from '../core.js';
 
 const recordsOf = (write, entityType) =>
   write.trx
@@ -72,4 +72,15 @@ export const storeClosing = async (write, { payload: closing }) => {
   if (!new Decimal(closing.countedCash).eq(closing.expectedCash)) {
     await raise('cash_difference', { expectedCash: closing.expectedCash, countedCash: closing.countedCash });
   }
+};
+
+/** Reads records back as they were sealed, for `warehouse-pos verify`. */
+export const sealedRecords = (entityType) => async (db, storeId, ids) => {
+  const select = db
+    .selectFrom('till_records')
+    .select(['id', 'record'])
+    .where('store_id', '=', storeId)
+    .where('entity_type', '=', entityType);
+  const rows = await selectByKeys(select, 'id', ids);
+  return new Map(rows.map(({ id, record }) => [id, JSON.parse(record)]));
 };
