@@ -1,1 +1,24 @@
-export default {};
+import { tableSource } from '../core.js';
+import { reviewTransactions } from './claims.js';
+import { cardSlip } from './payments.js';
+import { refundAttempt, refundSettlement } from './refunding.js';
+import { cartRefund } from './refundRequests.js';
+import { toWireRequest } from './requestRows.js';
+import { routes } from './routes.js';
+import { linkTerminal } from './terminals.js';
+import { endConversations, startConversations } from './transactions.js';
+
+export default {
+  routes,
+  outbox: {
+    card_slip: cardSlip,
+    cart_refund: cartRefund,
+    refund_attempt: refundAttempt,
+    refund_settlement: refundSettlement,
+  },
+  feed: { refundRequests: tableSource('refund_requests', toWireRequest) },
+  jobs: [{ name: 'card-review', everyMs: 30_000, run: reviewTransactions }],
+  start: startConversations,
+  stop: endConversations,
+  demo: (write) => linkTerminal(write, { id: 'DEMO', protocol: 'demo' }),
+};

@@ -22,7 +22,7 @@ const LANGUAGE_OPTIONS = [
 const EmailReceipt = ({ kind, record, duplicate, onSent, onCancel }) => {
   const { t, i18n } = useTranslation();
   const data = useData();
-  const demo = useSession((session) => session.store.demo);
+  const demo = useSession((session) => session.store.demoMail);
   const online = useSync((sync) => sync.online);
   const [language, setLanguage] = useState(i18n.language);
   const { control, handleSubmit } = useForm(EMAIL_FORM);

@@ -9,7 +9,7 @@ import StatusBadge from '../StatusBadge';
 const TerminalWait = ({ amount, unreachable }) => {
   const { t } = useTranslation();
   const { money } = useFormat();
-  const demo = useSession((session) => session.store.demo);
+  const demo = useSession((session) => session.store.demoTerminal);
   return (
     <>
       <View role="status" className="items-center gap-1 rounded bg-ground p-4">

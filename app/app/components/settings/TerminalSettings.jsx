@@ -31,7 +31,7 @@ const TerminalSettings = () => {
             onChange={handleChoose}
           />
           {chosen.data === null && <Notice tone="warn" message={t('cards.settings.choose')} />}
-          {store.demo && <Notice message={t('cards.settings.demo')} />}
+          {store.demoTerminal && <Notice message={t('cards.settings.demo')} />}
         </>
       )}
     </Section>

@@ -1,0 +1,62 @@
+import { randomBytes } from 'node:crypto';
+import { sql } from 'kysely';
+import { addressDigest, KEEP_EMAIL_MS } from '../../rules/index.js';
+import { isPostgres, recordAudit, writeStore } from '../core.js';
+
+const removeAddresses = async (trx, narrow) => {
+  await trx
+    .updateTable('receipts')
+    .set({ status: 'dropped' })
+    .where('status', '=', sql.lit('queued'))
+    .where('id', 'in', narrow(trx.selectFrom('receipt_addresses').select('receipt_id')))
+    .execute();
+  return Number((await narrow(trx.deleteFrom('receipt_addresses')).executeTakeFirst()).numDeletedRows);
+};
+
+// A deleted row lives on in PostgreSQL's table until it is rewritten, and in SQLite's log until that is emptied.
+const scrub = (db) =>
+  (isPostgres(db) ? sql`vacuum full receipt_addresses` : sql`pragma wal_checkpoint(truncate)`).execute(db);
+
+/** Scrubs on every run, so that it also finishes an erasure that a crash or a long reader cut short. */
+export const eraseExpired = async ({ db, clock }) => {
+  const before = new Date(clock.now() - KEEP_EMAIL_MS).toISOString();
+  await db.transaction().execute(async (trx) => {
+    await removeAddresses(trx, (query) => query.where('created_at', '<=', before));
+    // By now every address that these covered has expired by itself.
+    await trx.deleteFrom('erasures').where('at', '<=', before).execute();
+  });
+  await scrub(db);
+};
+
+/** Erases an address in all of a manager's stores, and leaves word in their feeds for the tills to do the same. */
+export const eraseAddress = async (services, email, { user, deviceId }) => {
+  const salt = randomBytes(16).toString('hex');
+  const erasure = {
+    salt,
+    digest: addressDigest(salt, email),
+    at: new Date(services.clock.now()).toISOString(),
+  };
+  let erased = 0;
+  for (const storeId of user.storeIds) {
+    erased += await writeStore(services, storeId, async (write) => {
+      const count = await removeAddresses(write.trx, (query) =>
+        query.where('store_id', '=', storeId).where(sql`lower(email)`, '=', email.toLowerCase()),
+      );
+      await write.trx
+        .insertInto('erasures')
+        .values({ ...erasure, store_id: storeId, seq: write.nextSeq() })
+        .execute();
+      await recordAudit(write, {
+        userId: user.id,
+        deviceId,
+        action: 'receipt.erased',
+        entityType: 'store',
+        entityId: storeId,
+        details: { count },
+      });
+      return count;
+    });
+  }
+  await scrub(services.db);
+  return { erased, erasure };
+};

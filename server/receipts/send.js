@@ -1,0 +1,99 @@
+import { sql } from 'kysely';
+import QRCode from 'qrcode';
+import { documentHtml, documentText, plainLine, qrValuesOf, receiptDocument } from '../../rules/index.js';
+import { findEntry, flag, getStore, getUser, listStores, saveStore, writeStore } from '../core.js';
+import { isUndeliverable, mailMode, sendMail } from '../mail/index.js';
+
+const MINUTE_MS = 60_000;
+// From one minute to six hours apart, for about two days.
+const MAX_TRIES = 16;
+const pauseAfter = (tries) => Math.min(2 ** (tries - 1), 360) * MINUTE_MS;
+// Longer than a send can take, so that no other process starts the same one.
+const LEASE_MS = 10 * MINUTE_MS;
+
+/** Tells the tills whether they can offer email. */
+export const announceMail = async (services) => {
+  const mode = mailMode(services.config);
+  const changes = { mail: Boolean(mode), demoMail: mode === 'demo' };
+  for (const store of await listStores(services.db)) {
+    if (store.mail === changes.mail && Boolean(store.demoMail) === changes.demoMail) continue;
+    await writeStore(services, store.id, (write) => saveStore(write, changes));
+  }
+};
+
+const messageOf = async (db, receipt, email) => {
+  const store = await getStore(db, receipt.store_id);
+  const { kind, record } = await findEntry(db, receipt.entry_id);
+  const cashier = record.cashierId && (await getUser(db, record.cashierId));
+  const document = receiptDocument({
+    kind,
+    record,
+    store,
+    language: receipt.language,
+    cashierName: cashier?.displayName,
+    duplicate: Boolean(receipt.duplicate),
+  });
+  const [code] = qrValuesOf(document);
+  return {
+    fromName: plainLine(store.name),
+    to: { address: email },
+    subject: `${plainLine(store.name)} - ${document.title}`,
+    text: documentText(document),
+    html: documentHtml(document, new Map([[code, '<img src="cid:qr" width="140" height="140" alt="QR">']])),
+    attachments: [{ cid: 'qr', filename: 'qr.png', content: await QRCode.toBuffer(code, { scale: 8 }) }],
+  };
+};
+
+const inMs = ({ clock }, ms) => new Date(clock.now() + ms).toISOString();
+
+const update = (db, { id }, changes) => db.updateTable('receipts').set(changes).where('id', '=', id);
+
+const trySending = async (services, receipt) => {
+  const { db, config, log } = services;
+  const address = await db
+    .selectFrom('receipt_addresses')
+    .select('email')
+    .where('receipt_id', '=', receipt.id)
+    .executeTakeFirst();
+  if (!address) return { status: 'failed' };
+  try {
+    await sendMail(config, await messageOf(db, receipt, address.email));
+    return { status: 'sent', sent_at: inMs(services, 0) };
+  } catch (error) {
+    // A mail server's words often quote the address, so only codes are logged.
+    const { name, code, responseCode } = error;
+    log.warn({ receiptId: receipt.id, error: { name, code, responseCode } }, 'A receipt was not emailed');
+    const tries = receipt.attempts + 1;
+    const isFinal = isUndeliverable(error) || tries >= MAX_TRIES;
+    return isFinal ? { status: 'failed' } : { next_try_at: inMs(services, pauseAfter(tries)) };
+  }
+};
+
+const sendOne = async (services, receipt) => {
+  const lease = { attempts: receipt.attempts + 1, next_try_at: inMs(services, LEASE_MS) };
+  const taken = await update(services.db, receipt, lease)
+    .where('attempts', '=', receipt.attempts)
+    .where('status', '=', 'queued')
+    .returning('id')
+    .executeTakeFirst();
+  if (!taken) return;
+  const changes = await trySending(services, receipt);
+  await writeStore(services, receipt.store_id, async (write) => {
+    await update(write.trx, receipt, changes).execute();
+    if (changes.status !== 'failed') return;
+    await flag(write, { code: 'email_failed', entityType: 'sale', entityId: receipt.sale_id });
+  });
+};
+
+export const sendReceipts = async (services) => {
+  await announceMail(services);
+  if (!mailMode(services.config)) return;
+  const due = await services.db
+    .selectFrom('receipts')
+    .selectAll()
+    .where('status', '=', sql.lit('queued'))
+    .where('next_try_at', '<=', inMs(services, 0))
+    .orderBy('next_try_at')
+    .execute();
+  for (const receipt of due) if (!services.signal.aborted) await sendOne(services, receipt);
+};
