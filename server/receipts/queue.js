@@ -55,14 +55,12 @@ export const receiptItem = {
   action: 'receipt.emailed',
   apply: (write, item) => {
     const { payload, replay } = item;
-    // A date in the future would put off the erasure.
-    const madeMs = Math.min(Date.parse(correctedTime(write, item, payload.createdAt)), Date.parse(write.now));
     return queueReceipt(write, {
       ...payload,
       // The customer had this email before the server was restored.
       email: replay ? null : payload.email,
       language: payload.language ?? 'fr',
-      createdAt: new Date(madeMs).toISOString(),
+      createdAt: correctedTime(write, item, payload.createdAt),
     });
   },
 };

@@ -1,6 +1,7 @@
 import { joiResolver } from '@hookform/resolvers/joi';
 import Joi from 'joi';
-import { EMAIL_PATTERN, LIMITS } from '../../../../rules/index.js';
+import { LIMITS } from '../../../../rules/index.js';
+import { EMAIL_PATTERN } from '../../../../rules/schemas/receipts.js';
 
 const schema = Joi.object({
   email: Joi.string()
