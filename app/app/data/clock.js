@@ -53,6 +53,9 @@ export const openClock = async (db, { wallClock, monotonicClock }) => {
     };
   };
 
+  // A setting back made while the app was closed is known only now, and must not be forgotten again.
+  await save();
+
   return {
     now,
     save,

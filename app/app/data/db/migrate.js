@@ -1,7 +1,6 @@
 import { Refusal } from '../../../../rules/index.js';
 import { migration as cards } from '../cards/migration.js';
 import { migration as cashUp } from '../cashUp/migration.js';
-import { migration as erp } from '../erp/migration.js';
 import { migration as history } from '../history/migration.js';
 import { migration as ledger } from '../ledger/migration.js';
 import { migration as receipts } from '../receipts/migration.js';
@@ -10,7 +9,7 @@ import { migration as warehouse } from '../warehouse/migration.js';
 import { migration as core } from './coreMigration.js';
 
 // A migration's number is its place in this list. Once released, one never changes: add another at the end.
-const MIGRATIONS = [core, ledger, till, cashUp, history, receipts, cards, warehouse, erp];
+const MIGRATIONS = [core, ledger, till, cashUp, history, receipts, cards, warehouse];
 
 /** Brings the database up to this version of the app, wholly or not at all. */
 export const migrate = async (db) => {

@@ -44,7 +44,7 @@ export const createApi =
     if (fromServer && answer.status < 300) return answer.data;
 
     const refusal = refusalOf(answer, fromServer);
-    if (token && refusal.details.status === 401 && refusal.code !== 'wrong_credentials') {
+    if (token && refusal.details.status === 401) {
       await onRejectedToken(token);
     }
     throw refusal;

@@ -1,6 +1,5 @@
 import { feed as cards } from '../cards/feed.js';
 import { feed as catalog } from '../catalog/feed.js';
-import { feed as erp } from '../erp/feed.js';
 import { feed as history } from '../history/feed.js';
 import { feed as receipts } from '../receipts/feed.js';
 import { feed as stock } from '../stock/feed.js';
@@ -17,5 +16,4 @@ export const FEEDS = Object.entries({
   ...cards,
   ...receipts,
   ...warehouse,
-  ...erp,
 });
