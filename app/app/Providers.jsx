@@ -13,7 +13,7 @@ const QUERY_DEFAULTS = {
   mutations: { networkMode: 'always' },
 };
 
-const Providers = ({ data, children }) => {
+const Providers = ({ data, initialState, children }) => {
   const [client] = useState(() => new QueryClient({ defaultOptions: QUERY_DEFAULTS }));
 
   // What one user read from the server is not for the next one.
@@ -25,7 +25,9 @@ const Providers = ({ data, children }) => {
   return (
     <DataContext value={data}>
       <QueryClientProvider client={client}>
-        <NavigationContainer theme={THEME}>{children}</NavigationContainer>
+        <NavigationContainer theme={THEME} initialState={initialState}>
+          {children}
+        </NavigationContainer>
       </QueryClientProvider>
     </DataContext>
   );

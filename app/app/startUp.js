@@ -4,6 +4,7 @@ import { nanoid } from 'nanoid';
 import { AppState } from 'react-native';
 import { openData } from './data/index.js';
 import { createTransport } from './data/sync/transport.js';
+import { announceLanguage } from './devices/language';
 import { watchNetwork } from './devices/network';
 import { getServerUrl } from './devices/server';
 import { openDriver } from './devices/sqlite';
@@ -20,6 +21,7 @@ const applyLanguage = (user) => {
   ];
   const language = wishes.find((wish) => LANGUAGES.includes(wish)) ?? 'en';
   if (language !== i18n.language) i18n.changeLanguage(language);
+  announceLanguage(language);
 };
 
 /** Opens the data layer on this device's hardware, and keeps it syncing for as long as the app lives. */

@@ -28,7 +28,9 @@ const Screen = ({
   return (
     <View className="flex-1 bg-surface">
       <View className={`min-h-14 flex-row items-center border-b border-line pr-2 ${first ? 'pl-4' : 'pl-1'}`}>
-        {!first && <IconButton icon="arrow-back" label={t('common.back')} onPress={navigation.goBack} />}
+        {!first && (
+          <IconButton testID="back" icon="arrow-back" label={t('common.back')} onPress={navigation.goBack} />
+        )}
         <View className="min-w-[25%] flex-1 py-1">
           <Text role="heading" numberOfLines={2} className="text-xl font-bold leading-6 text-ink">
             {title}

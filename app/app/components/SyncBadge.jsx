@@ -27,6 +27,7 @@ const SyncBadge = () => {
 
   return (
     <Pressable
+      testID="sync-badge"
       role="button"
       aria-label={t('sync.badge', { state: badge.label })}
       onPress={() => navigation.navigate('SyncCenter', undefined, { pop: true })}

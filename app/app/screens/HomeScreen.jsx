@@ -8,6 +8,7 @@ import Screen from '../components/Screen';
 import LeadTile from '../components/shell/LeadTile';
 import ModuleTile from '../components/shell/ModuleTile';
 import SignOutButton from '../components/shell/SignOutButton';
+import { useOpenRefunds } from '../hooks/useOpenRefunds';
 import { useSession } from '../hooks/useSession';
 import { useWide } from '../hooks/useWide';
 
@@ -32,12 +33,15 @@ const HomeScreen = ({ navigation }) => {
   const user = useSession((session) => session.user);
   const store = useSession((session) => session.store);
   const severalStores = useSession((session) => session.stores.length > 1);
+  const openRefunds = useOpenRefunds();
   const columns = (useWide() ? 3 : 2) - (useWindowDimensions().fontScale > LARGE_TEXT ? 1 : 0);
   const [lead, ...others] = MODULES.filter(({ access }) => hasRole(user, ACCESS[access]));
 
   const tile = ({ route, icon }) => ({
     icon,
+    testID: `open-${route}`,
     label: t(`home.modules.${route}`),
+    note: route === 'Refunds' && openRefunds > 0 ? t('home.openRefunds', { count: openRefunds }) : null,
     onPress: () => navigation.navigate(route),
   });
 

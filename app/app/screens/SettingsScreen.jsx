@@ -8,6 +8,7 @@ import LanguageSwitch from '../components/LanguageSwitch';
 import Screen from '../components/Screen';
 import Section from '../components/Section';
 import PrinterSettings from '../components/settings/PrinterSettings';
+import PrivacySettings from '../components/settings/PrivacySettings';
 import ReaderSettings from '../components/settings/ReaderSettings';
 import TerminalSettings from '../components/settings/TerminalSettings';
 import { getServerUrl } from '../devices/server';
@@ -44,6 +45,7 @@ const SettingsScreen = ({ navigation }) => {
             />
           </Section>
         )}
+        <PrivacySettings />
         <Section title={t('settings.device')}>
           <FigureRow label={t('settings.tillCode')} value={data.tillCode} />
           <FigureRow label={t('signIn.server')} value={getServerUrl()} />

@@ -18,6 +18,7 @@ const StorePickerScreen = ({ navigation }) => {
 
   const renderStore = ({ item }) => (
     <ListRow
+      testID="store"
       icon="storefront"
       title={item.name}
       subtitle={item.address}

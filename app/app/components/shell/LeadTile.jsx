@@ -2,8 +2,9 @@ import { Pressable, Text, View } from 'react-native';
 import Icon from '../Icon';
 
 /** The module that this user opens most, as the largest thing on Home. */
-const LeadTile = ({ icon, label, hint, onPress }) => (
+const LeadTile = ({ icon, label, hint, onPress, testID }) => (
   <Pressable
+    testID={testID}
     role="button"
     aria-label={label}
     onPress={onPress}

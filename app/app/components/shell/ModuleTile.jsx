@@ -2,8 +2,9 @@ import { Pressable, Text, View } from 'react-native';
 import Icon from '../Icon';
 import StatusBadge from '../StatusBadge';
 
-const ModuleTile = ({ icon, label, note, onPress }) => (
+const ModuleTile = ({ icon, label, note, onPress, testID }) => (
   <Pressable
+    testID={testID}
     role="button"
     aria-label={note ? `${label}, ${note}` : label}
     onPress={onPress}

@@ -74,7 +74,6 @@ export default {
       till_closing: 'Till closing',
       card_slip: 'Card slip',
       cart_refund: 'Card refund request',
-      refund_slip: 'Card refund slip',
       refund_settlement: 'Settled card refund',
       receipt: 'Receipt',
       delivery: 'Delivery',
@@ -83,6 +82,7 @@ export default {
       fullCount: 'Full count status',
       count: 'Stock count',
       other: 'Operation',
+      refund_attempt: 'Card refund attempt',
     },
   },
   errors: {
@@ -141,6 +141,7 @@ export default {
     },
     demo: 'Demo store: card payments and emails are simulated.',
     switchStore: 'Switch store',
+    openRefunds: '{{count}} to do',
   },
   approval: {
     title: 'Manager approval',

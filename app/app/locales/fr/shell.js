@@ -74,7 +74,6 @@ export default {
       till_closing: 'Clôture de caisse',
       card_slip: 'Ticket de carte',
       cart_refund: 'Demande de remboursement carte',
-      refund_slip: 'Ticket de remboursement carte',
       refund_settlement: 'Remboursement carte soldé',
       receipt: 'Ticket de caisse',
       delivery: 'Réception',
@@ -83,6 +82,7 @@ export default {
       fullCount: 'État de l’inventaire complet',
       count: 'Inventaire',
       other: 'Opération',
+      refund_attempt: 'Tentative de remboursement carte',
     },
   },
   errors: {
@@ -144,6 +144,7 @@ export default {
     },
     demo: 'Magasin de démonstration : les paiements par carte et les e-mails sont simulés.',
     switchStore: 'Changer de magasin',
+    openRefunds: '{{count}} à faire',
   },
   approval: {
     title: 'Accord du responsable',

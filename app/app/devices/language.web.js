@@ -1,0 +1,3 @@
+export const announceLanguage = (language) => {
+  document.documentElement.lang = language;
+};

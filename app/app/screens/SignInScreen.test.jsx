@@ -1,0 +1,41 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { openDevice, renderApp } from '../../testing/renderApp';
+import { signInSchema } from '../components/shell/signInSchema';
+import { getServerUrl } from '../devices/server';
+
+const submit = (fields) => {
+  for (const [label, text] of Object.entries(fields))
+    fireEvent.changeText(screen.getByLabelText(label), text);
+  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+};
+
+test('a phone signs in at the address typed, and Home shows the tiles of that role only', async () => {
+  const device = await openDevice({ username: null, getServerUrl });
+  device.data.sync.start();
+  await renderApp({ device });
+
+  submit({ 'Server address': `${process.env.DEMO_SERVER_URL}/`, Username: 'picker', Password: 'wrong' });
+  await screen.findByText('Wrong credentials');
+
+  submit({ Password: 'demo' });
+  await screen.findByRole('button', { name: 'Picking' });
+  expect(screen.queryByRole('button', { name: 'Till' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Activity log' })).toBeNull();
+});
+
+test.each([
+  ['pos.shop.test', 'https://pos.shop.test'],
+  [' https://pos.shop.test:8443/ ', 'https://pos.shop.test:8443'],
+  ['http://localhost:8080', 'http://localhost:8080'],
+  ['http://127.0.0.1:8080', 'http://127.0.0.1:8080'],
+  ['http://[::1]:8080', 'http://[::1]:8080'],
+  ['http://pos.shop.test', 'signIn.httpsOnly'],
+  ['HTTP://localhost.shop.test', 'signIn.httpsOnly'],
+  ['http://127.0.0.1.shop.test', 'signIn.httpsOnly'],
+  ['http://localhost@shop.test', 'signIn.badAddress'],
+  ['ftp://pos.shop.test', 'signIn.badAddress'],
+])('a release build reads the server address %j as %s', (serverUrl, expected) => {
+  const schema = signInSchema({ asksForServer: true, allowPlainHttp: false });
+  const { value, error } = schema.validate({ serverUrl, username: 'cashier', password: 'demo' });
+  expect(error?.message ?? value.serverUrl).toBe(expected);
+});
