@@ -1,5 +1,6 @@
 import js from '@eslint/js';
 import i18next from 'eslint-plugin-i18next';
+import imports from 'eslint-plugin-import';
 import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
@@ -28,7 +29,20 @@ export default [
   js.configs.recommended,
   {
     files: ['**/*.{js,jsx}'],
+    plugins: { import: imports },
+    languageOptions: {
+      parserOptions: { ecmaVersion: 'latest', sourceType: 'module', ecmaFeatures: { jsx: true } },
+    },
+    settings: {
+      'import/extensions': ['.js', '.jsx'],
+      'import/ignore': ['node_modules'],
+      'import/parsers': { espree: ['.js', '.jsx'] },
+      'import/resolver': { node: { extensions: ['.js', '.jsx'] } },
+    },
     rules: {
+      // Metro lets a missing export through as undefined, and no type checker is here to see it.
+      'import/named': 'error',
+      'import/default': 'error',
       eqeqeq: ['error', 'always', { null: 'ignore' }],
       'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
       'prefer-const': 'error',
@@ -94,7 +108,6 @@ export default [
   {
     files: ['app/**/*.{js,jsx}'],
     plugins: { react, 'react-hooks': reactHooks },
-    languageOptions: { parserOptions: { ecmaFeatures: { jsx: true } } },
     settings: { react: { version: 'detect' } },
     rules: {
       'react/jsx-key': 'error',

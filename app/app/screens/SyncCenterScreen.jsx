@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { ACCESS, hasRole } from '../../../rules/index.js';
 import ActionButton from '../components/ActionButton';
 import EmptyState from '../components/EmptyState';
+import ErpFailures from '../components/erp/ErpFailures';
 import FigureRow from '../components/FigureRow';
 import LongList from '../components/LongList';
 import Notice from '../components/Notice';
@@ -46,6 +47,7 @@ const SyncCenterScreen = () => {
       <FigureRow label={t('sync.last')} value={lastSyncAt ? format.dateTime(lastSyncAt) : t('sync.never')} />
       <FigureRow label={t('sync.waiting')} value={format.qty(pending)} />
       <FigureRow label={t('sync.inError')} value={format.qty(failed)} />
+      <ErpFailures />
     </View>
   );
 
