@@ -30,7 +30,7 @@ export const claimCharge = async (write, { paymentId, saleId, amount }, claimant
 /** Matches new sales' card payments with the terminal's approvals. A standalone terminal tells the server nothing. */
 export const claimCardPayments = async (write, sales) => {
   const flags = [];
-  for (const sale of [sales].flat()) {
+  for (const sale of sales) {
     for (const { id: paymentId, method, status, amount } of sale.payments) {
       if (method !== 'card' || status !== 'approved') continue;
       const claimed = await claimCharge(write, { paymentId, saleId: sale.id, amount }, sale.id);

@@ -1,5 +1,6 @@
 import { canonical, Refusal } from '../../rules/index.js';
 import { flag } from '../audit/record.js';
+import { claimCardPayments } from '../cards/claims.js';
 import { getProducts } from '../catalog/products.js';
 import { selectByKeys } from '../db/bulk.js';
 import { queuePosting } from '../erp/queue.js';
@@ -77,6 +78,10 @@ export const storeSales = async (write, sent) => {
   const flags = negativeStockFlags(belowZero, products);
   for (const { record } of entries) flags.push(...(await reviewSale(write, record, products)));
   await flag(write, flags);
+  await claimCardPayments(
+    write,
+    entries.map(({ record }) => record),
+  );
   await queuePosting(
     write,
     documents.map((document) => ({ kind: 'sale', id: document.record.id, document, replay: write.replay })),
