@@ -53,11 +53,8 @@ export const whyNotReturn = ({ sale, linked, lines }) => {
   return null;
 };
 
-const ACTIONS = { cancellation: 'sale.cancel', return: 'sale.return' };
-
-/** What the manager's PIN signs: this sale, for this amount. */
-export const refundSubject = (kind, { saleId, total }) => ({
-  action: ACTIONS[kind],
-  entityId: saleId,
-  amount: total,
-});
+/** What the manager's PIN signs: this sale and this amount, and for a return that one return. */
+export const refundSubject = (kind, { id, saleId, total }) =>
+  kind === 'return'
+    ? { action: 'sale.return', entityId: saleId, amount: total, returnId: id }
+    : { action: 'sale.cancel', entityId: saleId, amount: total };

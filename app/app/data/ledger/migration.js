@@ -1,5 +1,6 @@
 export const migration = `
 CREATE TABLE ledger (
+  position INTEGER PRIMARY KEY,
   id TEXT NOT NULL UNIQUE,
   kind TEXT NOT NULL,
   store_id TEXT NOT NULL,
@@ -21,5 +22,7 @@ CREATE TABLE ledger (
 CREATE INDEX ledger_by_sale ON ledger (sale_id);
 CREATE INDEX ledger_by_till_session ON ledger (till_session_id);
 CREATE TRIGGER ledger_no_update BEFORE UPDATE ON ledger
+  BEGIN SELECT RAISE(ABORT, 'ledger entries are append-only'); END;
+CREATE TRIGGER ledger_no_delete BEFORE DELETE ON ledger
   BEGIN SELECT RAISE(ABORT, 'ledger entries are append-only'); END;
 `;

@@ -1,28 +1,40 @@
 import { businessDay, ledgerFigures, storeTime, toMinor } from '../../../../rules/index.js';
+import { IN_LIST, insertRows } from '../db/bulk.js';
+import { indexEntries } from '../history/indexEntries.js';
 
-/** Stores a ledger entry, this till's or another's. One that is here already is left as it is. */
-export const storeEntry = async (tx, store, kind, record) => {
+const COLUMNS = `id kind store_id sale_id device_id till_session_id number cashier_id created_at business_day hour
+  total_minor cash_minor card_minor voucher_minor rounding_minor record`.split(/\s+/);
+
+const toRow = (store, { kind, record }) => {
   const { total, tenders, cashRounding } = ledgerFigures(kind, record);
   const amounts = [total, tenders.cash, tenders.card, tenders.voucher, cashRounding];
-  await tx.run(
-    `INSERT INTO ledger (id, kind, store_id, sale_id, device_id, till_session_id, number, cashier_id, created_at,
-       business_day, hour, total_minor, cash_minor, card_minor, voucher_minor, rounding_minor, record)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?) ON CONFLICT (id) DO NOTHING`,
-    [
-      record.id,
-      kind,
-      store.id,
-      record.saleId ?? record.id,
-      record.deviceId ?? null,
-      record.tillSessionId ?? null,
-      record.number ?? null,
-      record.cashierId,
-      new Date(record.createdAt).toISOString(),
-      businessDay(store, record.createdAt),
-      storeTime(store, record.createdAt).hour,
-      ...amounts.map((amount) => toMinor(amount, record.currency)),
-      JSON.stringify(record),
-    ],
-  );
+  return [
+    record.id,
+    kind,
+    store.id,
+    kind === 'sale' ? record.id : record.saleId,
+    record.deviceId,
+    record.tillSessionId,
+    record.number,
+    record.cashierId,
+    new Date(record.createdAt).toISOString(),
+    businessDay(store, record.createdAt),
+    storeTime(store, record.createdAt).hour,
+    ...amounts.map((amount) => toMinor(amount, record.currency)),
+    JSON.stringify(record),
+  ];
+};
+
+/** Stores ledger entries (`{ kind, record }`), this till's or another's. One that is here already is left as it is. */
+export const storeEntries = async (tx, store, entries) => {
+  const byId = new Map(entries.map((entry) => [entry.record.id, entry]));
+  const known = await tx.all(`SELECT id FROM ledger WHERE id ${IN_LIST}`, [JSON.stringify([...byId.keys()])]);
+  for (const { id } of known) byId.delete(id);
+  if (byId.size === 0) return;
+  const fresh = [...byId.values()];
+  await insertRows(tx, 'ledger', COLUMNS, fresh.map((entry) => toRow(store, entry)));
+  await indexEntries(tx, store, fresh);
   tx.touch('ledger');
 };
+
+export const storeEntry = (tx, store, kind, record) => storeEntries(tx, store, [{ kind, record }]);

@@ -1,0 +1,69 @@
+import Papa from 'papaparse';
+import { ACCESS, hasRole, ledgerFigures, Refusal, storeTime, sum, TENDERS, toAmount } from '../../../../rules/index.js';
+import { readPage, standingOfRow } from './list.js';
+
+const PAGE_ROWS = 1000;
+
+// Excel reads a file by its own regional settings, and takes it for UTF-8 only after a byte order mark.
+const DIALECTS = { en: { delimiter: ',', point: '.' }, fr: { delimiter: ';', point: ',' } };
+const BYTE_ORDER_MARK = '\ufeff';
+
+const COLUMNS = `date time number kind status saleNumber cashier total net tax cash card voucher cashRounding currency
+  items reason approver`.split(/\s+/);
+
+// What Excel would turn into a number, a date, a truth value or a formula.
+const CONVERTED = /^[^a-zà-ÿ]|^(true|false|vrai|faux)$|^[a-zà-ÿ]{3,9}\.?[-/ ]*\d[-/, \d]*$/i;
+
+// Excel allows 255 characters in one string of a formula.
+const asText = (value) => {
+  const text = (value ?? '').replace(/\s+/g, ' ').trim();
+  if (!CONVERTED.test(text)) return text;
+  return `=${text.match(/.{1,120}/gu).map((part) => `"${part.replaceAll('"', '""')}"`).join('&')}`;
+};
+
+const cellsOf = (row, { store, point, word, nameOf }) => {
+  const record = JSON.parse(row.record);
+  const { total, taxes, tenders, cashRounding } = ledgerFigures(row.kind, record);
+  const figure = (value) => toAmount(value, record.currency).replace('.', point);
+  const tax = sum(taxes.map((rate) => rate.tax));
+  const { date, time } = storeTime(store, record.createdAt);
+  const items = record.lines.map(({ name, productId, qty }) => `${name ?? productId} × ${qty}`.replace(/\.(?=\d+$)/, point));
+  return [
+    date,
+    time,
+    asText(record.number),
+    word(`kinds.${row.kind}`),
+    row.is_sale ? word(`standings.${standingOfRow(row)}`) : '',
+    asText(record.saleNumber),
+    asText(nameOf(record.cashierId, record.cashierName)),
+    ...[total, tax.neg().plus(total), tax, ...TENDERS.map((method) => tenders[method]), cashRounding].map(figure),
+    record.currency,
+    asText(items.join(' | ')),
+    asText(record.cancelReason ?? record.reason),
+    asText(record.approval && nameOf(record.approval.approverId)),
+  ];
+};
+
+/**
+ * The entries of a filter as CSV for Excel in `language`, for a manager. `word(key)` gives a heading or a status,
+ * and `nameOf(id, fallback)` a person. Resolves to `{ text, count }`, and leaves an audit entry.
+ */
+export const exportCsv = async (data, filter, { language, word, nameOf }) => {
+  const { store, user } = data.session.state.getState();
+  if (!hasRole(user, ACCESS.management)) throw new Refusal('forbidden');
+  const { delimiter, point } = DIALECTS[language];
+  const toLines = (rows) => (rows.length > 0 ? `${Papa.unparse(rows, { delimiter })}\r\n` : '');
+
+  const chunks = [BYTE_ORDER_MARK, toLines([COLUMNS.map((column) => word(`csv.${column}`))])];
+  let count = 0;
+  let after = null;
+  do {
+    const { rows, next } = await readPage(data, filter, { columns: 'kind, record', after, limit: PAGE_ROWS });
+    chunks.push(toLines(rows.map((row) => cellsOf(row, { store, point, word, nameOf }))));
+    count += rows.length;
+    after = next;
+  } while (after);
+
+  await data.operate((op) => op.audit('history.exported', 'store', store.id, { from: filter.from, to: filter.to, count }));
+  return { text: chunks.join(''), count };
+};

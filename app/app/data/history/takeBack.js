@@ -1,0 +1,83 @@
+import {
+  ACCESS,
+  canonical,
+  hasRole,
+  priceCancellation,
+  priceReturn,
+  refundSubject,
+  Refusal,
+  restockOf,
+  whyNotCancel,
+  whyNotReturn,
+} from '../../../../rules/index.js';
+import { queueRefundRequest } from '../cards/refunds.js';
+import { bookEntry } from '../ledger/bookEntry.js';
+import { readSale } from '../ledger/readSale.js';
+import { refreshSale } from './merge.js';
+
+const quote = async (db, store, { kind, id, saleId, lines, at }) => {
+  const found = await readSale(db, store.id, saleId);
+  if (!found) throw new Refusal('sale_not_found');
+  const facts = { store, ...found, lines, at };
+  const why = kind === 'return' ? whyNotReturn(facts) : whyNotCancel(facts);
+  if (why) throw new Refusal(why);
+  const figures = { id, ...(kind === 'return' ? priceReturn(facts) : priceCancellation(facts)) };
+  return { ...found, figures, subject: refundSubject(kind, figures) };
+};
+
+const quoteNow = async (data, request) => {
+  await refreshSale(data, { saleId: request.saleId });
+  const { store } = data.session.state.getState();
+  return quote(data.db, store, { ...request, id: data.newId(), at: data.clock.now() });
+};
+
+/** What cancelling would hand back (`figures`) and what the manager must approve (`subject`). Throws a Refusal. */
+export const quoteCancellation = (data, { saleId }) => quoteNow(data, { kind: 'cancellation', saleId });
+
+/** The same for a return of `lines`: `[{ saleLine, qty, restock }]`. */
+export const quoteReturn = (data, { saleId, lines }) => quoteNow(data, { kind: 'return', saleId, lines });
+
+const takeBack = async (data, { kind, id, saleId, lines, reason, approval }, describe) => {
+  if (!reason?.trim()) throw new Refusal('refund_reason_missing', 'A reason is needed', { field: 'reason' });
+  if (!approval) throw new Refusal('refund_approval_missing');
+  // Another till may have taken the sale back while the manager was being fetched.
+  await refreshSale(data, { saleId });
+
+  return data.operate(async (op) => {
+    if (!hasRole(op.user, ACCESS.history)) throw new Refusal('forbidden');
+    const booked = await op.db.get('SELECT record FROM ledger WHERE id = ?', [id]);
+    if (booked) return JSON.parse(booked.record);
+
+    const { sale, linked, figures, subject } = await quote(op.db, op.store, { kind, id, saleId, lines, at: op.now });
+    if (canonical(approval.subject) !== canonical(subject)) throw new Refusal('refund_changed');
+    const record = await bookEntry(
+      op,
+      kind,
+      { ...figures, ...describe(op, reason.trim()), cashierName: op.user.displayName, approval },
+      {
+        movements: restockOf(sale, linked, figures.lines).map((goods) => ({
+          ...goods,
+          locationId: op.store.salesLocationId,
+        })),
+        audit: { saleNumber: figures.saleNumber, reason: reason.trim(), approverId: approval.approverId },
+      },
+    );
+    await queueRefundRequest(op, kind, record);
+    return record;
+  });
+};
+
+/** Cancels a sale of today in one operation, and gives the sealed cancellation. A second try is refused. */
+export const cancelSale = (data, { saleId, reason, approval }) =>
+  takeBack(data, { kind: 'cancellation', id: data.newId(), saleId, reason, approval }, (op, cancelReason) => ({
+    cancelReason,
+    cancelledBy: op.user.id,
+  }));
+
+/** Takes goods back in one operation. The approval names the return, so a second try gives the first record. */
+export const returnGoods = (data, { saleId, lines, reason, approval }) =>
+  takeBack(
+    data,
+    { kind: 'return', id: approval?.subject.returnId ?? data.newId(), saleId, lines, reason, approval },
+    (_op, text) => ({ reason: text }),
+  );
