@@ -7,16 +7,17 @@ import { Decimal, sum, toPlain } from '../decimal.js';
 export const takenBack = (linked, saleLine) =>
   linked.flatMap(({ record }) => record.lines.filter((line) => line.saleLine === saleLine));
 
+const holds = (linked, kind) => linked.some((entry) => entry.kind === kind);
+
 /** How much of each line the customer still holds. */
 export const heldQuantities = (sale, linked) => {
+  if (holds(linked, 'cancellation')) return sale.lines.map(() => '0');
   const held = sale.lines.map(({ qty }) => new Decimal(qty));
   for (const { saleLine, qty } of linked.flatMap(({ record }) => record.lines)) {
     if (held[saleLine]) held[saleLine] = held[saleLine].minus(qty);
   }
   return held.map((qty) => (qty.gt(0) ? toPlain(qty) : '0'));
 };
-
-const holds = (linked, kind) => linked.some((entry) => entry.kind === kind);
 
 /** `paid`, `cancelled`, `partly_returned` or `returned`. A sale is never edited, so this is always derived. */
 export const saleStanding = (sale, linked) => {

@@ -1,1 +1,68 @@
-export default {};
+import { ACCESS, canonical, refundSubject, Refusal, restockOf } from '../../rules/index.js';
+import { openRefundRequest } from '../cards/refundRequests.js';
+import {
+  checkApproval,
+  correctedTime,
+  entriesOfSale,
+  findEntry,
+  flag,
+  moveStock,
+  nativeSha256,
+  storeEntry,
+} from '../core.js';
+import { queuePosting } from '../erp/queue.js';
+import { judgeCancellation, judgeReturn } from './judge.js';
+
+/** Whether this very entry came before, under another outbox id. */
+const isStored = async ({ trx }, id, payload) => {
+  const row = await trx.selectFrom('ledger').select('record').where('id', '=', id).executeTakeFirst();
+  if (row && canonical(JSON.parse(row.record)) !== canonical(payload)) {
+    throw new Refusal('id_reused', 'This id was already used for other content', { field: 'payload.id' });
+  }
+  return Boolean(row);
+};
+
+const takeBack = (kind, judge) => async (write, item) => {
+  const { store } = write;
+  const { payload, replay } = item;
+  const id = payload.id ?? nativeSha256(canonical(payload)).slice(0, 32);
+  if (await isStored(write, id, payload)) return;
+
+  const [sold, ...linked] = await entriesOfSale(write.trx, store.id, payload.saleId);
+  // The sale may be waiting in another till's outbox.
+  if (!sold) throw new Refusal('sale_not_received', 'The sale has not reached the server yet', { retry: true });
+  const sale = sold.record;
+
+  const { record, goods, doubts } = judge({ store, sale, linked }, payload, id);
+  const approval = await checkApproval(write, payload.approval, refundSubject(kind, record));
+  const codes = approval.valid ? doubts : [...doubts, approval.reason];
+  await storeEntry(write, kind, record, item);
+  const details = { saleId: sale.id, saleNumber: sale.number, number: record.number, amount: record.total };
+  await flag(write, codes.map((code) => ({ code, entityType: kind, entityId: id, details })));
+
+  const at = correctedTime(write, item, record.createdAt);
+  const movements = restockOf(sale, linked, goods).map((back) => ({ ...back, locationId: store.salesLocationId }));
+  await moveStock(write, movements.map((movement) => ({ ...movement, kind, sourceId: id, at })));
+  await openRefundRequest(write, { kind, sale, record, held: replay || codes.length > 0 });
+  await queuePosting(write, { kind, id, document: { at, movements, record }, replay });
+};
+
+const storeOf = async (db, { payload }) => (await findEntry(db, payload.saleId))?.storeId;
+
+export default {
+  outbox: {
+    cancellation: {
+      roles: ACCESS.history,
+      action: 'sale.cancelled',
+      storeOf,
+      authorOf: ({ payload }) => payload.cancelledBy,
+      apply: takeBack('cancellation', judgeCancellation),
+    },
+    return: {
+      roles: ACCESS.history,
+      action: 'sale.returned',
+      authorOf: ({ payload }) => payload.cashierId,
+      apply: takeBack('return', judgeReturn),
+    },
+  },
+};

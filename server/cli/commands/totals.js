@@ -1,0 +1,19 @@
+import { Option } from 'commander';
+import { totalsCsv } from '../../seals/archive.js';
+import { readTotals, SPANS } from '../../seals/totals.js';
+import { getStore } from '../../stores/stores.js';
+import { storageOptions, withServices } from '../context.js';
+import { parseDay } from '../parseDay.js';
+
+export default (program) =>
+  storageOptions(program.command('totals'))
+    .description("print a store's daily, monthly or yearly totals and its perpetual total, as CSV")
+    .requiredOption('--store <id>', 'the store')
+    .addOption(new Option('--by <period>', 'one row for each').choices(Object.keys(SPANS)).default('day'))
+    .option('--from <day>', 'first business day', parseDay)
+    .option('--to <day>', 'last business day', parseDay)
+    .action((options) =>
+      withServices(options, async ({ db }) => {
+        process.stdout.write(totalsCsv(await readTotals(db, await getStore(db, options.store), options)));
+      }),
+    );

@@ -1,0 +1,32 @@
+import { Refusal } from '../../../rules/index.js';
+import { readHead } from '../../seals/chain.js';
+import seals from '../../seals/index.js';
+import { listStores } from '../../stores/stores.js';
+import { storageOptions, withServices } from '../context.js';
+
+const verify = async (services) => {
+  const stores = await listStores(services.db);
+  // A mistyped folder opens as an empty database, which must not pass for a sound one.
+  if (stores.length === 0) throw new Refusal('store_not_found', 'This database has no store, so nothing was verified.');
+
+  // Seals go first: they name the record, where the other checks see only its effects.
+  const features = [seals, ...services.registry.features.filter((feature) => feature !== seals)];
+  let count = 0;
+  for (const feature of features) {
+    for (const problem of (await feature.verify?.(services)) ?? []) {
+      console.log(problem);
+      count += 1;
+    }
+  }
+  if (count > 0) throw new Refusal('unsound', 'Verification failed.');
+  for (const { id } of stores) {
+    const { place, hash } = await readHead(services.db, id);
+    console.log(`Store ${id}: ${place} records, chain head ${hash}`);
+  }
+  console.log('Seals, totals and stock add up.');
+};
+
+export default (program) =>
+  storageOptions(program.command('verify'))
+    .description('check that no record was altered, removed or is missing, and that totals and stock add up')
+    .action((options) => withServices(options, verify));
