@@ -4,6 +4,7 @@ import cashUp from './cashUp/index.js';
 import catalog from './catalog/index.js';
 import erp from './erp/index.js';
 import feed from './feed/index.js';
+import history from './history/index.js';
 import invoices from './invoices/index.js';
 import outbox from './outbox/index.js';
 import receipts from './receipts/index.js';
@@ -24,6 +25,7 @@ import warehouse from './warehouse/index.js';
  * - `options`: flags of `serve`, which arrive in `services.config`
  * - `start(services)` and `stop(services)`, around the life of the services
  * - `demo(write, { index, products, locations, users })`, once for each demo store
+ * - `sealed`: by entity type, `(db, storeId, ids)` gives a Map of the records as they were passed to `storeSeal`
  * - `verify(services)`: sentences that say what doesn't add up
  */
 const features = [
@@ -35,6 +37,7 @@ const features = [
   outbox,
   sales,
   refunds,
+  history,
   cashUp,
   cards,
   receipts,

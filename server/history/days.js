@@ -30,7 +30,11 @@ export const readDay = async (db, storeId, day, after = 0) => {
     .execute();
   const sales = rows.filter(({ kind }) => kind === 'sale');
   const saleIds = rows.map((row) => row.sale_id);
-  const earlierSales = await selectByKeys(ledgerRows(db), 'id', saleIds.filter((id) => !sales.some((sale) => sale.id === id)));
+  const earlierSales = await selectByKeys(
+    ledgerRows(db),
+    'id',
+    saleIds.filter((id) => !sales.some((sale) => sale.id === id)),
+  );
   const seq = rows.at(-1)?.seq ?? bounds.last_seq;
   const entries = [...earlierSales, ...sales, ...(await linkedRows(db, saleIds))].map(toEntry);
   return { entries, seq, hasMore: seq < bounds.last_seq };

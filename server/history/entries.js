@@ -4,7 +4,9 @@ import { recordOf, selectByKeys } from '../core.js';
 export const toEntry = (row) => ({ kind: row.kind, record: recordOf(row) });
 
 export const ledgerRows = (db) =>
-  db.selectFrom('ledger').select(['id', 'kind', 'seq', 'sale_id', 'business_day', 'created_at', 'record', 'completed']);
+  db
+    .selectFrom('ledger')
+    .select(['id', 'kind', 'seq', 'sale_id', 'business_day', 'created_at', 'record', 'completed']);
 
 /** The cancellations and returns of sales, in order of arrival within each sale. */
 export const linkedRows = (db, saleIds) =>

@@ -13,7 +13,11 @@ const filters = (fields) => Type.Partial(Type.Object(fields));
 const inStore = { access: { roles: ACCESS.history, store: ({ params }) => params.id } };
 
 const saleIdOfNumber = async (db, storeId, number) => {
-  const rows = await db.selectFrom('ledger').select(['store_id', 'sale_id']).where('number', '=', number).execute();
+  const rows = await db
+    .selectFrom('ledger')
+    .select(['store_id', 'sale_id'])
+    .where('number', '=', number)
+    .execute();
   return rows.find((row) => row.store_id === storeId)?.sale_id;
 };
 

@@ -21,12 +21,21 @@ const toSale = (sale, linked) => {
 
 /** A page of sales, newest first. Over several stores it goes store by store, so that one index gives the order. */
 export const listSales = async (db, storeIds, { date, cashier, ...page }) => {
-  const sales = whereGiven(ledgerRows(db).select('store_id'), { kind: 'sale', business_day: date, cashier_id: cashier });
+  const sales = whereGiven(ledgerRows(db).select('store_id'), {
+    kind: 'sale',
+    business_day: date,
+    cashier_id: cashier,
+  });
   const order = ['store_id', 'business_day', 'created_at', 'id'];
   const { rows, ...rest } = await readPage(sales.where('store_id', 'in', storeIds), order, page);
-  const linked = await linkedRows(db, rows.map(({ id }) => id));
+  const linked = await linkedRows(
+    db,
+    rows.map(({ id }) => id),
+  );
   return {
-    sales: rows.map((row) => toSale(recordOf(row), linked.filter(({ sale_id: id }) => id === row.id).map(toEntry))),
+    sales: rows.map((row) =>
+      toSale(recordOf(row), linked.filter(({ sale_id: id }) => id === row.id).map(toEntry)),
+    ),
     ...rest,
   };
 };

@@ -2,6 +2,8 @@ import { sql } from 'kysely';
 import { businessDay, ledgerFigures, storeTime, toMinor } from '../../rules/index.js';
 import { flag } from '../audit/record.js';
 import { insertRows } from '../db/bulk.js';
+import { extendChain, rowContent } from '../seals/chain.js';
+import { addToTotals } from '../seals/totals.js';
 import { storeSeals } from './seals.js';
 
 /** The complete record of a ledger row. The row's `record` alone is the payload as it was sent and sealed. */
@@ -61,10 +63,17 @@ const toRow = (write, kind, { record, item }) => {
  * completed with what another system left out. The payload is kept as it came either way.
  */
 export const storeEntries = async (write, kind, list) => {
-  await insertRows(
-    write.trx,
-    'ledger',
-    list.map((entry) => toRow(write, kind, entry)),
+  const rows = list.map((entry) => toRow(write, kind, entry));
+  await insertRows(write.trx, 'ledger', rows);
+  await extendChain(
+    write,
+    kind,
+    rows.map((row) => ({ id: row.id, content: rowContent(row) })),
+  );
+  await addToTotals(
+    write,
+    rows,
+    list.map(({ record }) => record),
   );
   await storeSeals(
     write,

@@ -2,6 +2,7 @@ import { CHAIN_START, sealHash } from '../../rules/index.js';
 import { flag } from '../audit/record.js';
 import { insertRows, selectByKeys } from '../db/bulk.js';
 import { nativeSha256 } from '../digest.js';
+import { extendChain, recordContent } from '../seals/chain.js';
 
 const storedNeighbours = async (write, deviceId, records) => {
   const rows = await selectByKeys(
@@ -66,5 +67,8 @@ export const storeSeals = async (write, entityType, entries) => {
   await flag(write, flags);
 };
 
-export const storeSeal = (write, entityType, record) =>
-  storeSeals(write, entityType, [{ id: record.id, record }]);
+/** Seals a record that is kept outside the ledger. Its feature's `sealed` hook gives it back to `verify`. */
+export const storeSeal = async (write, entityType, record) => {
+  await storeSeals(write, entityType, [{ id: record.id, record }]);
+  await extendChain(write, entityType, [{ id: record.id, content: recordContent(record) }]);
+};

@@ -30,7 +30,8 @@ const takeBack = (kind, judge) => async (write, item) => {
 
   const [sold, ...linked] = await entriesOfSale(write.trx, store.id, payload.saleId);
   // The sale may be waiting in another till's outbox.
-  if (!sold) throw new Refusal('sale_not_received', 'The sale has not reached the server yet', { retry: true });
+  if (!sold)
+    throw new Refusal('sale_not_received', 'The sale has not reached the server yet', { retry: true });
   const sale = sold.record;
 
   const { record, goods, doubts } = judge({ store, sale, linked }, payload, id);
@@ -38,11 +39,20 @@ const takeBack = (kind, judge) => async (write, item) => {
   const codes = approval.valid ? doubts : [...doubts, approval.reason];
   await storeEntry(write, kind, record, item);
   const details = { saleId: sale.id, saleNumber: sale.number, number: record.number, amount: record.total };
-  await flag(write, codes.map((code) => ({ code, entityType: kind, entityId: id, details })));
+  await flag(
+    write,
+    codes.map((code) => ({ code, entityType: kind, entityId: id, details })),
+  );
 
   const at = correctedTime(write, item, record.createdAt);
-  const movements = restockOf(sale, linked, goods).map((back) => ({ ...back, locationId: store.salesLocationId }));
-  await moveStock(write, movements.map((movement) => ({ ...movement, kind, sourceId: id, at })));
+  const movements = restockOf(sale, linked, goods).map((back) => ({
+    ...back,
+    locationId: store.salesLocationId,
+  }));
+  await moveStock(
+    write,
+    movements.map((movement) => ({ ...movement, kind, sourceId: id, at })),
+  );
   await openRefundRequest(write, { kind, sale, record, held: replay || codes.length > 0 });
   await queuePosting(write, { kind, id, document: { at, movements, record }, replay });
 };

@@ -30,11 +30,14 @@ const REASONS = {
 
 /** The payload itself where it lacks nothing, else a copy with `defaults` in the gaps. */
 const completed = (payload, defaults) => {
-  const gaps = Object.entries(defaults).filter(([field, value]) => value !== null && (payload[field] ?? null) === null);
+  const gaps = Object.entries(defaults).filter(
+    ([field, value]) => value !== null && (payload[field] ?? null) === null,
+  );
   return gaps.length === 0 ? payload : { ...payload, ...Object.fromEntries(gaps) };
 };
 
-const roundingOf = ({ refunds, total }, currency) => toAmount(sum(refunds.map(({ amount }) => amount)).minus(total), currency);
+const roundingOf = ({ refunds, total }, currency) =>
+  toAmount(sum(refunds.map(({ amount }) => amount)).minus(total), currency);
 
 const figureDoubts = ({ sale, linked }, record, due) => {
   const addsUp = new Decimal(roundingOf(record, record.currency)).eq(record.cashRounding);
@@ -67,7 +70,8 @@ export const judgeReturn = (facts, payload) => {
   const { store, sale } = facts;
   const { lines } = payload;
   const why = whyNotReturn({ ...facts, lines });
-  const isSold = ({ saleLine, productId, qty }) => sale.lines[saleLine]?.productId === productId && new Decimal(qty).gt(0);
+  const isSold = ({ saleLine, productId, qty }) =>
+    sale.lines[saleLine]?.productId === productId && new Decimal(qty).gt(0);
   const broken = lines.every(isSold) ? FLAGS[why] : 'over_return';
 
   const due = broken ? null : priceReturn({ ...facts, lines });

@@ -64,7 +64,11 @@ const writeFiles = async (services, store, { from, to, folder }) => {
     problems,
   };
   files.push(await writeSummed(folder, 'manifest.json', [`${JSON.stringify(manifest, null, 2)}\n`]));
-  const sums = await writeSummed(folder, 'SHA256SUMS', files.map((file) => `${file.sha256}  ${file.name}\n`));
+  const sums = await writeSummed(
+    folder,
+    'SHA256SUMS',
+    files.map((file) => `${file.sha256}  ${file.name}\n`),
+  );
   return { ...manifest, fingerprint: sums.sha256 };
 };
 
@@ -75,7 +79,9 @@ const writeFiles = async (services, store, { from, to, folder }) => {
 export const writeArchive = async (services, store, { from, to, folder }) => {
   await mkdir(dirname(folder), { recursive: true });
   await mkdir(folder);
-  const archive = await readSnapshot(services.db, (db) => writeFiles({ ...services, db }, store, { from, to, folder }));
+  const archive = await readSnapshot(services.db, (db) =>
+    writeFiles({ ...services, db }, store, { from, to, folder }),
+  );
   await writeStore(services, store.id, (write) =>
     recordAudit(write, {
       action: 'archive.written',

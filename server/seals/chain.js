@@ -2,7 +2,8 @@ import { canonical, CHAIN_START } from '../../rules/index.js';
 import { insertRows } from '../db/bulk.js';
 import { nativeSha256 } from '../digest.js';
 
-const CHAINED_COLUMNS = `id kind store_id seq sale_id device_id till_session_id number cashier_id sender_id created_at
+const CHAINED_COLUMNS =
+  `id kind store_id seq sale_id device_id till_session_id number cashier_id sender_id created_at
   business_day hour total_minor cash_minor card_minor voucher_minor rounding_minor`.split(/\s+/);
 
 /** All that a ledger row holds, as the text that its link covers. */
@@ -12,7 +13,8 @@ export const rowContent = (row) =>
 /** The same for a sealed record that is kept outside the ledger. */
 export const recordContent = canonical;
 
-export const linkHash = (previous, entityType, content) => nativeSha256(`${previous}\n${entityType}\n${content}`);
+export const linkHash = (previous, entityType, content) =>
+  nativeSha256(`${previous}\n${entityType}\n${content}`);
 
 export const readHead = async (db, storeId) =>
   (await db.selectFrom('chain_heads').selectAll().where('store_id', '=', storeId).executeTakeFirst()) ?? {

@@ -10,19 +10,26 @@ export const noFigures = () => Object.fromEntries(DAY_FIGURES.map((figure) => [f
 /** Adds a ledger row and its complete record to `days`, a map of `ledger_days` rows by business day. */
 export const countEntry = (days, store, row, record) => {
   const { business_day: key, seq } = row;
-  if (!days.has(key)) days.set(key, { store_id: store.id, business_day: key, first_seq: seq, ...noFigures() });
+  if (!days.has(key))
+    days.set(key, { store_id: store.id, business_day: key, first_seq: seq, ...noFigures() });
   const day = days.get(key);
   day.last_seq = seq;
   day[COUNTS[row.kind]] += 1;
   for (const amount of AMOUNTS) day[amount] += row[amount];
-  day.tax_minor += (row.kind === 'sale' ? 1 : -1) * toMinor(sum(record.taxes.map(({ tax }) => tax)), store.currency);
+  day.tax_minor +=
+    (row.kind === 'sale' ? 1 : -1) * toMinor(sum(record.taxes.map(({ tax }) => tax)), store.currency);
 };
 
-export const storedDays = (db, storeId) => db.selectFrom('ledger_days').selectAll().where('store_id', '=', storeId);
+export const storedDays = (db, storeId) =>
+  db.selectFrom('ledger_days').selectAll().where('store_id', '=', storeId);
 
 /** Keeps the daily totals, in the transaction that stores `rows`. `records` are in the same order. */
 export const addToTotals = async ({ trx, store }, rows, records) => {
-  const kept = await selectByKeys(storedDays(trx, store.id), 'business_day', rows.map((row) => row.business_day));
+  const kept = await selectByKeys(
+    storedDays(trx, store.id),
+    'business_day',
+    rows.map((row) => row.business_day),
+  );
   const days = new Map(kept.map((day) => [day.business_day, day]));
   rows.forEach((row, index) => countEntry(days, store, row, records[index]));
   await insertRows(trx, 'ledger_days', [...days.values()], { replaceOn: ['store_id', 'business_day'] });
@@ -36,7 +43,10 @@ export const SPANS = Object.freeze({ day: 10, month: 7, year: 4 });
  * that the store ever took up to the last of each period's days.
  */
 export const readTotals = async (db, store, { by = 'day', from = '0000', to = '9999' }) => {
-  const days = await storedDays(db, store.id).where('business_day', '<=', to).orderBy('business_day').execute();
+  const days = await storedDays(db, store.id)
+    .where('business_day', '<=', to)
+    .orderBy('business_day')
+    .execute();
   const periods = new Map();
   let perpetual = 0;
   for (const day of days) {

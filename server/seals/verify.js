@@ -42,7 +42,10 @@ async function* checkIntruders({ db }, store, tally) {
   const { count } = await ledger.select(db.fn.countAll().as('count')).executeTakeFirst();
   if (count <= tally.entries) return;
   const chained = db.selectFrom('chain_links').select('entity_id').where('store_id', '=', store.id);
-  const rows = await ledger.select(['kind', 'id']).except(chained.clearSelect().select(['entity_type', 'entity_id'])).execute();
+  const rows = await ledger
+    .select(['kind', 'id'])
+    .except(chained.clearSelect().select(['entity_type', 'entity_id']))
+    .execute();
   for (const { kind, id } of rows) yield `${kind} ${id} is in the ledger but not in the chain`;
 }
 
@@ -55,7 +58,8 @@ async function* checkDevices(services, store, tally) {
     for (const { link: seal, sent } of await withRecords(services, store.id, page)) {
       if (seal.device_id !== last?.device_id) last = CHAIN_START;
       const name = `${nameOf(seal, sent)}, record ${seal.seq} of device ${seal.device_id}`;
-      if (seal.seq > last.seq + 1) yield `record ${last.seq + 1} of device ${seal.device_id} is missing, before ${nameOf(seal, sent)}`;
+      if (seal.seq > last.seq + 1)
+        yield `record ${last.seq + 1} of device ${seal.device_id} is missing, before ${nameOf(seal, sent)}`;
       else if (seal.seq === last.seq) yield `${name}, has the same place as ${nameOf(last)}`;
       else if (seal.previous !== last.hash) yield `${name}, does not follow from the one before`;
       if (!sent) yield `${name}, is gone`;
@@ -74,7 +78,8 @@ async function* checkTotals({ db }, store, tally) {
   for (const day of [...new Set([...kept.keys(), ...tally.days.keys()])].sort()) {
     const [stored, counted] = [kept, tally.days].map((days) => (figure) => days.get(day)?.[figure] ?? 0);
     const figure = DAY_FIGURES.find((name) => stored(name) !== counted(name));
-    if (figure) yield `the totals of ${day} hold ${figure} ${stored(figure)}, but its sound entries make ${counted(figure)}`;
+    if (figure)
+      yield `the totals of ${day} hold ${figure} ${stored(figure)}, but its sound entries make ${counted(figure)}`;
   }
 }
 
@@ -94,6 +99,7 @@ export const verifyStore = async (services, store) => {
 export const verifySeals = (services) =>
   readSnapshot(services.db, async (db) => {
     const problems = [];
-    for (const store of await listStores(db)) problems.push(...(await verifyStore({ ...services, db }, store)));
+    for (const store of await listStores(db))
+      problems.push(...(await verifyStore({ ...services, db }, store)));
     return problems;
   });

@@ -7,7 +7,7 @@ const PAGE_ROWS = 500;
 /** The rows of a select in pages, in the order of `columns`, which together must be unique. */
 export async function* pagesOf(select, columns) {
   const ordered = columns.reduce((query, column) => query.orderBy(column), select).limit(PAGE_ROWS);
-  for (let rows = await ordered.execute(); rows.length > 0; ) {
+  for (let rows = await ordered.execute(); rows.length > 0;) {
     yield rows;
     const last = columns.map((column) => rows.at(-1)[column]);
     rows = await ordered.where((eb) => eb(eb.refTuple(...columns), '>', eb.tuple(...last))).execute();
@@ -28,7 +28,8 @@ const parsed = (text) => {
  * `sent` is the record as its device sent it. Only `link` is set where the record is gone.
  */
 export const withRecords = async ({ db, registry }, storeId, links) => {
-  const idsOf = (types) => links.filter((link) => types.includes(link.entity_type)).map((link) => link.entity_id);
+  const idsOf = (types) =>
+    links.filter((link) => types.includes(link.entity_type)).map((link) => link.entity_id);
   const stored = new Map();
   for (const row of await selectByKeys(db.selectFrom('ledger').selectAll(), 'id', idsOf(LEDGER_KINDS))) {
     stored.set(`ledger ${row.id}`, { row, sent: parsed(row.record), content: rowContent(row) });
@@ -39,7 +40,8 @@ export const withRecords = async ({ db, registry }, storeId, links) => {
       stored.set(`${type} ${id}`, { sent, content: recordContent(sent) });
     }
   }
-  const keyOf = ({ entity_type: type, entity_id: id }) => `${LEDGER_KINDS.includes(type) ? 'ledger' : type} ${id}`;
+  const keyOf = ({ entity_type: type, entity_id: id }) =>
+    `${LEDGER_KINDS.includes(type) ? 'ledger' : type} ${id}`;
   return links.map((link) => ({ link, ...stored.get(keyOf(link)) }));
 };
 

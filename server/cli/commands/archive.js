@@ -1,17 +1,19 @@
 import { Refusal } from '../../../rules/index.js';
 import { writeArchive } from '../../seals/archive.js';
-import { getStore } from '../../stores/stores.js';
 import { storageOptions, withServices } from '../context.js';
-import { parseDay } from '../parseDay.js';
+import { namedStore, parseDay } from '../periods.js';
 
 const archive = async (services, { store: storeId, from, to, out }) => {
   if (from > to) throw new Refusal('invalid', '--from must not be after --to.');
-  const store = await getStore(services.db, storeId);
+  const store = await namedStore(services.db, storeId);
   const { counts, fingerprint, problems } = await writeArchive(services, store, { from, to, folder: out });
   const records = Object.values(counts).reduce((total, count) => total + count, 0);
   console.log(`Wrote ${records} records to ${out}\nFingerprint (SHA-256 of SHA256SUMS): ${fingerprint}`);
   if (problems.length > 0) {
-    throw new Refusal('unsound', `The store does not verify, and the manifest says so:\n${problems.join('\n')}`);
+    throw new Refusal(
+      'unsound',
+      `The store does not verify, and the manifest says so:\n${problems.join('\n')}`,
+    );
   }
 };
 

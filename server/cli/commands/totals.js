@@ -1,9 +1,8 @@
 import { Option } from 'commander';
 import { totalsCsv } from '../../seals/archive.js';
 import { readTotals, SPANS } from '../../seals/totals.js';
-import { getStore } from '../../stores/stores.js';
 import { storageOptions, withServices } from '../context.js';
-import { parseDay } from '../parseDay.js';
+import { namedStore, parseDay } from '../periods.js';
 
 export default (program) =>
   storageOptions(program.command('totals'))
@@ -14,6 +13,6 @@ export default (program) =>
     .option('--to <day>', 'last business day', parseDay)
     .action((options) =>
       withServices(options, async ({ db }) => {
-        process.stdout.write(totalsCsv(await readTotals(db, await getStore(db, options.store), options)));
+        process.stdout.write(totalsCsv(await readTotals(db, await namedStore(db, options.store), options)));
       }),
     );

@@ -7,7 +7,8 @@ import { storageOptions, withServices } from '../context.js';
 const verify = async (services) => {
   const stores = await listStores(services.db);
   // A mistyped folder opens as an empty database, which must not pass for a sound one.
-  if (stores.length === 0) throw new Refusal('store_not_found', 'This database has no store, so nothing was verified.');
+  if (stores.length === 0)
+    throw new Refusal('store_not_found', 'This database has no store, so nothing was verified.');
 
   // Seals go first: they name the record, where the other checks see only its effects.
   const features = [seals, ...services.registry.features.filter((feature) => feature !== seals)];

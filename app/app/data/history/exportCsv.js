@@ -1,5 +1,14 @@
 import Papa from 'papaparse';
-import { ACCESS, hasRole, ledgerFigures, Refusal, storeTime, sum, TENDERS, toAmount } from '../../../../rules/index.js';
+import {
+  ACCESS,
+  hasRole,
+  ledgerFigures,
+  Refusal,
+  storeTime,
+  sum,
+  TENDERS,
+  toAmount,
+} from '../../../../rules/index.js';
 import { readPage, standingOfRow } from './list.js';
 
 const PAGE_ROWS = 1000;
@@ -8,7 +17,8 @@ const PAGE_ROWS = 1000;
 const DIALECTS = { en: { delimiter: ',', point: '.' }, fr: { delimiter: ';', point: ',' } };
 const BYTE_ORDER_MARK = '\ufeff';
 
-const COLUMNS = `date time number kind status saleNumber cashier total net tax cash card voucher cashRounding currency
+const COLUMNS =
+  `date time number kind status saleNumber cashier total net tax cash card voucher cashRounding currency
   items reason approver`.split(/\s+/);
 
 // What Excel would turn into a number, a date, a truth value or a formula.
@@ -18,7 +28,10 @@ const CONVERTED = /^[^a-zà-ÿ]|^(true|false|vrai|faux)$|^[a-zà-ÿ]{3,9}\.?[-/ 
 const asText = (value) => {
   const text = (value ?? '').replace(/\s+/g, ' ').trim();
   if (!CONVERTED.test(text)) return text;
-  return `=${text.match(/.{1,120}/gu).map((part) => `"${part.replaceAll('"', '""')}"`).join('&')}`;
+  return `=${text
+    .match(/.{1,120}/gu)
+    .map((part) => `"${part.replaceAll('"', '""')}"`)
+    .join('&')}`;
 };
 
 const cellsOf = (row, { store, point, word, nameOf }) => {
@@ -27,7 +40,9 @@ const cellsOf = (row, { store, point, word, nameOf }) => {
   const figure = (value) => toAmount(value, record.currency).replace('.', point);
   const tax = sum(taxes.map((rate) => rate.tax));
   const { date, time } = storeTime(store, record.createdAt);
-  const items = record.lines.map(({ name, productId, qty }) => `${name ?? productId} × ${qty}`.replace(/\.(?=\d+$)/, point));
+  const items = record.lines.map(({ name, productId, qty }) =>
+    `${name ?? productId} × ${qty}`.replace(/\.(?=\d+$)/, point),
+  );
   return [
     date,
     time,
@@ -36,7 +51,9 @@ const cellsOf = (row, { store, point, word, nameOf }) => {
     row.is_sale ? word(`standings.${standingOfRow(row)}`) : '',
     asText(record.saleNumber),
     asText(nameOf(record.cashierId, record.cashierName)),
-    ...[total, tax.neg().plus(total), tax, ...TENDERS.map((method) => tenders[method]), cashRounding].map(figure),
+    ...[total, tax.neg().plus(total), tax, ...TENDERS.map((method) => tenders[method]), cashRounding].map(
+      figure,
+    ),
     record.currency,
     asText(items.join(' | ')),
     asText(record.cancelReason ?? record.reason),
@@ -64,6 +81,8 @@ export const exportCsv = async (data, filter, { language, word, nameOf }) => {
     after = next;
   } while (after);
 
-  await data.operate((op) => op.audit('history.exported', 'store', store.id, { from: filter.from, to: filter.to, count }));
+  await data.operate((op) =>
+    op.audit('history.exported', 'store', store.id, { from: filter.from, to: filter.to, count }),
+  );
   return { text: chunks.join(''), count };
 };

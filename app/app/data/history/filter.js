@@ -25,7 +25,10 @@ export const joinParts = (parts, glue) => ({
   params: parts.flatMap(([, ...params]) => params),
 });
 
-const withProducts = (ids) => [`SELECT position FROM history_lines WHERE product_id ${IN_LIST}`, JSON.stringify(ids)];
+const withProducts = (ids) => [
+  `SELECT position FROM history_lines WHERE product_id ${IN_LIST}`,
+  JSON.stringify(ids),
+];
 
 const searchParts = async (data, store, text) => {
   const amount = parseTyped(text, minorPlaces(store.currency));
@@ -40,7 +43,10 @@ const searchParts = async (data, store, text) => {
       Number(serial),
       tillCode ? `${tillCode}-%` : '%',
     ],
-    amount && ['SELECT position FROM history_rows WHERE abs(total_minor) = ?', toMinor(amount, store.currency)],
+    amount && [
+      'SELECT position FROM history_rows WHERE abs(total_minor) = ?',
+      toMinor(amount, store.currency),
+    ],
     coded.length > 0 && withProducts(coded.map(({ product }) => product.id)),
     words.length > 0 && [
       `SELECT position FROM history_lines WHERE product_id IN (SELECT product_id FROM history_names
@@ -72,7 +78,10 @@ export const matchingRows = async (data, filter) => {
     ...conditionsOf(filter),
   ];
   if (!isSearch(filter)) {
-    return joinParts([[`history_rows AS h INDEXED BY ${indexFor(filter)} WHERE true`], ...conditions], ' AND ');
+    return joinParts(
+      [[`history_rows AS h INDEXED BY ${indexFor(filter)} WHERE true`], ...conditions],
+      ' AND ',
+    );
   }
   const text = filter.search.trim().slice(0, LIMITS.nameLength);
   const found = joinParts(await searchParts(data, store, text), ' UNION ALL ');

@@ -24,10 +24,10 @@ export const mergeOtherTills = async (data, { from, to }, signal) => {
   const { store } = data.session.state.getState();
   const params = { from: from ?? addDays(today(data), -MERGED_DAYS), to };
   const { days } = await data.api({ url: `${ledgerUrl(store)}/days`, params, signal });
-  const marks = await data.db.all('SELECT day, seq FROM history_merged_days WHERE store_id = ? AND day >= ?', [
-    store.id,
-    params.from,
-  ]);
+  const marks = await data.db.all(
+    'SELECT day, seq FROM history_merged_days WHERE store_id = ? AND day >= ?',
+    [store.id, params.from],
+  );
   const merged = new Map(marks.map(({ day, seq }) => [day, seq]));
   for (const { day, seq } of days) {
     const after = merged.get(day) ?? 0;

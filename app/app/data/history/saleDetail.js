@@ -17,13 +17,19 @@ const entryEvent = ({ kind, record }) => ({
 });
 
 const readTimeline = async (db, sale, linked) => {
-  const logged = await db.all('SELECT id, action, user_id, at FROM audit_entries WHERE entity_id = ?', [sale.id]);
+  const logged = await db.all('SELECT id, action, user_id, at FROM audit_entries WHERE entity_id = ?', [
+    sale.id,
+  ]);
   const { approval } = sale;
   return [
-    ...(approval ? [{ key: 'discount', type: 'discount', at: approval.at, userId: approval.approverId }] : []),
+    ...(approval
+      ? [{ key: 'discount', type: 'discount', at: approval.at, userId: approval.approverId }]
+      : []),
     ...[{ kind: 'sale', record: sale }, ...linked].map(entryEvent),
     ...logged
-      .filter(({ action, at }) => !TOLD_BY_LEDGER.includes(action) && Date.parse(at) >= Date.parse(sale.createdAt))
+      .filter(
+        ({ action, at }) => !TOLD_BY_LEDGER.includes(action) && Date.parse(at) >= Date.parse(sale.createdAt),
+      )
       .map(({ id, action, user_id: userId, at }) => ({ key: id, type: 'logged', action, at, userId })),
   ].sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
 };
@@ -48,9 +54,9 @@ export const readSaleDetail = async (data, saleId) => {
 
 /** The id of the sale behind a receipt or a slip with this number, or null. */
 export const findSaleByNumber = async (data, number) => {
-  const row = await data.db.get('SELECT sale_id FROM ledger WHERE number = ? COLLATE NOCASE AND store_id = ?', [
-    number.trim(),
-    data.storeId(),
-  ]);
+  const row = await data.db.get(
+    'SELECT sale_id FROM ledger WHERE number = ? COLLATE NOCASE AND store_id = ?',
+    [number.trim(), data.storeId()],
+  );
   return row?.sale_id ?? null;
 };

@@ -48,7 +48,13 @@ const takeBack = async (data, { kind, id, saleId, lines, reason, approval }, des
     const booked = await op.db.get('SELECT record FROM ledger WHERE id = ?', [id]);
     if (booked) return JSON.parse(booked.record);
 
-    const { sale, linked, figures, subject } = await quote(op.db, op.store, { kind, id, saleId, lines, at: op.now });
+    const { sale, linked, figures, subject } = await quote(op.db, op.store, {
+      kind,
+      id,
+      saleId,
+      lines,
+      at: op.now,
+    });
     if (canonical(approval.subject) !== canonical(subject)) throw new Refusal('refund_changed');
     const record = await bookEntry(
       op,
@@ -69,10 +75,14 @@ const takeBack = async (data, { kind, id, saleId, lines, reason, approval }, des
 
 /** Cancels a sale of today in one operation, and gives the sealed cancellation. A second try is refused. */
 export const cancelSale = (data, { saleId, reason, approval }) =>
-  takeBack(data, { kind: 'cancellation', id: data.newId(), saleId, reason, approval }, (op, cancelReason) => ({
-    cancelReason,
-    cancelledBy: op.user.id,
-  }));
+  takeBack(
+    data,
+    { kind: 'cancellation', id: data.newId(), saleId, reason, approval },
+    (op, cancelReason) => ({
+      cancelReason,
+      cancelledBy: op.user.id,
+    }),
+  );
 
 /** Takes goods back in one operation. The approval names the return, so a second try gives the first record. */
 export const returnGoods = (data, { saleId, lines, reason, approval }) =>

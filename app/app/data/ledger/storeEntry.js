@@ -2,7 +2,8 @@ import { businessDay, ledgerFigures, storeTime, toMinor } from '../../../../rule
 import { IN_LIST, insertRows } from '../db/bulk.js';
 import { indexEntries } from '../history/indexEntries.js';
 
-const COLUMNS = `id kind store_id sale_id device_id till_session_id number cashier_id created_at business_day hour
+const COLUMNS =
+  `id kind store_id sale_id device_id till_session_id number cashier_id created_at business_day hour
   total_minor cash_minor card_minor voucher_minor rounding_minor record`.split(/\s+/);
 
 const toRow = (store, { kind, record }) => {
@@ -32,7 +33,12 @@ export const storeEntries = async (tx, store, entries) => {
   for (const { id } of known) byId.delete(id);
   if (byId.size === 0) return;
   const fresh = [...byId.values()];
-  await insertRows(tx, 'ledger', COLUMNS, fresh.map((entry) => toRow(store, entry)));
+  await insertRows(
+    tx,
+    'ledger',
+    COLUMNS,
+    fresh.map((entry) => toRow(store, entry)),
+  );
   await indexEntries(tx, store, fresh);
   tx.touch('ledger');
 };

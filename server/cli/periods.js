@@ -1,5 +1,7 @@
 import { InvalidArgumentError } from 'commander';
 import { isMatch } from 'date-fns/isMatch';
+import { Refusal } from '../../rules/index.js';
+import { getStore } from '../stores/stores.js';
 
 /** Reads a command's `--from` or `--to`. */
 export const parseDay = (text) => {
@@ -7,4 +9,11 @@ export const parseDay = (text) => {
     throw new InvalidArgumentError('It must be a date such as 2026-07-14.');
   }
   return text;
+};
+
+/** Reads a command's `--store`. */
+export const namedStore = async (db, id) => {
+  const store = await getStore(db, id);
+  if (!store) throw new Refusal('store_not_found', `There is no store ${id}.`);
+  return store;
 };
