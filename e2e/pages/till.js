@@ -17,7 +17,8 @@ export const openTill = async (page) => {
   await expect(cartTotal(page)).toBeVisible();
 };
 
-export const searchField = async (page) => page.getByRole('textbox', { name: (await wordsOf(page))('scan.field') });
+export const searchField = async (page) =>
+  page.getByRole('textbox', { name: (await wordsOf(page))('scan.field') });
 
 /** Types each barcode or SKU by hand. None of them may be free of charge or sold by weight. */
 export const addItems = async (page, ...codes) => {
@@ -37,8 +38,10 @@ const giveDiscount = async (page, key, value, kind) => {
   await enterNumber(page, value);
 };
 
-export const discountCart = (page, value, kind = 'percent') => giveDiscount(page, 'till.cartDiscount', value, kind);
-export const discountLine = (page, value, kind = 'percent') => giveDiscount(page, 'till.lineDiscount', value, kind);
+export const discountCart = (page, value, kind = 'percent') =>
+  giveDiscount(page, 'till.cartDiscount', value, kind);
+export const discountLine = (page, value, kind = 'percent') =>
+  giveDiscount(page, 'till.lineDiscount', value, kind);
 
 export const chooseFromMenu = async (page, key) => {
   const t = await wordsOf(page);

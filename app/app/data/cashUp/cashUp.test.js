@@ -1,0 +1,76 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { startTill } from '../../../../testing/till.js';
+import { closeTill, moveCash } from './operations.js';
+import { listClosings, readOpenTill } from './reports.js';
+
+const sell = async (till, unitPrice, cash) => {
+  await till.add('mai-101', { unitPrice, stockQty: '0.5' });
+  return (await till.cart.payCash(cash ?? till.now().settlement.cashDue)).sale;
+};
+const close = async ({ device: { data } }, counted) =>
+  closeTill(data, { tillSessionId: (await readOpenTill(data)).id, counted });
+const flagsOf = async (till) => (await till.synced('flags')).map(({ code }) => code);
+
+test('float 500.00, sale 749.00, tendered 1000.00: the drawer should hold 1249.00', async (t) => {
+  const till = await startTill(t);
+  await moveCash(till.device.data, { kind: 'float', amount: '500' });
+  assert.equal((await sell(till, '749.00', '1000')).change, '251.00');
+  assert.equal((await readOpenTill(till.device.data)).expectedCash, '1249.00');
+});
+
+test('a closing made offline reaches the server sealed, and the next sale opens the next session', async (t) => {
+  const till = await startTill(t, { store: { cashRounding: '0.05' } });
+  const { data, network } = till.device;
+  network.offline = true;
+  const first = await sell(till, '12.12');
+  await moveCash(data, { kind: 'in', amount: '30', reason: 'Coins' });
+  await moveCash(data, { kind: 'out', amount: '10', reason: 'Safe' });
+  const closing = await close(till, '32.10');
+  assert.deepEqual([closing.total, closing.cashRounding, closing.difference], ['12.12', '-0.02', '0.00']);
+  await assert.rejects(closeTill(data, { tillSessionId: closing.id, counted: '0' }), {
+    code: 'till_already_closed',
+  });
+
+  assert.notEqual((await sell(till, '5.00')).tillSessionId, first.tillSessionId);
+  await close(till, '4.00');
+  const [second] = await listClosings(data);
+  assert.deepEqual([second.number, second.grandTotal, second.difference], [2, '17.12', '-1.00']);
+
+  network.offline = false;
+  assert.deepEqual(await flagsOf(till), ['cash_difference']);
+  const listed = await (await till.server.signIn('manager')).get('/stores/store-1/closings');
+  assert.deepEqual(
+    listed.data.closings.find(({ id }) => id === second.id),
+    second,
+  );
+  assert.equal((await (await till.server.signIn('cashier')).get('/stores/store-1/closings')).status, 403);
+});
+
+test('the server stores a closing once, and flags one whose sales it does not hold', async (t) => {
+  const till = await startTill(t);
+  await sell(till, '5.00');
+  const payload = await close(till, '5.00');
+  const cashier = await till.server.signIn('cashier');
+  const item = { entityType: 'till_closing', entityId: payload.id, payload };
+  const results = await cashier.send({ ...item, id: 'one' }, { ...item, id: 'two' });
+
+  assert.deepEqual(
+    results.map(({ status }) => status),
+    ['ok', 'ok'],
+  );
+  assert.equal((await till.synced('till_records')).length, 1);
+  assert.deepEqual(await flagsOf(till), ['closing_mismatch']);
+});
+
+test('a second float, a move without a reason and a closing over a partly paid cart are refused', async (t) => {
+  const till = await startTill(t);
+  const { data } = till.device;
+  await moveCash(data, { kind: 'float', amount: '0' });
+  await assert.rejects(moveCash(data, { kind: 'float', amount: '50' }), { code: 'float_already_set' });
+  await assert.rejects(moveCash(data, { kind: 'out', amount: '5', reason: ' ' }), {
+    code: 'cash_reason_missing',
+  });
+  await sell(till, '20.00', '5');
+  await assert.rejects(close(till, '5'), { code: 'till_has_tenders' });
+});

@@ -1,0 +1,90 @@
+import { expect, expectAccessible, TABLET, test } from './fixtures.js';
+import { closeTill, enterFloat, expectedCash, moveCash } from './pages/cashUp.js';
+import { expectSynced, goBack, openModule } from './pages/home.js';
+import { enterNumber, frontDialog } from './pages/keypad.js';
+import { openPayment, payBy, remaining, tenders } from './pages/payment.js';
+import { scan } from './pages/reader.js';
+import { signIn } from './pages/signIn.js';
+import {
+  addItems,
+  button,
+  cartLines,
+  cartTotal,
+  chooseFromMenu,
+  openTill,
+  receipt,
+  searchField,
+  sellForCash,
+  tap,
+} from './pages/till.js';
+
+test.beforeEach(({ page }) => signIn(page));
+
+test('a page killed in the middle of a payment comes back with its tenders', async ({ page }) => {
+  await openTill(page);
+  await addItems(page, 'CAV-009');
+  await openPayment(page);
+  await payBy(page, 'card', '0.51');
+  await expect(tenders(page)).toContainText('Declined');
+  await page.getByRole('button', { name: '2', exact: true }).click();
+  await (await button(page, 'till.tenders.cash')).dblclick({ delay: 50 });
+  await expect(remaining(page)).toHaveText('€48.00');
+
+  await page.reload();
+  await page.getByTestId('open-Till').click();
+  await expect(remaining(page)).toHaveText('€48.00');
+  await payBy(page, 'voucher', '50');
+  await expect(frontDialog(page)).toContainText('€2.00 more than what remains');
+  await scan(page, 'GIFT-004512');
+  await expect(page.getByRole('textbox', { name: 'Reference' })).toHaveValue('GIFT-004512');
+  await tap(page, 'till.voucher.take');
+  await expect(await receipt(page)).toContainText('GIFT-004512');
+
+  await scan(page, '4006381333931');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(cartTotal(page)).toHaveText('€2.00');
+});
+
+test('on a tablet: search, weigh, remove and undo, park and resume', async ({ page }) => {
+  await page.setViewportSize(TABLET);
+  await openTill(page);
+  await (await searchField(page)).fill('millesime mag');
+  await page.getByRole('button', { name: 'Magnum millésimé' }).click();
+  await page.getByRole('button', { name: 'Bananes' }).click();
+  await enterNumber(page, '0.5');
+  await expect(cartTotal(page)).toHaveText('€101.00');
+  await expectAccessible(page);
+
+  await tap(page, 'till.removeLine');
+  await expect(cartTotal(page)).toHaveText('€100.00');
+  await tap(page, 'common.undo');
+  await expect(cartLines(page)).toHaveCount(2);
+
+  await chooseFromMenu(page, 'till.parked.park');
+  await tap(page, 'till.parked.confirm');
+  await expect(cartTotal(page)).toHaveText('€0.00');
+  await sellForCash(page, 'MAI-101');
+  await tap(page, 'till.parked.button', { count: 1 });
+  await frontDialog(page).getByRole('button', { name: 'Magnum' }).click();
+  await expect(cartTotal(page)).toHaveText('€101.00');
+});
+
+test('a cash-up from the float to the Z report', async ({ page, server }) => {
+  await openModule(page, 'CashUp');
+  await enterFloat(page, '100');
+  await expect(expectedCash(page)).toHaveText('€100.00');
+  await goBack(page);
+  await openTill(page);
+  await sellForCash(page, 'CAV-009');
+
+  await chooseFromMenu(page, 'cashUp.title');
+  await moveCash(page, 'out', '12,50', 'Stamps');
+  await expect(expectedCash(page)).toHaveText('€137.50');
+  await expectAccessible(page);
+  await closeTill(page, '137');
+  await expect(frontDialog(page)).toContainText(/Z report 1.*Difference-€0\.50/);
+
+  await tap(page, 'common.close');
+  await expectSynced(page);
+  expect(await server.db.selectFrom('flags').select('code').execute()).toEqual([{ code: 'cash_difference' }]);
+});
