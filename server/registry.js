@@ -1,7 +1,9 @@
+import audit from './audit/index.js';
 import auth from './auth/index.js';
 import cards from './cards/index.js';
 import cashUp from './cashUp/index.js';
 import catalog from './catalog/index.js';
+import devices from './devices/index.js';
 import erp from './erp/index.js';
 import feed from './feed/index.js';
 import history from './history/index.js';
@@ -36,6 +38,8 @@ const features = [
   stock,
   outbox,
   sales,
+  audit,
+  devices,
   refunds,
   history,
   cashUp,

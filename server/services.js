@@ -40,8 +40,8 @@ export const openServices = async (
   services.jobs = createJobs(services);
   try {
     await migrate(db);
-    await openEpochs(services);
     await prepareDemo(services);
+    await openEpochs(services);
     for (const { start } of registry.features) await start?.(services);
   } catch (error) {
     await db.destroy();

@@ -1,11 +1,11 @@
 import { hashPassword, matchesPassword } from './passwords.js';
-import { foldUsername, toUser } from './users.js';
+import { foldUsername, getUser } from './users.js';
 
 /** The accounts of a shop that has no ERP. Gives the user, or null for wrong credentials. */
 export const checkAccount = async ({ db, config }, { username, password }) => {
   const row = await db
     .selectFrom('users')
-    .selectAll()
+    .select(['id', 'password_hash'])
     .where('username', '=', foldUsername(username))
     .where('active', '=', 1)
     .executeTakeFirst();
@@ -14,5 +14,8 @@ export const checkAccount = async ({ db, config }, { username, password }) => {
     await hashPassword(password, config.passwordCost);
     return null;
   }
-  return (await matchesPassword(password, row.password_hash)) ? toUser(row) : null;
+  if (!(await matchesPassword(password, row.password_hash))) return null;
+  // Read after the slow check, during which the account may have been changed or disabled.
+  const user = await getUser(db, row.id);
+  return user.active ? user : null;
 };

@@ -1,13 +1,10 @@
 import { Type } from '@sinclair/typebox';
-import { ACCESS, LIMITS, PIN_PATTERN, Refusal, ROLES } from '../../rules/index.js';
+import { ACCESS, LIMITS, Refusal, ROLES } from '../../rules/index.js';
 import { Id, Instant, oneOf, text } from '../../rules/schemas/common.js';
-import { recordAudit } from '../audit/record.js';
-import { getStores } from '../stores/stores.js';
-import { writeStore } from '../stores/writeStore.js';
 import { signIn } from './signIn.js';
 import { limitSignIn } from './signInLimit.js';
 import { forgetExpiredTokens } from './tokens.js';
-import { saveUser } from './users.js';
+import { Pin, saveUserAudited } from './users.js';
 
 const HOUR_MS = 3_600_000;
 // Nobody has proved who they are yet, so they get no room for a large body.
@@ -51,7 +48,7 @@ const routes = (api, services) => {
         summary: 'Set your own manager PIN',
         body: Type.Object({
           password: Credential,
-          pin: Type.String({ pattern: PIN_PATTERN.source, description: '6 to 12 digits' }),
+          pin: Pin,
         }),
       },
       config: { access: { roles: ACCESS.management } },
@@ -64,11 +61,7 @@ const routes = (api, services) => {
       if (profile?.id !== user.id) {
         throw new Refusal('wrong_password', 'Wrong password', { status: 403, field: 'password' });
       }
-      await saveUser(services, { id: user.id, pin });
-      const entry = { userId: user.id, deviceId, action: 'pin.set', entityType: 'user', entityId: user.id };
-      for (const { id } of await getStores(services.db, user.storeIds)) {
-        await writeStore(services, id, (write) => recordAudit(write, entry));
-      }
+      await saveUserAudited(services, { id: user.id, pin }, { userId: user.id, deviceId, action: 'pin.set' });
       return { status: 'ok' };
     },
   );

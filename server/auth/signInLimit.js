@@ -35,7 +35,7 @@ export const limitSignIn = async ({ db, clock }, { username, deviceId, address }
     .executeTakeFirstOrThrow();
   if (attempts > FAILURES_PER_WINDOW) {
     const seconds = Math.ceil((endsAt - now) / 1000);
-    throw new Refusal('too_many_attempts', `Too many wrong passwords. Try again in ${seconds} s`, {
+    throw new Refusal('sign_in_locked', `Too many wrong passwords. Try again in ${seconds} s`, {
       status: 429,
       seconds,
     });

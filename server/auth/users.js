@@ -1,9 +1,13 @@
 import { randomBytes } from 'node:crypto';
-import { canonical, stretch, STRETCH_ROUNDS } from '../../rules/index.js';
+import { Type } from '@sinclair/typebox';
+import { canonical, PIN_PATTERN, stretch, STRETCH_ROUNDS } from '../../rules/index.js';
+import { recordAudit } from '../audit/record.js';
 import { insertRows } from '../db/bulk.js';
 import { announceStore, getStores } from '../stores/stores.js';
 import { writeStore } from '../stores/writeStore.js';
 import { hashPassword } from './passwords.js';
+
+export const Pin = Type.String({ pattern: PIN_PATTERN.source, description: '6 to 12 digits' });
 
 export const foldUsername = (username) => username.trim().toLowerCase();
 
@@ -79,6 +83,13 @@ export const saveUser = async (services, { id, password, pin, ...changes }) => {
     ...(pinKey && { pin_salt: pinKey.salt }),
   };
   await services.db.transaction().execute(async (trx) => {
+    // An ERP may give a name to someone new. Whoever had it keeps their records, and goes by their id.
+    await trx
+      .updateTable('users')
+      .set((eb) => ({ username: eb.ref('id') }))
+      .where('username', '=', username)
+      .where('id', '<>', id)
+      .execute();
     await insertRows(trx, 'users', [row], { replaceOn: ['id'] });
     await saveGrants(trx, user);
     if (pinKey) await insertRows(trx, 'pin_keys', [pinKey]);
@@ -88,4 +99,14 @@ export const saveUser = async (services, { id, password, pin, ...changes }) => {
     await writeStore(services, store.id, announceStore);
   }
   return user;
+};
+
+/** `saveUser`, with the audit entry `{ action, userId?, deviceId?, details? }` in each of the user's stores. */
+export const saveUserAudited = async (services, changes, entry) => {
+  const user = await saveUser(services, changes);
+  for (const { id } of await getStores(services.db, user.storeIds)) {
+    await writeStore(services, id, (write) =>
+      recordAudit(write, { ...entry, entityType: 'user', entityId: user.id }),
+    );
+  }
 };

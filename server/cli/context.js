@@ -7,9 +7,11 @@ export const storageOptions = (command) =>
     .addOption(setting('--data <dir>', 'folder of the SQLite database').default('data'))
     .addOption(setting('--database-url <url>', 'PostgreSQL, in place of SQLite'));
 
+export const commandLog = () => createLog('warn', process.stderr);
+
 /** Runs a command's work on the database that `storageOptions` named. */
 export const withServices = async ({ data, databaseUrl }, work) => {
-  const services = await openServices({ data, databaseUrl }, { log: createLog('warn', process.stderr) });
+  const services = await openServices({ data, databaseUrl }, { log: commandLog() });
   try {
     return await work(services);
   } finally {

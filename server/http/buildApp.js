@@ -4,6 +4,7 @@ import Fastify, { LogController } from 'fastify';
 import { sql } from 'kysely';
 import { guardRoutes } from './access.js';
 import { handleError } from './errors.js';
+import { serveOpenApi } from './openApi.js';
 import { validatorCompiler } from './validation.js';
 import { securityHeaders, serveWebApp } from './webApp.js';
 
@@ -76,6 +77,7 @@ export const buildApp = async (services, { extend } = {}) => {
   app.addHook('preClose', async () => services.abort());
 
   await securityHeaders(app);
+  await serveOpenApi(app);
   await app.register((api) => apiRoutes(api, services));
   await serveWebApp(app, config);
   return app;

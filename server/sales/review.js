@@ -19,7 +19,15 @@ const catalogDoubts = (sale, products) =>
   LINE_DOUBTS.flatMap(([code, applies]) => {
     const lines = sale.lines.filter((line) => applies(line, products.get(line.productId)));
     if (lines.length === 0) return [];
-    return { code, details: { products: lines.slice(0, MAX_NAMED_PRODUCTS).map(({ name }) => name) } };
+    return {
+      code,
+      details: {
+        products: lines
+          .slice(0, MAX_NAMED_PRODUCTS)
+          .map(({ name }) => name)
+          .join(', '),
+      },
+    };
   });
 
 const isSameTaxTable = (a, b) =>

@@ -54,7 +54,7 @@ const negativeStockFlags = (belowZero, products) =>
     code: 'stock_negative',
     entityType: 'sale',
     entityId: sourceId,
-    details: { products: [products.get(productId)?.name ?? productId] },
+    details: { products: products.get(productId)?.name ?? productId },
   }));
 
 export const storeSales = async (write, sent) => {

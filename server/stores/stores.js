@@ -4,7 +4,7 @@ import { selectByKeys } from '../db/bulk.js';
 import { newEpoch } from '../feed/epochs.js';
 import { writeStore } from './writeStore.js';
 
-const DEFAULTS = Object.freeze({
+export const STORE_DEFAULTS = Object.freeze({
   currency: 'EUR',
   taxMode: 'inclusive',
   timeZone: 'Europe/Paris',
@@ -65,7 +65,7 @@ export const createStore = async (services, settings) => {
   const { id } = settings;
   const salesLocationId = settings.salesLocationId ?? `${id}-floor`;
   const store = {
-    ...DEFAULTS,
+    ...STORE_DEFAULTS,
     name: id,
     salesLocationId,
     receivingLocationId: salesLocationId,

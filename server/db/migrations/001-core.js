@@ -58,8 +58,8 @@ const STATEMENTS = [
   `create index audit_entries_time on audit_entries (store_id, at)`,
   `create table flags (
      store_id text not null, seq bigint not null, code text not null, entity_type text not null,
-     entity_id text not null, at text not null, business_day text not null, details text not null,
-     primary key (store_id, seq))`,
+     entity_id text not null, at text not null, business_day text not null, details text not null)`,
+  `create index flags_time on flags (store_id, at, seq)`,
   `create index flags_entity on flags (entity_id)`,
 ];
 
