@@ -43,6 +43,7 @@ export default [
       // Metro lets a missing export through as undefined, and no type checker is here to see it.
       'import/named': 'error',
       'import/default': 'error',
+      'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
       eqeqeq: ['error', 'always', { null: 'ignore' }],
       'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
       'prefer-const': 'error',
