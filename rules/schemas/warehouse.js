@@ -36,6 +36,7 @@ const ValidatedDelivery = Type.Object({
   id: Id,
   deliveryId: Id,
   storeId: Id,
+  noteRef: maybe(Code),
   validatedBy: Id,
   validatedAt: Instant,
   lines: lines({
@@ -67,6 +68,7 @@ const Pick = Type.Object({
   id: Id,
   orderId: Id,
   storeId: Id,
+  reference: maybe(Code),
   revision: Type.Integer({ minimum: 0, maximum: 2 ** 31 - 1 }),
   pickedBy: Id,
   confirmedAt: Instant,

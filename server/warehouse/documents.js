@@ -14,10 +14,11 @@ export const findDocument = async (write, table, id) => {
 
 export const putDocument = async (write, table, document, { removed = false } = {}) => {
   const values = {
-    seq: await write.nextSeq(),
+    seq: write.nextSeq(),
     status: document.status,
     document: JSON.stringify(document),
     removed: Number(removed),
+    ...(document.type && { type: document.type }),
   };
   await write.trx
     .insertInto(table)

@@ -1,3 +1,52 @@
-const StockLookupScreen = () => null;
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import EmptyState from '../components/EmptyState';
+import Screen from '../components/Screen';
+import ItemResults from '../components/warehouse/ItemResults';
+import ScanBar from '../components/warehouse/ScanBar';
+import StockFigures from '../components/warehouse/StockFigures';
+import { useProductScan } from '../hooks/useProductScan';
+
+const StockLookupScreen = () => {
+  const { t } = useTranslation();
+  const fieldRef = useRef(null);
+  const [text, setText] = useState('');
+  const [camera, setCamera] = useState(false);
+  const [product, setProduct] = useState(null);
+
+  const handleChoose = (chosen) => {
+    setText('');
+    setProduct(chosen);
+  };
+  const outcome = useProductScan({
+    allowInactive: true,
+    onProduct: (hit) => handleChoose(hit.product),
+    onSearch: (words) => {
+      setText(words);
+      fieldRef.current.focus();
+    },
+  });
+
+  const renderBody = () => {
+    if (text.trim()) return <ItemResults text={text} onChoose={handleChoose} />;
+    if (product) return <StockFigures product={product} />;
+    return (
+      <EmptyState
+        icon="search"
+        message={t('warehouse.stock.empty')}
+        actionLabel={t('warehouse.stock.scan')}
+        onAction={() => setCamera(true)}
+      />
+    );
+  };
+
+  return (
+    <Screen title={t('warehouse.stock.title')}>
+      <ScanBar fieldRef={fieldRef} text={text} onText={setText} camera={camera} onCamera={setCamera} />
+      {renderBody()}
+      {outcome}
+    </Screen>
+  );
+};
 
 export default StockLookupScreen;

@@ -17,7 +17,7 @@ const createFeedTable = async (db, name, addColumns) => {
 export const up = async (db) => {
   const removable = (table) => table.addColumn('removed', 'integer', required);
   await createFeedTable(db, 'deliveries', removable);
-  await createFeedTable(db, 'pick_orders', removable);
+  await createFeedTable(db, 'pick_orders', (table) => removable(table).addColumn('type', 'text', required));
   await createFeedTable(db, 'counts', (table) => table.addColumn('record', 'text'));
 
   await db.schema

@@ -1,1 +1,60 @@
-export const feed = {};
+import { toMilli } from '../../../../rules/index.js';
+import { IN_LIST } from '../db/bulk.js';
+import { DELIVERY, PICK, putDocuments } from './documents.js';
+
+// Finished documents are kept for looking back at recent work. The server has them all.
+const KEPT_FINISHED = 200;
+
+const documentFeed = (kind, finished) => {
+  const copies = `store_id = ? AND kind = '${kind}' AND source = 'server'`;
+  const drop = async (tx, where, params) => {
+    await tx.run(`DELETE FROM documents WHERE ${where}`, params);
+    tx.touch(kind);
+  };
+  return {
+    apply: async (tx, storeId, rows) => {
+      const removedIds = rows.filter(({ removed }) => removed).map(({ id }) => id);
+      await putDocuments(tx, { storeId, kind, source: 'server' }, rows.filter(({ removed }) => !removed));
+      await drop(tx, `${copies} AND id ${IN_LIST}`, [storeId, JSON.stringify(removedIds)]);
+      await drop(
+        tx,
+        `rowid IN (SELECT rowid FROM documents WHERE ${copies} AND status = ?
+           ORDER BY rowid DESC LIMIT -1 OFFSET ${KEPT_FINISHED})`,
+        [storeId, finished],
+      );
+      await drop(tx, "source = 'sent' AND NOT EXISTS (SELECT 1 FROM outbox WHERE outbox.id = item_id)");
+    },
+    reset: (tx, storeId) => tx.run(`UPDATE documents SET stale = 1 WHERE ${copies}`, [storeId]),
+    sweep: (tx, storeId) => drop(tx, `${copies} AND stale`, [storeId]),
+  };
+};
+
+// The server may know of movements that the counting device didn't, which changes what was expected.
+const correctReview = (tx, countId, corrections) =>
+  tx.run(
+    `UPDATE count_lines SET expected_milli = value ->> 2 FROM json_each(?)
+     WHERE count_id = ? AND location_id = value ->> 0 AND product_id = value ->> 1`,
+    [
+      JSON.stringify(corrections.map((line) => [line.locationId, line.productId, toMilli(line.expectedQty)])),
+      countId,
+    ],
+  );
+
+export const feed = {
+  deliveries: documentFeed(DELIVERY, 'validated'),
+  pickOrders: documentFeed(PICK, 'completed'),
+  counts: {
+    apply: async (tx, storeId, counts) => {
+      for (const { id, status, at, corrections } of counts) {
+        await tx.run('DELETE FROM full_counts WHERE id = ?', [id]);
+        if (status === 'started') await tx.run('INSERT INTO full_counts VALUES (?, ?, ?)', [id, storeId, at]);
+        if (corrections?.length > 0) await correctReview(tx, id, corrections);
+      }
+      tx.touch('counts');
+    },
+    reset: async (tx, storeId) => {
+      await tx.run('DELETE FROM full_counts WHERE store_id = ?', [storeId]);
+      tx.touch('counts');
+    },
+  },
+};

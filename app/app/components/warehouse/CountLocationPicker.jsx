@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { listCountLocations } from '../../data/warehouse/counts.js';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import Dialog from '../Dialog';
+import ListRow from '../ListRow';
+import LongList from '../LongList';
+
+const CountLocationPicker = ({ countId, onChoose, onClose }) => {
+  const { t } = useTranslation();
+  const locations = useLocalQuery(['countLocations', countId], (data) => listCountLocations(data, countId), ['counts']);
+
+  return (
+    <Dialog title={t('warehouse.counting.location')} scroll={false} onClose={onClose}>
+      <View className="h-96 shrink pb-2">
+        <LongList
+          data={locations.data}
+          loading={locations.isPending}
+          renderItem={({ item }) => (
+            <ListRow
+              title={item.code}
+              subtitle={[item.zone, t('warehouse.counting.progress', item)].filter(Boolean).join(' · ')}
+              onPress={() => onChoose(item)}
+            />
+          )}
+        />
+      </View>
+    </Dialog>
+  );
+};
+
+export default CountLocationPicker;

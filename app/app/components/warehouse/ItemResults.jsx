@@ -1,0 +1,30 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { searchProducts } from '../../data/catalog/index.js';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import EmptyState from '../EmptyState';
+import ListRow from '../ListRow';
+import LongList from '../LongList';
+
+const ItemResults = ({ text, onChoose }) => {
+  const { t } = useTranslation();
+  // An item that is no longer sold can still be on a shelf.
+  const found = useLocalQuery(
+    ['itemResults', text],
+    (data) => searchProducts(data, text, { includeInactive: true }),
+    ['catalog'],
+    { placeholderData: keepPreviousData },
+  );
+  const noMatch = <EmptyState icon="search" title={t('warehouse.noMatch')} message={t('warehouse.noMatchHint')} />;
+
+  return (
+    <LongList
+      data={found.data}
+      loading={found.isPending}
+      empty={text.trim() && !found.isPlaceholderData ? noMatch : null}
+      renderItem={({ item }) => <ListRow title={item.name} subtitle={item.sku} onPress={() => onChoose(item)} />}
+    />
+  );
+};
+
+export default ItemResults;

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
+import ListRow from '../ListRow';
+import StatusBadge from '../StatusBadge';
+
+const PickLineRow = ({ line, selected, onPress }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const progress = t('warehouse.picking.progress', {
+    picked: format.qty(line.pickedQty, line.unit),
+    requested: format.qty(line.requestedQty, line.unit),
+  });
+  const badge =
+    line.leftQty === '0' ? (
+      <StatusBadge tone="ok" label={t('warehouse.picking.done')} />
+    ) : (
+      <StatusBadge
+        tone={line.pickedQty === '0' ? 'neutral' : 'warn'}
+        label={t('warehouse.picking.left', { qty: format.qty(line.leftQty, line.unit) })}
+      />
+    );
+
+  return (
+    <ListRow
+      testID="pick-line"
+      title={line.name ?? t('warehouse.unknownItem')}
+      subtitle={[line.locationCode, line.zone, progress].filter(Boolean).join(' · ')}
+      selected={selected}
+      trailing={badge}
+      onPress={onPress}
+    />
+  );
+};
+
+export default PickLineRow;

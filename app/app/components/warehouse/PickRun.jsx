@@ -1,0 +1,116 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { stockKey } from '../../../../rules/index.js';
+import {
+  chooseLine,
+  confirmPick,
+  discardPick,
+  scanPickItem,
+  scanPickLocation,
+  setPickedQty,
+} from '../../data/warehouse/picking.js';
+import { useAction } from '../../hooks/useAction';
+import { useData } from '../../hooks/useData';
+import Confirm from '../../modals/Confirm';
+import NumberEntry from '../../modals/NumberEntry';
+import ActionButton from '../ActionButton';
+import LongList from '../LongList';
+import Notice from '../Notice';
+import Screen from '../Screen';
+import DiscardDraft from './DiscardDraft';
+import ItemScanner from './ItemScanner';
+import PickLineRow from './PickLineRow';
+import PickStep from './PickStep';
+import { usePickSubtitle } from './usePickSubtitle';
+
+const PickRun = ({ order }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const data = useData();
+  const subtitle = usePickSubtitle();
+  const listRef = useRef(null);
+  const [typing, setTyping] = useState(null);
+  const [asking, setAsking] = useState(false);
+  const { id: orderId, current, atLocationId } = order;
+  const arrived = current?.locationId === atLocationId;
+  const shortCount = order.lines.filter(({ leftQty }) => leftQty !== '0').length;
+
+  const handleConfirm = () => confirmPick(data, { orderId });
+  const confirm = useAction(() => (shortCount > 0 ? setAsking(true) : handleConfirm()));
+  const choose = useAction(async (line) => {
+    if (line.locationId === atLocationId) setTyping(line);
+    else listRef.current.scrollToOffset({ offset: 0 });
+    await chooseLine(data, { orderId, productId: line.productId, locationId: line.locationId });
+  });
+
+  const handleLocation = (location) => scanPickLocation(data, { orderId, location });
+  const handleTyped = async (qty) => {
+    await setPickedQty(data, { orderId, productId: typing.productId, locationId: typing.locationId, qty });
+    setTyping(null);
+  };
+  const handleDiscard = async () => {
+    await discardPick(data, { orderId });
+    navigation.goBack();
+  };
+
+  const header = (
+    <>
+      {order.overtaken && <Notice tone="warn" className="mx-4 mb-2" message={t('warehouse.picking.overtaken')} />}
+      <PickStep line={current} arrived={arrived} onType={() => setTyping(current)} />
+    </>
+  );
+
+  return (
+    <Screen
+      title={order.reference}
+      subtitle={subtitle(order)}
+      footer={<ActionButton large label={t('warehouse.picking.confirm')} busy={confirm.busy} onPress={confirm.run} />}
+    >
+      <ItemScanner
+        label={t(arrived ? 'warehouse.picking.itemField' : 'warehouse.picking.locationField')}
+        onLocation={handleLocation}
+        onUnknown={arrived ? undefined : (code) => handleLocation({ code })}
+        onItem={({ product, qty }) => scanPickItem(data, { orderId, productId: product.id, qty })}
+      />
+      <LongList
+        ref={listRef}
+        data={order.lines}
+        extraData={order}
+        keyExtractor={stockKey}
+        ListHeaderComponent={header}
+        renderItem={({ item }) => (
+          <PickLineRow
+            line={item}
+            selected={Boolean(current) && stockKey(item) === stockKey(current)}
+            onPress={() => choose.run(item)}
+          />
+        )}
+        ListFooterComponent={order.status === 'in_progress' ? <DiscardDraft onDiscard={handleDiscard} /> : null}
+      />
+      {typing && (
+        <NumberEntry
+          title={t('warehouse.picking.qtyTitle')}
+          subtitle={typing.name}
+          initial={typing.roundQty}
+          places={3}
+          unit={typing.unit}
+          confirmLabel={t('common.save')}
+          onSubmit={handleTyped}
+          onCancel={() => setTyping(null)}
+        />
+      )}
+      {asking && (
+        <Confirm
+          title={t('warehouse.picking.shortTitle')}
+          message={t('warehouse.picking.shortMessage', { count: shortCount })}
+          confirmLabel={t('warehouse.picking.confirmPartial')}
+          onConfirm={handleConfirm}
+          onCancel={() => setAsking(false)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default PickRun;

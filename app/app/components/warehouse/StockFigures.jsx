@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+import { lookUpStock } from '../../data/warehouse/lookup.js';
+import { useFormat } from '../../hooks/useFormat';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useSync } from '../../hooks/useSync';
+import EmptyState from '../EmptyState';
+import ListRow from '../ListRow';
+import LongList from '../LongList';
+import Notice from '../Notice';
+
+const StockFigures = ({ product }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const online = useSync((sync) => sync.online);
+  const lastSyncAt = useSync((sync) => sync.lastSyncAt);
+  const stock = useLocalQuery(['stockLookup', product.id], (data) => lookUpStock(data, product.id), ['stock', 'catalog']);
+
+  const header = (
+    <View className="gap-2 border-b border-line px-4 pb-3">
+      <Text role="heading" aria-level={2} className="text-xl font-bold text-ink">
+        {product.name}
+      </Text>
+      <Text className="text-sm text-muted">{product.sku}</Text>
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+        <Text className="text-base text-muted">{t('warehouse.stock.total')}</Text>
+        <Text testID="stock-total" className="text-total font-bold tabular-nums text-ink">
+          {stock.data ? format.qty(stock.data.total, product.unit) : ''}
+        </Text>
+      </View>
+      {lastSyncAt && (
+        <Notice
+          tone={online ? 'ok' : 'warn'}
+          message={t(online ? 'warehouse.stock.fresh' : 'warehouse.stock.stale', { at: format.dateTime(lastSyncAt) })}
+        />
+      )}
+    </View>
+  );
+
+  const renderLevel = ({ item }) => (
+    <ListRow
+      testID="stock-level"
+      title={item.locationCode}
+      subtitle={item.zone && t('warehouse.stock.zone', { zone: item.zone })}
+      value={format.qty(item.quantity, product.unit)}
+    >
+      {item.updatedAt && (
+        <Text className="text-sm text-muted">
+          {t('warehouse.stock.lastMovement', { at: format.dateTime(item.updatedAt) })}
+        </Text>
+      )}
+    </ListRow>
+  );
+
+  return (
+    <LongList
+      data={stock.data?.levels}
+      loading={stock.isPending}
+      keyExtractor={({ locationId }) => locationId}
+      ListHeaderComponent={header}
+      renderItem={renderLevel}
+      empty={<EmptyState message={t('warehouse.stock.none')} />}
+    />
+  );
+};
+
+export default StockFigures;

@@ -1,0 +1,189 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { DAY_MS } from '../../../../rules/index.js';
+import { moveStock, saveProducts, saveStore } from '../../../../server/core.js';
+import { bin, deviceStock, FLOOR, openWarehouse, STORE_ID } from '../../../../testing/warehouse.js';
+import { listQueue } from '../outbox/queue.js';
+import { abandonCount, findUncounted, goToLocation, scanCountItem, setCountedQty, startCount, submitCount } from './counting.js';
+import { getCountReview, getCountSheet, isFullCountRunning, listCounts } from './counts.js';
+
+const productId = 'epi-001';
+const A1 = bin('A-01');
+
+// The bin, with its twelve, serves as the sales floor, so that sales take from what is being counted.
+const open = async (t) => {
+  const shop = await openWarehouse(t);
+  await shop.write((write) => saveStore(write, { salesLocationId: A1.id }));
+  const cashier = await shop.server.signIn('cashier');
+  const now = () => new Date(shop.server.clock.now()).toISOString();
+  const sell = async (qty, createdAt = now()) => {
+    const total = qty * 2;
+    const lines = [{ productId, qty, unitPrice: 2 }];
+    const payments = [{ id: 'payment', method: 'cash', amount: total, status: 'approved' }];
+    const payload = { id: 'sale', storeId: STORE_ID, cashierId: 'cashier', createdAt, lines, total, payments };
+    const [result] = await cashier.send({ id: 'item', entityType: 'sale', entityId: 'sale', payload });
+    assert.equal(result.status, 'ok');
+  };
+  return { ...shop, now, sell, counter: await shop.device('counter') };
+};
+
+const startBin = async ({ data }) => (await startCount(data, { kind: 'cycle', scanMode: true, locationIds: [A1.id] })).id;
+
+const countOne = async (device, qty) => {
+  const countId = await startBin(device);
+  await setCountedQty(device.data, { countId, productId, qty });
+  return countId;
+};
+
+const submit = async ({ data }, countId) => {
+  await submitCount(data, { countId, uncounted: 'skip' });
+  assert.ok(await data.sync.once());
+};
+
+const variancesOf = async ({ data }, countId) => (await getCountReview(data, countId)).discrepancies.map(({ variance }) => variance);
+
+test('12 expected and 10 counted, offline and across a restart, is a variance of -2', async (t) => {
+  const { counter, stock } = await open(t);
+  counter.network.offline = true;
+  const countId = await countOne(counter, '9');
+  await scanCountItem(counter.data, { countId, productId });
+  await counter.restart();
+  assert.doesNotMatch(JSON.stringify(await getCountSheet(counter.data, countId)), /expected|"12"/);
+  assert.equal(await getCountReview(counter.data, countId), null);
+
+  await Promise.all([1, 2].map(() => submitCount(counter.data, { countId, uncounted: 'skip' })));
+  assert.deepEqual(await variancesOf(counter, countId), ['-2']);
+  assert.deepEqual([(await listQueue(counter.data)).length, await deviceStock(counter, productId, A1)], [1, '10']);
+  await assert.rejects(scanCountItem(counter.data, { countId, productId }), { code: 'count_closed' });
+
+  counter.network.offline = false;
+  await counter.data.sync.once();
+  assert.deepEqual([await stock(productId, A1), await deviceStock(counter, productId, A1)], ['10', '10']);
+  assert.equal((await listCounts(counter.data))[0].status, 'synced');
+});
+
+test('stock 12, count 10, sell 3, submit: variance -2, stock 7', async (t) => {
+  const { counter, sell, stock, later } = await open(t);
+  const countId = await countOne(counter, '10');
+  later();
+  await sell(3);
+  await counter.data.sync.once();
+  await submit(counter, countId);
+  assert.deepEqual([await variancesOf(counter, countId), await stock(productId, A1)], [['-2'], '7']);
+});
+
+for (const heard of [true, false]) {
+  test(`stock 12, sell 3, count 9: no variance, stock 9, when the counter has ${heard ? '' : 'not '}heard of the sale`, async (t) => {
+    const { counter, sell, stock, later } = await open(t);
+    await sell(3);
+    later();
+    if (heard) await counter.data.sync.once();
+    const countId = await countOne(counter, '9');
+    await submit(counter, countId);
+    assert.deepEqual([await variancesOf(counter, countId), await stock(productId, A1)], [[], '9']);
+  });
+}
+
+test('an offline sale from before the count that arrives late is not taken off twice', async (t) => {
+  const { counter, sell, stock, later, now } = await open(t);
+  const soldAt = now();
+  later();
+  await submit(counter, await countOne(counter, '9'));
+  await sell(3, soldAt);
+  assert.equal(await stock(productId, A1), '9');
+});
+
+test('a count from a device whose clock is an hour fast still comes before a later sale', async (t) => {
+  const { counter, sell, stock, later } = await open(t);
+  counter.clock.shift(3_600_000);
+  await counter.data.sync.once();
+  const countId = await countOne(counter, '10');
+  later();
+  await sell(3);
+  later();
+  await submit(counter, countId);
+  assert.equal(await stock(productId, A1), '7');
+});
+
+for (const [first, second, arrival] of [['10', '10', [0, 1]], ['11', '8', [0, 1]], ['11', '8', [1, 0]]]) {
+  test(`of two counts, ${first} then ${second}, arriving as ${arrival}, the later stands`, async (t) => {
+    const { counter, device, stock, later } = await open(t);
+    const devices = [counter, await device('counter')];
+    const countIds = [await countOne(devices[0], first)];
+    later();
+    countIds.push(await countOne(devices[1], second));
+    for (const index of arrival) await submit(devices[index], countIds[index]);
+    assert.equal(await stock(productId, A1), second);
+  });
+}
+
+for (const [uncounted, left] of [['skip', '12'], ['zero', '0']]) {
+  test(`an item of the bin that nobody counted is asked about, and "${uncounted}" leaves ${left}`, async (t) => {
+    const { counter, stock } = await open(t);
+    const countId = await countOne(counter, '12');
+    await assert.rejects(submitCount(counter.data, { countId }), { code: 'items_uncounted' });
+    const { first } = await findUncounted(counter.data, { countId });
+    assert.deepEqual(first.map(({ sku }) => sku), ['EPI-002', 'EPI-003', 'EPI-004']);
+    await submitCount(counter.data, { countId, uncounted });
+    await counter.data.sync.once();
+    assert.equal(await stock('epi-002', A1), left);
+  });
+}
+
+test('a cycle count keeps to its locations or products', async (t) => {
+  const { data } = (await open(t)).counter;
+  await assert.rejects(startCount(data, { kind: 'cycle', scanMode: true }), { code: 'count_scope_empty' });
+  const byBin = await startBin({ data });
+  await assert.rejects(startBin({ data }), { code: 'count_in_progress' });
+  await assert.rejects(goToLocation(data, { countId: byBin, location: FLOOR }), { code: 'location_out_of_scope' });
+  await assert.rejects(submitCount(data, { countId: byBin, uncounted: 'skip' }), { code: 'count_empty' });
+  await abandonCount(data, { countId: byBin });
+
+  const { id: countId } = await startCount(data, { kind: 'cycle', scanMode: false, productIds: [productId] });
+  await assert.rejects(scanCountItem(data, { countId, productId: 'epi-002' }), { code: 'item_out_of_scope' });
+  const { first } = await findUncounted(data, { countId });
+  assert.deepEqual(first.map(({ locationCode }) => locationCode), ['A-01', 'MAGASIN']);
+});
+
+test('the tills know of a full count until it is abandoned, submitted or two days old', async (t) => {
+  const { counter, device, server } = await open(t);
+  const till = await device('cashier');
+  const warned = async () => {
+    await counter.data.sync.once();
+    await till.data.sync.once();
+    return isFullCountRunning(till.data);
+  };
+  const start = async () => (await startCount(counter.data, { kind: 'full', scanMode: true })).id;
+
+  const abandoned = await start();
+  assert.equal(await warned(), true);
+  await abandonCount(counter.data, { countId: abandoned });
+  assert.deepEqual([await isFullCountRunning(counter.data), await warned()], [false, false]);
+  const countId = await start();
+  await scanCountItem(counter.data, { countId, productId });
+  assert.equal(await warned(), true);
+  await submit(counter, countId);
+  assert.equal(await warned(), false);
+  await start();
+  await warned();
+  server.clock.advance(2 * DAY_MS + 1);
+  assert.equal(await warned(), false);
+});
+
+test('a count of 5,000 lines goes through as one item', async (t) => {
+  const { counter, write, stock, later } = await open(t);
+  const ids = Array.from({ length: 5000 }, (_, index) => `bulk-${index}`);
+  await write(async (w) => {
+    await saveProducts(w, ids.map((id) => ({ id, sku: id, name: id, barcodes: [], price: '1', taxRate: '20', active: true })));
+    await moveStock(w, ids.map((id) => ({ productId: id, locationId: A1.id, qty: 2, kind: 'opening', sourceId: 'test' })));
+  });
+  later();
+  await counter.data.sync.once();
+  const countId = await startBin(counter);
+  await scanCountItem(counter.data, { countId, productId: ids[0] });
+  assert.equal((await getCountSheet(counter.data, countId)).lines.length, 5004);
+  await submitCount(counter.data, { countId, uncounted: 'zero' });
+  assert.equal((await listQueue(counter.data)).length, 1);
+  assert.ok(await counter.data.sync.once());
+  assert.deepEqual([await stock(ids[0], A1), await stock(ids[4999], A1)], ['1', '0']);
+});

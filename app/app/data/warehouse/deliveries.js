@@ -1,0 +1,92 @@
+import {
+  codeVariants,
+  deliveryLineStatus,
+  fromMilli,
+  readBarcode,
+  Refusal,
+} from '../../../../rules/index.js';
+import { DELIVERY, listDocuments, readDocument } from './documents.js';
+import { compareText, withProducts } from './names.js';
+
+export const DELIVERY_TOPICS = [DELIVERY, 'outbox', 'catalog'];
+
+const LIST_ORDER = ['in_progress', 'expected', 'validated'];
+
+const byUrgency = (a, b) =>
+  b.refused - a.refused ||
+  LIST_ORDER.indexOf(a.status) - LIST_ORDER.indexOf(b.status) ||
+  compareText(b.validatedAt, a.validatedAt) ||
+  compareText(a.expectedOn, b.expectedOn) ||
+  compareText(a.noteRef, b.noteRef);
+
+export const listDeliveries = async (data) =>
+  (await listDocuments(data.db, data.storeId(), DELIVERY)).sort(byUrgency);
+
+// A note's QR code may be a link, or several fields, with the reference as one of its parts.
+const PART_SEPARATORS = /[\s/?&=#;|,"]+/;
+
+/** The deliveries that a scanned or typed note reference, QR code or SSCC names. Refuses when there is none. */
+export const findDeliveries = async (data, text) => {
+  const deliveries = await listDeliveries(data);
+  const spellings = [text, ...codeVariants(text)].map((spelling) => spelling.trim());
+  const named = (references) => {
+    const wanted = new Set(references.map((reference) => reference.toLowerCase()));
+    return deliveries.filter(({ noteRef }) => wanted.has(noteRef.toLowerCase()));
+  };
+  const readings = spellings.map(readBarcode);
+  const found = [
+    named(spellings),
+    deliveries.filter(({ sscc }) => readings.some((reading) => sscc.includes(reading.sscc))),
+    named(text.split(PART_SEPARATORS)),
+  ].find((matches) => matches.length > 0);
+  if (!found) throw new Refusal(readings[0].misread ? 'code_misread' : 'delivery_not_found');
+  const unfinished = found.filter(({ status }) => status !== 'validated');
+  return unfinished.length > 0 ? unfinished : found;
+};
+
+const uncheckedLine = ({ productId, orderedQty }) => ({
+  productId,
+  orderedQty,
+  scannedQty: orderedQty,
+  acceptedQty: '0',
+  rejectedQty: '0',
+  reason: null,
+  photoId: null,
+  checked: false,
+});
+
+const draftLines = async (db, storeId, delivery) => {
+  const rows = await db.all(
+    'SELECT * FROM delivery_lines WHERE store_id = ? AND delivery_id = ? ORDER BY rowid',
+    [storeId, delivery.id],
+  );
+  const lines = new Map(delivery.lines.map((line) => [line.productId, uncheckedLine(line)]));
+  for (const row of rows) {
+    lines.set(row.product_id, {
+      productId: row.product_id,
+      orderedQty: lines.get(row.product_id)?.orderedQty ?? '0',
+      scannedQty: fromMilli(row.scanned_milli),
+      acceptedQty: fromMilli(row.accepted_milli),
+      rejectedQty: fromMilli(row.rejected_milli),
+      reason: row.reason,
+      photoId: row.photo_id,
+      checked: true,
+    });
+  }
+  return [...lines.values()];
+};
+
+/** A delivery's lines with their figures. A line is `checked` once somebody has scanned or typed it. */
+export const readDeliveryLines = async (db, storeId, delivery) =>
+  delivery.status === 'validated'
+    ? delivery.lines.map((line) => ({ ...line, checked: true }))
+    : draftLines(db, storeId, delivery);
+
+export const getDelivery = (data, id) =>
+  data.db.transaction(async (tx) => {
+    const storeId = data.storeId();
+    const delivery = await readDocument(tx, storeId, DELIVERY, id);
+    if (!delivery) return null;
+    const lines = await withProducts(tx, storeId, await readDeliveryLines(tx, storeId, delivery));
+    return { ...delivery, lines: lines.map((line) => ({ ...line, lineStatus: deliveryLineStatus(line) })) };
+  });

@@ -1,0 +1,9 @@
+import { sum, toPlain } from '../../../../rules/index.js';
+import { stockOf } from '../stock/levels.js';
+import { withLocations } from './names.js';
+
+/** A product's total in the store, and its level and last movement at each location that has held it. */
+export const lookUpStock = async ({ db, storeId }, productId) => {
+  const levels = await withLocations(db, storeId(), await stockOf(db, storeId(), productId));
+  return { total: toPlain(sum(levels.map(({ quantity }) => quantity))), levels };
+};

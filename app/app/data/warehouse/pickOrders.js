@@ -1,0 +1,88 @@
+import {
+  codeVariants,
+  Decimal,
+  destinationOf,
+  fromMilli,
+  leftToPick,
+  Refusal,
+  stockKey,
+  toPlain,
+} from '../../../../rules/index.js';
+import { listDocuments, PICK, readDocument } from './documents.js';
+import { compareText, readLocations, withLocations, withProducts } from './names.js';
+
+export const PICK_TOPICS = [PICK, 'outbox', 'catalog'];
+
+const LIST_ORDER = ['in_progress', 'open', 'partial', 'completed'];
+
+const byUrgency = (a, b) =>
+  b.refused - a.refused ||
+  LIST_ORDER.indexOf(a.status) - LIST_ORDER.indexOf(b.status) ||
+  compareText(b.confirmedAt, a.confirmedAt) ||
+  compareText(a.reference, b.reference);
+
+const withDestinations = async (db, store, orders) => {
+  const codes = new Map((await readLocations(db, store.id)).map(({ id, code }) => [id, code]));
+  return orders.map((order) => ({ ...order, destinationCode: codes.get(destinationOf(store, order)) }));
+};
+
+export const listPickOrders = async (data, { type, status } = {}) => {
+  const { store } = data.session.state.getState();
+  if (!store) return [];
+  const orders = (await listDocuments(data.db, store.id, PICK)).filter(
+    (order) => (!type || order.type === type) && (!status || order.status === status),
+  );
+  return withDestinations(data.db, store, orders.sort(byUrgency));
+};
+
+/** The order whose reference was scanned or typed. */
+export const findPickOrder = async (data, text) => {
+  const spellings = [text, ...codeVariants(text)].map((spelling) => spelling.trim().toLowerCase());
+  const order = (await listPickOrders(data)).find(({ reference }) => spellings.includes(reference.toLowerCase()));
+  if (!order) throw new Refusal('pick_order_not_found');
+  return order;
+};
+
+/**
+ * The run through an order. Its lines are in walking order, each with `roundQty` (picked in this run), `pickedQty`
+ * (earlier rounds included) and `leftQty`. `current` is the line to do next, and `atLocationId` the last location
+ * that was scanned for it.
+ */
+export const readRun = async (db, storeId, order) => {
+  const key = [storeId, order.id];
+  const rows = await db.all(
+    `SELECT product_id AS productId, location_id AS locationId, picked_milli FROM pick_lines
+     WHERE store_id = ? AND order_id = ?`,
+    key,
+  );
+  const place = await db.get('SELECT * FROM pick_places WHERE store_id = ? AND order_id = ?', key);
+  const round = new Map(rows.map((row) => [stockKey(row), fromMilli(row.picked_milli)]));
+
+  const lines = (await withLocations(db, storeId, order.lines)).map((line) => {
+    const roundQty = round.get(stockKey(line)) ?? '0';
+    const picked = { ...line, roundQty, pickedQty: toPlain(new Decimal(line.pickedQty).plus(roundQty)) };
+    return { ...picked, leftQty: leftToPick(picked) };
+  });
+
+  // The walk goes on from the chosen line, and comes back to skipped lines at the end.
+  const chosen = Math.max(0, lines.findIndex((line) => stockKey(line) === place?.line_key));
+  const ahead = [...lines.slice(chosen), ...lines.slice(0, chosen)];
+  const current = (place?.chosen ? lines[chosen] : ahead.find(({ leftQty }) => new Decimal(leftQty).gt(0))) ?? null;
+  return { lines, current, atLocationId: place?.at_location_id ?? null };
+};
+
+/** Whether a run may start or go on. What follows a pick that the server refused would be held back behind it. */
+export const isPickable = ({ status, refused }) =>
+  status === 'in_progress' || (status !== 'completed' && !refused);
+
+export const getPickOrder = (data, id) =>
+  data.db.transaction(async (tx) => {
+    const { store } = data.session.state.getState();
+    const order = store && (await readDocument(tx, store.id, PICK, id));
+    if (!order) return null;
+    const run = await readRun(tx, store.id, order);
+    const lines = await withProducts(tx, store.id, run.lines);
+    const [named] = await withDestinations(tx, store, [order]);
+    const current = lines[run.lines.indexOf(run.current)] ?? null;
+    return { ...named, ...run, lines, current, pickable: isPickable(order) };
+  });

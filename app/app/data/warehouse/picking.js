@@ -1,0 +1,141 @@
+import {
+  ACCESS,
+  applyPick,
+  checkPickedQty,
+  Decimal,
+  pickMovements,
+  Refusal,
+  stockKey,
+} from '../../../../rules/index.js';
+import { bareDocument, dropDraft, PICK, putDocuments, readDocument } from './documents.js';
+import { operateAs } from './operateAs.js';
+import { isPickable, readRun } from './pickOrders.js';
+import { checkedMilli } from './quantities.js';
+
+const withOrder = (data, orderId, work) =>
+  operateAs(data, ACCESS.picking, async (op) => {
+    const order = await readDocument(op.db, op.store.id, PICK, orderId);
+    if (!order) throw new Refusal('pick_order_not_found');
+    return work(op, order, await readRun(op.db, op.store.id, order));
+  });
+
+// A refusal rolls the start back, so a wrong first scan leaves the order open.
+const changeRun = (data, orderId, work) =>
+  withOrder(data, orderId, async (op, order, run) => {
+    if (!isPickable(order)) throw new Refusal('pick_order_closed');
+    if (order.status !== 'in_progress') {
+      await putDocuments(op.db, { storeId: op.store.id, kind: PICK, source: 'draft' }, [bareDocument(order)]);
+      op.audit('pick.started', PICK, orderId, { reference: order.reference, revision: order.revision });
+    }
+    op.db.touch(PICK);
+    return work(op, order, run);
+  });
+
+const savePlace = (op, order, { atLocationId, line, chosen = false }) =>
+  op.db.run('INSERT OR REPLACE INTO pick_places VALUES (?, ?, ?, ?, ?)', [
+    op.store.id,
+    order.id,
+    atLocationId,
+    stockKey(line),
+    Number(chosen),
+  ]);
+
+const closeRun = async (op, orderId) => {
+  for (const table of ['pick_lines', 'pick_places']) {
+    await op.db.run(`DELETE FROM ${table} WHERE store_id = ? AND order_id = ?`, [op.store.id, orderId]);
+  }
+  await dropDraft(op, PICK, orderId);
+};
+
+const findLine = (lines, wanted) => lines.find((line) => stockKey(line) === stockKey(wanted));
+
+const saveRoundQty = async (op, order, line, qty) => {
+  const milli = checkedMilli(qty);
+  checkPickedQty(findLine(order.lines, line), qty);
+  await op.db.run('INSERT OR REPLACE INTO pick_lines VALUES (?, ?, ?, ?, ?)', [
+    op.store.id,
+    order.id,
+    line.productId,
+    line.locationId,
+    milli,
+  ]);
+  await savePlace(op, order, { atLocationId: line.locationId, line });
+};
+
+const figuresOf = ({ lines }) =>
+  lines.map(({ productId, locationId, roundQty }) => ({ productId, locationId, pickedQty: roundQty }));
+
+/** Opens a run. Any scan does so too, which leaves this for picking the rest of a partial order. */
+export const startPick = (data, { orderId }) => changeRun(data, orderId, () => {});
+
+/** Makes a line the next one, to skip ahead or to correct it. */
+export const chooseLine = (data, { orderId, ...line }) =>
+  changeRun(data, orderId, (op, order, { atLocationId }) => savePlace(op, order, { atLocationId, line, chosen: true }));
+
+/** Accepts the current line's location and no other. */
+export const scanPickLocation = (data, { orderId, location }) =>
+  changeRun(data, orderId, (op, order, { current }) => {
+    if (!current) throw new Refusal('nothing_to_pick');
+    if (location.id !== current.locationId) {
+      throw new Refusal('wrong_location', 'Wrong location', { scanned: location.code, location: current.locationCode });
+    }
+    return savePlace(op, order, { atLocationId: location.id, line: current, chosen: true });
+  });
+
+/** Picks `qty` more of an item, at the location that was scanned last. */
+export const scanPickItem = (data, { orderId, productId, qty = '1' }) =>
+  changeRun(data, orderId, (op, order, { lines, current, atLocationId }) => {
+    const line = findLine(lines, { productId, locationId: atLocationId });
+    if (line) return saveRoundQty(op, order, line, new Decimal(line.roundQty).plus(qty).toFixed());
+    if (!current) throw new Refusal('nothing_to_pick');
+    const code = current.locationId === atLocationId ? 'item_not_on_run' : 'location_first';
+    throw new Refusal(code, code, { location: current.locationCode });
+  });
+
+/** Replaces what this run picked of a line. */
+export const setPickedQty = (data, { orderId, qty, ...wanted }) =>
+  changeRun(data, orderId, async (op, order, { lines, atLocationId }) => {
+    const line = findLine(lines, wanted);
+    if (!line) throw new Refusal('pick_order_changed');
+    if (line.locationId !== atLocationId) {
+      throw new Refusal('location_first', 'Scan the location first', { location: line.locationCode });
+    }
+    await saveRoundQty(op, order, line, qty);
+    op.audit('pick.line_changed', PICK, orderId, { reference: order.reference, ...wanted, qty });
+  });
+
+export const discardPick = (data, { orderId }) =>
+  withOrder(data, orderId, async (op, order, run) => {
+    if (order.status !== 'in_progress') return;
+    await closeRun(op, orderId);
+    op.audit('pick.discarded', PICK, orderId, { reference: order.reference, lines: figuresOf(run) });
+  });
+
+/** Closes the run as completed or partial, moves the stock and queues the result. A second call does nothing. */
+export const confirmPick = (data, { orderId }) =>
+  withOrder(data, orderId, async (op, order, run) => {
+    if (!['open', 'in_progress'].includes(order.status)) return;
+    const { reference, revision } = order;
+    const lines = figuresOf(run);
+    const after = { ...applyPick(bareDocument(order), lines), confirmedAt: op.now };
+
+    const itemId = await op.send({
+      entityType: PICK,
+      entityId: orderId,
+      payload: {
+        id: op.newId(),
+        orderId,
+        storeId: op.store.id,
+        reference,
+        revision,
+        pickedBy: op.user.id,
+        confirmedAt: op.now,
+        lines,
+      },
+      // It will come back as a conflict, and this device's stock holds the other pick already.
+      movements: order.overtaken ? [] : pickMovements(op.store, order, lines),
+    });
+    await closeRun(op, orderId);
+    await putDocuments(op.db, { storeId: op.store.id, kind: PICK, source: 'sent', itemId }, [after]);
+    op.audit('pick.confirmed', PICK, orderId, { reference, status: after.status });
+  });

@@ -1,0 +1,118 @@
+import { ACCESS, checkDeliveryLine, deliveryMovements, Refusal } from '../../../../rules/index.js';
+import { readDeliveryLines } from './deliveries.js';
+import { bareDocument, DELIVERY, dropDraft, putDocuments, readDocument } from './documents.js';
+import { operateAs } from './operateAs.js';
+import { sendPhoto } from './photos.js';
+import { checkedMilli } from './quantities.js';
+
+const withDelivery = (data, deliveryId, work) =>
+  operateAs(data, ACCESS.receiving, async (op) => {
+    const delivery = await readDocument(op.db, op.store.id, DELIVERY, deliveryId);
+    if (!delivery) throw new Refusal('delivery_not_found');
+    return work(op, delivery);
+  });
+
+const changeDraft = (data, deliveryId, work) =>
+  withDelivery(data, deliveryId, async (op, delivery) => {
+    if (delivery.status === 'validated') throw new Refusal('delivery_locked');
+    if (delivery.status === 'expected') {
+      const place = { storeId: op.store.id, kind: DELIVERY, source: 'draft' };
+      await putDocuments(op.db, place, [bareDocument(delivery)]);
+      op.audit('delivery.started', DELIVERY, deliveryId, { noteRef: delivery.noteRef });
+    }
+    op.db.touch(DELIVERY);
+    return work(op, delivery);
+  });
+
+const closeDraft = async (op, deliveryId) => {
+  await op.db.run('DELETE FROM delivery_lines WHERE store_id = ? AND delivery_id = ?', [op.store.id, deliveryId]);
+  await dropDraft(op, DELIVERY, deliveryId);
+};
+
+/** Counts a scanned item as delivered and accepted. An item that is not on the note gets a line of its own. */
+export const scanDeliveryItem = (data, { deliveryId, productId, qty = '1' }) =>
+  changeDraft(data, deliveryId, (op) =>
+    op.db.run(
+      `INSERT INTO delivery_lines (store_id, delivery_id, product_id, scanned_milli, accepted_milli)
+       VALUES (?, ?, ?, ?, ?)
+       ON CONFLICT DO UPDATE SET scanned_milli = scanned_milli + excluded.scanned_milli,
+         accepted_milli = accepted_milli + excluded.accepted_milli`,
+      [op.store.id, deliveryId, productId, checkedMilli(qty), checkedMilli(qty)],
+    ),
+  );
+
+/**
+ * Saves typed figures. Without `scannedQty` the line keeps its scanned total, which starts as the note's quantity.
+ * `photo` is `{ jpegBase64 }` for a new one, `{ id }` for the one that the line has, or null.
+ */
+export const saveDeliveryLine = (data, { deliveryId, productId, photo, ...typed }) =>
+  changeDraft(data, deliveryId, async (op, delivery) => {
+    const lines = await readDeliveryLines(op.db, op.store.id, delivery);
+    const before = lines.find((line) => line.productId === productId);
+    const { scannedQty = before?.scannedQty ?? '0', acceptedQty, rejectedQty = '0' } = typed;
+    const millis = [scannedQty, acceptedQty, rejectedQty].map(checkedMilli);
+    const reason = (millis[2] > 0 && typed.reason) || null;
+    const figures = { productId, scannedQty, acceptedQty, rejectedQty, reason };
+    checkDeliveryLine(figures);
+
+    const photoId = photo?.jpegBase64 ? await sendPhoto(op, { deliveryId, productId, ...photo }) : photo?.id;
+    await op.db.run(
+      `INSERT INTO delivery_lines VALUES (?, ?, ?, ?, ?, ?, ?, ?)
+       ON CONFLICT DO UPDATE SET scanned_milli = excluded.scanned_milli, accepted_milli = excluded.accepted_milli,
+         rejected_milli = excluded.rejected_milli, reason = excluded.reason, photo_id = excluded.photo_id`,
+      [op.store.id, deliveryId, productId, ...millis, reason, photoId ?? null],
+    );
+    op.audit('delivery.line_changed', DELIVERY, deliveryId, { noteRef: delivery.noteRef, ...figures });
+  });
+
+/** Takes back a line that was scanned by mistake. A line of the note becomes unchecked again. */
+export const removeDeliveryLine = (data, { deliveryId, productId }) =>
+  changeDraft(data, deliveryId, async (op, { noteRef }) => {
+    await op.db.run('DELETE FROM delivery_lines WHERE store_id = ? AND delivery_id = ? AND product_id = ?', [
+      op.store.id,
+      deliveryId,
+      productId,
+    ]);
+    op.audit('delivery.line_removed', DELIVERY, deliveryId, { noteRef, productId });
+  });
+
+export const discardDelivery = (data, { deliveryId }) =>
+  withDelivery(data, deliveryId, async (op, delivery) => {
+    if (delivery.status !== 'in_progress') return;
+    const lines = (await readDeliveryLines(op.db, op.store.id, delivery)).filter(({ checked }) => checked);
+    await closeDraft(op, deliveryId);
+    op.audit('delivery.discarded', DELIVERY, deliveryId, { noteRef: delivery.noteRef, lines });
+  });
+
+const settleLine = ({ checked, ...line }, unchecked) => {
+  if (checked) return line;
+  if (!['accept', 'missing'].includes(unchecked)) throw new Refusal('lines_unchecked');
+  const qty = unchecked === 'accept' ? line.orderedQty : '0';
+  return { ...line, scannedQty: qty, acceptedQty: qty };
+};
+
+/**
+ * Locks the lines, adds what was accepted to stock and queues the result. A second call does nothing.
+ * Lines that nobody checked need a decision: `unchecked` is 'accept' (as on the note) or 'missing'.
+ */
+export const validateDelivery = (data, { deliveryId, unchecked }) =>
+  withDelivery(data, deliveryId, async (op, delivery) => {
+    if (delivery.status === 'validated') return;
+    const { noteRef } = delivery;
+    const drafted = await readDeliveryLines(op.db, op.store.id, delivery);
+    const lines = drafted.map((line) => settleLine(line, unchecked));
+    const validation = { validatedBy: op.user.id, validatedAt: op.now, lines };
+
+    const itemId = await op.send({
+      entityType: DELIVERY,
+      entityId: deliveryId,
+      payload: { id: op.newId(), deliveryId, storeId: op.store.id, noteRef, ...validation },
+      // It will come back as a conflict, and this device's stock holds the other validation already.
+      movements: delivery.overtaken ? [] : deliveryMovements(op.store, lines),
+    });
+    await closeDraft(op, deliveryId);
+    await putDocuments(op.db, { storeId: op.store.id, kind: DELIVERY, source: 'sent', itemId }, [
+      { ...bareDocument(delivery), ...validation, status: 'validated' },
+    ]);
+    op.audit('delivery.validated', DELIVERY, deliveryId, { noteRef, lineCount: lines.length });
+  });

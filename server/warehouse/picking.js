@@ -1,0 +1,56 @@
+import { ACCESS, applyPick, checkDistinctLines, pickMovements, Refusal } from '../../rules/index.js';
+import { correctedTime, moveStock } from '../core.js';
+import { queuePosting } from '../erp/queue.js';
+import { findDocument, putDocument } from './documents.js';
+
+const findPick = (write, orderId, revision) =>
+  write.trx
+    .selectFrom('picks')
+    .select('id')
+    .where('store_id', '=', write.store.id)
+    .where('order_id', '=', orderId)
+    .where('revision', '=', revision)
+    .executeTakeFirst();
+
+export const pickHandler = {
+  roles: ACCESS.picking,
+  action: 'pick.confirmed',
+  authorOf: ({ payload }) => payload.pickedBy,
+  async apply(write, item) {
+    const { id, orderId, revision, confirmedAt, lines } = item.payload;
+    const stored = await findDocument(write, 'pick_orders', orderId);
+    if (!stored) throw new Refusal('pick_order_not_found', 'No such order in this store', { retry: true });
+    const order = stored.document;
+    const rival = await findPick(write, orderId, revision);
+    if (rival?.id === id) return;
+    if (rival || order.status === 'completed') {
+      throw new Refusal('pick_conflict', 'Another device confirmed this order first');
+    }
+    if (stored.removed) throw new Refusal('pick_order_withdrawn', 'The ERP closed this order');
+    // After a restore, another device may still have to replay the round before this one.
+    if (revision > order.revision) {
+      throw new Refusal('pick_out_of_turn', 'An earlier pick of this order has not arrived', { retry: true });
+    }
+    checkDistinctLines(lines);
+    const after = applyPick(order, lines);
+
+    const at = correctedTime(write, item, confirmedAt);
+    const movements = pickMovements(write.store, order, lines);
+    await moveStock(
+      write,
+      movements.map((movement) => ({ ...movement, kind: 'pick', sourceId: id, at })),
+    );
+    await write.trx
+      .insertInto('picks')
+      .values({
+        store_id: write.store.id,
+        order_id: orderId,
+        revision,
+        id,
+        record: JSON.stringify(item.payload),
+      })
+      .execute();
+    await putDocument(write, 'pick_orders', { ...after, confirmedAt });
+    await queuePosting(write, { kind: 'pick', id, document: { at, orderId, movements }, replay: item.replay });
+  },
+};
