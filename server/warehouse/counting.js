@@ -69,7 +69,9 @@ export const countHandler = {
     );
     // The device that counted shows the review, and may not have known of other devices' movements.
     const corrections = booked
-      .filter(({ expectedQty }, index) => !new Decimal(expectedQty).eq(lines[index].expectedQty ?? expectedQty))
+      .filter(
+        ({ expectedQty }, index) => !new Decimal(expectedQty).eq(lines[index].expectedQty ?? expectedQty),
+      )
       .map(({ productId, locationId, expectedQty }) => ({ productId, locationId, expectedQty }));
     const at = correctedTime(write, item, submittedAt);
     await putCount(write, { id, status: 'submitted', at, corrections }, { ...item.payload, lines: booked });

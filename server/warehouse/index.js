@@ -9,10 +9,14 @@ import { routes } from './routes.js';
 const PAGE_ROWS = 100;
 
 const documentSource = (table, columns) =>
-  tableSource(table, ({ id, removed, document }) => (removed ? { id, removed: true } : JSON.parse(document)), {
-    pageRows: PAGE_ROWS,
-    columns,
-  });
+  tableSource(
+    table,
+    ({ id, removed, document }) => (removed ? { id, removed: true } : JSON.parse(document)),
+    {
+      pageRows: PAGE_ROWS,
+      columns,
+    },
+  );
 
 export default {
   routes,

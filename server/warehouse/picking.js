@@ -51,6 +51,11 @@ export const pickHandler = {
       })
       .execute();
     await putDocument(write, 'pick_orders', { ...after, confirmedAt });
-    await queuePosting(write, { kind: 'pick', id, document: { at, orderId, movements }, replay: item.replay });
+    await queuePosting(write, {
+      kind: 'pick',
+      id,
+      document: { at, orderId, movements },
+      replay: item.replay,
+    });
   },
 };

@@ -26,7 +26,10 @@ const LISTS = [
     key: 'pickOrders',
     table: 'pick_orders',
     roles: ACCESS.picking,
-    filters: { status: Type.Optional(oneOf(PICK_ORDER_STATUSES)), type: Type.Optional(oneOf(PICK_ORDER_TYPES)) },
+    filters: {
+      status: Type.Optional(oneOf(PICK_ORDER_STATUSES)),
+      type: Type.Optional(oneOf(PICK_ORDER_TYPES)),
+    },
   },
 ];
 

@@ -7,14 +7,28 @@ import { openDeliveryIds, saveDeliveries, savePickOrders } from './documents.js'
 const at = '2026-07-14T08:00:00Z';
 const A1 = bin('A-01');
 
-const received = { productId: 'epi-101', orderedQty: 10, scannedQty: 10, acceptedQty: 6, rejectedQty: 4, reason: 'damaged' };
+const received = {
+  productId: 'epi-101',
+  orderedQty: 10,
+  scannedQty: 10,
+  acceptedQty: 6,
+  rejectedQty: 4,
+  reason: 'damaged',
+};
 const picked = { productId: 'epi-001', locationId: A1.id, pickedQty: 3 };
 const counted = { productId: 'epi-002', locationId: A1.id, countedQty: 10, countedAt: at };
 
 const PAYLOADS = {
   delivery: { deliveryId: 'bl-1001', validatedBy: 'manager', validatedAt: at, lines: [received] },
   pick: { orderId: 'cmd-1001', revision: 0, pickedBy: 'manager', confirmedAt: at, lines: [picked] },
-  count: { kind: 'cycle', scanMode: false, scope: [A1.id], countedBy: 'manager', submittedAt: at, lines: [counted] },
+  count: {
+    kind: 'cycle',
+    scanMode: false,
+    scope: [A1.id],
+    countedBy: 'manager',
+    submittedAt: at,
+    lines: [counted],
+  },
 };
 
 const open = async (t) => {
@@ -23,7 +37,12 @@ const open = async (t) => {
   let sent = 0;
   const send = async (entityType, changes) => {
     const payload = { id: entityType, storeId, ...PAYLOADS[entityType], ...changes };
-    const [result] = await manager.send({ id: `item-${(sent += 1)}`, entityType, entityId: entityType, payload });
+    const [result] = await manager.send({
+      id: `item-${(sent += 1)}`,
+      entityType,
+      entityId: entityType,
+      payload,
+    });
     return result.error?.code ?? result.status;
   };
   return { ...shop, manager, send };
@@ -32,8 +51,12 @@ const open = async (t) => {
 test('the same record under a new outbox id moves stock once', async (t) => {
   const { send, stock } = await open(t);
   const before = await stock('epi-101', FLOOR);
-  for (const type of ['delivery', 'pick', 'count']) assert.deepEqual([await send(type), await send(type)], ['ok', 'ok']);
-  assert.deepEqual([(await stock('epi-101', FLOOR)) - before, await stock('epi-001', A1), await stock('epi-002', A1)], [6, '9', '10']);
+  for (const type of ['delivery', 'pick', 'count'])
+    assert.deepEqual([await send(type), await send(type)], ['ok', 'ok']);
+  assert.deepEqual(
+    [(await stock('epi-101', FLOOR)) - before, await stock('epi-001', A1), await stock('epi-002', A1)],
+    [6, '9', '10'],
+  );
 });
 
 test('the server holds each operation to its role and its rules', async (t) => {
@@ -67,7 +90,10 @@ test('the lists are filtered, paged, and kept to the roles and stores of the acc
   const { server, manager, send } = await open(t);
   await send('delivery');
   const { deliveries } = (await manager.get('/deliveries', { status: 'validated' })).data;
-  assert.deepEqual(deliveries.map(({ noteRef, lines }) => [noteRef, lines[0].lineStatus]), [['BL-1001', 'partial']]);
+  assert.deepEqual(
+    deliveries.map(({ noteRef, lines }) => [noteRef, lines[0].lineStatus]),
+    [['BL-1001', 'partial']],
+  );
 
   const first = (await manager.get('/pick-orders', { limit: 4 })).data;
   const rest = (await manager.get('/pick-orders', { cursor: first.cursor })).data;
@@ -75,7 +101,10 @@ test('the lists are filtered, paged, and kept to the roles and stores of the acc
 
   const picker = await server.signIn('picker');
   const { pickOrders } = (await picker.get('/pick-orders', { type: 'internal' })).data;
-  assert.deepEqual(pickOrders.map(({ reference }) => reference), ['CMD-1003']);
+  assert.deepEqual(
+    pickOrders.map(({ reference }) => reference),
+    ['CMD-1003'],
+  );
   assert.equal((await picker.get('/pick-orders', { storeId: 'store-2' })).status, 403);
   assert.equal((await picker.get('/deliveries')).status, 403);
 });
@@ -90,7 +119,14 @@ test('announcements change nothing when repeated, and never reopen finished work
   assert.deepEqual(newest.lines, [{ productId: 'epi-101', orderedQty: '5.5' }]);
 
   await send('delivery');
-  assert.equal(await announce({ ...note, id: 'bl-1001' }, { id: 'bl-1001', removed: true }, { id: 'never', removed: true }), 0);
+  assert.equal(
+    await announce(
+      { ...note, id: 'bl-1001' },
+      { id: 'bl-1001', removed: true },
+      { id: 'never', removed: true },
+    ),
+    0,
+  );
   await announce({ id: 'new', removed: true });
   assert.deepEqual((await openDeliveryIds(server.db, storeId)).sort(), ['bl-1002', 'bl-1003']);
   await assert.rejects(announce({ ...note, sscc: ['12'] }), { code: 'invalid' });

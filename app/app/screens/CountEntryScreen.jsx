@@ -7,9 +7,17 @@ import { useLocalQuery } from '../hooks/useLocalQuery';
 const CountEntryScreen = ({ route }) => {
   const { t } = useTranslation();
   const { countId } = route.params;
-  const { data: sheet, isPending } = useLocalQuery(['countSheet', countId], (data) => getCountSheet(data, countId), ['counts']);
+  const { data: sheet, isPending } = useLocalQuery(
+    ['countSheet', countId],
+    (data) => getCountSheet(data, countId),
+    ['counts'],
+  );
 
-  return sheet ? <CountSheet sheet={sheet} /> : <DocumentGone title={t('warehouse.counting.title')} loading={isPending} />;
+  return sheet ? (
+    <CountSheet sheet={sheet} />
+  ) : (
+    <DocumentGone title={t('warehouse.counting.title')} loading={isPending} />
+  );
 };
 
 export default CountEntryScreen;

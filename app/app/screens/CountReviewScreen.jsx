@@ -17,7 +17,11 @@ const CountReviewScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { countId } = route.params;
-  const { data: review, isPending } = useLocalQuery(['countReview', countId], (data) => getCountReview(data, countId), COUNT_TOPICS);
+  const { data: review, isPending } = useLocalQuery(
+    ['countReview', countId],
+    (data) => getCountReview(data, countId),
+    COUNT_TOPICS,
+  );
   const title = t('warehouse.counting.review');
   if (!review) return <DocumentGone title={title} loading={isPending} />;
 
@@ -36,7 +40,10 @@ const CountReviewScreen = ({ navigation, route }) => {
 
   const renderLine = ({ item }) => {
     const qty = (value) => format.qty(value, item.unit);
-    const figures = t('warehouse.counting.figures', { expected: qty(item.expectedQty), counted: qty(item.countedQty) });
+    const figures = t('warehouse.counting.figures', {
+      expected: qty(item.expectedQty),
+      counted: qty(item.countedQty),
+    });
     const short = item.variance.startsWith('-');
     return (
       <ListRow
@@ -57,7 +64,11 @@ const CountReviewScreen = ({ navigation, route }) => {
         ListHeaderComponent={header}
         renderItem={renderLine}
         empty={
-          <EmptyState icon="check" title={t('warehouse.counting.noDiscrepancy')} message={t('warehouse.counting.noDiscrepancyHint')} />
+          <EmptyState
+            icon="check"
+            title={t('warehouse.counting.noDiscrepancy')}
+            message={t('warehouse.counting.noDiscrepancyHint')}
+          />
         }
       />
     </Screen>

@@ -32,7 +32,12 @@ const CountSetupScreen = ({ navigation }) => {
   const start = useAction(async () => {
     const ids = (by) => (plan.by === by ? plan[by].map(({ id }) => id) : []);
     const { kind, scanMode } = plan;
-    const count = await startCount(data, { kind, scanMode, locationIds: ids('locations'), productIds: ids('products') });
+    const count = await startCount(data, {
+      kind,
+      scanMode,
+      locationIds: ids('locations'),
+      productIds: ids('products'),
+    });
     setPlan(NEW_PLAN);
     handleOpen(count);
   });

@@ -54,7 +54,11 @@ const PickingListScreen = ({ navigation }) => {
         onAction={() => setFilter(UNFILTERED)}
       />
     ) : (
-      <EmptyState message={t('warehouse.picking.empty')} actionLabel={t('warehouse.refresh')} onAction={data.sync.wake} />
+      <EmptyState
+        message={t('warehouse.picking.empty')}
+        actionLabel={t('warehouse.refresh')}
+        onAction={data.sync.wake}
+      />
     );
 
   return (

@@ -15,7 +15,11 @@ const ReceivingDetailScreen = ({ route }) => {
   );
 
   if (!delivery) return <DocumentGone title={t('warehouse.receiving.title')} loading={isPending} />;
-  return delivery.status === 'validated' ? <DeliverySummary delivery={delivery} /> : <DeliveryDraft delivery={delivery} />;
+  return delivery.status === 'validated' ? (
+    <DeliverySummary delivery={delivery} />
+  ) : (
+    <DeliveryDraft delivery={delivery} />
+  );
 };
 
 export default ReceivingDetailScreen;

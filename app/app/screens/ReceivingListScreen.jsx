@@ -33,10 +33,20 @@ const ReceivingListScreen = ({ navigation }) => {
     <Screen
       title={t('warehouse.receiving.title')}
       footer={
-        <ActionButton large icon="qr-code-scanner" label={t('warehouse.receiving.scanNote')} onPress={() => setCamera(true)} />
+        <ActionButton
+          large
+          icon="qr-code-scanner"
+          label={t('warehouse.receiving.scanNote')}
+          onPress={() => setCamera(true)}
+        />
       }
     >
-      <CodeScanner label={t('warehouse.receiving.noteField')} camera={camera} onCamera={setCamera} onCode={handleCode} />
+      <CodeScanner
+        label={t('warehouse.receiving.noteField')}
+        camera={camera}
+        onCamera={setCamera}
+        onCode={handleCode}
+      />
       <LongList
         data={deliveries.data}
         loading={deliveries.isPending}

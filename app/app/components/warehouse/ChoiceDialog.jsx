@@ -8,7 +8,13 @@ const ChoiceDialog = ({ title, choices, closeLabel, onChoose, onClose, children 
   const footer = (
     <>
       {choices.map(({ value, label }) => (
-        <ActionButton key={value} variant="secondary" label={label} disabled={choose.busy} onPress={() => choose.run(value)} />
+        <ActionButton
+          key={value}
+          variant="secondary"
+          label={label}
+          disabled={choose.busy}
+          onPress={() => choose.run(value)}
+        />
       ))}
       <ActionButton variant="quiet" label={closeLabel} onPress={onClose} />
     </>

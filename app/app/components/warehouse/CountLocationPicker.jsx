@@ -8,7 +8,9 @@ import LongList from '../LongList';
 
 const CountLocationPicker = ({ countId, onChoose, onClose }) => {
   const { t } = useTranslation();
-  const locations = useLocalQuery(['countLocations', countId], (data) => listCountLocations(data, countId), ['counts']);
+  const locations = useLocalQuery(['countLocations', countId], (data) => listCountLocations(data, countId), [
+    'counts',
+  ]);
 
   return (
     <Dialog title={t('warehouse.counting.location')} scroll={false} onClose={onClose}>

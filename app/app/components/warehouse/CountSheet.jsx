@@ -55,7 +55,10 @@ const CountSheet = ({ sheet }) => {
   // Without scanning, a code or a search only finds the item, and its quantity is typed.
   const handleItem = async ({ product, qty, searched }) => {
     if (sheet.scanMode && !searched) await scanCountItem(data, { countId, productId: product.id, qty });
-    else setTyping(lines.find(({ productId }) => productId === product.id) ?? { ...product, productId: product.id });
+    else
+      setTyping(
+        lines.find(({ productId }) => productId === product.id) ?? { ...product, productId: product.id },
+      );
     setLastId(product.id);
   };
   const handleTyped = async (qty) => {
@@ -83,9 +86,15 @@ const CountSheet = ({ sheet }) => {
     <Screen
       title={t(`warehouse.counting.kinds.${sheet.kind}`)}
       subtitle={t('warehouse.counting.progress', sheet)}
-      footer={<ActionButton large label={t('warehouse.counting.submit')} busy={submit.busy} onPress={submit.run} />}
+      footer={
+        <ActionButton large label={t('warehouse.counting.submit')} busy={submit.busy} onPress={submit.run} />
+      }
     >
-      <ItemScanner label={t('warehouse.counting.scopeField')} onItem={handleItem} onLocation={handleLocation} />
+      <ItemScanner
+        label={t('warehouse.counting.scopeField')}
+        onItem={handleItem}
+        onLocation={handleLocation}
+      />
       <ListRow
         icon="place"
         title={location.code}
@@ -108,7 +117,9 @@ const CountSheet = ({ sheet }) => {
           />
         }
       />
-      {moving && <CountLocationPicker countId={countId} onChoose={move.run} onClose={() => setMoving(false)} />}
+      {moving && (
+        <CountLocationPicker countId={countId} onChoose={move.run} onClose={() => setMoving(false)} />
+      )}
       {typing && (
         <NumberEntry
           title={t('warehouse.counting.countedQty')}

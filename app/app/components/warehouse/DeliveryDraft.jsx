@@ -57,7 +57,12 @@ const DeliveryDraft = ({ delivery }) => {
       title={delivery.noteRef}
       subtitle={delivery.supplierName}
       footer={
-        <ActionButton large label={t('warehouse.receiving.validate')} busy={validate.busy} onPress={validate.run} />
+        <ActionButton
+          large
+          label={t('warehouse.receiving.validate')}
+          busy={validate.busy}
+          onPress={validate.run}
+        />
       }
     >
       <ItemScanner label={t('warehouse.receiving.itemField')} onItem={handleItem} />
@@ -70,12 +75,23 @@ const DeliveryDraft = ({ delivery }) => {
         extraData={lastId}
         keyExtractor={({ productId }) => productId}
         renderItem={({ item }) => (
-          <DeliveryLineRow line={item} selected={item.productId === lastId} onPress={() => setEditing(item)} />
+          <DeliveryLineRow
+            line={item}
+            selected={item.productId === lastId}
+            onPress={() => setEditing(item)}
+          />
         )}
-        ListFooterComponent={delivery.status === 'in_progress' ? <DiscardDraft onDiscard={handleDiscard} /> : null}
+        ListFooterComponent={
+          delivery.status === 'in_progress' ? <DiscardDraft onDiscard={handleDiscard} /> : null
+        }
       />
       {editing && (
-        <DeliveryLineEditor line={editing} onSave={handleSave} onRemove={handleRemove} onClose={() => setEditing(null)} />
+        <DeliveryLineEditor
+          line={editing}
+          onSave={handleSave}
+          onRemove={handleRemove}
+          onClose={() => setEditing(null)}
+        />
       )}
       {asking && (
         <ChoiceDialog

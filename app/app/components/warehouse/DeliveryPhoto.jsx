@@ -20,7 +20,12 @@ const DeliveryPhoto = ({ photo }) => {
 
   if (saved.error) {
     return (
-      <Notice tone="warn" message={errorText(saved.error)} actionLabel={t('common.retry')} onAction={saved.refetch} />
+      <Notice
+        tone="warn"
+        message={errorText(saved.error)}
+        actionLabel={t('common.retry')}
+        onAction={saved.refetch}
+      />
     );
   }
   if (!jpegBase64) return <Spinner />;

@@ -13,7 +13,11 @@ const DocumentGone = ({ title, loading }) => {
       {loading ? (
         <Spinner />
       ) : (
-        <EmptyState title={t('warehouse.notFound')} actionLabel={t('common.back')} onAction={navigation.goBack} />
+        <EmptyState
+          title={t('warehouse.notFound')}
+          actionLabel={t('common.back')}
+          onAction={navigation.goBack}
+        />
       )}
     </Screen>
   );

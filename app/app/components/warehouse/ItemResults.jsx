@@ -15,14 +15,18 @@ const ItemResults = ({ text, onChoose }) => {
     ['catalog'],
     { placeholderData: keepPreviousData },
   );
-  const noMatch = <EmptyState icon="search" title={t('warehouse.noMatch')} message={t('warehouse.noMatchHint')} />;
+  const noMatch = (
+    <EmptyState icon="search" title={t('warehouse.noMatch')} message={t('warehouse.noMatchHint')} />
+  );
 
   return (
     <LongList
       data={found.data}
       loading={found.isPending}
       empty={text.trim() && !found.isPlaceholderData ? noMatch : null}
-      renderItem={({ item }) => <ListRow title={item.name} subtitle={item.sku} onPress={() => onChoose(item)} />}
+      renderItem={({ item }) => (
+        <ListRow title={item.name} subtitle={item.sku} onPress={() => onChoose(item)} />
+      )}
     />
   );
 };

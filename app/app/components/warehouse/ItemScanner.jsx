@@ -51,10 +51,17 @@ const ItemScanner = ({ label, onItem, onLocation, onUnknown }) => {
   return (
     <>
       <ScanBar label={label} text={text} onText={setText} camera={camera} onCamera={setCamera}>
-        <IconButton icon="search" tone="brand" label={t('warehouse.findItem')} onPress={() => setSearch(text)} />
+        <IconButton
+          icon="search"
+          tone="brand"
+          label={t('warehouse.findItem')}
+          onPress={() => setSearch(text)}
+        />
       </ScanBar>
       {refusal && <Notice tone="bad" className="mx-4 mb-2" message={errorText(refusal)} />}
-      {search !== null && <ItemSearch initial={search} onChoose={choose.run} onClose={() => setSearch(null)} />}
+      {search !== null && (
+        <ItemSearch initial={search} onChoose={choose.run} onClose={() => setSearch(null)} />
+      )}
       {outcome}
     </>
   );

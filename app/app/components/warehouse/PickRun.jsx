@@ -56,7 +56,9 @@ const PickRun = ({ order }) => {
 
   const header = (
     <>
-      {order.overtaken && <Notice tone="warn" className="mx-4 mb-2" message={t('warehouse.picking.overtaken')} />}
+      {order.overtaken && (
+        <Notice tone="warn" className="mx-4 mb-2" message={t('warehouse.picking.overtaken')} />
+      )}
       <PickStep line={current} arrived={arrived} onType={() => setTyping(current)} />
     </>
   );
@@ -65,7 +67,14 @@ const PickRun = ({ order }) => {
     <Screen
       title={order.reference}
       subtitle={subtitle(order)}
-      footer={<ActionButton large label={t('warehouse.picking.confirm')} busy={confirm.busy} onPress={confirm.run} />}
+      footer={
+        <ActionButton
+          large
+          label={t('warehouse.picking.confirm')}
+          busy={confirm.busy}
+          onPress={confirm.run}
+        />
+      }
     >
       <ItemScanner
         label={t(arrived ? 'warehouse.picking.itemField' : 'warehouse.picking.locationField')}
@@ -86,7 +95,9 @@ const PickRun = ({ order }) => {
             onPress={() => choose.run(item)}
           />
         )}
-        ListFooterComponent={order.status === 'in_progress' ? <DiscardDraft onDiscard={handleDiscard} /> : null}
+        ListFooterComponent={
+          order.status === 'in_progress' ? <DiscardDraft onDiscard={handleDiscard} /> : null
+        }
       />
       {typing && (
         <NumberEntry

@@ -19,7 +19,9 @@ const PickStep = ({ line, arrived, onType }) => {
       <Text className="text-xl font-bold tabular-nums text-brand-dark">
         {t('warehouse.picking.toPick', { qty: format.qty(line.leftQty, line.unit) })}
       </Text>
-      {arrived && <ActionButton variant="secondary" label={t('warehouse.picking.typeQty')} onPress={onType} />}
+      {arrived && (
+        <ActionButton variant="secondary" label={t('warehouse.picking.typeQty')} onPress={onType} />
+      )}
     </View>
   );
 };

@@ -28,7 +28,12 @@ const PickSummary = ({ order }) => {
       </View>
       {order.refused && <NotAccepted />}
       <View className="flex-row flex-wrap gap-2">
-        <ActionButton variant="secondary" className="grow" label={t('common.done')} onPress={navigation.goBack} />
+        <ActionButton
+          variant="secondary"
+          className="grow"
+          label={t('common.done')}
+          onPress={navigation.goBack}
+        />
         {order.pickable && (
           <ActionButton
             variant="secondary"

@@ -14,7 +14,10 @@ const StockFigures = ({ product }) => {
   const format = useFormat();
   const online = useSync((sync) => sync.online);
   const lastSyncAt = useSync((sync) => sync.lastSyncAt);
-  const stock = useLocalQuery(['stockLookup', product.id], (data) => lookUpStock(data, product.id), ['stock', 'catalog']);
+  const stock = useLocalQuery(['stockLookup', product.id], (data) => lookUpStock(data, product.id), [
+    'stock',
+    'catalog',
+  ]);
 
   const header = (
     <View className="gap-2 border-b border-line px-4 pb-3">
@@ -31,7 +34,9 @@ const StockFigures = ({ product }) => {
       {lastSyncAt && (
         <Notice
           tone={online ? 'ok' : 'warn'}
-          message={t(online ? 'warehouse.stock.fresh' : 'warehouse.stock.stale', { at: format.dateTime(lastSyncAt) })}
+          message={t(online ? 'warehouse.stock.fresh' : 'warehouse.stock.stale', {
+            at: format.dateTime(lastSyncAt),
+          })}
         />
       )}
     </View>

@@ -25,7 +25,9 @@ const changeDraft = (data, countId, work) =>
   });
 
 const checkSize = async (op, countId) => {
-  const { total } = await op.db.get('SELECT count(*) AS total FROM count_lines WHERE count_id = ?', [countId]);
+  const { total } = await op.db.get('SELECT count(*) AS total FROM count_lines WHERE count_id = ?', [
+    countId,
+  ]);
   const limit = LIMITS.linesPerDocument;
   if (total > limit) throw new Refusal('count_too_large', `A count holds ${limit} lines at most`, { limit });
 };
@@ -83,7 +85,11 @@ export const startCount = (data, { kind, scanMode, locationIds = [], productIds 
     }
     const full = kind === 'full';
     if (!full && locationIds.length + productIds.length === 0) throw new Refusal('count_scope_empty');
-    const count = { id: op.newId(), locationIds: full ? [] : locationIds, productIds: full ? [] : productIds };
+    const count = {
+      id: op.newId(),
+      locationIds: full ? [] : locationIds,
+      productIds: full ? [] : productIds,
+    };
 
     await forgetOldCounts(op);
     await fillScope(op, count);
@@ -131,7 +137,8 @@ const recordLine = (data, { countId, productId, locationId, qty }, countedSql) =
   });
 
 /** Counts `qty` more of an item, where the counter stands unless `locationId` says otherwise. */
-export const scanCountItem = (data, scan) => recordLine(data, { qty: '1', ...scan }, 'coalesce(counted_milli, 0) + ?');
+export const scanCountItem = (data, scan) =>
+  recordLine(data, { qty: '1', ...scan }, 'coalesce(counted_milli, 0) + ?');
 
 export const setCountedQty = (data, line) => recordLine(data, line, '?');
 
@@ -176,7 +183,9 @@ export const submitCount = (data, { countId, uncounted }) =>
     if (!count) throw new Refusal('count_closed');
     if (count.status !== 'draft') return;
     await settleUncounted(op, count, uncounted);
-    const lines = (await op.db.all('SELECT * FROM count_lines WHERE count_id = ?', [countId])).map(countLineOf);
+    const lines = (await op.db.all('SELECT * FROM count_lines WHERE count_id = ?', [countId])).map(
+      countLineOf,
+    );
     if (lines.length === 0) throw new Refusal('count_empty');
 
     const { kind, scanMode } = count;
@@ -184,7 +193,16 @@ export const submitCount = (data, { countId, uncounted }) =>
     const itemId = await op.send({
       entityType: 'count',
       entityId: countId,
-      payload: { id: countId, storeId: op.store.id, kind, scanMode, scope, countedBy: op.user.id, submittedAt: op.now, lines },
+      payload: {
+        id: countId,
+        storeId: op.store.id,
+        kind,
+        scanMode,
+        scope,
+        countedBy: op.user.id,
+        submittedAt: op.now,
+        lines,
+      },
       movements: countMovements(lines),
     });
     await op.db.run("UPDATE counts SET status = 'submitted', submitted_at = ?, item_id = ? WHERE id = ?", [

@@ -4,7 +4,15 @@ import { DAY_MS } from '../../../../rules/index.js';
 import { moveStock, saveProducts, saveStore } from '../../../../server/core.js';
 import { bin, deviceStock, FLOOR, openWarehouse, STORE_ID } from '../../../../testing/warehouse.js';
 import { listQueue } from '../outbox/queue.js';
-import { abandonCount, findUncounted, goToLocation, scanCountItem, setCountedQty, startCount, submitCount } from './counting.js';
+import {
+  abandonCount,
+  findUncounted,
+  goToLocation,
+  scanCountItem,
+  setCountedQty,
+  startCount,
+  submitCount,
+} from './counting.js';
 import { getCountReview, getCountSheet, isFullCountRunning, listCounts } from './counts.js';
 
 const productId = 'epi-001';
@@ -20,14 +28,23 @@ const open = async (t) => {
     const total = qty * 2;
     const lines = [{ productId, qty, unitPrice: 2 }];
     const payments = [{ id: 'payment', method: 'cash', amount: total, status: 'approved' }];
-    const payload = { id: 'sale', storeId: STORE_ID, cashierId: 'cashier', createdAt, lines, total, payments };
+    const payload = {
+      id: 'sale',
+      storeId: STORE_ID,
+      cashierId: 'cashier',
+      createdAt,
+      lines,
+      total,
+      payments,
+    };
     const [result] = await cashier.send({ id: 'item', entityType: 'sale', entityId: 'sale', payload });
     assert.equal(result.status, 'ok');
   };
   return { ...shop, now, sell, counter: await shop.device('counter') };
 };
 
-const startBin = async ({ data }) => (await startCount(data, { kind: 'cycle', scanMode: true, locationIds: [A1.id] })).id;
+const startBin = async ({ data }) =>
+  (await startCount(data, { kind: 'cycle', scanMode: true, locationIds: [A1.id] })).id;
 
 const countOne = async (device, qty) => {
   const countId = await startBin(device);
@@ -40,7 +57,8 @@ const submit = async ({ data }, countId) => {
   assert.ok(await data.sync.once());
 };
 
-const variancesOf = async ({ data }, countId) => (await getCountReview(data, countId)).discrepancies.map(({ variance }) => variance);
+const variancesOf = async ({ data }, countId) =>
+  (await getCountReview(data, countId)).discrepancies.map(({ variance }) => variance);
 
 test('12 expected and 10 counted, offline and across a restart, is a variance of -2', async (t) => {
   const { counter, stock } = await open(t);
@@ -53,7 +71,10 @@ test('12 expected and 10 counted, offline and across a restart, is a variance of
 
   await Promise.all([1, 2].map(() => submitCount(counter.data, { countId, uncounted: 'skip' })));
   assert.deepEqual(await variancesOf(counter, countId), ['-2']);
-  assert.deepEqual([(await listQueue(counter.data)).length, await deviceStock(counter, productId, A1)], [1, '10']);
+  assert.deepEqual(
+    [(await listQueue(counter.data)).length, await deviceStock(counter, productId, A1)],
+    [1, '10'],
+  );
   await assert.rejects(scanCountItem(counter.data, { countId, productId }), { code: 'count_closed' });
 
   counter.network.offline = false;
@@ -105,7 +126,11 @@ test('a count from a device whose clock is an hour fast still comes before a lat
   assert.equal(await stock(productId, A1), '7');
 });
 
-for (const [first, second, arrival] of [['10', '10', [0, 1]], ['11', '8', [0, 1]], ['11', '8', [1, 0]]]) {
+for (const [first, second, arrival] of [
+  ['10', '10', [0, 1]],
+  ['11', '8', [0, 1]],
+  ['11', '8', [1, 0]],
+]) {
   test(`of two counts, ${first} then ${second}, arriving as ${arrival}, the later stands`, async (t) => {
     const { counter, device, stock, later } = await open(t);
     const devices = [counter, await device('counter')];
@@ -117,13 +142,19 @@ for (const [first, second, arrival] of [['10', '10', [0, 1]], ['11', '8', [0, 1]
   });
 }
 
-for (const [uncounted, left] of [['skip', '12'], ['zero', '0']]) {
+for (const [uncounted, left] of [
+  ['skip', '12'],
+  ['zero', '0'],
+]) {
   test(`an item of the bin that nobody counted is asked about, and "${uncounted}" leaves ${left}`, async (t) => {
     const { counter, stock } = await open(t);
     const countId = await countOne(counter, '12');
     await assert.rejects(submitCount(counter.data, { countId }), { code: 'items_uncounted' });
     const { first } = await findUncounted(counter.data, { countId });
-    assert.deepEqual(first.map(({ sku }) => sku), ['EPI-002', 'EPI-003', 'EPI-004']);
+    assert.deepEqual(
+      first.map(({ sku }) => sku),
+      ['EPI-002', 'EPI-003', 'EPI-004'],
+    );
     await submitCount(counter.data, { countId, uncounted });
     await counter.data.sync.once();
     assert.equal(await stock('epi-002', A1), left);
@@ -135,14 +166,19 @@ test('a cycle count keeps to its locations or products', async (t) => {
   await assert.rejects(startCount(data, { kind: 'cycle', scanMode: true }), { code: 'count_scope_empty' });
   const byBin = await startBin({ data });
   await assert.rejects(startBin({ data }), { code: 'count_in_progress' });
-  await assert.rejects(goToLocation(data, { countId: byBin, location: FLOOR }), { code: 'location_out_of_scope' });
+  await assert.rejects(goToLocation(data, { countId: byBin, location: FLOOR }), {
+    code: 'location_out_of_scope',
+  });
   await assert.rejects(submitCount(data, { countId: byBin, uncounted: 'skip' }), { code: 'count_empty' });
   await abandonCount(data, { countId: byBin });
 
   const { id: countId } = await startCount(data, { kind: 'cycle', scanMode: false, productIds: [productId] });
   await assert.rejects(scanCountItem(data, { countId, productId: 'epi-002' }), { code: 'item_out_of_scope' });
   const { first } = await findUncounted(data, { countId });
-  assert.deepEqual(first.map(({ locationCode }) => locationCode), ['A-01', 'MAGASIN']);
+  assert.deepEqual(
+    first.map(({ locationCode }) => locationCode),
+    ['A-01', 'MAGASIN'],
+  );
 });
 
 test('the tills know of a full count until it is abandoned, submitted or two days old', async (t) => {
@@ -174,8 +210,14 @@ test('a count of 5,000 lines goes through as one item', async (t) => {
   const { counter, write, stock, later } = await open(t);
   const ids = Array.from({ length: 5000 }, (_, index) => `bulk-${index}`);
   await write(async (w) => {
-    await saveProducts(w, ids.map((id) => ({ id, sku: id, name: id, barcodes: [], price: '1', taxRate: '20', active: true })));
-    await moveStock(w, ids.map((id) => ({ productId: id, locationId: A1.id, qty: 2, kind: 'opening', sourceId: 'test' })));
+    await saveProducts(
+      w,
+      ids.map((id) => ({ id, sku: id, name: id, barcodes: [], price: '1', taxRate: '20', active: true })),
+    );
+    await moveStock(
+      w,
+      ids.map((id) => ({ productId: id, locationId: A1.id, qty: 2, kind: 'opening', sourceId: 'test' })),
+    );
   });
   later();
   await counter.data.sync.once();

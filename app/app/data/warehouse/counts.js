@@ -30,7 +30,8 @@ const readCounts = async (db, storeId, where = '', params = []) => {
   return rows.map(countOf);
 };
 
-export const readCount = async (db, storeId, id) => (await readCounts(db, storeId, 'AND counts.id = ?', [id]))[0];
+export const readCount = async (db, storeId, id) =>
+  (await readCounts(db, storeId, 'AND counts.id = ?', [id]))[0];
 
 /** This device's draft and its submitted counts, the newest first. */
 export const listCounts = (data) => readCounts(data.db, data.storeId());
@@ -73,7 +74,10 @@ export const getCountSheet = (data, countId) =>
       'SELECT count(counted_milli) AS counted, count(*) AS total FROM count_lines WHERE count_id = ?',
       [countId],
     );
-    const location = await tx.get('SELECT code FROM locations WHERE store_id = ? AND id = ?', [storeId, atLocationId]);
+    const location = await tx.get('SELECT code FROM locations WHERE store_id = ? AND id = ?', [
+      storeId,
+      atLocationId,
+    ]);
     const { lines } = await tx.get(SHEET_LINES, [storeId, countId, atLocationId]);
     return {
       ...count,
@@ -103,10 +107,13 @@ export const getCountReview = (data, countId) =>
     const storeId = data.storeId();
     const count = await readCount(tx, storeId, countId);
     if (!count || count.status === 'draft') return null;
-    const { lineCount } = await tx.get('SELECT count(*) AS lineCount FROM count_lines WHERE count_id = ?', [countId]);
-    const rows = await tx.all('SELECT * FROM count_lines WHERE count_id = ? AND counted_milli <> expected_milli', [
+    const { lineCount } = await tx.get('SELECT count(*) AS lineCount FROM count_lines WHERE count_id = ?', [
       countId,
     ]);
+    const rows = await tx.all(
+      'SELECT * FROM count_lines WHERE count_id = ? AND counted_milli <> expected_milli',
+      [countId],
+    );
     const lines = rows.map(countLineOf).map((line) => ({ ...line, variance: varianceOf(line) }));
     const discrepancies = await withLocations(tx, storeId, await withProducts(tx, storeId, lines));
     return { ...count, lineCount, discrepancies };

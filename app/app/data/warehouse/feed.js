@@ -14,7 +14,11 @@ const documentFeed = (kind, finished) => {
   return {
     apply: async (tx, storeId, rows) => {
       const removedIds = rows.filter(({ removed }) => removed).map(({ id }) => id);
-      await putDocuments(tx, { storeId, kind, source: 'server' }, rows.filter(({ removed }) => !removed));
+      await putDocuments(
+        tx,
+        { storeId, kind, source: 'server' },
+        rows.filter(({ removed }) => !removed),
+      );
       await drop(tx, `${copies} AND id ${IN_LIST}`, [storeId, JSON.stringify(removedIds)]);
       await drop(
         tx,

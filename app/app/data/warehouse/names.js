@@ -18,7 +18,11 @@ export const listLocationsInOrder = (data) => readLocations(data.db, data.storeI
 
 /** Adds each line's product name, SKU and unit, which are missing for a product that the catalog lacks. */
 export const withProducts = async (db, storeId, lines) => {
-  const products = await readProducts(db, storeId, lines.map(({ productId }) => productId));
+  const products = await readProducts(
+    db,
+    storeId,
+    lines.map(({ productId }) => productId),
+  );
   return lines.map((line) => {
     const { name, sku, unit } = products.get(line.productId) ?? {};
     return { ...line, name, sku, unit };

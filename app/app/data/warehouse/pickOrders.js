@@ -38,7 +38,9 @@ export const listPickOrders = async (data, { type, status } = {}) => {
 /** The order whose reference was scanned or typed. */
 export const findPickOrder = async (data, text) => {
   const spellings = [text, ...codeVariants(text)].map((spelling) => spelling.trim().toLowerCase());
-  const order = (await listPickOrders(data)).find(({ reference }) => spellings.includes(reference.toLowerCase()));
+  const order = (await listPickOrders(data)).find(({ reference }) =>
+    spellings.includes(reference.toLowerCase()),
+  );
   if (!order) throw new Refusal('pick_order_not_found');
   return order;
 };
@@ -65,9 +67,13 @@ export const readRun = async (db, storeId, order) => {
   });
 
   // The walk goes on from the chosen line, and comes back to skipped lines at the end.
-  const chosen = Math.max(0, lines.findIndex((line) => stockKey(line) === place?.line_key));
+  const chosen = Math.max(
+    0,
+    lines.findIndex((line) => stockKey(line) === place?.line_key),
+  );
   const ahead = [...lines.slice(chosen), ...lines.slice(0, chosen)];
-  const current = (place?.chosen ? lines[chosen] : ahead.find(({ leftQty }) => new Decimal(leftQty).gt(0))) ?? null;
+  const current =
+    (place?.chosen ? lines[chosen] : ahead.find(({ leftQty }) => new Decimal(leftQty).gt(0))) ?? null;
   return { lines, current, atLocationId: place?.at_location_id ?? null };
 };
 

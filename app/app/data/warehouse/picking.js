@@ -70,14 +70,19 @@ export const startPick = (data, { orderId }) => changeRun(data, orderId, () => {
 
 /** Makes a line the next one, to skip ahead or to correct it. */
 export const chooseLine = (data, { orderId, ...line }) =>
-  changeRun(data, orderId, (op, order, { atLocationId }) => savePlace(op, order, { atLocationId, line, chosen: true }));
+  changeRun(data, orderId, (op, order, { atLocationId }) =>
+    savePlace(op, order, { atLocationId, line, chosen: true }),
+  );
 
 /** Accepts the current line's location and no other. */
 export const scanPickLocation = (data, { orderId, location }) =>
   changeRun(data, orderId, (op, order, { current }) => {
     if (!current) throw new Refusal('nothing_to_pick');
     if (location.id !== current.locationId) {
-      throw new Refusal('wrong_location', 'Wrong location', { scanned: location.code, location: current.locationCode });
+      throw new Refusal('wrong_location', 'Wrong location', {
+        scanned: location.code,
+        location: current.locationCode,
+      });
     }
     return savePlace(op, order, { atLocationId: location.id, line: current, chosen: true });
   });

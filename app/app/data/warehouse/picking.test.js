@@ -1,9 +1,23 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { savePickOrders } from '../../../../server/warehouse/documents.js';
-import { bin, deviceStock, FLOOR, openWarehouse, resolveAsManager, syncUntilFailed } from '../../../../testing/warehouse.js';
+import {
+  bin,
+  deviceStock,
+  FLOOR,
+  openWarehouse,
+  resolveAsManager,
+  syncUntilFailed,
+} from '../../../../testing/warehouse.js';
 import { listQueue } from '../outbox/queue.js';
-import { chooseLine, confirmPick, scanPickItem, scanPickLocation, setPickedQty, startPick } from './picking.js';
+import {
+  chooseLine,
+  confirmPick,
+  scanPickItem,
+  scanPickLocation,
+  setPickedQty,
+  startPick,
+} from './picking.js';
 import { getPickOrder, listPickOrders } from './pickOrders.js';
 
 const orderId = 'cmd-1001';
@@ -30,7 +44,9 @@ test('the location comes first, and only the right one', async (t) => {
     details: { scanned: 'B-02', location: 'A-01' },
   });
   await assert.rejects(scanPickItem(data, { orderId, productId }), { code: 'location_first' });
-  await assert.rejects(setPickedQty(data, { orderId, productId, locationId: A1.id, qty: '1' }), { code: 'location_first' });
+  await assert.rejects(setPickedQty(data, { orderId, productId, locationId: A1.id, qty: '1' }), {
+    code: 'location_first',
+  });
   assert.equal(await statusOf({ data }), 'open');
 
   await scanPickLocation(data, { orderId, location: A1 });
@@ -54,14 +70,19 @@ test('3 of 5 is partial, and a second round offline completes the order', async 
   await pick(picker, '2');
   picker.network.offline = false;
   assert.ok(await picker.data.sync.once());
-  assert.deepEqual([await statusOf(picker), await stock(productId, A1), await deviceStock(picker, productId, A1)], ['completed', '7', '7']);
+  assert.deepEqual(
+    [await statusOf(picker), await stock(productId, A1), await deviceStock(picker, productId, A1)],
+    ['completed', '7', '7'],
+  );
   await assert.rejects(startPick(picker.data, { orderId }), { code: 'pick_order_closed' });
 });
 
 test('60 to pick; 20 entered, then changed to 50, leaves 10', async (t) => {
   const { picker, write } = await open(t);
   const line = { productId, locationId: A1.id };
-  await write((w) => savePickOrders(w, [{ id: orderId, type: 'customer', lines: [{ ...line, requestedQty: 60 }] }]));
+  await write((w) =>
+    savePickOrders(w, [{ id: orderId, type: 'customer', lines: [{ ...line, requestedQty: 60 }] }]),
+  );
   await picker.data.sync.once();
   await scanPickLocation(picker.data, { orderId, location: A1 });
   await setPickedQty(picker.data, { orderId, ...line, qty: '20' });
@@ -74,7 +95,10 @@ test('a run goes by zone and location, and comes back to skipped lines', async (
   const run = { orderId: 'cmd-1002' };
   const read = () => getPickOrder(data, run.orderId);
   const { lines } = await read();
-  assert.deepEqual(lines.map(({ locationCode }) => locationCode), ['A-03', 'A-03', 'B-01', 'B-03']);
+  assert.deepEqual(
+    lines.map(({ locationCode }) => locationCode),
+    ['A-03', 'A-03', 'B-01', 'B-03'],
+  );
   await assert.rejects(scanPickLocation(data, { ...run, location: bin('B-03') }), { code: 'wrong_location' });
 
   await chooseLine(data, { ...run, productId: 'epi-021', locationId: bin('B-03').id });

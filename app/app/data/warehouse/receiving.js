@@ -25,7 +25,10 @@ const changeDraft = (data, deliveryId, work) =>
   });
 
 const closeDraft = async (op, deliveryId) => {
-  await op.db.run('DELETE FROM delivery_lines WHERE store_id = ? AND delivery_id = ?', [op.store.id, deliveryId]);
+  await op.db.run('DELETE FROM delivery_lines WHERE store_id = ? AND delivery_id = ?', [
+    op.store.id,
+    deliveryId,
+  ]);
   await dropDraft(op, DELIVERY, deliveryId);
 };
 

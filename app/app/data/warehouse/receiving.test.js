@@ -2,11 +2,23 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { GS, LIMITS } from '../../../../rules/index.js';
 import { saveDeliveries } from '../../../../server/warehouse/documents.js';
-import { deviceStock, FLOOR, openWarehouse, resolveAsManager, syncUntilFailed } from '../../../../testing/warehouse.js';
+import {
+  deviceStock,
+  FLOOR,
+  openWarehouse,
+  resolveAsManager,
+  syncUntilFailed,
+} from '../../../../testing/warehouse.js';
 import { listQueue } from '../outbox/queue.js';
 import { findDeliveries, getDelivery, listDeliveries } from './deliveries.js';
 import { readPhoto } from './photos.js';
-import { discardDelivery, removeDeliveryLine, saveDeliveryLine, scanDeliveryItem, validateDelivery } from './receiving.js';
+import {
+  discardDelivery,
+  removeDeliveryLine,
+  saveDeliveryLine,
+  scanDeliveryItem,
+  validateDelivery,
+} from './receiving.js';
 
 const deliveryId = 'bl-1001';
 const productId = 'epi-101';
@@ -20,7 +32,8 @@ const open = async (t) => {
   return {
     ...shop,
     clerk: await shop.device('receiver'),
-    rise: async (device) => Number(await (device ? deviceStock(device, productId, FLOOR) : shop.stock(productId, FLOOR))) - before,
+    rise: async (device) =>
+      Number(await (device ? deviceStock(device, productId, FLOOR) : shop.stock(productId, FLOOR))) - before,
   };
 };
 
@@ -35,7 +48,10 @@ test('6 accepted and 4 damaged of 10, offline and across a restart, adds 6 to st
   assert.equal((await linesOf(clerk))[0].lineStatus, 'partial');
   assert.equal(await rise(clerk), 0);
 
-  await Promise.all([validateDelivery(clerk.data, { deliveryId }), validateDelivery(clerk.data, { deliveryId })]);
+  await Promise.all([
+    validateDelivery(clerk.data, { deliveryId }),
+    validateDelivery(clerk.data, { deliveryId }),
+  ]);
   assert.equal((await listQueue(clerk.data)).length, 1);
   assert.equal(await rise(clerk), 6);
   await assert.rejects(scanDeliveryItem(clerk.data, line), { code: 'delivery_locked' });
@@ -45,8 +61,16 @@ test('6 accepted and 4 damaged of 10, offline and across a restart, adds 6 to st
   assert.equal((await getDelivery(clerk.data, deliveryId)).status, 'validated');
   await clerk.data.sync.pull();
   assert.deepEqual([await rise(), await rise(clerk)], [6, 6]);
-  const logged = await server.db.selectFrom('audit_entries').select('action').where('entity_id', '=', deliveryId).execute();
-  assert.deepEqual(logged.map(({ action }) => action).sort(), ['delivery.line_changed', 'delivery.started', 'delivery.validated']);
+  const logged = await server.db
+    .selectFrom('audit_entries')
+    .select('action')
+    .where('entity_id', '=', deliveryId)
+    .execute();
+  assert.deepEqual(logged.map(({ action }) => action).sort(), [
+    'delivery.line_changed',
+    'delivery.started',
+    'delivery.validated',
+  ]);
 });
 
 test('figures that break a rule are refused and start nothing', async (t) => {
@@ -78,12 +102,18 @@ test('an item that is not on the note gets a not-ordered line, which can be take
   const { clerk } = await open(t);
   await scanDeliveryItem(clerk.data, { deliveryId, productId: 'mai-101', qty: '10' });
   const [, added] = await linesOf(clerk);
-  assert.deepEqual([added.name, added.acceptedQty, added.lineStatus], ['Surligneur jaune', '10', 'not_ordered']);
+  assert.deepEqual(
+    [added.name, added.acceptedQty, added.lineStatus],
+    ['Surligneur jaune', '10', 'not_ordered'],
+  );
   await removeDeliveryLine(clerk.data, { deliveryId, productId: 'mai-101' });
   assert.equal((await linesOf(clerk)).length, 1);
 });
 
-for (const [unchecked, expected] of [['accept', 10], ['missing', 0]]) {
+for (const [unchecked, expected] of [
+  ['accept', 10],
+  ['missing', 0],
+]) {
   test(`a line that nobody checked is asked about, and "${unchecked}" adds ${expected}`, async (t) => {
     const { clerk, rise } = await open(t);
     await assert.rejects(validateDelivery(clerk.data, { deliveryId }), { code: 'lines_unchecked' });
@@ -96,8 +126,20 @@ for (const [unchecked, expected] of [['accept', 10], ['missing', 0]]) {
 test('a note is found by its reference, its QR code or an SSCC', async (t) => {
   const { clerk } = await open(t);
   const [sscc] = (await getDelivery(clerk.data, deliveryId)).sscc;
-  for (const text of ['BL-1001', ' bl-1001 ', 'https://example.test/notes?ref=BL-1001', sscc, `]C100${sscc}`, `${GS}00${sscc}`, `(00)${sscc}`]) {
-    assert.deepEqual((await findDeliveries(clerk.data, text)).map(({ id }) => id), [deliveryId], text);
+  for (const text of [
+    'BL-1001',
+    ' bl-1001 ',
+    'https://example.test/notes?ref=BL-1001',
+    sscc,
+    `]C100${sscc}`,
+    `${GS}00${sscc}`,
+    `(00)${sscc}`,
+  ]) {
+    assert.deepEqual(
+      (await findDeliveries(clerk.data, text)).map(({ id }) => id),
+      [deliveryId],
+      text,
+    );
   }
   await assert.rejects(findDeliveries(clerk.data, '123456789012345676'), { code: 'code_misread' });
   for (const text of ['123456789012345675', 'BL-100', 'BL-2001']) {
@@ -131,14 +173,22 @@ test('the feed never overwrites a draft, whether the delivery was validated else
   const other = await device('receiver');
   await validateDelivery(other.data, { deliveryId, unchecked: 'accept' });
   await other.data.sync.once();
-  await write((w) => saveDeliveries(w, ['bl-1002', 'bl-1003'].map((id) => ({ id, removed: true }))));
+  await write((w) =>
+    saveDeliveries(
+      w,
+      ['bl-1002', 'bl-1003'].map((id) => ({ id, removed: true })),
+    ),
+  );
   await clerk.data.sync.once();
 
   const listed = await listDeliveries(clerk.data);
-  assert.deepEqual(listed.map(({ id, status, overtaken }) => [id, status, overtaken]), [
-    ['bl-1001', 'in_progress', true],
-    ['bl-1003', 'in_progress', true],
-  ]);
+  assert.deepEqual(
+    listed.map(({ id, status, overtaken }) => [id, status, overtaken]),
+    [
+      ['bl-1001', 'in_progress', true],
+      ['bl-1003', 'in_progress', true],
+    ],
+  );
   assert.equal((await linesOf(clerk))[0].acceptedQty, '6');
   await discardDelivery(clerk.data, { deliveryId });
   assert.equal((await linesOf(clerk))[0].acceptedQty, '10');

@@ -26,10 +26,12 @@ export default {
     noMatchHint: 'Vérifiez l’orthographe, ou scannez l’article.',
     refresh: 'Actualiser',
     notFound: 'N’est plus disponible',
-    notAccepted: 'Le serveur ne l’a pas accepté. Vos chiffres sont conservés dans le centre de synchronisation.',
+    notAccepted:
+      'Le serveur ne l’a pas accepté. Vos chiffres sont conservés dans le centre de synchronisation.',
     openSyncCenter: 'Synchronisation',
     discard: 'Effacer ma saisie',
-    discardMessage: 'Votre saisie est effacée et le stock ne bouge pas. Le journal d’activité en garde une copie.',
+    discardMessage:
+      'Votre saisie est effacée et le stock ne bouge pas. Le journal d’activité en garde une copie.',
     fullCountWarning: 'Un inventaire complet est en cours. Les ventes restent possibles.',
     receiving: {
       title: 'Réception',
@@ -111,7 +113,8 @@ export default {
       removeProduct: 'Retirer {{name}}',
       start: 'Commencer',
       resume: 'Reprendre l’inventaire',
-      inProgress: 'Un inventaire est en cours sur cet appareil. Envoyez-le ou abandonnez-le avant le suivant.',
+      inProgress:
+        'Un inventaire est en cours sur cet appareil. Envoyez-le ou abandonnez-le avant le suivant.',
       earlier: 'Inventaires précédents',
       noEarlier: 'Rien pour l’instant. Lancez un inventaire : son bilan restera ici.',
       location: 'Emplacement',
@@ -159,7 +162,8 @@ export default {
     delivery_withdrawn:
       'L’ERP a clôturé cette livraison : la vôtre n’a pas modifié le stock. Un responsable peut régler le conflit.',
     lines_unchecked: 'Des lignes ne sont pas encore contrôlées.',
-    photo_denied: 'L’appareil photo n’est pas autorisé. Autorisez-le dans les réglages, ou continuez sans photo.',
+    photo_denied:
+      'L’appareil photo n’est pas autorisé. Autorisez-le dans les réglages, ou continuez sans photo.',
     photo_unreadable: 'Cette image est illisible. Prenez-en une autre.',
     pick_order_not_found: 'Aucune commande ne porte cette référence.',
     pick_order_closed: 'Cette commande n’est pas en cours de préparation.',
