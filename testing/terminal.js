@@ -50,8 +50,9 @@ export const startTerminal = async (behaviour = 'approve') => {
     port: server.address().port,
     behaviour,
     requests: [],
+    asked: () => stalled.length > 0 || once(server, 'asked'),
     answer: async (key) => {
-      if (stalled.length === 0) await once(server, 'asked');
+      await terminal.asked();
       BEHAVIOURS[key](...stalled.shift());
     },
     close: () => {
