@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { readReceiptCode } from '../barcodes/receiptCode.js';
 import {
   documentHtml,
   documentText,
@@ -10,7 +11,6 @@ import {
   formatQty,
   priceSale,
   qrValuesOf,
-  readReceiptCode,
   receiptDocument,
   sum,
 } from '../index.js';
