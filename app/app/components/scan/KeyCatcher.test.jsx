@@ -1,0 +1,97 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { useScan } from '../../hooks/useScan';
+import { useTypedKeys } from '../../hooks/useTypedKeys';
+import TextField from '../TextField';
+import KeyCatcher from './KeyCatcher';
+
+const PEN = '4006381333931';
+const SPREAD = '3017620422003';
+const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+let heard;
+
+const Counter = () => {
+  const [amount, setAmount] = useState('12');
+  useScan((text) => heard.scans.push(text));
+  useTypedKeys((key) => heard.keys.push(key));
+
+  const handleChange = (text) => {
+    heard.amounts.push(text);
+    setAmount(text);
+  };
+
+  return (
+    <>
+      <TextField label="Amount" value={amount} onChangeText={handleChange} onSubmitEditing={() => heard.keys.push('submit')} />
+      <KeyCatcher />
+    </>
+  );
+};
+
+/** A native field reports its whole text after each key. */
+const typeInto = async (field, before, keys, gapMs = 2) => {
+  for (let count = 1; count <= keys.length; count += 1) {
+    fireEvent.changeText(field, before + keys.slice(0, count));
+    await pass(gapMs);
+  }
+};
+
+const catcher = () => screen.getByTestId('key-catcher', { includeHiddenElements: true });
+const amount = () => screen.getByLabelText('Amount');
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  heard = { scans: [], keys: [], amounts: [] };
+  render(<Counter />);
+});
+
+afterEach(() => jest.useRealTimers());
+
+test('fifty scans 20 ms apart stay fifty, also when the phone reports many keys at once', async () => {
+  const codes = Array.from({ length: 50 }, (_, place) => (place % 3 ? PEN : SPREAD));
+  for (let count = 1; count <= codes.length; count += 1) {
+    const text = `${codes.slice(0, count).join('\n')}\n`;
+    fireEvent.changeText(catcher(), text.slice(0, -6));
+    fireEvent.changeText(catcher(), text);
+    await pass(20);
+  }
+  expect(heard).toEqual({ scans: codes, keys: [], amounts: [] });
+  expect(catcher().props.showSoftInputOnFocus).toBe(false);
+});
+
+test('Tab ends a scan, and so does silence, before and after the field is emptied', async () => {
+  await typeInto(catcher(), '', PEN);
+  fireEvent(catcher(), 'blur');
+  await pass(1);
+  expect(heard.scans).toEqual([PEN]);
+  await pass(3000);
+  await typeInto(catcher(), '', PEN);
+  await pass(200);
+  expect(heard.scans).toEqual([PEN, PEN]);
+});
+
+test('a person’s keys are no scan', async () => {
+  await typeInto(catcher(), '', '246810\n', 120);
+  expect(heard).toEqual({ scans: [], keys: [...'246810', 'Enter'], amounts: [] });
+});
+
+test('a scan never becomes the value of a focused field, and never submits it', async () => {
+  // The second scan starts before the native field has been put back.
+  for (const [before, code] of [['12', PEN], [`12${PEN}`, SPREAD], ['12', PEN]]) {
+    await typeInto(amount(), before, code);
+    fireEvent(amount(), 'submitEditing');
+    await pass(20);
+  }
+  await pass(200);
+  expect(heard).toEqual({ scans: [PEN, SPREAD, PEN], keys: [], amounts: [] });
+  expect(amount()).toHaveDisplayValue('12');
+});
+
+test('a person still types, erases, pastes and submits in that field', async () => {
+  await typeInto(amount(), '12', ',5', 150);
+  fireEvent.changeText(amount(), '12,');
+  fireEvent.changeText(amount(), `12,${PEN}`);
+  fireEvent(amount(), 'submitEditing');
+  expect(heard).toEqual({ scans: [], keys: ['submit'], amounts: ['12,', '12,5', '12,', `12,${PEN}`] });
+});

@@ -1,0 +1,98 @@
+import { radio, READER } from '../../../testing/fakeBluetooth';
+import { Platform } from 'react-native';
+import { SCREENS } from '../../data/scanning/scanStream.js';
+import { scanStream } from '../scanStream';
+import { keepReaderConnected } from './keepReaderConnected';
+import { bluetooth } from './link';
+import { useSerialReader } from './serialReader';
+
+const PEN = '4006381333931';
+const SPREAD = '3017620422003';
+const { address } = READER;
+const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
+const status = () => useSerialReader.getState().status;
+
+describe('a serial reader', () => {
+  let scans;
+  let stops;
+
+  const start = async () => {
+    stops.push(keepReaderConnected(address));
+    await pass(100);
+  };
+
+  beforeEach(() => {
+    jest.useFakeTimers();
+    scans = [];
+    stops = [scanStream.onScan({ layer: SCREENS, isActive: () => true, handle: (text) => scans.push(text) })];
+  });
+
+  afterEach(async () => {
+    stops.forEach((stop) => stop());
+    await pass(100);
+    jest.useRealTimers();
+  });
+
+  test('gives codes that are split or joined, ended by CR, LF or both', async () => {
+    await start();
+    for (const packet of ['40063', `81333931\r${SPREAD}\r`, `\n${PEN}\n`]) {
+      radio.receive(packet);
+      await pass(50);
+    }
+    expect([status(), ...scans]).toEqual(['connected', PEN, SPREAD, PEN]);
+  });
+
+  test('gives the code that was sent before anyone listened', async () => {
+    await bluetooth.connect(address);
+    radio.receive(`${PEN}\r`);
+    await start();
+    expect(scans).toEqual([PEN]);
+  });
+
+  test('comes back after sleep by itself, and each scan still counts once', async () => {
+    await start();
+    radio.inReach = false;
+    radio.loseLink();
+    await pass(7000);
+    expect(status()).toBe('bluetooth_unreachable');
+    radio.on = false;
+    await pass(3000);
+    expect(status()).toBe('bluetooth_off');
+    Object.assign(radio, { on: true, inReach: true });
+    await pass(3000);
+    radio.receive(`${PEN}\r`);
+    await pass(100);
+    expect([status(), ...scans]).toEqual(['connected', PEN]);
+  });
+
+  test('is let go at sign-out, even in the middle of connecting', async () => {
+    keepReaderConnected(address)();
+    await pass(5000);
+    expect(radio.isLinked()).toBe(false);
+  });
+
+  test('is left alone where Android has not granted the permission', async () => {
+    radio.permitted = false;
+    await start();
+    expect(status()).toBe(Platform.select({ android: 'bluetooth_denied', ios: 'connected' }));
+  });
+});
+
+describe('writing', () => {
+  const ticket = (byte) => new Uint8Array(700).fill(byte);
+
+  test('two long documents at once arrive whole, one after the other', async () => {
+    await Promise.all([bluetooth.write(address, ticket(0x8a)), bluetooth.write(address, ticket(0xd5))]);
+    expect(radio.written).toEqual([...ticket(0x8a), ...ticket(0xd5)]);
+  });
+
+  test('a broken link is a refusal, and the next write starts afresh', async () => {
+    await bluetooth.connect(address);
+    radio.inReach = false;
+    await expect(bluetooth.write(address, ticket(1))).rejects.toMatchObject({ code: 'bluetooth_unreachable' });
+    expect(radio.isLinked()).toBe(false);
+    radio.inReach = true;
+    await bluetooth.write(address, ticket(2));
+    expect(radio.written).toEqual([...ticket(2)]);
+  });
+});
