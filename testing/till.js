@@ -1,18 +1,15 @@
 import { getProducts } from '../app/app/data/catalog/index.js';
 import { openCart } from '../app/app/data/till/cart.js';
-import { saveStore, writeStore } from '../server/core.js';
-import { startDevice } from './device.js';
-import { startServer } from './server.js';
+import { writeStore } from '../server/core.js';
+import { openShop } from './shop.js';
 
-/** A cashier at a till of the first demo store, stopped when the test `t` ends. `store` changes its settings. */
-export const startTill = async (t, { store, ...serverOptions } = {}) => {
-  const server = await startServer({ listen: false, ...serverOptions });
-  if (store) await writeStore(server.services, 'store-1', (write) => saveStore(write, store));
-  const device = await startDevice({ server });
-  t.after(async () => {
-    await device.stop();
-    await server.stop();
-  });
+/** A cashier at a till of the first demo store, stopped when the test `t` ends. `prepare(write)` sets the store up. */
+export const startTill = async (t, { prepare, ...serverOptions } = {}) => {
+  const { server, device } = await openShop(t, serverOptions);
+  if (prepare) {
+    await writeStore(server.services, device.data.storeId(), prepare);
+    await device.data.sync.once();
+  }
 
   const till = {
     server,

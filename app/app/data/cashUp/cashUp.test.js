@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { saveStore } from '../../../../server/core.js';
 import { startTill } from '../../../../testing/till.js';
 import { closeTill, moveCash } from './operations.js';
 import { listClosings, readOpenTill } from './reports.js';
@@ -20,7 +21,7 @@ test('float 500.00, sale 749.00, tendered 1000.00: the drawer should hold 1249.0
 });
 
 test('a closing made offline reaches the server sealed, and the next sale opens the next session', async (t) => {
-  const till = await startTill(t, { store: { cashRounding: '0.05' } });
+  const till = await startTill(t, { prepare: (write) => saveStore(write, { cashRounding: '0.05' }) });
   const { data, network } = till.device;
   network.offline = true;
   const first = await sell(till, '12.12');
