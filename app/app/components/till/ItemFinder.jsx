@@ -12,6 +12,7 @@ import IconButton from '../IconButton';
 import CameraPane from '../scan/CameraPane';
 import ReaderStatus from '../scan/ReaderStatus';
 import ScanField from '../scan/ScanField';
+import FullCountWarning from '../warehouse/FullCountWarning';
 import QuickKeys from './QuickKeys';
 import SearchResults from './SearchResults';
 
@@ -79,6 +80,7 @@ const ItemFinder = ({ cart, children }) => {
           )}
         </View>
         <ReaderStatus />
+        <FullCountWarning />
       </View>
       {pane === 'camera' && <CameraPane onClose={() => setPane(null)} />}
       {searching && <SearchResults query={query} onPick={pick.run} onClear={() => setQuery('')} />}
