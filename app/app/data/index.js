@@ -14,7 +14,7 @@ import { openSync } from './sync/sync.js';
 const CODE_LETTERS = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 
 // From the device's own id, so that tills need no server to keep their receipt numbers apart.
-const tillCodeOf = (deviceId) =>
+export const tillCodeOf = (deviceId) =>
   sha256Hex(deviceId)
     .slice(0, 10)
     .replace(/../g, (byte) => CODE_LETTERS[parseInt(byte, 16) % CODE_LETTERS.length]);

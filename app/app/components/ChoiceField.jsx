@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { Pressable, Text, View } from 'react-native';
+import Dialog from './Dialog';
+import Icon from './Icon';
+import ListRow from './ListRow';
+
+/** One choice among too many for chips: the field shows it, and opens the list. */
+const ChoiceField = ({ label, options, value, onChange, className = '' }) => {
+  const [open, setOpen] = useState(false);
+  const chosen = options.find((option) => option.value === value);
+
+  const handleChoose = (option) => {
+    setOpen(false);
+    onChange(option.value);
+  };
+
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={`${label}, ${chosen?.label}`}
+        onPress={() => setOpen(true)}
+        className={`min-h-12 flex-row items-center rounded border border-edge pl-3 pr-1 active:bg-line ${className}`}
+      >
+        <Text numberOfLines={1} className="flex-1 text-base text-ink">
+          {chosen?.label}
+        </Text>
+        <Icon name="arrow-drop-down" tone="muted" />
+      </Pressable>
+      {open && (
+        <Dialog title={label} onClose={() => setOpen(false)}>
+          <View className="-mx-4">
+            {options.map((option) => (
+              <ListRow
+                key={String(option.value)}
+                title={option.label}
+                selected={option === chosen}
+                trailing={option === chosen && <Icon name="check" tone="brand" />}
+                onPress={() => handleChoose(option)}
+              />
+            ))}
+          </View>
+        </Dialog>
+      )}
+    </>
+  );
+};
+
+export default ChoiceField;

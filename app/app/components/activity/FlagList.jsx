@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native';
+import { useFormat } from '../../hooks/useFormat';
+import { useServerPages } from '../../hooks/useServerPages';
+import EmptyState from '../EmptyState';
+import Icon from '../Icon';
+import ListRow from '../ListRow';
+import LongList from '../LongList';
+import ServerNotice from './ServerNotice';
+
+const FlagList = ({ date, onClear }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const flags = useServerPages('/flags', 'flags', { date });
+
+  const renderFlag = ({ item: { code, entityType, number, saleId, at, details } }) => (
+    <ListRow
+      title={[t([`sync.kinds.${entityType}`, 'sync.kinds.other']), number].filter(Boolean).join(' ')}
+      subtitle={format.dateTime(at)}
+      trailing={saleId && <Icon name="chevron-right" tone="muted" />}
+      onPress={saleId ? () => navigation.navigate('SaleDetail', { saleId }) : undefined}
+    >
+      <Text className="text-base text-warn">
+        {t([`flags.${code}`, 'activity.otherFlag'], {
+          replace: { ...details, products: details.products?.join(', ') },
+        })}
+      </Text>
+    </ListRow>
+  );
+
+  return (
+    <LongList
+      data={flags.rows}
+      loading={flags.loading}
+      renderItem={renderFlag}
+      onEndReached={flags.loadMore}
+      ListHeaderComponent={<ServerNotice source={flags} offlineMessage={t('activity.flagsOffline')} />}
+      empty={
+        flags.online && !flags.error ? (
+          <EmptyState
+            icon="flag"
+            message={t('activity.noFlags')}
+            actionLabel={t('activity.clear')}
+            onAction={onClear}
+          />
+        ) : null
+      }
+    />
+  );
+};
+
+export default FlagList;

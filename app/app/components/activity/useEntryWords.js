@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { useErrorText } from '../../hooks/useErrorText';
+import { useFormat } from '../../hooks/useFormat';
+import { useNameOf } from '../../hooks/useNameOf';
+
+const SERVER = 'server';
+const DECIMAL = /^-?\d+(\.\d+)?$/;
+
+// The details that mean something to a manager, in the order shown. The rest are ids, for machines.
+const DETAILS = {
+  number: 'text',
+  saleNumber: 'text',
+  noteRef: 'text',
+  reference: 'text',
+  name: 'text',
+  qty: 'qty',
+  acceptedQty: 'qty',
+  rejectedQty: 'qty',
+  pickedQty: 'qty',
+  countedQty: 'qty',
+  total: 'money',
+  amount: 'money',
+  expectedCash: 'money',
+  countedCash: 'money',
+  difference: 'money',
+  lineCount: 'qty',
+  discrepancies: 'qty',
+  reason: 'text',
+  note: 'text',
+  error: 'error',
+  authorId: 'user',
+  approverId: 'user',
+};
+
+/** Puts an audit entry into words. Another system may have written it, so no detail is trusted to be well formed. */
+export const useEntryWords = () => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const nameOf = useNameOf();
+  const errorText = useErrorText();
+
+  const spell = {
+    text: (value) => value,
+    qty: (value) => DECIMAL.test(value) && format.qty(value),
+    money: (value) => DECIMAL.test(value) && format.money(value),
+    user: nameOf,
+    error: (code) => errorText({ code }),
+  };
+
+  return {
+    what: ({ action }) => t([`audit.${action.replace('.', '_')}`, 'activity.otherAction']),
+    who: ({ userId, userName }) => (userId === SERVER ? t('activity.server') : (userName ?? nameOf(userId))),
+    facts: (details) =>
+      Object.entries(DETAILS)
+        .filter(([key]) => ['string', 'number'].includes(typeof details?.[key]))
+        .map(([key, kind]) => ({
+          key,
+          label: t(`activity.details.${key}`),
+          value: spell[kind](String(details[key])),
+        }))
+        .filter(({ value }) => value),
+  };
+};

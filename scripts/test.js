@@ -1,0 +1,94 @@
+// `npm test`, or with the argument "acceptance" only the specification's checks.
+import { existsSync, readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
+import { join } from 'node:path';
+import { APP, findChromium, ROOT, runExpo, runNode, runTool } from './commands.js';
+import { installDebianPackages, installPackages } from './install.js';
+
+const NODE_TEST_FOLDERS = ['rules', 'server', 'app/app', 'testing', 'simulation', 'bench'];
+const CORES = availableParallelism();
+
+const nodeTests = NODE_TEST_FOLDERS.filter((folder) => existsSync(join(ROOT, folder))).flatMap((folder) =>
+  readdirSync(join(ROOT, folder), { recursive: true })
+    .filter((name) => name.endsWith('.test.js'))
+    .map((name) => join(folder, name)),
+);
+const needsTryton = (file) => file.endsWith('.tryton.test.js');
+const onPostgres = (file) => file.startsWith('server') && (!needsTryton(file) || file.includes('contract'));
+const nodeTest = (files) => ['--test', '--test-reporter=spec', `--test-concurrency=${CORES}`, ...files];
+
+const buildWeb = () => runNode(['scripts/build.js']);
+const playwright = (args, options) => runTool('@playwright/test/cli.js', ['test', ...args], options);
+
+const failures = [];
+
+/** Runs a step, and prints its outcome with the counts that its tool reported. */
+const step = async (name, work) => {
+  const started = Date.now();
+  const took = () => `${Math.round((Date.now() - started) / 1000)} s`;
+  try {
+    const counts = (await work())?.match(/^(ℹ (pass|skipped) [1-9].*| +\d+ (passed|skipped).*)$/gm) ?? [];
+    console.log(
+      `ok    ${name} (${took()}) ${counts.map((line) => line.replace(/^ℹ|\s+/g, ' ').trim()).join(', ')}`,
+    );
+  } catch (error) {
+    failures.push(name);
+    console.log(`${error.message}\nFAIL  ${name} (${took()})`);
+  }
+};
+
+const testAcceptance = async () => {
+  await installDebianPackages(findChromium() ? [] : ['chromium']);
+  await buildWeb();
+  await playwright(['e2e/acceptance'], { show: true });
+};
+
+// Tools that use one core run side by side. The test runners fill every core, so they take turns.
+const testEverything = async () => {
+  await installDebianPackages([
+    ...(findChromium() ? [] : ['chromium']),
+    ...(existsSync('/usr/lib/postgresql') ? [] : ['postgresql']),
+  ]);
+  await Promise.all([
+    step('Tryton test company', () => runNode(['testing/prepareTryton.js'])),
+    (async () => {
+      await step('Lint', () => runTool('eslint/bin/eslint.js', ['--max-warnings', '0', '.']));
+      await step('Format', () => runTool('prettier/bin/prettier.cjs', ['--check', '.']));
+      await step('Native permissions', () => runNode(['scripts/checkNativeConfig.js']));
+    })(),
+    // NativeWind keeps its output in one folder, so two exports must not overlap.
+    (async () => {
+      await step('Web build', buildWeb);
+      await step('Android and iOS bundles', () =>
+        runExpo([
+          'export',
+          '-p',
+          'android',
+          '-p',
+          'ios',
+          '--no-bytecode',
+          '--no-minify',
+          '--output-dir',
+          '.cache/native',
+        ]),
+      );
+    })(),
+  ]);
+  await step('Rules, device data and server', () => runNode(nodeTest(nodeTests)));
+  await step('Server on PostgreSQL', () =>
+    runNode(['testing/withPostgres.js', process.execPath, ...nodeTest(nodeTests.filter(onPostgres))]),
+  );
+  await step('Screens on Android and iOS', () =>
+    runTool('jest/bin/jest.js', [`--maxWorkers=${Math.min(CORES, 4)}`], { cwd: APP }),
+  );
+  await step('Browser', () => playwright([]));
+  if (failures.length > 0) throw new Error(`\nFailed: ${failures.join(', ')}`);
+};
+
+try {
+  await installPackages();
+  await (process.argv[2] === 'acceptance' ? testAcceptance() : testEverything());
+} catch (error) {
+  console.error(error.message);
+  process.exitCode = 1;
+}
