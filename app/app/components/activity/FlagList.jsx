@@ -23,9 +23,7 @@ const FlagList = ({ date, onClear }) => {
       onPress={saleId ? () => navigation.navigate('SaleDetail', { saleId }) : undefined}
     >
       <Text className="text-base text-warn">
-        {t([`flags.${code}`, 'activity.otherFlag'], {
-          replace: { ...details, products: details.products?.join(', ') },
-        })}
+        {t([`flags.${code}`, 'activity.otherFlag'], { replace: details })}
       </Text>
     </ListRow>
   );

@@ -19,13 +19,16 @@ const DETAILS = {
   pickedQty: 'qty',
   countedQty: 'qty',
   total: 'money',
+  method: 'tender',
   amount: 'money',
+  value: 'discount',
+  percent: 'percent',
   expectedCash: 'money',
   countedCash: 'money',
   difference: 'money',
   lineCount: 'qty',
   discrepancies: 'qty',
-  reason: 'text',
+  reason: 'reason',
   note: 'text',
   error: 'error',
   authorId: 'user',
@@ -43,6 +46,11 @@ export const useEntryWords = () => {
     text: (value) => value,
     qty: (value) => DECIMAL.test(value) && format.qty(value),
     money: (value) => DECIMAL.test(value) && format.money(value),
+    percent: (value) => DECIMAL.test(value) && format.percent(value),
+    discount: (value, { kind }) => (kind === 'percent' ? spell.percent(value) : spell.money(value)),
+    tender: (method) => t(`till.payment.tenders.${method}`, ''),
+    // Receiving gives a code; anywhere else it is what a person typed.
+    reason: (value, { noteRef }) => (noteRef ? t(`warehouse.receiving.reasons.${value}`, '') : value),
     user: nameOf,
     error: (code) => errorText({ code }),
   };
@@ -56,7 +64,7 @@ export const useEntryWords = () => {
         .map(([key, kind]) => ({
           key,
           label: t(`activity.details.${key}`),
-          value: spell[kind](String(details[key])),
+          value: spell[kind](String(details[key]), details),
         }))
         .filter(({ value }) => value),
   };

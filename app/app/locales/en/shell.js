@@ -220,6 +220,9 @@ export default {
       error: 'Error',
       authorId: 'Made by',
       approverId: 'Approved by',
+      method: 'Tender',
+      value: 'Discount',
+      percent: 'Rate',
     },
   },
 };

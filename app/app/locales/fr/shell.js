@@ -224,6 +224,9 @@ export default {
       error: 'Erreur',
       authorId: 'Saisi par',
       approverId: 'Autorisé par',
+      method: 'Règlement',
+      value: 'Remise',
+      percent: 'Taux',
     },
   },
 };
