@@ -1,4 +1,5 @@
 import { toPlain } from '../decimal.js';
+import { LIMITS } from '../limits.js';
 import {
   addUp,
   atLeastZero,
@@ -6,6 +7,7 @@ import {
   exactGross,
   HUNDRED,
   minorUnit,
+  ONE,
   spell,
   toExact,
   toMillionths,
@@ -45,8 +47,17 @@ const both = (a, b) => ({ over: a.over * b.over, under: a.under * b.under });
 
 const isDeeperThan = ({ over, under }, percent) => over * HUNDRED < under * (HUNDRED - toMillionths(percent));
 
-// Rounded up, so that a discount is always within the percentage shown for it.
-const percentOff = ({ over, under }) => toPlain(spell(10_000n - (over * 10_000n) / under, 2));
+const depthOf = ({ over, under }) => HUNDRED - (over * HUNDRED) / under;
+
+// The roundest percentage that the amounts allow, so 25% off 10.02 reads 25 and not 25.05. Never below `judged`.
+const percentOff = ({ shown, judged }) => {
+  const [depth, least] = [depthOf(shown), depthOf(judged)];
+  const hundredth = ONE / 100n;
+  const percent = [ONE, ONE / 10n]
+    .map((step) => divideRounded(depth, step) * step)
+    .find((near) => near >= least && near - depth <= depth - least);
+  return toPlain(spell(percent ?? ((depth + hundredth - 1n) / hundredth) * hundredth, LIMITS.decimalPlaces));
+};
 
 // A percentage gains up to half a minor unit when it becomes an amount. `judged` leaves that half out.
 const measure = (base, amount, minor) => {
@@ -98,17 +109,17 @@ export const discountToApprove = (sale, limit, approved) => {
   if (!measured.needsApproval || isCovered(measured, sale, approved)) return null;
 
   const { minor, cart, overLimit } = measured;
-  const termsOf = ({ exact, shown }) => ({
-    amount: minor.spell(minor.round(exact)),
-    percent: percentOff(shown),
+  const termsOf = (discount) => ({
+    amount: minor.spell(minor.round(discount.exact)),
+    percent: percentOff(discount),
   });
   const deepest = overLimit
-    .map(({ shown }) => both(shown, cart.shown))
-    .reduce((a, b) => (b.over * a.under < a.over * b.under ? b : a), cart.shown);
+    .map(({ shown, judged }) => ({ shown: both(shown, cart.shown), judged: both(judged, cart.judged) }))
+    .reduce((a, b) => (depthOf(b.shown) > depthOf(a.shown) ? b : a), cart);
   return {
     action: 'discount',
     entityId: sale.id,
-    ...termsOf({ exact: cart.exact + addUp(overLimit.map(({ exact }) => exact)), shown: deepest }),
+    ...termsOf({ ...deepest, exact: cart.exact + addUp(overLimit.map(({ exact }) => exact)) }),
     cart: termsOf(cart),
     lines: overLimit.map((entry) => ({ key: entry.key, productId: entry.line.productId, ...termsOf(entry) })),
   };

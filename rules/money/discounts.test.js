@@ -35,6 +35,11 @@ test('line and cart discounts count together', () => {
   assert.equal(discountToApprove(sale([line('a', '100.00', '15.00')], '12.75')).percent, '27.75');
 });
 
+test('the manager is shown the percentage that was meant', () => {
+  assert.equal(discountToApprove(sale([line('a', '10.02')], '2.51')).percent, '25');
+  assert.equal(discountToApprove(sale([line('a', '0.20', '0.20')])).percent, '100');
+});
+
 test('the limit is the store’s', () => {
   const discounted = sale([line('a', '100.00')], '25.00');
   assert.equal(discountToApprove(discounted, '30'), null);

@@ -13,10 +13,10 @@ import StandaloneSlip from '../components/till/StandaloneSlip';
 import TakenTenders from '../components/till/TakenTenders';
 import TenderButtons from '../components/till/TenderButtons';
 import TypedAmount from '../components/till/TypedAmount';
-import { useTapGuard } from '../components/till/useTapGuard';
 import { useAction } from '../hooks/useAction';
 import { useFormat } from '../hooks/useFormat';
 import { useSession } from '../hooks/useSession';
+import { useTapGuard } from '../hooks/useTapGuard';
 import { useWide } from '../hooks/useWide';
 import VoucherEntry from './VoucherEntry';
 

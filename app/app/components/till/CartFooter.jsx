@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useAction } from '../../hooks/useAction';
@@ -9,6 +9,9 @@ import DiscountApproval from '../../modals/DiscountApproval';
 import ActionButton from '../ActionButton';
 import Notice from '../Notice';
 import CartTotals from './CartTotals';
+
+// Past this, a second button takes a row that the cart needs. The payment sheet has the same key.
+const LARGE_TEXT = 1.3;
 
 const selectStatus = ({ cart, settlement, toApprove, isUnsaved }) => ({
   isEmpty: cart.lines.length === 0,
@@ -21,6 +24,7 @@ const CartFooter = ({ cart, onPay, onPaid, onDiscount }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { isEmpty, isPending, percentToApprove, isUnsaved } = useStore(cart.state, useShallow(selectStatus));
+  const { fontScale } = useWindowDimensions();
   const [subject, setSubject] = useState(null);
 
   const pay = useAction(async (exactCash) => {
@@ -48,13 +52,15 @@ const CartFooter = ({ cart, onPay, onPaid, onDiscount }) => {
       )}
       <CartTotals cart={cart} onDiscount={onDiscount} />
       <View className="flex-row flex-wrap gap-2">
-        <ActionButton
-          variant="secondary"
-          className="max-w-full grow"
-          label={t('till.exactCash')}
-          disabled={isEmpty || isPending}
-          onPress={() => pay.run(true)}
-        />
+        {fontScale <= LARGE_TEXT && (
+          <ActionButton
+            variant="secondary"
+            className="max-w-full grow"
+            label={t('till.exactCash')}
+            disabled={isEmpty || isPending}
+            onPress={() => pay.run(true)}
+          />
+        )}
         <ActionButton
           large
           className="min-w-36 max-w-full grow-[3]"

@@ -1,12 +1,13 @@
 import { useCallback, useLayoutEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 import EmptyState from '../EmptyState';
 import LongList from '../LongList';
 import CartRow from './CartRow';
 
 /** Newest first, so the last line scanned is in view without a scroll however long the cart is. */
-const CartLines = ({ cart }) => {
+const CartLines = ({ cart, onCamera }) => {
   const { t } = useTranslation();
   const list = useRef(null);
   const lines = useStore(cart.state, (state) => state.cart.lines);
@@ -21,7 +22,21 @@ const CartLines = ({ cart }) => {
   }, [cart, newest]);
 
   if (lines.length === 0) {
-    return <EmptyState icon="qr-code-scanner" message={t('till.empty')} />;
+    return (
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        className="flex-1"
+        contentContainerClassName="grow"
+      >
+        <EmptyState
+          icon="qr-code-scanner"
+          message={t('till.empty')}
+          actionLabel={t('till.useCamera')}
+          onAction={onCamera}
+        />
+      </ScrollView>
+    );
   }
   return <LongList ref={list} data={newestFirst} renderItem={renderLine} drawDistance={64} />;
 };

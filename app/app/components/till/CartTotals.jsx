@@ -36,6 +36,9 @@ const CartTotals = ({ cart, onDiscount }) => {
       {!isZero(settlement.tendered) && (
         <FigureRow label={t('till.payment.paid')} value={format.money(settlement.tendered)} />
       )}
+      {settlement.cashDue !== settlement.remaining && (
+        <FigureRow label={t('till.inCash')} value={format.money(settlement.cashDue)} />
+      )}
       <View className="flex-row flex-wrap items-center gap-x-2">
         <View>
           <Text className="text-row font-bold text-ink">{t('till.total')}</Text>
@@ -54,6 +57,7 @@ const CartTotals = ({ cart, onDiscount }) => {
         <Text
           testID="cart-total"
           aria-live="polite"
+          maxFontSizeMultiplier={1.3}
           className="shrink grow text-right text-total font-bold tabular-nums text-ink md:text-hero"
         >
           {format.money(priced.total)}

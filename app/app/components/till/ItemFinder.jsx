@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
+import { Decimal } from '../../../../rules/index.js';
+import { scanFeedback } from '../../devices/scanFeedback';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
 import { useProductScan } from '../../hooks/useProductScan';
-import { useWide } from '../../hooks/useWide';
 import Confirm from '../../modals/Confirm';
 import NumberEntry from '../../modals/NumberEntry';
 import IconButton from '../IconButton';
@@ -17,31 +18,38 @@ import QuickKeys from './QuickKeys';
 import SearchResults from './SearchResults';
 
 /** Every way to get an item into the cart. On a phone, `children` is the cart, which a search covers. */
-const ItemFinder = ({ cart, children }) => {
+const ItemFinder = ({ cart, wide, pane, onPane, children }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const wide = useWide();
   const field = useRef(null);
   const [query, setQuery] = useState('');
-  const [pane, setPane] = useState(null);
   const [question, setQuestion] = useState(null);
 
-  const sell = async ({ product, qty, price, stockQty, lot, expiry }) => {
-    await cart.add({ product, qty, unitPrice: price, stockQty, lot, expiry });
+  // Scans that are already queued wait for the answer, so none replaces the question.
+  const ask = async (about, hit) => {
+    const answer = await new Promise((resolve) => setQuestion({ about, hit, resolve }));
     setQuestion(null);
-    setQuery('');
-    setPane((open) => (open === 'keys' ? null : open));
+    return answer;
   };
 
-  const handleProduct = (hit) => {
-    if (hit.expired) return setQuestion({ about: 'expiry', hit });
-    if (hit.product.unit === 'kg' && !hit.measured) return setQuestion({ about: 'weight', hit });
-    return sell(hit);
+  const sell = async (hit) => {
+    const { product, price, stockQty, lot, expiry } = hit;
+    if (hit.expired) scanFeedback('refused');
+    if (hit.expired && !(await ask('expiry', hit))) return false;
+    const needsWeight = product.active && product.unit === 'kg' && !hit.measured;
+    const qty = needsWeight ? await ask('weight', hit) : hit.qty;
+    if (qty === null) return false;
+    await cart.add({ product, qty, unitPrice: price, stockQty, lot, expiry });
+    setQuery('');
+    return true;
   };
 
   const outcome = useProductScan({
-    onProduct: handleProduct,
+    onProduct: (hit) => {
+      if (pane === 'keys') onPane(null);
+      return sell(hit);
+    },
     onSearch: (text) => {
       setQuery(text);
       field.current?.focus();
@@ -55,15 +63,15 @@ const ItemFinder = ({ cart, children }) => {
 
   const pick = useAction((product) => {
     Keyboard.dismiss();
-    return handleProduct({ product });
+    return sell({ product });
   });
 
-  const toggle = (name) => setPane((open) => (open === name ? null : name));
+  const toggle = (name) => onPane(pane === name ? null : name);
   const searching = query.trim() !== '';
   const showsKeys = !searching && (wide || pane === 'keys');
 
   return (
-    <View className={`flex-1 ${wide ? 'bg-ground' : ''}`}>
+    <View className={`flex-1 overflow-hidden ${wide ? 'bg-ground' : ''}`}>
       <View className="gap-2 px-4 py-2">
         <View className="flex-row items-center gap-2">
           <View className="flex-1">
@@ -82,7 +90,7 @@ const ItemFinder = ({ cart, children }) => {
         <ReaderStatus />
         <FullCountWarning />
       </View>
-      {pane === 'camera' && <CameraPane onClose={() => setPane(null)} />}
+      {pane === 'camera' && <CameraPane onClose={() => onPane(null)} />}
       {searching && <SearchResults query={query} onPick={pick.run} onClear={() => setQuery('')} />}
       {showsKeys && <QuickKeys onPick={pick.run} />}
       {!searching && !showsKeys && children}
@@ -94,8 +102,9 @@ const ItemFinder = ({ cart, children }) => {
           places={3}
           unit={t('till.kg')}
           confirmLabel={t('till.add')}
-          onSubmit={(qty) => sell({ ...question.hit, qty })}
-          onCancel={() => setQuestion(null)}
+          validate={(qty) => (new Decimal(qty).gt(0) ? null : t('errors.quantity_empty'))}
+          onSubmit={question.resolve}
+          onCancel={() => question.resolve(null)}
         />
       )}
       {question?.about === 'expiry' && (
@@ -108,8 +117,8 @@ const ItemFinder = ({ cart, children }) => {
           })}
           confirmLabel={t('till.expired.sell')}
           cancelLabel={t('till.expired.refuse')}
-          onConfirm={() => handleProduct({ ...question.hit, expired: false })}
-          onCancel={() => setQuestion(null)}
+          onConfirm={() => question.resolve(true)}
+          onCancel={() => question.resolve(false)}
         />
       )}
     </View>

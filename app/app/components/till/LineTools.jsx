@@ -6,11 +6,11 @@ import { useShallow } from 'zustand/react/shallow';
 import { isPriceLabel } from '../../data/till/lines.js';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
+import { useTapGuard } from '../../hooks/useTapGuard';
 import DiscountEntry from '../../modals/DiscountEntry';
 import NumberEntry from '../../modals/NumberEntry';
 import IconButton from '../IconButton';
 import { toast } from '../toast';
-import { useTapGuard } from './useTapGuard';
 
 const markedLine = ({ cart, markedId }) => cart.lines.findLast(({ id }) => id === markedId);
 
@@ -56,7 +56,7 @@ const LineTools = ({ cart }) => {
         role="toolbar"
         aria-label={t('till.markedLine')}
         style={guard}
-        className="flex-row flex-wrap items-center gap-1 bg-brand-soft px-4 py-1"
+        className="-mx-4 -mt-3 flex-row flex-wrap items-center gap-1 bg-brand-soft px-4 py-1"
       >
         <IconButton
           icon="remove"

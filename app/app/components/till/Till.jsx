@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { SCREENS } from '../../data/scanning/scanStream.js';
 import { hasTenders } from '../../data/till/figures.js';
 import { scanStream } from '../../devices/scanStream';
+import { useSoftKeyboard } from '../../hooks/useSoftKeyboard';
 import { useWide } from '../../hooks/useWide';
 import CartMenu from '../../modals/CartMenu';
 import DiscountEntry from '../../modals/DiscountEntry';
@@ -18,10 +19,16 @@ import ItemFinder from './ItemFinder';
 import LineTools from './LineTools';
 import ParkedButton from './ParkedButton';
 
+const SIDEWAYS_FROM = 600;
+
 // Nothing here reads the cart's state, so a scan redraws only the small parts that do.
 const Till = ({ cart }) => {
   const { t } = useTranslation();
-  const wide = useWide();
+  const { width, height } = useWindowDimensions();
+  // A phone on its side has no height for a cart under the search.
+  const wide = useWide() || (width > height && width >= SIDEWAYS_FROM);
+  const typing = useSoftKeyboard();
+  const [pane, setPane] = useState(null);
   const [dialog, setDialog] = useState(() => (hasTenders(cart.state.getState().cart) ? 'payment' : null));
   const [sale, setSale] = useState(null);
 
@@ -41,33 +48,30 @@ const Till = ({ cart }) => {
       <IconButton icon="more-vert" label={t('till.menu')} onPress={() => setDialog('menu')} />
     </>
   );
-  const lines = <CartLines cart={cart} />;
-  const tools = <LineTools cart={cart} />;
+  const lines = <CartLines cart={cart} onCamera={pane === 'camera' ? undefined : () => setPane('camera')} />;
+  // On a phone, the keyboard would otherwise leave no room for what a search finds.
   const footer = (
-    <CartFooter
-      cart={cart}
-      onPay={() => setDialog('payment')}
-      onPaid={handlePaid}
-      onDiscount={() => setDialog('discount')}
-    />
+    <View className={typing && !wide ? 'hidden' : 'gap-2'}>
+      <LineTools cart={cart} />
+      <CartFooter
+        cart={cart}
+        onPay={() => setDialog('payment')}
+        onPaid={handlePaid}
+        onDiscount={() => setDialog('discount')}
+      />
+    </View>
   );
 
   return (
     <Screen wide title={t('till.title')} actions={actions} footer={wide ? null : footer}>
       <View className="flex-1 flex-row">
-        <ItemFinder cart={cart}>
-          {wide ? null : (
-            <>
-              {lines}
-              {tools}
-            </>
-          )}
+        <ItemFinder cart={cart} wide={wide} pane={pane} onPane={setPane}>
+          {wide ? null : lines}
         </ItemFinder>
         {wide && (
-          <View className="w-[44%] max-w-xl border-l border-line">
+          <View className="w-[44%] min-w-[340px] max-w-xl border-l border-line">
             {lines}
-            {tools}
-            <View className="gap-2 border-t border-line px-4 py-3">{footer}</View>
+            <View className="border-t border-line px-4 py-3">{footer}</View>
           </View>
         )}
       </View>

@@ -4,6 +4,8 @@ export default {
     menu: 'Cart and till',
     history: 'Sales history',
     empty: 'Scan an item, search for it or use a quick key.',
+    useCamera: 'Use the camera',
+    inCash: 'In cash, rounded',
     quickKeys: 'Quick keys',
     noQuickKeys: 'Goods that the catalog marks as quick keys appear here.',
     backToCart: 'Back to the cart',

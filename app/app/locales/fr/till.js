@@ -4,6 +4,8 @@ export default {
     menu: 'Panier et caisse',
     history: 'Historique des ventes',
     empty: 'Scannez un article, recherchez-le ou utilisez une touche rapide.',
+    useCamera: 'Utiliser la caméra',
+    inCash: 'En espèces, arrondi',
     quickKeys: 'Touches rapides',
     noQuickKeys: 'Les articles marqués « touche rapide » dans le catalogue s’affichent ici.',
     backToCart: 'Retour au panier',
