@@ -32,8 +32,9 @@ const readShipment = (rpc, kind, id) =>
   readOne(rpc, kind.model, id, ['reference', 'moves', ...kind.header, ...kind.dates, ...kind.fields]);
 
 const shareOut = async (rpc, posting, order) => {
-  // In transit, what is ordered is the move that arrives; in draft there is only that one.
-  const moves = await readMoves(rpc, [['id', 'in', order.outgoing_moves]]);
+  // An internal shipment that goes through transit has its outgoing moves only once it waits.
+  const ids = order.outgoing_moves.length > 0 ? order.outgoing_moves : order.moves;
+  const moves = await readMoves(rpc, [['id', 'in', ids]]);
   const { shares, surplus } = allocate(moves, goodsOf(posting, -1));
   if (surplus.length > 0) throw refused(`"${order.rec_name}" now asks for less in Tryton than was picked.`);
   return shares;

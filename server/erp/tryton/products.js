@@ -44,7 +44,7 @@ const toProduct = (row, taxes) => {
     name: template.name,
     netPrice: template.list_price ?? '0',
     taxRate: rate ?? '0',
-    active: row.active && template.salable && template.list_price !== null && rate !== null,
+    active: Boolean(row.active && template.salable) && template.list_price !== null && rate !== null,
     ...(template['default_uom.'].symbol === 'kg' && { unit: 'kg' }),
   };
 };

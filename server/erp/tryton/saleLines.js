@@ -36,8 +36,11 @@ export const saleLines = async (rpc, { kind, store, document }, { customer, curr
   const taxes = await readTaxes(rpc);
   const warehouse = await readWarehouse(rpc, store);
   const ids = items.map(({ productId }) => findTrytonId('product', productId)).filter(Boolean);
-  const fields = ['type', 'default_uom', 'account_category'];
+  const fields = ['rec_name', 'salable', 'type', 'default_uom', 'account_category'];
   const products = await rpc.find('product.product', [['id', 'in', ids]], fields, WITH_INACTIVE);
+  // Tryton would refuse this too, without saying which product it means.
+  const retired = products.find(({ salable }) => !salable);
+  if (retired) throw refused(`"${retired.rec_name}" is not salable in Tryton.`);
   const unclaimed = groupBy(document.movements, ({ productId }) => productId);
 
   return items.map(({ productId, lines, rate, net }) => {

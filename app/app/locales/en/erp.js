@@ -26,6 +26,7 @@ export default {
     },
   },
   errors: {
+    erp_unavailable: 'The ERP can’t be reached. Try again in a moment.',
     erp_locked: 'The ERP locked this account after too many tries. Wait five minutes.',
     erp_no_access: 'This account has no role or no store. Ask whoever manages the ERP.',
     erp_refused: 'The ERP refused this. Ask whoever manages it.',

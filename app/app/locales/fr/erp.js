@@ -26,6 +26,7 @@ export default {
     },
   },
   errors: {
+    erp_unavailable: 'L’ERP est injoignable. Réessayez dans un instant.',
     erp_locked: 'L’ERP a bloqué ce compte après trop d’essais. Patientez cinq minutes.',
     erp_no_access: 'Ce compte n’a aucun rôle ou aucun magasin. Voyez avec l’administrateur de l’ERP.',
     erp_refused: 'L’ERP a refusé cette opération. Voyez avec son administrateur.',

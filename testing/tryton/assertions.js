@@ -1,0 +1,13 @@
+import assert from 'node:assert/strict';
+
+/** Runs an exchange, after which nothing may wait and Tryton's stock and sales must be ours exactly. */
+export const assertSettled = async (erp, shop) => {
+  const stock = await shop.stock();
+  await erp.exchange();
+  const { pending, failures, problem } = await shop.erp();
+  assert.deepEqual({ pending, failures, problem }, { pending: 0, failures: [], problem: null });
+  assert.deepEqual(await shop.stock(), stock);
+  assert.deepEqual(await erp.books.stock(), stock);
+  const sorted = ({ totals, ...tenders }) => ({ totals: totals.sort(), ...tenders });
+  assert.deepEqual(sorted(await erp.books.takings()), sorted(await shop.takings()));
+};
