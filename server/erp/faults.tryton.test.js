@@ -132,6 +132,14 @@ test('with Tryton stopped, tills sell and sync, and it hears of it after a resta
   await assertSettled(erp, shop);
 });
 
+test('a Tryton that never answers holds up neither a sign-in nor a stop', async () => {
+  proxy.intercept = () => new Promise(() => {});
+  const round = erp.server.services.jobs.run('erp');
+  await assert.rejects(erp.server.signIn('cashier', { password: PASSWORD }), { code: 'erp_unavailable' });
+  await erp.server.restart();
+  await round;
+});
+
 test('a server that lost its data finds its replays in Tryton, and posts none again', async (t) => {
   const restored = await startAnother(t);
   const exchange = () => restored.services.jobs.run('erp');

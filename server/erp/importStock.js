@@ -2,6 +2,7 @@ import { toMilli } from '../../rules/index.js';
 import { selectByKeys } from '../db/bulk.js';
 import { getSetting, saveSetting } from '../db/settings.js';
 import { openLevels } from '../stock/levels.js';
+import { pendingNotBehind } from './postings.js';
 
 const CURSOR = 'erp.stock';
 
@@ -45,11 +46,7 @@ const heldAt = async (db, storeId, locationId) => {
 
 export const importStock = async ({ services: { db }, connector, change }, stores) => {
   // The ERP may or may not hold a replay, so its levels say nothing until those have been looked for.
-  const replay = db
-    .selectFrom('erp_postings')
-    .select('seq')
-    .where('state', '=', 'pending')
-    .where('replay', '=', 1);
+  const replay = pendingNotBehind(db, ['failed']).where('replay', '=', 1);
   if (await replay.limit(1).executeTakeFirst()) return;
 
   const justPosted = await db

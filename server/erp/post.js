@@ -1,32 +1,19 @@
 import { LIMITS, Refusal } from '../../rules/index.js';
 import { getStore } from '../stores/stores.js';
-import { auditPosting, noteGoodsPosted, UNFINISHED, updatePosting, withoutRound } from './postings.js';
+import {
+  auditPosting,
+  noteGoodsPosted,
+  pendingNotBehind,
+  UNFINISHED,
+  updatePosting,
+  withoutRound,
+} from './postings.js';
 
 // A long queue must not keep prices and disabled users waiting.
 const POSTING_TURN_MS = 30_000;
 
-// A refusal holds back only what follows about the same sale, delivery or order.
 const nextPosting = (db) =>
-  db
-    .selectFrom('erp_postings as posting')
-    .selectAll()
-    .where('state', '=', 'pending')
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('erp_postings as earlier')
-            .select('earlier.seq')
-            .whereRef('earlier.store_id', '=', 'posting.store_id')
-            .whereRef('earlier.subject_id', '=', 'posting.subject_id')
-            .whereRef('earlier.seq', '<', 'posting.seq')
-            .where('earlier.state', 'in', UNFINISHED),
-        ),
-      ),
-    )
-    .orderBy('queued_at')
-    .orderBy('seq')
-    .limit(1)
-    .executeTakeFirst();
+  pendingNotBehind(db, UNFINISHED).orderBy('queued_at').orderBy('seq').limit(1).executeTakeFirst();
 
 const post = async ({ services, connector, assertHeld, change }, row) => {
   const document = JSON.parse(row.document);

@@ -28,3 +28,22 @@ export const auditPosting = (write, row, action, { userId, deviceId, ...details 
     entityId: row.subject_id,
     details: { reference: row.reference, ...details },
   });
+
+/** Pending postings that follow none in `states` about the same sale, delivery or order. */
+export const pendingNotBehind = (db, states) =>
+  db
+    .selectFrom('erp_postings as posting')
+    .selectAll()
+    .where('state', '=', 'pending')
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('erp_postings as earlier')
+            .select('earlier.seq')
+            .whereRef('earlier.store_id', '=', 'posting.store_id')
+            .whereRef('earlier.subject_id', '=', 'posting.subject_id')
+            .whereRef('earlier.seq', '<', 'posting.seq')
+            .where('earlier.state', 'in', states),
+        ),
+      ),
+    );

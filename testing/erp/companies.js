@@ -86,7 +86,16 @@ export const startWithTryton = async ({ through = (url) => url, ...options } = {
   const tryton = await startTryton();
   const config = { ...tryton.settings, erpUrl: await through(tryton.url) };
   const server = await startServer({ demo: false, jobs: false, listen: false, config, ...options });
-  const exchange = () => server.services.jobs.run('erp');
+  const countPending = async () =>
+    (await server.db.selectFrom('erp_postings').select('seq').where('state', '=', 'pending').execute())
+      .length;
+  // On a busy machine one round's turn may end before the queue does.
+  const exchange = async () => {
+    const before = await countPending();
+    await server.services.jobs.run('erp');
+    const left = await countPending();
+    if (left > 0 && left < before) await exchange();
+  };
   const edit = async (model, domain, values) => {
     const ids = await tryton.admin.search(model, domain, { active_test: false });
     await tryton.admin.run(model, 'write', ids, values);

@@ -38,7 +38,7 @@ export const connectTryton = (settings) => {
   return {
     name: 'Tryton',
     authenticate: async ({ username, password }) => {
-      const options = { deadline: AbortSignal.timeout(SIGN_IN_TIMEOUT_MS) };
+      const options = { deadline: Date.now() + SIGN_IN_TIMEOUT_MS };
       const id = await rpc.checkPassword(username, password, options);
       const [user] = id ? await readUsers(rpc, [['id', '=', id]], options) : [];
       return user ?? null;

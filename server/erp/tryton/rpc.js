@@ -38,13 +38,19 @@ export const createRpc = ({ url, username, password, signal }) => {
   let session;
   let clockAheadMs = 0;
 
-  const send = async (method, params, { as, deadline = AbortSignal.timeout(CALL_TIMEOUT_MS) } = {}) => {
+  const send = async (method, params, { as, deadline = Date.now() + CALL_TIMEOUT_MS } = {}) => {
+    // AbortSignal.any would leave a trace of every call on the server's own signal, which lives for months.
+    const request = new AbortController();
+    const giveUp = () => request.abort(new Error('no answer in time'));
+    const timer = setTimeout(giveUp, Math.max(0, deadline - Date.now()));
+    signal?.addEventListener('abort', giveUp);
     try {
+      signal?.throwIfAborted();
       const response = await fetch(endpoint, {
         method: 'POST',
         headers: { 'Content-Type': 'application/json', ...(as && { Authorization: as.header }) },
         body: JSON.stringify({ id: 1, method, params }),
-        signal: AbortSignal.any([deadline, signal].filter(Boolean)),
+        signal: request.signal,
       });
       const text = await response.text();
       if (response.status === 401 || response.status === 429) return { status: response.status };
@@ -53,6 +59,9 @@ export const createRpc = ({ url, username, password, signal }) => {
       return JSON.parse(text, revive);
     } catch (error) {
       throw unavailable(error.cause?.code ?? error.message);
+    } finally {
+      clearTimeout(timer);
+      signal?.removeEventListener('abort', giveUp);
     }
   };
 
@@ -69,7 +78,7 @@ export const createRpc = ({ url, username, password, signal }) => {
 
   const openSession = async (options) => {
     const as = await logIn(username, password, options).catch((error) => {
-      throw unavailable(error.message);
+      throw error.code === 'erp_locked' ? unavailable('it locked the service account') : error;
     });
     if (!as) throw unavailable('it refuses the service account');
     const { result } = await send('model.res.user.get_preferences', [true, {}], { ...options, as });
