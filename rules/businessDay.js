@@ -2,10 +2,21 @@ import { tzOffset } from '@date-fns/tz/tzOffset';
 
 const MINUTE_MS = 60_000;
 
+// Asking Intl is slow, and a batch asks about the same minute many times in a row.
+let lastAsked = {};
+
+const offsetMinutes = (timeZone, date) => {
+  const minute = Math.floor(date.getTime() / MINUTE_MS);
+  if (lastAsked.minute !== minute || lastAsked.timeZone !== timeZone) {
+    lastAsked = { minute, timeZone, offset: tzOffset(timeZone, date) };
+  }
+  return lastAsked.offset;
+};
+
 // The UTC fields of the returned date read as the store's wall clock.
 const wallClock = (store, instant, shiftMinutes = 0) => {
   const date = new Date(instant);
-  return new Date(date.getTime() + (tzOffset(store.timeZone, date) + shiftMinutes) * MINUTE_MS);
+  return new Date(date.getTime() + (offsetMinutes(store.timeZone, date) + shiftMinutes) * MINUTE_MS);
 };
 
 /** The store's wall clock at an instant, as `{ date: '2026-07-14', time: '23:50', hour: 23 }`. */

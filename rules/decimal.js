@@ -17,16 +17,33 @@ export const minorPlaces = (currency) => MINOR_PLACES.get(currency) ?? 2;
 
 export const sum = (values) => values.reduce((total, value) => total.plus(value), new Decimal(0));
 
+// Most figures arrive spelled already, and a batch of sales holds many thousands: those skip the arithmetic.
+const SPELLED = /^(?!-0(?:\.0+)?$)-?(?:0|[1-9]\d*)(?:\.\d+)?$/;
+
+/** How many decimal places a well-spelled text has, and NaN for anything else. */
+const placesIn = (value) => {
+  if (typeof value !== 'string' || !SPELLED.test(value)) return NaN;
+  const point = value.indexOf('.');
+  return point < 0 ? 0 : value.length - point - 1;
+};
+
 /** An amount as the wire spells it: rounded half away from zero to the currency's minor unit. */
 export const toAmount = (value, currency) => {
   const places = minorPlaces(currency);
-  return new Decimal(value).round(places).toFixed(places);
+  return placesIn(value) === places ? value : new Decimal(value).round(places).toFixed(places);
 };
 
 /** A quantity or a rate as the wire spells it: no exponent and no trailing zeros. */
-export const toPlain = (value) => new Decimal(value).toFixed();
+export const toPlain = (value) => {
+  const places = placesIn(value);
+  return places === 0 || (places > 0 && !value.endsWith('0')) ? value : new Decimal(value).toFixed();
+};
 
-const toScaled = (value, places) => Number(new Decimal(value).times(`1e${places}`).round().toFixed());
+const toScaled = (value, places) => {
+  const given = placesIn(value);
+  if (given <= places) return Number(value.replace('.', '') + '0'.repeat(places - given));
+  return Number(new Decimal(value).times(`1e${places}`).round().toFixed());
+};
 const fromScaled = (integer, places) => new Decimal(`${integer}e-${places}`);
 
 /** Databases add up whole minor units and whole thousandths, so no sum ever meets a binary fraction. */

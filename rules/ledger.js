@@ -10,17 +10,23 @@ export const LEDGER_KINDS = Object.freeze(['sale', 'cancellation', 'return']);
  * Cash is net of change, so the tenders add up to `total + cashRounding`.
  */
 export const ledgerFigures = (kind, record) => {
-  const signed = (value) => toAmount(new Decimal(value).times(kind === 'sale' ? 1 : -1), record.currency);
+  const signed = (value) => toAmount(kind === 'sale' ? value : new Decimal(value).neg(), record.currency);
   const moved =
     kind === 'sale' ? record.payments.filter(({ status }) => status === 'approved') : record.refunds;
-  const through = (method) =>
-    sum(moved.filter((payment) => payment.method === method).map(({ amount }) => amount)).minus(
-      method === 'cash' ? (record.change ?? 0) : 0,
-    );
+  const through = (method) => {
+    const amounts = moved.filter((payment) => payment.method === method).map(({ amount }) => amount);
+    const change = method === 'cash' && record.change;
+    if (change) return sum(amounts).minus(change);
+    return amounts.length > 1 ? sum(amounts) : (amounts[0] ?? '0.00');
+  };
   return {
     total: signed(record.total),
     cashRounding: signed(record.cashRounding ?? 0),
-    tenders: Object.fromEntries(TENDERS.map((method) => [method, signed(through(method))])),
+    tenders: {
+      cash: signed(through('cash')),
+      card: signed(through('card')),
+      voucher: signed(through('voucher')),
+    },
     taxes: record.taxes.map(({ rate, net, tax }) => ({ rate, net: signed(net), tax: signed(tax) })),
   };
 };

@@ -8,8 +8,11 @@ const MAIN = fileURLToPath(new URL('../server/cli/main.js', import.meta.url));
 /** Runs `warehouse-pos` to its end: `{ code, stdout, stderr }`. */
 export const runCommand = (args, env) =>
   new Promise((resolve) => {
-    execFile(process.execPath, [MAIN, ...args], { env: { ...process.env, ...env } }, (error, stdout, stderr) =>
-      resolve({ code: error?.code ?? 0, stdout, stderr }),
+    execFile(
+      process.execPath,
+      [MAIN, ...args],
+      { env: { ...process.env, ...env } },
+      (error, stdout, stderr) => resolve({ code: error?.code ?? 0, stdout, stderr }),
     );
   });
 
@@ -31,8 +34,15 @@ export const spawnServer = async (flags, { env, nodeFlags = [] } = {}) => {
   });
 
   const call = async (path, { body, token } = {}) => {
-    const headers = { 'content-type': 'application/json', ...(token && { authorization: `Bearer ${token}` }) };
-    const answer = await fetch(url + path, { method: body ? 'POST' : 'GET', headers, body: JSON.stringify(body) });
+    const headers = {
+      'content-type': 'application/json',
+      ...(token && { authorization: `Bearer ${token}` }),
+    };
+    const answer = await fetch(url + path, {
+      method: body ? 'POST' : 'GET',
+      headers,
+      body: JSON.stringify(body),
+    });
     return { status: answer.status, data: await answer.json() };
   };
 

@@ -32,7 +32,11 @@ export const bareSale = (changes) => {
 };
 
 const toLine = ({ productId, ...changes }) => {
-  const { name = productId, price = '1.00', taxRate = '20' } = DEMO_PRODUCTS.find(({ id }) => id === productId) ?? {};
+  const {
+    name = productId,
+    price = '1.00',
+    taxRate = '20',
+  } = DEMO_PRODUCTS.find(({ id }) => id === productId) ?? {};
   return { productId, name, qty: '1', unitPrice: price, lineDiscount: '0.00', taxRate, ...changes };
 };
 
@@ -64,5 +68,10 @@ export const createTill = (deviceId = nextId('device')) => {
 export const approveAs = async (client, subject, { approverId = 'manager', pin = DEMO_PIN } = {}) => {
   const { data } = await client.get('/stores/store-1/catalog');
   const { salt, rounds } = data.stores[0].staff.find(({ id }) => id === approverId).pin;
-  return signApproval(await stretch(pin, { salt, rounds }), { approverId, salt, at: new Date().toISOString(), subject });
+  return signApproval(await stretch(pin, { salt, rounds }), {
+    approverId,
+    salt,
+    at: new Date().toISOString(),
+    subject,
+  });
 };

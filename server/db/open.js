@@ -31,6 +31,8 @@ const sqliteDialect = (directory) => {
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('secure_delete = ON');
   sqlite.pragma('temp_store = MEMORY');
+  // The default of 1,000 pages would copy the same index pages back after every large batch.
+  sqlite.pragma('wal_autocheckpoint = 8000');
   return new SqliteDialect({ database: withStatementCache(sqlite) });
 };
 

@@ -49,7 +49,9 @@ export const buildApp = async (services, { extend } = {}) => {
     requestTimeout: SLOWEST_UPLOAD_MS,
     trustProxy: config.trustProxy,
     https: config.tls,
-    frameworkErrors: handleError,
+    // These come before any hook.
+    frameworkErrors: (error, request, reply) =>
+      handleError(error, request, reply.header('x-server-time', clock.now())),
   });
   extend?.(app);
   app.setErrorHandler(handleError);

@@ -27,6 +27,8 @@ const routes = (api, services) => {
     '/sync/outbox',
     {
       bodyLimit: LIMITS.bodyBytes,
+      // The policy is built anew for each answer, and this one is never a page.
+      helmet: { contentSecurityPolicy: false },
       schema: {
         summary: 'Send operations. Sending one twice is harmless',
         body: Type.Array(Type.Unknown(), { description: 'a list of outbox items' }),

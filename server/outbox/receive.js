@@ -58,7 +58,7 @@ export const receive = async (services, commit, { body: sentItems, user, deviceI
   for (const [index, sent] of sentItems.entries()) {
     const admitted = attempt(index, () => admit(services, sent, { user, deviceId }));
     if (!admitted) continue;
-    const { item, handler } = admitted;
+    const { item, handler, digest } = admitted;
     if (!item.storeId && handler.storeOf) {
       // What it refers to may be earlier in this very batch.
       await commitWaiting();
@@ -67,7 +67,7 @@ export const receive = async (services, commit, { body: sentItems, user, deviceI
     item.storeId ??= user.storeIds[0];
     if (!attempt(index, () => requireStore(user, item.storeId))) continue;
     if (item.storeId !== waiting[0]?.item.storeId) await commitWaiting();
-    waiting.push({ ...admitted, index, batch });
+    waiting.push({ item, handler, digest, index, batch });
   }
   await commitWaiting();
   return batch.results;

@@ -6,7 +6,7 @@ import { toCursor } from '../feed/epochs.js';
 // An item from another system brings no audit entry, and every change must leave one.
 const auditOf = ({ item, handler }) => {
   const { entityType, entityId, authorId: userId, deviceId, senderId } = item;
-  if (item.audit?.length) return item.audit.map((entry) => ({ ...entry, senderId }));
+  if (item.audit?.length) return item.audit.map((entry) => Object.assign({}, entry, { senderId }));
   return [{ userId, deviceId, senderId, action: handler.action ?? 'item.received', entityType, entityId }];
 };
 

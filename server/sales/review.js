@@ -1,4 +1,4 @@
-import { Decimal, discountToApprove, priceSale, sum, toAmount } from '../../rules/index.js';
+import { Decimal, discountToApprove, sum, toAmount } from '../../rules/index.js';
 import { checkApproval } from '../auth/approvals.js';
 
 const MAX_NAMED_PRODUCTS = 20;
@@ -40,9 +40,8 @@ export const amountPaid = ({ payments, change }) =>
 
 export const amountDue = ({ total, cashRounding }) => new Decimal(total).plus(cashRounding ?? 0);
 
-const figureDoubts = (sale, store) => {
+const figureDoubts = (sale, priced, store) => {
   const doubts = [];
-  const priced = priceSale(sale);
   if (!isSame(priced.total, sale.total)) {
     doubts.push({ code: 'total_differs', details: { total: sale.total, expected: priced.total } });
   } else if (!isSameTaxTable(priced.taxes, sale.taxes)) {
@@ -75,9 +74,9 @@ const discountDoubts = async (write, sale) => {
 };
 
 /** The flags of a complete sale. None of them refuses it: money was taken. */
-export const reviewSale = async (write, sale, products) =>
+export const reviewSale = async (write, { record: sale, priced }, products) =>
   [
     ...catalogDoubts(sale, products),
-    ...figureDoubts(sale, write.store),
+    ...figureDoubts(sale, priced, write.store),
     ...(await discountDoubts(write, sale)),
   ].map((doubt) => ({ ...doubt, entityType: 'sale', entityId: sale.id }));

@@ -6,7 +6,7 @@ import { selectByKeys } from '../db/bulk.js';
 import { queuePosting } from '../erp/queue.js';
 import { storeEntries } from '../ledger/entries.js';
 import { correctedTime, moveStock } from '../stock/moveStock.js';
-import { completeSale, isComplete } from './complete.js';
+import { readSale } from './complete.js';
 import { amountDue, amountPaid, reviewSale } from './review.js';
 
 const substanceOf = ({ storeId, cashierId, createdAt, lines, total, payments }) =>
@@ -62,11 +62,9 @@ export const storeSales = async (write, sent) => {
   const productIds = items.flatMap(({ payload }) => payload.lines.map(({ productId }) => productId));
   const products = await getProducts(write.trx, write.store.id, productIds);
   const entries = items.map((item) => {
-    const record = isComplete(item.payload)
-      ? item.payload
-      : completeSale(item.payload, write.store, products);
+    const { record, priced } = readSale(item.payload, write.store, products);
     refuseUnpaid(record, item.payload);
-    return { item, record };
+    return { item, record, priced };
   });
   await storeEntries(write, 'sale', entries);
 
@@ -76,7 +74,7 @@ export const storeSales = async (write, sent) => {
     documents.flatMap(({ movements }) => movements),
   );
   const flags = negativeStockFlags(belowZero, products);
-  for (const { record } of entries) flags.push(...(await reviewSale(write, record, products)));
+  for (const entry of entries) flags.push(...(await reviewSale(write, entry, products)));
   await flag(write, flags);
   await claimCardPayments(
     write,
