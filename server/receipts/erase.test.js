@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -9,6 +10,7 @@ import { emailReceipt } from '../../app/app/data/receipts/receipts.js';
 import { DAY_MS } from '../../rules/index.js';
 import { openShop, sellForCash } from '../../testing/shop.js';
 import { isPostgres } from '../core.js';
+import { backUp } from '../db/backup.js';
 import { createLog } from '../log.js';
 
 const EMAIL = 'client.to.forget@example.com';
@@ -36,6 +38,16 @@ const postgresHolds = async (db, text) => {
   return rows.length > 0;
 };
 
+const newBackupHolds = async (t, server, text) => {
+  const file = join(newFolder(t), 'backup');
+  await backUp(server.storage.config, file);
+  // PostgreSQL's backups are compressed.
+  const bytes = isPostgres(server.db)
+    ? execFileSync('pg_restore', ['--file=-', file], { maxBuffer: Infinity })
+    : readFileSync(file);
+  return bytes.includes(text);
+};
+
 const openTracedShop = async (t) => {
   const logged = [];
   const log = createLog('debug', { write: (line) => logged.push(line) });
@@ -55,7 +67,13 @@ const openTracedShop = async (t) => {
         ? await postgresHolds(server.db, text)
         : filesHold(server.storage.config.data, text);
       const tills = [...folders].filter(([, folder]) => filesHold(folder, text)).map(([name]) => name);
-      return [onServer && 'server', logged.join().includes(text) && 'log', ...tills].filter(Boolean);
+      const inBackup = await newBackupHolds(t, server, text);
+      return [
+        onServer && 'server',
+        inBackup && 'backup',
+        logged.join().includes(text) && 'log',
+        ...tills,
+      ].filter(Boolean);
     },
   };
 };
@@ -78,7 +96,7 @@ test('after 90 days an address is in no byte of the server or a till, even one t
     for (const till of [online, offline]) await till.restart();
   };
   await passDays(89);
-  assert.deepEqual(await whoHolds(EMAIL), ['server', 'online', 'offline']);
+  assert.deepEqual(await whoHolds(EMAIL), ['server', 'backup', 'online', 'offline']);
   await passDays(1);
   assert.deepEqual(await whoHolds(EMAIL), []);
 
@@ -95,16 +113,16 @@ test('a manager’s request erases one address everywhere, also where it was sti
   late.network.offline = true;
   for (const device of [till, late, office]) await sellAndEmail(device, EMAIL);
   await sellAndEmail(till, OTHER);
-  assert.deepEqual(await whoHolds(EMAIL), ['server', 'till', 'late', 'office']);
+  assert.deepEqual(await whoHolds(EMAIL), ['server', 'backup', 'till', 'late', 'office']);
 
   await assert.rejects(eraseAddress(till.data, EMAIL), { code: 'forbidden' });
   assert.equal(await eraseAddress(office.data, EMAIL.toUpperCase()), 2);
   late.network.offline = false;
   for (const device of [till, late]) await device.data.sync.once();
   assert.deepEqual(await whoHolds(EMAIL), []);
-  assert.deepEqual(await whoHolds(OTHER), ['server', 'till']);
+  assert.deepEqual(await whoHolds(OTHER), ['server', 'backup', 'till']);
 
   server.clock.advance(60_000);
   await sellAndEmail(till, EMAIL);
-  assert.deepEqual(await whoHolds(EMAIL), ['server', 'till']);
+  assert.deepEqual(await whoHolds(EMAIL), ['server', 'backup', 'till']);
 });
