@@ -80,8 +80,8 @@ test('a manager reads the slip of a payment, the cart is given up, and the card 
   await approveWithPin(page);
   await expect(remaining(page)).toContainText('20.00');
   await tap(page, 'common.close');
-  await chooseFromMenu(page, 'ABANDON');
-  await frontDialog(page).getByRole('button').last().click();
+  await chooseFromMenu(page, 'till.abandon.title');
+  await tap(page, 'till.abandon.confirm');
 
   await openModule(page, 'Refunds');
   await (await refundRow(page, 'open')).click();

@@ -3,6 +3,8 @@ import { sql } from 'kysely';
 import { addressDigest, KEEP_EMAIL_MS } from '../../rules/index.js';
 import { isPostgres, recordAudit, writeStore } from '../core.js';
 
+const READER_WAIT_MS = 250;
+
 const removeAddresses = async (trx, narrow) => {
   await trx
     .updateTable('receipts')
@@ -13,9 +15,19 @@ const removeAddresses = async (trx, narrow) => {
   return Number((await narrow(trx.deleteFrom('receipt_addresses')).executeTakeFirst()).numDeletedRows);
 };
 
+const emptySqliteLog = async (connection) => {
+  const [{ timeout }] = (await sql`pragma busy_timeout`.execute(connection)).rows;
+  const setTimeoutTo = (ms) => sql`pragma busy_timeout = ${sql.lit(ms)}`.execute(connection);
+  await setTimeoutTo(READER_WAIT_MS);
+  await sql`pragma wal_checkpoint(truncate)`.execute(connection).finally(() => setTimeoutTo(timeout));
+};
+
 // A deleted row lives on in PostgreSQL's table until it is rewritten, and in SQLite's log until that is emptied.
+// Neither waits for a backup to finish, which would hold up every till.
 const scrub = (db) =>
-  (isPostgres(db) ? sql`vacuum full receipt_addresses` : sql`pragma wal_checkpoint(truncate)`).execute(db);
+  isPostgres(db)
+    ? sql`vacuum (full, skip_locked) receipt_addresses`.execute(db)
+    : db.connection().execute(emptySqliteLog);
 
 /** Scrubs on every run, so that it also finishes an erasure that a crash or a long reader cut short. */
 export const eraseExpired = async ({ db, clock }) => {

@@ -4,13 +4,16 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import Database from 'better-sqlite3';
 import { sql } from 'kysely';
 import { eraseAddress } from '../../app/app/data/receipts/erasure.js';
 import { emailReceipt } from '../../app/app/data/receipts/receipts.js';
 import { DAY_MS } from '../../rules/index.js';
+import { SQLITE_ONLY } from '../../testing/cardShop.js';
 import { openShop, sellForCash } from '../../testing/shop.js';
 import { isPostgres } from '../core.js';
 import { backUp } from '../db/backup.js';
+import { sqliteFile } from '../db/open.js';
 import { createLog } from '../log.js';
 
 const EMAIL = 'client.to.forget@example.com';
@@ -109,10 +112,13 @@ test('after 90 days an address is in no byte of the server or a till, even one t
 test('a manager’s request erases one address everywhere, also where it was still queued', async (t) => {
   const { server, addTill, whoHolds } = await openTracedShop(t);
   const [till, late] = [await addTill('till'), await addTill('late')];
+  // PostgreSQL holds this table in memory until the job rewrites it.
+  const flush = () => server.services.jobs.run('receipt-erasure');
   const office = await addTill('office', { username: 'manager', storeId: 'store-2' });
   late.network.offline = true;
   for (const device of [till, late, office]) await sellAndEmail(device, EMAIL);
   await sellAndEmail(till, OTHER);
+  await flush();
   assert.deepEqual(await whoHolds(EMAIL), ['server', 'backup', 'till', 'late', 'office']);
 
   await assert.rejects(eraseAddress(till.data, EMAIL), { code: 'forbidden' });
@@ -124,5 +130,21 @@ test('a manager’s request erases one address everywhere, also where it was sti
 
   server.clock.advance(60_000);
   await sellAndEmail(till, EMAIL);
+  await flush();
   assert.deepEqual(await whoHolds(EMAIL), ['server', 'backup', 'till']);
+});
+
+test('an erasure that a long reader held up is finished by the next run', SQLITE_ONLY, async (t) => {
+  const { server, addTill, whoHolds } = await openTracedShop(t);
+  const office = await addTill('office', { username: 'manager' });
+  await sellAndEmail(office, EMAIL);
+  const reader = new Database(sqliteFile(server.storage.config.data));
+  reader.exec('BEGIN; SELECT count(*) FROM stores');
+  await eraseAddress(office.data, EMAIL);
+  reader.close();
+  assert.deepEqual(await whoHolds(EMAIL), ['server']);
+
+  await server.services.jobs.run('receipt-erasure');
+  assert.deepEqual(await whoHolds(EMAIL), []);
+  assert.deepEqual((await sql`pragma busy_timeout`.execute(server.db)).rows, [{ timeout: 30_000 }]);
 });
