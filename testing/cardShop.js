@@ -10,8 +10,8 @@ import { startTerminal } from './terminal.js';
 
 export const FAST = { pauseMs: 1 };
 
-/** Test options for what copies SQLite's files. */
-export const SQLITE_ONLY = { skip: POSTGRES_URL && 'it copies the files of SQLite' };
+/** Options of a test that handles SQLite's files. */
+export const SQLITE_ONLY = { skip: POSTGRES_URL && 'it handles the files of SQLite' };
 
 export const linkTestTerminal = async (t, server, id = 'T1') => {
   const terminal = await startTerminal();
