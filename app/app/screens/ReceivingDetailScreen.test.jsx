@@ -1,0 +1,72 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ImageManipulator } from 'expo-image-manipulator';
+import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { renderApp } from '../../testing/renderApp';
+import { getDelivery } from '../data/warehouse/deliveries.js';
+import { readPhoto } from '../data/warehouse/photos.js';
+
+jest.mock('expo-image-picker', () => ({
+  launchCameraAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
+}));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+
+const deliveryId = 'bl-1001';
+const JPEG = '/9j/4AECA//Z';
+
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+const openLine = async () => {
+  const { data } = await renderApp({
+    username: 'receiver',
+    route: 'ReceivingDetail',
+    params: { deliveryId },
+  });
+  await press(/Pâte à tartiner/);
+  return data;
+};
+
+test('a line says what is wrong beside the field, and validates once it is right', async () => {
+  await openLine();
+  fireEvent.changeText(screen.getByLabelText('Rejected'), '4');
+  await waitFor(() => expect(screen.getByLabelText('Accepted').props.value).toBe('6'));
+  await press('Save');
+  await screen.findByText('Choose a reason for the rejected quantity.');
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Damaged' }));
+  fireEvent.changeText(screen.getByLabelText('Accepted'), '6,5');
+  await screen.findByText('Accepted and rejected add up to more than was delivered.');
+  fireEvent.changeText(screen.getByLabelText('Accepted'), '6');
+  await waitFor(() => expect(screen.queryByText(/add up to more/)).toBeNull());
+  await press('Save');
+  await screen.findByText('Partial');
+  await press('Validate');
+  await screen.findByText('Delivery validated');
+});
+
+test('a denied camera is explained, and a photo is shrunk by its longest side and saved with the line', async () => {
+  const data = await openLine();
+  requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+  await press('Take a photo');
+  await screen.findByText(/Camera access is off/);
+  expect(launchCameraAsync).not.toHaveBeenCalled();
+
+  const context = {
+    resize: jest.fn(),
+    renderAsync: async () => ({ saveAsync: async () => ({ base64: JPEG }) }),
+  };
+  ImageManipulator.manipulate.mockReturnValue(context);
+  requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  launchCameraAsync.mockResolvedValue({ assets: [{ uri: 'file:///carton.jpg', width: 3000, height: 4000 }] });
+  await press('Take a photo');
+  await screen.findByLabelText('Photo of the goods');
+  expect(context.resize).toHaveBeenCalledWith({ height: 1280 });
+
+  await press('Save');
+  await screen.findByText('Photo');
+  const [{ photoId }] = (await getDelivery(data, deliveryId)).lines;
+  expect(await readPhoto(data, photoId)).toBe(JPEG);
+});
