@@ -1,4 +1,4 @@
-import { canonical, checkShape, Decimal, stockKey, toPlain } from '../../rules/index.js';
+import { canonical, checkShape, fromMilli, stockKey, toMilli } from '../../rules/index.js';
 import { ExpectedDelivery, PickOrder } from '../../rules/schemas/warehouse.js';
 
 /** A stored delivery or pick order as `{ document, removed }`, or undefined. */
@@ -27,12 +27,12 @@ export const putDocument = async (write, table, document, { removed = false } = 
     .execute();
 };
 
-// A scan finds its line by product and location, so each pair gets one line.
+// A scan finds its line by product and location, so each pair gets one line. Stock goes by thousandths.
 const mergeLines = (lines, field) => {
   const merged = new Map();
   for (const line of lines) {
     const before = merged.get(stockKey(line))?.[field] ?? 0;
-    merged.set(stockKey(line), { ...line, [field]: toPlain(new Decimal(before).plus(line[field])) });
+    merged.set(stockKey(line), { ...line, [field]: fromMilli(toMilli(before) + toMilli(line[field])) });
   }
   return [...merged.values()];
 };

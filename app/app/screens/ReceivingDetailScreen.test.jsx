@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { renderApp } from '../../testing/renderApp';
@@ -17,7 +17,10 @@ jest.mock('expo-image-manipulator', () => ({
 const deliveryId = 'bl-1001';
 const JPEG = '/9j/4AECA//Z';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const press = async (name) => {
+  const button = await screen.findByRole('button', { name, disabled: false });
+  await act(async () => fireEvent.press(button));
+};
 
 const openLine = async () => {
   const { data } = await renderApp({

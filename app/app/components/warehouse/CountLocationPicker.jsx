@@ -21,7 +21,9 @@ const CountLocationPicker = ({ countId, onChoose, onClose }) => {
           renderItem={({ item }) => (
             <ListRow
               title={item.code}
-              subtitle={[item.zone, t('warehouse.counting.progress', item)].filter(Boolean).join(' · ')}
+              subtitle={[item.zone && t('warehouse.zone', item), t('warehouse.counting.progress', item)]
+                .filter(Boolean)
+                .join(' · ')}
               onPress={() => onChoose(item)}
             />
           )}

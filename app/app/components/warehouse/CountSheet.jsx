@@ -13,7 +13,6 @@ import { useAction } from '../../hooks/useAction';
 import { useData } from '../../hooks/useData';
 import { useFormat } from '../../hooks/useFormat';
 import NumberEntry from '../../modals/NumberEntry';
-import ActionButton from '../ActionButton';
 import EmptyState from '../EmptyState';
 import Icon from '../Icon';
 import ListRow from '../ListRow';
@@ -22,6 +21,7 @@ import Screen from '../Screen';
 import StatusBadge from '../StatusBadge';
 import CountLocationPicker from './CountLocationPicker';
 import DiscardDraft from './DiscardDraft';
+import FinishButton from './FinishButton';
 import ItemScanner from './ItemScanner';
 import UncountedQuestion from './UncountedQuestion';
 import { useLastScanned } from './useLastScanned';
@@ -86,9 +86,7 @@ const CountSheet = ({ sheet }) => {
     <Screen
       title={t(`warehouse.counting.kinds.${sheet.kind}`)}
       subtitle={t('warehouse.counting.progress', sheet)}
-      footer={
-        <ActionButton large label={t('warehouse.counting.submit')} busy={submit.busy} onPress={submit.run} />
-      }
+      footer={<FinishButton label={t('warehouse.counting.submit')} action={submit} />}
     >
       <ItemScanner
         label={t('warehouse.counting.scopeField')}

@@ -11,7 +11,6 @@ import {
 } from '../../data/warehouse/receiving.js';
 import { useAction } from '../../hooks/useAction';
 import { useData } from '../../hooks/useData';
-import ActionButton from '../ActionButton';
 import LongList from '../LongList';
 import Notice from '../Notice';
 import Screen from '../Screen';
@@ -19,6 +18,7 @@ import ChoiceDialog from './ChoiceDialog';
 import DeliveryLineEditor from './DeliveryLineEditor';
 import DeliveryLineRow from './DeliveryLineRow';
 import DiscardDraft from './DiscardDraft';
+import FinishButton from './FinishButton';
 import ItemScanner from './ItemScanner';
 import { useLastScanned } from './useLastScanned';
 
@@ -35,8 +35,10 @@ const DeliveryDraft = ({ delivery }) => {
   const handleValidate = (unchecked) => validateDelivery(data, { deliveryId, unchecked });
   const validate = useAction(() => (uncheckedCount > 0 ? setAsking(true) : handleValidate()));
 
-  const handleItem = async ({ product, qty }) => {
-    await scanDeliveryItem(data, { deliveryId, productId: product.id, qty });
+  const handleItem = async ({ product, qty, searched }) => {
+    const listed = lines.find(({ productId }) => productId === product.id);
+    if (searched && listed) setEditing(listed);
+    else await scanDeliveryItem(data, { deliveryId, productId: product.id, qty });
     setLastId(product.id);
   };
   const handleSave = async (figures) => {
@@ -56,14 +58,7 @@ const DeliveryDraft = ({ delivery }) => {
     <Screen
       title={delivery.noteRef}
       subtitle={delivery.supplierName}
-      footer={
-        <ActionButton
-          large
-          label={t('warehouse.receiving.validate')}
-          busy={validate.busy}
-          onPress={validate.run}
-        />
-      }
+      footer={<FinishButton label={t('warehouse.receiving.validate')} action={validate} />}
     >
       <ItemScanner label={t('warehouse.receiving.itemField')} onItem={handleItem} />
       {delivery.overtaken && (

@@ -20,7 +20,7 @@ const DeliveryLineEditor = ({ line, onSave, onRemove, onClose }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const [leaving, setLeaving] = useState(false);
-  const acceptedTyped = useRef(false);
+  const acceptedTyped = useRef(line.checked && line.acceptedQty !== restToAccept(line));
   const { control, handleSubmit, getValues, setValue, formState } = useForm({
     resolver: joiResolver(deliveryLineSchema),
     defaultValues: {

@@ -10,6 +10,7 @@ const PickLineRow = ({ line, selected, onPress }) => {
     picked: format.qty(line.pickedQty, line.unit),
     requested: format.qty(line.requestedQty, line.unit),
   });
+  const zone = line.zone && t('warehouse.zone', line);
   const badge =
     line.leftQty === '0' ? (
       <StatusBadge tone="ok" label={t('warehouse.picking.done')} />
@@ -24,7 +25,7 @@ const PickLineRow = ({ line, selected, onPress }) => {
     <ListRow
       testID="pick-line"
       title={line.name ?? t('warehouse.unknownItem')}
-      subtitle={[line.locationCode, line.zone, progress].filter(Boolean).join(' · ')}
+      subtitle={[line.locationCode, zone, progress].filter(Boolean).join(' · ')}
       selected={selected}
       trailing={badge}
       onPress={onPress}

@@ -12,7 +12,7 @@ import Notice from '../Notice';
 const StockFigures = ({ product }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const online = useSync((sync) => sync.online);
+  const online = useSync((sync) => sync.online && !sync.error);
   const lastSyncAt = useSync((sync) => sync.lastSyncAt);
   const stock = useLocalQuery(['stockLookup', product.id], (data) => lookUpStock(data, product.id), [
     'stock',
@@ -46,7 +46,7 @@ const StockFigures = ({ product }) => {
     <ListRow
       testID="stock-level"
       title={item.locationCode}
-      subtitle={item.zone && t('warehouse.stock.zone', { zone: item.zone })}
+      subtitle={item.zone && t('warehouse.zone', { zone: item.zone })}
       value={format.qty(item.quantity, product.unit)}
     >
       {item.updatedAt && (

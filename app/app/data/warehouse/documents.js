@@ -54,8 +54,8 @@ const documentOf = ({ server, sent, draft }) => {
   const row = draft ?? settled;
   if (!row) return null;
   const overtaken = Boolean(draft) && settled?.revision !== draft.revision;
-  // The ERP may still amend a note or an order while it is being worked on.
-  const shown = draft && !overtaken ? settled : row;
+  // A note follows the ERP's amendments while it is checked. A run keeps the lines that its picks belong to.
+  const shown = draft?.kind === DELIVERY && !overtaken ? settled : row;
   return {
     ...JSON.parse(shown.head),
     ...(shown.lines && { lines: JSON.parse(shown.lines) }),
@@ -67,7 +67,7 @@ const documentOf = ({ server, sent, draft }) => {
 
 const readDocuments = async (db, { storeId, kind, id }) => {
   const rows = await db.all(
-    `SELECT documents.id, source, revision, status, head, ${id ? 'lines,' : ''} state,
+    `SELECT documents.id, kind, source, revision, status, head, ${id ? 'lines,' : ''} state,
        ${unsentErrorSql('documents.id')} AS error
      FROM documents LEFT JOIN outbox ON outbox.id = item_id
      WHERE documents.store_id = ? AND kind = ? ${id ? 'AND documents.id = ?' : ''}`,

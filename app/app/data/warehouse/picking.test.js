@@ -153,3 +153,17 @@ test('a run keeps the revision that it started from when the feed brings a later
   assert.equal((await syncUntilFailed(second))[0].lastError.code, 'pick_conflict');
   assert.deepEqual([await stock(productId, A1), await deviceStock(second, productId, A1)], ['9', '9']);
 });
+
+test('a run keeps what was picked when the ERP changes the order, and the server says so', async (t) => {
+  const { picker, write, stock } = await open(t);
+  await scanPickLocation(picker.data, { orderId, location: A1 });
+  await scanPickItem(picker.data, { orderId, productId });
+  const lines = [{ productId: 'epi-002', locationId: A1.id, requestedQty: 1 }];
+  await write((w) => savePickOrders(w, [{ id: orderId, type: 'customer', lines }]));
+  await picker.data.sync.once();
+
+  assert.equal((await getPickOrder(picker.data, orderId)).lines[0].pickedQty, '1');
+  await confirmPick(picker.data, { orderId });
+  assert.equal((await syncUntilFailed(picker))[0].lastError.code, 'pick_order_changed');
+  assert.equal(await stock(productId, A1), '12');
+});
