@@ -26,23 +26,16 @@ export const saleStanding = (sale, linked) => {
   return sum(heldQuantities(sale, linked)).gt(0) ? 'partly_returned' : 'returned';
 };
 
-const whyClosed = (sale, linked) => {
-  if (holds(linked, 'cancellation') || sale.status === 'cancelled') return 'sale_cancelled';
-  return sale.status === 'open' ? 'sale_not_paid' : null;
-};
-
-/** The refusal code that bars cancelling a sale at the instant `at`, or null. */
+/** The refusal code that bars cancelling a sale at the instant `at`, or null. A ledger holds paid sales only. */
 export const whyNotCancel = ({ store, sale, linked, at }) => {
-  const closed = whyClosed(sale, linked);
-  if (closed) return closed;
+  if (holds(linked, 'cancellation')) return 'sale_cancelled';
   if (holds(linked, 'return')) return 'sale_has_return';
   return businessDay(store, at) === businessDay(store, sale.createdAt) ? null : 'cancel_too_late';
 };
 
 /** The refusal code that bars returning `lines` (`[{ saleLine, qty }]`), or anything at all without them; or null. */
 export const whyNotReturn = ({ sale, linked, lines }) => {
-  const closed = whyClosed(sale, linked);
-  if (closed) return closed;
+  if (holds(linked, 'cancellation')) return 'sale_cancelled';
   const left = heldQuantities(sale, linked).map((qty) => new Decimal(qty));
   if (sum(left).eq(0)) return 'sale_returned';
   if (!lines) return null;

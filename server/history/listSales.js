@@ -8,7 +8,7 @@ const toSale = (sale, linked) => {
   const cancellations = recordsOf('cancellation');
   return {
     ...sale,
-    status: cancellations.length > 0 ? 'cancelled' : (sale.status ?? 'paid'),
+    status: cancellations.length > 0 ? 'cancelled' : 'paid',
     standing: saleStanding(sale, linked),
     cancelReason: cancellations[0]?.cancelReason ?? null,
     cancelledBy: cancellations[0]?.cancelledBy ?? null,

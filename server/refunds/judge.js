@@ -17,7 +17,6 @@ const FLAGS = {
   sale_cancelled: 'refund_after_cancellation',
   sale_has_return: 'cancelled_after_return',
   cancel_too_late: 'cancelled_late',
-  sale_not_paid: 'refund_of_unpaid_sale',
   sale_returned: 'over_return',
   return_exceeds_sale: 'over_return',
 };
@@ -25,7 +24,6 @@ const FLAGS = {
 const REASONS = {
   sale_has_return: 'A sale with a return can no longer be cancelled',
   cancel_too_late: 'A sale can be cancelled only on its own business day',
-  sale_not_paid: 'Only a paid sale can be cancelled',
 };
 
 /** The payload itself where it lacks nothing, else a copy with `defaults` in the gaps. */

@@ -10,6 +10,7 @@ import {
   toAmount,
 } from '../../../../rules/index.js';
 import { readPage, standingOfRow } from './list.js';
+import { mergeOtherTills } from './merge.js';
 
 const PAGE_ROWS = 1000;
 
@@ -61,13 +62,21 @@ const cellsOf = (row, { store, point, word, nameOf }) => {
   ];
 };
 
+const isMerged = (data, filter) =>
+  mergeOtherTills(data, filter).then(
+    () => true,
+    (error) => (error instanceof Refusal ? false : Promise.reject(error)),
+  );
+
 /**
  * The entries of a filter as CSV for Excel in `language`, for a manager. `word(key)` gives a heading or a status,
  * and `nameOf(id, fallback)` a person. Resolves to `{ text, count }`, and leaves an audit entry.
+ * Resolves to null where the other tills' entries can't be fetched first, unless `allowPartial`.
  */
-export const exportCsv = async (data, filter, { language, word, nameOf }) => {
+export const exportCsv = async (data, filter, { language, word, nameOf, allowPartial = false }) => {
   const { store, user } = data.session.state.getState();
   if (!hasRole(user, ACCESS.management)) throw new Refusal('forbidden');
+  if (!allowPartial && !(await isMerged(data, filter))) return null;
   const { delimiter, point } = DIALECTS[language];
   const toLines = (rows) => (rows.length > 0 ? `${Papa.unparse(rows, { delimiter })}\r\n` : '');
 

@@ -1,6 +1,7 @@
 import { heldQuantities, saleStanding, whyNotCancel, whyNotReturn } from '../../../../rules/index.js';
 import { readSale } from '../ledger/readSale.js';
 import { syncStateOf } from '../outbox/queue.js';
+import { refreshSale } from './merge.js';
 
 // The ledger tells these better than the log does, and for every till.
 const TOLD_BY_LEDGER = ['sale.paid', 'sale.cancelled', 'sale.returned'];
@@ -52,11 +53,14 @@ export const readSaleDetail = async (data, saleId) => {
   };
 };
 
-/** The id of the sale behind a receipt or a slip with this number, or null. */
-export const findSaleByNumber = async (data, number) => {
-  const row = await data.db.get(
-    'SELECT sale_id FROM ledger WHERE number = ? COLLATE NOCASE AND store_id = ?',
-    [number.trim(), data.storeId()],
-  );
+/** The id of the sale with this `saleId`, or behind the receipt or slip with this `number`, here or on the server. */
+export const findSale = async (data, { saleId, number }) => {
+  const find = () =>
+    data.db.get('SELECT sale_id FROM ledger WHERE (id = ? OR number = ? COLLATE NOCASE) AND store_id = ?', [
+      saleId ?? null,
+      number ?? null,
+      data.storeId(),
+    ]);
+  const row = (await find()) ?? ((await refreshSale(data, { saleId, number })) && (await find()));
   return row?.sale_id ?? null;
 };

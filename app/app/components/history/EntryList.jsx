@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import EmptyState from '../EmptyState';
+import LongList from '../LongList';
+import EntryRow from './EntryRow';
+import ListHeading from './ListHeading';
+import { useEntries } from './useEntries';
+import { NO_NARROWING } from './useHistoryFilter';
+
+const EntryList = ({ choices, summary, withChart, selectedId, onOpen }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { filter } = choices;
+  const { entries, loading, loadMore } = useEntries(filter);
+  const list = useRef(null);
+  useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
+
+  const handleShowAll = () => {
+    choices.setText('');
+    choices.setNarrowing(NO_NARROWING);
+  };
+
+  const empty =
+    filter.search || choices.narrowedBy > 0 ? (
+      <EmptyState
+        icon="search-off"
+        title={t('history.noMatch.title')}
+        message={t('history.noMatch.message')}
+        actionLabel={t('history.noMatch.action')}
+        onAction={handleShowAll}
+      />
+    ) : (
+      <EmptyState
+        icon="receipt-long"
+        message={t('history.empty')}
+        actionLabel={t('history.newSale')}
+        onAction={() => navigation.navigate('Till', undefined, { pop: true })}
+      />
+    );
+
+  const showDate = !filter.from || filter.from !== filter.to;
+  return (
+    <LongList
+      ref={list}
+      data={entries}
+      extraData={selectedId}
+      loading={loading}
+      empty={empty}
+      ListHeaderComponent={<ListHeading choices={choices} summary={summary} withChart={withChart} />}
+      onEndReached={loadMore}
+      onEndReachedThreshold={3}
+      renderItem={({ item }) => (
+        <EntryRow entry={item} showDate={showDate} selected={item.saleId === selectedId} onPress={onOpen} />
+      )}
+    />
+  );
+};
+
+export default EntryList;

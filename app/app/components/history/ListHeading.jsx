@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+import { MERGED_DAYS } from '../../data/history/merge.js';
+import Notice from '../Notice';
+import HourChart from './HourChart';
+import PeriodPicker from './PeriodPicker';
+import Takings from './Takings';
+import { NO_NARROWING } from './useHistoryFilter';
+import { useOtherTills } from './useOtherTills';
+import { usePersonName } from './usePersonName';
+
+/** What the list covers and what it adds up to. It scrolls away with the list. */
+const ListHeading = ({ choices, summary, withChart }) => {
+  const { t } = useTranslation();
+  const nameOf = usePersonName();
+  const { alone, retry } = useOtherTills(choices.filter);
+  const { cashierId, status, tender } = choices.narrowing;
+  const narrowedTo = [
+    cashierId && nameOf(cashierId),
+    status && t(`history.statuses.${status}`),
+    tender && t(`history.tenders.${tender}`),
+  ].filter(Boolean);
+
+  return (
+    <View className="gap-2">
+      <PeriodPicker choices={choices} />
+      {narrowedTo.length > 0 && (
+        <Notice
+          className="mx-4"
+          message={narrowedTo.join(' · ')}
+          actionLabel={t('history.clearFilters')}
+          onAction={() => choices.setNarrowing(NO_NARROWING)}
+        />
+      )}
+      {alone && (
+        <Notice
+          className="mx-4"
+          tone="warn"
+          title={t('history.alone.title')}
+          message={t('history.alone.message')}
+          actionLabel={t('common.retry')}
+          onAction={retry}
+        />
+      )}
+      {!alone && choices.period === 'all' && (
+        <Text className="px-4 text-sm text-muted">{t('history.mergedDays', { days: MERGED_DAYS })}</Text>
+      )}
+      {summary?.hours.length > 0 && (
+        <View className="gap-2 border-y border-line bg-ground px-4 py-2">
+          <Takings summary={summary} />
+          {withChart && <HourChart hours={summary.hours} />}
+        </View>
+      )}
+    </View>
+  );
+};
+
+export default ListHeading;

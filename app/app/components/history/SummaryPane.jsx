@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, Text, View } from 'react-native';
+import { Decimal } from '../../../../rules/index.js';
+import { useFormat } from '../../hooks/useFormat';
+import FigureRow from '../FigureRow';
+import Section from '../Section';
+import HourChart from './HourChart';
+
+/** A tablet's second pane until a sale is opened. */
+const SummaryPane = ({ summary }) => {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const { saleCount, sold, refunded, takings, cashRounding, hours } = summary;
+
+  return (
+    <ScrollView tabIndex={0} className="bg-ground" contentContainerClassName="gap-6 p-6">
+      <Section title={t('history.byHour')}>
+        <HourChart tall hours={hours} />
+      </Section>
+      <Section title={t('history.summary')}>
+        <View className="gap-2">
+          <FigureRow label={t('history.sold')} value={money(sold)} />
+          <FigureRow label={t('history.refunded')} value={money(refunded)} />
+          <FigureRow strong label={t('history.takings')} value={money(takings)} />
+          {!new Decimal(cashRounding).eq(0) && (
+            <FigureRow label={t('history.cashRounding')} value={money(cashRounding)} />
+          )}
+          {saleCount > 0 && (
+            <FigureRow label={t('history.average')} value={money(new Decimal(sold).div(saleCount))} />
+          )}
+        </View>
+      </Section>
+      {hours.length > 0 && <Text className="text-center text-base text-muted">{t('history.pickOne')}</Text>}
+    </ScrollView>
+  );
+};
+
+export default SummaryPane;

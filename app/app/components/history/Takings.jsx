@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+import { TENDERS } from '../../../../rules/index.js';
+import { useFormat } from '../../hooks/useFormat';
+
+/** The headline of a summary: what was taken, by how many sales, and through which tenders. */
+const Takings = ({ summary }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { saleCount, refundCount, takings, tenders } = summary;
+
+  return (
+    <View testID="history-takings" className="gap-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className="shrink">
+          <Text className="text-sm font-bold uppercase text-muted">{t('history.takings')}</Text>
+          <Text className="text-sm text-muted">
+            {t('history.saleCount', { count: saleCount, figure: format.qty(saleCount) })}
+            {refundCount > 0 &&
+              ` · ${t('history.refundCount', { count: refundCount, figure: format.qty(refundCount) })}`}
+          </Text>
+        </View>
+        <Text className="shrink grow text-right text-total font-bold tabular-nums text-ink">
+          {format.money(takings)}
+        </Text>
+      </View>
+      <View className="flex-row flex-wrap justify-between gap-x-4">
+        {TENDERS.map((method) => (
+          <View key={method}>
+            <Text className="text-sm text-muted">{t(`history.tenders.${method}`)}</Text>
+            <Text className="text-base font-semibold tabular-nums text-ink">
+              {format.money(tenders[method])}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+};
+
+export default Takings;
