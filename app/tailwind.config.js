@@ -7,7 +7,8 @@ module.exports = {
   darkMode: 'class',
   theme: {
     extend: {
-      colors,
+      // Tailwind's reset paints placeholders in gray.400, whose own shade is too faint to read.
+      colors: { ...colors, gray: { 400: colors.muted } },
       borderRadius: { DEFAULT: '6px', dialog: '10px' },
       fontSize: {
         row: ['1.0625rem', '1.5rem'],
