@@ -1,15 +1,19 @@
 // Builds the web app into app/dist, unless its sources are unchanged since the last build.
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
-import { join, relative } from 'node:path';
+import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { dirname, join, relative } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
+import subsetFont from 'subset-font';
 import { generateSW } from 'workbox-build';
 import { APP, ROOT, runExpo } from './commands.js';
 
 const DIST = join(APP, 'dist');
 const DRAFT = join(APP, '.cache', 'web');
+const ICON_FONT = join(APP, 'generated', 'MaterialIcons.ttf');
+const ICON_SET = '@expo/vector-icons/build/vendor/react-native-vector-icons';
 const STAMP = '.sources';
 const SOURCE_FOLDERS = ['app/app', 'app/assets', 'app/public', 'rules'];
 const COMPRESSIBLE = /\.(css|html|js|json|svg|ttf|wasm)$/;
@@ -32,6 +36,19 @@ const hashSources = async () => {
     hash.update(relative(ROOT, file)).update(await readFile(file));
   }
   return hash.digest('hex');
+};
+
+// Keeps the icons whose names the app's code quotes: about a hundred out of two thousand.
+const trimIconFont = async () => {
+  const require = createRequire(import.meta.url);
+  const glyphs = require(`${ICON_SET}/glyphmaps/MaterialIcons.json`);
+  const code = await Promise.all((await filesIn(join(APP, 'app'))).map((file) => readFile(file, 'utf8')));
+  const icons = [...code.join().matchAll(/['"]([a-z\d-]+)(?=['"])/g)]
+    .filter(([, name]) => Object.hasOwn(glyphs, name))
+    .map(([, name]) => String.fromCodePoint(glyphs[name]));
+  const whole = await readFile(require.resolve(`${ICON_SET}/Fonts/MaterialIcons.ttf`));
+  await mkdir(dirname(ICON_FONT), { recursive: true });
+  await writeFile(ICON_FONT, await subsetFont(whole, icons.join('')));
 };
 
 const addServiceWorker = async () => {
@@ -64,7 +81,8 @@ const stamp = join(DIST, STAMP);
 
 if (!existsSync(stamp) || (await readFile(stamp, 'utf8')) !== sources) {
   console.log('Building the web app...');
-  await runExpo(['export', '--platform', 'web', '--output-dir', DRAFT]);
+  await trimIconFont();
+  await runExpo(['export', '--platform', 'web', '--output-dir', DRAFT], { ICON_FONT });
   await addServiceWorker();
   await Promise.all((await filesIn(DRAFT)).filter((file) => COMPRESSIBLE.test(file)).map(compress));
   await writeFile(join(DRAFT, STAMP), sources);

@@ -36,8 +36,11 @@ export const runNode = (args, options) => run(process.execPath, args, options);
 export const runTool = (script, args, options) =>
   runNode([join(ROOT, 'node_modules', script), ...args], options);
 
-export const runExpo = (args) =>
-  runTool('expo/bin/cli', args, { cwd: APP, env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' } });
+export const runExpo = (args, env) =>
+  runTool('expo/bin/cli', args, {
+    cwd: APP,
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1', ...env },
+  });
 
 const isExecutable = (file) => {
   try {

@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import GestureRoot from './components/GestureRoot';
 import StartFailure from './components/StartFailure';
 import Navigator from './Navigator';
 import Providers from './Providers';
@@ -19,7 +19,7 @@ const App = () => {
 
   if (!data && !error) return null;
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider>
         <StatusBar style="dark" />
         {data ? (
@@ -30,7 +30,7 @@ const App = () => {
           <StartFailure error={error} />
         )}
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 };
 

@@ -1,5 +1,5 @@
 import { useEffect, useLayoutEffect } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Keyboard } from 'react-native';
 import { useOverlays } from './overlays';
 
 /**
@@ -7,6 +7,9 @@ import { useOverlays } from './overlays';
  * at a time, and on Android it is a window of its own, which takes a keyboard reader's keys away.
  */
 const Overlay = ({ layer, onClose, children }) => {
+  // A field left behind the dialog would keep the keyboard open, and take its keys.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+
   useLayoutEffect(() => {
     useOverlays.setState({ [layer]: { children, onClose } });
   }, [layer, children, onClose]);

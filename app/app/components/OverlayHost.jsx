@@ -15,11 +15,16 @@ const OverlayHost = ({ children }) => {
 
   return (
     <View className="flex-1">
-      <View className="flex-1" aria-hidden={covered}>
+      <View className="flex-1" collapsable={false} aria-hidden={covered}>
         {children}
       </View>
       {overlays.map(([layer, overlay], index) => (
-        <View key={layer} aria-hidden={index < overlays.length - 1} className="absolute inset-0">
+        <View
+          key={layer}
+          collapsable={false}
+          aria-hidden={index < overlays.length - 1}
+          className="absolute inset-0"
+        >
           {overlay.children}
         </View>
       ))}

@@ -19,7 +19,6 @@ const ToastHost = ({ className }) => {
     <View pointerEvents="box-none" className={`absolute left-4 right-4 items-center ${className}`}>
       <View
         role="alert"
-        aria-live="polite"
         pointerEvents={current.onAction ? 'auto' : 'none'}
         className={`min-h-12 w-full max-w-md flex-row items-center rounded ${GROUNDS[current.tone] ?? 'bg-ink'}`}
       >

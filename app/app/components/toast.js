@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
 const SHORT_MS = 3000;
@@ -16,5 +17,6 @@ export const dismissToast = () => {
 export const toast = (text, { tone, actionLabel, onAction } = {}) => {
   clearTimeout(timer);
   useToast.setState({ current: { text, tone, actionLabel, onAction } });
+  AccessibilityInfo.announceForAccessibility(text);
   timer = setTimeout(dismissToast, onAction || tone === 'bad' ? LONG_MS : SHORT_MS);
 };

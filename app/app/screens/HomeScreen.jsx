@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { ACCESS, hasRole } from '../../../rules/index.js';
-import ActionButton from '../components/ActionButton';
 import LanguageSwitch from '../components/LanguageSwitch';
 import Notice from '../components/Notice';
 import Screen from '../components/Screen';
@@ -26,6 +25,7 @@ const MODULES = [
   { route: 'SyncCenter', access: 'sync', icon: 'sync' },
   { route: 'Settings', access: 'settings', icon: 'settings' },
 ];
+const SWITCH_STORE = { route: 'SwitchStore', icon: 'storefront' };
 const LARGE_TEXT = 1.3;
 
 const HomeScreen = ({ navigation }) => {
@@ -45,30 +45,25 @@ const HomeScreen = ({ navigation }) => {
     onPress: () => navigation.navigate(route),
   });
 
+  const footer = (
+    <View className="flex-row flex-wrap items-center justify-between gap-y-2">
+      <LanguageSwitch />
+      <SignOutButton />
+    </View>
+  );
+  const subtitle = store.demo ? t('home.inDemo', { name: user.displayName }) : user.displayName;
+
   return (
-    <Screen title={store.name} subtitle={user.displayName} scroll>
+    <Screen title={store.name} subtitle={subtitle} footer={footer} scroll>
       {lead && <LeadTile {...tile(lead)} hint={t(`home.hints.${lead.route}`)} />}
       <View className="-m-1 flex-row flex-wrap">
-        {others.map((module) => (
+        {(severalStores ? [...others, SWITCH_STORE] : others).map((module) => (
           <View key={module.route} className="p-1" style={{ width: `${Math.floor(1000 / columns) / 10}%` }}>
             <ModuleTile {...tile(module)} />
           </View>
         ))}
       </View>
-      <View className="grow" />
       {store.demo && <Notice message={t('home.demo')} />}
-      <View className="flex-row flex-wrap items-center justify-center gap-2 md:justify-between">
-        <LanguageSwitch />
-        {severalStores && (
-          <ActionButton
-            variant="quiet"
-            icon="storefront"
-            label={t('home.switchStore')}
-            onPress={() => navigation.navigate('SwitchStore')}
-          />
-        )}
-        <SignOutButton />
-      </View>
     </Screen>
   );
 };

@@ -48,7 +48,7 @@ export const useEntryWords = () => {
     money: (value) => DECIMAL.test(value) && format.money(value),
     percent: (value) => DECIMAL.test(value) && format.percent(value),
     discount: (value, { kind }) => (kind === 'percent' ? spell.percent(value) : spell.money(value)),
-    tender: (method) => t(`till.payment.tenders.${method}`, ''),
+    tender: (method) => t(`till.tenders.${method}`, ''),
     // Receiving gives a code; anywhere else it is what a person typed.
     reason: (value, { noteRef }) => (noteRef ? t(`warehouse.receiving.reasons.${value}`, '') : value),
     user: nameOf,

@@ -8,7 +8,7 @@ const LeadTile = ({ icon, label, hint, onPress, testID }) => (
     role="button"
     aria-label={label}
     onPress={onPress}
-    className="min-h-28 flex-row items-center gap-4 rounded bg-brand p-4 active:bg-brand-dark md:min-h-40 md:p-8"
+    className="min-h-24 flex-row items-center gap-4 rounded bg-brand p-4 active:bg-brand-dark md:min-h-36 md:px-8"
   >
     <Icon name={icon} size={48} tone="surface" />
     <View className="flex-1">

@@ -8,7 +8,7 @@ const ModuleTile = ({ icon, label, note, onPress, testID }) => (
     role="button"
     aria-label={note ? `${label}, ${note}` : label}
     onPress={onPress}
-    className="min-h-16 grow flex-row items-center gap-2 rounded border border-line bg-surface p-2 active:bg-brand-soft md:min-h-24 md:gap-3 md:p-4"
+    className="min-h-14 grow flex-row items-center gap-2 rounded border border-line bg-surface px-2 py-1 active:bg-brand-soft md:min-h-20 md:gap-3 md:p-4"
   >
     <View className="h-10 w-10 items-center justify-center rounded bg-brand-soft">
       <Icon name={icon} tone="brand" />

@@ -132,6 +132,7 @@ export default {
       ActivityLog: 'Activity log',
       SyncCenter: 'Sync center',
       Settings: 'Settings',
+      SwitchStore: 'Switch store',
     },
     hints: {
       Till: 'Scan and take payment',
@@ -140,13 +141,13 @@ export default {
       CountSetup: 'Count the stock',
     },
     demo: 'Demo store: card payments and emails are simulated.',
-    switchStore: 'Switch store',
     openRefunds: '{{count}} to do',
+    inDemo: '{{name}} · Demo',
   },
   approval: {
     title: 'Manager approval',
     who: 'Which manager is approving?',
-    pinOf: 'PIN of {{name}}',
+    pinOf: 'PIN · {{name}}',
     digits_one: '{{count}} digit entered',
     digits_other: '{{count}} digits entered',
     approve: 'Approve',
