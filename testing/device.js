@@ -56,6 +56,7 @@ export const startDevice = async ({
   clock = createDeviceClock(() => server.clock?.now() ?? Date.now()),
   newId = nanoid,
   random,
+  onError,
 }) => {
   const send = http ? createTransport({ getServerUrl: () => server.url, timeoutMs }) : server.transport;
   const network = { offline: false, intercept: null };
@@ -73,6 +74,7 @@ export const startDevice = async ({
       transport,
       newId,
       random,
+      onError,
       wallClock: clock.now,
       monotonicClock: clock.monotonic,
     });

@@ -40,7 +40,8 @@ const itemOf = (row) => {
 /** The queue as the Sync center shows it: items in error first, then the oldest. */
 export const listQueue = async ({ db }) => {
   const rows = await db.all(
-    `SELECT outbox.*, coalesce(body ->> '$.payload.number', body ->> '$.payload.noteRef') AS label
+    `SELECT outbox.*, coalesce(body ->> '$.payload.number', body ->> '$.payload.noteRef',
+       body ->> '$.payload.reference') AS label
      FROM (SELECT * FROM outbox WHERE ${SHOWN} ORDER BY ${FAILED} DESC, position LIMIT ${LISTED_ITEMS}) AS outbox
      JOIN outbox_bodies USING (position) ORDER BY ${FAILED} DESC, position`,
   );

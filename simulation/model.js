@@ -1,0 +1,56 @@
+export const cents = (amount) => Math.round(Number(amount) * 100);
+
+export const levelKey = (productId, locationId) => `${productId} at ${locationId}`;
+
+/** What a cart of whole units comes to, worked out in integers and without the product's own rules. */
+export const totalOf = ({ lines, discount }) => {
+  const gross = lines.reduce((total, { qty, unitPrice }) => total + Number(qty) * cents(unitPrice), 0);
+  return gross - Math.floor((gross * Number(discount?.value ?? 0) + 50) / 100);
+};
+
+/** What people really did, by the true time. It shares no code with the device or the server. */
+export const createModel = (openingLevels) => ({
+  openingLevels,
+  /** By cart id: `{ till, at, lines, total, shownPaid }`, noted before each tender. */
+  carts: new Map(),
+  /** By record id: `{ till, at, saleId, lines: [{ saleLine, qty, restock }], total }`. */
+  takeBacks: new Map(),
+  /** Validations and picks: `{ itemId, contest, at, moves }`. Of those in one contest, one must win. */
+  entries: [],
+  /** `{ at, key, qty }` */
+  counts: [],
+});
+
+// Goods come back once: what a second till takes back of the same units is money only.
+const restocks = (model, floorId, takeBackIds) => {
+  const takenBack = new Map();
+  return takeBackIds.flatMap((id) => {
+    const { at, saleId, lines } = model.takeBacks.get(id);
+    return lines.map(({ saleLine, qty, restock }) => {
+      const sold = model.carts.get(saleId).lines[saleLine];
+      const before = takenBack.get(sold) ?? 0;
+      const units = Math.min(Number(qty), Number(sold.qty) - before);
+      takenBack.set(sold, before + units);
+      return { at, key: levelKey(sold.productId, floorId), change: restock ? units : 0 };
+    });
+  });
+};
+
+/**
+ * The stock that follows from what happened. Which of two rival records arrived first is the network's choice,
+ * so `takeBackIds` (in order of arrival) and `winners` come from the server.
+ */
+export const expectedStock = (model, { floorId, saleIds, takeBackIds, winners }) => {
+  const sold = saleIds.flatMap((id) => {
+    const { at, lines } = model.carts.get(id);
+    return lines.map(({ productId, qty }) => ({ at, key: levelKey(productId, floorId), change: -Number(qty) }));
+  });
+  const moved = winners.flatMap(({ at, moves }) => moves.map((move) => ({ at, ...move })));
+  const events = [...sold, ...restocks(model, floorId, takeBackIds), ...moved, ...model.counts];
+
+  const levels = new Map(model.openingLevels);
+  for (const { key, change, qty } of events.sort((a, b) => a.at - b.at)) {
+    levels.set(key, qty ?? (levels.get(key) ?? 0) + change);
+  }
+  return levels;
+};

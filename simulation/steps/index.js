@@ -1,0 +1,37 @@
+import * as mishaps from './mishaps.js';
+import * as refunding from './refunding.js';
+import * as selling from './selling.js';
+import * as warehouse from './warehouse.js';
+
+const push = (_world, till) => till.survive(() => till.data.sync.push());
+const pull = (_world, till) => till.survive(() => till.data.sync.pull());
+const deliverLate = ({ network }) => network.deliverOneLate();
+
+/** What can happen next, by weight. Each step is `(world, till)`. */
+export const STEPS = [
+  [3000, selling.sell],
+  [150, selling.parkOrResume],
+  [80, selling.moveSomeCash],
+  [40, selling.closeCashUp],
+  [350, refunding.cancel],
+  [300, refunding.giveBack],
+  [300, refunding.refundCard],
+  [300, refunding.openHistory],
+  [100, warehouse.addDocuments],
+  [200, warehouse.receive],
+  [250, warehouse.pick],
+  [200, warehouse.count],
+  [1500, push],
+  [1200, pull],
+  [500, deliverLate],
+  [500, mishaps.killSoon],
+  [300, mishaps.cutOrMendLink],
+  [200, mishaps.fillOrFreeDisk],
+  [150, mishaps.tendQueue],
+  [60, mishaps.moveClock],
+  [25, mishaps.changeUser],
+  [15, mishaps.revokeTokens],
+  [15, mishaps.letDaysPass],
+  [20, mishaps.restartAndBackUp],
+  [15, mishaps.restoreBackup],
+];

@@ -1,0 +1,111 @@
+import { askCard, recordSlip } from '../../app/app/data/cards/payments.js';
+import { closeTill, moveCash } from '../../app/app/data/cashUp/operations.js';
+import { readOpenTill } from '../../app/app/data/cashUp/reports.js';
+import { getProducts } from '../../app/app/data/catalog/index.js';
+import { emailReceipt } from '../../app/app/data/receipts/receipts.js';
+import { openCart } from '../../app/app/data/till/cart.js';
+import { listParkedCarts } from '../../app/app/data/till/savedCarts.js';
+import { cardSlipSubject } from '../../rules/index.js';
+import { totalOf } from '../model.js';
+
+const ASKS = 3;
+
+const ringUp = async ({ dice, goodsFor }, till, cart) => {
+  const ids = Array.from({ length: dice.between(1, 4) }, () => dice.pick(goodsFor(till)));
+  const products = await getProducts(till.data, ids);
+  for (const id of ids) await cart.add({ product: products.get(id), qty: String(dice.between(1, 3)) });
+  const { lines } = cart.state.getState().cart;
+  if (lines.length > 1 && dice.oneIn(10)) await cart.removeLine(dice.pick(lines).id);
+  if (!dice.oneIn(6)) return;
+  const discount = { kind: 'percent', value: String(dice.pick([5, 20, 35])) };
+  const { toApprove } = cart.previewDiscount({ discount });
+  await cart.setDiscount({ discount, approval: toApprove ? till.approve(toApprove) : undefined });
+};
+
+/** Notes what the cart holds, since the app may die with the sale on its disk and not yet on its screen. */
+const tender = async ({ model, server, count }, till, cart, pay) => {
+  const shown = cart.state.getState().cart;
+  const noted = { till, at: server.clock.now(), lines: shown.lines, total: totalOf(shown) };
+  model.carts.set(shown.id, noted);
+  const outcome = await pay();
+  noted.shownPaid = Boolean(outcome.sale);
+  if (outcome.sale) count('done.sale');
+  return outcome;
+};
+
+const finishCard = async (world, till, cart, payment) => {
+  const { bank, dice } = world;
+  let state = { status: 'pending' };
+  bank.waiting.add(payment.id);
+  for (let asks = 0; asks < ASKS && state.status === 'pending' && !state.unknown; asks += 1) {
+    state = await askCard(till.data, payment);
+  }
+  if (state.status === 'pending' && !state.unknown && !dice.oneIn(3)) return {};
+  bank.waiting.delete(payment.id);
+  if (state.status === 'pending') {
+    const slip = { ...payment, status: bank.hasMoved(payment.id) ? 'approved' : 'declined' };
+    state = await recordSlip(till.data, { ...slip, approval: till.approve(cardSlipSubject(slip)) });
+  }
+  return tender(world, till, cart, () => cart.settleCard(state));
+};
+
+const payOnce = async (world, till, cart) => {
+  const { dice } = world;
+  const { cart: shown, settlement, toApprove } = cart.state.getState();
+  const pending = shown.payments.find(({ status }) => status === 'pending');
+  if (pending) return finishCard(world, till, cart, pending);
+  if (toApprove) await cart.approveDiscounts(till.approve(toApprove));
+
+  const amount = dice.oneIn(4) && Number(settlement.remaining) > 1 ? '1.00' : settlement.remaining;
+  const method = dice.pick(['cash', 'cash', 'card', 'voucher']);
+  if (method === 'card' && till.data.sync.state.getState().online) {
+    return finishCard(world, till, cart, (await cart.startCard(amount)).payment);
+  }
+  if (method === 'voucher') return tender(world, till, cart, () => cart.payVoucher(amount, dice.newId()));
+  const cash = amount === '1.00' ? amount : dice.pick([settlement.cashDue, '500.00']);
+  // Now and then the key is hit twice.
+  const taps = dice.oneIn(5) ? 2 : 1;
+  return tender(world, till, cart, async () => {
+    const outcomes = await Promise.allSettled(Array.from({ length: taps }, () => cart.payCash(cash)));
+    const paid = outcomes.find(({ value }) => value?.payment);
+    if (!paid) throw outcomes[0].reason;
+    return paid.value;
+  });
+};
+
+export const finishCart = async (world, till) => {
+  const cart = await openCart(till.data);
+  for (let tenders = 0; tenders < 3 && cart.state.getState().cart.lines.length > 0; tenders += 1) {
+    const { sale } = await payOnce(world, till, cart);
+    if (sale) return sale;
+    if (world.dice.oneIn(8)) return cart.abandon();
+  }
+  return undefined;
+};
+
+export const sell = (world, till) =>
+  till.survive(async () => {
+    const cart = await openCart(till.data);
+    if (cart.state.getState().cart.lines.length === 0) await ringUp(world, till, cart);
+    const record = await finishCart(world, till);
+    if (!record || !world.dice.oneIn(20)) return;
+    await emailReceipt(till.data, { kind: 'sale', record, email: 'customer@example.test', language: 'fr' });
+  });
+
+export const parkOrResume = (world, till) =>
+  till.survive(async () => {
+    const cart = await openCart(till.data);
+    const [parked] = await listParkedCarts(till.data);
+    if (parked) return cart.resume(parked.id);
+    if (cart.state.getState().cart.lines.length === 0) await ringUp(world, till, cart);
+    return cart.park();
+  });
+
+export const closeCashUp = (_world, till) =>
+  till.survive(async () => {
+    const { report } = await readOpenTill(till.data);
+    if (report) await closeTill(till.data, { tillSessionId: report.id, counted: '100.00' });
+  });
+
+export const moveSomeCash = ({ dice }, till) =>
+  till.survive(() => moveCash(till.data, { kind: dice.pick(['float', 'in', 'out']), amount: '20.00', reason: 'Change' }));
