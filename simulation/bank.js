@@ -22,7 +22,12 @@ export const openBank = async (dice) => {
     async during(about, work) {
       const isPresent = waiting.has(about.id) || waiting.has(about.requestId) || hasMoved(about.id);
       terminal.behaviour = isPresent
-        ? dice.weighted([[16, 'approve'], [2, 'decline'], [1, 'hangUp'], [1, 'acknowledgeOnly']])
+        ? dice.weighted([
+            [16, 'approve'],
+            [2, 'decline'],
+            [1, 'hangUp'],
+            [1, 'acknowledgeOnly'],
+          ])
         : 'redKey';
       const result = await work();
       for (const request of terminal.requests.splice(0)) {

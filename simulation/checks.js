@@ -5,11 +5,15 @@ import { STORE_ID } from './till.js';
 
 const total = (values) => values.reduce((sum, value) => sum + value, 0);
 
-const rowsOf = ({ db }, table) => db.selectFrom(table).selectAll().where('store_id', '=', STORE_ID).orderBy('seq').execute();
+const rowsOf = ({ db }, table) =>
+  db.selectFrom(table).selectAll().where('store_id', '=', STORE_ID).orderBy('seq').execute();
 
 export const serverLevels = async (server) =>
   new Map(
-    (await rowsOf(server, 'stock_levels')).map((row) => [levelKey(row.product_id, row.location_id), row.quantity_milli / 1000]),
+    (await rowsOf(server, 'stock_levels')).map((row) => [
+      levelKey(row.product_id, row.location_id),
+      row.quantity_milli / 1000,
+    ]),
   );
 
 function* checkLedger({ model, tills }, { ledger, saleIds }) {
@@ -21,14 +25,21 @@ function* checkLedger({ model, tills }, { ledger, saleIds }) {
   for (const id of expected.keys()) if (!stored.has(id)) yield `lost: ${id} is not on the server`;
   for (const row of ledger) {
     if (!expected.has(row.id)) yield `doubled: the server has a ${row.kind} ${row.id} that nobody made`;
-    else if (row.total_minor !== expected.get(row.id)) yield `money: ${row.id} is ${row.total_minor}, not ${expected.get(row.id)}`;
+    else if (row.total_minor !== expected.get(row.id))
+      yield `money: ${row.id} is ${row.total_minor}, not ${expected.get(row.id)}`;
     if (row.cash_minor + row.card_minor + row.voucher_minor !== row.total_minor + row.rounding_minor) {
       yield `money: the tenders of ${row.id} do not add up`;
     }
   }
   for (const till of tills) {
-    const closed = total(till.disk.read('SELECT closing FROM till_sessions').map(({ closing }) => cents(JSON.parse(closing)?.total)));
-    const booked = total(ledger.filter((row) => row.device_id === till.data.deviceId).map((row) => row.total_minor));
+    const closed = total(
+      till.disk
+        .read('SELECT closing FROM till_sessions')
+        .map(({ closing }) => cents(JSON.parse(closing)?.total)),
+    );
+    const booked = total(
+      ledger.filter((row) => row.device_id === till.data.deviceId).map((row) => row.total_minor),
+    );
     if (closed !== booked) yield `money: the Z reports of ${till.name} make ${closed}, the server ${booked}`;
   }
 }
@@ -38,22 +49,26 @@ function* checkCards({ bank }, { ledger, refundRequests }) {
   const refunded = new Set();
   const balances = new Map();
   for (const { id, requestId, saleId, isCredit, cents: amount } of bank.moves) {
-    if (isCredit ? refunded.has(requestId) : charges.has(id)) yield `card: ${requestId ?? id} moved money twice`;
+    if (isCredit ? refunded.has(requestId) : charges.has(id))
+      yield `card: ${requestId ?? id} moved money twice`;
     if (isCredit) refunded.add(requestId);
     else charges.set(id, amount);
     balances.set(saleId, (balances.get(saleId) ?? 0) + (isCredit ? -amount : amount));
   }
-  for (const [saleId, balance] of balances) if (balance < 0) yield `card: ${saleId} was refunded more than it paid`;
+  for (const [saleId, balance] of balances)
+    if (balance < 0) yield `card: ${saleId} was refunded more than it paid`;
 
   const unclaimed = new Map(charges);
   for (const payment of ledger.flatMap(({ record }) => JSON.parse(record).payments ?? [])) {
     if (payment.method !== 'card' || payment.status !== 'approved') continue;
-    if (charges.get(payment.id) !== cents(payment.amount)) yield `card: ${payment.id} paid a sale and was not charged so`;
+    if (charges.get(payment.id) !== cents(payment.amount))
+      yield `card: ${payment.id} paid a sale and was not charged so`;
     unclaimed.delete(payment.id);
   }
   const owed = new Set(refundRequests.map((row) => row.sale_id));
   for (const { id, saleId } of bank.moves) {
-    if (unclaimed.has(id) && !owed.has(saleId)) yield `card: ${id} was charged for no sale, and no refund is asked`;
+    if (unclaimed.has(id) && !owed.has(saleId))
+      yield `card: ${id} was charged for no sale, and no refund is asked`;
   }
 }
 
@@ -68,7 +83,9 @@ function* checkStock({ model, tills, floorId }, { ledger, saleIds, itemIds, leve
     if ((levels.get(key) ?? 0) !== qty) yield `stock: ${key} is ${levels.get(key)} on the server, not ${qty}`;
   }
   for (const till of tills) {
-    const rows = till.disk.read('SELECT product_id, location_id, sum(qty_milli) AS milli FROM stock_parts GROUP BY 1, 2');
+    const rows = till.disk.read(
+      'SELECT product_id, location_id, sum(qty_milli) AS milli FROM stock_parts GROUP BY 1, 2',
+    );
     const held = new Map(rows.map((row) => [levelKey(row.product_id, row.location_id), row.milli / 1000]));
     for (const key of new Set([...held.keys(), ...levels.keys()])) {
       const [here, there] = [held.get(key) ?? 0, levels.get(key) ?? 0];
@@ -84,21 +101,26 @@ function* checkAudit({ tills }, { ledger, audit }) {
       if (!ids.has(id)) yield `audit: ${action} ${id} of ${till.name} is not on the server`;
     }
   }
-  const numbers = new Set(audit.filter(({ action }) => action.startsWith('sale.')).map(({ details }) => JSON.parse(details).number));
+  const numbers = new Set(
+    audit.filter(({ action }) => action.startsWith('sale.')).map(({ details }) => JSON.parse(details).number),
+  );
   for (const { id, number } of ledger) if (!numbers.has(number)) yield `audit: ${id} has no entry`;
 }
 
 /** Each item still queued must be a real conflict: one whose delivery or pick another device finished first. */
 export async function* checkQueues({ tills, model, server }) {
   const itemIds = new Set((await rowsOf(server, 'outbox_items')).map(({ id }) => id));
-  const won = new Set(model.entries.filter(({ itemId }) => itemIds.has(itemId)).map(({ contest }) => contest));
+  const won = new Set(
+    model.entries.filter(({ itemId }) => itemIds.has(itemId)).map(({ contest }) => contest),
+  );
   for (const till of tills) {
     const queue = await listQueue(till.data);
     const blocked = new Set();
     for (const { id, entityType, entityId, lastError } of queue) {
       const entry = model.entries.find(({ itemId }) => itemId === id);
-      if (CONFLICTS.includes(lastError?.code) && entry && (won.has(entry.contest) || entityType === 'pick')) blocked.add(entityId);
-      else if (!blocked.has(entityId)) yield `outbox: ${till.name} still holds a ${entityType} (${lastError?.code})`;
+      if (CONFLICTS.includes(lastError?.code) && entry && won.has(entry.contest)) blocked.add(entityId);
+      else if (!blocked.has(entityId))
+        yield `outbox: ${till.name} still holds a ${entityType} (${lastError?.code})`;
     }
   }
 }

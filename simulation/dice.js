@@ -13,7 +13,10 @@ export const createDice = (seed) => {
     oneIn: (times) => between(1, times) === 1,
     /** From `[[weight, value], …]`. */
     weighted: (choices) => {
-      let left = between(1, choices.reduce((total, [weight]) => total + weight, 0));
+      let left = between(
+        1,
+        choices.reduce((total, [weight]) => total + weight, 0),
+      );
       return choices.find(([weight]) => (left -= weight) <= 0)[1];
     },
     newId: () => between(0, 2 ** 48).toString(36),

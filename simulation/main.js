@@ -9,20 +9,30 @@ const SHOWN_PROBLEMS = 5;
 
 const runShops = async ({ seeds, sabotage, trace }) => {
   for (const seed of seeds) {
-    const outcome = await simulate({ seed, sabotage, operations: OPERATIONS_PER_SHOP, trace: trace && console.log });
+    const outcome = await simulate({
+      seed,
+      sabotage,
+      operations: OPERATIONS_PER_SHOP,
+      trace: trace && console.log,
+    });
     parentPort.postMessage({ seed, ...outcome });
   }
 };
 
 const main = async ({ operations, seed: firstSeed, workers, ...options }) => {
-  const seeds = Array.from({ length: Math.ceil(operations / OPERATIONS_PER_SHOP) }, (_, index) => firstSeed + index);
+  const seeds = Array.from(
+    { length: Math.ceil(operations / OPERATIONS_PER_SHOP) },
+    (_, index) => firstSeed + index,
+  );
   const totals = {};
   let failed = 0;
   const onShop = ({ seed, problems, tally }) => {
     for (const [event, times] of Object.entries(tally)) totals[event] = (totals[event] ?? 0) + times;
     if (problems.length === 0) return;
     failed += 1;
-    console.log(`Seed ${seed}, replayed by: npm run simulate -- --seed ${seed} --operations ${OPERATIONS_PER_SHOP}`);
+    console.log(
+      `Seed ${seed}, replayed by: npm run simulate -- --seed ${seed} --operations ${OPERATIONS_PER_SHOP}`,
+    );
     for (const problem of problems.slice(0, SHOWN_PROBLEMS)) console.log(`  ${problem}`);
   };
   const runWorker = (_, worker) =>
@@ -35,8 +45,11 @@ const main = async ({ operations, seed: firstSeed, workers, ...options }) => {
     });
   await Promise.all(Array.from({ length: Math.min(workers, seeds.length) }, runWorker));
 
-  for (const event of Object.keys(totals).sort()) console.log(`${String(totals[event]).padStart(9)}  ${event}`);
-  console.log(`${seeds.length * OPERATIONS_PER_SHOP} operations in ${seeds.length} shops; ${failed} with problems`);
+  for (const event of Object.keys(totals).sort())
+    console.log(`${String(totals[event]).padStart(9)}  ${event}`);
+  console.log(
+    `${seeds.length * OPERATIONS_PER_SHOP} operations in ${seeds.length} shops; ${failed} with problems`,
+  );
   process.exitCode = failed > 0 ? 1 : 0;
 };
 

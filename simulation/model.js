@@ -43,7 +43,11 @@ const restocks = (model, floorId, takeBackIds) => {
 export const expectedStock = (model, { floorId, saleIds, takeBackIds, winners }) => {
   const sold = saleIds.flatMap((id) => {
     const { at, lines } = model.carts.get(id);
-    return lines.map(({ productId, qty }) => ({ at, key: levelKey(productId, floorId), change: -Number(qty) }));
+    return lines.map(({ productId, qty }) => ({
+      at,
+      key: levelKey(productId, floorId),
+      change: -Number(qty),
+    }));
   });
   const moved = winners.flatMap(({ at, moves }) => moves.map((move) => ({ at, ...move })));
   const events = [...sold, ...restocks(model, floorId, takeBackIds), ...moved, ...model.counts];

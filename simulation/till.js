@@ -25,7 +25,8 @@ export const openTill = async (world, { name, username, hasWildClock = false }) 
   // No device has the right time when it leaves its box.
   device.clock.shift(dice.between(-180, 180) * 60_000);
   await device.signIn(username);
-  device.network.intercept = (request) => (disk.isKilled() ? Promise.reject(new Killed()) : network.carry(request));
+  device.network.intercept = (request) =>
+    disk.isKilled() ? Promise.reject(new Killed()) : network.carry(request);
 
   const recipe = JSON.parse(await device.vault.get(pinVaultKey(STORE_ID, 'manager')));
   const pinKey = await stretch(DEMO_PIN, recipe);
@@ -54,7 +55,8 @@ export const openTill = async (world, { name, username, hasWildClock = false }) 
       try {
         outcome = { result: await work() };
       } catch (error) {
-        if (error instanceof Refusal) world.count(`refusal.${error.code}`);
+        // The app must never build what its own schemas refuse.
+        if (error instanceof Refusal && error.code !== 'invalid') world.count(`refusal.${error.code}`);
         else if (isMishap(error)) world.count(error instanceof Killed ? 'mishap.killed' : 'mishap.diskFull');
         else throw error;
       }

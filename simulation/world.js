@@ -46,7 +46,9 @@ const openWorld = async (seed, sabotage) => {
     return write.store;
   });
 
-  const goods = DEMO_PRODUCTS.filter(({ unit }) => unit !== 'kg').slice(0, GOODS).map(({ id }) => id);
+  const goods = DEMO_PRODUCTS.filter(({ unit }) => unit !== 'kg')
+    .slice(0, GOODS)
+    .map(({ id }) => id);
   const [countedGoods, neverCounted] = [goods.slice(0, GOODS / 2), goods.slice(GOODS / 2)];
   const world = {
     dice,
@@ -76,7 +78,10 @@ const openWorld = async (seed, sabotage) => {
 const syncAll = async ({ tills }, rounds) => {
   for (let round = 0; round < rounds; round += 1) {
     for (const till of tills) {
-      await retryItems(till.data, (await listQueue(till.data)).filter(({ failed }) => failed && round === 0).map(({ id }) => id));
+      await retryItems(
+        till.data,
+        (await listQueue(till.data)).filter(({ failed }) => failed && round === 0).map(({ id }) => id),
+      );
       await till.data.sync.once();
     }
   }
@@ -96,7 +101,7 @@ const endTheDay = async (world) => {
     for (let tries = 0; tries < 10; tries += 1) await till.survive(() => finishCart(world, till));
     await closeCashUp(world, till);
   }
-  for (let hadConflict = true; hadConflict; ) {
+  for (let hadConflict = true; hadConflict;) {
     await syncAll(world, MAX_ATTEMPTS + 1);
     for await (const problem of checkQueues(world)) world.problems.push(problem);
     hadConflict = false;

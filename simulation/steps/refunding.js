@@ -1,7 +1,12 @@
 import { listRefunds } from '../../app/app/data/cards/refundList.js';
 import { refundOnTerminal, settleRefund } from '../../app/app/data/cards/refunds.js';
 import { mergeOtherTills } from '../../app/app/data/history/merge.js';
-import { cancelSale, quoteCancellation, quoteReturn, returnGoods } from '../../app/app/data/history/takeBack.js';
+import {
+  cancelSale,
+  quoteCancellation,
+  quoteReturn,
+  returnGoods,
+} from '../../app/app/data/history/takeBack.js';
 import { settlementSubject } from '../../rules/index.js';
 import { cents } from '../model.js';
 
@@ -9,7 +14,9 @@ import { cents } from '../model.js';
 const RECENT_SALES = 8;
 
 const pickRecentSale = ({ dice, model, goodsFor }, till) => {
-  const rows = till.disk.read(`SELECT id FROM ledger WHERE kind = 'sale' ORDER BY rowid DESC LIMIT ${RECENT_SALES}`);
+  const rows = till.disk.read(
+    `SELECT id FROM ledger WHERE kind = 'sale' ORDER BY rowid DESC LIMIT ${RECENT_SALES}`,
+  );
   const isAllowed = ({ productId }) => goodsFor(till).includes(productId);
   return dice.pick(rows.filter(({ id }) => model.carts.get(id)?.lines.every(isAllowed)))?.id;
 };
@@ -21,7 +28,12 @@ const takeBack = (kind, quote, confirm, linesOf) => async (world, till) => {
   let shown;
   const item = await till.queued(kind, async () => {
     shown = await quote(till.data, { saleId, lines });
-    await confirm(till.data, { saleId, lines, reason: 'Changed their mind', approval: till.approve(shown.subject) });
+    await confirm(till.data, {
+      saleId,
+      lines,
+      reason: 'Changed their mind',
+      approval: till.approve(shown.subject),
+    });
   });
   if (!item) return;
   const at = world.server.clock.now();
@@ -49,7 +61,7 @@ export const refundCard = ({ dice, bank }, till) =>
     } else if (['held', 'unknown'].includes(request?.status)) {
       // The manager goes by the terminal's slips.
       const status = bank.moves.some(({ requestId }) => requestId === request.id) ? 'refunded' : 'open';
-      const settlement = { requestId: request.id, status };
+      const settlement = { requestId: request.id, status, note: 'As on the slips' };
       await settleRefund(till.data, { ...settlement, approval: till.approve(settlementSubject(settlement)) });
     }
   });

@@ -103,9 +103,11 @@ export const parkOrResume = (world, till) =>
 
 export const closeCashUp = (_world, till) =>
   till.survive(async () => {
-    const { report } = await readOpenTill(till.data);
+    const report = await readOpenTill(till.data);
     if (report) await closeTill(till.data, { tillSessionId: report.id, counted: '100.00' });
   });
 
 export const moveSomeCash = ({ dice }, till) =>
-  till.survive(() => moveCash(till.data, { kind: dice.pick(['float', 'in', 'out']), amount: '20.00', reason: 'Change' }));
+  till.survive(() =>
+    moveCash(till.data, { kind: dice.pick(['float', 'in', 'out']), amount: '20.00', reason: 'Change' }),
+  );

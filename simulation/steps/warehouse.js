@@ -1,4 +1,9 @@
-import { abandonCount, setCountedQty, startCount, submitCount } from '../../app/app/data/warehouse/counting.js';
+import {
+  abandonCount,
+  setCountedQty,
+  startCount,
+  submitCount,
+} from '../../app/app/data/warehouse/counting.js';
 import { listDeliveries } from '../../app/app/data/warehouse/deliveries.js';
 import { confirmPick, scanPickLocation, setPickedQty } from '../../app/app/data/warehouse/picking.js';
 import { getPickOrder, listPickOrders } from '../../app/app/data/warehouse/pickOrders.js';
@@ -14,8 +19,14 @@ const ORDERED = 10;
 export const announceDocuments = ({ server, documents }, from = 0) =>
   writeStore(server.services, STORE_ID, async (write) => {
     const news = [...documents.values()].slice(from);
-    await saveDeliveries(write, news.filter(({ noteRef }) => noteRef));
-    await savePickOrders(write, news.filter(({ reference }) => reference));
+    await saveDeliveries(
+      write,
+      news.filter(({ noteRef }) => noteRef),
+    );
+    await savePickOrders(
+      write,
+      news.filter(({ reference }) => reference),
+    );
   });
 
 export const addDocuments = async (world) => {
@@ -50,7 +61,11 @@ export const receive = async (world, till) => {
   const [{ productId }] = delivery.lines;
   const accepted = world.dice.between(0, ORDERED);
   const item = await till.queued('delivery', async () => {
-    const figures = { acceptedQty: String(accepted), rejectedQty: String(ORDERED - accepted), reason: 'damaged' };
+    const figures = {
+      acceptedQty: String(accepted),
+      rejectedQty: String(ORDERED - accepted),
+      reason: 'damaged',
+    };
     await saveDeliveryLine(till.data, { deliveryId: delivery.id, productId, ...figures });
     await validateDelivery(till.data, { deliveryId: delivery.id });
   });
@@ -67,7 +82,8 @@ export const pick = async (world, till) => {
   const item = await till.queued('pick', async () => {
     const [line] = (await getPickOrder(till.data, order.id)).lines;
     picked = Math.min(world.dice.pick([4, ORDERED]), Number(line.leftQty) + Number(line.roundQty));
-    if (Number(line.roundQty) === 0) await scanPickLocation(till.data, { orderId: order.id, location: { id: locationId } });
+    if (Number(line.roundQty) === 0)
+      await scanPickLocation(till.data, { orderId: order.id, location: { id: locationId } });
     await setPickedQty(till.data, { orderId: order.id, productId, locationId, qty: String(picked) });
     await confirmPick(till.data, { orderId: order.id });
   });
@@ -81,15 +97,27 @@ export const pick = async (world, till) => {
 export const count = async (world, till) => {
   if (till.hasWildClock) return;
   const { dice } = world;
-  const line = { productId: dice.pick(world.countedGoods), locationId: dice.pick([world.floorId, world.binId]) };
+  const line = {
+    productId: dice.pick(world.countedGoods),
+    locationId: dice.pick([world.floorId, world.binId]),
+  };
   const qty = dice.between(0, 80);
   const item = await till.queued('count', async () => {
     for (const { id } of till.disk.read("SELECT id FROM counts WHERE status = 'draft'")) {
       await abandonCount(till.data, { countId: id });
     }
-    const { id: countId } = await startCount(till.data, { kind: 'cycle', scanMode: false, productIds: [line.productId] });
+    const { id: countId } = await startCount(till.data, {
+      kind: 'cycle',
+      scanMode: false,
+      productIds: [line.productId],
+    });
     await setCountedQty(till.data, { countId, ...line, qty: String(qty) });
     await submitCount(till.data, { countId, uncounted: 'skip' });
   });
-  if (item) world.model.counts.push({ at: world.server.clock.now(), key: levelKey(line.productId, line.locationId), qty });
+  if (item)
+    world.model.counts.push({
+      at: world.server.clock.now(),
+      key: levelKey(line.productId, line.locationId),
+      qty,
+    });
 };

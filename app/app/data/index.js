@@ -1,4 +1,4 @@
-import { sha256Hex } from '../../../rules/index.js';
+import { Refusal, sha256Hex } from '../../../rules/index.js';
 import { openClock } from './clock.js';
 import { createDatabase } from './db/database.js';
 import { readMeta, writeMeta } from './db/meta.js';
@@ -56,6 +56,12 @@ export const openData = async ({
     deviceId,
     tillCode: tillCodeOf(deviceId),
     storeId: () => data.session.state.getState().store?.id ?? null,
+    /** A session can end during any `await`, so whatever needs the store asks for it here. */
+    store: () => {
+      const { store } = data.session.state.getState();
+      if (!store) throw new Refusal('signed_out');
+      return store;
+    },
     operate: async (work) => {
       await data.session.checkExpiry();
       return runOperation(data, data.session.state.getState(), work);
