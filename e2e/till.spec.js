@@ -1,3 +1,5 @@
+import { setCardMode } from '../server/cards/terminals.js';
+import { writeStore } from '../server/core.js';
 import { expect, expectAccessible, TABLET, test } from './fixtures.js';
 import { closeTill, enterFloat, expectedCash, moveCash } from './pages/cashUp.js';
 import { expectSynced, goBack, openModule } from './pages/home.js';
@@ -18,9 +20,8 @@ import {
   tap,
 } from './pages/till.js';
 
-test.beforeEach(({ page }) => signIn(page));
-
 test('a page killed in the middle of a payment comes back with its tenders', async ({ page }) => {
+  await signIn(page);
   await openTill(page);
   await addItems(page, 'CAV-009');
   await openPayment(page);
@@ -47,6 +48,7 @@ test('a page killed in the middle of a payment comes back with its tenders', asy
 
 test('on a tablet: search, weigh, remove and undo, park and resume', async ({ page }) => {
   await page.setViewportSize(TABLET);
+  await signIn(page);
   await openTill(page);
   await (await searchField(page)).fill('millesime mag');
   await page.getByRole('button', { name: 'Magnum millésimé' }).click();
@@ -69,7 +71,20 @@ test('on a tablet: search, weigh, remove and undo, park and resume', async ({ pa
   await expect(cartTotal(page)).toHaveText('€101.00');
 });
 
+test('a slip from a standalone terminal finishes a sale', async ({ page, server }) => {
+  await writeStore(server.services, 'store-1', (write) => setCardMode(write, 'standalone'));
+  await signIn(page);
+  await openTill(page);
+  await addItems(page, 'CAV-009');
+  await openPayment(page);
+  await payBy(page, 'card');
+  await expect(frontDialog(page)).toContainText('Key €50.00 on the card terminal');
+  await tap(page, 'till.slip.approved');
+  await expect(await receipt(page)).toBeVisible();
+});
+
 test('a cash-up from the float to the Z report', async ({ page, server }) => {
+  await signIn(page);
   await openModule(page, 'CashUp');
   await enterFloat(page, '100');
   await expect(expectedCash(page)).toHaveText('€100.00');

@@ -16,8 +16,8 @@ const CartLines = ({ cart, onCamera }) => {
 
   const newest = lines.at(-1);
   useLayoutEffect(() => {
-    if (list.current?.getAbsoluteLastScrollOffset() > 0 && cart.state.getState().markedId === newest?.id) {
-      list.current.scrollToOffset({ offset: 0, animated: false });
+    if (cart.state.getState().markedId === newest?.id) {
+      list.current?.scrollToOffset({ offset: 0, animated: false });
     }
   }, [cart, newest]);
 

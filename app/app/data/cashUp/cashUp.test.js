@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { saveStore } from '../../../../server/core.js';
 import { startTill } from '../../../../testing/till.js';
+import { approve } from '../approvals/index.js';
+import { cancelSale, quoteCancellation } from '../history/takeBack.js';
 import { closeTill, moveCash } from './operations.js';
 import { listClosings, readOpenTill } from './reports.js';
 
@@ -46,6 +48,24 @@ test('a closing made offline reaches the server sealed, and the next sale opens 
     second,
   );
   assert.equal((await (await till.server.signIn('cashier')).get('/stores/store-1/closings')).status, 403);
+});
+
+test('a cancellation counts in the session that pays it out, and never in a closed one', async (t) => {
+  const till = await startTill(t);
+  const { data } = till.device;
+  const { id: saleId } = await sell(till, '12.00');
+  await close(till, '12.00');
+
+  await moveCash(data, { kind: 'float', amount: '50' });
+  const { subject } = await quoteCancellation(data, { saleId });
+  const approval = await approve(data, { approverId: 'manager', pin: '246810', subject });
+  await cancelSale(data, { saleId, reason: 'Wrong item', approval });
+  const closing = await close(till, '38.00');
+
+  assert.deepEqual(closing.kinds.cancellation, { count: 1, total: '-12.00' });
+  assert.deepEqual(closing.taxes, [{ rate: '20', net: '-10.00', tax: '-2.00' }]);
+  assert.deepEqual([closing.difference, closing.grandTotal], ['0.00', '0.00']);
+  assert.deepEqual(await flagsOf(till), []);
 });
 
 test('the server stores a closing once, and flags one whose sales it does not hold', async (t) => {

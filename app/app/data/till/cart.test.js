@@ -99,6 +99,23 @@ test('a discount over the limit is applied only with a PIN, which the server the
   assert.deepEqual(await till.synced('flags'), []);
 });
 
+test('an emptied cart keeps no approval for the next customer, unless the removal is undone', async (t) => {
+  const till = await startTill(t);
+  await till.add(HUNDRED);
+  const change = { discount: percent('50') };
+  await till.cart.setDiscount({
+    ...change,
+    approval: await sign(till, till.cart.previewDiscount(change).toApprove),
+  });
+  await till.cart.restoreLine(await till.cart.removeLine(till.now().markedId));
+  await till.restart();
+  assert.deepEqual([till.now().priced.total, till.now().toApprove], ['50.00', null]);
+
+  await till.cart.removeLine(till.now().markedId);
+  await till.add(SIXTY);
+  await assert.rejects(till.cart.setDiscount(change), { code: 'discount_needs_pin' });
+});
+
 test('10.00 off needs the PIN once the cart shrinks to 20.00', async (t) => {
   const till = await startTill(t);
   await till.add(TWENTY, { qty: '5' });

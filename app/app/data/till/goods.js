@@ -1,5 +1,5 @@
 import { Decimal, Refusal } from '../../../../rules/index.js';
-import { checkGoods } from './figures.js';
+import { checkGoods, emptyCart } from './figures.js';
 import { describeLine, findLine, isPriceLabel, replaceLine, withItem, withQuantity } from './lines.js';
 
 /** The cart's actions on what is being bought. */
@@ -14,15 +14,15 @@ export const goodsActions = ({ state, inTurn, show, commit, price, store, newId 
     checkGoods(cart, price(cart));
     return commit((op) => {
       op.audit(action, 'sale', cart.id, details);
-      return { cart, markedId };
+      // The next customer must not inherit an emptied cart's discount, approval or declined cards.
+      return { cart: cart.lines.length > 0 ? cart : emptyCart(newId()), markedId };
     });
   };
 
   const remove = async (cart, line) => {
     const rest = { ...cart, lines: cart.lines.filter((each) => each !== line) };
-    const cleared = rest.lines.length === 0 ? { ...rest, discount: null } : rest;
-    await commitGoods(cleared, null, 'cart.line_removed', describeLine(line));
-    return { saleId: cart.id, line, index: cart.lines.indexOf(line), discount: cart.discount };
+    await commitGoods(rest, null, 'cart.line_removed', describeLine(line));
+    return { line, before: cart, cartId: state.getState().cart.id };
   };
 
   const changeQuantity = async (cart, line, qty) => {
@@ -56,12 +56,13 @@ export const goodsActions = ({ state, inTurn, show, commit, price, store, newId 
     /** Answers what `restoreLine` needs to undo it. */
     removeLine: (lineId) => inTurn(({ cart }) => remove(cart, findLine(cart, lineId))),
 
-    restoreLine: ({ saleId, line, index, discount }) =>
+    restoreLine: ({ line, before, cartId }) =>
       inTurn(async ({ cart }) => {
-        if (cart.id !== saleId) throw new Refusal('line_gone', 'That line belongs to another cart');
         if (cart.lines.some(({ id }) => id === line.id)) return;
+        if (cart.id !== cartId) throw new Refusal('line_gone', 'That line belongs to another cart');
+        const index = before.lines.indexOf(line);
         const lines = [...cart.lines.slice(0, index), line, ...cart.lines.slice(index)];
-        const next = { ...cart, lines, discount: cart.lines.length === 0 ? discount : cart.discount };
+        const next = cart.lines.length === 0 ? before : { ...cart, lines };
         await commitGoods(next, line.id, 'cart.line_restored', describeLine(line));
       }),
   };

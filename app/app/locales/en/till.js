@@ -94,7 +94,7 @@ export default {
       givingBack: {
         cash: 'Hand this cash back to the customer.',
         voucher: 'Hand this voucher back to the customer.',
-        card: 'A refund will be requested. Finish it under Refunds, with the customer’s card.',
+        card: 'A refund will be requested. Finish it under Card refunds, with the customer’s card.',
       },
     },
     voucher: {

@@ -94,7 +94,7 @@ export default {
       givingBack: {
         cash: 'Rendez ces espèces au client.',
         voucher: 'Rendez ce bon au client.',
-        card: 'Un remboursement sera demandé. Terminez-le dans Remboursements, avec la carte du client.',
+        card: 'Un remboursement sera demandé. Terminez-le dans Crédits carte, avec la carte du client.',
       },
     },
     voucher: {
