@@ -1,8 +1,8 @@
 import { Type } from '@sinclair/typebox';
 import { ACCESS, LIMITS, Refusal, ROLES } from '../../rules/index.js';
 import { Id, Instant, oneOf, text } from '../../rules/schemas/common.js';
+import { createAuthenticator } from './authenticator.js';
 import { signIn } from './signIn.js';
-import { limitSignIn } from './signInLimit.js';
 import { forgetExpiredTokens } from './tokens.js';
 import { Pin, saveUserAudited } from './users.js';
 
@@ -27,6 +27,8 @@ const Session = Type.Object({
 });
 
 const routes = (api, services) => {
+  const authenticate = createAuthenticator(services);
+
   api.post(
     '/auth/login',
     {
@@ -38,7 +40,11 @@ const routes = (api, services) => {
       },
       config: { access: 'public' },
     },
-    ({ body, ip }) => signIn(services, { ...body, deviceId: body.deviceId ?? services.newId(), address: ip }),
+    async ({ body: { username, password, deviceId = services.newId() }, ip }) => {
+      const profile = await authenticate({ username, password, deviceId, address: ip });
+      if (!profile) throw new Refusal('wrong_credentials', 'Wrong credentials', { status: 401 });
+      return signIn(services, { username, ...profile }, deviceId);
+    },
   );
 
   api.post(
@@ -54,9 +60,7 @@ const routes = (api, services) => {
       config: { access: { roles: ACCESS.management } },
     },
     async ({ body: { password, pin }, user, username, deviceId, ip }) => {
-      const profile = await limitSignIn(services, { username, deviceId, address: ip }, () =>
-        services.erp.authenticate({ username, password }),
-      );
+      const profile = await authenticate({ username, password, deviceId, address: ip });
       // Not a 401, which would end the session over a slip of the finger.
       if (profile?.id !== user.id) {
         throw new Refusal('wrong_password', 'Wrong password', { status: 403, field: 'password' });

@@ -3,7 +3,6 @@ import { recordAudit } from '../audit/record.js';
 import { insertRows, selectByKeys } from '../db/bulk.js';
 import { getStores } from '../stores/stores.js';
 import { writeStore } from '../stores/writeStore.js';
-import { limitSignIn } from './signInLimit.js';
 import { issueToken } from './tokens.js';
 import { saveUser } from './users.js';
 
@@ -30,13 +29,9 @@ const noteSignIn = async (write, userId, deviceId) => {
   });
 };
 
-export const signIn = async (services, { username, password, deviceId, address }) => {
-  const profile = await limitSignIn(services, { username, deviceId, address }, () =>
-    services.erp.authenticate({ username, password }),
-  );
-  if (!profile) throw new Refusal('wrong_credentials', 'Wrong credentials', { status: 401 });
+/** Opens a session on a device for the user whose `profile` the ERP gave. */
+export const signIn = async (services, profile, deviceId) => {
   const { id, erpUserId, displayName, roles, storeIds, locale } = await saveUser(services, {
-    username,
     active: true,
     ...profile,
   });

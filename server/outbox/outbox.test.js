@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { LIMITS } from '../../rules/index.js';
 import { countRows, flagsOf, levelOf, openApi, outcomes } from '../../testing/api.js';
 import { bareSale, toItem } from '../../testing/sales.js';
+import { POSTGRES_URL } from '../../testing/storage.js';
 import { saveUser } from '../core.js';
 
 const sale = (changes, envelope) => toItem('sale', bareSale(changes), envelope);
@@ -105,6 +106,19 @@ test('a fault of the server in the middle of an item undoes that item, and asks 
   await sql`alter table flags_away rename to flags`.execute(server.db);
   assert.deepEqual(outcomes(await cashier.send(items)), ['ok', 'ok']);
 });
+
+test(
+  'a transaction that SQLite undoes half-way acknowledges and stores nothing',
+  { skip: Boolean(POSTGRES_URL) },
+  async (t) => {
+    const { server, cashier } = await openApi(t, { config: { logLevel: 'silent' } });
+    await sql`create trigger disk_full before insert on ledger begin select raise(rollback, 'full'); end`.execute(
+      server.db,
+    );
+    const { status } = await cashier.post('/sync/outbox', [toItem('audit', {}), sale(), toItem('audit', {})]);
+    assert.deepEqual([status, await countRows(server, 'outbox_items')], [500, 0]);
+  },
+);
 
 test("the sender's store and the author's role are checked, and both people are recorded", async (t) => {
   const { server, cashier, manager } = await openApi(t);

@@ -1,9 +1,35 @@
 import { sql } from 'kysely';
 import { Refusal } from '../../rules/index.js';
 
+const openAttempts = (trx, afterCommit) => {
+  // On a full disk SQLite may undo the whole transaction. What came next would then commit on its own.
+  let lostBy = null;
+  const refuseIfLost = () => {
+    if (lostBy) throw lostBy;
+  };
+
+  const attempt = async (part) => {
+    refuseIfLost();
+    const callbackCount = afterCommit.length;
+    await sql`savepoint part`.execute(trx);
+    try {
+      return await part();
+    } catch (error) {
+      afterCommit.length = callbackCount;
+      await sql`rollback to savepoint part`.execute(trx).catch(() => (lostBy = error));
+      throw error;
+    } finally {
+      if (!lostBy) await sql`release savepoint part`.execute(trx);
+    }
+  };
+
+  return { attempt, refuseIfLost };
+};
+
 /**
  * The one way to change a store: a transaction that holds the store's lock until it commits. Feed positions
  * are therefore handed out in commit order. Inside, use only `write.trx`: on SQLite `services.db` would wait for ever.
+ * `write.attempt(part)` runs a part of the transaction that may fail alone.
  */
 export const writeStore = async (services, storeId, change) => {
   const afterCommit = [];
@@ -15,6 +41,7 @@ export const writeStore = async (services, storeId, change) => {
     const [row] = locked.rows;
     if (!row) throw new Refusal('store_not_found', `There is no store ${storeId}`);
     seq = row.seq;
+    const { attempt, refuseIfLost } = openAttempts(trx, afterCommit);
     const write = {
       services,
       trx,
@@ -23,22 +50,10 @@ export const writeStore = async (services, storeId, change) => {
       now: new Date(services.clock.now()).toISOString(),
       nextSeq: () => (seq += 1),
       afterCommit: (callback) => afterCommit.push(callback),
-      /** Runs a part of the transaction that may fail alone. */
-      async attempt(part) {
-        const callbackCount = afterCommit.length;
-        await sql`savepoint part`.execute(trx);
-        try {
-          return await part();
-        } catch (error) {
-          await sql`rollback to savepoint part`.execute(trx);
-          afterCommit.length = callbackCount;
-          throw error;
-        } finally {
-          await sql`release savepoint part`.execute(trx);
-        }
-      },
+      attempt,
     };
     const value = await change(write);
+    refuseIfLost();
     if (seq !== row.seq) await sql`update stores set seq = ${seq} where id = ${storeId}`.execute(trx);
     return value;
   });

@@ -14,12 +14,13 @@ const parsePort = (text) => {
   return Number(text);
 };
 
-const toConfig = ({ demo = false, tlsCert, tlsKey, ...options }) => {
+const toConfig = ({ demo, tlsCert, tlsKey, ...options }) => {
   if (Boolean(tlsCert) !== Boolean(tlsKey))
     throw new Refusal('invalid', 'Give both --tls-cert and --tls-key');
   return {
     ...options,
-    demo,
+    // Commander takes any value of the variable as a yes.
+    demo: Boolean(demo) && !['', '0', 'false'].includes(process.env.WAREHOUSE_POS_DEMO),
     tls: tlsCert && { cert: readFileSync(tlsCert), key: readFileSync(tlsKey) },
   };
 };

@@ -23,7 +23,7 @@ const STATEMENTS = [
      primary key (user_id, salt))`,
   `create table tokens (
      hash text primary key, user_id text not null, device_id text not null, expires_at text not null)`,
-  `create table sign_in_attempts (key text primary key, attempts integer not null, ends_at bigint not null)`,
+  `create table sign_in_failures (key text primary key, failures integer not null, ends_at bigint not null)`,
   `create table known_devices (username text not null, device_id text not null, primary key (username, device_id))`,
   `create table devices (
      store_id text not null, id text not null, user_id text not null, signed_in_at text not null,

@@ -1,0 +1,175 @@
+// Who may do what, written out apart from the server's own declarations. A new route or outbox type needs a row.
+import { bareSale, nextId } from './sales.js';
+
+const EVERYONE = ['cashier', 'receiver', 'picker', 'counter', 'manager'];
+const MANAGER = ['manager'];
+const TILL = ['cashier', 'manager'];
+const RECEIVING = ['receiver', 'manager'];
+const PICKING = ['picker', 'manager'];
+const COUNTING = ['counter', 'manager'];
+
+/** The web app's files and the API's description. */
+export const STATIC_ROUTES = [
+  '/*',
+  '/docs/',
+  '/docs/json',
+  '/docs/yaml',
+  '/docs/static/*',
+  '/docs/static/index.html',
+  '/docs/static/swagger-initializer.js',
+].map((url) => `GET ${url}`);
+
+const email = 'customer@example.test';
+
+/**
+ * Each request concerns store-1, which has `a-sale` and `a-device`. Someone with every role at another store gets
+ * a 403, or the status in `outsider`: 200 where the request names no store, and so acts on their own.
+ * `roles` may be `public`, or `partner` for a route with a token of its own.
+ */
+export const ROUTES = {
+  'GET /health': { roles: 'public' },
+  'POST /auth/login': { roles: 'public', body: { username: 'cashier', password: 'demo' } },
+  'POST /auth/pin': { roles: MANAGER, body: { password: 'demo', pin: '135790' }, outsider: 200 },
+  'GET /stores/:id/catalog': { roles: EVERYONE },
+  'POST /sync/outbox': { roles: EVERYONE, body: [], outsider: 200 },
+  'GET /audit': { roles: MANAGER, url: '/audit?storeId=store-1' },
+  'GET /flags': { roles: MANAGER, url: '/flags?storeId=store-1' },
+  'GET /devices': { roles: MANAGER, url: '/devices?storeId=store-1' },
+  'POST /devices/:id/revoke': { roles: MANAGER, url: '/devices/a-device/revoke', outsider: 404 },
+  'POST /devices/:id/reinstate': { roles: MANAGER, url: '/devices/a-device/reinstate', outsider: 404 },
+  'GET /sales': { roles: TILL, url: '/sales?storeId=store-1' },
+  'GET /stores/:id/ledger/days': { roles: TILL },
+  'GET /stores/:id/ledger/days/:day': { roles: TILL, url: '/stores/store-1/ledger/days/2026-07-14' },
+  'GET /stores/:id/ledger/sale': { roles: TILL, url: '/stores/store-1/ledger/sale?saleId=a-sale' },
+  'GET /stores/:id/closings': { roles: MANAGER },
+  'GET /stores/:id/totals': { roles: MANAGER },
+  'POST /payments/card': { roles: TILL, body: { id: 'a-payment', amount: '2.00', storeId: 'store-1' } },
+  'POST /sales/:id/refund-request': { roles: TILL, url: '/sales/a-sale/refund-request', body: {} },
+  'POST /receipts/email': { roles: TILL, body: { saleId: 'a-sale', email } },
+  'POST /receipts/erase': { roles: MANAGER, body: { email }, outsider: 200 },
+  'GET /deliveries': { roles: RECEIVING, url: '/deliveries?storeId=store-1' },
+  'GET /pick-orders': { roles: PICKING, url: '/pick-orders?storeId=store-1' },
+  'GET /stores/:id/photos/:photoId': { roles: RECEIVING, url: '/stores/store-1/photos/a-photo' },
+  'GET /stores/:id/erp': { roles: EVERYONE },
+  'POST /stores/:id/erp/retry': { roles: EVERYONE, body: {} },
+  'POST /stores/:id/erp/dismiss': { roles: MANAGER, body: { reference: 'sale:a-sale' } },
+};
+
+const at = '2026-07-14T10:00:00.000Z';
+const hash = '0'.repeat(64);
+const saleId = 'a-sale';
+const place = { productId: 'mai-101', locationId: 'store-1-magasin' };
+const approval = {
+  approverId: 'manager',
+  salt: 'salt',
+  at,
+  subject: { action: 'any', entityId: saleId },
+  proof: hash,
+};
+
+const record = (fields) => ({ id: nextId('record'), storeId: 'store-1', ...fields });
+
+const tillRecord = (cashierId, fields) =>
+  record({
+    cashierId,
+    deviceId: 'a-device',
+    createdAt: at,
+    currency: 'EUR',
+    seal: { seq: 1, previous: hash, hash },
+    ...fields,
+  });
+
+const each = (keys, value) => Object.fromEntries(keys.split(' ').map((key) => [key, value]));
+
+/** `payload(authorId)` is well formed and concerns store-1. */
+export const OUTBOX_TYPES = {
+  audit: { roles: EVERYONE, payload: () => ({}) },
+  resolution: { roles: MANAGER, payload: () => ({ itemId: 'an-item', entityType: 'pick' }) },
+  sale: { roles: TILL, payload: (cashierId) => bareSale({ cashierId }) },
+  cancellation: {
+    roles: TILL,
+    payload: (cancelledBy) => ({ saleId, cancelReason: 'A mistake', cancelledBy, createdAt: at }),
+  },
+  return: {
+    roles: TILL,
+    payload: (cashierId) =>
+      tillRecord(cashierId, {
+        saleId,
+        reason: 'Broken',
+        total: '2.00',
+        refunds: [{ paymentId: 'a-payment', method: 'cash', amount: '2.00' }],
+        lines: [{ saleLine: 0, productId: place.productId, qty: '1', lineTotal: '2.00', restock: true }],
+      }),
+  },
+  cash_move: {
+    roles: TILL,
+    payload: (cashierId) => tillRecord(cashierId, { tillSessionId: 'a-session', kind: 'in', amount: '5.00' }),
+  },
+  till_closing: {
+    roles: TILL,
+    payload: (cashierId) =>
+      tillRecord(cashierId, {
+        ...each(
+          'total grandTotal cashRounding float cashIn cashOut expectedCash countedCash difference',
+          '0.00',
+        ),
+        kinds: each('sale cancellation return', { count: 0, total: '0.00' }),
+        tenders: each('cash card voucher', '0.00'),
+        taxes: [],
+        tillCode: 'A',
+        number: 1,
+        openedAt: at,
+      }),
+  },
+  card_slip: { roles: TILL, payload: () => record({ saleId, amount: '2.00', status: 'declined', approval }) },
+  cart_refund: {
+    roles: TILL,
+    payload: () => ({ saleId: nextId('cart'), payments: [{ id: nextId('payment'), amount: '2.00' }] }),
+  },
+  refund_attempt: { roles: TILL, payload: () => record({ requestId: 'a-request' }) },
+  refund_settlement: {
+    roles: TILL,
+    payload: () => ({ requestId: 'a-request', status: 'refunded', note: 'By hand', approval }),
+  },
+  receipt: { roles: TILL, payload: () => record({ saleId, createdAt: at, email }) },
+  delivery: {
+    roles: RECEIVING,
+    payload: (validatedBy) =>
+      record({
+        deliveryId: 'a-delivery',
+        validatedBy,
+        validatedAt: at,
+        lines: [
+          { productId: place.productId, ...each('orderedQty scannedQty acceptedQty', '1'), rejectedQty: '0' },
+        ],
+      }),
+  },
+  deliveryPhoto: {
+    roles: RECEIVING,
+    payload: () => record({ deliveryId: 'a-delivery', productId: place.productId, jpegBase64: '/9j/AAAA' }),
+  },
+  pick: {
+    roles: PICKING,
+    payload: (pickedBy) =>
+      record({
+        orderId: 'an-order',
+        revision: 0,
+        pickedBy,
+        confirmedAt: at,
+        lines: [{ ...place, pickedQty: '1' }],
+      }),
+  },
+  fullCount: { roles: COUNTING, payload: () => record({ status: 'started', at }) },
+  count: {
+    roles: COUNTING,
+    payload: (countedBy) =>
+      record({
+        kind: 'cycle',
+        scanMode: false,
+        scope: [],
+        countedBy,
+        submittedAt: at,
+        lines: [{ ...place, countedQty: '1', countedAt: at }],
+      }),
+  },
+};
