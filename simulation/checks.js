@@ -107,19 +107,16 @@ function* checkAudit({ tills }, { ledger, audit }) {
   for (const { id, number } of ledger) if (!numbers.has(number)) yield `audit: ${id} has no entry`;
 }
 
-/** Each item still queued must be a real conflict: one whose delivery or pick another device finished first. */
+/** Each item still queued must be a real conflict, or wait behind one: another device did that work first. */
 export async function* checkQueues({ tills, model, server }) {
   const itemIds = new Set((await rowsOf(server, 'outbox_items')).map(({ id }) => id));
-  const won = new Set(
-    model.entries.filter(({ itemId }) => itemIds.has(itemId)).map(({ contest }) => contest),
-  );
+  const winners = model.entries.filter(({ itemId }) => itemIds.has(itemId));
   for (const till of tills) {
-    const queue = await listQueue(till.data);
     const blocked = new Set();
-    for (const { id, entityType, entityId, lastError } of queue) {
-      const entry = model.entries.find(({ itemId }) => itemId === id);
-      if (CONFLICTS.includes(lastError?.code) && entry && won.has(entry.contest)) blocked.add(entityId);
-      else if (!blocked.has(entityId))
+    for (const { entityType, entityId, lastError } of await listQueue(till.data)) {
+      const hasRival = winners.some((entry) => entry.entityId === entityId && entry.till !== till);
+      if (hasRival && CONFLICTS.includes(lastError?.code)) blocked.add(entityId);
+      if (!blocked.has(entityId))
         yield `outbox: ${till.name} still holds a ${entityType} (${lastError?.code})`;
     }
   }

@@ -15,7 +15,7 @@ export const createModel = (openingLevels) => ({
   carts: new Map(),
   /** By record id: `{ till, at, saleId, lines: [{ saleLine, qty, restock }], total }`. */
   takeBacks: new Map(),
-  /** Validations and picks: `{ itemId, contest, at, moves }`. Of those in one contest, one must win. */
+  /** Validations and picks: `{ till, itemId, entityId, contest, at, moves }`. Of those in one contest, one must win. */
   entries: [],
   /** `{ at, key, qty }` */
   counts: [],

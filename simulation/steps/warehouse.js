@@ -55,6 +55,9 @@ const pickOpen = async ({ dice, documents, goodsFor }, till, list, doneStatus) =
   return dice.pick(open.filter((document) => goodsFor(till).includes(document?.lines[0].productId)));
 };
 
+const noteEntry = ({ model, server }, till, { id: itemId, entityId }, entry) =>
+  model.entries.push({ ...entry, till, itemId, entityId, at: server.clock.now() });
+
 export const receive = async (world, till) => {
   const delivery = await pickOpen(world, till, listDeliveries, 'validated');
   if (!delivery) return;
@@ -71,7 +74,7 @@ export const receive = async (world, till) => {
   });
   if (!item) return;
   const moves = [{ key: levelKey(productId, world.floorId), change: accepted }];
-  world.model.entries.push({ itemId: item.id, contest: delivery.id, at: world.server.clock.now(), moves });
+  noteEntry(world, till, item, { contest: delivery.id, moves });
 };
 
 export const pick = async (world, till) => {
@@ -91,7 +94,7 @@ export const pick = async (world, till) => {
   const moves = [{ key: levelKey(productId, locationId), change: -picked }];
   if (order.type === 'internal') moves.push({ key: levelKey(productId, world.floorId), change: picked });
   const contest = `${order.id} revision ${item.payload.revision}`;
-  world.model.entries.push({ itemId: item.id, contest, at: world.server.clock.now(), moves });
+  noteEntry(world, till, item, { contest, moves });
 };
 
 export const count = async (world, till) => {
