@@ -12,6 +12,8 @@ import { useScan } from './useScan';
 
 // A problem that the next scan takes off the screen sooner than this was not read.
 const READING_MS = 1000;
+// Typed text with no digit, or with a space, is a search and not a code.
+const WORDS = /^\D*$|\s/;
 
 /**
  * Listens for products, and deals with the outcomes that are the same on every screen. Render what it returns.
@@ -64,10 +66,10 @@ export const useProductScan = ({ onProduct, onOther, onSearch, allowInactive = f
       const choice = await ask(result);
       return choice ? take(choice) : undefined;
     }
-    if (typed && result.kind === 'notFound' && /[^\d\s]/.test(result.code) && latest.current.onSearch) {
+    if (typed && result.kind === 'notFound' && WORDS.test(result.code) && latest.current.onSearch) {
       return void latest.current.onSearch(result.code);
     }
-    show(result);
+    show({ ...result, typed });
     return false;
   };
 
@@ -88,7 +90,8 @@ export const useProductScan = ({ onProduct, onOther, onSearch, allowInactive = f
 
   const handleSearch = () => {
     show(null);
-    onSearch('');
+    // Once the dialog has gone: until then it keeps the focus from the search field.
+    setTimeout(() => latest.current.onSearch(problem.typed ? problem.code : ''));
   };
 
   if (question) return createElement(ProductChoice, { choices: question.choices, onAnswer: question.answer });

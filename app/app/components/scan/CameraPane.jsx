@@ -14,7 +14,7 @@ const CameraPane = ({ onClose, children }) => {
   const [torch, setTorch] = useState(false);
   const focused = useIsFocused();
   // A small phone must still show the line that was just added.
-  const height = useWindowDimensions().height < 720 ? 'h-32' : 'h-56';
+  const height = useWindowDimensions().height < 720 ? 'h-40' : 'h-56';
 
   if (access !== 'asking' && access !== 'granted') {
     return <CameraPermission reason={access} onRetry={ask} onCancel={onClose} />;

@@ -8,6 +8,8 @@ const SETTINGS = {
   barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e', 'itf14', 'code128', 'code39', 'datamatrix', 'qr'],
 };
 const FILL = { flex: 1 };
+// Dims all but the frame, which would otherwise vanish against a white label.
+const DIMMED_AROUND = { boxShadow: '0 0 0 1000px rgba(28, 25, 23, 0.45)' };
 
 const Viewfinder = ({ torch, onFail }) => {
   const repeats = useRef(null);
@@ -41,8 +43,11 @@ const Viewfinder = ({ torch, onFail }) => {
         onBarcodeScanned={handleBarcode}
         onMountError={onFail}
       />
-      <View className="absolute inset-0 items-center justify-center px-16 py-6">
-        <View className="h-full w-full max-w-xs justify-center rounded-dialog border-2 border-surface px-3">
+      <View className="absolute inset-0 items-center justify-center px-16 py-4">
+        <View
+          style={DIMMED_AROUND}
+          className="h-full w-full max-w-xs justify-center rounded-dialog border-2 border-surface px-3"
+        >
           <View className="h-0.5 bg-brand" />
         </View>
       </View>
