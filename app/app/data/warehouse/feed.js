@@ -34,9 +34,12 @@ const documentFeed = (kind, finished) => {
 };
 
 // The server may know of movements that the counting device didn't, which changes what was expected.
+// CROSS JOIN fixes the order: left to itself, SQLite reads the whole list again for every line.
 const correctReview = (tx, countId, corrections) =>
   tx.run(
-    `UPDATE count_lines SET expected_milli = value ->> 2 FROM json_each(?)
+    `INSERT OR REPLACE INTO count_lines
+     SELECT count_id, location_id, product_id, value ->> 2, counted_milli, counted_at
+     FROM json_each(?) CROSS JOIN count_lines
      WHERE count_id = ? AND location_id = value ->> 0 AND product_id = value ->> 1`,
     [
       JSON.stringify(corrections.map((line) => [line.locationId, line.productId, toMilli(line.expectedQty)])),
