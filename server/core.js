@@ -9,6 +9,7 @@ export { insertRows, selectByKeys } from './db/bulk.js';
 export { isPostgres, makeAppendOnly, readSnapshot } from './db/dialect.js';
 export { getSetting, saveSetting } from './db/settings.js';
 export { nativeSha256 } from './digest.js';
+export { noteRestore, restoredAt } from './feed/restores.js';
 export { tableSource } from './feed/tableSource.js';
 export { requireStore, storesOf } from './http/access.js';
 export { pageOf, pageQuery, readPage, whereGiven } from './http/paging.js';

@@ -26,6 +26,7 @@ import warehouse from './warehouse/index.js';
  * - `jobs`: `[{ name, everyMs, run(services) }]`
  * - `options`: flags of `serve`, which arrive in `services.config`
  * - `start(services)` and `stop(services)`, around the life of the services
+ * - `restored(write)`, for each store, when the database is found to be a restored backup
  * - `demo(write, { index, products, locations, users })`, once for each demo store
  * - `sealed`: by entity type, `(db, storeId, ids)` gives a Map of the records as they were passed to `storeSeal`
  * - `verify(services)`: sentences that say what doesn't add up

@@ -1,10 +1,10 @@
-import { tableSource } from '../feed/tableSource.js';
+import { jsonSource } from '../feed/tableSource.js';
 
-const toRecord = ({ record }) => JSON.parse(record);
+const toJson = ({ record }) => record;
 
 export default {
   feed: {
-    products: tableSource('products', toRecord, { columns: ['record'] }),
-    locations: tableSource('locations', toRecord, { columns: ['record'] }),
+    products: jsonSource('products', toJson, { columns: ['record'] }),
+    locations: jsonSource('locations', toJson, { columns: ['record'] }),
   },
 };

@@ -11,6 +11,7 @@ import { runCommand, spawnServer } from '../../testing/cli.js';
 import { bareSale, toItem } from '../../testing/sales.js';
 import { startServer } from '../../testing/server.js';
 import { createStorage, POSTGRES_URL } from '../../testing/storage.js';
+import { restoredAt } from '../core.js';
 import { sqliteFile } from '../db/open.js';
 
 const scratchFolder = (t) => {
@@ -104,6 +105,7 @@ test('a backup made while serving restores, and a device that saw more is told',
   await passes(`restore ${file} --force`);
   await passes('verify');
   await server.start();
+  assert.ok(await restoredAt(server.db, 'store-2'));
 
   const stored = (await server.db.selectFrom('ledger').select('id').execute()).map(({ id }) => id);
   assert.ok(stored.includes(kept.item.entityId) && !stored.includes(lost.item.entityId));

@@ -3,7 +3,7 @@ import { isPostgres } from './dialect.js';
 
 // Both stay far below either database's limit on parameters.
 const ROWS_PER_INSERT = 128;
-const KEYS_PER_SELECT = 1000;
+const KEYS_PER_SELECT = 1024;
 
 const insertTexts = new Map();
 
@@ -55,7 +55,10 @@ export const selectByKeys = async (query, column, keys) => {
   const unique = [...new Set(keys)];
   const chunks = [];
   for (let start = 0; start < unique.length; start += KEYS_PER_SELECT) {
-    chunks.push(await query.where(column, 'in', unique.slice(start, start + KEYS_PER_SELECT)).execute());
+    const chunk = unique.slice(start, start + KEYS_PER_SELECT);
+    // Padded to a power of two, or each length would be a prepared statement of its own.
+    while (!Number.isInteger(Math.log2(chunk.length))) chunk.push(chunk[0]);
+    chunks.push(await query.where(column, 'in', chunk).execute());
   }
   return chunks.flat();
 };

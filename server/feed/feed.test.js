@@ -5,7 +5,7 @@ import { openApi } from '../../testing/api.js';
 import { bareSale, toItem } from '../../testing/sales.js';
 import { startServer } from '../../testing/server.js';
 import { DEMO_PRODUCTS } from '../demo/catalog.js';
-import { saveLocations, saveProducts, saveStore, writeStore } from '../core.js';
+import { restoredAt, saveLocations, saveProducts, saveStore, writeStore } from '../core.js';
 
 const FEED = '/stores/store-1/catalog';
 
@@ -133,6 +133,7 @@ test('a cursor outlives a restart; one from a lost history, another store or a c
   await cashier.send(toItem('sale', bareSale()), toItem('sale', bareSale()));
   assert.equal((await read(cashier, cursor)).applied.length, 2);
 
+  assert.equal(await restoredAt(server.db, 'store-1'), null);
   const [epoch, seq] = cursor.split('.');
   for (const lost of [`${epoch}.${Number(seq) + 1}`, 'abcdef.1']) {
     assert.equal((await read(cashier, lost)).code, 'server_restored');
@@ -146,6 +147,8 @@ test('a cursor outlives a restart; one from a lost history, another store or a c
     });
     assert.deepEqual([pushed.status, pushed.data.code], [409, 'server_restored']);
   }
+  assert.ok(await restoredAt(server.db, 'store-1'));
+  assert.equal((await manager.get('/audit', { action: 'store.restored' })).data.entries.length, 1);
   assert.equal((await manager.get('/stores/store-2/catalog', { since: cursor })).data.field, 'since');
   assert.equal((await read(cashier, '2026-07-14T21:50:00Z')).field, 'since');
 });

@@ -1,8 +1,9 @@
 import { Type } from '@sinclair/typebox';
 import { ROLES } from '../../rules/index.js';
 import { Id } from '../../rules/schemas/common.js';
-import { CURSOR_PATTERN, parseCursor, refuseLostCursor } from './epochs.js';
+import { CURSOR_PATTERN, parseCursor } from './epochs.js';
 import { counterOf, readFeed } from './readFeed.js';
+import { checkCursor } from './restores.js';
 
 // Leaves a slow link time to answer inside the app's 15 s.
 const MAX_WAIT_SECONDS = 12;
@@ -39,14 +40,15 @@ const routes = (api, services) => {
       },
       config: { access: { roles: ROLES, store: ({ params }) => params.id } },
     },
-    async ({ params: { id: storeId }, query: { since, wait }, headers, deviceId }) => {
-      await refuseLostCursor(services.db, headers['x-acknowledged']);
-      await refuseLostCursor(services.db, since, storeId);
+    async ({ params: { id: storeId }, query: { since, wait }, headers, user, deviceId }, reply) => {
+      await checkCursor(services, user, headers['x-acknowledged']);
+      await checkCursor(services, user, since, storeId);
       const after = since ? parseCursor(since).seq : 0;
       if (wait && (await counterOf(services.db, storeId)).seq === after) {
         await services.feedWatch.waitPast(storeId, after, Math.min(wait, MAX_WAIT_SECONDS) * 1000);
       }
-      return readFeed(services, { storeId, deviceId, after });
+      const page = await readFeed(services, { storeId, deviceId, after });
+      return reply.type('application/json; charset=utf-8').send(page);
     },
   );
 };

@@ -12,7 +12,7 @@ export const counterOf = async (db, storeId) => {
   return counter;
 };
 
-/** One page of a store's changes after position `after`. It ends where the first source fills its share. */
+/** One page of a store's changes after position `after`, as JSON text. It ends where the first source fills its share. */
 export const readFeed = ({ db, registry }, { storeId, deviceId, after }) =>
   readSnapshot(db, async (trx) => {
     const { epoch, seq } = await counterOf(trx, storeId);
@@ -24,11 +24,9 @@ export const readFeed = ({ db, registry }, { storeId, deviceId, after }) =>
       if (isFull) upTo = entries.at(-1).seq;
       read.push([key, entries]);
     }
-    const rowsOf = (entries) => entries.filter((entry) => entry.seq <= upTo).map(({ row }) => row);
-    return {
-      ...Object.fromEntries(read.map(([key, entries]) => [key, rowsOf(entries)])),
-      cursor: toCursor(epoch, upTo),
-      hasMore: upTo < seq,
-      remaining: seq - upTo,
-    };
+    const lists = read.map(([key, entries]) => {
+      const rows = entries.filter((entry) => entry.seq <= upTo).map(({ json }) => json);
+      return `"${key}":[${rows.join()}]`;
+    });
+    return `{${lists.join()},"cursor":"${toCursor(epoch, upTo)}","hasMore":${upTo < seq},"remaining":${seq - upTo}}`;
   });

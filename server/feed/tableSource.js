@@ -4,10 +4,14 @@ const PAGE_ROWS = 5000;
  * A feed source over a table with `store_id` and `seq`, where each row has a `seq` of its own.
  * `toRow` gives a row its wire form, and `filter(query, window)` narrows the select.
  *
- * A source is `(db, { storeId, deviceId, after, upTo }) => { entries: [{ seq, row }], isFull }`, in order of `seq`.
+ * A source is `(db, { storeId, deviceId, after, upTo }) => { entries: [{ seq, json }], isFull }`, in order of `seq`.
  */
-export const tableSource =
-  (table, toRow, { pageRows = PAGE_ROWS, columns, filter = (query) => query } = {}) =>
+export const tableSource = (table, toRow, options) =>
+  jsonSource(table, (row) => JSON.stringify(toRow(row)), options);
+
+/** The same where `toJson` gives the row as JSON text, which spares a large table parsing what it stored. */
+export const jsonSource =
+  (table, toJson, { pageRows = PAGE_ROWS, columns, filter = (query) => query } = {}) =>
   async (db, window) => {
     const from = db.selectFrom(table);
     const rows = await filter(columns ? from.select(['seq', ...columns]) : from.selectAll(), window)
@@ -18,7 +22,7 @@ export const tableSource =
       .limit(pageRows)
       .execute();
     return {
-      entries: rows.map((row) => ({ seq: row.seq, row: toRow(row) })),
+      entries: rows.map((row) => ({ seq: row.seq, json: toJson(row) })),
       isFull: rows.length === pageRows,
     };
   };

@@ -1,8 +1,8 @@
 import { Type } from '@sinclair/typebox';
 import { ACCESS, LIMITS, PAYLOADS, Refusal, ROLES } from '../../rules/index.js';
 import { oneOf, OutboxItem } from '../../rules/schemas/common.js';
-import { refuseLostCursor } from '../feed/epochs.js';
 import { AcknowledgedHeader } from '../feed/index.js';
+import { checkCursor } from '../feed/restores.js';
 import { tableSource } from '../feed/tableSource.js';
 import { ErrorBody } from '../http/errors.js';
 import { createGroupCommit } from './groupCommit.js';
@@ -51,7 +51,7 @@ const routes = (api, services) => {
           limit,
         });
       }
-      await refuseLostCursor(services.db, request.headers['x-acknowledged']);
+      await checkCursor(services, request.user, request.headers['x-acknowledged']);
       return receive(services, commit, request);
     },
   );

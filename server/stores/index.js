@@ -9,7 +9,12 @@ const stores = async (db, { storeId, after, upTo }) => {
   // A first page always carries the store, so that a device knows its rules and staff before its catalog.
   if (after > 0 && (seq <= after || seq > upTo)) return { entries: [] };
   return {
-    entries: [{ seq: after + 1, row: { ...JSON.parse(record), staff: await listStaff(db, storeId) } }],
+    entries: [
+      {
+        seq: after + 1,
+        json: JSON.stringify({ ...JSON.parse(record), staff: await listStaff(db, storeId) }),
+      },
+    ],
   };
 };
 

@@ -1,4 +1,5 @@
 import { backUp, restore } from '../../db/backup.js';
+import { noteRestore } from '../../feed/restores.js';
 import { commandLog, storageOptions, withServices } from '../context.js';
 
 export default (program) => {
@@ -16,7 +17,7 @@ export default (program) => {
     .action(async (file, options) => {
       await restore(options, file, commandLog());
       // Opening it starts new epochs, by which devices notice the restore.
-      await withServices(options, () => {});
+      await withServices(options, noteRestore);
       console.log(`Restored from ${file}. Devices will send again what they kept.`);
     });
 };

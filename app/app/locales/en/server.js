@@ -21,6 +21,7 @@ export default {
     user_disabled: 'Account disabled',
     store_created: 'Store created',
     store_updated: 'Store settings changed',
+    store_restored: 'Server restored from a backup',
     location_saved: 'Location added or changed',
     device_revoked: 'Device revoked',
     device_reinstated: 'Device allowed again',

@@ -21,6 +21,7 @@ export default {
     user_disabled: 'Compte désactivé',
     store_created: 'Magasin créé',
     store_updated: 'Réglages du magasin modifiés',
+    store_restored: 'Serveur restauré depuis une sauvegarde',
     location_saved: 'Emplacement ajouté ou modifié',
     device_revoked: 'Appareil révoqué',
     device_reinstated: 'Appareil rétabli',
