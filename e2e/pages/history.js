@@ -24,7 +24,10 @@ export const searchHistory = async (page, text) =>
   page.getByRole('textbox', { name: (await wordsOf(page))('history.search') }).fill(text);
 
 export const choose = async (page, key) =>
-  page.getByRole('radio', { name: (await wordsOf(page))(key), exact: true }).last().click();
+  page
+    .getByRole('radio', { name: (await wordsOf(page))(key), exact: true })
+    .last()
+    .click();
 
 export const filterHistory = async (page, key) => {
   await tap(page, 'history.filters');

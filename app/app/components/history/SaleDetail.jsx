@@ -13,7 +13,6 @@ import EmptyState from '../EmptyState';
 import Notice from '../Notice';
 import Section from '../Section';
 import Spinner from '../Spinner';
-import HandBack from './HandBack';
 import SaleFigures from './SaleFigures';
 import SaleHeading from './SaleHeading';
 import SaleLines from './SaleLines';
@@ -27,7 +26,6 @@ const SaleDetail = ({ saleId, onClose }) => {
   const data = useData();
   const detail = useSaleDetail(saleId);
   const [quote, setQuote] = useState(null);
-  const [handedBack, setHandedBack] = useState(null);
   const [copy, setCopy] = useState(null);
   const startCancelling = useAction(async () => setQuote(await quoteCancellation(data, { saleId })));
 
@@ -37,20 +35,22 @@ const SaleDetail = ({ saleId, onClose }) => {
       <EmptyState icon="search-off" title={t('history.noMatch.title')} message={t('errors.sale_not_found')} />
     );
   const { sale, standing, held, whyNotCancel, whyNotReturn, timeline } = detail;
-
-  const handleCancel = async (decision) => {
-    const record = await cancelSale(data, { saleId, ...decision });
-    setHandedBack(record.refunds);
-    return record;
-  };
+  const cancellation = timeline.find(({ type }) => type === 'cancellation');
+  const handleCancel = (decision) => cancelSale(data, { saleId, ...decision });
 
   return (
     <View className="flex-1">
       <ScrollView tabIndex={0} contentContainerClassName="gap-4 p-4">
         <SaleHeading detail={detail} onClose={onClose} />
-        {handedBack && <HandBack refunds={handedBack} />}
-        {whyNotCancel && !whyNotReturn && <Notice message={t(`errors.${whyNotCancel}`)} />}
-        {whyNotReturn && !handedBack && <Notice message={t(`errors.${whyNotReturn}`)} />}
+        {whyNotCancel && (
+          <Notice
+            message={
+              cancellation
+                ? t('history.cancelledFor', { reason: cancellation.reason })
+                : t(`errors.${whyNotReturn ?? whyNotCancel}`)
+            }
+          />
+        )}
         <RefundRequests saleId={saleId} />
         <SaleLines sale={sale} held={standing === 'cancelled' ? null : held} />
         <SaleFigures sale={sale} />

@@ -11,11 +11,17 @@ const SummaryPane = ({ summary }) => {
   const { t } = useTranslation();
   const { money } = useFormat();
   const { saleCount, sold, refunded, takings, cashRounding, hours } = summary;
+  const [best] = [...hours].sort((a, b) => new Decimal(b.takings).cmp(a.takings));
 
   return (
     <ScrollView tabIndex={0} className="bg-ground" contentContainerClassName="gap-6 p-6">
       <Section title={t('history.byHour')}>
         <HourChart tall hours={hours} />
+        {best && (
+          <Text className="text-sm text-muted">
+            {t('history.bestHour', { hour: t('history.hour', best), amount: money(best.takings) })}
+          </Text>
+        )}
       </Section>
       <Section title={t('history.summary')}>
         <View className="gap-2">

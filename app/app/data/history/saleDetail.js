@@ -22,6 +22,9 @@ const readTimeline = async (db, sale, linked) => {
     sale.id,
   ]);
   const { approval } = sale;
+  // Another till's clock may be behind, but nothing is taken back before it is sold.
+  const orderOf = ({ type, at }) =>
+    type === 'discount' ? 0 : Math.max(Date.parse(at), Date.parse(sale.createdAt));
   return [
     ...(approval
       ? [{ key: 'discount', type: 'discount', at: approval.at, userId: approval.approverId }]
@@ -32,7 +35,7 @@ const readTimeline = async (db, sale, linked) => {
         ({ action, at }) => !TOLD_BY_LEDGER.includes(action) && Date.parse(at) >= Date.parse(sale.createdAt),
       )
       .map(({ id, action, user_id: userId, at }) => ({ key: id, type: 'logged', action, at, userId })),
-  ].sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
+  ].sort((a, b) => orderOf(a) - orderOf(b));
 };
 
 /** All that the device knows of a sale, or null. Topics: `ledger`, `outbox` and `audit`. */

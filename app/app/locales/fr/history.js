@@ -1,6 +1,6 @@
 export default {
   history: {
-    title: 'Historique des ventes',
+    title: 'Historique',
     search: 'N°, montant, article',
     period: 'Période',
     periods: { today: 'Aujourd’hui', yesterday: 'Hier', range: 'Dates', all: 'Tout' },
@@ -47,6 +47,7 @@ export default {
     refundCount_one: '{{figure}} remb.',
     refundCount_other: '{{figure}} remb.',
     byHour: 'Recette par heure',
+    bestHour: 'Meilleure heure : {{hour}}, {{amount}}',
     hour: '{{hour}} h',
     summary: 'Récapitulatif',
     sold: 'Ventes',
@@ -76,6 +77,7 @@ export default {
       other: 'Inscrit au journal',
     },
     approvedBy: 'Autorisé par {{name}}',
+    cancelledFor: 'Cette vente a été annulée. Motif : {{reason}}',
     because: 'Motif : {{reason}}',
     givenBack: 'Remboursé : {{list}}',
     receiptCopy: 'Duplicata',

@@ -1,0 +1,142 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { Decimal, Refusal, sum, TENDERS, toAmount } from '../../../../rules/index.js';
+import { saveStore, writeStore } from '../../../../server/core.js';
+import { DEMO_PRODUCTS } from '../../../../server/demo/catalog.js';
+import { cancelWithPin, oneUnit, returnWithPin } from '../../../../testing/history.js';
+import { createClock } from '../../../../testing/server.js';
+import { openShop } from '../../../../testing/shop.js';
+import { closeTill } from '../cashUp/operations.js';
+import { listClosings, readOpenTill } from '../cashUp/reports.js';
+import { openCart } from '../till/cart.js';
+import { listEntries } from './list.js';
+import { mergeOtherTills } from './merge.js';
+import { summarize } from './summary.js';
+
+const DAY = { from: '2026-07-14', to: '2026-07-14' };
+const STEPS = 120;
+
+/** `pick(list)` chooses from a stream that the seed replays. */
+const createPicker = (seed) => {
+  const [numbers] = fc.sample(fc.noBias(fc.infiniteStream(fc.nat())), { seed, numRuns: 1 });
+  return (list) => list[numbers.next().value % list.length];
+};
+
+const sell = async ({ data, network }, pick) => {
+  const cart = await openCart(data);
+  for (let lines = pick([1, 2, 3, 4]); lines > 0; lines -= 1) {
+    const product = pick(DEMO_PRODUCTS.filter(({ active }) => active !== false));
+    await cart.add({ product, qty: pick(product.unit === 'kg' ? ['0.435', '1.27'] : ['1', '2', '3']) });
+  }
+  if (pick([true, false]))
+    await cart.setDiscount({ discount: { kind: 'percent', value: pick(['5', '12.5']) } });
+  const due = () => new Decimal(cart.state.getState().settlement.remaining);
+  if (pick([true, false, false])) await cart.payVoucher(due().div(3).toFixed(2), 'V-1');
+  if (!network.offline && pick([true, false])) {
+    const { payment } = await cart.startCard(
+      due()
+        .div(pick([1, 2]))
+        .toFixed(2),
+    );
+    if ((await cart.settleCard({ id: payment.id, status: 'approved', terminalRef: 'slip' })).sale) return;
+  }
+  await cart.payCash(due().plus(10).toFixed(0));
+};
+
+const takeBack =
+  (act) =>
+  async ({ data }, pick) => {
+    const { entries } = await listEntries(data, DAY);
+    if (entries.length === 0) return;
+    // The rules turn some of these down, as they would a cashier.
+    await act(data, pick(entries).saleId, pick).catch((error) => assert.ok(error instanceof Refusal, error));
+  };
+const cancel = takeBack((data, saleId) => cancelWithPin(data, saleId));
+const giveBack = takeBack((data, saleId, pick) =>
+  returnWithPin(data, saleId, oneUnit(pick([0, 0, 1]), pick([true, false]))),
+);
+
+const connect = async ({ data, network }) => {
+  network.offline = false;
+  await data.sync.once();
+  await mergeOtherTills(data, DAY);
+};
+const disconnect = ({ network }) => (network.offline = true);
+const close = async ({ data }) => {
+  const open = await readOpenTill(data);
+  if (open) await closeTill(data, { tillSessionId: open.id, counted: '0' });
+};
+
+const ACTS = [
+  sell,
+  sell,
+  sell,
+  sell,
+  sell,
+  sell,
+  cancel,
+  giveBack,
+  giveBack,
+  connect,
+  connect,
+  disconnect,
+  close,
+];
+
+for (const [seed, storeId, cashRounding] of [
+  [1, 'store-1', '0.05'],
+  [2, 'store-2', null],
+]) {
+  test(`after a random day on two tills, history, Z reports and server agree to the cent (seed ${seed})`, async (t) => {
+    const till = { username: 'manager', storeId };
+    const { server, device, addDevice } = await openShop(t, {
+      clock: createClock('2026-07-14T06:00:00Z'),
+      listen: false,
+      device: till,
+    });
+    await writeStore(server.services, storeId, (write) =>
+      saveStore(write, { cashRounding, cardMode: 'standalone' }),
+    );
+    const tills = [device, await addDevice(till)];
+    await connect(device);
+
+    const pick = createPicker(seed);
+    for (let step = 0; step < STEPS; step += 1) {
+      server.clock.advance(5 * 60_000);
+      await pick(ACTS)(pick(tills), pick);
+    }
+    for (const act of [close, connect, connect]) for (const each of tills) await act(each);
+
+    const reports = (await Promise.all(tills.map(({ data }) => listClosings(data)))).flat();
+    const added = (read) => toAmount(sum(reports.map(read)), 'EUR');
+    const counted = (kind) => reports.reduce((count, { kinds }) => count + kinds[kind].count, 0);
+    const tenders = Object.fromEntries(TENDERS.map((method) => [method, added((z) => z.tenders[method])]));
+    const [total, rounding] = [added((z) => z.total), added((z) => z.cashRounding)];
+    assert.ok(counted('cancellation') > 2 && counted('return') > 2, 'the day takes sales back both ways');
+
+    const { totals } = (await (await server.signIn('manager')).get(`/stores/${storeId}/totals`)).data;
+    assert.deepEqual(totals, [
+      {
+        period: DAY.from,
+        sales: counted('sale'),
+        cancellations: counted('cancellation'),
+        returns: counted('return'),
+        total,
+        tax: added((z) => sum(z.taxes.map(({ tax }) => tax))),
+        ...tenders,
+        cashRounding: rounding,
+        perpetualTotal: total,
+      },
+    ]);
+    for (const { data } of tills) {
+      const summary = await summarize(data, DAY);
+      assert.deepEqual(
+        [summary.saleCount, summary.takings, summary.tenders, summary.cashRounding],
+        [counted('sale'), total, tenders, rounding],
+      );
+    }
+    for (const { verify } of server.services.registry.features)
+      assert.deepEqual((await verify?.(server.services)) ?? [], []);
+  });
+}

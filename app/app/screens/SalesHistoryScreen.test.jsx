@@ -1,0 +1,29 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { openDevice, renderApp } from '../../testing/renderApp';
+import { findByCodes } from '../data/catalog/index.js';
+import { openCart } from '../data/till/cart.js';
+
+const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+
+test('offline, a sale is opened from the history and cancelled with a reason and a PIN', async () => {
+  const device = await openDevice();
+  const [{ product }] = await findByCodes(device.data, ['4006381333931']);
+  const cart = await openCart(device.data);
+  await cart.add({ product });
+  await cart.payCash('5.00');
+  await renderApp({ device, route: 'SalesHistory' });
+
+  expect(screen.getByText('This device only')).toBeTruthy();
+  expect(screen.queryByRole('button', { name: 'Export to CSV' })).toBeNull();
+  fireEvent.press(await screen.findByTestId('history-entry'));
+  await press('Cancel sale');
+  await press('Rung up wrongly', 'radio');
+  expect(screen.getByTestId('hand-back')).toHaveTextContent(/Cash€2\.00/);
+  await press('Ask for the manager’s PIN');
+  for (const digit of '246810') await press(digit);
+  await press('Approve');
+  await press('No receipt');
+
+  await screen.findByText('This sale was cancelled. Reason: Rung up wrongly');
+  expect(screen.queryByRole('button', { name: 'Cancel sale' })).toBeNull();
+});
