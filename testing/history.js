@@ -1,5 +1,6 @@
 import { cancelSale, quoteCancellation, quoteReturn, returnGoods } from '../app/app/data/history/takeBack.js';
 import { approveAsManager } from './cardShop.js';
+import { bareSale, toItem } from './sales.js';
 
 /** Cancels a sale as the screen does: a quote, the manager's PIN, then the operation. */
 export const cancelWithPin = async (data, saleId, reason = 'Rung up wrongly') => {
@@ -19,20 +20,6 @@ export const returnWithPin = async (data, saleId, lines = oneUnit()) => {
   });
 };
 
-/** An outbox item as another system would send it: one pen for cash, with only the fields of the contract. */
-export const foreignSale = (id, fields) => ({
-  id: `item-${id}`,
-  entityType: 'sale',
-  entityId: id,
-  payload: {
-    id,
-    storeId: 'store-1',
-    cashierId: 'cashier',
-    createdAt: '2026-07-14T10:00:00Z',
-    status: 'paid',
-    lines: [{ productId: 'mai-101', qty: '1', unitPrice: '2.00' }],
-    total: '2.00',
-    payments: [{ id: `pay-${id}`, method: 'cash', amount: '5.00', status: 'approved' }],
-    ...fields,
-  },
-});
+/** The outbox item of a `bareSale` with this id, on 14 July 2026, paid with a note of 5.00. */
+export const foreignSale = (id, fields) =>
+  toItem('sale', bareSale({ id, createdAt: '2026-07-14T10:00:00Z', payments: [{ id: `pay-${id}`, method: 'cash', amount: '5.00', status: 'approved' }], ...fields }));

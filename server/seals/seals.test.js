@@ -1,27 +1,19 @@
 import assert from 'node:assert/strict';
-import { execFile } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { fileURLToPath } from 'node:url';
 import { sql } from 'kysely';
 import { closeTill } from '../../app/app/data/cashUp/operations.js';
 import { sealHash } from '../../rules/index.js';
+import { runCommand } from '../../testing/cli.js';
 import { foreignSale } from '../../testing/history.js';
 import { createClock } from '../../testing/server.js';
 import { openShop, sellForCash } from '../../testing/shop.js';
 import { isPostgres, nativeSha256 } from '../core.js';
 import { verifySeals } from './verify.js';
 
-const MAIN = fileURLToPath(new URL('../cli/main.js', import.meta.url));
-
-const cli = (...args) =>
-  new Promise((resolve) => {
-    execFile(process.execPath, [MAIN, ...args], (error, stdout, stderr) =>
-      resolve({ code: error?.code ?? 0, text: stdout + stderr }),
-    );
-  });
+const cli = (...args) => runCommand(args);
 
 /** In order of arrival: a sale with no seal, two sales, a closing, and a last sale. */
 const openBooks = async (t, options) => {
@@ -55,7 +47,7 @@ const erase = (id) => [
   `delete from seals where entity_id = '${id}'`,
   `delete from chain_links where entity_id = '${id}'`,
 ];
-const CHEAPER = `record = replace(record, '"2.00"', '"1.00"')`;
+const CHEAPER = `record = replace(record, '"total":', '"total":0,"was":')`;
 
 const TAMPERINGS = {
   'an edited sale': ({ first, second }) => [
@@ -141,7 +133,7 @@ test('the command exits 0 on sound books, and 1 on wrong stock or a deleted sale
     ...erase(ids.second).slice(0, 1),
     "update stock_levels set quantity_milli = 1 where product_id = 'mai-101'",
   ]);
-  const { code, text } = await verify();
+  const { code, stdout: text } = await verify();
   assert.equal(code, 1);
   assert.equal(text.split('\n')[0], `Store store-1: sale ${ids.second} was removed`);
   assert.match(text, /stock of mai-101/);

@@ -74,7 +74,8 @@ const isMerged = (data, filter) =>
  * Resolves to null where the other tills' entries can't be fetched first, unless `allowPartial`.
  */
 export const exportCsv = async (data, filter, { language, word, nameOf, allowPartial = false }) => {
-  const { store, user } = data.session.state.getState();
+  const store = data.store();
+  const { user } = data.session.state.getState();
   if (!hasRole(user, ACCESS.management)) throw new Refusal('forbidden');
   if (!allowPartial && !(await isMerged(data, filter))) return null;
   const { delimiter, point } = DIALECTS[language];

@@ -71,7 +71,7 @@ export const isSearch = ({ search }) => Boolean(search?.trim());
  * statistics by which SQLite could choose it.
  */
 export const matchingRows = async (data, filter) => {
-  const { store } = data.session.state.getState();
+  const store = data.store();
   const conditions = [
     ['h.store_id = ?', store.id],
     ['h.business_day BETWEEN ? AND ?', ...rangeOf(filter)],

@@ -62,7 +62,7 @@ test('a status keeps a sale together with what took it back', async (t) => {
 
 test('pages and totals agree with a plain reading of the records, for any filter', async (t) => {
   const { data } = (await open(t)).device;
-  const { store } = data.session.state.getState();
+  const store = data.store();
   const sales = Array.from({ length: 400 }, (_, n) => {
     const total = toAmount((n * 37) % 5000 || 1, 'EUR');
     // Pairs share an instant, so that a page can end inside a tie.

@@ -28,7 +28,7 @@ const LIST_COLUMNS = `id, kind, sale_id, number, record ->> 'cashierName' AS cas
 
 /** The sales, cancellations and returns that a filter keeps, as `{ entries, next }`. Totals are signed. */
 export const listEntries = async (data, filter, after = null) => {
-  const { currency } = data.session.state.getState().store;
+  const { currency } = data.store();
   const { rows, next } = await readPage(data, filter, { columns: LIST_COLUMNS, after, limit: PAGE_ROWS });
   const entries = rows.map((row) => ({
     id: row.id,

@@ -21,7 +21,7 @@ const mergeDay = async (data, store, { day, after, signal }) => {
  * only for days that changed. Throws a Refusal when the server can't be reached.
  */
 export const mergeOtherTills = async (data, { from, to }, signal) => {
-  const { store } = data.session.state.getState();
+  const store = data.store();
   const params = { from: from ?? addDays(today(data), -MERGED_DAYS), to };
   const { days } = await data.api({ url: `${ledgerUrl(store)}/days`, params, signal });
   const marks = await data.db.all(
@@ -40,11 +40,11 @@ const PATIENCE_MS = 3000;
 
 /** Brings in one sale, by `saleId` or receipt `number`, with all that any till did to it. False if the server is out of reach. */
 export const refreshSale = async (data, params) => {
-  const { store } = data.session.state.getState();
   if (!data.sync.state.getState().online) return false;
   const patience = new AbortController();
   const timer = setTimeout(() => patience.abort(), PATIENCE_MS);
   try {
+    const store = data.store();
     const { entries } = await data.api({ url: `${ledgerUrl(store)}/sale`, params, signal: patience.signal });
     await data.db.transaction((tx) => storeEntries(tx, store, entries));
     return true;

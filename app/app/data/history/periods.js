@@ -1,6 +1,6 @@
 import { businessDay, DAY_MS } from '../../../../rules/index.js';
 
-export const today = (data) => businessDay(data.session.state.getState().store, data.clock.now());
+export const today = (data) => businessDay(data.store(), data.clock.now());
 
 /** Days are dates with no zone, so counting them in UTC can't meet a clock change. */
 export const addDays = (day, count) => new Date(Date.parse(day) + count * DAY_MS).toISOString().slice(0, 10);

@@ -40,7 +40,7 @@ const readTimeline = async (db, sale, linked) => {
 
 /** All that the device knows of a sale, or null. Topics: `ledger`, `outbox` and `audit`. */
 export const readSaleDetail = async (data, saleId) => {
-  const { store } = data.session.state.getState();
+  const store = data.store();
   const found = await readSale(data.db, store.id, saleId);
   if (!found) return null;
   const { sale, linked } = found;

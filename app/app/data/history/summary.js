@@ -27,7 +27,7 @@ const matchingTotals = (storeId, filter) => {
  * `tenders` only. `hours` has the takings of each hour of the store's clock in which something happened.
  */
 export const summarize = async (data, filter) => {
-  const { id, currency } = data.session.state.getState().store;
+  const { id, currency } = data.store();
   const { sql, params } = isSearch(filter) ? await matchingRows(data, filter) : matchingTotals(id, filter);
   const entries = isSearch(filter) ? '1' : 'entries';
   const hours = await data.db.all(

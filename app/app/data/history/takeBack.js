@@ -27,7 +27,7 @@ const quote = async (db, store, { kind, id, saleId, lines, at }) => {
 
 const quoteNow = async (data, request) => {
   await refreshSale(data, { saleId: request.saleId });
-  const { store } = data.session.state.getState();
+  const store = data.store();
   return quote(data.db, store, { ...request, id: data.newId(), at: data.clock.now() });
 };
 
