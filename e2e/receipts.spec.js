@@ -42,6 +42,7 @@ test('a receipt is printed, skipped by the next scan, or emailed once the networ
   await expectAccessible(page);
   await tap(page, 'receipts.print');
   await expect(printedPage(page)).toContainText(/TOTAL\s*€2\.00/);
+  await expect(printedPage(page).locator('svg')).toHaveCount(1);
   await expect(printedPage(page).locator('td').last()).toHaveCSS('text-align', 'center');
 
   await addItems(page, PEN);

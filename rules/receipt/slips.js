@@ -81,7 +81,7 @@ const refundBody = (entry, { language, words, row, rowUnlessZero }) => [
 ];
 
 /** The receipt of a sale, or the slip of a cancellation or a return. Its QR code finds the sale again. */
-export const receiptDocument = ({ kind, record, store, language, cashierName, duplicate }) => {
+export const receiptDocument = ({ kind, record, store, language, duplicate }) => {
   const pen = penOf(record.currency ?? store.currency, language);
   const title = [pen.words[kind], record.number].filter(Boolean).join(' ');
   const isSale = kind === 'sale';
@@ -92,7 +92,7 @@ export const receiptDocument = ({ kind, record, store, language, cashierName, du
     storeHeader(store, language, { duplicate }),
     block.text(title, { bold: true }),
     block.text(formatDateTime(store, record.createdAt, language)),
-    cashierName && block.text(`${pen.words.cashier} ${cashierName}`),
+    record.cashierName && block.text(`${pen.words.cashier} ${record.cashierName}`),
     isSale ? [block.rule(), saleBody(record, store, pen)] : refundBody(record, pen),
     block.rule(),
     taxTable(taxes, pen.currency, language),

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import QRCode from 'qrcode';
 import { documentHtml, documentText, plainLine, qrValuesOf, receiptDocument } from '../../rules/index.js';
-import { findEntry, flag, getStore, getUser, listStores, saveStore, writeStore } from '../core.js';
+import { findEntry, flag, getStore, listStores, saveStore, writeStore } from '../core.js';
 import { isUndeliverable, mailMode, sendMail } from '../mail/index.js';
 
 const MINUTE_MS = 60_000;
@@ -24,13 +24,11 @@ export const announceMail = async (services) => {
 const messageOf = async (db, receipt, email) => {
   const store = await getStore(db, receipt.store_id);
   const { kind, record } = await findEntry(db, receipt.entry_id);
-  const cashier = record.cashierId && (await getUser(db, record.cashierId));
   const document = receiptDocument({
     kind,
     record,
     store,
     language: receipt.language,
-    cashierName: cashier?.displayName,
     duplicate: Boolean(receipt.duplicate),
   });
   const [code] = qrValuesOf(document);

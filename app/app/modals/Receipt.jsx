@@ -13,6 +13,7 @@ import { useErrorText } from '../hooks/useErrorText';
 import { useFormat } from '../hooks/useFormat';
 import { usePrinter } from '../hooks/usePrinter';
 import { useSession } from '../hooks/useSession';
+import { useTapGuard } from '../hooks/useTapGuard';
 import EmailReceipt from './EmailReceipt';
 
 // Drawing a trolley of hundreds of lines would hold up the next customer, so it waits to be asked for.
@@ -25,16 +26,16 @@ const Receipt = ({ kind = 'sale', record, duplicate = false, onScan, onDone }) =
   const errorText = useErrorText();
   const { money, language } = useFormat();
   const store = useSession((session) => session.store);
-  const cashierName = useSession(({ staff }) => staff.find(({ id }) => id === record.cashierId)?.displayName);
   const [fault, setFault] = useState(null);
   const [emailing, setEmailing] = useState(false);
   const [previewed, setPreviewed] = useState(record.lines.length <= PREVIEW_LINES);
   const printer = usePrinter({ onFault: setFault });
+  const [guard] = useTapGuard(true);
   const finished = useRef(false);
 
   const document = useMemo(
-    () => receiptDocument({ kind, record, store, language, cashierName, duplicate }),
-    [kind, record, store, language, cashierName, duplicate],
+    () => receiptDocument({ kind, record, store, language, duplicate }),
+    [kind, record, store, language, duplicate],
   );
   const cash = new Decimal(ledgerFigures(kind, record).tenders.cash);
   const handBack = kind === 'sale' ? new Decimal(record.change ?? 0) : cash.neg();
@@ -64,13 +65,18 @@ const Receipt = ({ kind = 'sale', record, duplicate = false, onScan, onDone }) =
     saveChoice('print');
     finish();
   };
-  const handleScan = (text) => {
+  const handleScan = (text, source) => {
+    // The camera sees whatever still lies on the counter.
+    if (source === 'camera') return;
     handleNone();
-    return onScan(text);
+    onScan(text, source);
   };
 
   const footer = (
-    <>
+    <View style={guard} className="gap-2">
+      {fault && (
+        <Notice tone="warn" title={errorText(fault)} message={store.mail && t('receipts.emailInstead')} />
+      )}
       <View className="flex-row flex-wrap gap-2">
         <ActionButton
           label={t('receipts.print')}
@@ -97,7 +103,7 @@ const Receipt = ({ kind = 'sale', record, duplicate = false, onScan, onDone }) =
           onPress={handleNone}
         />
       )}
-    </>
+    </View>
   );
 
   return (
@@ -117,9 +123,6 @@ const Receipt = ({ kind = 'sale', record, duplicate = false, onScan, onDone }) =
               {money(figure, record.currency)}
             </Text>
           </View>
-        )}
-        {fault && (
-          <Notice tone="warn" title={errorText(fault)} message={store.mail && t('receipts.emailInstead')} />
         )}
         {!store.mail && <Text className="text-sm text-muted">{t('errors.no_mail_server')}</Text>}
         {previewed ? (

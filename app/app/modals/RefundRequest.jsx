@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { settlementsFrom } from '../../../rules/index.js';
 import ActionButton from '../components/ActionButton';
 import TerminalWait from '../components/cards/TerminalWait';
@@ -14,6 +15,7 @@ import { useFormat } from '../hooks/useFormat';
 import { useLocalQuery } from '../hooks/useLocalQuery';
 import { useSession } from '../hooks/useSession';
 import { useSync } from '../hooks/useSync';
+import { useTapGuard } from '../hooks/useTapGuard';
 import SettleRefund from './SettleRefund';
 
 const TONES = { refunded: 'ok', held: 'warn', unknown: 'warn' };
@@ -29,6 +31,7 @@ const RefundRequest = ({ requestId, onClose }) => {
     'refunds',
   ]);
   const [settling, setSettling] = useState(false);
+  const [guard] = useTapGuard(true);
   const asking = useRef(null);
   useEffect(() => () => asking.current?.abort(), []);
 
@@ -45,7 +48,7 @@ const RefundRequest = ({ requestId, onClose }) => {
   const settler = staff.find(({ id }) => id === request.settledBy)?.displayName;
 
   const footer = !waiting && settlementsFrom(status).length > 0 && (
-    <>
+    <View style={guard} className="gap-2">
       {onTerminal && (
         <ActionButton
           large
@@ -60,7 +63,7 @@ const RefundRequest = ({ requestId, onClose }) => {
         variant={onTerminal ? 'secondary' : 'primary'}
         onPress={() => setSettling(true)}
       />
-    </>
+    </View>
   );
 
   return (

@@ -48,7 +48,7 @@ export default {
     },
   },
   refunds: {
-    title: 'Remboursements carte',
+    title: 'Crédits carte',
     one: 'Remboursement carte',
     filter: 'Remboursements affichés',
     toDo: 'À rembourser',
