@@ -3,6 +3,7 @@ import { writeStore } from '../server/core.js';
 import { startMailServer } from '../testing/mailServer.js';
 import { startTerminal } from '../testing/terminal.js';
 import { expect, expectAccessible, goOffline, goOnline, test as base } from './fixtures.js';
+import { giveReason, openHistory, openSale } from './pages/history.js';
 import { expectSynced, openModule } from './pages/home.js';
 import { approveWithPin, frontDialog } from './pages/keypad.js';
 import { openPayment, payBy, remaining } from './pages/payment.js';
@@ -10,7 +11,16 @@ import { scan } from './pages/reader.js';
 import { addressField, emailReceiptTo, printedPage } from './pages/receipt.js';
 import { refundRow, settleRefund } from './pages/refunds.js';
 import { signIn } from './pages/signIn.js';
-import { addItems, cartLines, chooseFromMenu, openTill, payExactCash, receipt, tap } from './pages/till.js';
+import {
+  addItems,
+  cartLines,
+  chooseFromMenu,
+  openTill,
+  payExactCash,
+  receipt,
+  skipReceipt,
+  tap,
+} from './pages/till.js';
 
 const PEN = '4006381333931';
 const WINE = 'CAV-009';
@@ -97,4 +107,30 @@ test('a manager reads the slip of a payment, the cart is given up, and the card 
   await expect(frontDialog(page)).toContainText('The customer has been refunded.');
   await tap(page, 'common.close');
   await expect(page.getByText('Nothing yet')).toBeVisible();
+});
+
+test('a card sale cancelled offline shows its refund as queued, and is refunded from its detail', async ({
+  page,
+}) => {
+  await signIn(page, 'cashier');
+  await openTill(page);
+  await addItems(page, WINE);
+  await openPayment(page);
+  await payBy(page, 'card');
+  await skipReceipt(page);
+  await openHistory(page);
+  await openSale(page);
+
+  await goOffline(page);
+  await tap(page, 'history.cancellation.start');
+  await giveReason(page, 'Wrong item');
+  await approveWithPin(page);
+  await expect(await receipt(page)).toContainText('Card (refund requested)');
+  await skipReceipt(page);
+  await expect(await refundRow(page, 'queued')).toBeVisible();
+
+  await goOnline(page);
+  await (await refundRow(page, 'open')).click();
+  await tap(page, 'refunds.refund');
+  await expect(frontDialog(page)).toContainText('The customer has been refunded.');
 });

@@ -1,7 +1,7 @@
 import { radio, READER as PRINTER } from '../../testing/fakeBluetooth';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { printAsync } from 'expo-print';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { openDevice, renderAlone } from '../../testing/renderApp';
 import PrinterSettings from '../components/settings/PrinterSettings';
 import { findByCodes } from '../data/catalog/index.js';
@@ -15,8 +15,13 @@ const DRAWER_KICK = '\x1bp';
 const CUT = '\x1dV';
 
 const paper = () => Buffer.from(radio.written).toString('latin1');
+const isDeaf = (element) =>
+  Boolean(element) &&
+  (StyleSheet.flatten(element.props.style)?.pointerEvents === 'none' || isDeaf(element.parent));
 const press = async (name) => {
   const button = await screen.findByRole('button', { name });
+  // A footer that has just appeared is deaf for as long as a double tap takes.
+  await waitFor(() => expect(isDeaf(button)).toBe(false));
   await act(async () => fireEvent.press(button));
 };
 
