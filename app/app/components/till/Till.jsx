@@ -21,6 +21,9 @@ import ParkedButton from './ParkedButton';
 
 const SIDEWAYS_FROM = 600;
 
+// A tap on Undo that comes just after its toast has gone must not take payment.
+const CLEAR_OF_PAY = 'mr-[50%]';
+
 // Nothing here reads the cart's state, so a scan redraws only the small parts that do.
 const Till = ({ cart }) => {
   const { t } = useTranslation();
@@ -63,7 +66,13 @@ const Till = ({ cart }) => {
   );
 
   return (
-    <Screen wide title={t('till.title')} actions={actions} footer={wide ? null : footer}>
+    <Screen
+      wide
+      title={t('till.title')}
+      actions={actions}
+      footer={wide ? null : footer}
+      toastClassName={wide ? CLEAR_OF_PAY : ''}
+    >
       <View className="flex-1 flex-row">
         <ItemFinder cart={cart} wide={wide} pane={pane} onPane={setPane}>
           {wide ? null : lines}

@@ -42,11 +42,10 @@ export const reportOpenTill = async (db, { id: storeId, currency }) => {
 
 /** The X report: the open till session so far, or null. Topics: `cashUp` and `ledger`. */
 export const readOpenTill = async (data) => {
-  const { store } = data.session.state.getState();
+  const store = data.store();
   const { report, moves } = await data.db.transaction((tx) => reportOpenTill(tx, store));
   return report ? { ...report, moves } : null;
 };
 
 /** This device's latest Z reports in the store, newest first. Topic: `cashUp`. */
-export const listClosings = (data) =>
-  closingsOf(data.db, data.session.state.getState().store.id, CLOSINGS_LISTED);
+export const listClosings = (data) => closingsOf(data.db, data.store().id, CLOSINGS_LISTED);

@@ -24,7 +24,7 @@ const createCart = async (data, store) => {
  * `await saved()` waits for the disk. Actions are async, run in the order called, and throw a Refusal.
  */
 export const openCart = (data) => {
-  const { store } = data.session.state.getState();
+  const store = data.store();
   if (!opened.has(data)) opened.set(data, new Map());
   const carts = opened.get(data);
   if (!carts.has(store.id)) {

@@ -33,7 +33,7 @@ export const takeParkedCart = async (op, id) => {
 
 /** The store's parked carts on this device, oldest first. Topic: `parked`. */
 export const listParkedCarts = async (data) => {
-  const { store } = data.session.state.getState();
+  const store = data.store();
   const rows = await data.db.all(
     'SELECT * FROM carts WHERE store_id = ? AND parked_at IS NOT NULL ORDER BY parked_at',
     [store.id],

@@ -151,6 +151,5 @@ export default {
     payment_declined: 'Card declined',
     payment_pending: 'Card payment started',
     payment_removed: 'Tender given back',
-    sale_paid: 'Sale paid',
   },
 };

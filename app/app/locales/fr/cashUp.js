@@ -12,7 +12,7 @@ export default {
     drawer: 'Mouvements de caisse',
     moves: { in: 'Apport', out: 'Prélèvement' },
     reason: 'Motif',
-    reasonHints: { in: 'Par exemple : monnaie du coffre.', out: 'Par exemple : dépôt au coffre.' },
+    reasonHints: { in: 'Par exemple\u00a0: monnaie du coffre.', out: 'Par exemple\u00a0: dépôt au coffre.' },
     kinds: {
       sale: 'Ventes ({{number}})',
       cancellation: 'Annulations ({{number}})',
