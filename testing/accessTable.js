@@ -124,7 +124,11 @@ export const OUTBOX_TYPES = {
   card_slip: { roles: TILL, payload: () => record({ saleId, amount: '2.00', status: 'declined', approval }) },
   cart_refund: {
     roles: TILL,
-    payload: () => ({ saleId: nextId('cart'), payments: [{ id: nextId('payment'), amount: '2.00' }] }),
+    payload: () => ({
+      saleId: nextId('cart'),
+      createdAt: '2026-07-14T10:00:00Z',
+      payments: [{ id: nextId('payment'), amount: '2.00' }],
+    }),
   },
   refund_attempt: { roles: TILL, payload: () => record({ requestId: 'a-request' }) },
   refund_settlement: {

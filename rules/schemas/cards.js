@@ -1,7 +1,7 @@
 import { Type } from '@sinclair/typebox';
 import { SETTLEMENTS } from '../cards/index.js';
 import { LIMITS } from '../limits.js';
-import { Approval, Code, Id, maybe, oneOf, Reason, Unsigned } from './common.js';
+import { Approval, Code, Id, Instant, maybe, oneOf, Reason, Unsigned } from './common.js';
 
 export const CardCharge = Type.Object({
   id: Id,
@@ -34,6 +34,7 @@ export const payloads = {
   // Card payments of a cart that will never become a sale.
   cart_refund: Type.Object({
     saleId: Id,
+    createdAt: Instant,
     payments: Type.Array(Type.Object({ id: Id, amount: Unsigned }), {
       minItems: 1,
       maxItems: LIMITS.paymentsPerSale,

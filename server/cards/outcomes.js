@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { fromMinor } from '../../rules/index.js';
 import { flag, recordAudit } from '../core.js';
 import { findRequest, updateRequest } from './requestRows.js';
+import { predatesRestore } from './restores.js';
 
 /** How long a customer may take at a terminal. */
 export const TERMINAL_TIMEOUT_MS = 180_000;
@@ -42,8 +43,9 @@ const settleRequest = async (write, transaction, { status, reason = null, termin
   const isAwaited = request.attempt_id === transaction.id && ['running', 'unknown'].includes(request.status);
   if (!isAwaited && status !== 'approved') return;
   if (!isAwaited) await flagTransaction(write, 'refund_settled_late', transaction);
+  const missedHold = status === 'declined' && (await predatesRestore(write, transaction.started_at));
   await updateRequest(write, request.id, {
-    status: REQUEST_STATUS[status],
+    status: missedHold ? 'held' : REQUEST_STATUS[status],
     reason,
     terminal_ref: terminalRef,
   });

@@ -1,7 +1,8 @@
 import { ACCESS, cardRefundsOf, cartRefundsOf, toMinor } from '../../rules/index.js';
-import { flag } from '../core.js';
+import { correctedTime, flag } from '../core.js';
 import { claimCharge } from './claims.js';
 import { findRequest, requestsOfSale } from './requestRows.js';
+import { awaitsReplays, predatesRestore } from './restores.js';
 
 const open = async (write, request, { paidMinor, vouched, held, saleNumber, createdAt }) => {
   const { trx, store } = write;
@@ -16,7 +17,8 @@ const open = async (write, request, { paidMinor, vouched, held, saleNumber, crea
     await flag(write, { code: 'refund_capped', entityType: 'sale', entityId: request.saleId, details });
   }
   // A standalone terminal tells the server nothing, and its refunds all pass through a manager anyway.
-  const needsManager = held || (store.cardMode === 'linked' && !vouched);
+  const unproven = store.cardMode === 'linked' && !vouched;
+  const needsManager = held || unproven || (await predatesRestore(write, createdAt));
   const status = needsManager ? 'held' : 'open';
 
   // With nothing due it is stored all the same, so that the till that queued it learns so.
@@ -42,9 +44,10 @@ const isNew = async (write, { id }) => !(await findRequest(write.trx, write.stor
 
 /**
  * Opens the card refunds of a stored cancellation or return: each once, and never beyond what its card paid.
- * `held` keeps them for a manager. No terminal hears of a request until a cashier sends it with the customer there.
+ * `at` is its corrected time, and `held` keeps them for a manager.
+ * No terminal hears of a request until a cashier sends it with the customer there.
  */
-export const openRefundRequest = async (write, { kind, sale, record, held }) => {
+export const openRefundRequest = async (write, { kind, sale, record, at, held }) => {
   for (const request of cardRefundsOf(kind, record)) {
     if (!(await isNew(write, request))) continue;
     const payment = sale.payments.find(
@@ -53,16 +56,17 @@ export const openRefundRequest = async (write, { kind, sale, record, held }) => 
     await open(write, request, {
       paidMinor: toMinor(payment?.amount ?? 0, write.store.currency),
       vouched: payment && (await claimCharge(write, { ...request, amount: payment.amount }, sale.id)),
-      held,
+      held: held || (await awaitsReplays(write, sale)),
       saleNumber: sale.number,
-      createdAt: record.createdAt,
+      createdAt: at,
     });
   }
 };
 
 export const cartRefund = {
   roles: ACCESS.till,
-  async apply(write, { payload, replay }) {
+  async apply(write, item) {
+    const { payload, replay } = item;
     for (const request of cartRefundsOf(payload)) {
       if (!(await isNew(write, request))) continue;
       await open(write, request, {
@@ -70,7 +74,7 @@ export const cartRefund = {
         // No PIN stands behind this request, so it must be for a charge that no sale holds.
         vouched: await claimCharge(write, request, request.id),
         held: replay,
-        createdAt: write.now,
+        createdAt: correctedTime(write, item, payload.createdAt),
       });
     }
   },

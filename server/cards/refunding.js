@@ -1,7 +1,8 @@
 import { ACCESS, Refusal, settlementsFrom, settlementSubject, UNSETTLED_REFUNDS } from '../../rules/index.js';
-import { checkApproval, flag, writeStore } from '../core.js';
+import { checkApproval, correctedTime, flag, writeStore } from '../core.js';
 import { findTransaction } from './outcomes.js';
 import { findRequest, updateRequest } from './requestRows.js';
+import { predatesRestore } from './restores.js';
 import { awaitOutcome, beginTransaction, findRepeat, insertTransaction } from './transactions.js';
 
 const requireRequest = async (write, id, saleId, details) => {
@@ -59,17 +60,19 @@ const doubtAbout = async (write, request, settlement) => {
 
 export const refundSettlement = {
   roles: ACCESS.till,
-  async apply(write, { payload: settlement, entityId, replay }) {
+  async apply(write, item) {
+    const { payload: settlement, entityId, replay } = item;
     const request = await requireRequest(write, settlement.requestId, entityId, { retry: true });
     const { status, note, approval } = settlement;
     const doubt = await doubtAbout(write, request, settlement);
     if (doubt) await flag(write, { code: doubt, entityType: 'sale', entityId, details: { status, note } });
 
-    // A late word that the money went back still stops the next try. A replay reopens nothing: another till
-    // may have refunded since, and not have told the restored server yet.
+    // A late word that the money went back still stops the next try.
     const stopsNextTry =
-      doubt === 'refund_settled_late' && status === 'refunded' && request.status === 'open';
-    const stands = stopsNextTry || (!doubt && !(replay && status === 'open'));
+      doubt === 'refund_settled_late' && status === 'refunded' && ['open', 'held'].includes(request.status);
+    // A word from before a restore reopens nothing: a till may have refunded since, and not have said so yet.
+    const isOld = replay || (await predatesRestore(write, correctedTime(write, item, approval.at)));
+    const stands = stopsNextTry || (!doubt && !(isOld && status === 'open'));
     // Even unchanged, the row goes down the feed again, to correct the till that showed it as settled.
     await updateRequest(
       write,

@@ -19,6 +19,7 @@ import {
   SQLITE_ONLY,
   takeBackup,
 } from '../../testing/cardShop.js';
+import { noteRestore } from '../core.js';
 
 const cancel = async (data, { id: saleId }) => {
   const approval = await approveAsManager(data, (await quoteCancellation(data, { saleId })).subject);
@@ -199,4 +200,35 @@ test('a replayed cancellation leaves its refund to a manager', SQLITE_ONLY, asyn
   await restore();
   await syncAll(device);
   assert.deepEqual(await statuses(device, sale), ['held']);
+});
+
+test('a restore holds what is open or was queued before it, until a manager speaks after it', async (t) => {
+  const { server, device, terminal, request } = await openRequest(t, { persistent: true });
+  const { data } = device;
+  await sellByCard(data, { amount: '10.00' });
+  device.network.offline = true;
+  await (await openCart(data)).abandon();
+  server.clock.advance(60_000);
+  await noteRestore(server.services);
+  server.clock.advance(60_000);
+  device.network.offline = false;
+
+  assert.equal((await refundOnTerminal(data, request.id, FAST)).status, 'held');
+  await syncAll(device);
+  assert.deepEqual(
+    [...(await listRefunds(data)).map(({ status }) => status), credits(terminal)],
+    ['held', 'held', []],
+  );
+
+  device.network.offline = true;
+  await settle(data, request.id, 'open');
+  await server.restart();
+  server.clock.advance(60_000);
+  await noteRestore(server.services);
+  server.clock.advance(60_000);
+  device.network.offline = false;
+  assert.equal((await refundOnTerminal(data, request.id, FAST)).status, 'held');
+
+  await settle(data, request.id, 'open');
+  assert.equal((await refundOnTerminal(data, request.id, FAST)).status, 'refunded');
 });

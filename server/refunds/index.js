@@ -53,7 +53,7 @@ const takeBack = (kind, judge) => async (write, item) => {
     write,
     movements.map((movement) => ({ ...movement, kind, sourceId: id, at })),
   );
-  await openRefundRequest(write, { kind, sale, record, held: replay || codes.length > 0 });
+  await openRefundRequest(write, { kind, sale, record, at, held: replay || codes.length > 0 });
   await queuePosting(write, { kind, id, document: { at, movements, record }, replay });
 };
 

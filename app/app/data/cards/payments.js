@@ -35,8 +35,7 @@ const saveOutcome = async (tx, id, outcome) => {
 
 /** Asks once. The first ask of an id charges the card; later ones only learn what became of it. */
 export const askCard = async (data, payment) => {
-  const { store } = data.session.state.getState();
-  if (!store) throw new Refusal('signed_out');
+  const store = data.store();
   const { row, isRepeat } = await data.db.transaction((tx) => saveBeforeSending(tx, store, payment));
   const state = JSON.parse(row.state);
   if (state.status !== 'pending') return state;

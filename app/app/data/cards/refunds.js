@@ -21,7 +21,7 @@ export const requestCartRefund = async (op, { saleId, payments }) => {
     .filter(({ method, status }) => method === 'card' && status === 'approved')
     .map(({ id, amount }) => ({ id, amount }));
   if (cards.length === 0) return;
-  const payload = { saleId, payments: cards };
+  const payload = { saleId, createdAt: op.now, payments: cards };
   for (const { id, amount } of cards) op.audit('refund.requested', 'sale', saleId, { paymentId: id, amount });
   await op.send({ entityType: 'cart_refund', entityId: saleId, payload });
   await showAsQueued(op, cartRefundsOf(payload));
