@@ -8,6 +8,7 @@ import { useFormat } from '../../hooks/useFormat';
 import DiscountApproval from '../../modals/DiscountApproval';
 import ActionButton from '../ActionButton';
 import Notice from '../Notice';
+import { dismissToast } from '../toast';
 import CartTotals from './CartTotals';
 
 // Past this, a second button takes a row that the cart needs. The payment sheet has the same key.
@@ -28,6 +29,8 @@ const CartFooter = ({ cart, onPay, onPaid, onDiscount }) => {
   const [subject, setSubject] = useState(null);
 
   const pay = useAction(async (exactCash) => {
+    // An offer to undo would change the total under the customer's payment.
+    dismissToast();
     const { settlement, toApprove } = cart.state.getState();
     if (toApprove && !isPending) return setSubject(toApprove);
     if (!exactCash && !settlement.isPaid) return onPay();
