@@ -22,4 +22,12 @@ export const returnWithPin = async (data, saleId, lines = oneUnit()) => {
 
 /** The outbox item of a `bareSale` with this id, on 14 July 2026, paid with a note of 5.00. */
 export const foreignSale = (id, fields) =>
-  toItem('sale', bareSale({ id, createdAt: '2026-07-14T10:00:00Z', payments: [{ id: `pay-${id}`, method: 'cash', amount: '5.00', status: 'approved' }], ...fields }));
+  toItem(
+    'sale',
+    bareSale({
+      id,
+      createdAt: '2026-07-14T10:00:00Z',
+      payments: [{ id: `pay-${id}`, method: 'cash', amount: '5.00', status: 'approved' }],
+      ...fields,
+    }),
+  );

@@ -28,8 +28,8 @@ const listed = async (client, query) => {
 test('GET /sales pages newest first, by store, business day and cashier', async () => {
   assert.equal(await listed(manager, { storeId: 'store-1' }), 'dcbaf');
   assert.equal(await listed(manager, { storeId: 'store-1', date: '2026-07-14' }), 'cba');
-  assert.equal(await listed(manager, { date: '', cashier: 'manager' }), 'ec');
-  assert.equal(await listed(manager, {}), 'edcbaf');
+  assert.equal(await listed(manager, { date: '', cashier: 'manager' }), 'ce');
+  assert.equal(await listed(manager, {}), 'dcebaf');
 });
 
 test('a listed sale has the fields of the data model', async () => {

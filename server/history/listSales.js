@@ -1,6 +1,6 @@
 import { saleStanding } from '../../rules/index.js';
 import { recordOf } from '../core.js';
-import { readPage, whereGiven } from '../http/paging.js';
+import { PAGE_ROWS, readPage, whereGiven } from '../http/paging.js';
 import { ledgerRows, linkedRows, toEntry } from './entries.js';
 
 const toSale = (sale, linked) => {
@@ -19,15 +19,38 @@ const toSale = (sale, linked) => {
   };
 };
 
-/** A page of sales, newest first. Over several stores it goes store by store, so that one index gives the order. */
-export const listSales = async (db, storeIds, { date, cashier, ...page }) => {
-  const sales = whereGiven(ledgerRows(db).select('store_id'), {
+const ORDER = ['business_day', 'created_at', 'id'];
+
+const newestOf = async (db, ids, limit) => {
+  const { rows } = await readPage(db.selectFrom('ledger').select(ORDER).where('id', 'in', ids), ORDER, {
+    limit,
+  });
+  return rows.map(({ id }) => id);
+};
+
+// An index gives this order within one store only, so each store offers its own page and the newest of those win.
+const readSalesPage = async (db, storeIds, { date, cashier, cursor, limit = PAGE_ROWS }) => {
+  const sales = whereGiven(db.selectFrom('ledger').select(ORDER), {
     kind: 'sale',
     business_day: date,
     cashier_id: cashier,
   });
-  const order = ['store_id', 'business_day', 'created_at', 'id'];
-  const { rows, ...rest } = await readPage(sales.where('store_id', 'in', storeIds), order, page);
+  let offered = [];
+  for (const storeId of storeIds) {
+    const { rows } = await readPage(sales.where('store_id', '=', storeId), ORDER, {
+      cursor,
+      limit: limit + 1,
+    });
+    const both = [...offered, ...rows.map(({ id }) => id)];
+    offered = both.length > limit + 1 ? await newestOf(db, both, limit + 1) : both;
+  }
+  if (offered.length === 0) return { rows: [], cursor: null, hasMore: false };
+  return readPage(ledgerRows(db).where('id', 'in', offered), ORDER, { limit });
+};
+
+/** A page of sales, newest first. */
+export const listSales = async (db, storeIds, query) => {
+  const { rows, ...rest } = await readSalesPage(db, storeIds, query);
   const linked = await linkedRows(
     db,
     rows.map(({ id }) => id),

@@ -1,7 +1,7 @@
 import { Type } from '@sinclair/typebox';
 import { Refusal } from '../../rules/index.js';
 
-const PAGE_ROWS = 100;
+export const PAGE_ROWS = 100;
 const MAX_PAGE_ROWS = 500;
 
 export const pageQuery = {

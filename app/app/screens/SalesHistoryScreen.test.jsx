@@ -1,9 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openDevice, renderApp } from '../../testing/renderApp';
 import { findByCodes } from '../data/catalog/index.js';
 import { openCart } from '../data/till/cart.js';
 
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+const tap = async (finding) => {
+  const control = await finding;
+  await act(async () => fireEvent.press(control));
+};
+const press = (name, role = 'button') => tap(screen.findByRole(role, { name }));
 
 test('offline, a sale is opened from the history and cancelled with a reason and a PIN', async () => {
   const device = await openDevice();
@@ -15,7 +19,7 @@ test('offline, a sale is opened from the history and cancelled with a reason and
 
   expect(screen.getByText('This device only')).toBeTruthy();
   expect(screen.queryByRole('button', { name: 'Export to CSV' })).toBeNull();
-  fireEvent.press(await screen.findByTestId('history-entry'));
+  await tap(screen.findByTestId('history-entry'));
   await press('Cancel sale');
   await press('Rung up wrongly', 'radio');
   expect(screen.getByTestId('hand-back')).toHaveTextContent(/Cash€2\.00/);
