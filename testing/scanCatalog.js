@@ -24,7 +24,7 @@ export const openScanCatalog = async ({ products, locations = [], scaleRules = [
   return {
     db,
     storeId: () => store.id,
-    session: { state: { getState: () => ({ store }) } },
+    store: () => store,
     clock: { now: () => NOW },
   };
 };

@@ -33,11 +33,17 @@ const camera = () => screen.getByTestId('camera', { includeHiddenElements: true 
 const see = (barcode) => act(async () => camera().props.onBarcodeScanned(barcode));
 const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
-test('a label in view counts once, half an ITF never, and the torch follows its button', async () => {
+test('a label in view counts once, half a symbol never, and the torch follows its button', async () => {
   await open({ granted: true });
   for (let frame = 0; frame < 5; frame += 1) await see({ type: 'ean13', data: PEN });
   await see({ type: 'itf14', data: '140063' });
-  await see({ type: 'datamatrix', data: '011400638133393810A17991231', raw: '011400638133393810A\u001d17991231' });
+  await see({ type: 'upc_e', data: '17810449' });
+  await see({ type: 'upc_e', data: '0178100000449' });
+  await see({
+    type: 'datamatrix',
+    data: '011400638133393810A17991231',
+    raw: '011400638133393810A\u001d17991231',
+  });
   expect(hits).toMatchObject([{ code: PEN }, { qty: '10', lot: 'A', expiry: '2099-12-31' }]);
   expect(scanFeedback.mock.calls).toEqual([['accepted'], ['accepted']]);
 

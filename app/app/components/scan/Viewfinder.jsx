@@ -7,6 +7,12 @@ import { scanStream } from '../../devices/scanStream';
 const SETTINGS = {
   barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e', 'itf14', 'code128', 'code39', 'datamatrix', 'qr'],
 };
+// Part of a symbol can read as a shorter code that looks sound.
+const FRAGMENTS = {
+  itf14: (text) => text.length !== 14,
+  // The left half of an EAN-13 has the bars of a UPC-E in number system 1, which no product uses.
+  upc_e: (text) => /^(1\d{7}|0?1\d{11})$/.test(text),
+};
 const FILL = { flex: 1 };
 // Dims all but the frame, which would otherwise vanish against a white label.
 const DIMMED_AROUND = { boxShadow: '0 0 0 1000px rgba(28, 25, 23, 0.45)' };
@@ -27,8 +33,7 @@ const Viewfinder = ({ torch, onFail }) => {
   const handleBarcode = ({ type, data, raw }) => {
     // Android's `data` is made for display, and only `raw` keeps GS1's separators.
     const text = raw || data;
-    // Part of an ITF symbol reads as a shorter code that looks sound.
-    if (!text || (type === 'itf14' && !/^\d{14}$/.test(text))) return;
+    if (!text || FRAGMENTS[type]?.(text)) return;
     if (repeats.current?.isNew(text)) scanStream.scan(text, 'camera');
   };
 

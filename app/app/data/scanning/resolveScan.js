@@ -87,7 +87,7 @@ export const resolveScan = async (data, text, { typed = false } = {}) => {
   const { code, gtin, sscc, saleId } = reading;
   if (!code) return { kind: reading.misread ? 'misread' : 'notFound', code };
 
-  const { store } = data.session.state.getState();
+  const store = data.store();
   const exact = [...new Set([code, text.trim()])];
   const variants = gtin || typed ? [] : codeVariants(code).slice(1);
   // A pallet's label names its contents too, but it is the pallet that was scanned.
