@@ -1,4 +1,13 @@
+const defaults = require('tailwindcss/defaultTheme');
 const colors = require('./app/colors.json');
+
+// In pixels, so that a browser's text size enlarges text alone, as a phone's does.
+const spacing = Object.fromEntries(
+  Object.entries(defaults.spacing).map(([step, size]) => [
+    step,
+    size.endsWith('rem') ? `${parseFloat(size) * 16}px` : size,
+  ]),
+);
 
 module.exports = {
   content: ['./app/**/*.{js,jsx}', '!./app/{data,locales}/**'],
@@ -6,6 +15,7 @@ module.exports = {
   // The app is light only. With "media", NativeWind's web runtime throws when it sets the scheme.
   darkMode: 'class',
   theme: {
+    spacing,
     extend: {
       // Tailwind's reset paints placeholders in gray.400, whose own shade is too faint to read.
       colors: { ...colors, gray: { 400: colors.muted } },

@@ -6,6 +6,9 @@ import IconButton from './IconButton';
 import SyncBadge from './SyncBadge';
 import ToastHost from './ToastHost';
 
+// Like the platforms' own bars, the header grows little with large text, to leave the room to the content.
+const HEADER_SCALE = 1.2;
+
 /** A header, a body and a footer that stays in view. `badge={false}` leaves the sync badge out. */
 const Screen = ({
   title,
@@ -32,16 +35,25 @@ const Screen = ({
           <IconButton testID="back" icon="arrow-back" label={t('common.back')} onPress={navigation.goBack} />
         )}
         <View className="min-w-[25%] flex-1 py-1">
-          <Text role="heading" numberOfLines={2} className="text-xl font-bold leading-6 text-ink">
+          <Text
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={HEADER_SCALE}
+            className="text-[20px] font-bold leading-[24px] text-ink"
+          >
             {title}
           </Text>
           {subtitle ? (
-            <Text numberOfLines={1} className="text-sm text-muted">
+            <Text
+              numberOfLines={1}
+              maxFontSizeMultiplier={HEADER_SCALE}
+              className="text-[14px] leading-[20px] text-muted"
+            >
               {subtitle}
             </Text>
           ) : null}
         </View>
-        {badge && <SyncBadge />}
+        {badge && <SyncBadge maxScale={HEADER_SCALE} />}
         {actions}
       </View>
       <View className="flex-1">

@@ -4,7 +4,7 @@ import { Pressable } from 'react-native';
 import { useSync } from '../hooks/useSync';
 import StatusBadge from './StatusBadge';
 
-const SyncBadge = () => {
+const SyncBadge = ({ maxScale }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const online = useSync((sync) => sync.online);
@@ -33,7 +33,7 @@ const SyncBadge = () => {
       onPress={() => navigation.navigate('SyncCenter', undefined, { pop: true })}
       className="min-h-12 shrink justify-center px-2 active:opacity-60"
     >
-      <StatusBadge {...badge} />
+      <StatusBadge {...badge} maxScale={maxScale} />
     </Pressable>
   );
 };

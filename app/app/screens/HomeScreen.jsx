@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { ACCESS, hasRole } from '../../../rules/index.js';
 import LanguageSwitch from '../components/LanguageSwitch';
 import Notice from '../components/Notice';
@@ -9,6 +9,7 @@ import ModuleTile from '../components/shell/ModuleTile';
 import SignOutButton from '../components/shell/SignOutButton';
 import { useOpenRefunds } from '../hooks/useOpenRefunds';
 import { useSession } from '../hooks/useSession';
+import { useTextScale } from '../hooks/useTextScale';
 import { useWide } from '../hooks/useWide';
 
 // The first one that a user may open leads their Home.
@@ -26,7 +27,6 @@ const MODULES = [
   { route: 'Settings', access: 'settings', icon: 'settings' },
 ];
 const SWITCH_STORE = { route: 'SwitchStore', icon: 'storefront' };
-const LARGE_TEXT = 1.3;
 
 const HomeScreen = ({ navigation }) => {
   const { t } = useTranslation();
@@ -34,7 +34,8 @@ const HomeScreen = ({ navigation }) => {
   const store = useSession((session) => session.store);
   const severalStores = useSession((session) => session.stores.length > 1);
   const openRefunds = useOpenRefunds();
-  const columns = (useWide() ? 3 : 2) - (useWindowDimensions().fontScale > LARGE_TEXT ? 1 : 0);
+  // A tile is as wide as its text needs, so large text makes fewer columns.
+  const tileWidth = { flexBasis: (useWide() ? 220 : 150) * useTextScale() };
   const [lead, ...others] = MODULES.filter(({ access }) => hasRole(user, ACCESS[access]));
 
   const tile = ({ route, icon }) => ({
@@ -58,7 +59,7 @@ const HomeScreen = ({ navigation }) => {
       {lead && <LeadTile {...tile(lead)} hint={t(`home.hints.${lead.route}`)} />}
       <View className="-m-1 flex-row flex-wrap">
         {(severalStores ? [...others, SWITCH_STORE] : others).map((module) => (
-          <View key={module.route} className="p-1" style={{ width: `${Math.floor(1000 / columns) / 10}%` }}>
+          <View key={module.route} className="max-w-full grow p-1" style={tileWidth}>
             <ModuleTile {...tile(module)} />
           </View>
         ))}

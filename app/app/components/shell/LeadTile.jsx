@@ -12,7 +12,9 @@ const LeadTile = ({ icon, label, hint, onPress, testID }) => (
   >
     <Icon name={icon} size={48} tone="surface" />
     <View className="flex-1">
-      <Text className="text-total font-bold text-surface">{label}</Text>
+      <Text maxFontSizeMultiplier={1.2} className="text-[32px] leading-[40px] font-bold text-surface">
+        {label}
+      </Text>
       <Text className="text-base text-surface">{hint}</Text>
     </View>
     <Icon name="chevron-right" size={32} tone="surface" />
