@@ -76,6 +76,7 @@ test('a manager changes their PIN and revokes a lost device', async ({ page, ser
   await discountCart(page, '25');
   await approveWithPin(page, '246810');
   await expect(page.getByText('Wrong PIN')).toBeVisible();
+  await expectAccessible(page);
   await approveWithPin(page, '135790');
   await expect(cartTotal(page)).toHaveText('€75.00');
 });

@@ -33,7 +33,7 @@ const ActionButton = ({
       onPress={() => onPress()}
       android_ripple={RIPPLE}
       style={raised ? RAISED : undefined}
-      className={`flex-row items-center justify-center gap-2 overflow-hidden rounded border px-3 py-2 ${large ? 'min-h-14' : 'min-h-12'} ${box} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 overflow-hidden rounded border px-3 py-2 ${large ? 'min-h-14' : 'min-h-12'} ${box} ${className}`}
       {...rest}
     >
       {busy && <ActivityIndicator color={colors[tone]} aria-hidden />}

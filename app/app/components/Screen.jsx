@@ -18,6 +18,7 @@ const Screen = ({
   scroll = false,
   wide = false,
   badge = true,
+  toastClassName = '',
   children,
 }) => {
   const { t } = useTranslation();
@@ -68,7 +69,7 @@ const Screen = ({
         ) : (
           <View className={`flex-1 ${column}`}>{children}</View>
         )}
-        <ToastHost className="bottom-3" />
+        <ToastHost className={`bottom-3 ${toastClassName}`} />
       </View>
       {footer ? (
         <View className="border-t border-line">

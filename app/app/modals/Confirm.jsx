@@ -27,7 +27,7 @@ const Confirm = ({
       />
       <ActionButton
         variant={danger ? 'danger' : 'primary'}
-        className="max-w-full grow"
+        className="grow"
         label={confirmLabel ?? t('common.confirm')}
         busy={confirm.busy}
         onPress={confirm.run}
