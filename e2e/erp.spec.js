@@ -1,0 +1,115 @@
+import { startWithTryton } from '../testing/erp/companies.js';
+import { serverView } from '../testing/erp/shop.js';
+import { BARCODES, PASSWORD } from '../testing/tryton/company.js';
+import { test as base, expect, expectAccessible } from './fixtures.js';
+import { startCount, typeCount } from './pages/counting.js';
+import { giveReason, openHistory, openSale, saleHeading } from './pages/history.js';
+import { expectSynced, openModule } from './pages/home.js';
+import { approveWithPin, frontDialog } from './pages/keypad.js';
+import { openOrder, pickStatus } from './pages/picking.js';
+import { scanAll } from './pages/reader.js';
+import { editLine, openDelivery, saveLine, validateDelivery } from './pages/receiving.js';
+import { enterCredentials } from './pages/signIn.js';
+import { openTill, sellForCash, skipReceipt, tap } from './pages/till.js';
+
+const PIN = '135790';
+const WHILE_POSTING = { timeout: 120_000 };
+
+const test = base.extend({
+  erp: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, use) => {
+      const erp = await startWithTryton({ listen: true, jobs: true });
+      await use(erp);
+      await erp.stop();
+    },
+    { timeout: 240_000 },
+  ],
+  server: ({ erp }, use) => use(erp.server),
+});
+
+const setPin = async (page) => {
+  await openModule(page, 'Settings');
+  await page.getByRole('button', { name: 'Set my PIN' }).click();
+  await frontDialog(page).getByLabel('Password').fill(PASSWORD);
+  await frontDialog(page).getByLabel('New PIN').fill(PIN);
+  await frontDialog(page).getByLabel('Repeat the PIN').fill(PIN);
+  await tap(page, 'common.save');
+  await expect(page.getByText('PIN saved')).toBeVisible();
+};
+
+const figure = (page, label) => page.getByText(label, { exact: true }).locator('..');
+
+test("a day's work reaches Tryton exactly, though it is stopped for part of it", async ({ page, erp }) => {
+  test.setTimeout(300_000);
+  await page.goto('/');
+  await enterCredentials(page, 'manager', PASSWORD);
+  await page.getByTestId('store').filter({ hasText: 'Shop' }).click();
+  await setPin(page);
+
+  await openTill(page);
+  await sellForCash(page, BARCODES.coffee, BARCODES.soap);
+  await openDelivery(page, 'BL-1001');
+  await editLine(page, 'Coffee', { accepted: '6', rejected: '4', reason: 'damaged' });
+  await saveLine(page);
+  await validateDelivery(page);
+  await expectSynced(page);
+
+  await erp.tryton.stop();
+  await openTill(page);
+  await sellForCash(page, BARCODES.coffee);
+  await openHistory(page);
+  await openSale(page, '€4.20');
+  await tap(page, 'history.cancellation.start');
+  await giveReason(page, 'Changed their mind');
+  await approveWithPin(page, PIN);
+  await skipReceipt(page);
+  await expect(saleHeading(page)).toContainText('Cancelled');
+
+  await openOrder(page, 'REFILL-3001');
+  await scanAll(page, ['A-01', BARCODES.soap, BARCODES.soap]);
+  await tap(page, 'warehouse.picking.confirm');
+  await tap(page, 'warehouse.picking.confirmPartial');
+  await expect(pickStatus(page)).toContainText('Partial');
+
+  await startCount(page, { locations: ['A-01'], mode: 'manual' });
+  await typeCount(page, 'Soap', '35');
+  await tap(page, 'warehouse.counting.submit');
+  await expect(page.getByTestId('count-discrepancy')).toContainText('Expected 38 · Counted 35');
+  await expectSynced(page);
+  await openModule(page, 'SyncCenter');
+  await expect(page.getByText('The link to Tryton is interrupted')).toBeVisible();
+
+  // Tryton comes back without the place where count differences go.
+  await erp.server.services.jobs.stop();
+  await erp.tryton.start();
+  const warehouse = [['code', '=', 'WH']];
+  const [{ id, lost_found_location: lost }] = await erp.tryton.admin.find('stock.location', warehouse, [
+    'lost_found_location',
+  ]);
+  await erp.edit('stock.location', warehouse, { lost_found_location: null });
+  erp.server.services.jobs.start();
+  const refusal = page.getByRole('group', { name: 'Count' });
+  await expect(refusal).toContainText('has no Lost and Found location', WHILE_POSTING);
+  await expectAccessible(page);
+
+  await erp.edit('stock.location', warehouse, { lost_found_location: lost });
+  await refusal.getByRole('button', { name: 'Retry' }).click();
+  await expect(figure(page, 'Refused by Tryton')).toHaveText(/Tryton0$/);
+  await expect(figure(page, 'Waiting for Tryton')).toHaveText(/Tryton0$/, WHILE_POSTING);
+
+  for (const side of [erp.books, serverView(erp.server, `warehouse-${id}`)]) {
+    expect(await side.stock()).toEqual({
+      'COFFEE at FLOOR': '17',
+      'SOAP at FLOOR': '21',
+      'APPLES at FLOOR': '8.5',
+      'SOAP at A-01': '35',
+    });
+    expect(await side.takings()).toEqual({
+      totals: ['6.69', '4.20', '-4.20'],
+      cash: '6.69',
+      card: '0.00',
+      voucher: '0.00',
+    });
+  }
+});
