@@ -6,7 +6,7 @@ import { startCount, typeCount } from './pages/counting.js';
 import { giveReason, openHistory, openSale, saleHeading } from './pages/history.js';
 import { expectSynced, openModule } from './pages/home.js';
 import { approveWithPin, frontDialog } from './pages/keypad.js';
-import { openOrder, pickStatus } from './pages/picking.js';
+import { openOrder, pickStatus, pickStep } from './pages/picking.js';
 import { scanAll } from './pages/reader.js';
 import { editLine, openDelivery, saveLine, validateDelivery } from './pages/receiving.js';
 import { enterCredentials } from './pages/signIn.js';
@@ -68,6 +68,7 @@ test("a day's work reaches Tryton exactly, though it is stopped for part of it",
 
   await openOrder(page, 'REFILL-3001');
   await scanAll(page, ['A-01', BARCODES.soap, BARCODES.soap]);
+  await expect(pickStep(page)).toContainText('Still to pick: 4');
   await tap(page, 'warehouse.picking.confirm');
   await tap(page, 'warehouse.picking.confirmPartial');
   await expect(pickStatus(page)).toContainText('Partial');

@@ -47,8 +47,10 @@ const createInstance = async () => {
     database: join(folder, 'erp.sqlite'),
     connect: (username) => createRpc({ url, username, password: PASSWORD }),
     stop,
-    start: async () => {
-      child = spawn('trytond', args, { stdio: 'ignore' });
+    /** With `losingTasks` it leaves its queued tasks to a worker that never comes, as a crash would. */
+    start: async ({ losingTasks = false } = {}) => {
+      const env = { ...process.env, TRYTOND_QUEUE__WORKER: String(losingTasks) };
+      child = spawn('trytond', args, { stdio: 'ignore', env });
       process.on('exit', kill);
       while (!(await answers())) {
         if (child.exitCode !== null) throw new Error(`trytond ${args.join(' ')} ended at start-up`);

@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, before, test } from 'node:test';
+import { spawnServer } from '../../testing/cli.js';
 import { startWithTryton } from '../../testing/erp/companies.js';
 import { openShop } from '../../testing/erp/shop.js';
 import { startServer } from '../../testing/server.js';
 import { assertSettled } from '../../testing/tryton/assertions.js';
 import { PASSWORD } from '../../testing/tryton/company.js';
 import { createProxy, isWrite } from '../../testing/tryton/proxy.js';
+import { LEASE_MS } from './lease.js';
 
 const proxy = createProxy();
 let erp;
@@ -105,7 +107,7 @@ test('two processes post a sale once, and one that stalls loses its turn', async
   assert.deepEqual(proxy.calls, []);
 
   proxy.intercept = null;
-  erp.server.clock.advance(61_000);
+  erp.server.clock.advance(LEASE_MS + 1);
   await runOther();
   assert.equal((await shop.erp()).pending, 0);
   proxy.calls.length = 0;
@@ -115,6 +117,31 @@ test('two processes post a sale once, and one that stalls loses its turn', async
     proxy.calls.filter(({ method }) => isWrite(method)),
     [],
   );
+  await assertSettled(erp, shop);
+});
+
+test("a server killed between Tryton's commit of a payment and its own does not pay again", async (t) => {
+  await shop.sell({ COFFEE: '1' });
+  const committed = new Promise((resolve) => {
+    proxy.intercept = async (method, forward) => {
+      const answer = await forward();
+      return method === 'model.account.move.post' ? new Promise(resolve) : answer;
+    };
+  });
+  const { erpUrl, erpUser, erpPassword } = erp.config;
+  const doomed = await spawnServer(
+    [...erp.server.storage.flags, '--erp-url', erpUrl, '--erp-user', erpUser],
+    {
+      env: { WAREHOUSE_POS_ERP_PASSWORD: erpPassword },
+    },
+  );
+  t.after(() => doomed.kill('SIGKILL'));
+  await committed;
+  await doomed.kill('SIGKILL');
+
+  proxy.intercept = null;
+  assert.equal((await shop.erp()).pending, 1);
+  erp.server.clock.advance(LEASE_MS);
   await assertSettled(erp, shop);
 });
 
@@ -128,6 +155,20 @@ test('with Tryton stopped, tills sell and sync, and it hears of it after a resta
   await assert.rejects(erp.server.signIn('cashier', { password: PASSWORD }), { code: 'erp_unavailable' });
 
   await erp.server.restart();
+  await erp.tryton.start();
+  await assertSettled(erp, shop);
+});
+
+test('a sale is invoiced and paid though Tryton lost the tasks that it had queued', async () => {
+  await erp.tryton.stop();
+  await erp.tryton.start({ losingTasks: true });
+  await shop.sell({ COFFEE: '1' });
+  proxy.intercept = (method, forward) =>
+    method === 'model.account.move.reconciliation.create' ? forward().then(() => {}) : forward();
+  await erp.exchange();
+  assert.equal((await erp.books.takings()).totals.at(-1), 'processing');
+
+  await erp.tryton.stop();
   await erp.tryton.start();
   await assertSettled(erp, shop);
 });

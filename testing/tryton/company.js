@@ -161,7 +161,7 @@ const createUsers = async (rpc, company, warehouse) => {
   await user('cashier', ['POS Cashier'], { warehouse });
   await user('manager', [...roles, ...stores]);
   await user('accountant', ['Account'], { warehouse });
-  await user('pos', ['Sales', 'Stock', 'Stock Force Assignment', 'Account']);
+  await user('pos', ['Sales', 'Sales Administrator', 'Stock', 'Stock Force Assignment', 'Account']);
 };
 
 const createOrder = async (rpc, model, values, lines) => {

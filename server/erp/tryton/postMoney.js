@@ -5,6 +5,7 @@ import { findSale } from './postSale.js';
 import { advance, findOwn, readOne, writeUnchanged } from './records.js';
 import { day, decimal } from './rpc.js';
 
+const SALE = 'sale.sale';
 const INVOICE = 'account.invoice';
 const MOVE = 'account.move';
 const METHODS = { cash: 'POS Cash', card: 'POS Card', voucher: 'POS Voucher' };
@@ -79,14 +80,7 @@ const postPayment = async (rpc, posting, invoice, { tender, amount, rounding, da
   return id;
 };
 
-/** Posts a ledger entry's invoice, one accounting move for each tender, and the reconciliation that marks it paid. */
-export const postMoney = async (rpc, posting) => {
-  const sale = await readOne(rpc, 'sale.sale', await findSale(rpc, posting), ['invoices', 'sale_date']);
-  if (sale.invoices.length === 0) throw refused(`Tryton has not invoiced "${sale.rec_name}" yet.`);
-  await postInvoice(rpc, sale.invoices[0], sale.sale_date);
-  const invoice = await readOne(rpc, INVOICE, sale.invoices[0], ['account', 'party', 'move', 'invoice_date']);
-  if (invoice.state === 'paid') return;
-
+const pay = async (rpc, posting, invoice) => {
   const { tenders, cashRounding } = ledgerFigures(posting.kind, posting.document.record);
   const moves = [invoice.move];
   for (const [tender, paid] of Object.entries(tenders)) {
@@ -114,4 +108,20 @@ export const postMoney = async (rpc, posting) => {
     date: day(invoice.invoice_date),
     lines: [['add', lines.map(({ id }) => id)]],
   });
+};
+
+/** Posts a ledger entry's invoice, one accounting move for each tender, and the reconciliation that marks it paid. */
+export const postMoney = async (rpc, posting) => {
+  const sale = await readOne(rpc, SALE, await findSale(rpc, posting), ['invoices', 'sale_date']);
+  const [id] = sale.invoices;
+  // A refund of nothing, with no lines, has no invoice.
+  if (!id) return;
+  await postInvoice(rpc, id, sale.sale_date);
+  const invoice = await readOne(rpc, INVOICE, id, ['account', 'party', 'move', 'invoice_date']);
+  if (invoice.state !== 'paid') await pay(rpc, posting, invoice);
+
+  // Tryton moves both on through queued tasks, which a crash loses. Posting again queues the invoice's anew.
+  const { state, reconciled } = await readOne(rpc, INVOICE, id, ['reconciled']);
+  if (state === 'posted' && reconciled) await rpc.run(INVOICE, 'post', [id]);
+  if ((await readOne(rpc, SALE, sale.id, [])).state !== 'done') await rpc.run(SALE, 'process', [sale.id]);
 };

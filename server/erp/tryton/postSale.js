@@ -61,11 +61,9 @@ const fill = async (rpc, posting, id) => {
 export const postSale = async (rpc, posting) => {
   const id = (await findSale(rpc, posting)) ?? (await createDraft(rpc, posting));
   await fill(rpc, posting, id);
-  await advance(rpc, MODEL, id, { draft: 'quote', quotation: 'confirm' }, [
-    'confirmed',
-    'processing',
-    'done',
-  ]);
+  // Confirming only queues the task that invoices, which a crash of Tryton loses and a worker may run late.
+  const buttons = { draft: 'quote', quotation: 'confirm', confirmed: 'process' };
+  await advance(rpc, MODEL, id, buttons, ['processing', 'done']);
   const { moves } = await readOne(rpc, MODEL, id, ['moves']);
   const open = await rpc.search('stock.move', [
     ['id', 'in', moves],
