@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { APP, findChromium, ROOT, runExpo, runNode, runTool } from './commands.js';
 import { installDebianPackages, installPackages } from './install.js';
 
-const NODE_TEST_FOLDERS = ['rules', 'server', 'app/app', 'testing', 'simulation', 'bench'];
+const NODE_TEST_FOLDERS = ['rules', 'server', 'app/app', 'testing', 'simulation'];
 const CORES = availableParallelism();
 
 const nodeTests = NODE_TEST_FOLDERS.filter((folder) => existsSync(join(ROOT, folder))).flatMap((folder) =>
