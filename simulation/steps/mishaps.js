@@ -1,6 +1,7 @@
 import { cpSync, rmSync } from 'node:fs';
 import { listQueue, resolveItem, retryItems } from '../../app/app/data/outbox/queue.js';
 import { DAY_MS } from '../../rules/index.js';
+import { noteRestore } from '../../server/core.js';
 import { announceDocuments } from './warehouse.js';
 
 const HOUR_MS = DAY_MS / 24;
@@ -64,6 +65,8 @@ export const restoreBackup = async (world) => {
     rmSync(folder, { recursive: true });
     cpSync(world.backup.folder, folder, { recursive: true });
   });
+  // As the restore command does.
+  await noteRestore(world.server.services);
   await announceDocuments(world);
   world.count('done.restore');
 };
