@@ -1,3 +1,4 @@
+import { bareSale, toItem } from '../testing/sales.js';
 import { expect, expectAccessible, goOffline, goOnline, test } from './fixtures.js';
 import { filterLog, logEntries } from './pages/activityLog.js';
 import { expectSynced, openModule, signOut, syncBadge } from './pages/home.js';
@@ -79,4 +80,16 @@ test('a manager changes their PIN and revokes a lost device', async ({ page, ser
   await expectAccessible(page);
   await approveWithPin(page, '135790');
   await expect(cartTotal(page)).toHaveText('€75.00');
+});
+
+test('a sale that the server doubts is flagged, and opens from the activity log', async ({
+  page,
+  server,
+}) => {
+  await (await server.signIn('cashier')).send(toItem('sale', bareSale()));
+  await signIn(page, 'manager');
+  await openModule(page, 'ActivityLog');
+  await page.getByRole('radio', { name: 'Flagged' }).click();
+  await page.getByRole('button', { name: 'Not sealed by a till' }).click();
+  await expect(page.getByText('Paid', { exact: true })).toBeVisible();
 });
