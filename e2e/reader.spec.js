@@ -81,8 +81,10 @@ test('an unknown code offers search, and a shared one asks which item', async ({
   await tap(page, 'scan.searchByName');
   await expect(await searchField(page)).toBeFocused();
 
-  await scanAll(page, [PEN, SPREAD], { apartMs: 0 });
+  await scan(page, PEN);
   await frontDialog(page).getByRole('button', { name: twin.name }).click();
+  await expect(cartTotal(page)).toHaveText('€9.00');
+  await scan(page, SPREAD);
   await expect(cartTotal(page)).toHaveText('€12.50');
 });
 
