@@ -17,8 +17,8 @@ export const runCommand = (args, env) =>
   });
 
 /** `warehouse-pos serve` as a process of its own, on a free port of loopback. */
-export const spawnServer = async (flags, { env, nodeFlags = [] } = {}) => {
-  const child = spawn(process.execPath, [...nodeFlags, MAIN, 'serve', '--port', '0', ...flags], {
+export const spawnServer = async (flags, { env, nodeFlags = [], main = MAIN } = {}) => {
+  const child = spawn(process.execPath, [...nodeFlags, main, 'serve', '--port', '0', ...flags], {
     env: { ...process.env, ...env },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
