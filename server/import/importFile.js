@@ -1,0 +1,84 @@
+import { basename } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { Refusal } from '../../rules/index.js';
+import { getSetting, getStore, listStores, recordAudit, writeStore } from '../core.js';
+import { PRODUCTS_CURSOR } from '../erp/importProducts.js';
+import { catalog } from './catalog.js';
+import { deliveries, pickOrders } from './documents.js';
+import { readTable } from './table.js';
+
+/**
+ * Each kind has `plan(services, store, table, options)`, which checks every row and gives the items to save,
+ * `weigh(item)`, about the rows that one writes, and `save(write, items, count)`, which tells whether any changed.
+ */
+const KINDS = { catalog, deliveries, 'pick-orders': pickOrders };
+
+const STEP_WEIGHT = 500;
+
+const findStore = async (db, id) => {
+  if (await getSetting(db, PRODUCTS_CURSOR)) {
+    throw new Refusal('invalid', 'This database follows an ERP, which would undo an import. Enter the data there.');
+  }
+  const store = await getStore(db, id);
+  if (store) return store;
+  const ids = (await listStores(db)).map((each) => each.id);
+  const hint = ids.length > 0 ? `The stores are ${ids.join(', ')}.` : 'Check --data, or run "warehouse-pos store create".';
+  throw new Refusal('store_not_found', `There is no store ${id}. ${hint}`);
+};
+
+const inSteps = function* (items, weigh) {
+  let step = [];
+  let weight = 0;
+  for (const item of items) {
+    step.push(item);
+    weight += weigh(item);
+    if (weight < STEP_WEIGHT) continue;
+    yield step;
+    [step, weight] = [[], 0];
+  }
+  if (step.length > 0) yield step;
+};
+
+const refuseProblems = ({ problems }) => {
+  if (problems.length === 0) return;
+  const rowCount = new Set(problems.map(({ line }) => line)).size;
+  const lines = problems.toSorted((a, b) => a.line - b.line).map(({ line, text }) => `Row ${line}: ${text}`);
+  throw new Refusal('invalid', `${lines.join('\n')}\nNothing was imported. Rows to mend: ${rowCount}.`);
+};
+
+/**
+ * Checks a whole file, then saves it. Gives the sentences that say what happened.
+ *
+ * A sale waits while another write holds its store, so the file is saved in short steps. Each is safe to
+ * repeat: an import that was cut short is finished by running it again.
+ */
+export const importFile = async (services, kind, file, options, onProgress = () => {}) => {
+  const { noun, action, plan, weigh, save } = KINDS[kind];
+  const store = await findStore(services.db, options.store);
+  onProgress(`Reading ${file}`);
+  const table = await readTable(file, kind, { encoding: 'utf-8', ...options });
+  onProgress(`Checking ${table.rows.length} rows`);
+  const items = await plan(services, store, table, options);
+  refuseProblems(table);
+  if (options.check) return [...table.notes, `The file is good. ${noun}: ${items.length}. Nothing was saved.`];
+
+  const counts = new Map();
+  const count = (outcome, more = 1) => more > 0 && counts.set(outcome, (counts.get(outcome) ?? 0) + more);
+  let isLogged = false;
+  let done = 0;
+  for (const step of inSteps(items, weigh)) {
+    const started = performance.now();
+    await writeStore(services, store.id, async (write) => {
+      if (!(await save(write, step, count)) || isLogged) return;
+      const details = { name: basename(file), lineCount: table.rows.length };
+      await recordAudit(write, { action, entityType: 'store', entityId: store.id, details });
+      isLogged = true;
+    });
+    const tenthBefore = Math.floor((10 * done) / items.length);
+    done += step.length;
+    if (Math.floor((10 * done) / items.length) > tenthBefore) onProgress(`Saved ${done} of ${items.length}`);
+    // SQLite keeps no queue for its lock: a server tries again, the more rarely the longer it has waited.
+    if (done < items.length) await sleep(performance.now() - started);
+  }
+  return [...table.notes, `${noun}: ${[...counts].map(([outcome, total]) => `${total} ${outcome}`).join(', ')}.`];
+};

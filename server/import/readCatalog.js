@@ -1,0 +1,167 @@
+import { LIMITS, Refusal } from '../../rules/index.js';
+import { barcodeKey, readBarcodes } from './barcodes.js';
+import { BadCell, choice, quote, readCode, readName, readYesNo } from './cells.js';
+import { codeKey, indexProducts } from './lookups.js';
+import { numberReaders } from './numbers.js';
+import { agree } from './table.js';
+
+const readUnit = choice([
+  ['kg', 'kg, kgs, kilo, kilos, kilogram, kilogramme, weight, poids, au poids'],
+  [null, 'piece, pieces, pc, pcs, pce, each, ea, item, unit, units, u, unité, unités, à la pièce'],
+]);
+
+/** The column of shelf prices: with tax in an inclusive store, and without it in an exclusive one. */
+const priceField = (table, { id, taxMode }) => {
+  const [own, other] = taxMode === 'inclusive' ? ['inclusivePrice', 'exclusivePrice'] : ['exclusivePrice', 'inclusivePrice'];
+  if (table.has(own)) return own;
+  if (table.has('price') || !table.has(other)) return 'price';
+  throw new Refusal(
+    'invalid',
+    `Row ${table.heading.line}: store ${id} has tax-${taxMode} prices, and ${quote(table.headingOf(other))} ` +
+      `is the other kind. Add a column ${quote(table.headingOf(own))}.`,
+  );
+};
+
+const readPacks = (table, row, numbers, options) => {
+  const barcodes = table.readAll(row, 'caseBarcode', (cell) => readBarcodes(cell, options));
+  if (barcodes.length === 0) return [];
+  if (!table.isFilled(row, 'caseQuantity')) {
+    table.complain(row, `the case ${barcodes[0]} needs a ${quote(table.headingOf('caseQuantity'))}.`);
+  }
+  const qty = table.read(row, 'caseQuantity', (cell) => {
+    const quantity = numbers.quantity(cell);
+    if (quantity === '0') throw new BadCell('is an empty case. Write how many pieces it holds.');
+    return quantity;
+  });
+  return barcodes.map((barcode) => ({ barcode, qty }));
+};
+
+const addStock = (table, row, entry, qty) => {
+  if (qty === undefined) return;
+  const location = table.read(row, 'location', readCode) ?? '';
+  const earlier = entry.stock.get(codeKey(location));
+  if (!earlier) return void entry.stock.set(codeKey(location), { location, qty, line: row.line });
+  const problem = `the stock of ${quote(entry.label)} is also on row ${earlier.line}`;
+  table.complain(row, `${problem}. Keep one figure for each location.`);
+};
+
+/** Gathers the rows by product. Further rows of a product add barcodes, cases and stock. */
+const gather = (table, store, known, options) => {
+  const price = priceField(table, store);
+  const numbers = numberReaders(table.cellsOf(price, 'taxRate', 'stock', 'caseQuantity'), store, options.decimal);
+  const readers = Object.entries({
+    name: readName,
+    [price]: numbers.price,
+    taxRate: numbers.taxRate,
+    unit: readUnit,
+    quickKey: readYesNo,
+    active: readYesNo,
+  });
+  const entries = new Map();
+  for (const row of table.rows) {
+    const barcodes = table.readAll(row, 'barcode', (cell) => readBarcodes(cell, options));
+    const owners = table.has('sku') || barcodes.length === 0 ? [] : known.withBarcode(barcodes[0]);
+    const sku = table.has('sku') ? table.read(row, 'sku', readCode) : (owners[0]?.sku ?? barcodes[0]);
+    if (owners.length > 1) table.complain(row, `several products have the barcode ${barcodes[0]}. Add a column "sku".`);
+    const key = table.has('sku') ? 'sku' : 'barcode';
+    if (!sku && table.problems.at(-1)?.line !== row.line) {
+      table.complain(row, `${table.headingOf(key)} is empty. Fill it in, or delete a row that is no product.`);
+    }
+    if (sku?.length > LIMITS.idLength) table.complain(row, `${quote(sku)} is too long for a sku. Add a column "sku".`);
+
+    const entry = entries.get(sku && codeKey(sku)) ?? {
+      label: sku,
+      row,
+      values: {},
+      givenOn: {},
+      filled: new Set(),
+      barcodes: [],
+      packs: [],
+      stock: new Map(),
+    };
+    if (sku) entries.set(codeKey(sku), entry);
+    for (const [field, reader] of readers) {
+      if (table.isFilled(row, field)) entry.filled.add(field);
+      agree(table, row, entry, field, table.read(row, field, reader));
+    }
+    for (const barcode of barcodes) entry.barcodes.push(barcode);
+    for (const pack of readPacks(table, row, numbers, options)) entry.packs.push({ ...pack, row });
+    const unit = table.has('unit') ? entry.values.unit : sku && known.withSku(sku)?.unit;
+    addStock(table, row, entry, table.read(row, 'stock', (cell) => numbers.quantity(cell, { unit })));
+  }
+  return { entries, price };
+};
+
+const findStored = (table, { label: sku, row, values, barcodes }, entries, known) => {
+  const exact = known.withSku(sku);
+  if (exact) return exact;
+  const longer = known.withLongerSku(sku).filter((product) => !entries.has(codeKey(product.sku)));
+  if (longer.length === 0) return undefined;
+  const [product] = longer;
+  const sharesBarcode = barcodes.some((code) => known.withBarcode(code).includes(product));
+  if (longer.length > 1 || !(sharesBarcode || (values.name ?? product.name) === product.name)) {
+    table.complain(
+      row,
+      `${table.headingOf('sku')} ${quote(sku)} is a new product, or ${quote(product.sku)} without its leading zeros. ` +
+        'Write the zeros, or list both products in the file.',
+    );
+  }
+  return product;
+};
+
+/** Without repeats, and spelled as stored where only leading zeros differ. */
+const asStored = (codes, storedCodes, { ownBarcodes }) => {
+  if (ownBarcodes) return [...new Set(codes)];
+  const spellings = new Map([...codes.toReversed(), ...storedCodes].map((code) => [barcodeKey(code), code]));
+  return [...new Set(codes.map((code) => spellings.get(barcodeKey(code))))];
+};
+
+const packsOf = (table, entry, stored, options) => {
+  const ownKeys = new Set(entry.barcodes.map(barcodeKey));
+  const storedCodes = (stored?.packs ?? []).map(({ barcode }) => barcode);
+  const packs = new Map();
+  for (const { barcode: written, qty, row } of entry.packs) {
+    const [barcode] = asStored([written], storedCodes, options);
+    if (ownKeys.has(barcodeKey(barcode)) || (packs.get(barcode)?.qty ?? qty) !== qty) {
+      table.complain(row, `${barcode} stands for two quantities of ${quote(entry.label)}. Keep one.`);
+    }
+    packs.set(barcode, { barcode, qty });
+  }
+  return [...packs.values()];
+};
+
+/** What a catalog file says of each product: `{ changes, stock }`, where `changes` holds only what the file gives. */
+export const readCatalog = (table, store, products, options) => {
+  table.require('sku', 'barcode');
+  const known = indexProducts(products);
+  const takenIds = new Set(products.map(({ id }) => id));
+  const { entries, price } = gather(table, store, known, options);
+
+  return [...entries.values()].map((entry) => {
+    const { label: sku, row, values } = entry;
+    const stored = findStored(table, entry, entries, known);
+    const missing = stored ? [] : ['name', price, 'taxRate'].filter((field) => !entry.filled.has(field));
+    for (const field of missing) table.require(field);
+    if (missing.length > 0) {
+      const headings = missing.map(table.headingOf).join(', ');
+      table.complain(row, `the new product ${quote(sku)} has no ${headings}. Fill that in, or delete a row that is no product.`);
+    }
+    if (!stored && takenIds.has(sku)) table.complain(row, `${quote(sku)} is another product's id. Choose another sku.`);
+
+    // Where the barcode is what names the product, its other barcodes stay.
+    const barcodes = [...(table.has('sku') ? [] : (stored?.barcodes ?? [])), ...entry.barcodes];
+    const changes = {
+      id: stored?.id ?? sku,
+      sku: stored?.sku ?? sku,
+      ...(values.name && { name: values.name }),
+      ...(values[price] && { price: values[price] }),
+      ...(values.taxRate && { taxRate: values.taxRate }),
+      ...('active' in values && { active: values.active }),
+      ...(table.has('unit') && { unit: values.unit }),
+      ...(table.has('quickKey') && { quickKey: values.quickKey }),
+      ...(table.has('barcode') && { barcodes: asStored(barcodes, stored?.barcodes ?? [], options) }),
+      ...(table.has('caseBarcode') && { packs: packsOf(table, entry, stored, options) }),
+    };
+    return { changes, stock: [...entry.stock.values()].filter(({ qty }) => qty !== '0') };
+  });
+};
