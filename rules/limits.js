@@ -14,6 +14,9 @@ export const LIMITS = Object.freeze({
   linesPerDocument: 20000,
   auditEntriesPerItem: 1000,
   photoBytes: 1024 * 1024,
+  importRows: 250_000,
+  importBytes: 64 * 1024 * 1024,
+  importUnpackedBytes: 128 * 1024 * 1024,
   wholeDigits: 10,
   decimalPlaces: 6,
 });

@@ -33,7 +33,8 @@ export const run = async (command, args, { cwd = ROOT, env, show = false } = {})
 export const runNode = (args, options) => run(process.execPath, args, options);
 
 // npm names its own program in this variable for the scripts that it runs.
-export const runNpm = (args, options) => runNode([process.env.npm_execpath, ...args], options);
+export const runNpm = (args, options) =>
+  runNode([process.env.npm_execpath ?? findOnPath('npm'), ...args], options);
 
 /** `script` is a path under node_modules. Going through Node spares a shell, which Windows would need. */
 export const runTool = (script, args, options) =>

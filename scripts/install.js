@@ -2,7 +2,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { findOnPath, ROOT, run, runNode } from './commands.js';
+import { findOnPath, ROOT, run, runNpm } from './commands.js';
 
 /** Runs `npm ci` in a folder, unless it already ran for its lockfile and this version of Node. */
 export const installPackages = async (folder = ROOT) => {
@@ -13,9 +13,7 @@ export const installPackages = async (folder = ROOT) => {
     .digest('hex');
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === wanted) return;
   console.error('Installing packages...');
-  // npm names its own program in this variable for the scripts that it runs.
-  const npm = process.env.npm_execpath ?? findOnPath('npm');
-  await runNode([npm, 'ci', '--include=dev', '--no-audit', '--no-fund'], {
+  await runNpm(['ci', '--include=dev', '--no-audit', '--no-fund'], {
     cwd: folder,
     show: folder === ROOT,
   });

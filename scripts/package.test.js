@@ -38,7 +38,8 @@ const checkContents = (folder) => {
     .filter((entry) => entry.isFile())
     .map((entry) => relative(folder, join(entry.parentPath, entry.name)))
     .filter((file) => !file.startsWith('node_modules'));
-  const belongs = /^(package\.json|README\.md|docs\/[\w-]+\.md|(rules|server)\/[\w/-]+\.js|app\/dist\/[^.].*)$/;
+  const belongs =
+    /^(package\.json|README\.md|docs\/[\w-]+\.md|(rules|server)\/[\w/-]+\.js|app\/dist\/[^.].*)$/;
   assert.deepEqual(
     files.filter((file) => !belongs.test(file)),
     [],
@@ -57,7 +58,9 @@ const checkContents = (folder) => {
 const checkWebApp = async (url, dist) => {
   const page = await (await fetch(url)).text();
   const [, script] = /<script src="([^"]+)"/.exec(page);
-  const cached = [...readFileSync(join(dist, 'sw.js'), 'utf8').matchAll(/url:"([^"]+)"/g)].map(([, at]) => at);
+  const cached = [...readFileSync(join(dist, 'sw.js'), 'utf8').matchAll(/url:"([^"]+)"/g)].map(
+    ([, at]) => at,
+  );
   assert.ok(cached.includes(script.slice(1)) && cached.some((path) => path.endsWith('.wasm')));
   for (const path of ['sw.js', 'docs', ...cached]) {
     const answer = await fetch(`${url}/${path}`);
@@ -80,7 +83,10 @@ const checkInstalled = async (t, cwd) => {
   t.after(() => server.kill('SIGKILL'));
   await checkWebApp(server.url, join(folder, 'app', 'dist'));
 
-  writeFileSync(join(cwd, 'catalog.csv'), 'sku,barcode,name,price,tax rate\nT-1,96385074,Thé vert,3.20,5.5\n');
+  writeFileSync(
+    join(cwd, 'catalog.csv'),
+    'sku,barcode,name,price,tax rate\nT-1,96385074,Thé vert,3.20,5.5\n',
+  );
   await run(main, ['import', 'catalog', 'catalog.csv', '--store', 'store-1', ...data], { cwd, env });
   const body = { username: 'cashier', password: 'demo', deviceId: 'till' };
   const { token } = (await server.call('/auth/login', { body })).data;

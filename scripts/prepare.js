@@ -4,6 +4,14 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { ROOT, runNode, runNpm } from './commands.js';
 
+// For `npm install -g git+…`, npm puts a link to its temporary clone where it is unpacking the dependencies.
+if (process.env._PACOTE_NO_PREPARE_ && process.env.npm_config_global === 'true') {
+  console.error(
+    'npm cannot install this package globally from git. Run "npm pack URL", then "npm install -g" the file.',
+  );
+  process.exit(1);
+}
+
 if (process.env.npm_package_resolved) {
   // The flags undo those of the outer command, which npm hands down. The build needs no native module.
   const flags = ['--include=dev', '--ignore-scripts', '--no-global', '--no-dry-run', '--no-audit'];

@@ -11,6 +11,9 @@ const rowsOf = (db, storeId) =>
 export const listLocations = async (db, storeId) =>
   (await rowsOf(db, storeId)).map(({ record }) => JSON.parse(record)).filter(({ removed }) => !removed);
 
+/** The zone and the label that a new location gets from its code. */
+export const labelLocation = (code) => ({ code, zone: code.split('-')[0], barcode: `LOC-${code}` });
+
 /** Adds or replaces locations of the store, and returns how many changed. `{ id, removed: true }` removes one. */
 export const saveLocations = async (write, locations) => {
   const storeId = write.store.id;

@@ -3,7 +3,7 @@ import { getProducts, saveProducts } from '../catalog/products.js';
 import { getSetting, saveSetting } from '../db/settings.js';
 import { inChunks } from './queue.js';
 
-const CURSOR = 'erp.products';
+export const PRODUCTS_CURSOR = 'erp.products';
 const ROWS_PER_WRITE = 250;
 
 const shelfPrice = ({ taxMode, currency }, { netPrice, taxRate }) => {
@@ -51,7 +51,7 @@ export const importProducts = async (link, stores) => {
   const { services, connector, change } = link;
   // A new store, or another tax mode, needs every price.
   const pricedFor = canonical(stores.map(({ id, taxMode, currency }) => [id, taxMode, currency]));
-  const last = await getSetting(services.db, CURSOR);
+  const last = await getSetting(services.db, PRODUCTS_CURSOR);
   const seen = new Set();
   const { cursor, complete } = await connector.pullProducts({
     cursor: last?.pricedFor === pricedFor ? last.cursor : null,
@@ -61,5 +61,5 @@ export const importProducts = async (link, stores) => {
     },
   });
   for (const store of complete ? stores : []) await retireOthers(link, store, seen);
-  await saveSetting(services.db, CURSOR, { pricedFor, cursor });
+  await saveSetting(services.db, PRODUCTS_CURSOR, { pricedFor, cursor });
 };

@@ -32,7 +32,8 @@ export const readCsv = (bytes, kind, { encoding }) => {
   const text = legacyHookDecode(bytes, encoding).replace(/\r\n?/g, '\n');
   refuseUnreadable(text, encoding);
   const top = text.slice(0, TOP_CHARACTERS);
-  const fieldCount = (delimiter) => findHeadings(kind, parse(top, delimiter, HEADING_ROWS).rows)?.fieldCount ?? 0;
+  const fieldCount = (delimiter) =>
+    findHeadings(kind, parse(top, delimiter, HEADING_ROWS).rows)?.fieldCount ?? 0;
   const [delimiter] = DELIMITERS.toSorted((a, b) => fieldCount(b) - fieldCount(a));
   // The parser sees a quoted value only right behind its separator.
   const closedUp = text.replace(new RegExp(`([${delimiter}]) +(?="[^"])`, 'g'), '$1');
@@ -40,7 +41,8 @@ export const readCsv = (bytes, kind, { encoding }) => {
   if (rows.length > MOST_LINES + 1) throw tooManyRows();
   if (errors.length > 0) {
     const lines = [...new Set(errors.map(({ row }) => row + 1))];
-    const problem = 'a quotation mark opens a value and does not close it. Remove it, or save from a spreadsheet.';
+    const problem =
+      'a quotation mark opens a value and does not close it. Remove it, or save from a spreadsheet.';
     throw new Refusal('invalid', lines.map((line) => `Row ${line}: ${problem}`).join('\n'));
   }
   return rows.map(({ line, cells }) => ({ line, cells: cells.map(tidy), isText: true }));

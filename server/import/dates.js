@@ -33,7 +33,8 @@ const toDay = (...parts) => {
 const readPlainly = (text, store) => {
   if (INSTANT.test(text)) return Date.parse(text) ? storeTime(store, text).date : undefined;
   // A spreadsheet counts days from 30 December 1899.
-  if (/^[45]\d{4}$/.test(text)) return new Date(Date.UTC(1899, 11, 30 + Number(text))).toISOString().slice(0, 10);
+  if (/^[45]\d{4}$/.test(text))
+    return new Date(Date.UTC(1899, 11, 30 + Number(text))).toISOString().slice(0, 10);
   let match = YEAR_FIRST.exec(text);
   if (match) return toDay(...match.slice(1).filter(Boolean));
   match = DAY_AND_NAME.exec(text);
@@ -61,7 +62,9 @@ export const dateReader = (cells, store, givenOrder) => {
     if (order) return days[order];
     const [dayFirst, monthFirst] = Object.values(days);
     if (!dayFirst || !monthFirst || dayFirst === monthFirst) return dayFirst ?? monthFirst;
-    throw new BadCell(`is ambiguous: ${dayFirst} with --dates day-first, ${monthFirst} with --dates month-first.`);
+    throw new BadCell(
+      `is ambiguous: ${dayFirst} with --dates day-first, ${monthFirst} with --dates month-first.`,
+    );
   };
 
   return (cell) => {

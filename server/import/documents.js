@@ -21,13 +21,14 @@ const referenceKey = (reference) => codeKey(withoutZeros(reference));
 const idFor = (key) => nativeSha256(key).slice(0, ID_LENGTH);
 
 const storedDocuments = async (db, name, store) =>
-  (await db.selectFrom(name).select('document').where('store_id', '=', store.id).execute()).map(({ document }) =>
-    JSON.parse(document),
+  (await db.selectFrom(name).select('document').where('store_id', '=', store.id).execute()).map(
+    ({ document }) => JSON.parse(document),
   );
 
 const onlyOne = (products) => {
   if (products.length === 1) return products[0];
-  if (products.length === 0) throw new BadCell('is not in the catalog. Correct it, or import the product first.');
+  if (products.length === 0)
+    throw new BadCell('is not in the catalog. Correct it, or import the product first.');
   throw new BadCell(`may be ${products.map(({ sku }) => quote(sku)).join(' or ')}. Write the full sku.`);
 };
 
@@ -40,7 +41,9 @@ const productReader = (table, known) => {
     const [code = ''] = readCodes(cell);
     const [inCase] = known.withCaseBarcode(code);
     if (inCase) {
-      throw new BadCell(`is a case, so the quantity may be cases or pieces. Write the sku ${quote(inCase.sku)} and the pieces.`);
+      throw new BadCell(
+        `is a case, so the quantity may be cases or pieces. Write the sku ${quote(inCase.sku)} and the pieces.`,
+      );
     }
     return onlyOne(known.withBarcode(code));
   };
@@ -70,7 +73,8 @@ const gather = async ({ db }, store, table, options, { readers, keyOf = () => ''
     const key = reference && `${referenceKey(reference)}\n${keyOf(row)}`;
     const entry = entries.get(key) ?? { key, label: reference, row, values: {}, givenOn: {}, lines: [] };
     if (key) entries.set(key, entry);
-    for (const [field, reader] of Object.entries(readers)) agree(table, row, entry, field, table.read(row, field, reader));
+    for (const [field, reader] of Object.entries(readers))
+      agree(table, row, entry, field, table.read(row, field, reader));
     const product = readProduct(row);
     const qty = table.read(row, 'quantity', (cell) => numbers.quantity(cell, product));
     const line = { productId: product?.id, qty, ...readLine(row) };
@@ -80,7 +84,10 @@ const gather = async ({ db }, store, table, options, { readers, keyOf = () => ''
     if (lines.length > LIMITS.linesPerDocument) {
       table.complain(row, `${quote(label)} has more than ${LIMITS.linesPerDocument} lines. Split it.`);
     } else if (sum(lines.map(({ qty }) => qty)).gte(new Decimal(10).pow(LIMITS.wholeDigits))) {
-      table.complain(row, `the quantities of ${quote(label)} add up to more than ${LIMITS.wholeDigits} digits. Check them.`);
+      table.complain(
+        row,
+        `the quantities of ${quote(label)} add up to more than ${LIMITS.wholeDigits} digits. Check them.`,
+      );
     }
   }
   return [...entries.values()];
@@ -98,7 +105,8 @@ const saving = (name, saveAll, untouched) => ({
       hasChanged ||= isSaved;
       if (isSaved && removed) count('withdrawn');
       else if (isSaved) count(stored ? 'changed' : 'added');
-      else if (stored && stored.document.status !== untouched) count('already worked on, and left as they are');
+      else if (stored && stored.document.status !== untouched)
+        count('already worked on, and left as they are');
       else count('unchanged');
     }
     return hasChanged;
@@ -115,15 +123,21 @@ export const deliveries = {
     const suppliers = new Map();
     const keyOf = (row) => {
       const reference = referenceKey(table.peek(row, 'reference'));
-      if (table.isFilled(row, 'supplierName')) suppliers.set(reference, fold(table.peek(row, 'supplierName')));
+      if (table.isFilled(row, 'supplierName'))
+        suppliers.set(reference, fold(table.peek(row, 'supplierName')));
       return suppliers.get(reference) ?? '';
     };
     const entries = await gather(services, store, table, options, {
-      readers: { supplierName: readName, expectedOn: dateReader(table.cellsOf('expectedOn'), store, options.dates) },
+      readers: {
+        supplierName: readName,
+        expectedOn: dateReader(table.cellsOf('expectedOn'), store, options.dates),
+      },
       keyOf,
       readLine: (row) => ({ sscc: table.readAll(row, 'sscc', readSsccs) }),
     });
-    const withNote = indexBy(await storedDocuments(services.db, 'deliveries', store), ({ noteRef }) => [referenceKey(noteRef)]);
+    const withNote = indexBy(await storedDocuments(services.db, 'deliveries', store), ({ noteRef }) => [
+      referenceKey(noteRef),
+    ]);
     const claimed = new Map();
 
     return entries.map(({ key, label, row, values: { supplierName, expectedOn }, lines }) => {
@@ -157,21 +171,31 @@ export const pickOrders = {
     const readLocation = (cell) => {
       const location = findLocation(readCode(cell));
       if (location) return location.id;
-      throw new BadCell('is no location of this store. Correct it, or add it with "warehouse-pos store location".');
+      throw new BadCell(
+        'is no location of this store. Correct it, or add it with "warehouse-pos store location".',
+      );
     };
     const entries = await gather(services, store, table, options, {
       readers: { type: readType, customerName: readName, destination: readLocation },
       readLine: (row) => ({ locationId: table.read(row, 'location', readLocation) }),
     });
-    const withReference = indexBy(await storedDocuments(services.db, 'pick_orders', store), ({ reference }) => [referenceKey(reference)]);
+    const withReference = indexBy(
+      await storedDocuments(services.db, 'pick_orders', store),
+      ({ reference }) => [referenceKey(reference)],
+    );
 
     return entries.map(({ key, label, row, values, lines }) => {
       const [stored] = withReference(referenceKey(label));
       const type = values.type ?? (values.destination ? 'internal' : (stored?.type ?? 'customer'));
       if (type === 'customer' && values.destination) {
-        table.complain(row, `${quote(label)} is a customer's order with a destination. Make it internal, or empty that cell.`);
+        table.complain(
+          row,
+          `${quote(label)} is a customer's order with a destination. Make it internal, or empty that cell.`,
+        );
       }
-      const storedLines = indexBy(table.has('location') ? [] : (stored?.lines ?? []), ({ productId }) => [productId]);
+      const storedLines = indexBy(table.has('location') ? [] : (stored?.lines ?? []), ({ productId }) => [
+        productId,
+      ]);
       const nextLocation = (productId) => {
         const left = storedLines(productId);
         return (left.length > 1 ? left.shift() : left[0])?.locationId;
@@ -182,7 +206,11 @@ export const pickOrders = {
         type,
         customerName: table.has('customerName') ? values.customerName : stored?.customerName,
         destinationLocationId: table.has('destination') ? values.destination : stored?.destinationLocationId,
-        lines: lines.map(({ productId, locationId = nextLocation(productId), qty }) => ({ productId, locationId, requestedQty: qty })),
+        lines: lines.map(({ productId, locationId = nextLocation(productId), qty }) => ({
+          productId,
+          locationId,
+          requestedQty: qty,
+        })),
       };
     });
   },

@@ -3,8 +3,10 @@ import { fold, quote, textOf } from './cells.js';
 
 export const HEADING_ROWS = 50;
 
-const SKU = 'sku, item code, item number, product code, article number, code article, code produit, ugs, internal reference, référence interne, référence article, référence produit, réf article';
-const BARCODE = 'barcode, barcodes, ean, gtin, upc, ean code, code-barres, code-barre, codes-barres, code à barres, code ean, gencod, gencode';
+const SKU =
+  'sku, item code, item number, product code, article number, code article, code produit, ugs, internal reference, référence interne, référence article, référence produit, réf article';
+const BARCODE =
+  'barcode, barcodes, ean, gtin, upc, ean code, code-barres, code-barre, codes-barres, code à barres, code ean, gencod, gencode';
 const LOCATION = 'location, bin, emplacement, casier';
 const QUANTITY = 'quantity, qty, quantité, qté';
 
@@ -12,7 +14,10 @@ const QUANTITY = 'quantity, qty, quantité, qté';
 const LINE = {
   sku: [SKU, 'reference, réf', 'code', 'article, product, produit, item'],
   barcode: [BARCODE],
-  quantity: ['ordered quantity, quantity ordered, ordered qty, ordered, requested quantity, quantité commandée, qté commandée, quantité demandée, qté demandée', QUANTITY],
+  quantity: [
+    'ordered quantity, quantity ordered, ordered qty, ordered, requested quantity, quantité commandée, qté commandée, quantité demandée, qté demandée',
+    QUANTITY,
+  ],
 };
 
 export const COLUMNS = {
@@ -24,15 +29,26 @@ export const COLUMNS = {
       'product, produit, item, article, title, label',
       'description',
     ],
-    price: ['selling price, sale price, sales price, retail price, prix de vente, prix vente, pv', 'price, unit price, prix, prix unitaire, pu, tarif'],
-    inclusivePrice: ['price incl tax, price incl vat, price inc vat, price including tax, price with tax, gross price, prix ttc, prix de vente ttc, prix vente ttc, prix unitaire ttc, pv ttc, pu ttc, tarif ttc'],
-    exclusivePrice: ['price excl tax, price excl vat, price ex vat, price excluding tax, price before tax, net price, prix ht, prix hors taxes, prix de vente ht, prix vente ht, prix unitaire ht, pv ht, pu ht, tarif ht'],
+    price: [
+      'selling price, sale price, sales price, retail price, prix de vente, prix vente, pv',
+      'price, unit price, prix, prix unitaire, pu, tarif',
+    ],
+    inclusivePrice: [
+      'price incl tax, price incl vat, price inc vat, price including tax, price with tax, gross price, prix ttc, prix de vente ttc, prix vente ttc, prix unitaire ttc, pv ttc, pu ttc, tarif ttc',
+    ],
+    exclusivePrice: [
+      'price excl tax, price excl vat, price ex vat, price excluding tax, price before tax, net price, prix ht, prix hors taxes, prix de vente ht, prix vente ht, prix unitaire ht, pv ht, pu ht, tarif ht',
+    ],
     taxRate: ['tax rate, vat rate, taux de tva, taux tva, taux de taxe', 'tax, vat, tva, taxe, taux'],
     unit: ['unit, sold by, unit of measure, uom, unité, unité de vente, unité de mesure'],
     quickKey: ['quick key, favorite, favourite, touche rapide, raccourci, favori'],
     active: ['active, enabled, actif, en vente'],
-    caseBarcode: ['case barcode, pack barcode, case ean, case gtin, code-barres colis, code-barres carton, ean colis, ean carton'],
-    caseQuantity: ['case quantity, case qty, case size, pack quantity, pack size, units per case, colisage, pcb, quantité par colis, qté par colis, quantité par carton'],
+    caseBarcode: [
+      'case barcode, pack barcode, case ean, case gtin, code-barres colis, code-barres carton, ean colis, ean carton',
+    ],
+    caseQuantity: [
+      'case quantity, case qty, case size, pack quantity, pack size, units per case, colisage, pcb, quantité par colis, qté par colis, quantité par carton',
+    ],
     stock: [
       "opening stock, initial stock, stock initial, stock de départ, stock d'ouverture",
       'stock, in stock, on hand, quantity on hand, stock quantity, stock qty, en stock, stock actuel, quantité en stock, qté en stock, qté stock',
@@ -48,7 +64,10 @@ export const COLUMNS = {
       'reference, réf',
     ],
     supplierName: ['supplier, supplier name, vendor, fournisseur'],
-    expectedOn: ['expected on, expected, expected date, delivery date, date prévue, date de livraison, livraison prévue', 'date'],
+    expectedOn: [
+      'expected on, expected, expected date, delivery date, date prévue, date de livraison, livraison prévue',
+      'date',
+    ],
     sscc: ['sscc, pallet, palette'],
     ...LINE,
   },
@@ -70,7 +89,8 @@ const REPEATABLE = ['barcode', 'sscc'];
 
 export const headingOf = (kind, field) => COLUMNS[kind][field][0].split(', ')[0];
 
-const headingKey = (cell) => fold(textOf(cell).slice(0, 100)).replace(/(en|in)?(euros?|eur|usd|chf|gbp)$/, '');
+const headingKey = (cell) =>
+  fold(textOf(cell).slice(0, 100)).replace(/(en|in)?(euros?|eur|usd|chf|gbp)$/, '');
 
 /** For each field that `cells` name, the places of its best headings. A column serves one field only. */
 const matchRow = (kind, cells) => {

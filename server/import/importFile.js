@@ -17,12 +17,18 @@ const STEP_WEIGHT = 500;
 
 const findStore = async (db, id) => {
   if (await getSetting(db, PRODUCTS_CURSOR)) {
-    throw new Refusal('invalid', 'This database follows an ERP, which would undo an import. Enter the data there.');
+    throw new Refusal(
+      'invalid',
+      'This database follows an ERP, which would undo an import. Enter the data there.',
+    );
   }
   const store = await getStore(db, id);
   if (store) return store;
   const ids = (await listStores(db)).map((each) => each.id);
-  const hint = ids.length > 0 ? `The stores are ${ids.join(', ')}.` : 'Check --data, or run "warehouse-pos store create".';
+  const hint =
+    ids.length > 0
+      ? `The stores are ${ids.join(', ')}.`
+      : 'Check --data, or run "warehouse-pos store create".';
   throw new Refusal('store_not_found', `There is no store ${id}. ${hint}`);
 };
 
@@ -60,7 +66,8 @@ export const importFile = async (services, kind, file, options, onProgress = () 
   onProgress(`Checking ${table.rows.length} rows`);
   const items = await plan(services, store, table, options);
   refuseProblems(table);
-  if (options.check) return [...table.notes, `The file is good. ${noun}: ${items.length}. Nothing was saved.`];
+  if (options.check)
+    return [...table.notes, `The file is good. ${noun}: ${items.length}. Nothing was saved.`];
 
   const counts = new Map();
   const count = (outcome, more = 1) => more > 0 && counts.set(outcome, (counts.get(outcome) ?? 0) + more);
@@ -80,5 +87,8 @@ export const importFile = async (services, kind, file, options, onProgress = () 
     // SQLite keeps no queue for its lock: a server tries again, the more rarely the longer it has waited.
     if (done < items.length) await sleep(performance.now() - started);
   }
-  return [...table.notes, `${noun}: ${[...counts].map(([outcome, total]) => `${total} ${outcome}`).join(', ')}.`];
+  return [
+    ...table.notes,
+    `${noun}: ${[...counts].map(([outcome, total]) => `${total} ${outcome}`).join(', ')}.`,
+  ];
 };

@@ -77,7 +77,8 @@ export const numberReaders = (cells, { currency, taxMode }, decimal) => {
       throw new BadCell(`is not ${example}${decimal ? `, with the decimal ${decimal} of --decimal` : ''}.`);
     }
     if (isNegative && !value.eq(0)) throw new BadCell('is negative. Write 0 or more.');
-    if (value.gte(LARGEST)) throw new BadCell(`has more than ${LIMITS.wholeDigits} digits. Check the column.`);
+    if (value.gte(LARGEST))
+      throw new BadCell(`has more than ${LIMITS.wholeDigits} digits. Check the column.`);
     return { value, unit };
   };
 

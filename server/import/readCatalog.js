@@ -12,7 +12,8 @@ const readUnit = choice([
 
 /** The column of shelf prices: with tax in an inclusive store, and without it in an exclusive one. */
 const priceField = (table, { id, taxMode }) => {
-  const [own, other] = taxMode === 'inclusive' ? ['inclusivePrice', 'exclusivePrice'] : ['exclusivePrice', 'inclusivePrice'];
+  const [own, other] =
+    taxMode === 'inclusive' ? ['inclusivePrice', 'exclusivePrice'] : ['exclusivePrice', 'inclusivePrice'];
   if (table.has(own)) return own;
   if (table.has('price') || !table.has(other)) return 'price';
   throw new Refusal(
@@ -48,7 +49,11 @@ const addStock = (table, row, entry, qty) => {
 /** Gathers the rows by product. Further rows of a product add barcodes, cases and stock. */
 const gather = (table, store, known, options) => {
   const price = priceField(table, store);
-  const numbers = numberReaders(table.cellsOf(price, 'taxRate', 'stock', 'caseQuantity'), store, options.decimal);
+  const numbers = numberReaders(
+    table.cellsOf(price, 'taxRate', 'stock', 'caseQuantity'),
+    store,
+    options.decimal,
+  );
   const readers = Object.entries({
     name: readName,
     [price]: numbers.price,
@@ -62,12 +67,17 @@ const gather = (table, store, known, options) => {
     const barcodes = table.readAll(row, 'barcode', (cell) => readBarcodes(cell, options));
     const owners = table.has('sku') || barcodes.length === 0 ? [] : known.withBarcode(barcodes[0]);
     const sku = table.has('sku') ? table.read(row, 'sku', readCode) : (owners[0]?.sku ?? barcodes[0]);
-    if (owners.length > 1) table.complain(row, `several products have the barcode ${barcodes[0]}. Add a column "sku".`);
+    if (owners.length > 1)
+      table.complain(row, `several products have the barcode ${barcodes[0]}. Add a column "sku".`);
     const key = table.has('sku') ? 'sku' : 'barcode';
     if (!sku && table.problems.at(-1)?.line !== row.line) {
-      table.complain(row, `${table.headingOf(key)} is empty. Fill it in, or delete a row that is no product.`);
+      table.complain(
+        row,
+        `${table.headingOf(key)} is empty. Fill it in, or delete a row that is no product.`,
+      );
     }
-    if (sku?.length > LIMITS.idLength) table.complain(row, `${quote(sku)} is too long for a sku. Add a column "sku".`);
+    if (sku?.length > LIMITS.idLength)
+      table.complain(row, `${quote(sku)} is too long for a sku. Add a column "sku".`);
 
     const entry = entries.get(sku && codeKey(sku)) ?? {
       label: sku,
@@ -87,7 +97,12 @@ const gather = (table, store, known, options) => {
     for (const barcode of barcodes) entry.barcodes.push(barcode);
     for (const pack of readPacks(table, row, numbers, options)) entry.packs.push({ ...pack, row });
     const unit = table.has('unit') ? entry.values.unit : sku && known.withSku(sku)?.unit;
-    addStock(table, row, entry, table.read(row, 'stock', (cell) => numbers.quantity(cell, { unit })));
+    addStock(
+      table,
+      row,
+      entry,
+      table.read(row, 'stock', (cell) => numbers.quantity(cell, { unit })),
+    );
   }
   return { entries, price };
 };
@@ -144,9 +159,13 @@ export const readCatalog = (table, store, products, options) => {
     for (const field of missing) table.require(field);
     if (missing.length > 0) {
       const headings = missing.map(table.headingOf).join(', ');
-      table.complain(row, `the new product ${quote(sku)} has no ${headings}. Fill that in, or delete a row that is no product.`);
+      table.complain(
+        row,
+        `the new product ${quote(sku)} has no ${headings}. Fill that in, or delete a row that is no product.`,
+      );
     }
-    if (!stored && takenIds.has(sku)) table.complain(row, `${quote(sku)} is another product's id. Choose another sku.`);
+    if (!stored && takenIds.has(sku))
+      table.complain(row, `${quote(sku)} is another product's id. Choose another sku.`);
 
     // Where the barcode is what names the product, its other barcodes stay.
     const barcodes = [...(table.has('sku') ? [] : (stored?.barcodes ?? [])), ...entry.barcodes];

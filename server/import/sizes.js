@@ -3,7 +3,10 @@ import { LIMITS, Refusal } from '../../rules/index.js';
 const MEBIBYTE = 2 ** 20;
 
 export const tooManyRows = () =>
-  new Refusal('too_large', `The file has more than ${LIMITS.importRows} rows. Split it, and import each part.`);
+  new Refusal(
+    'too_large',
+    `The file has more than ${LIMITS.importRows} rows. Split it, and import each part.`,
+  );
 
 export const refuseSize = (what, bytes, limit) => {
   if (bytes <= limit) return;

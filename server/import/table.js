@@ -77,9 +77,14 @@ export const readTable = async (file, kind, options) => {
 
   // An unquoted comma in 3,49 pushes every later value one column along.
   const width = heading.cells.findLastIndex(Boolean) + 1;
-  const narrowest = body.reduce((least, { cells }) => (cells.length < width ? least : Math.min(least, cells.length)), Infinity);
+  const narrowest = body.reduce(
+    (least, { cells }) => (cells.length < width ? least : Math.min(least, cells.length)),
+    Infinity,
+  );
   const isShifted = ({ cells, isText }) =>
-    isText && cells.length > heading.cells.length && (cells.length > narrowest || cells.slice(width).some(Boolean));
+    isText &&
+    cells.length > heading.cells.length &&
+    (cells.length > narrowest || cells.slice(width).some(Boolean));
 
   const isAside = asideTest(heading, places, body);
   const rows = body.filter((row) => {
@@ -87,7 +92,10 @@ export const readTable = async (file, kind, options) => {
     if (isAside(row)) return void notes.push(`Row ${row.line} is not data, and was left out: ${shown()}.`);
     if (!isShifted(row)) return true;
     const counts = `${row.cells.length} values under ${width} headings`;
-    return complain(row, `${shown()} has ${counts}. Put quotation marks around a value that holds the separator.`);
+    return complain(
+      row,
+      `${shown()} has ${counts}. Put quotation marks around a value that holds the separator.`,
+    );
   });
   if (rows.length + problems.length === 0) throw new Refusal('invalid', 'The file has headings and no rows.');
 
@@ -118,17 +126,23 @@ export const readTable = async (file, kind, options) => {
     /** A cell's text, unchecked. */
     peek: (row, field) => textOf(row.cells[places[field][0]]),
     cellsOf: (...fields) =>
-      fields.flatMap((field) => (places[field] ? rows.map(({ cells }) => cells[places[field][0]]) : [])).filter(Boolean),
+      fields
+        .flatMap((field) => (places[field] ? rows.map(({ cells }) => cells[places[field][0]]) : []))
+        .filter(Boolean),
     /** Undefined for a cell that is empty or bad. */
     read: (row, field, reader) => places[field] && readAt(row, places[field][0], reader),
     /** The lists that `reader` gives for each of a field's columns, as one. */
-    readAll: (row, field, reader) => places[field]?.flatMap((place) => readAt(row, place, reader) ?? []) ?? [],
+    readAll: (row, field, reader) =>
+      places[field]?.flatMap((place) => readAt(row, place, reader) ?? []) ?? [],
     /** Refuses the file unless it has one of these columns. */
     require(...fields) {
       if (fields.some((field) => field in places)) return;
       const wanted = fields.map((field) => quote(headingOf(kind, field))).join(' or ');
       const found = filled(heading.cells).map(quote).join(', ');
-      throw new Refusal('invalid', `Row ${heading.line}: a column ${wanted} is needed. The headings are ${found}.`);
+      throw new Refusal(
+        'invalid',
+        `Row ${heading.line}: a column ${wanted} is needed. The headings are ${found}.`,
+      );
     },
   };
 };

@@ -6,7 +6,15 @@ import { findHeadings } from './headings.js';
 import { refuseSize } from './sizes.js';
 
 // A drop-down list over a whole column would otherwise be spelled out for a million cells.
-const UNUSED_PARTS = ['dataValidations', 'conditionalFormatting', 'hyperlinks', 'drawing', 'picture', 'tableParts', 'extLst'];
+const UNUSED_PARTS = [
+  'dataValidations',
+  'conditionalFormatting',
+  'hyperlinks',
+  'drawing',
+  'picture',
+  'tableParts',
+  'extLst',
+];
 const EXCEL_DIGITS = 15;
 
 const fromNumber = (value, numFmt = '') => {
@@ -73,7 +81,10 @@ export const readXlsx = async (bytes, kind, { sheet: wanted }) => {
   }
   const tables = sheets.filter(({ rows }) => findHeadings(kind, rows));
   if (tables.length > 1) {
-    throw new Refusal('invalid', `The sheets ${namesOf(tables)} each have headings. Choose one with --sheet.`);
+    throw new Refusal(
+      'invalid',
+      `The sheets ${namesOf(tables)} each have headings. Choose one with --sheet.`,
+    );
   }
   return (tables[0] ?? sheets[0])?.rows ?? [];
 };

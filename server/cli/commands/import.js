@@ -12,14 +12,25 @@ const parseEncoding = (label) => {
 };
 
 export default (program) => {
-  const group = program.command('import').description('read a catalog, deliveries or pick orders from CSV or xlsx');
+  const group = program
+    .command('import')
+    .description('read a catalog, deliveries or pick orders from CSV or xlsx');
   const command = (kind, description) =>
-    storageOptions(group.command(`${kind} <file>`).description(description).requiredOption('--store <id>', 'the store'))
+    storageOptions(
+      group.command(`${kind} <file>`).description(description).requiredOption('--store <id>', 'the store'),
+    )
       .option('--check', 'name the bad rows, and save nothing')
       .option('--encoding <name>', 'of a CSV file that is not UTF-8, such as windows-1252', parseEncoding)
       .option('--sheet <name>', 'of a workbook that has several tables')
-      .addOption(new Option('--decimal <mark>', 'settles what 1.234 means').choices(Object.keys(DECIMAL_MARKS)))
-      .addHelpText('after', `\nHeadings, also in French:\n${Object.keys(COLUMNS[kind]).map((field) => `  ${headingOf(kind, field)}`).join('\n')}`)
+      .addOption(
+        new Option('--decimal <mark>', 'settles what 1.234 means').choices(Object.keys(DECIMAL_MARKS)),
+      )
+      .addHelpText(
+        'after',
+        `\nHeadings, also in French:\n${Object.keys(COLUMNS[kind])
+          .map((field) => `  ${headingOf(kind, field)}`)
+          .join('\n')}`,
+      )
       .action((file, options) =>
         withServices(options, async (services) => {
           console.log((await importFile(services, kind, file, options, console.error)).join('\n'));

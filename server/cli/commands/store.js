@@ -1,6 +1,6 @@
 import { Refusal, SCALE_VALUES } from '../../../rules/index.js';
 import { recordAudit } from '../../audit/record.js';
-import { listLocations, saveLocations } from '../../catalog/locations.js';
+import { labelLocation, listLocations, saveLocations } from '../../catalog/locations.js';
 import { checkStoreSettings } from '../../stores/settings.js';
 import { createStore, listStores, saveStore, STORE_DEFAULTS } from '../../stores/stores.js';
 import { writeStore } from '../../stores/writeStore.js';
@@ -110,12 +110,8 @@ const list = async ({ db }) => {
 const addLocation = async (services, code, { store, zone, barcode }) => {
   await writeStore(services, store, async (write) => {
     const stored = (await listLocations(write.trx, store)).find((location) => location.code === code);
-    const location = {
-      id: stored?.id ?? services.newId(),
-      code,
-      zone: zone ?? stored?.zone ?? code.split('-')[0],
-      barcode: barcode ?? stored?.barcode ?? `LOC-${code}`,
-    };
+    const before = stored ?? { id: services.newId(), ...labelLocation(code) };
+    const location = { ...before, zone: zone ?? before.zone, barcode: barcode ?? before.barcode };
     await saveLocations(write, [location]);
     await recordAudit(write, {
       action: 'location.saved',
