@@ -9,10 +9,13 @@ import {
   selectByKeys,
 } from '../core.js';
 import { barcodeKey } from './barcodes.js';
-import { caseBarcodesOf, codeKey, indexBy, indexLocations } from './lookups.js';
+import { caseBarcodesOf, codeKey, indexBy, indexLocations, stableId } from './lookups.js';
 import { readCatalog } from './readCatalog.js';
 
-const SHOWN_BARCODES = 10;
+const SHOWN = 10;
+
+const someOf = (codes) =>
+  codes.slice(0, SHOWN).join(', ') + (codes.length > SHOWN ? ` and ${codes.length - SHOWN} more` : '');
 
 const noteSharedBarcodes = (table, products, items) => {
   const after = new Map(products.map((product) => [product.id, product]));
@@ -23,24 +26,23 @@ const noteSharedBarcodes = (table, products, items) => {
   const written = new Set(items.flatMap(({ changes }) => codesOf(changes)));
   const shared = [...written].filter((code) => owners(barcodeKey(code)).length > 1);
   if (shared.length === 0) return;
-  const more = shared.length > SHOWN_BARCODES ? ` and ${shared.length - SHOWN_BARCODES} more` : '';
-  table.notes.push(
-    `Several products have the barcode ${shared.slice(0, SHOWN_BARCODES).join(', ')}${more}. The till will ask which one.`,
-  );
+  table.notes.push(`Several products have the barcode ${someOf(shared)}. The till will ask which one.`);
 };
 
-/** Gives the id of a location by its code, and first creates those that the store lacks. */
-const openLocations = async (write, codes, count) => {
-  const stored = codes.length > 0 ? await listLocations(write.trx, write.store.id) : [];
+/** Gives each stock line its `locationId`, and returns the locations that the store lacks. */
+const placeStock = (store, stored, items) => {
   const findStored = indexLocations(stored);
-  const missing = new Map(codes.filter((code) => !findStored(code)).map((code) => [codeKey(code), code]));
-  const created = [...missing.values()].map((code) => ({
-    id: write.services.newId(),
-    ...labelLocation(code),
-  }));
-  if (created.length > 0) count('locations created', await saveLocations(write, created));
-  const find = indexLocations([...stored, ...created]);
-  return (code) => (code ? find(code).id : write.store.salesLocationId);
+  const created = new Map();
+  const locate = (code) => {
+    const key = codeKey(code);
+    const found = findStored(code) ?? created.get(key);
+    if (!found) created.set(key, { id: stableId(`${store.id}\n${key}`), ...labelLocation(code) });
+    return (found ?? created.get(key)).id;
+  };
+  for (const line of items.flatMap(({ stock }) => stock)) {
+    line.locationId = line.location ? locate(line.location) : store.salesLocationId;
+  }
+  return [...created.values()];
 };
 
 // Stock that was ever sold, received, counted or imported has a level. From then on only a count may set it.
@@ -53,20 +55,16 @@ const bookOpeningStock = async (write, items, count) => {
   );
   const opened = new Set(levels.map((level) => level.product_id));
   const opening = stocked.filter(({ changes }) => !opened.has(changes.id));
-  const lines = opening.flatMap(({ changes, stock }) =>
-    stock.map((line) => ({ ...line, productId: changes.id })),
-  );
-  const locationId = await openLocations(write, lines.map(({ location }) => location).filter(Boolean), count);
-  await moveStock(
-    write,
-    lines.map(({ productId, location, qty }) => ({
-      productId,
-      locationId: locationId(location),
+  const movements = opening.flatMap(({ changes, stock }) =>
+    stock.map(({ locationId, qty }) => ({
+      productId: changes.id,
+      locationId,
       qty,
       kind: 'opening',
       sourceId: 'import',
     })),
   );
+  await moveStock(write, movements);
   count('with opening stock booked', opening.length);
   count('whose stock is already kept, and changes by a count only', stocked.length - opening.length);
   return opening.length;
@@ -80,12 +78,18 @@ export const catalog = {
     const products = await listProducts(db, store.id);
     const items = readCatalog(table, store, products, options);
     noteSharedBarcodes(table, products, items);
-    return items;
+    const locations = placeStock(store, await listLocations(db, store.id), items);
+    if (locations.length > 0)
+      table.notes.push(`New locations: ${someOf(locations.map(({ code }) => code))}.`);
+    return [...locations.map((location) => ({ location, stock: [] })), ...items];
   },
 
   weigh: ({ stock }) => 1 + stock.length,
 
-  async save(write, items, count) {
+  async save(write, step, count) {
+    const locations = step.flatMap(({ location }) => location ?? []);
+    const placed = locations.length > 0 ? await saveLocations(write, locations) : 0;
+    const items = step.filter(({ changes }) => changes);
     const stored = await getProducts(
       write.trx,
       write.store.id,
@@ -99,6 +103,6 @@ export const catalog = {
     count('added', added);
     count('changed', saved - added);
     count('unchanged', items.length - saved);
-    return saved + (await bookOpeningStock(write, items, count)) > 0;
+    return placed + saved + (await bookOpeningStock(write, items, count)) > 0;
   },
 };

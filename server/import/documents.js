@@ -1,14 +1,12 @@
 import { Decimal, LIMITS, sum } from '../../rules/index.js';
-import { listLocations, listProducts, nativeSha256 } from '../core.js';
+import { listLocations, listProducts } from '../core.js';
 import { findDocument, saveDeliveries, savePickOrders } from '../warehouse/documents.js';
 import { readCodes, readSsccs } from './barcodes.js';
 import { BadCell, choice, fold, quote, readCode, readName, withoutZeros } from './cells.js';
 import { dateReader } from './dates.js';
-import { codeKey, indexBy, indexLocations, indexProducts } from './lookups.js';
+import { codeKey, indexBy, indexLocations, indexProducts, stableId } from './lookups.js';
 import { numberReaders } from './numbers.js';
 import { agree } from './table.js';
-
-const ID_LENGTH = 24;
 
 const readType = choice([
   ['customer', 'customer, client'],
@@ -16,9 +14,6 @@ const readType = choice([
 ]);
 
 const referenceKey = (reference) => codeKey(withoutZeros(reference));
-
-// The same for every run, so that two imports at once make one document.
-const idFor = (key) => nativeSha256(key).slice(0, ID_LENGTH);
 
 const storedDocuments = async (db, name, store) =>
   (await db.selectFrom(name).select('document').where('store_id', '=', store.id).execute()).map(
@@ -141,10 +136,13 @@ export const deliveries = {
     const claimed = new Map();
 
     return entries.map(({ key, label, row, values: { supplierName, expectedOn }, lines }) => {
-      const [stored, rival] = withNote(referenceKey(label)).filter(
+      const sameNote = withNote(referenceKey(label));
+      const matches = sameNote.filter(
         (each) => !supplierName || fold(each.supplierName) === fold(supplierName),
       );
-      const id = stored?.id ?? idFor(key);
+      const mayBeNamedNow = matches.length === 0 && !claimed.has(referenceKey(label));
+      const [stored, rival] = mayBeNamedNow ? sameNote.filter((each) => !each.supplierName) : matches;
+      const id = stored?.id ?? stableId(key);
       if (rival || (claimed.has(referenceKey(label)) && !claimed.get(referenceKey(label)))) {
         table.complain(row, `${quote(label)} may be one of two deliveries. Name its supplier on every row.`);
       }
@@ -201,7 +199,7 @@ export const pickOrders = {
         return (left.length > 1 ? left.shift() : left[0])?.locationId;
       };
       return {
-        id: stored?.id ?? idFor(key),
+        id: stored?.id ?? stableId(key),
         reference: stored?.reference ?? label,
         type,
         customerName: table.has('customerName') ? values.customerName : stored?.customerName,

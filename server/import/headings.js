@@ -6,7 +6,7 @@ export const HEADING_ROWS = 50;
 const SKU =
   'sku, item code, item number, product code, article number, code article, code produit, ugs, internal reference, référence interne, référence article, référence produit, réf article';
 const BARCODE =
-  'barcode, barcodes, ean, gtin, upc, ean code, code-barres, code-barre, codes-barres, code à barres, code ean, gencod, gencode';
+  'barcode, barcodes, ean, gtin, upc, ean code, code-barres, code-barre, codes-barres, code à barres, code ean, gencod, gencode, barcode ean, code-barres ean, ean/upc, upc/ean, ean/gtin';
 const LOCATION = 'location, bin, emplacement, casier';
 const QUANTITY = 'quantity, qty, quantité, qté';
 
@@ -58,7 +58,7 @@ export const COLUMNS = {
   },
   deliveries: {
     reference: [
-      'delivery note, delivery note number, note ref, bon de livraison, bl, n° bl, n° de bl, numéro de bl, numéro bl, n° bon de livraison',
+      'delivery note, delivery note number, note ref, bon de livraison, bl, n° bl, no bl, n° de bl, numéro de bl, numéro bl, n° bon de livraison',
       'delivery, livraison, bon',
       'note',
       'reference, réf',
@@ -73,7 +73,7 @@ export const COLUMNS = {
   },
   'pick-orders': {
     reference: [
-      'order, order number, order no, order id, order ref, order reference, pick order, commande, n° commande, n° de commande, numéro de commande, bon de préparation',
+      'order, order number, order no, order id, order ref, order reference, pick order, commande, n° commande, no commande, n° de commande, numéro de commande, bon de préparation',
       'reference, réf',
     ],
     type: ['type, order type, type de commande'],
@@ -89,8 +89,11 @@ const REPEATABLE = ['barcode', 'sscc'];
 
 export const headingOf = (kind, field) => COLUMNS[kind][field][0].split(', ')[0];
 
-const headingKey = (cell) =>
-  fold(textOf(cell).slice(0, 100)).replace(/(en|in)?(euros?|eur|usd|chf|gbp)$/, '');
+// "Prix en €", "Price (EUR)" and "Stock (kg)" name the same columns as without their unit.
+const UNIT =
+  /\b(?:(?:en|in) )?(?:euros?|eur|usd|chf|gbp)\b|\b(?:en|in) ?[€$£%]|\((?:kg|pcs|units|unités)\)/gi;
+
+const headingKey = (cell) => fold(textOf(cell).slice(0, 100).replace(UNIT, ''));
 
 /** For each field that `cells` name, the places of its best headings. A column serves one field only. */
 const matchRow = (kind, cells) => {

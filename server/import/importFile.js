@@ -66,8 +66,7 @@ export const importFile = async (services, kind, file, options, onProgress = () 
   onProgress(`Checking ${table.rows.length} rows`);
   const items = await plan(services, store, table, options);
   refuseProblems(table);
-  if (options.check)
-    return [...table.notes, `The file is good. ${noun}: ${items.length}. Nothing was saved.`];
+  if (options.check) return [...table.notes, 'The file is good. Nothing was saved.'];
 
   const counts = new Map();
   const count = (outcome, more = 1) => more > 0 && counts.set(outcome, (counts.get(outcome) ?? 0) + more);
@@ -81,9 +80,10 @@ export const importFile = async (services, kind, file, options, onProgress = () 
       await recordAudit(write, { action, entityType: 'store', entityId: store.id, details });
       isLogged = true;
     });
-    const tenthBefore = Math.floor((10 * done) / items.length);
+    const tenths = () => Math.floor((10 * done) / items.length);
+    const before = tenths();
     done += step.length;
-    if (Math.floor((10 * done) / items.length) > tenthBefore) onProgress(`Saved ${done} of ${items.length}`);
+    if (tenths() > before) onProgress(`Saved ${tenths() * 10}%`);
     // SQLite keeps no queue for its lock: a server tries again, the more rarely the longer it has waited.
     if (done < items.length) await sleep(performance.now() - started);
   }

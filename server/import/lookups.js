@@ -1,5 +1,9 @@
+import { nativeSha256 } from '../core.js';
 import { barcodeKey } from './barcodes.js';
 import { withoutZeros } from './cells.js';
+
+/** The same on every run, so that two imports at once make one record. */
+export const stableId = (key) => nativeSha256(key).slice(0, 24);
 
 export const codeKey = (code) => code.toLowerCase();
 

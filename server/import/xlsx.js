@@ -34,7 +34,8 @@ const toCell = (cell) => {
   if (cell.master.col !== cell.col) return '';
   const { master } = cell;
   const value = master.formula ? master.result : master.value;
-  if (value === undefined) return '#UNCALCULATED';
+  // The library gives no result for a formula that was never worked out, and none for one that gave "".
+  if (value === undefined) return master.formula?.includes('""') ? '' : '#UNCALCULATED';
   if (Number.isFinite(value)) return fromNumber(value, master.numFmt);
   if (value instanceof Date) return { text: value.toJSON()?.slice(0, 10) ?? '#VALUE!', isDate: true };
   return tidy(value?.error ?? (master.formula ? String(value) : master.text));
