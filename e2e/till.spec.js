@@ -20,7 +20,7 @@ import {
   tap,
 } from './pages/till.js';
 
-test('a page killed in the middle of a payment comes back with its tenders', async ({ page }) => {
+test('a page reloaded in the middle of a payment comes back with its tenders', async ({ page }) => {
   await signIn(page);
   await openTill(page);
   await addItems(page, 'CAV-009');
