@@ -4,6 +4,7 @@ export * from './businessDay.js';
 export * from './cards/index.js';
 export * from './decimal.js';
 export * from './digest.js';
+export * from './invoices/index.js';
 export * from './ledger.js';
 export * from './limits.js';
 export * from './money/index.js';

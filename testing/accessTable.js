@@ -1,4 +1,5 @@
 // Who may do what, written out apart from the server's own declarations. A new route or outbox type needs a row.
+import { BUYER } from './invoices.js';
 import { bareSale, nextId } from './sales.js';
 
 const EVERYONE = ['cashier', 'receiver', 'picker', 'counter', 'manager'];
@@ -47,6 +48,23 @@ export const ROUTES = {
   'POST /sales/:id/refund-request': { roles: TILL, url: '/sales/a-sale/refund-request', body: {} },
   'POST /receipts/email': { roles: TILL, body: { saleId: 'a-sale', email } },
   'POST /receipts/erase': { roles: MANAGER, body: { email }, outsider: 200 },
+  'GET /stores/:id/sales/:saleId/invoice': { roles: TILL, url: '/stores/store-1/sales/a-sale/invoice' },
+  'POST /stores/:id/sales/:saleId/invoice': {
+    roles: TILL,
+    url: '/stores/store-1/sales/a-sale/invoice',
+    body: { buyer: BUYER },
+  },
+  'GET /stores/:id/invoices/:number/:format': { roles: TILL, url: '/stores/store-1/invoices/a-number/ubl' },
+  'GET /stores/:id/consumer-totals': {
+    roles: MANAGER,
+    url: '/stores/store-1/consumer-totals?from=2026-07-14&to=2026-07-14',
+  },
+  'GET /partner/stores/:id/documents': { roles: 'partner' },
+  'GET /partner/stores/:id/documents/:number/:format': {
+    roles: 'partner',
+    url: '/partner/stores/store-1/documents/a-number/ubl',
+  },
+  'GET /partner/stores/:id/consumer-totals': { roles: 'partner' },
   'GET /deliveries': { roles: RECEIVING, url: '/deliveries?storeId=store-1' },
   'GET /pick-orders': { roles: PICKING, url: '/pick-orders?storeId=store-1' },
   'GET /stores/:id/photos/:photoId': { roles: RECEIVING, url: '/stores/store-1/photos/a-photo' },

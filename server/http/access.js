@@ -1,6 +1,8 @@
 import { hasRole, Refusal } from '../../rules/index.js';
 import { findSession } from '../auth/tokens.js';
 
+export const bearerToken = ({ headers }) => /^Bearer (\S+)$/i.exec(headers.authorization ?? '')?.[1];
+
 export const requireStore = (user, storeId) => {
   if (!user.storeIds.includes(storeId)) throw new Refusal('forbidden', 'You do not work at this store');
   return storeId;
@@ -26,7 +28,7 @@ export const guardRoutes = (api, services) => {
   api.addHook('onRequest', async (request) => {
     const { access } = request.routeOptions.config;
     if (access === 'public') return;
-    const [, token] = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
+    const token = bearerToken(request);
     const session = token && (await findSession(services, token));
     if (!session) throw new Refusal('unauthorized', 'Sign in again');
     if (!hasRole(session.user, access.roles) || session.user.storeIds.length === 0) {

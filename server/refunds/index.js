@@ -11,6 +11,7 @@ import {
   storeEntry,
 } from '../core.js';
 import { queuePosting } from '../erp/queue.js';
+import { creditLastEntry } from '../invoices/issue.js';
 import { judgeCancellation, judgeReturn } from './judge.js';
 
 /** Whether this very entry came before, under another outbox id. */
@@ -54,6 +55,7 @@ const takeBack = (kind, judge) => async (write, item) => {
     movements.map((movement) => ({ ...movement, kind, sourceId: id, at })),
   );
   await openRefundRequest(write, { kind, sale, record, at, held: replay || codes.length > 0 });
+  await creditLastEntry(write, { sale, linked: [...linked, { kind, record }] });
   await queuePosting(write, { kind, id, document: { at, movements, record }, replay });
 };
 

@@ -30,7 +30,7 @@ const catalogDoubts = (sale, products) =>
     };
   });
 
-const isSameTaxTable = (a, b) =>
+export const isSameTaxTable = (a, b) =>
   a.length === b.length &&
   a.every((row, index) => ['rate', 'net', 'tax'].every((field) => isSame(row[field], b[index][field])));
 

@@ -10,6 +10,7 @@ import TakeBack from '../../modals/TakeBack';
 import ActionButton from '../ActionButton';
 import RefundRequests from '../cards/RefundRequests';
 import EmptyState from '../EmptyState';
+import InvoiceAction from '../invoices/InvoiceAction';
 import Notice from '../Notice';
 import Section from '../Section';
 import Spinner from '../Spinner';
@@ -70,6 +71,7 @@ const SaleDetail = ({ saleId, onClose }) => {
           label={t('history.receiptCopy')}
           onPress={() => setCopy({ kind: 'sale', record: sale })}
         />
+        <InvoiceAction saleId={saleId} syncState={detail.syncState} />
         {!whyNotReturn && (
           <>
             <ActionButton

@@ -3,6 +3,7 @@ import cashUp from './cashUp.js';
 import core from './core.js';
 import erp from './erp.js';
 import history from './history.js';
+import invoices from './invoices.js';
 import receipts from './receipts.js';
 import scan from './scan.js';
 import server from './server.js';
@@ -10,4 +11,4 @@ import shell from './shell.js';
 import till from './till.js';
 import warehouse from './warehouse.js';
 
-export default [shell, core, server, scan, till, cashUp, cards, receipts, history, warehouse, erp];
+export default [shell, core, server, scan, till, cashUp, cards, receipts, history, warehouse, erp, invoices];

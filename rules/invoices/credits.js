@@ -1,0 +1,29 @@
+import { Decimal, toPlain } from '../decimal.js';
+import { heldQuantities, priceCancellation, priceReturn } from '../refunds/index.js';
+
+const stillHeld = (sale, credited, lines) => {
+  const left = heldQuantities(sale, credited).map((qty) => new Decimal(qty));
+  return lines.flatMap(({ saleLine, qty }) => {
+    const back = left[saleLine]?.lt(qty) ? left[saleLine] : new Decimal(qty);
+    if (!left[saleLine] || back.eq(0)) return [];
+    left[saleLine] = left[saleLine].minus(back);
+    return { saleLine, qty: toPlain(back) };
+  });
+};
+
+/**
+ * What each of a sale's `linked` entries takes off its invoice, as `priceReturn` gives it. That is the entry's
+ * own figures, unless offline tills took the same goods back twice: an invoice is never credited beyond itself.
+ */
+export const creditsOf = ({ store, sale, linked }) => {
+  const credited = [];
+  for (const { kind, record } of linked) {
+    const facts = { store, sale, linked: credited };
+    const credit =
+      kind === 'cancellation'
+        ? priceCancellation(facts)
+        : priceReturn({ ...facts, lines: stillHeld(sale, credited, record.lines) });
+    credited.push({ kind, record: credit });
+  }
+  return credited.map(({ record }) => record);
+};

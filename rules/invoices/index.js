@@ -1,0 +1,3 @@
+export * from './amounts.js';
+export * from './credits.js';
+export * from './parties.js';
