@@ -4,5 +4,8 @@ import { Refusal } from '../../rules/index.js';
 export const unavailable = (cause) =>
   new Refusal('erp_unavailable', `The ERP can't be reached: ${cause}`, { status: 503 });
 
-/** The ERP said no. `reason` is shown to the manager, who retries once it is put right. */
-export const refused = (reason) => new Refusal('erp_refused', reason);
+/**
+ * The ERP said no, and a manager retries once it is put right. The app words `cause`, `{ code, name? }`, in their
+ * language. Without one it shows `reason`, which should then be the ERP's own words.
+ */
+export const refused = (reason, cause) => new Refusal('erp_refused', reason, { cause });

@@ -57,6 +57,7 @@ test('a refusal shows its reason, holds back only its own sale, and passes when 
     [['sale', 'T1-000001']],
   );
   assert.equal(failures[0].reason, '"[SOAP] Soap" is not salable in Tryton.');
+  assert.deepEqual(failures[0].cause, { code: 'not_salable', name: '[SOAP] Soap' });
   assert.equal((await erp.books.stock())['COFFEE at FLOOR'], '11');
   assert.equal((await shop.stock())['SOAP at FLOOR'], '25');
   assert.equal((await shop.product('SOAP')).active, false);

@@ -30,9 +30,14 @@ const post = async ({ services, connector, assertHeld, change }, row) => {
       if (error.code === 'erp_unavailable') throw error;
       if (!(error instanceof Refusal)) services.log.error({ err: error }, 'The ERP connector failed');
       const reason = error.message.slice(0, LIMITS.reasonLength);
+      const cause = error instanceof Refusal ? error.details.cause : { code: 'fault' };
       await change(store.id, async (write) => {
-        await updatePosting(write, row, { state: 'failed', reason });
-        await auditPosting(write, row, 'erp.refused', { reason });
+        await updatePosting(write, row, {
+          state: 'failed',
+          reason,
+          cause: cause ? JSON.stringify(cause) : null,
+        });
+        await auditPosting(write, row, 'erp.refused', { reason, ...(cause && { cause }) });
       });
       return false;
     }
@@ -45,7 +50,7 @@ const post = async ({ services, connector, assertHeld, change }, row) => {
   if (!(await passes('postMoney'))) return;
   // The row stays as proof that it was posted; the ledger has its content.
   await change(store.id, (write) =>
-    updatePosting(write, row, { state: 'posted', reason: null, document: '{}' }),
+    updatePosting(write, row, { state: 'posted', reason: null, cause: null, document: '{}' }),
   );
 };
 

@@ -26,6 +26,7 @@ const Status = Type.Object({
       number: orNull(Type.String()),
       at: Instant,
       reason: Type.String(),
+      cause: orNull(Type.Object({ code: Type.String(), name: Type.Optional(Type.String()) })),
     }),
   ),
 });
@@ -33,9 +34,9 @@ const Status = Type.Object({
 const failedIn = (db, storeId) =>
   db.selectFrom('erp_postings').selectAll().where('store_id', '=', storeId).where('state', '=', 'failed');
 
-const toFailure = ({ reference, kind, reason, document }) => {
+const toFailure = ({ reference, kind, reason, cause, document }) => {
   const { at, record } = JSON.parse(document);
-  return { reference, kind, number: record?.number ?? null, at, reason };
+  return { reference, kind, number: record?.number ?? null, at, reason, cause: JSON.parse(cause) };
 };
 
 const readStatus = async ({ db, erp }, storeId) => {
@@ -71,7 +72,11 @@ const dismiss = async (write, who, { reference }) => {
   if (!row) throw new Refusal('posting_not_found', 'No refused posting has this reference');
   await updatePosting(write, row, { state: 'dismissed' });
   await noteGoodsPosted(write, row);
-  await auditPosting(write, row, 'erp.dismissed', { ...who, reason: row.reason });
+  await auditPosting(write, row, 'erp.dismissed', {
+    ...who,
+    reason: row.reason,
+    ...(row.cause && { cause: JSON.parse(row.cause) }),
+  });
 };
 
 export const routes = (api, services) => {

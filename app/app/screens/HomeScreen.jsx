@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ACCESS, hasRole } from '../../../rules/index.js';
+import ErpWarning from '../components/erp/ErpWarning';
 import LanguageSwitch from '../components/LanguageSwitch';
 import Notice from '../components/Notice';
 import Screen from '../components/Screen';
@@ -56,6 +57,7 @@ const HomeScreen = ({ navigation }) => {
 
   return (
     <Screen title={store.name} subtitle={subtitle} footer={footer} scroll>
+      {hasRole(user, ACCESS.management) && <ErpWarning />}
       {lead && <LeadTile {...tile(lead)} hint={t(`home.hints.${lead.route}`)} />}
       <View className="-m-1 flex-row flex-wrap">
         {(severalStores ? [...others, SWITCH_STORE] : others).map((module) => (

@@ -13,6 +13,7 @@ export const up = async (db) => {
     .addColumn('state', 'text', required)
     .addColumn('goods_posted', 'integer', required)
     .addColumn('reason', 'text')
+    .addColumn('cause', 'text')
     .addColumn('queued_at', 'text', required)
     .addPrimaryKeyConstraint('erp_postings_key', ['store_id', 'reference'])
     .execute();

@@ -8,7 +8,7 @@ export const findTrytonId = (kind, id) => Number(new RegExp(`^${kind}-(\\d+)$`).
 
 export const trytonId = (kind, id) => {
   const found = findTrytonId(kind, id);
-  if (!found) throw refused(`Tryton has no ${kind} "${id}".`);
+  if (!found) throw refused(`Tryton has no ${kind} "${id}".`, { code: 'missing', name: String(id) });
   return found;
 };
 

@@ -18,7 +18,10 @@ export const readWarehouse = async (rpc, store) => {
 
 export const lostAndFound = (warehouse) => {
   if (warehouse.lost_found_location) return warehouse.lost_found_location;
-  throw refused(`The warehouse "${warehouse.name}" has no Lost and Found location in Tryton.`);
+  throw refused(`The warehouse "${warehouse.name}" has no Lost and Found location in Tryton.`, {
+    code: 'no_loss_location',
+    name: warehouse.name,
+  });
 };
 
 const prepare = async (rpc, posting, warehouse, sign) => {

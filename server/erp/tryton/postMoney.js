@@ -44,7 +44,8 @@ const postInvoice = async (rpc, id, saleDate) => {
 
 const roundingAccount = async (rpc) => {
   const [settings] = await rpc.read('account.configuration', [1], ['default_category_account_revenue']);
-  if (!settings.default_category_account_revenue) throw refused('Tryton has no default revenue account.');
+  if (!settings.default_category_account_revenue)
+    throw refused('Tryton has no default revenue account.', { code: 'no_revenue_account' });
   return settings.default_category_account_revenue;
 };
 
@@ -54,7 +55,11 @@ const postPayment = async (rpc, posting, invoice, { tender, amount, rounding, da
     [['name', '=', METHODS[tender]]],
     ['journal', 'debit_account', 'credit_account'],
   );
-  if (!method) throw refused(`Tryton has no invoice payment method named "${METHODS[tender]}".`);
+  if (!method)
+    throw refused(`Tryton has no invoice payment method named "${METHODS[tender]}".`, {
+      code: 'no_payment_method',
+      name: METHODS[tender],
+    });
   const header = { origin: `${INVOICE},${invoice.id}`, description: `${tagOf(posting)}:${tender}` };
   const own = Object.entries(header).map(([field, value]) => [field, '=', value]);
   let id = await findOwn(rpc, MOVE, own, 'lines');

@@ -36,7 +36,11 @@ const shareOut = async (rpc, posting, order) => {
   const ids = order.outgoing_moves.length > 0 ? order.outgoing_moves : order.moves;
   const moves = await readMoves(rpc, [['id', 'in', ids]]);
   const { shares, surplus } = allocate(moves, goodsOf(posting, -1));
-  if (surplus.length > 0) throw refused(`"${order.rec_name}" now asks for less in Tryton than was picked.`);
+  if (surplus.length > 0)
+    throw refused(`"${order.rec_name}" now asks for less in Tryton than was picked.`, {
+      code: 'order_reduced',
+      name: order.rec_name,
+    });
   return shares;
 };
 
@@ -47,7 +51,10 @@ const shareOut = async (rpc, posting, order) => {
 const claim = async (rpc, kind, posting, orderId, splitId) => {
   const before = await readShipment(rpc, kind, orderId);
   if (!['draft', 'waiting', 'assigned'].includes(before.state) || isTagged(before)) {
-    throw refused(`"${before.rec_name}" is no longer waiting to be picked in Tryton.`);
+    throw refused(`"${before.rec_name}" is no longer waiting to be picked in Tryton.`, {
+      code: 'closed',
+      name: before.rec_name,
+    });
   }
   const isWhole = (await shareOut(rpc, posting, before)).every(({ left }) => left.eq(0));
   await advance(rpc, kind.model, orderId, { assigned: 'wait', waiting: 'draft' }, ['draft']);

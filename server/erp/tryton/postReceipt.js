@@ -56,7 +56,11 @@ const fromPurchase = async (rpc, posting, purchaseId, claimed) => {
     ['shipment', '=', null],
     ['state', '=', 'draft'],
   ]);
-  if (moves.length === 0) throw refused(`"${purchase.rec_name}" has nothing left to receive in Tryton.`);
+  if (moves.length === 0)
+    throw refused(`"${purchase.rec_name}" has nothing left to receive in Tryton.`, {
+      code: 'closed',
+      name: purchase.rec_name,
+    });
   const id =
     claimed ??
     (await rpc.create(MODEL, {
@@ -71,7 +75,10 @@ const fromPurchase = async (rpc, posting, purchaseId, claimed) => {
 const fromShipment = async (rpc, posting, id) => {
   const shipment = await readOne(rpc, MODEL, id, FIELDS);
   if (shipment.state !== 'draft' || isTagged(shipment)) {
-    throw refused(`"${shipment.rec_name}" is no longer expected in Tryton.`);
+    throw refused(`"${shipment.rec_name}" is no longer expected in Tryton.`, {
+      code: 'closed',
+      name: shipment.rec_name,
+    });
   }
   const moves = await readMoves(rpc, [['id', 'in', shipment.moves]]);
   await fill(rpc, posting, shipment, moves, { reference: withTag(shipment.reference, tagOf(posting)) });

@@ -14,7 +14,10 @@ const createDraft = async (rpc, posting) => {
   const { record } = posting.document;
   const [party] = await rpc.find('party.party', [['code', '=', PARTY_CODE]], ['addresses']);
   if (!party?.addresses.length)
-    throw refused(`Tryton has no party with the code ${PARTY_CODE} and an address.`);
+    throw refused(`Tryton has no party with the code ${PARTY_CODE} and an address.`, {
+      code: 'no_customer',
+      name: PARTY_CODE,
+    });
   const original = record.saleId && (await findSale(rpc, { ...posting, reference: `sale:${record.saleId}` }));
   return rpc.create(MODEL, {
     reference: tagOf(posting),
@@ -39,6 +42,7 @@ const fill = async (rpc, posting, id) => {
   if (sale['currency.'].code !== record.currency) {
     throw refused(
       `The till took ${record.currency}, and Tryton's company trades in ${sale['currency.'].code}.`,
+      { code: 'other_currency', name: sale['currency.'].code },
     );
   }
   if (sale.lines.length === 0) {

@@ -7,7 +7,8 @@ import { refused, unavailable } from '../errors.js';
 
 export const readOne = async (rpc, model, id, fields) => {
   const [row] = await rpc.find(model, [['id', '=', id]], ['_timestamp', 'rec_name', 'state', ...fields]);
-  if (!row) throw refused(`Tryton no longer has ${model} ${id}.`);
+  if (!row)
+    throw refused(`Tryton no longer has ${model} ${id}.`, { code: 'missing', name: `${model} ${id}` });
   return row;
 };
 
@@ -35,7 +36,7 @@ export const advance = async (rpc, model, id, buttons, until) => {
   for (;;) {
     const { state, rec_name: name } = await readOne(rpc, model, id, []);
     if (until.includes(state)) return;
-    if (!buttons[state]) throw refused(`"${name}" is ${state} in Tryton.`);
+    if (!buttons[state]) throw refused(`"${name}" is ${state} in Tryton.`, { code: 'wrong_state', name });
     // A button that did nothing answers just as one that worked.
     if (state === previous) throw unavailable(`"${name}" stays ${state}`);
     await rpc.run(model, buttons[state], [id]);

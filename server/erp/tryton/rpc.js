@@ -29,7 +29,7 @@ const revive = (key, value) => {
 const failure = ([name, details]) => {
   if (name === 'UserError') return refused(details.slice(0, 2).filter(Boolean).join(' '));
   if (name === 'UserWarning') return refused(details[1]);
-  return PASSING_FAULT.test(name) ? unavailable(name) : refused(name);
+  return PASSING_FAULT.test(name) ? unavailable(name) : refused(name, { code: 'fault' });
 };
 
 /** Tryton's JSON-RPC as one account. `url` ends with the database's name. */

@@ -26,7 +26,11 @@ const itemsOf = (kind, record) => {
 // A line keeps the rate that it was sold at, even where the product's has changed since.
 const taxIdsFor = (taxes, category, rate) => {
   const match = [taxes.get(category), ...taxes.values()].find((candidate) => candidate?.rate === rate);
-  if (!match && rate !== '0') throw refused(`No product category in Tryton has a customer tax of ${rate}%.`);
+  if (!match && rate !== '0')
+    throw refused(`No product category in Tryton has a customer tax of ${rate}%.`, {
+      code: 'no_tax',
+      name: rate,
+    });
   return match?.ids ?? [];
 };
 
@@ -40,7 +44,11 @@ export const saleLines = async (rpc, { kind, store, document }, { customer, curr
   const products = await rpc.find('product.product', [['id', 'in', ids]], fields, WITH_INACTIVE);
   // Tryton would refuse this too, without saying which product it means.
   const retired = products.find(({ salable }) => !salable);
-  if (retired) throw refused(`"${retired.rec_name}" is not salable in Tryton.`);
+  if (retired)
+    throw refused(`"${retired.rec_name}" is not salable in Tryton.`, {
+      code: 'not_salable',
+      name: retired.rec_name,
+    });
   const unclaimed = groupBy(document.movements, ({ productId }) => productId);
 
   return items.map(({ productId, lines, rate, net }) => {

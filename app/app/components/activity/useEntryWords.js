@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useFormat } from '../../hooks/useFormat';
 import { useNameOf } from '../../hooks/useNameOf';
+import { refusalText } from '../erp/refusalText';
 
 const SERVER = 'server';
 const DECIMAL = /^-?\d+(\.\d+)?$/;
@@ -49,8 +50,9 @@ export const useEntryWords = () => {
     percent: (value) => DECIMAL.test(value) && format.percent(value),
     discount: (value, { kind }) => (kind === 'percent' ? spell.percent(value) : spell.money(value)),
     tender: (method) => t(`till.tenders.${method}`, ''),
-    // Receiving gives a code; anywhere else it is what a person typed.
-    reason: (value, { noteRef }) => (noteRef ? t(`warehouse.receiving.reasons.${value}`, '') : value),
+    // Receiving gives a code and the ERP a cause; anywhere else it is what a person typed.
+    reason: (reason, { noteRef, cause }) =>
+      noteRef ? t(`warehouse.receiving.reasons.${reason}`, '') : refusalText(t, { reason, cause }),
     user: nameOf,
     error: (code) => errorText({ code }),
   };

@@ -3,6 +3,7 @@ import { Text, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import ActionButton from '../ActionButton';
 import StatusBadge from '../StatusBadge';
+import { refusalText } from './refusalText';
 
 const ErpFailureRow = ({ failure, canDismiss, busy, onRetry, onDismiss }) => {
   const { t } = useTranslation();
@@ -17,7 +18,7 @@ const ErpFailureRow = ({ failure, canDismiss, busy, onRetry, onDismiss }) => {
       </View>
       <Text className="text-sm text-muted">{format.dateTime(failure.at)}</Text>
       <Text selectable className="text-base text-bad">
-        {failure.reason}
+        {refusalText(t, failure)}
       </Text>
       <View className="flex-row flex-wrap justify-end gap-2 pt-1">
         {canDismiss && <ActionButton variant="quiet" label={t('erp.dismiss')} onPress={onDismiss} />}

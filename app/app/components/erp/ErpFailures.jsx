@@ -1,47 +1,28 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 import { ACCESS, hasRole } from '../../../../rules/index.js';
 import { useAction } from '../../hooks/useAction';
-import { useData } from '../../hooks/useData';
 import { useFormat } from '../../hooks/useFormat';
 import { useSession } from '../../hooks/useSession';
-import { useSync } from '../../hooks/useSync';
 import Confirm from '../../modals/Confirm';
 import ActionButton from '../ActionButton';
 import FigureRow from '../FigureRow';
 import Notice from '../Notice';
 import Section from '../Section';
 import ErpFailureRow from './ErpFailureRow';
+import { useErpStatus } from './useErpStatus';
 
 const REFRESH_MS = 5000;
 
 /** The server's own queue towards the ERP. It shows nothing with the built-in ERP, which has none. */
 const ErpFailures = () => {
   const { t } = useTranslation();
-  const data = useData();
   const format = useFormat();
-  const client = useQueryClient();
-  const storeId = useSession((session) => session.store?.id);
   const isManager = useSession(({ user }) => Boolean(user) && hasRole(user, ACCESS.management));
-  const online = useSync((sync) => sync.online);
+  const { status, isStale, send } = useErpStatus(REFRESH_MS);
   const [dismissing, setDismissing] = useState(null);
 
-  const url = `/stores/${encodeURIComponent(storeId)}/erp`;
-  const { data: status, isError } = useQuery({
-    queryKey: [url],
-    queryFn: () => data.api({ method: 'GET', url }),
-    enabled: online,
-    retry: false,
-    refetchInterval: REFRESH_MS,
-  });
-
-  const send = async (action, reference) =>
-    client.setQueryData(
-      [url],
-      await data.api({ method: 'POST', url: `${url}/${action}`, data: { reference } }),
-    );
   const retry = useAction((reference) => send('retry', reference));
 
   const handleDismiss = async () => {
@@ -54,12 +35,8 @@ const ErpFailures = () => {
 
   return (
     <Section title={t('erp.title', { name })} className="pt-4">
-      {(!online || isError) && <Notice message={t('erp.stale')} />}
-      {problem && (
-        <Notice tone="warn" title={t('erp.stopped', { name })} message={t('erp.stoppedMessage')}>
-          <Text className="text-sm text-warn">{problem}</Text>
-        </Notice>
-      )}
+      {isStale && <Notice message={t('erp.stale')} />}
+      {problem && <Notice tone="warn" title={t('erp.stopped', { name })} message={t('erp.stoppedMessage')} />}
       <FigureRow label={t('erp.last')} value={syncedAt ? format.dateTime(syncedAt) : t('erp.never')} />
       <FigureRow label={t('erp.pending', { name })} value={format.qty(pending)} />
       <FigureRow label={t('erp.failed', { name })} value={format.qty(failed)} />

@@ -16,6 +16,23 @@ export default {
     dismissMessage:
       'It will never be sent again, and stock here will follow {{name}}’s. The activity log keeps who decided this.',
     dismissConfirm: 'Stop sending',
+    home_one: '{{name}} refused {{count}} operation.',
+    home_other: '{{name}} refused {{count}} operations.',
+    review: 'Review',
+    causes: {
+      closed: '“{{name}}” is no longer open in the ERP.',
+      fault: 'The link to the ERP met a technical fault. Show this to whoever manages the server.',
+      missing: 'The ERP has no record “{{name}}”.',
+      no_customer: 'The ERP needs a customer with the code {{name}} and an address, for till sales.',
+      no_loss_location: 'The warehouse “{{name}}” has no Lost and Found location in the ERP.',
+      no_payment_method: 'The ERP has no payment method named “{{name}}”.',
+      no_revenue_account: 'The ERP has no default revenue account.',
+      no_tax: 'No product category in the ERP has a VAT rate of {{name}}%.',
+      not_salable: '“{{name}}” is not for sale in the ERP.',
+      order_reduced: 'In the ERP, “{{name}}” now asks for less than was picked.',
+      other_currency: 'The ERP keeps its books in {{name}}, and the till took another currency.',
+      wrong_state: 'The state of “{{name}}” in the ERP does not allow this.',
+    },
     kinds: {
       sale: 'Sale',
       cancellation: 'Cancellation',

@@ -1,0 +1,19 @@
+import { managing, settings } from './managing.js';
+import { cart, cashUp, history, till } from './selling.js';
+import { counting, picking, receiving } from './warehouse.js';
+
+/**
+ * A day in the demo store, through every screen. Each walk starts on the Home of its user, and calls
+ * `look(name)` wherever there is something new to see.
+ */
+export const WALKS = [
+  { username: 'cashier', walk: till },
+  { username: 'cashier', walk: cart },
+  { username: 'cashier', walk: cashUp },
+  { username: 'manager', walk: history },
+  { username: 'receiver', walk: receiving },
+  { username: 'picker', walk: picking },
+  { username: 'counter', walk: counting },
+  { username: 'manager', walk: managing },
+  { username: 'manager', walk: settings },
+];

@@ -1,0 +1,56 @@
+import { bareSale, toItem } from '../../testing/sales.js';
+import { goOffline } from '../fixtures.js';
+import { logEntries } from '../pages/activityLog.js';
+import { choose } from '../pages/history.js';
+import { goBack, openModule, signOut, syncBadge } from '../pages/home.js';
+import { scan } from '../pages/reader.js';
+import { openReaderTest, testedTexts } from '../pages/scanning.js';
+import { enterCredentials } from '../pages/signIn.js';
+import { openTill, sellForCash, tap } from '../pages/till.js';
+
+export const managing = async (page, look, server) => {
+  await openTill(page);
+  await sellForCash(page, 'CAV-004');
+  await openModule(page, 'ActivityLog');
+  await logEntries(page, '10').first().waitFor();
+  await look('activity');
+  await logEntries(page, '10').first().click();
+  await look('activity-entry');
+  await tap(page, 'common.close');
+  await (await server.signIn('cashier')).send(toItem('sale', bareSale()));
+  await choose(page, 'activity.tabs.flags');
+  await look('flags');
+
+  await openTill(page);
+  server.faults.reject({ status: 409, code: 'id_reused' });
+  await sellForCash(page, 'MAI-101');
+  await syncBadge(page).click();
+  await tap(page, 'sync.resolve');
+  await look('sync-resolve');
+  await tap(page, 'common.close');
+  await look('sync-error');
+};
+
+export const settings = async (page, look) => {
+  await openModule(page, 'SwitchStore');
+  await look('stores');
+  await openReaderTest(page);
+  await scan(page, ']C101030176204220031727063010L42');
+  await testedTexts(page).waitFor();
+  await look('reader-test');
+  await goBack(page);
+  await look('settings');
+  await tap(page, 'settings.pin.change');
+  await tap(page, 'common.save');
+  await look('change-pin');
+  await tap(page, 'common.close');
+  await tap(page, 'devices.title');
+  await look('devices');
+
+  await signOut(page);
+  await look('sign-in');
+  await goOffline(page);
+  await enterCredentials(page, 'picker');
+  await page.getByRole('alert').waitFor();
+  await look('sign-in-offline');
+};
