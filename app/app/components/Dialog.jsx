@@ -9,6 +9,7 @@ let lastLayer = 0;
 
 /**
  * A card over the screen for as long as it is mounted. Without `onClose` it can't be dismissed.
+ * A `keypad` goes under the children, or beside them on a phone that lies on its side.
  * On a phone its children are drawn at the screen's root, so provide a context of your own inside it.
  */
 const Dialog = ({ title, onClose, wide = false, scroll = true, onScan, onTypedKey, passScans, ...card }) => {

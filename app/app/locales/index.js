@@ -3,7 +3,15 @@ import { initReactI18next } from 'react-i18next';
 import en from './en/index.js';
 import fr from './fr/index.js';
 
-const BUNDLES = { fr, en };
+// French sets a space before : ; ? ! % and inside « », where a line must not break.
+const withFixedSpaces = (bundles) =>
+  JSON.parse(
+    JSON.stringify(bundles)
+      .replace(/ ([:;?!%»])/g, '\u00a0$1')
+      .replace(/« /g, '«\u00a0'),
+  );
+
+const BUNDLES = { fr: withFixedSpaces(fr), en };
 
 export const LANGUAGES = Object.keys(BUNDLES);
 

@@ -51,12 +51,20 @@ const Approval = ({ subject, message, onApproved, onCancel }) => {
     handleChange('');
   };
 
+  const keypad = approver && (
+    <NumberPad digitsOnly maxLength={LONGEST_PIN} value={pin} onChange={handleChange} onSubmit={submit.run} />
+  );
   const footer = approver && (
     <ActionButton label={t('approval.approve')} busy={submit.busy} onPress={() => submit.run(pin)} />
   );
 
   return (
-    <Dialog title={t('approval.title')} onClose={() => submit.busy || onCancel()} footer={footer}>
+    <Dialog
+      title={t('approval.title')}
+      onClose={() => submit.busy || onCancel()}
+      keypad={keypad}
+      footer={footer}
+    >
       {message ? <Text className="text-base text-ink">{message}</Text> : null}
       {approvers.length === 0 && (
         <Notice tone="warn" title={t('errors.no_approver')} message={t('approval.setPin')} />
@@ -71,37 +79,28 @@ const Approval = ({ subject, message, onApproved, onCancel }) => {
       )}
       {approvers.length > 1 && !approver && <Text className="text-sm text-muted">{t('approval.who')}</Text>}
       {approver && (
-        <>
-          <View
-            className={`min-h-16 items-center justify-center gap-2 rounded border-2 p-2 ${problem ? 'border-bad' : 'border-brand'}`}
-          >
-            <Text className="text-center text-sm text-muted">
-              {t('approval.pinOf', { name: approver.displayName })}
+        <View
+          className={`min-h-16 items-center justify-center gap-2 rounded border-2 p-2 ${problem ? 'border-bad' : 'border-brand'}`}
+        >
+          <Text className="text-center text-sm text-muted">
+            {t('approval.pinOf', { name: approver.displayName })}
+          </Text>
+          {problem ? (
+            <Text role="alert" className="text-center text-sm font-bold text-bad">
+              {problem}
             </Text>
-            {problem ? (
-              <Text role="alert" className="text-center text-sm font-bold text-bad">
-                {problem}
-              </Text>
-            ) : (
-              <View
-                role="status"
-                aria-label={t('approval.digits', { count: pin.length })}
-                className="h-5 flex-row items-center gap-2"
-              >
-                {[...pin].map((_digit, place) => (
-                  <View key={place} className="h-3 w-3 rounded-full bg-ink" />
-                ))}
-              </View>
-            )}
-          </View>
-          <NumberPad
-            digitsOnly
-            maxLength={LONGEST_PIN}
-            value={pin}
-            onChange={handleChange}
-            onSubmit={submit.run}
-          />
-        </>
+          ) : (
+            <View
+              role="status"
+              aria-label={t('approval.digits', { count: pin.length })}
+              className="h-5 flex-row items-center gap-2"
+            >
+              {[...pin].map((_digit, place) => (
+                <View key={place} className="h-3 w-3 rounded-full bg-ink" />
+              ))}
+            </View>
+          )}
+        </View>
       )}
     </Dialog>
   );

@@ -43,6 +43,15 @@ const NumberEntry = ({
     setProblem(null);
   };
 
+  const keypad = (
+    <NumberPad
+      value={text}
+      replace={typed === null}
+      places={places}
+      onChange={handleChange}
+      onSubmit={submit.run}
+    />
+  );
   const footer = (
     <ActionButton
       label={confirmLabel ?? t('common.confirm')}
@@ -52,7 +61,7 @@ const NumberEntry = ({
   );
 
   return (
-    <Dialog title={title} subtitle={subtitle} onClose={onCancel} footer={footer}>
+    <Dialog title={title} subtitle={subtitle} onClose={onCancel} keypad={keypad} footer={footer}>
       {children}
       <View
         role="status"
@@ -67,13 +76,6 @@ const NumberEntry = ({
         {unit ? <Text className="text-xl text-muted">{unit}</Text> : null}
       </View>
       {problem ? <Notice tone="bad" message={problem} /> : null}
-      <NumberPad
-        value={text}
-        replace={typed === null}
-        places={places}
-        onChange={handleChange}
-        onSubmit={submit.run}
-      />
     </Dialog>
   );
 };

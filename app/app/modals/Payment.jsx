@@ -16,6 +16,7 @@ import TypedAmount from '../components/till/TypedAmount';
 import { useAction } from '../hooks/useAction';
 import { useFormat } from '../hooks/useFormat';
 import { useSession } from '../hooks/useSession';
+import { useSideways } from '../hooks/useSideways';
 import { useTapGuard } from '../hooks/useTapGuard';
 import { useWide } from '../hooks/useWide';
 import VoucherEntry from './VoucherEntry';
@@ -24,7 +25,8 @@ import VoucherEntry from './VoucherEntry';
 const Payment = ({ cart, onPaid, onScan, onClose }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const wide = useWide();
+  const sideways = useSideways();
+  const wide = useWide() && !sideways;
   const { currency, cashRounding: cashStep } = useSession((session) => session.store);
   const { cart: contents, priced, settlement } = useStore(cart.state);
   const [typed, setTyped] = useState('');
@@ -77,17 +79,20 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
       {!pending && <CashKeys due={settlement.cashDue} currency={currency} onCash={handleCash} />}
     </>
   );
+  const keypad = (
+    <NumberPad
+      value={typed}
+      places={minorPlaces(currency)}
+      onChange={setTyped}
+      onSubmit={(text) => text && handleCash(parseTyped(text))}
+    />
+  );
   const entry = pending ? (
     <CardOutcome key={pending.id} payment={pending} onSettled={handleSettled} />
   ) : (
     <>
       <TypedAmount typed={typed} />
-      <NumberPad
-        value={typed}
-        places={minorPlaces(currency)}
-        onChange={setTyped}
-        onSubmit={(text) => text && handleCash(parseTyped(text))}
-      />
+      {!sideways && keypad}
     </>
   );
   const footer = !pending && (
@@ -108,6 +113,7 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
         total: format.money(priced.total),
         paid: format.money(settlement.tendered),
       })}
+      keypad={sideways && !pending && <View style={guard}>{keypad}</View>}
       footer={footer}
       onScan={pending ? undefined : handleScan}
       onClose={onClose}

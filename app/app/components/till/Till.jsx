@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { SCREENS } from '../../data/scanning/scanStream.js';
 import { hasTenders } from '../../data/till/figures.js';
 import { scanStream } from '../../devices/scanStream';
+import { useSideways } from '../../hooks/useSideways';
 import { useSoftKeyboard } from '../../hooks/useSoftKeyboard';
 import { useWide } from '../../hooks/useWide';
 import CartMenu from '../../modals/CartMenu';
@@ -19,17 +20,14 @@ import ItemFinder from './ItemFinder';
 import LineTools from './LineTools';
 import ParkedButton from './ParkedButton';
 
-const SIDEWAYS_FROM = 600;
-
 // A tap on Undo that comes just after its toast has gone must not take payment.
 const CLEAR_OF_PAY = 'mr-[50%]';
 
 // Nothing here reads the cart's state, so a scan redraws only the small parts that do.
 const Till = ({ cart }) => {
   const { t } = useTranslation();
-  const { width, height } = useWindowDimensions();
-  // A phone on its side has no height for a cart under the search.
-  const wide = useWide() || (width > height && width >= SIDEWAYS_FROM);
+  const sideways = useSideways();
+  const wide = useWide() || sideways;
   const typing = useSoftKeyboard();
   const [pane, setPane] = useState(null);
   const [dialog, setDialog] = useState(() => (hasTenders(cart.state.getState().cart) ? 'payment' : null));

@@ -8,7 +8,7 @@ export default {
     sign_in_locked: 'Too many wrong passwords. Try again in {{seconds}} s.',
     signed_out: 'Your session has ended. Sign in again: nothing is lost.',
     forbidden: 'Your account is not allowed to do this.',
-    invalid: 'A value is missing or not valid ({{field}}).',
+    invalid: 'A value is missing or not valid.',
     too_large: 'This is too large to send. Split it into smaller parts.',
     too_deep: 'This record is too deeply nested to send.',
     database_newer:

@@ -50,7 +50,7 @@ export default {
     empty: 'Nothing is waiting to be sent.',
     now: 'Sync now',
     retryAll: 'Retry all',
-    passed: 'The server has answered.',
+    passed: 'Sync finished.',
     notPassed: 'Not everything went through. Nothing is lost.',
     attempts: 'Try {{attempts}} of {{most}}. The next one is automatic.',
     advice: {
@@ -86,11 +86,11 @@ export default {
     },
   },
   errors: {
-    other_tab: 'It is already open in another tab. Close that tab, then try again.',
+    other_tab: 'The app is already open in another tab. Close that tab, then try again.',
     insecure_page: 'A browser keeps sales offline only on a secure page. Open this address with https://.',
   },
   signIn: {
-    intro: 'Sign in with your ERP account.',
+    intro: 'Sign in with your work account.',
     server: 'Server address',
     serverHint: 'Ask your manager for it. This device remembers it.',
     badAddress: 'This is not a server address.',
@@ -103,10 +103,10 @@ export default {
     advice: {
       wrong_credentials: 'Check your username and your password.',
       connection_needed:
-        'The server is out of reach. Offline, only someone who signed in on this device in the last 72 hours can come in.',
+        'The server is out of reach. Offline, only someone who signed in on this device in the last 72 hours can sign in.',
     },
     endedBy: {
-      expired: 'Your session has run its 72 hours. Sign in again: the cart and unsent work are kept.',
+      expired: 'Your 72-hour session has ended. Sign in again: the cart and unsent work are kept.',
       revoked: 'The server ended your session. Sign in again: the cart and unsent work are kept.',
     },
   },
@@ -193,10 +193,10 @@ export default {
     clear: 'Clear filters',
     server: 'The server',
     otherAction: 'Other action',
-    otherFlag: 'The server has a doubt about this record.',
+    otherFlag: 'The server flagged this record.',
     offline: 'Offline: other devices’ entries are missing until the server is back.',
     flagsOffline: 'Flagged records are on the server. They show once it is back.',
-    noFlags: 'The server has no doubt about any record.',
+    noFlags: 'The server has flagged nothing.',
     fact: '{{label}}: {{value}}',
     details: {
       number: 'Number',

@@ -36,7 +36,7 @@ export default {
       },
     },
     settings: {
-      title: 'Terminal de paiement',
+      title: 'Terminal de paiement (TPE)',
       terminalId: 'Identifiant du TPE',
       modes: {
         none: 'Aucun TPE n’est configuré pour ce magasin. Votre administrateur peut en ajouter un sur le serveur.',
@@ -48,14 +48,14 @@ export default {
     },
   },
   refunds: {
-    title: 'Crédits carte',
+    title: 'Cartes à rembourser',
     one: 'Remboursement carte',
     filter: 'Remboursements affichés',
-    toDo: 'À rembourser',
+    toDo: 'À faire',
     settled: 'Soldés',
     noneToDo:
       'L’annulation ou le retour d’une vente par carte crée une demande, qui attend ici la carte du client.',
-    noneSettled: 'Les remboursements effectués ou classés apparaissent ici.',
+    noneSettled: 'Les remboursements soldés apparaissent ici.',
     findSale: 'Chercher une vente',
     amount: 'Montant',
     reference: 'Autorisation',
@@ -88,7 +88,7 @@ export default {
       title: 'Solder le remboursement',
       outcome: 'Résultat',
       as: { refunded: 'Déjà remboursé', waived: 'Rien à rembourser', open: 'Reste à rembourser' },
-      note: 'Note',
+      note: 'Commentaire',
       noteHint: 'Le numéro du ticket du TPE, ou le motif.',
       approve: 'Remboursement carte de {{amount}} : {{outcome}}.',
     },

@@ -12,7 +12,7 @@ export default {
     drawer: 'Mouvements de caisse',
     moves: { in: 'Apport', out: 'Prélèvement' },
     reason: 'Motif',
-    reasonHints: { in: 'Par exemple\u00a0: monnaie du coffre.', out: 'Par exemple\u00a0: dépôt au coffre.' },
+    reasonHints: { in: 'Par exemple : monnaie du coffre.', out: 'Par exemple : dépôt au coffre.' },
     kinds: {
       sale: 'Ventes ({{number}})',
       cancellation: 'Annulations ({{number}})',
@@ -28,7 +28,7 @@ export default {
     balanced: 'Caisse juste',
     over: 'Excédent de {{amount}}',
     short: 'Manque {{amount}}',
-    note: 'Note (facultative)',
+    note: 'Commentaire (facultatif)',
     recount: 'Recompter',
     close: 'Clôturer la caisse',
     confirmClose: 'Clôturer',
@@ -41,7 +41,7 @@ export default {
     readAt: 'Lecture',
     by: 'Par',
     grandTotal: 'Cumul perpétuel',
-    seal: 'Empreinte',
+    seal: 'Scellé',
   },
   errors: {
     cash_reason_missing: 'Indiquez un motif.',

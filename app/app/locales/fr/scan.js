@@ -5,7 +5,7 @@ export default {
     searchByName: 'Rechercher par nom',
     understood: 'OK',
     openSettings: 'Ouvrir les réglages',
-    missed: '{{problem}} : {{code}}',
+    missed: '{{problem}} : {{code}}',
     notFound: { title: 'Article introuvable', message: 'Aucun article de ce magasin ne porte ce code.' },
     misread: {
       title: 'Code-barres mal lu',
@@ -24,7 +24,7 @@ export default {
       title: 'Étiquette d’emplacement',
       message: 'Ce code désigne un emplacement. Scannez le code-barres de l’article.',
     },
-    several: { title: 'Quel article ?', message: 'Plusieurs articles portent ce code-barres.' },
+    several: { title: 'Quel article ?', message: 'Plusieurs articles portent ce code-barres.' },
     camera: {
       name: 'Vue de la caméra',
       open: 'Scanner avec la caméra',
@@ -56,14 +56,14 @@ export default {
       connected: 'Lecteur connecté',
       connecting: 'Connexion au lecteur…',
       bluetooth_unreachable: 'Lecteur hors de portée',
-      bluetooth_off: 'Lecteur : Bluetooth désactivé',
-      bluetooth_denied: 'Lecteur : Bluetooth non autorisé',
+      bluetooth_off: 'Lecteur : Bluetooth désactivé',
+      bluetooth_denied: 'Lecteur : Bluetooth non autorisé',
     },
     bluetooth: {
       accessTitle: 'Autoriser le Bluetooth',
       access:
-        'L’application a besoin de l’autorisation « Appareils à proximité » pour joindre un lecteur ou une imprimante.',
-      blocked: 'Autorisez « Appareils à proximité » pour cette application dans les réglages, puis revenez.',
+        'L’application a besoin de l’autorisation « Appareils à proximité » pour joindre un lecteur ou une imprimante.',
+      blocked: 'Autorisez « Appareils à proximité » pour cette application dans les réglages, puis revenez.',
       allow: 'Autoriser',
       offTitle: 'Bluetooth désactivé',
       off: 'Activez le Bluetooth et vérifiez que cette application peut l’utiliser.',

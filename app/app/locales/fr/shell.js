@@ -27,7 +27,7 @@ export default {
   },
   shell: {
     crash: {
-      title: 'Cet écran s’est arrêté',
+      title: 'Cet écran a rencontré un problème',
       message: 'Votre panier et vos saisies sont conservés.',
     },
     appName: 'Warehouse Point Sale',
@@ -50,7 +50,7 @@ export default {
     empty: 'Aucun envoi en attente.',
     now: 'Synchroniser',
     retryAll: 'Tout réessayer',
-    passed: 'Le serveur a répondu.',
+    passed: 'Synchronisation terminée.',
     notPassed: 'Tout n’est pas parti. Rien n’est perdu.',
     attempts: 'Essai {{attempts}} sur {{most}}. Le suivant est automatique.',
     advice: {
@@ -59,7 +59,7 @@ export default {
       manager: 'Réessayez une fois la cause corrigée. Classez l’envoi s’il ne peut pas aboutir.',
     },
     resolve: 'Classer',
-    resolveTitle: 'Renoncer à cet envoi ?',
+    resolveTitle: 'Renoncer à cet envoi ?',
     resolveMessage:
       'Le serveur ne l’enregistrera jamais. Ses chiffres vont au journal d’activité et ses mouvements de stock sur cet appareil sont annulés.',
     note: 'Commentaire (facultatif)',
@@ -69,10 +69,10 @@ export default {
       resolution: 'Envoi classé',
       sale: 'Vente',
       cancellation: 'Annulation',
-      return: 'Retour',
-      cash_move: 'Mouvement d’espèces',
+      return: 'Retour client',
+      cash_move: 'Mouvement de caisse',
       till_closing: 'Clôture de caisse',
-      card_slip: 'Ticket de carte',
+      card_slip: 'Ticket du TPE',
       cart_refund: 'Demande de remboursement carte',
       refund_settlement: 'Remboursement carte soldé',
       receipt: 'Ticket de caisse',
@@ -86,12 +86,12 @@ export default {
     },
   },
   errors: {
-    other_tab: 'Elle est déjà ouverte dans un autre onglet. Fermez-le, puis réessayez.',
+    other_tab: 'L’application est déjà ouverte dans un autre onglet. Fermez-le, puis réessayez.',
     insecure_page:
       'Un navigateur ne conserve les ventes hors ligne que sur une page sécurisée. Ouvrez cette adresse en https://.',
   },
   signIn: {
-    intro: 'Connectez-vous avec votre compte ERP.',
+    intro: 'Connectez-vous avec votre compte professionnel.',
     server: 'Adresse du serveur',
     serverHint: 'Demandez-la à votre responsable. L’appareil la retient.',
     badAddress: 'Ce n’est pas une adresse de serveur.',
@@ -108,9 +108,9 @@ export default {
     },
     endedBy: {
       expired:
-        'Votre session de 72 heures a expiré. Reconnectez-vous : le panier et les envois en attente sont conservés.',
+        'Votre session de 72 heures a expiré. Reconnectez-vous : le panier et les envois en attente sont conservés.',
       revoked:
-        'Le serveur a mis fin à votre session. Reconnectez-vous : le panier et les envois en attente sont conservés.',
+        'Le serveur a mis fin à votre session. Reconnectez-vous : le panier et les envois en attente sont conservés.',
     },
   },
   stores: {
@@ -127,7 +127,7 @@ export default {
       Till: 'Caisse',
       SalesHistory: 'Historique des ventes',
       CashUp: 'Clôture de caisse',
-      Refunds: 'Rembourse\u00adments carte',
+      Refunds: 'Cartes à rembourser',
       ReceivingList: 'Réception',
       PickingList: 'Préparation',
       CountSetup: 'Inventaire',
@@ -143,13 +143,13 @@ export default {
       PickingList: 'Préparer une commande',
       CountSetup: 'Compter le stock',
     },
-    demo: 'Magasin de démonstration : les paiements par carte et les e-mails sont simulés.',
+    demo: 'Magasin de démonstration : les paiements par carte et les e-mails sont simulés.',
     openRefunds: '{{count}} à faire',
     inDemo: '{{name}} · Démo',
   },
   approval: {
     title: 'Accord du responsable',
-    who: 'Quel responsable donne son accord ?',
+    who: 'Quel responsable donne son accord ?',
     pinOf: 'Code PIN · {{name}}',
     digits_one: '{{count}} chiffre saisi',
     digits_other: '{{count}} chiffres saisis',
@@ -175,11 +175,11 @@ export default {
   },
   devices: {
     title: 'Appareils du magasin',
-    lastSignIn: 'Dernière connexion : {{name}}, {{when}}',
+    lastSignIn: 'Dernière connexion : {{name}}, {{when}}',
     revoke: 'Révoquer',
     revoked: 'Révoqué',
     reinstate: 'Réactiver',
-    revokeTitle: 'Révoquer l’appareil {{code}} ?',
+    revokeTitle: 'Révoquer l’appareil {{code}} ?',
     revokeMessage:
       'Ses sessions prennent fin dès qu’il joint le serveur, et plus personne ne peut s’y connecter. Ses envois en attente y restent jusqu’à sa réactivation.',
     offline: 'La gestion des appareils nécessite une connexion au serveur.',
@@ -193,15 +193,15 @@ export default {
     action: 'Action',
     date: 'Date',
     everyone: 'Tout le monde',
-    everything: 'Toute action',
+    everything: 'Toutes actions',
     clear: 'Effacer les filtres',
     server: 'Le serveur',
     otherAction: 'Autre action',
-    otherFlag: 'Le serveur a un doute sur cet enregistrement.',
-    offline: 'Hors ligne : les entrées des autres appareils manquent jusqu’au retour du serveur.',
+    otherFlag: 'Le serveur a relevé une anomalie sur cette opération.',
+    offline: 'Hors ligne : les entrées des autres appareils manquent jusqu’au retour du serveur.',
     flagsOffline: 'Les anomalies sont sur le serveur. Elles s’afficheront à son retour.',
     noFlags: 'Le serveur n’a relevé aucune anomalie.',
-    fact: '{{label}} : {{value}}',
+    fact: '{{label}} : {{value}}',
     details: {
       number: 'Numéro',
       saleNumber: 'Vente',

@@ -23,13 +23,12 @@ export default {
     unknownItem: 'Article inconnu',
     findItem: 'Chercher un article',
     itemSearch: 'Nom, référence ou code-barres',
-    noMatch: 'Aucun article ne correspond',
+    noMatch: 'Aucun article trouvé',
     noMatchHint: 'Vérifiez l’orthographe, ou scannez l’article.',
     refresh: 'Actualiser',
     notFound: 'N’est plus disponible',
-    notAccepted:
-      'Le serveur ne l’a pas accepté. Vos chiffres sont conservés dans le centre de synchronisation.',
-    openSyncCenter: 'Synchronisation',
+    notAccepted: 'Le serveur ne l’a pas accepté. Vos chiffres sont conservés dans le centre de synchro.',
+    openSyncCenter: 'Centre de synchro',
     discard: 'Effacer ma saisie',
     discardMessage:
       'Votre saisie est effacée et le stock ne bouge pas. Le journal d’activité en garde une copie.',
@@ -38,7 +37,7 @@ export default {
       title: 'Réception',
       scanNote: 'Scanner le bon',
       noteField: 'N° de bon ou SSCC',
-      empty: 'Les livraisons apparaissent ici dès que l’ERP les annonce.',
+      empty: 'Les livraisons apparaissent ici dès qu’elles sont annoncées.',
       whichDelivery: 'De quelle livraison s’agit-il ?',
       itemField: 'Scannez ou tapez un code',
       figures: 'Commandé {{ordered}} · Accepté {{accepted}} · Refusé {{rejected}}',
@@ -76,7 +75,7 @@ export default {
       types: { customer: 'Client', internal: 'Interne' },
       any: { type: 'Tous types', status: 'Tous statuts' },
       orderField: 'N° de commande',
-      empty: 'Les commandes apparaissent ici dès que l’ERP les lance.',
+      empty: 'Les commandes apparaissent ici dès qu’elles sont à préparer.',
       noMatch: 'Aucune commande ne correspond à ces filtres.',
       showAll: 'Tout afficher',
       locationField: 'Code de l’emplacement',
@@ -158,9 +157,9 @@ export default {
     delivery_not_found: 'Aucune livraison ne porte ce numéro de bon ou ce SSCC.',
     delivery_locked: 'Cette livraison est validée : ses lignes sont verrouillées.',
     delivery_conflict:
-      'Un autre appareil a validé cette livraison avant vous : la vôtre n’a pas modifié le stock. Un responsable peut comparer les chiffres et régler le conflit.',
+      'Un autre appareil a validé cette livraison avant vous : la vôtre n’a pas modifié le stock. Un responsable peut comparer les chiffres et classer l’envoi.',
     delivery_withdrawn:
-      'L’ERP a clôturé cette livraison : la vôtre n’a pas modifié le stock. Un responsable peut régler le conflit.',
+      'L’ERP a clôturé cette livraison : la vôtre n’a pas modifié le stock. Un responsable peut classer l’envoi.',
     lines_unchecked: 'Des lignes ne sont pas encore contrôlées.',
     photo_denied:
       'L’appareil photo n’est pas autorisé. Autorisez-le dans les réglages, ou continuez sans photo.',
@@ -168,12 +167,12 @@ export default {
     pick_order_not_found: 'Aucune commande ne porte cette référence.',
     pick_order_closed: 'Cette commande n’est pas en cours de préparation.',
     pick_conflict:
-      'Un autre appareil a confirmé cette commande avant vous : la vôtre n’a pas modifié le stock. Un responsable peut comparer les chiffres et régler le conflit.',
+      'Un autre appareil a confirmé cette commande avant vous : la vôtre n’a pas modifié le stock. Un responsable peut comparer les chiffres et classer l’envoi.',
     pick_out_of_turn: 'Une préparation antérieure de cette commande n’est pas arrivée au serveur.',
     pick_order_withdrawn:
-      'L’ERP a clôturé cette commande : la vôtre n’a pas modifié le stock. Un responsable peut régler le conflit.',
+      'L’ERP a clôturé cette commande : la vôtre n’a pas modifié le stock. Un responsable peut classer l’envoi.',
     pick_order_changed:
-      'L’ERP a modifié cette commande pendant sa préparation. Un responsable peut régler le conflit.',
+      'L’ERP a modifié cette commande pendant sa préparation. Un responsable peut classer l’envoi.',
     more_than_requested: 'C’est plus que la quantité demandée.',
     wrong_location: 'Mauvais emplacement : {{scanned}}. Allez en {{location}}.',
     location_first: 'Scannez d’abord l’emplacement {{location}}.',
