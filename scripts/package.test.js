@@ -73,7 +73,7 @@ const checkInstalled = async (t, cwd) => {
   const folder = join(cwd, 'node_modules', 'warehouse-pos');
   const main = join(cwd, 'node_modules', '.bin', 'warehouse-pos');
   const data = ['--data', join(cwd, 'data')];
-  checkContents(folder);
+  await t.test('holds no stray file, and depends on exactly what it imports', () => checkContents(folder));
   assert.match(await run(main, ['--help'], { cwd, env }), /^ {2}import[^]+^ {2}serve/m);
 
   const useRules = `import { readBarcode } from 'warehouse-pos/rules'; console.log(readBarcode('96385074').gtin)`;

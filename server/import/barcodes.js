@@ -1,5 +1,6 @@
-import { hasCheckDigit, LIMITS, readBarcode } from '../../rules/index.js';
-import { BadCell, readCode } from './cells.js';
+import { toGtin } from '../../rules/barcodes/gtin.js';
+import { LIMITS, readBarcode } from '../../rules/index.js';
+import { BadCell, readCode, textOf } from './cells.js';
 
 const GTIN = /^(\d{8}|\d{12,14})$/;
 // Shorter numbers are a shop's own, such as the codes of fruit and vegetables.
@@ -10,14 +11,14 @@ const PRINTED = /^\d{1,7}([ -]\d{1,7}){1,4}$/;
 const withZeros = (code) => code.padStart({ 7: 8, 11: 12 }[code.length] ?? 13, '0');
 
 /** The same for every spelling of one barcode, also one that lost its leading zeros. */
-export const barcodeKey = (code) =>
-  (/^\d{7,14}$/.test(code) && readBarcode(SHORT_OF_ZEROS.test(code) ? withZeros(code) : code).gtin) || code;
-
-const isGtin = (code) => barcodeKey(code) !== code || (code.length === 14 && hasCheckDigit(code));
+export const barcodeKey = (code) => {
+  if (/^\d{9,14}$/.test(code)) return code.padStart(14, '0');
+  return (/^\d{7,8}$/.test(code) && toGtin(code.padStart(8, '0'))) || code;
+};
 
 const splitCodes = (part) => {
   const joined = part.replace(/[ -]/g, '');
-  if (PRINTED.test(part) && GTIN.test(joined) && isGtin(joined)) return [joined];
+  if (PRINTED.test(part) && GTIN.test(joined) && toGtin(joined)) return [joined];
   return /^\d{7,}( \d{7,})+$/.test(part) ? part.split(' ') : [part];
 };
 
@@ -39,10 +40,11 @@ export const readBarcodes = (cell, { ownBarcodes }) =>
   readCodes(cell).flatMap((code) => {
     const isShort = SHORT_OF_ZEROS.test(code);
     if (!isShort && !GTIN.test(code)) return [code];
-    if (isGtin(code)) return isShort ? [withZeros(code), ...(ownBarcodes ? [code] : [])] : [code];
+    if (toGtin(isShort ? withZeros(code) : code))
+      return isShort ? [withZeros(code), ...(ownBarcodes ? [code] : [])] : [code];
     if (ownBarcodes) return [code];
     throw new BadCell(
-      `has a wrong check digit${isShort ? ' or a missing digit' : ''} in ${code}. ` +
+      `has a wrong check digit${isShort ? ' or a missing digit' : ''}${code === textOf(cell) ? '' : ` in ${code}`}. ` +
         'Compare it with the label, or add --own-barcodes if the shop numbers its own labels.',
     );
   });

@@ -1,21 +1,16 @@
+// What deliveries and pick orders share: one row for each line, gathered under a reference.
 import { Decimal, LIMITS, sum } from '../../rules/index.js';
-import { listLocations, listProducts } from '../core.js';
-import { findDocument, saveDeliveries, savePickOrders } from '../warehouse/documents.js';
-import { readCodes, readSsccs } from './barcodes.js';
-import { BadCell, choice, fold, quote, readCode, readName, withoutZeros } from './cells.js';
-import { dateReader } from './dates.js';
-import { codeKey, indexBy, indexLocations, indexProducts, stableId } from './lookups.js';
+import { listProducts } from '../core.js';
+import { findDocument } from '../warehouse/documents.js';
+import { readCodes } from './barcodes.js';
+import { BadCell, quote, readCode, withoutZeros } from './cells.js';
+import { codeKey, indexProducts } from './lookups.js';
 import { numberReaders } from './numbers.js';
 import { agree } from './table.js';
 
-const readType = choice([
-  ['customer', 'customer, client'],
-  ['internal', 'internal, transfer, interne, transfert, réassort'],
-]);
+export const referenceKey = (reference) => codeKey(withoutZeros(reference));
 
-const referenceKey = (reference) => codeKey(withoutZeros(reference));
-
-const storedDocuments = async (db, name, store) =>
+export const storedDocuments = async (db, name, store) =>
   (await db.selectFrom(name).select('document').where('store_id', '=', store.id).execute()).map(
     ({ document }) => JSON.parse(document),
   );
@@ -53,10 +48,10 @@ const productReader = (table, known) => {
  * Gathers rows into documents. `readers` are for the columns about a whole document, `keyOf(row)` tells apart
  * those with one reference, and `readLine(row)` gives what else a line holds.
  */
-const gather = async ({ db }, store, table, options, { readers, keyOf = () => '', readLine }) => {
-  table.require('reference');
-  table.require('sku', 'barcode');
-  table.require('quantity');
+export const gather = async ({ db }, store, table, options, { readers, keyOf = () => '', readLine }) => {
+  table.need('reference');
+  table.need('sku', 'barcode');
+  table.need('quantity');
   const readProduct = productReader(table, indexProducts(await listProducts(db, store.id)));
   const numbers = numberReaders(table.cellsOf('quantity'), store, options.decimal);
   const entries = new Map();
@@ -88,7 +83,7 @@ const gather = async ({ db }, store, table, options, { readers, keyOf = () => ''
   return [...entries.values()];
 };
 
-const saving = (name, saveAll, untouched) => ({
+export const saving = (name, saveAll, untouched) => ({
   weigh: ({ lines }) => 5 + lines.length / 10,
 
   async save(write, documents, count) {
@@ -107,109 +102,3 @@ const saving = (name, saveAll, untouched) => ({
     return hasChanged;
   },
 });
-
-export const deliveries = {
-  noun: 'Deliveries',
-  action: 'deliveries.imported',
-  ...saving('deliveries', saveDeliveries, 'expected'),
-
-  async plan(services, store, table, options) {
-    // Suppliers number their own notes, so two may use one number. A row that names none continues the row above.
-    const suppliers = new Map();
-    const keyOf = (row) => {
-      const reference = referenceKey(table.peek(row, 'reference'));
-      if (table.isFilled(row, 'supplierName'))
-        suppliers.set(reference, fold(table.peek(row, 'supplierName')));
-      return suppliers.get(reference) ?? '';
-    };
-    const entries = await gather(services, store, table, options, {
-      readers: {
-        supplierName: readName,
-        expectedOn: dateReader(table.cellsOf('expectedOn'), store, options.dates),
-      },
-      keyOf,
-      readLine: (row) => ({ sscc: table.readAll(row, 'sscc', readSsccs) }),
-    });
-    const withNote = indexBy(await storedDocuments(services.db, 'deliveries', store), ({ noteRef }) => [
-      referenceKey(noteRef),
-    ]);
-    const claimed = new Map();
-
-    return entries.map(({ key, label, row, values: { supplierName, expectedOn }, lines }) => {
-      const sameNote = withNote(referenceKey(label));
-      const matches = sameNote.filter(
-        (each) => !supplierName || fold(each.supplierName) === fold(supplierName),
-      );
-      const mayBeNamedNow = matches.length === 0 && !claimed.has(referenceKey(label));
-      const [stored, rival] = mayBeNamedNow ? sameNote.filter((each) => !each.supplierName) : matches;
-      const id = stored?.id ?? stableId(key);
-      if (rival || (claimed.has(referenceKey(label)) && !claimed.get(referenceKey(label)))) {
-        table.complain(row, `${quote(label)} may be one of two deliveries. Name its supplier on every row.`);
-      }
-      claimed.set(referenceKey(label), supplierName);
-      return {
-        id,
-        noteRef: stored?.noteRef ?? label,
-        supplierName: supplierName ?? stored?.supplierName ?? '',
-        expectedOn: table.has('expectedOn') ? expectedOn : stored?.expectedOn,
-        sscc: table.has('sscc') ? [...new Set(lines.flatMap(({ sscc }) => sscc))] : stored?.sscc,
-        lines: lines.map(({ productId, qty }) => ({ productId, orderedQty: qty })),
-      };
-    });
-  },
-};
-
-export const pickOrders = {
-  noun: 'Pick orders',
-  action: 'pickOrders.imported',
-  ...saving('pick_orders', savePickOrders, 'open'),
-
-  async plan(services, store, table, options) {
-    const findLocation = indexLocations(await listLocations(services.db, store.id));
-    const readLocation = (cell) => {
-      const location = findLocation(readCode(cell));
-      if (location) return location.id;
-      throw new BadCell(
-        'is no location of this store. Correct it, or add it with "warehouse-pos store location".',
-      );
-    };
-    const entries = await gather(services, store, table, options, {
-      readers: { type: readType, customerName: readName, destination: readLocation },
-      readLine: (row) => ({ locationId: table.read(row, 'location', readLocation) }),
-    });
-    const withReference = indexBy(
-      await storedDocuments(services.db, 'pick_orders', store),
-      ({ reference }) => [referenceKey(reference)],
-    );
-
-    return entries.map(({ key, label, row, values, lines }) => {
-      const [stored] = withReference(referenceKey(label));
-      const type = values.type ?? (values.destination ? 'internal' : (stored?.type ?? 'customer'));
-      if (type === 'customer' && values.destination) {
-        table.complain(
-          row,
-          `${quote(label)} is a customer's order with a destination. Make it internal, or empty that cell.`,
-        );
-      }
-      const storedLines = indexBy(table.has('location') ? [] : (stored?.lines ?? []), ({ productId }) => [
-        productId,
-      ]);
-      const nextLocation = (productId) => {
-        const left = storedLines(productId);
-        return (left.length > 1 ? left.shift() : left[0])?.locationId;
-      };
-      return {
-        id: stored?.id ?? stableId(key),
-        reference: stored?.reference ?? label,
-        type,
-        customerName: table.has('customerName') ? values.customerName : stored?.customerName,
-        destinationLocationId: table.has('destination') ? values.destination : stored?.destinationLocationId,
-        lines: lines.map(({ productId, locationId = nextLocation(productId), qty }) => ({
-          productId,
-          locationId,
-          requestedQty: qty,
-        })),
-      };
-    });
-  },
-};

@@ -4,7 +4,8 @@ import { Refusal } from '../../rules/index.js';
 import { getSetting, getStore, listStores, recordAudit, writeStore } from '../core.js';
 import { PRODUCTS_CURSOR } from '../erp/importProducts.js';
 import { catalog } from './catalog.js';
-import { deliveries, pickOrders } from './documents.js';
+import { deliveries } from './deliveries.js';
+import { pickOrders } from './pickOrders.js';
 import { readTable } from './table.js';
 
 /**

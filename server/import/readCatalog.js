@@ -147,7 +147,7 @@ const packsOf = (table, entry, stored, options) => {
 
 /** What a catalog file says of each product: `{ changes, stock }`, where `changes` holds only what the file gives. */
 export const readCatalog = (table, store, products, options) => {
-  table.require('sku', 'barcode');
+  table.need('sku', 'barcode');
   const known = indexProducts(products);
   const takenIds = new Set(products.map(({ id }) => id));
   const { entries, price } = gather(table, store, known, options);
@@ -156,7 +156,7 @@ export const readCatalog = (table, store, products, options) => {
     const { label: sku, row, values } = entry;
     const stored = findStored(table, entry, entries, known);
     const missing = stored ? [] : ['name', price, 'taxRate'].filter((field) => !entry.filled.has(field));
-    for (const field of missing) table.require(field);
+    for (const field of missing) table.need(field);
     if (missing.length > 0) {
       const headings = missing.map(table.headingOf).join(', ');
       table.complain(

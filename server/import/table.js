@@ -135,7 +135,7 @@ export const readTable = async (file, kind, options) => {
     readAll: (row, field, reader) =>
       places[field]?.flatMap((place) => readAt(row, place, reader) ?? []) ?? [],
     /** Refuses the file unless it has one of these columns. */
-    require(...fields) {
+    need(...fields) {
       if (fields.some((field) => field in places)) return;
       const wanted = fields.map((field) => quote(headingOf(kind, field))).join(' or ');
       const found = filled(heading.cells).map(quote).join(', ');
