@@ -1,7 +1,8 @@
 /** Every size limit of the product. The app, its forms and the server all read them from here. */
 export const LIMITS = Object.freeze({
   bodyBytes: 16 * 1024 * 1024,
-  itemBytes: 4 * 1024 * 1024,
+  // Holds the largest sale, count or delivery that the other limits allow.
+  itemBytes: 15 * 1024 * 1024,
   batchItems: 500,
   nesting: 16,
   idLength: 64,
@@ -20,6 +21,10 @@ export const LIMITS = Object.freeze({
   wholeDigits: 10,
   decimalPlaces: 6,
 });
+
+/** Text from outside, cut to what a record may hold, and never in the middle of a character. */
+export const fitText = (text, maxLength) =>
+  text && text.length > maxLength ? text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '') : text;
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
 export const REQUEST_TIMEOUT_MS = 15_000;

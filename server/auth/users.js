@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { Type } from '@sinclair/typebox';
-import { canonical, PIN_PATTERN, stretch, STRETCH_ROUNDS } from '../../rules/index.js';
+import { canonical, fitText, LIMITS, PIN_PATTERN, stretch, STRETCH_ROUNDS } from '../../rules/index.js';
 import { recordAudit } from '../audit/record.js';
 import { insertRows } from '../db/bulk.js';
 import { announceStore, getStores } from '../stores/stores.js';
@@ -60,7 +60,7 @@ export const saveUser = async (services, { id, password, pin, ...changes }) => {
     id,
     username,
     erpUserId: value('erpUserId', username),
-    displayName: value('displayName', username),
+    displayName: fitText(value('displayName', username), LIMITS.nameLength),
     roles: [...new Set(value('roles', []))],
     storeIds: [...new Set(value('storeIds', []))],
     locale: value('locale', 'fr'),
@@ -101,12 +101,15 @@ export const saveUser = async (services, { id, password, pin, ...changes }) => {
   return user;
 };
 
-/** `saveUser`, with the audit entry `{ action, userId?, deviceId?, details? }` in each of the user's stores. */
+/** `saveUser`, with the audit entry `{ action, userId?, deviceId?, details? }` in each store that a change concerns. */
 export const saveUserAudited = async (services, changes, entry) => {
+  const before = await getUser(services.db, changes.id);
   const user = await saveUser(services, changes);
-  for (const { id } of await getStores(services.db, user.storeIds)) {
+  if (!changes.password && !changes.pin && canonical(user) === canonical(before)) return user;
+  for (const { id } of await getStores(services.db, [...user.storeIds, ...(before?.storeIds ?? [])])) {
     await writeStore(services, id, (write) =>
       recordAudit(write, { ...entry, entityType: 'user', entityId: user.id }),
     );
   }
+  return user;
 };

@@ -1,5 +1,5 @@
 import { Refusal } from '../../rules/index.js';
-import { saveStore } from '../core.js';
+import { recordAudit, saveStore } from '../core.js';
 
 export const listTerminals = (db, storeId) =>
   db.selectFrom('terminals').selectAll().where('store_id', '=', storeId).orderBy('id').execute();
@@ -12,6 +12,9 @@ const announce = async (write, modeWithoutTerminals) => {
     terminalIds: terminals.map(({ id }) => id),
     demoTerminal: terminals.some(({ protocol }) => protocol === 'demo'),
   });
+  const { id, cardMode, terminalIds } = write.store;
+  const details = { cardMode, terminalIds };
+  await recordAudit(write, { action: 'store.updated', entityType: 'store', entityId: id, details });
 };
 
 const ofStore = (write) => write.trx.deleteFrom('terminals').where('store_id', '=', write.store.id);

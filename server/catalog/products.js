@@ -1,4 +1,4 @@
-import { canonical, toPlain } from '../../rules/index.js';
+import { canonical, fitText, LIMITS, toPlain } from '../../rules/index.js';
 import { insertRows, selectByKeys } from '../db/bulk.js';
 
 const inStore = (db, storeId) => db.selectFrom('products').select('record').where('store_id', '=', storeId);
@@ -27,9 +27,10 @@ const toRecord = ({
   packs,
 }) => ({
   id,
-  sku,
+  // A sale line copies both, and an ERP sets no limit to either.
+  sku: fitText(sku, LIMITS.codeLength),
   barcodes,
-  name,
+  name: fitText(name, LIMITS.nameLength),
   price: String(price),
   taxRate: toPlain(taxRate),
   active,

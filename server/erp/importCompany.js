@@ -1,6 +1,7 @@
-import { findUser, listUsers, saveUser } from '../auth/users.js';
+import { findUser, listUsers, saveUser, saveUserAudited } from '../auth/users.js';
 import { listLocations, saveLocations } from '../catalog/locations.js';
 import { createStore, getStore, saveStore } from '../stores/stores.js';
+import { auditImport } from './auditImport.js';
 
 /** Saves the ERP's stores and gives them back with the settings that are kept here, such as the tax mode. */
 export const importStores = async ({ services, connector, change, whenChanged }) => {
@@ -26,11 +27,16 @@ export const importUsers = async ({ services, connector }) => {
   const users = (await connector.readUsers()).filter(hasAccess);
   const ids = new Set(users.map(({ id }) => id));
   for (const { id, active } of await listUsers(services.db)) {
-    if (active && !ids.has(id)) await saveUser(services, { id, active: false });
+    if (active && !ids.has(id))
+      await saveUserAudited(services, { id, active: false }, { action: 'user.disabled' });
   }
   for (const user of users) {
     await releaseUsername(services, user);
-    await saveUser(services, { ...user, active: true });
+    await saveUserAudited(
+      services,
+      { ...user, active: true },
+      { action: 'user.saved', details: { roles: user.roles } },
+    );
   }
 };
 
@@ -42,7 +48,11 @@ export const importLocations = async ({ connector, change, whenChanged }, stores
       change(store.id, async (write) => {
         const ids = new Set(locations.map(({ id }) => id));
         const gone = (await listLocations(write.trx, store.id)).filter(({ id }) => !ids.has(id));
-        await saveLocations(write, [...locations, ...gone.map(({ id }) => ({ id, removed: true }))]);
+        const count = await saveLocations(write, [
+          ...locations,
+          ...gone.map(({ id }) => ({ id, removed: true })),
+        ]);
+        await auditImport(write, 'location.saved', count);
         if (!ids.has(write.store.receivingLocationId)) {
           await saveStore(write, { receivingLocationId: store.salesLocationId });
         }

@@ -1,4 +1,4 @@
-import { Refusal } from '../../rules/index.js';
+import { fitText, LIMITS, Refusal } from '../../rules/index.js';
 import { selectByKeys } from '../db/bulk.js';
 import {
   findDocument,
@@ -7,6 +7,7 @@ import {
   saveDeliveries,
   savePickOrders,
 } from '../warehouse/documents.js';
+import { auditImport } from './auditImport.js';
 import { roundId, UNFINISHED } from './postings.js';
 import { inChunks } from './queue.js';
 
@@ -55,34 +56,50 @@ const withLocations = async (write, order) => {
   return { ...order, lines };
 };
 
+const withFittingText = (document) => ({
+  ...document,
+  supplierName: fitText(document.supplierName, LIMITS.nameLength),
+  customerName: fitText(document.customerName, LIMITS.nameLength),
+  noteRef: fitText(document.noteRef, LIMITS.codeLength),
+  reference: fitText(document.reference, LIMITS.codeLength),
+});
+
 const KINDS = {
-  receipt: { openIds: openDeliveryIds, save: (write, row) => saveDeliveries(write, [row]) },
+  receipt: {
+    action: 'deliveries.imported',
+    openIds: openDeliveryIds,
+    save: (write, row) => saveDeliveries(write, [row]),
+  },
   pick: {
+    action: 'pickOrders.imported',
     openIds: openPickOrderIds,
     save: async (write, row) => savePickOrders(write, [row.removed ? row : await withLocations(write, row)]),
   },
 };
 
 const importKind = async ({ services, change, whenChanged }, store, kind, documents) => {
-  const { openIds, save } = KINDS[kind];
+  const { action, openIds, save } = KINDS[kind];
   // What the ERP says of a document is out of date until it has heard what was done with it.
   const unfinished = await postingsOf(services.db, store.id, kind).where('state', 'in', UNFINISHED).execute();
   const inFlight = new Set(unfinished.map((row) => row.subject_id));
   const ids = new Set(documents.map(({ id }) => id));
   const closed = (await openIds(services.db, store.id)).filter((id) => !ids.has(id));
-  const rows = [...documents, ...closed.map((id) => ({ id, removed: true }))].filter(
+  const rows = [...documents.map(withFittingText), ...closed.map((id) => ({ id, removed: true }))].filter(
     ({ id }) => !inFlight.has(id),
   );
 
   await whenChanged(`${kind}.${store.id}`, rows, async () => {
     for (const chunk of inChunks(rows, DOCUMENTS_PER_WRITE)) {
       await change(store.id, async (write) => {
+        let count = 0;
         for (const row of chunk) {
-          await save(write, row).catch((error) => {
+          count += await save(write, row).catch((error) => {
             if (!(error instanceof Refusal)) throw error;
             services.log.warn({ id: row.id, reason: error.message }, 'A document of the ERP was left out');
+            return 0;
           });
         }
+        await auditImport(write, action, count);
       });
     }
   });

@@ -1,6 +1,9 @@
+import { Value } from '@sinclair/typebox/value';
 import { canonical, Decimal, toAmount, toPlain } from '../../rules/index.js';
+import { Unsigned } from '../../rules/schemas/common.js';
 import { getProducts, saveProducts } from '../catalog/products.js';
 import { getSetting, saveSetting } from '../db/settings.js';
+import { auditImport } from './auditImport.js';
 import { inChunks } from './queue.js';
 
 export const PRODUCTS_CURSOR = 'erp.products';
@@ -13,20 +16,27 @@ const shelfPrice = ({ taxMode, currency }, { netPrice, taxRate }) => {
   return new Decimal(netPrice).eq(amount) ? amount : toPlain(netPrice);
 };
 
+// A till could take the money for a negative or outsized price, and then be unable to record the sale.
+const forSale = (store, product) => {
+  const price = shelfPrice(store, product);
+  const fits = [price, toPlain(product.taxRate)].every((figure) => Value.Check(Unsigned, figure));
+  return fits ? { ...product, price } : { ...product, price: '0', taxRate: '0', active: false };
+};
+
 const save = async (write, products) => {
   const stored = await getProducts(
     write.trx,
     write.store.id,
     products.map(({ id }) => id),
   );
-  await saveProducts(
+  const count = await saveProducts(
     write,
     products.map((product) => ({
       quickKey: stored.get(product.id)?.quickKey,
-      ...product,
-      price: shelfPrice(write.store, product),
+      ...forSale(write.store, product),
     })),
   );
+  await auditImport(write, 'catalog.imported', count);
 };
 
 const retireOthers = async ({ services, change }, store, seen) => {
@@ -39,10 +49,11 @@ const retireOthers = async ({ services, change }, store, seen) => {
   for (const ids of inChunks(gone, ROWS_PER_WRITE)) {
     await change(store.id, async (write) => {
       const products = [...(await getProducts(write.trx, store.id, ids)).values()];
-      await saveProducts(
+      const count = await saveProducts(
         write,
         products.map((product) => ({ ...product, active: false })),
       );
+      await auditImport(write, 'catalog.imported', count);
     });
   }
 };

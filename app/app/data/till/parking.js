@@ -1,4 +1,4 @@
-import { LIMITS, Refusal } from '../../../../rules/index.js';
+import { fitText, LIMITS, Refusal } from '../../../../rules/index.js';
 import { requestCartRefund } from '../cards/refunds.js';
 import { emptyCart, hasTenders } from './figures.js';
 import { describeLine } from './lines.js';
@@ -8,7 +8,7 @@ import { saveParkedCart, takeParkedCart } from './savedCarts.js';
 export const parkingActions = ({ inTurn, commit, newId }) => {
   const park = async (op, { cart, priced }, label) => {
     if (hasTenders(cart)) throw new Refusal('cart_has_tenders', 'A cart that holds tenders cannot be parked');
-    await saveParkedCart(op, cart, label?.trim().slice(0, LIMITS.nameLength) || null);
+    await saveParkedCart(op, cart, fitText(label?.trim(), LIMITS.nameLength) || null);
     op.audit('cart.parked', 'sale', cart.id, { total: priced.total });
   };
 

@@ -1,0 +1,44 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { checkShape, LIMITS, PAYLOADS } from './index.js';
+
+// Every field at its longest, in the characters that take the most bytes.
+const largest = (schema) => {
+  if (schema.anyOf) return largest(schema.anyOf[0]);
+  if (schema.const) return schema.const;
+  if (schema.type === 'array') return Array(schema.maxItems).fill(largest(schema.items));
+  if (schema.type === 'object') {
+    return Object.fromEntries(Object.entries(schema.properties).map(([name, each]) => [name, largest(each)]));
+  }
+  if (schema.type === 'boolean') return false;
+  if (schema.type === 'integer') return schema.maximum;
+  return [
+    '€'.repeat(schema.maxLength ?? 0),
+    `/9j/${'A'.repeat((schema.maxLength ?? 4) - 4)}`,
+    `${'a'.repeat(LIMITS.emailLength - 12)}@example.com`,
+    '9999999999.999999',
+    '-999999999999999999.999',
+    '2026-07-14T21:50:00.000Z',
+    '2026-07-14',
+    'f'.repeat(64),
+    'EUR',
+  ].find((text) => new RegExp(schema.pattern).test(text));
+};
+
+for (const entityType of [
+  'sale',
+  'cancellation',
+  'return',
+  'till_closing',
+  'deliveryPhoto',
+  'delivery',
+  'pick',
+  'count',
+]) {
+  test(`the largest ${entityType} that the other limits allow fits in an outbox item`, () => {
+    const payload = largest(PAYLOADS[entityType]);
+    checkShape(PAYLOADS[entityType], payload);
+    const bytes = Buffer.byteLength(JSON.stringify(payload));
+    assert.ok(bytes < LIMITS.itemBytes, `${bytes} bytes`);
+  });
+}
