@@ -64,6 +64,7 @@ const DeliveryPhoto = Type.Object({
 });
 
 // `revision` counts the picks that the order already held; `pickedQty` is this round's alone.
+// `pickedAt` is when the goods left their location, which a count made before Confirm has already seen.
 const Pick = Type.Object({
   id: Id,
   orderId: Id,
@@ -72,7 +73,7 @@ const Pick = Type.Object({
   revision: Type.Integer({ minimum: 0, maximum: 2 ** 31 - 1 }),
   pickedBy: Id,
   confirmedAt: Instant,
-  lines: lines({ productId: Id, locationId: Id, pickedQty: Unsigned }),
+  lines: lines({ productId: Id, locationId: Id, pickedQty: Unsigned, pickedAt: maybe(Instant) }),
 });
 
 // Tells the store's tills that a full count is in progress. Submitting the count ends it too.

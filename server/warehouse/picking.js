@@ -1,4 +1,11 @@
-import { ACCESS, applyPick, checkDistinctLines, pickMovements, Refusal } from '../../rules/index.js';
+import {
+  ACCESS,
+  applyPick,
+  checkDistinctLines,
+  pickMovements,
+  Refusal,
+  stockKey,
+} from '../../rules/index.js';
 import { correctedTime, moveStock } from '../core.js';
 import { queuePosting } from '../erp/queue.js';
 import { findDocument, putDocument } from './documents.js';
@@ -36,9 +43,15 @@ export const pickHandler = {
 
     const at = correctedTime(write, item, confirmedAt);
     const movements = pickMovements(write.store, order, lines);
+    const pickedAt = new Map(lines.map((line) => [stockKey(line), line.pickedAt]));
+    // Goods leave their location as they are picked, and reach their destination with Confirm.
+    const timeOf = (movement) => {
+      const taken = movement.qty.startsWith('-') && pickedAt.get(stockKey(movement));
+      return taken ? correctedTime(write, item, taken) : at;
+    };
     await moveStock(
       write,
-      movements.map((movement) => ({ ...movement, kind: 'pick', sourceId: id, at })),
+      movements.map((movement) => ({ ...movement, kind: 'pick', sourceId: id, at: timeOf(movement) })),
     );
     await write.trx
       .insertInto('picks')

@@ -1,4 +1,11 @@
-import { ACCESS, countMovements, isDiscrepancy, LIMITS, Refusal } from '../../../../rules/index.js';
+import {
+  ACCESS,
+  countMovements,
+  fromMilli,
+  isDiscrepancy,
+  LIMITS,
+  Refusal,
+} from '../../../../rules/index.js';
 import { IN_LIST } from '../db/bulk.js';
 import { countLineOf, coversLocation, readCount } from './counts.js';
 import { readLocations, withLocations, withProducts } from './names.js';
@@ -119,7 +126,7 @@ export const goToLocation = (data, { countId, location }) =>
   });
 
 // A line's expected quantity is the stock at the moment that it was last counted.
-const recordLine = (data, { countId, productId, locationId, qty }, countedSql) =>
+const recordLine = (data, { countId, productId, locationId, qty }, countedSql, beforeChange) =>
   changeDraft(data, countId, async (op, count) => {
     const key = [countId, locationId ?? count.atLocationId, productId];
     const wanted = count.productIds.length === 0 || count.productIds.includes(productId);
@@ -129,6 +136,7 @@ const recordLine = (data, { countId, productId, locationId, qty }, countedSql) =
       key,
     );
     if (added.length > 0) await checkSize(op, countId);
+    await beforeChange?.(op, key);
     await op.db.run(
       `UPDATE count_lines SET counted_milli = ${countedSql}, expected_milli = ${STOCK_NOW}, counted_at = ?
        WHERE count_id = ? AND location_id = ? AND product_id = ?`,
@@ -140,7 +148,22 @@ const recordLine = (data, { countId, productId, locationId, qty }, countedSql) =
 export const scanCountItem = (data, scan) =>
   recordLine(data, { qty: '1', ...scan }, 'coalesce(counted_milli, 0) + ?');
 
-export const setCountedQty = (data, line) => recordLine(data, line, '?');
+/** A first figure reaches the log with its count. Typing over one is logged at once, with what it was. */
+export const setCountedQty = (data, line) =>
+  recordLine(data, line, '?', async (op, key) => {
+    const [countId, locationId, productId] = key;
+    const { counted_milli: before } = await op.db.get(
+      'SELECT counted_milli FROM count_lines WHERE count_id = ? AND location_id = ? AND product_id = ?',
+      key,
+    );
+    if (before === null || before === checkedMilli(line.qty)) return;
+    op.audit('count.line_changed', 'count', countId, {
+      productId,
+      locationId,
+      countedQty: line.qty,
+      from: fromMilli(before),
+    });
+  });
 
 const readUncounted = async (op, countId) => {
   const lines = await op.db.all(

@@ -33,6 +33,7 @@ CREATE TABLE pick_lines (
   product_id TEXT NOT NULL,
   location_id TEXT NOT NULL,
   picked_milli INTEGER NOT NULL,
+  picked_at TEXT NOT NULL,
   PRIMARY KEY (store_id, order_id, product_id, location_id)
 ) WITHOUT ROWID;
 

@@ -53,16 +53,22 @@ export const findPickOrder = async (data, text) => {
 export const readRun = async (db, storeId, order) => {
   const key = [storeId, order.id];
   const rows = await db.all(
-    `SELECT product_id AS productId, location_id AS locationId, picked_milli FROM pick_lines
+    `SELECT product_id AS productId, location_id AS locationId, picked_milli, picked_at FROM pick_lines
      WHERE store_id = ? AND order_id = ?`,
     key,
   );
   const place = await db.get('SELECT * FROM pick_places WHERE store_id = ? AND order_id = ?', key);
-  const round = new Map(rows.map((row) => [stockKey(row), fromMilli(row.picked_milli)]));
+  const round = new Map(rows.map((row) => [stockKey(row), row]));
 
   const lines = (await withLocations(db, storeId, order.lines)).map((line) => {
-    const roundQty = round.get(stockKey(line)) ?? '0';
-    const picked = { ...line, roundQty, pickedQty: toPlain(new Decimal(line.pickedQty).plus(roundQty)) };
+    const { picked_milli: milli = 0, picked_at: pickedAt } = round.get(stockKey(line)) ?? {};
+    const roundQty = fromMilli(milli);
+    const picked = {
+      ...line,
+      roundQty,
+      pickedAt,
+      pickedQty: toPlain(new Decimal(line.pickedQty).plus(roundQty)),
+    };
     return { ...picked, leftQty: leftToPick(picked) };
   });
 

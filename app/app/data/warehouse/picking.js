@@ -52,18 +52,24 @@ const findLine = (lines, wanted) => lines.find((line) => stockKey(line) === stoc
 const saveRoundQty = async (op, order, line, qty) => {
   const milli = checkedMilli(qty);
   checkPickedQty(findLine(order.lines, line), qty);
-  await op.db.run('INSERT OR REPLACE INTO pick_lines VALUES (?, ?, ?, ?, ?)', [
+  await op.db.run('INSERT OR REPLACE INTO pick_lines VALUES (?, ?, ?, ?, ?, ?)', [
     op.store.id,
     order.id,
     line.productId,
     line.locationId,
     milli,
+    op.now,
   ]);
   await savePlace(op, order, { atLocationId: line.locationId, line });
 };
 
 const figuresOf = ({ lines }) =>
-  lines.map(({ productId, locationId, roundQty }) => ({ productId, locationId, pickedQty: roundQty }));
+  lines.map(({ productId, locationId, roundQty, pickedAt }) => ({
+    productId,
+    locationId,
+    pickedQty: roundQty,
+    pickedAt,
+  }));
 
 /** Opens a run. Any scan does so too, which leaves this for picking the rest of a partial order. */
 export const startPick = (data, { orderId }) => changeRun(data, orderId, () => {});

@@ -10,6 +10,7 @@ import {
   syncUntilFailed,
 } from '../../../../testing/warehouse.js';
 import { listQueue } from '../outbox/queue.js';
+import { setCountedQty, startCount, submitCount } from './counting.js';
 import {
   chooseLine,
   confirmPick,
@@ -167,3 +168,26 @@ test('a run keeps what was picked when the ERP changes the order, and the server
   assert.equal((await syncUntilFailed(picker))[0].lastError.code, 'pick_order_changed');
   assert.equal(await stock(productId, A1), '12');
 });
+
+for (const first of ['counter', 'picker']) {
+  test(`a count between the picking and its Confirm takes nothing off twice, when the ${first} syncs first`, async (t) => {
+    const { picker, device, later, stock } = await open(t);
+    const counter = await device('counter');
+    await scanPickLocation(picker.data, { orderId, location: A1 });
+    await scanPickItem(picker.data, { orderId, productId, qty: '3' });
+    later();
+    const { id: countId } = await startCount(counter.data, {
+      kind: 'cycle',
+      scanMode: false,
+      locationIds: [A1.id],
+    });
+    await setCountedQty(counter.data, { countId, productId, qty: '9' });
+    await submitCount(counter.data, { countId, uncounted: 'skip' });
+    later();
+    await confirmPick(picker.data, { orderId });
+
+    for (const { data } of first === 'counter' ? [counter, picker] : [picker, counter])
+      await data.sync.once();
+    assert.equal(await stock(productId, A1), '9');
+  });
+}

@@ -195,6 +195,7 @@ export default {
     pick_confirmed: 'Picking confirmed',
     count_started: 'Count started',
     count_abandoned: 'Count abandoned',
+    count_line_changed: 'Counted quantity changed',
     count_submitted: 'Count submitted',
   },
 };

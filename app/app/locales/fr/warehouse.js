@@ -203,6 +203,7 @@ export default {
     pick_confirmed: 'Préparation confirmée',
     count_started: 'Inventaire commencé',
     count_abandoned: 'Inventaire abandonné',
+    count_line_changed: 'Quantité comptée modifiée',
     count_submitted: 'Inventaire validé',
   },
 };
