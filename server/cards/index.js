@@ -4,7 +4,7 @@ import { cardSlip } from './payments.js';
 import { refundAttempt, refundSettlement } from './refunding.js';
 import { cartRefund } from './refundRequests.js';
 import { toWireRequest } from './requestRows.js';
-import { holdOpenRequests } from './restores.js';
+import { holdOpenRequests, noteBeginning } from './restores.js';
 import { routes } from './routes.js';
 import { linkTerminal } from './terminals.js';
 import { endConversations, startConversations } from './transactions.js';
@@ -20,7 +20,10 @@ export default {
   feed: { refundRequests: tableSource('refund_requests', toWireRequest) },
   jobs: [{ name: 'card-review', everyMs: 30_000, run: reviewTransactions }],
   restored: holdOpenRequests,
-  start: startConversations,
+  start: async (services) => {
+    startConversations(services);
+    await noteBeginning(services);
+  },
   stop: endConversations,
   demo: (write) => linkTerminal(write, { id: 'DEMO', protocol: 'demo' }),
 };

@@ -19,6 +19,7 @@ import {
   startCardPayment,
   takeBackup,
 } from '../../testing/cardShop.js';
+import { runCommand } from '../../testing/cli.js';
 import { startServer } from '../../testing/server.js';
 import { openShop, salesOnServer } from '../../testing/shop.js';
 import { getStore } from '../core.js';
@@ -64,6 +65,15 @@ test('the reply to an approval is lost: one charge, and nothing for the next car
 test('a request that never arrived is charged when it is asked again', async (t) => {
   const { device, terminal } = await openCardShop(t);
   loseNextCardCall(device, { arrives: false });
+  assert.equal((await chargeCard(device.data, PAYMENT, FAST)).status, 'approved');
+  assert.equal(terminal.requests.length, 1);
+});
+
+test('a command that runs between the two asks does not make the outcome unknown', async (t) => {
+  const { server, device, terminal } = await openCardShop(t, { persistent: true });
+  loseNextCardCall(device, { arrives: false });
+  await askCard(device.data, PAYMENT);
+  assert.equal((await runCommand(['store', 'list', ...server.storage.flags])).code, 0);
   assert.equal((await chargeCard(device.data, PAYMENT, FAST)).status, 'approved');
   assert.equal(terminal.requests.length, 1);
 });

@@ -1,7 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Refusal } from '../../rules/index.js';
 import { writeStore } from '../core.js';
-import { parseCursor } from '../feed/epochs.js';
 import { openTerminal } from '../terminal/index.js';
 import {
   findTransaction,
@@ -11,6 +10,7 @@ import {
   runningTransactions,
   TERMINAL_TIMEOUT_MS,
 } from './outcomes.js';
+import { mayBeForgotten } from './restores.js';
 import { listTerminals } from './terminals.js';
 
 // Well inside the 15 s after which a device gives up on a request.
@@ -68,19 +68,16 @@ export const insertTransaction = (write, transaction) =>
 
 /**
  * Stores a new transaction, and sends it to its terminal only once that has committed: whatever happens next,
- * its id is spent. A restore always opens a new epoch, so a device that first asked in an earlier one may be
- * asking about a charge that this database has forgotten.
+ * its id is spent. One that this database may have forgotten goes to no terminal.
  */
 export const beginTransaction = async (write, transaction, { terminalId, askedAtCursor }) => {
   await giveUpLost(write);
-  const mayBeForgotten =
-    typeof askedAtCursor === 'string' && parseCursor(askedAtCursor).epoch !== write.epoch;
-  const { terminal, reason } = mayBeForgotten ? {} : await pickTerminal(write, terminalId);
+  const isDoubtful = await mayBeForgotten(write, askedAtCursor);
+  const { terminal, reason } = isDoubtful ? {} : await pickTerminal(write, terminalId);
   await insertTransaction(write, { ...transaction, terminal_id: terminal?.id, status: 'running' });
   if (terminal)
     write.afterCommit(() => converse(write.services, terminal, transaction, write.store.currency));
-  else
-    await recordOutcome(write, transaction.id, { status: mayBeForgotten ? 'unknown' : 'declined', reason });
+  else await recordOutcome(write, transaction.id, { status: isDoubtful ? 'unknown' : 'declined', reason });
 };
 
 /** The transaction once it has ended, or as it stands when it is time to answer. Another process may be running it. */

@@ -2,7 +2,7 @@ import { Type } from '@sinclair/typebox';
 import { ACCESS, PAYLOADS } from '../../rules/index.js';
 import { Day, Id } from '../../rules/schemas/common.js';
 import { pageOf, pageQuery, readPage, whereGiven } from '../core.js';
-import { sealedRecords, storeCashMove, storeClosing } from './records.js';
+import { reviewClosings, sealedRecords, storeCashMove, storeClosing } from './records.js';
 
 const authorOf = ({ payload }) => payload.cashierId;
 
@@ -31,6 +31,7 @@ const routes = (api, { db }) =>
 
 export default {
   routes,
+  jobs: [{ name: 'closing-review', everyMs: 5 * 60_000, run: reviewClosings }],
   sealed: { cash_move: sealedRecords('cash_move'), till_closing: sealedRecords('till_closing') },
   outbox: {
     cash_move: { roles: ACCESS.till, action: 'till.cash_moved', authorOf, apply: storeCashMove },

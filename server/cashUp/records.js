@@ -1,5 +1,13 @@
-import { businessDay, canonical, DAY_MS, Decimal, Refusal, tillFigures } from '../../rules/index.js';
-import { flag, recordOf, selectByKeys, storeSeal } from '../core.js';
+import {
+  businessDay,
+  canonical,
+  DAY_MS,
+  Decimal,
+  KEEP_ACKNOWLEDGED_MS,
+  Refusal,
+  tillFigures,
+} from '../../rules/index.js';
+import { flag, listStores, recordAudit, recordOf, selectByKeys, storeSeal, writeStore } from '../core.js';
 
 const recordsOf = (write, entityType) =>
   write.trx
@@ -54,6 +62,9 @@ const figuresHeld = async (write, closing) => {
   });
 };
 
+const agrees = (closing, held) =>
+  Object.keys(held).every((figure) => canonical(held[figure]) === canonical(closing[figure]));
+
 /** A closing is a fact. It is worked out again from what the server holds, and any doubt becomes a flag. */
 export const storeClosing = async (write, { payload: closing }) => {
   if (!(await storeRecord(write, 'till_closing', closing, closing.id))) return;
@@ -66,11 +77,48 @@ export const storeClosing = async (write, { payload: closing }) => {
     });
 
   const held = await figuresHeld(write, closing);
-  if (Object.keys(held).some((figure) => canonical(held[figure]) !== canonical(closing[figure]))) {
+  if (!agrees(closing, held)) {
     await raise('closing_mismatch', { total: closing.total, expected: held.total });
   }
   if (!new Decimal(closing.countedCash).eq(closing.expectedCash)) {
     await raise('cash_difference', { expectedCash: closing.expectedCash, countedCash: closing.countedCash });
+  }
+};
+
+const withdrawMismatch = async (write, { id, number }) => {
+  const withdrawn = await write.trx
+    .deleteFrom('flags')
+    .where('entity_id', '=', id)
+    .where('store_id', '=', write.store.id)
+    .where('code', '=', 'closing_mismatch')
+    .returning('code')
+    .executeTakeFirst();
+  if (!withdrawn) return;
+  await recordAudit(write, {
+    action: 'till.closing_confirmed',
+    entityType: 'till_session',
+    entityId: id,
+    details: { number },
+  });
+};
+
+/** A closing can overtake one of its sales on the way here. Its flag goes once the figures agree after all. */
+export const reviewClosings = async (services) => {
+  const { db, clock } = services;
+  const since = new Date(clock.now() - KEEP_ACKNOWLEDGED_MS).toISOString();
+  for (const store of await listStores(db)) {
+    const read = { trx: db, store };
+    const flagged = db
+      .selectFrom('flags')
+      .select('entity_id')
+      .where('store_id', '=', store.id)
+      .where('at', '>', since)
+      .where('code', '=', 'closing_mismatch');
+    for (const { record } of await recordsOf(read, 'till_closing').where('id', 'in', flagged).execute()) {
+      const closing = JSON.parse(record);
+      if (!agrees(closing, await figuresHeld(read, closing))) continue;
+      await writeStore(services, store.id, (write) => withdrawMismatch(write, closing));
+    }
   }
 };
 

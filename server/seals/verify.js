@@ -4,6 +4,7 @@ import { nativeSha256 } from '../digest.js';
 import { recordOf } from '../ledger/entries.js';
 import { listStores } from '../stores/stores.js';
 import { linkHash, readHead } from './chain.js';
+import { resolvedSeals } from './resolved.js';
 import { countEntry, DAY_FIGURES, storedDays } from './totals.js';
 import { pagesOf, walkChain, withRecords } from './walk.js';
 
@@ -49,14 +50,26 @@ async function* checkIntruders({ db }, store, tally) {
   for (const { kind, id } of rows) yield `${kind} ${id} is in the ledger but not in the chain`;
 }
 
+/** The last of the resolved records that lead on from `last` towards `seal`, or `last` itself. */
+const skipResolved = (resolved, last, seal) => {
+  const next =
+    seal.seq > last.seq + 1 &&
+    resolved.find(
+      (each) => each.device_id === seal.device_id && each.seq === last.seq + 1 && each.previous === last.hash,
+    );
+  return next ? skipResolved(resolved, next, seal) : last;
+};
+
 /** Each device's records follow one another from its first, and are as it sealed them. */
 async function* checkDevices(services, store, tally) {
   const seals = services.db.selectFrom('seals').selectAll().where('store_id', '=', store.id);
+  const resolved = await resolvedSeals(services.db, store.id);
   let last = null;
   let count = 0;
   for await (const page of pagesOf(seals, ['device_id', 'seq', 'hash'])) {
     for (const { link: seal, sent } of await withRecords(services, store.id, page)) {
       if (seal.device_id !== last?.device_id) last = CHAIN_START;
+      last = skipResolved(resolved, last, seal);
       const name = `${nameOf(seal, sent)}, record ${seal.seq} of device ${seal.device_id}`;
       if (seal.seq > last.seq + 1)
         yield `record ${last.seq + 1} of device ${seal.device_id} is missing, before ${nameOf(seal, sent)}`;

@@ -1,6 +1,7 @@
 import { Refusal } from '../../../rules/index.js';
 import { readHead } from '../../seals/chain.js';
 import seals from '../../seals/index.js';
+import { resolvedSeals } from '../../seals/resolved.js';
 import { listStores } from '../../stores/stores.js';
 import { storageOptions, withServices } from '../context.js';
 
@@ -23,6 +24,11 @@ const verify = async (services) => {
   for (const { id } of stores) {
     const { place, hash } = await readHead(services.db, id);
     console.log(`Store ${id}: ${place} records, chain head ${hash}`);
+    for (const seal of await resolvedSeals(services.db, id)) {
+      console.log(
+        `Store ${id}: a manager resolved ${seal.entity_type} ${seal.entity_id}, record ${seal.seq} of device ${seal.device_id}. See the activity log.`,
+      );
+    }
   }
   console.log('Seals, totals and stock add up.');
 };

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { saveStore } from '../../../../server/core.js';
+import { flagsOf as flagsOnServer } from '../../../../testing/api.js';
 import { startTill } from '../../../../testing/till.js';
 import { approve } from '../approvals/index.js';
 import { cancelSale, quoteCancellation } from '../history/takeBack.js';
@@ -68,7 +69,7 @@ test('a cancellation counts in the session that pays it out, and never in a clos
   assert.deepEqual(await flagsOf(till), []);
 });
 
-test('the server stores a closing once, and flags one whose sales it does not hold', async (t) => {
+test('the server stores a closing once, and flags it for as long as one of its sales is missing', async (t) => {
   const till = await startTill(t);
   await sell(till, '5.00');
   const payload = await close(till, '5.00');
@@ -80,8 +81,13 @@ test('the server stores a closing once, and flags one whose sales it does not ho
     results.map(({ status }) => status),
     ['ok', 'ok'],
   );
+  await till.server.services.jobs.run('closing-review');
+  assert.deepEqual(await flagsOnServer(till.server, payload.id), ['closing_mismatch']);
+
   assert.equal((await till.synced('till_records')).length, 1);
-  assert.deepEqual(await flagsOf(till), ['closing_mismatch']);
+  await till.server.services.jobs.run('closing-review');
+  assert.deepEqual(await flagsOf(till), []);
+  assert.ok((await till.synced('audit_entries')).some(({ action }) => action === 'till.closing_confirmed'));
 });
 
 test('a second float, a move without a reason and a closing over a partly paid cart are refused', async (t) => {

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { createServer } from 'node:http';
 import { test } from 'node:test';
 import { DAY_MS, Refusal } from '../../../../rules/index.js';
+import { verifySeals } from '../../../../server/seals/verify.js';
 import { createClock } from '../../../../testing/server.js';
 import { openShop, salesOnServer, sellForCash, stockOnDevice, until } from '../../../../testing/shop.js';
 import { listQueue, resolveItem, retryItems, syncStateOf } from '../outbox/queue.js';
@@ -188,6 +189,12 @@ test('only a manager resolves an item, only once it is in error, and its stock c
   const resolved = logged.find(({ action }) => action === 'outbox.resolved');
   assert.equal(JSON.parse(resolved.details).payload.total, '2.00');
   assert.ok(logged.some(({ action }) => action === 'sale.paid'));
+
+  // The log's copy of the sale keeps the till's chain whole.
+  await sellForCash(device.data);
+  await device.data.sync.once();
+  assert.equal((await salesOnServer(server)).length, 1);
+  assert.deepEqual(await verifySeals(server.services), []);
 });
 
 test('the database refuses to lose an unsent item or to change an audit entry', async (t) => {

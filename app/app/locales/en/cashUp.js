@@ -53,6 +53,7 @@ export default {
     till_cash_in: 'Cash put in',
     till_cash_out: 'Cash taken out',
     till_cash_moved: 'Cash moved',
+    till_closing_confirmed: 'Z report confirmed: its late sales have arrived',
     till_closed: 'Till closed',
     till_float_set: 'Opening float entered',
     till_opened: 'Till opened',

@@ -54,6 +54,7 @@ export default {
     till_cash_in: 'Apport d’espèces',
     till_cash_out: 'Prélèvement d’espèces',
     till_cash_moved: 'Mouvement de caisse',
+    till_closing_confirmed: 'Ticket Z confirmé : ses ventes en retard sont arrivées',
     till_closed: 'Caisse clôturée',
     till_float_set: 'Fond de caisse saisi',
     till_opened: 'Caisse ouverte',
