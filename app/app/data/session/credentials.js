@@ -33,6 +33,9 @@ export const checkCredentials = async (data, accounts, { username, password }) =
   } catch (error) {
     if (isPassing(error) && error.details.status !== 429) return checkOffline(data, accounts, credentials);
     if (error.code === 'wrong_credentials') await forgetIfOutdated(accounts, credentials);
+    // Whoever holds a revoked device must not get in by switching its network off.
+    if (error.code === 'device_revoked')
+      for (const { id } of await accounts.users()) await accounts.forget(id);
     throw error;
   }
   await rememberStores(data.db, answer.stores);

@@ -119,6 +119,15 @@ test('a sync forgets whoever lost access, so airplane mode readmits nobody', asy
   assert.equal(device.vault.values.size, 1);
 });
 
+test('a device that learns of its revocation forgets everyone who signed in on it', async (t) => {
+  const { server, device } = await openShop(t, { device: { username: 'picker' } });
+  await device.signIn('cashier');
+  await (await server.signIn('manager')).post(`/devices/${device.data.deviceId}/revoke`);
+  await assert.rejects(signIn(device, 'cashier'), { code: 'device_revoked' });
+  device.network.offline = true;
+  await assert.rejects(signIn(device, 'picker'), { code: 'connection_needed' });
+});
+
 test('the chosen store is remembered', async (t) => {
   const { device } = await openShop(t, { device: { username: null } });
   await signIn(device, 'manager');
