@@ -148,3 +148,22 @@ test('a new PIN needs the password, reaches devices as a verifier only, and leav
   await saveUser(server.services, { id: 'manager', roles: ['cashier'] });
   assert.equal(await doubt(signedBefore), 'approver_not_manager');
 });
+
+test('a forwarded address counts only when it comes from a trusted proxy', async (t) => {
+  // The addresses are only labels on injected requests.
+  const [proxy, other] = ['127.0.0.2', '127.0.0.3'];
+  const { server } = await openApi(t, { config: { trustProxy: proxy } });
+  const login = async (remoteAddress, forwardedFor, password) => {
+    const body = { username: 'picker', password, deviceId: `new-${forwardedFor}` };
+    const headers = { 'x-forwarded-for': forwardedFor };
+    return (await server.request({ method: 'POST', url: '/auth/login', body, headers, remoteAddress }))
+      .status;
+  };
+  for (let guess = 0; guess < 10; guess += 1) {
+    await login(proxy, '127.0.1.1', 'wrong');
+    await login(other, `127.0.2.${guess}`, 'wrong');
+  }
+  assert.equal(await login(proxy, '127.0.1.1', 'demo'), 429);
+  assert.equal(await login(proxy, '127.0.1.2', 'demo'), 200);
+  assert.equal(await login(other, '127.0.2.99', 'demo'), 429);
+});
