@@ -33,8 +33,9 @@ export const toAmount = (value, currency) => {
   return placesIn(value) === places ? value : new Decimal(value).round(places).toFixed(places);
 };
 
-/** A quantity or a rate as the wire spells it: no exponent and no trailing zeros. */
+/** A quantity or a rate as the wire spells it: no exponent, no trailing zeros, and no binary noise from a JSON number. */
 export const toPlain = (value) => {
+  if (typeof value === 'number') return new Decimal(value).round(LIMITS.decimalPlaces).toFixed();
   const places = placesIn(value);
   return places === 0 || (places > 0 && !value.endsWith('0')) ? value : new Decimal(value).toFixed();
 };

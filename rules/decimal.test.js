@@ -45,3 +45,18 @@ test('text that is spelled already gives what the arithmetic would', () => {
     { seed: 1, numRuns: 3000 },
   );
 });
+
+test('no typed text makes the parser throw, and what it accepts is the number that was typed', () => {
+  const typed = fc.oneof(
+    fc.string({ unit: 'binary' }),
+    fc.stringMatching(/^[-+0-9.,e ]{0,16}$/),
+    fc.stringMatching(/^\d{0,12}[.,]?\d{0,4}$/),
+  );
+  const property = fc.property(typed, (text) => {
+    const parsed = parseTyped(text);
+    if (parsed === null) return;
+    assert.match(parsed, /^\d{1,10}(\.\d{1,3})?$/);
+    assert.equal(Number(parsed), Number(text.replace(',', '.')));
+  });
+  fc.assert(property, { seed: 1, numRuns: 3000 });
+});

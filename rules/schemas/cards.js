@@ -4,7 +4,8 @@ import { LIMITS } from '../limits.js';
 import { Approval, Code, Id, Instant, maybe, oneOf, Reason, Unsigned } from './common.js';
 
 export const CardCharge = Type.Object({
-  id: Id,
+  // Only an id that the caller saved first makes a repeat harmless. Without one, the answer names a new one.
+  id: maybe(Id),
   amount: Unsigned,
   saleId: maybe(Id),
   storeId: maybe(Id),

@@ -11,14 +11,34 @@ const NO_NUL = '^[^\\u0000]*$';
 
 export const text = (maxLength, minLength = 0) => Type.String({ minLength, maxLength, pattern: NO_NUL });
 
-export const Id = text(LIMITS.idLength, 1);
+// A database stores half a surrogate pair as another character, so such a key would never be found again.
+const WHOLE_CHARACTERS = '^(?:[^\\u0000\\ud800-\\udfff]|[\\ud800-\\udbff][\\udc00-\\udfff])*$';
+
+/** Text that a record is looked up by. */
+export const key = (maxLength, minLength = 0) =>
+  Type.String({
+    minLength,
+    maxLength,
+    pattern: WHOLE_CHARACTERS,
+    description: `a text of ${minLength} to ${maxLength} whole characters`,
+  });
+
+export const Id = key(LIMITS.idLength, 1);
 export const Code = text(LIMITS.codeLength);
 export const Name = text(LIMITS.nameLength);
-export const Reason = text(LIMITS.reasonLength, 1);
+export const Reason = Type.String({
+  maxLength: LIMITS.reasonLength,
+  pattern: '^(?=\\s*\\S)[^\\u0000]*$',
+  description: `a text of ${LIMITS.reasonLength} characters at most, and not blank`,
+});
 export const Currency = Type.String({ pattern: '^[A-Z]{3}$' });
 export const Hash = Type.String({ pattern: '^[0-9a-f]{64}$' });
 
-const DAY = '[12]\\d{3}-(0[1-9]|1[0-2])-(0[1-9]|[12]\\d|3[01])';
+// JavaScript reads 31 February as 3 March, so the calendar is checked here.
+const MONTH_DAY = '(0[1-9]|1[0-2])-(0[1-9]|1\\d|2[0-8])|(0[13-9]|1[0-2])-(29|30)|(0[13578]|1[02])-31';
+const BY_FOUR = '(0[48]|[2468][048]|[13579][26])';
+const LEAP_YEAR = `[12]\\d${BY_FOUR}|(?=[12])${BY_FOUR}00`;
+const DAY = `([12]\\d{3}-(${MONTH_DAY})|(${LEAP_YEAR})-02-29)`;
 const HOUR_MINUTE = '([01]\\d|2[0-3]):[0-5]\\d';
 
 export const Day = Type.String({ pattern: `^${DAY}$`, description: 'a date such as 2026-07-14' });

@@ -8,11 +8,13 @@ import {
   Day,
   Id,
   Instant,
+  key,
   maybe,
   Name,
   oneOf,
   Seal,
   Signed,
+  text,
   Unsigned,
 } from './common.js';
 
@@ -23,7 +25,7 @@ export const TaxTable = Type.Array(Type.Object({ rate: Unsigned, net: Signed, ta
 /** What a till adds to each ledger entry. Another system may leave these out. */
 export const tillFields = {
   deviceId: maybe(Id),
-  number: maybe(Code),
+  number: maybe(key(LIMITS.codeLength)),
   tillSessionId: maybe(Id),
   currency: maybe(Currency),
   taxes: maybe(TaxTable),
@@ -86,6 +88,9 @@ export const Sale = Type.Object({
   cashierName: maybe(Name),
   createdAt: Instant,
   status: maybe(oneOf(['open', 'paid', 'cancelled'])),
+  // Another system's sale may arrive cancelled already. A till sends a cancellation of its own.
+  cancelReason: maybe(text(LIMITS.reasonLength)),
+  cancelledBy: maybe(key(LIMITS.idLength)),
   lines: Type.Array(SaleLine, { minItems: 1, maxItems: LIMITS.linesPerSale }),
   cartDiscount: maybe(Unsigned),
   total: Unsigned,

@@ -40,7 +40,10 @@ export const routes = (api, services) => {
       },
       config: { access: { roles: ACCESS.till, store: tillStore } },
     },
-    (request) => chargeCard(services, tillStore(request), request.body, askerOf(request)),
+    (request) => {
+      const charge = { ...request.body, id: request.body.id ?? services.newId() };
+      return chargeCard(services, tillStore(request), charge, askerOf(request));
+    },
   );
 
   api.post(

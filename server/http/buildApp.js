@@ -12,7 +12,16 @@ import { securityHeaders, serveWebApp } from './webApp.js';
 const DEFAULT_BODY_BYTES = 64 * 1024;
 const SLOWEST_UPLOAD_MS = 120_000;
 
+// Many clients label every POST as JSON, also one with no body.
+const acceptEmptyJson = (api) => {
+  const parseJson = api.getDefaultJsonParser('error', 'error');
+  api.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null) : parseJson(request, body, done),
+  );
+};
+
 const apiRoutes = async (api, services) => {
+  acceptEmptyJson(api);
   await api.register(compress, {
     encodings: ['br', 'gzip'],
     globalDecompression: false,

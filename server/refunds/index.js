@@ -8,6 +8,7 @@ import {
   flag,
   moveStock,
   nativeSha256,
+  recordAudit,
   storeEntry,
 } from '../core.js';
 import { queuePosting } from '../erp/queue.js';
@@ -59,6 +60,31 @@ const takeBack = (kind, judge) => async (write, item) => {
   await queuePosting(write, { kind, id, document: { at, movements, record }, replay });
 };
 
+const cancel = takeBack('cancellation', judgeCancellation);
+
+/** Books the cancellation of a stored sale whose own `status` says so, unless the sale has one already. */
+export const cancelAsSent = async (write, item) => {
+  const { id: saleId, cashierId, cancelReason, cancelledBy, createdAt } = item.payload;
+  const entries = await entriesOfSale(write.trx, write.store.id, saleId);
+  if (entries.some(({ kind }) => kind === 'cancellation')) return;
+  const payload = {
+    saleId,
+    cancelReason: cancelReason ?? '',
+    cancelledBy: cancelledBy || cashierId,
+    createdAt,
+  };
+  await cancel(write, { ...item, payload });
+  await recordAudit(write, {
+    userId: payload.cancelledBy,
+    deviceId: item.deviceId,
+    senderId: item.senderId,
+    action: 'sale.cancelled',
+    entityType: 'sale',
+    entityId: saleId,
+    details: { reason: payload.cancelReason },
+  });
+};
+
 const storeOf = async (db, { payload }) => (await findEntry(db, payload.saleId))?.storeId;
 
 export default {
@@ -68,7 +94,7 @@ export default {
       action: 'sale.cancelled',
       storeOf,
       authorOf: ({ payload }) => payload.cancelledBy,
-      apply: takeBack('cancellation', judgeCancellation),
+      apply: cancel,
     },
     return: {
       roles: ACCESS.history,

@@ -1,4 +1,4 @@
-import { priceSale, settle, toAmount, toPlain } from '../../rules/index.js';
+import { LIMITS, priceSale, Refusal, settle, toAmount, toPlain } from '../../rules/index.js';
 
 const isText = (value) => typeof value === 'string';
 const isTextOrAbsent = (value) => value === undefined || isText(value);
@@ -44,6 +44,11 @@ const completeSale = (sale, store, products) => {
   });
   const cartDiscount = toPrice(sale.cartDiscount ?? 0, currency);
   const priced = priceSale({ taxMode, currency, lines, cartDiscount });
+  if (priced.subtotal.split('.')[0].length > LIMITS.wholeDigits) {
+    throw new Refusal('figure_too_large', `The lines may add up to ${LIMITS.wholeDigits} digits at most`, {
+      field: 'payload.lines',
+    });
+  }
   lines.forEach((line, index) => (line.lineTotal = priced.lines[index].lineTotal));
 
   const total = toAmount(sale.total, currency);

@@ -1,3 +1,4 @@
+import { Refusal } from '../../rules/index.js';
 import { insertRows, selectByKeys } from '../db/bulk.js';
 
 export const levelKey = (productId, locationId) => `${productId}\0${locationId}`;
@@ -39,6 +40,9 @@ export const openLevels = async (write, lines) => {
       if (at > level.moved_at) level.moved_at = at;
       if (qtyMilli === 0) return;
       level.quantity_milli += qtyMilli;
+      if (!Number.isSafeInteger(level.quantity_milli)) {
+        throw new Refusal('figure_too_large', `The stock of ${level.product_id} could no longer be added up`);
+      }
       movements.push({
         store_id: storeId,
         seq: write.nextSeq(),

@@ -97,7 +97,7 @@ export const resolveItem = (data, id, note) =>
     await op.send({
       entityType: 'resolution',
       entityId: id,
-      payload: { itemId: id, entityType: item.entityType, note: note || undefined },
+      payload: { itemId: id, entityType: item.entityType, note: note?.trim() || undefined },
       // What its author did still belongs in the store's log, unless those entries were the trouble.
       audit: item.entityType === 'audit' ? [] : audit,
     });
