@@ -1,4 +1,5 @@
-// Fails if the manifest or the Info.plist that Expo would generate asks for the location or the microphone.
+// Fails if the manifest or the Info.plist that Expo would generate asks for the location or the microphone,
+// or lacks what a first launch needs.
 import assert from 'node:assert/strict';
 import { runExpo } from './commands.js';
 
@@ -20,10 +21,31 @@ for (const name of [
   'BLUETOOTH_CONNECT',
   'NSCameraUsageDescription',
   'NSBluetoothAlwaysUsageDescription',
+  // The Bluetooth library unwraps this key as it loads, so the app would crash at launch without it.
+  'UISupportedExternalAccessoryProtocols',
 ]) {
   assert.ok(asked.includes(name), `${name} is missing`);
 }
 // Libraries declare these in manifests of their own, which only an explicit removal keeps out of the merge.
 for (const name of ['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION', 'RECORD_AUDIO']) {
   assert.ok(permissions(true).includes(name), `${name} is not blocked`);
+}
+
+const [application] = android.manifest.manifest.application;
+assert.equal(application.$['android:allowBackup'], 'false', 'A restored backup would clone the till');
+assert.ok(
+  application.service.some(
+    ({ $ }) => $['android:name'].endsWith('TransportBackendDiscovery') && $['tools:node'] === 'remove',
+  ),
+  'The barcode decoder would send metrics',
+);
+for (const change of ['keyboard', 'navigation']) {
+  const handled = application.activity[0].$['android:configChanges'].split('|');
+  assert.ok(handled.includes(change), `A reader that connects would restart the activity (${change})`);
+}
+
+// The development client strips its own wording from a release build.
+assert.doesNotMatch(ios.infoPlist.NSLocalNetworkUsageDescription, /Expo/);
+for (const name of Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'))) {
+  assert.ok(config.locales.fr.ios[name], `${name} has no French`);
 }
