@@ -56,8 +56,15 @@ const linkTo = (address) => {
 
 const connecting = new Set();
 
+// Core Bluetooth's manager is created at the first question, and learns its state only afterwards.
+let knowsState = IS_ANDROID;
+
 NativeModules.RNBluetoothClassic = {
-  isBluetoothEnabled: async () => radio.on,
+  async isBluetoothEnabled() {
+    const isOn = knowsState && radio.on;
+    knowsState = true;
+    return isOn;
+  },
 
   async requestBluetoothEnabled() {
     needPermission();
@@ -97,7 +104,9 @@ NativeModules.RNBluetoothClassic = {
   async writeToDevice(address, base64) {
     linkTo(address);
     if (!radio.inReach) throw new Error('Broken pipe');
-    radio.written.push(...Buffer.from(base64, 'base64').subarray(0, IS_ANDROID ? undefined : IOS_STREAM_ROOM));
+    radio.written.push(
+      ...Buffer.from(base64, 'base64').subarray(0, IS_ANDROID ? undefined : IOS_STREAM_ROOM),
+    );
     return true;
   },
 

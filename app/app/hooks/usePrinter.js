@@ -15,8 +15,7 @@ export const usePrinter = ({ onFault } = {}) => {
   const { run, busy } = useAction(
     async (document, { drawer } = {}) => {
       if (drawer) await openDrawer(printer);
-      await print(printer, document);
-      return true;
+      return print(printer, document);
     },
     { onError },
   );

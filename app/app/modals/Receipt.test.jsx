@@ -84,6 +84,18 @@ test('with no printer paired, the system dialog gets the receipt and its QR code
   });
 });
 
+test('closing iOS’s print dialog is no fault, and the receipt stays on offer', async () => {
+  const { onDone, actions } = await showReceipt({});
+  printAsync.mockClear();
+  printAsync.mockRejectedValueOnce(Object.assign(new Error('Closed'), { code: 'ERR_PRINT_INCOMPLETE' }));
+  await press('Print');
+  await waitFor(() => expect(printAsync).toHaveBeenCalled());
+  await screen.findByRole('button', { name: 'Print', busy: false });
+  expect(screen.queryByText(/send the receipt by email/)).toBeNull();
+  expect(onDone).not.toHaveBeenCalled();
+  expect(await actions()).toEqual([]);
+});
+
 test('an address is checked before its receipt is queued', async () => {
   const { onDone, actions } = await showReceipt({});
   await press('Email');

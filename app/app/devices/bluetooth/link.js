@@ -18,6 +18,9 @@ const CHUNK_BYTES = 128;
 const CHUNK_PAUSE_MS = 20;
 const IOS_READ_MS = 40;
 
+const IOS_WAKE_MS = 2000;
+const IOS_WAKE_STEP_MS = 50;
+
 const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 
 const queues = new Map();
@@ -30,10 +33,25 @@ const inTurn = (address, work) => {
 
 const hasAccess = async () => !mustAsk() || PermissionsAndroid.check(CONNECT);
 
+let awake;
+
+const waitUntilOn = async () => {
+  for (let waitedMs = 0; waitedMs < IOS_WAKE_MS; waitedMs += IOS_WAKE_STEP_MS) {
+    if (await Classic.isBluetoothEnabled()) return;
+    await pause(IOS_WAKE_STEP_MS);
+  }
+};
+
+// On iOS the first question of a launch creates Core Bluetooth's manager, whose unknown state reads as "off".
+const isOn = async () => {
+  if (!IS_ANDROID) await (awake ??= waitUntilOn());
+  return Classic.isBluetoothEnabled();
+};
+
 // Android throws a SecurityException, which ends the app, at a call made without the permission.
 const whenReady = async (work) => {
   if (!(await hasAccess())) throw new Refusal('bluetooth_denied');
-  if (!(await Classic.isBluetoothEnabled())) throw new Refusal('bluetooth_off');
+  if (!(await isOn())) throw new Refusal('bluetooth_off');
   try {
     return await work();
   } catch (error) {
@@ -80,7 +98,7 @@ export const bluetooth = {
   /** 'granted', 'denied', or 'never_ask_again' when only the system's settings can grant it. */
   requestAccess: async () => (mustAsk() ? PermissionsAndroid.request(CONNECT) : 'granted'),
 
-  isOn: () => Classic.isBluetoothEnabled(),
+  isOn,
 
   /** Android asks in a dialog of its own, and rejects on a no. iOS leaves it to the settings. */
   switchOn: () =>

@@ -12,6 +12,11 @@ const { address } = READER;
 const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
 const status = () => useSerialReader.getState().status;
 
+test('the first print of a launch goes out, though iOS has yet to learn that Bluetooth is on', async () => {
+  await bluetooth.write(address, Uint8Array.of(1, 2, 3));
+  expect(radio.written).toEqual([1, 2, 3]);
+});
+
 describe('a serial reader', () => {
   let scans;
   let stops;
@@ -89,7 +94,9 @@ describe('writing', () => {
   test('a broken link is a refusal, and the next write starts afresh', async () => {
     await bluetooth.connect(address);
     radio.inReach = false;
-    await expect(bluetooth.write(address, ticket(1))).rejects.toMatchObject({ code: 'bluetooth_unreachable' });
+    await expect(bluetooth.write(address, ticket(1))).rejects.toMatchObject({
+      code: 'bluetooth_unreachable',
+    });
     expect(radio.isLinked()).toBe(false);
     radio.inReach = true;
     await bluetooth.write(address, ticket(2));

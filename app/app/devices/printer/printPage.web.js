@@ -12,7 +12,7 @@ export const printPage = (html) =>
     Object.assign(frame.style, { position: 'fixed', width: 0, height: 0, border: 0 });
     frame.addEventListener('load', ({ target }) => {
       target.contentWindow.print();
-      resolve();
+      resolve(true);
     });
     document.body.append(frame);
   });

@@ -15,11 +15,12 @@ const pageOf = async (document) => {
   return documentHtml(document, new Map(pictures));
 };
 
-/** Rejects with a Bluetooth refusal, or with `print_failed`. */
+/** Resolves with false if the person backed out. Rejects with a Bluetooth refusal, or with `print_failed`. */
 export const print = async ({ device, paper }, document) => {
   try {
-    if (device) await bluetooth.write(device.address, encodeDocument(loadEncoder(), document, paper));
-    else await printPage(await pageOf(document));
+    if (!device) return await printPage(await pageOf(document));
+    await bluetooth.write(device.address, encodeDocument(loadEncoder(), document, paper));
+    return true;
   } catch (error) {
     throw error instanceof Refusal ? error : new Refusal('print_failed', error.message);
   }
