@@ -2,7 +2,8 @@
 @tailwind components;
 @tailwind utilities;
 
-/* NativeWind drops font-variant-numeric on a phone. This sets React Native's own style. */
+/* Tailwind's own class does nothing on a phone, and its CSS variables remount a text that gains it. */
 .tabular-nums {
+  font-variant-numeric: tabular-nums;
   -rn-font-variant: tabular-nums;
 }

@@ -1,3 +1,4 @@
+const { platformSelect } = require('nativewind/theme');
 const defaults = require('tailwindcss/defaultTheme');
 const colors = require('./app/colors.json');
 
@@ -14,6 +15,8 @@ module.exports = {
   presets: [require('nativewind/preset')],
   // The app is light only. With "media", NativeWind's web runtime throws when it sets the scheme.
   darkMode: 'class',
+  // global.css has its own tabular-nums.
+  corePlugins: { fontVariantNumeric: false },
   theme: {
     spacing,
     extend: {
@@ -25,6 +28,8 @@ module.exports = {
         total: ['2rem', '2.5rem'],
         hero: ['2.75rem', '3.25rem'],
       },
+      // NativeWind asks Android for "mono", a family that it doesn't have.
+      fontFamily: { mono: platformSelect({ android: 'monospace', ios: 'Menlo', default: 'monospace' }) },
       maxWidth: { column: '720px' },
     },
   },

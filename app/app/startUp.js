@@ -24,8 +24,7 @@ const applyLanguage = (user) => {
   announceLanguage(language);
 };
 
-/** Opens the data layer on this device's hardware, and keeps it syncing for as long as the app lives. */
-export const startUp = async () => {
+const open = async () => {
   await usePreferences.persist.rehydrate();
   applyLanguage();
 
@@ -46,4 +45,19 @@ export const startUp = async () => {
   AppState.addEventListener('change', (state) => state === 'active' && data.sync.wake());
   data.sync.start();
   return data;
+};
+
+let opening;
+
+/**
+ * Opens the data layer on this device's hardware, and keeps it syncing for as long as the app lives.
+ * Android mounts the app again whenever it recreates the activity, and expo-sqlite would hand a second data layer
+ * the first one's connection, transactions and all.
+ */
+export const startUp = () => {
+  opening ??= open().catch((error) => {
+    opening = undefined;
+    throw error;
+  });
+  return opening;
 };
