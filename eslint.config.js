@@ -24,6 +24,24 @@ const forbid = (files, ...patterns) => ({
 
 const NOT_IN_HERMES = 'Hermes lacks it, and Chromium will not reveal that.';
 
+const PHONE_SYNTAX = [
+  {
+    selector:
+      'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"][property.name=/^(map|filter|find|some|every|reduce|flatMap|forEach|take|drop|toArray)$/]',
+    message: 'Hermes has no iterator helpers: spread into an array first.',
+  },
+  {
+    selector:
+      'JSXOpeningElement[name.name=/^(ScrollView|FlatList|FlashList)$/]:not(:has(JSXAttribute[name.name="keyboardShouldPersistTaps"]))',
+    message:
+      'The reader’s unseen field has the focus, so without keyboardShouldPersistTaps a tap only blurs it.',
+  },
+  {
+    selector: 'ImportDeclaration[source.value="react-native"] > ImportSpecifier[imported.name="Alert"]',
+    message: 'Alert does nothing in a browser and takes a reader’s keys on a phone: use Dialog.',
+  },
+];
+
 export default [
   { ignores: ['app/dist', 'app/android', 'app/ios', '**/.expo', '**/.cache', 'data', 'test-results'] },
   js.configs.recommended,
@@ -85,9 +103,21 @@ export default [
       globals: { ...globals['shared-node-browser'], __DEV__: 'readonly', require: 'readonly' },
     },
     rules: {
-      'no-restricted-globals': ['error', { name: 'structuredClone', message: NOT_IN_HERMES }],
+      'no-restricted-globals': [
+        'error',
+        ...['structuredClone', 'FinalizationRegistry', 'Iterator'].map((name) => ({
+          name,
+          message: NOT_IN_HERMES,
+        })),
+      ],
       'no-restricted-properties': [
         'error',
+        { property: 'localeCompare', message: 'Hermes builds a collator at each call: use compareText.' },
+        ...['subtle', 'randomUUID'].map((property) => ({
+          object: 'crypto',
+          property,
+          message: NOT_IN_HERMES,
+        })),
         ...['toSorted', 'toReversed', 'toSpliced', 'formatToParts'].map((property) => ({
           property,
           message: NOT_IN_HERMES,
@@ -103,6 +133,7 @@ export default [
           ['Intl', 'Segmenter'],
         ].map(([object, property]) => ({ object, property, message: NOT_IN_HERMES })),
       ],
+      'no-restricted-syntax': ['error', ...PHONE_SYNTAX],
     },
   },
 

@@ -1,5 +1,6 @@
 import { useEffect, useLayoutEffect } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { BackHandler } from 'react-native';
+import { leaveField } from '../devices/keyboard/focus';
 import { useOverlays } from './overlays';
 
 /**
@@ -8,7 +9,7 @@ import { useOverlays } from './overlays';
  */
 const Overlay = ({ layer, onClose, children }) => {
   // A field left behind the dialog would keep the keyboard open, and take its keys.
-  useLayoutEffect(() => Keyboard.dismiss(), []);
+  useLayoutEffect(leaveField, []);
 
   useLayoutEffect(() => {
     useOverlays.setState({ [layer]: { children, onClose } });

@@ -8,11 +8,17 @@ const VIBRATIONS = {
   refused: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
 };
 
+// iOS would otherwise close its audio session after each beep, and open it again for the next.
+const OPTIONS = { keepAudioSessionActive: true };
+
 let players;
 
 const play = async (outcome) => {
   if (!players) {
-    players = { accepted: createAudioPlayer(accepted), refused: createAudioPlayer(refused) };
+    players = {
+      accepted: createAudioPlayer(accepted, OPTIONS),
+      refused: createAudioPlayer(refused, OPTIONS),
+    };
     // The shop's music goes on under the beep.
     await setAudioModeAsync({ interruptionMode: 'mixWithOthers', playsInSilentMode: true });
   }

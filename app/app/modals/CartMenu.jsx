@@ -80,7 +80,7 @@ const CartMenu = ({ cart, onOpen, onClose }) => {
   const hasLines = lines.length > 0;
   return (
     <Dialog title={t('till.menu')} scroll={false} onClose={onClose}>
-      <ScrollView className="mb-3 shrink grow-0">
+      <ScrollView keyboardShouldPersistTaps="handled" className="mb-3 shrink grow-0">
         {hasLines && <ListRow icon="pause" title={t('till.parked.park')} onPress={() => setStep('park')} />}
         <ListRow icon="play-arrow" title={t('till.parked.title')} onPress={() => onOpen('parked')} />
         {hasLines && (

@@ -5,6 +5,7 @@ import Chips from '../components/Chips';
 import Dialog from '../components/Dialog';
 import { usePersonName } from '../components/history/usePersonName';
 import Section from '../components/Section';
+import { compareText } from '../data/catalog/index.js';
 import { listCashiers } from '../data/history/list.js';
 import { useLocalQuery } from '../hooks/useLocalQuery';
 import { useSession } from '../hooks/useSession';
@@ -25,7 +26,7 @@ const HistoryFilters = ({ value, onChange, onClose }) => {
   const groups = {
     cashierId: [...names]
       .map(([id, label]) => ({ value: id, label }))
-      .sort((a, b) => a.label.localeCompare(b.label)),
+      .sort((a, b) => compareText(a.label, b.label)),
     status: STATUSES.map((status) => ({ value: status, label: t(`history.statuses.${status}`) })),
     tender: TENDERS.map((method) => ({ value: method, label: t(`history.tenders.${method}`) })),
   };

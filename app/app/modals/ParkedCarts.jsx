@@ -26,7 +26,7 @@ const ParkedCarts = ({ cart, onClose }) => {
       scroll={false}
       onClose={onClose}
     >
-      <ScrollView className="mb-3 shrink grow-0">
+      <ScrollView keyboardShouldPersistTaps="handled" className="mb-3 shrink grow-0">
         {parked?.length === 0 && (
           <EmptyState
             icon="pause"

@@ -8,9 +8,10 @@ import ChoiceField from '../components/ChoiceField';
 import DateField from '../components/DateField';
 import IconButton from '../components/IconButton';
 import Screen from '../components/Screen';
+import { compareText } from '../data/catalog/index.js';
 import { useSession } from '../hooks/useSession';
 
-const byLabel = (a, b) => a.label.localeCompare(b.label);
+const byLabel = (a, b) => compareText(a.label, b.label);
 
 const ActivityLogScreen = () => {
   const { t } = useTranslation();

@@ -9,7 +9,12 @@ const PeriodPicker = ({ choices: { day, period, range, setPeriod, setRange } }) 
   const { t } = useTranslation();
   return (
     <View className="gap-2">
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="px-4">
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="px-4"
+      >
         <Chips
           label={t('history.period')}
           options={PERIODS.map((value) => ({ value, label: t(`history.periods.${value}`) }))}

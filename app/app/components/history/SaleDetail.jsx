@@ -41,7 +41,7 @@ const SaleDetail = ({ saleId, onClose }) => {
 
   return (
     <View className="flex-1">
-      <ScrollView tabIndex={0} contentContainerClassName="gap-4 p-4">
+      <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} contentContainerClassName="gap-4 p-4">
         <SaleHeading detail={detail} onClose={onClose} />
         {whyNotCancel && (
           <Notice

@@ -14,7 +14,12 @@ const SummaryPane = ({ summary }) => {
   const [best] = [...hours].sort((a, b) => new Decimal(b.takings).cmp(a.takings));
 
   return (
-    <ScrollView tabIndex={0} className="bg-ground" contentContainerClassName="gap-6 p-6">
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+      className="bg-ground"
+      contentContainerClassName="gap-6 p-6"
+    >
       <Section title={t('history.byHour')}>
         <HourChart tall hours={hours} />
         {best && (

@@ -1,6 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { TextInput } from 'react-native';
 import { createCaughtText } from '../../devices/keyboard/caughtText';
+import { keyCatcher } from '../../devices/keyboard/focus';
 
 const REFOCUS_MS = 200;
 
@@ -9,13 +10,12 @@ const REFOCUS_MS = 200;
  * It has no `value`: a controlled field glues fast scans together.
  */
 const KeyCatcher = () => {
-  const input = useRef(null);
   const [caught] = useState(createCaughtText);
 
   useEffect(() => {
     const takeFocus = () => {
-      if (!TextInput.State.currentlyFocusedInput()) input.current?.focus();
-      if (caught.isStale()) input.current?.clear();
+      if (!TextInput.State.currentlyFocusedInput()) keyCatcher.current?.focus();
+      if (caught.isStale()) keyCatcher.current?.clear();
     };
     takeFocus();
     const timer = setInterval(takeFocus, REFOCUS_MS);
@@ -24,12 +24,12 @@ const KeyCatcher = () => {
 
   // Android moves the focus on Tab and types nothing, so losing the focus in mid-scan is that suffix.
   const handleBlur = () => {
-    if (caught.endsScan()) input.current?.focus();
+    if (caught.endsScan()) keyCatcher.current?.focus();
   };
 
   return (
     <TextInput
-      ref={input}
+      ref={keyCatcher}
       testID="key-catcher"
       className="absolute h-px w-px opacity-0"
       multiline
@@ -38,6 +38,7 @@ const KeyCatcher = () => {
       autoComplete="off"
       autoCorrect={false}
       spellCheck={false}
+      disableKeyboardShortcuts
       caretHidden
       contextMenuHidden
       accessibilityElementsHidden

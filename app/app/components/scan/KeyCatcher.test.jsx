@@ -1,5 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { Keyboard, TextInput } from 'react-native';
+import { keyCatcher, leaveField } from '../../devices/keyboard/focus';
 import { useScan } from '../../hooks/useScan';
 import { useTypedKeys } from '../../hooks/useTypedKeys';
 import TextField from '../TextField';
@@ -23,7 +25,12 @@ const Counter = () => {
 
   return (
     <>
-      <TextField label="Amount" value={amount} onChangeText={handleChange} onSubmitEditing={() => heard.keys.push('submit')} />
+      <TextField
+        label="Amount"
+        value={amount}
+        onChangeText={handleChange}
+        onSubmitEditing={() => heard.keys.push('submit')}
+      />
       <KeyCatcher />
     </>
   );
@@ -78,7 +85,11 @@ test('a person’s keys are no scan', async () => {
 
 test('a scan never becomes the value of a focused field, and never submits it', async () => {
   // The second scan starts before the native field has been put back.
-  for (const [before, code] of [['12', PEN], [`12${PEN}`, SPREAD], ['12', PEN]]) {
+  for (const [before, code] of [
+    ['12', PEN],
+    [`12${PEN}`, SPREAD],
+    ['12', PEN],
+  ]) {
     await typeInto(amount(), before, code);
     fireEvent(amount(), 'submitEditing');
     await pass(20);
@@ -94,4 +105,18 @@ test('a person still types, erases, pastes and submits in that field', async () 
   fireEvent.changeText(amount(), `12,${PEN}`);
   fireEvent(amount(), 'submitEditing');
   expect(heard).toEqual({ scans: [], keys: ['submit'], amounts: ['12,', '12,5', '12,', `12,${PEN}`] });
+});
+
+test('a dialog that opens takes the focus from a field at once, and never from a scan under way', () => {
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  const focused = jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(keyCatcher.current);
+  leaveField();
+  expect(dismiss).not.toHaveBeenCalled();
+
+  focused.mockReturnValue(amount());
+  keyCatcher.current.focus.mockClear();
+  leaveField();
+  expect(dismiss).toHaveBeenCalledTimes(1);
+  expect(keyCatcher.current.focus).toHaveBeenCalledTimes(1);
+  focused.mockRestore();
 });

@@ -1,10 +1,11 @@
 import { IN_LIST } from '../db/bulk.js';
+import { compareText } from './words.js';
 
 const QUICK_KEYS = 120;
 
 export const productOf = (row) => JSON.parse(row.product);
 
-export const byName = (a, b) => a.name.localeCompare(b.name);
+export const byName = (a, b) => compareText(a.name, b.name);
 
 /** Every product, retired ones too, that holds one of these barcodes exactly, with the units that it stands for. */
 export const findByCodes = async ({ db, storeId }, codes) => {

@@ -9,3 +9,6 @@ export const foldWords = (text) =>
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[œæß]/g, (letter) => LIGATURES[letter])
     .match(WORD) ?? [];
+
+/** Alphabetical order in the device's language. */
+export const compareText = new Intl.Collator().compare;
