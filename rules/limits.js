@@ -17,7 +17,7 @@ export const LIMITS = Object.freeze({
   photoBytes: 1024 * 1024,
   importRows: 250_000,
   importBytes: 64 * 1024 * 1024,
-  importUnpackedBytes: 128 * 1024 * 1024,
+  importUnpackedBytes: 96 * 1024 * 1024,
   wholeDigits: 10,
   decimalPlaces: 6,
 });

@@ -159,7 +159,7 @@ const UNREADABLE = {
   'too many rows': [`sku,name\n${'A,x\n'.repeat(LIMITS.importRows + 1)}`, /more than 250000 rows/],
   'a workbook too large inside': [
     zipSync({ 'sheet.xml': new Uint8Array(LIMITS.importUnpackedBytes + 1) }, { level: 1 }),
-    /unpacks to 129 MiB/,
+    /unpacks to 97 MiB/,
     xlsx,
   ],
 };
