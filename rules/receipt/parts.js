@@ -23,7 +23,7 @@ export const storeHeader = (store, language, { duplicate } = {}) => {
 export const taxTable = (taxes, currency, language) => {
   const words = receiptWords(language);
   return [
-    block.columns([words.rate, words.net, words.tax, words.gross], { bold: true }),
+    block.columns([words.rate, words.net, words.vat, words.gross], { bold: true }),
     ...taxes.map(({ rate, net, tax }) =>
       block.columns([
         formatPercent(rate, language),

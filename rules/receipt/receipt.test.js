@@ -76,7 +76,7 @@ test('a French receipt shows discounts, tenders, change and the tax table, and i
     "Bon d'achat B7 1,00 €",
     'Espèces 5,00 €',
     'Rendu 3,80 €',
-    'TVA HT Taxe TTC',
+    'Taux HT TVA TTC',
     '5,5 % 2,07 0,11 2,18',
   ]);
   assert.deepEqual(readReceiptCode(qrValuesOf(document)[0]), { saleId: 'Sale_1' });
@@ -129,7 +129,7 @@ test('a slip names its sale and its reason, and markup in them stays text', () =
     '1 x Vin & "Co" -€16.25',
     'REFUND €16.25',
     'Card (refund requested) €16.25',
-    'VAT Net Tax Gross',
+    'Rate Net VAT Gross',
     '20% -13.54 -2.71 -16.25',
   ]);
   const [code] = qrValuesOf(document);

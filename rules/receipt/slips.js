@@ -27,7 +27,7 @@ const saleLine = (line, { currency, language, words, row, rowUnlessZero }) => {
   const detail = [
     `${formatQty(line.qty, language, line.stockQty ? undefined : line.unit)} x ${formatPrice(line.unitPrice, currency, language)}`,
     line.stockQty && formatQty(line.stockQty, language, 'kg'),
-    `${words.rate} ${formatPercent(line.taxRate ?? 0, language)}`,
+    `${words.vat} ${formatPercent(line.taxRate ?? 0, language)}`,
   ];
   return [
     row(nameOf(line), grossOf(line, currency)),
@@ -55,7 +55,7 @@ const saleBody = (sale, store, pen) => {
     block.rule(),
     rowUnlessZero(words.cartDiscount, negative(sale.cartDiscount)),
     rowUnlessZero(words.rounding, goods.minus(shown)),
-    exclusive && [row(words.netTotal, goods), row(words.rate, tax)],
+    exclusive && [row(words.netTotal, goods), row(words.vat, tax)],
     row(words.total, sale.total, { bold: true, large: true }),
     rowUnlessZero(words.cashRounding, sale.cashRounding),
     sale.payments

@@ -6,6 +6,7 @@ const VARIANTS = {
   primary: { box: 'border-brand bg-brand active:bg-brand-dark', tone: 'surface', raised: true },
   danger: { box: 'border-bad bg-bad active:opacity-80', tone: 'surface', raised: true },
   secondary: { box: 'border-brand bg-surface active:bg-brand-soft', tone: 'brand' },
+  caution: { box: 'border-bad bg-surface active:bg-bad-soft', tone: 'bad' },
   quiet: { box: 'border-transparent active:bg-brand-soft', tone: 'brand' },
 };
 const DISABLED = { box: 'border-line bg-line active:bg-line', tone: 'muted' };

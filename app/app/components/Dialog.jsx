@@ -4,6 +4,7 @@ import { LayerContext, useOpenLayers } from '../hooks/useIsFront';
 import DialogCard from './DialogCard';
 import Overlay from './Overlay';
 import ScanLayer from './scan/ScanLayer';
+import { withdrawOffer } from './toast';
 
 let lastLayer = 0;
 
@@ -18,6 +19,7 @@ const Dialog = ({ title, onClose, wide = false, scroll = true, onScan, onTypedKe
 
   useLayoutEffect(() => {
     if (!focused) return undefined;
+    withdrawOffer();
     useOpenLayers.setState(({ layers }) => ({ layers: [...layers, layer] }));
     return () =>
       useOpenLayers.setState(({ layers }) => ({ layers: layers.filter((open) => open !== layer) }));

@@ -13,6 +13,11 @@ export const dismissToast = () => {
   useToast.setState({ current: null });
 };
 
+/** An offer to undo lapses when a dialog opens: it would change what the dialog is about. */
+export const withdrawOffer = () => {
+  if (useToast.getState().current?.onAction) dismissToast();
+};
+
 /** A short message that replaces the last one. A failure, or an offer to undo, stays longer. */
 export const toast = (text, { tone, actionLabel, onAction } = {}) => {
   clearTimeout(timer);

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PICK_ORDER_STATUSES, PICK_ORDER_TYPES } from '../../../rules/index.js';
-import Chips from '../components/Chips';
+import ChoiceField from '../components/ChoiceField';
 import EmptyState from '../components/EmptyState';
 import ListRow from '../components/ListRow';
 import LongList from '../components/LongList';
@@ -29,8 +29,9 @@ const PickingListScreen = ({ navigation }) => {
     navigation.navigate('PickingRun', { orderId: id });
   };
 
-  const chips = (field, values, prefix) => (
-    <Chips
+  const choice = (field, values, prefix) => (
+    <ChoiceField
+      className="grow basis-36"
       label={t(`warehouse.picking.${field}`)}
       options={[
         { value: null, label: t(`warehouse.picking.any.${field}`) },
@@ -41,9 +42,9 @@ const PickingListScreen = ({ navigation }) => {
     />
   );
   const header = (
-    <View className="gap-2 border-b border-line px-4 pb-3">
-      {chips('type', PICK_ORDER_TYPES, 'warehouse.picking.types')}
-      {chips('status', PICK_ORDER_STATUSES, 'warehouse.status')}
+    <View className="flex-row flex-wrap gap-2 border-b border-line px-4 pb-3">
+      {choice('type', PICK_ORDER_TYPES, 'warehouse.picking.types')}
+      {choice('status', PICK_ORDER_STATUSES, 'warehouse.status')}
     </View>
   );
   const empty =

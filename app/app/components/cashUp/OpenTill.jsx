@@ -46,7 +46,7 @@ const OpenTill = ({ report, onMove }) => {
         {TENDERS.map((method) => (
           <FigureRow
             key={method}
-            label={t(`till.tenders.${method}`)}
+            label={t(`history.tenders.${method}`)}
             value={format.money(report.tenders[method])}
           />
         ))}

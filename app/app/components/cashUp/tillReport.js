@@ -34,7 +34,7 @@ export const tillReport = (report, { store, tillCode, language, t, duplicate }) 
     row('cashUp.takings', report.total, { bold: true }),
     row('cashUp.cashRounding', report.cashRounding),
     block.rule(),
-    TENDERS.map((method) => row(`till.tenders.${method}`, report.tenders[method])),
+    TENDERS.map((method) => row(`history.tenders.${method}`, report.tenders[method])),
     report.taxes.length > 0 && [block.rule(), taxTable(report.taxes, report.currency, language)],
     block.rule(),
     row('cashUp.float', report.float),

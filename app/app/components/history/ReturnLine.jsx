@@ -20,7 +20,9 @@ const ReturnLine = ({ line, held, choice, onChange, onType }) => {
     <View className={`gap-2 border-b border-line py-2 pl-4 pr-2 ${qty.gt(0) ? 'bg-ground' : ''}`}>
       <View className="flex-row flex-wrap items-center justify-end gap-x-2">
         <View className="min-w-36 flex-1">
-          <Text className="text-row font-bold text-ink">{name}</Text>
+          <Text numberOfLines={3} className="text-row font-bold text-ink">
+            {name}
+          </Text>
           <Text className="text-sm text-muted">
             {held === '0'
               ? t('history.return.allBack')

@@ -83,7 +83,7 @@ const SaleDetail = ({ saleId, onClose }) => {
             />
             <ActionButton
               className="grow"
-              variant="danger"
+              variant="caution"
               label={t('history.cancellation.start')}
               disabled={Boolean(whyNotCancel)}
               busy={startCancelling.busy}

@@ -46,7 +46,7 @@ const StockFigures = ({ product }) => {
     <ListRow
       testID="stock-level"
       title={item.locationCode}
-      subtitle={item.zone && t('warehouse.zone', { zone: item.zone })}
+      subtitle={item.zone && item.zone !== item.locationCode && t('warehouse.zone', { zone: item.zone })}
       value={format.qty(item.quantity, product.unit)}
     >
       {item.updatedAt && (

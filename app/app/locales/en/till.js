@@ -30,7 +30,7 @@ export default {
     lines_other: '{{count}} lines',
     subtotal: 'Subtotal',
     rounding: 'Rounding',
-    tax: 'Tax',
+    tax: 'VAT',
     total: 'Total',
     pay: 'Pay',
     exactCash: 'Exact cash',

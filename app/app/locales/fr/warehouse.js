@@ -140,7 +140,7 @@ export default {
       noDiscrepancyHint: 'Toutes les quantités comptées correspondent au stock.',
     },
     stock: {
-      title: 'Consultation du stock',
+      title: 'Stock',
       empty: 'Scannez un article, ou cherchez-le par son nom.',
       scan: 'Scanner un article',
       total: 'En magasin',
