@@ -1,6 +1,6 @@
 import { Decimal, sum, toAmount, toPlain } from '../decimal.js';
-import { paidShares } from './shares.js';
-import { heldQuantities, takenBack } from './standing.js';
+import { paidShares, placesByRate } from './shares.js';
+import { heldQuantities } from './standing.js';
 import { planRefunds } from './tenders.js';
 
 // Each return pays up to the running share, less what went back before. No rounding can then pile up.
@@ -30,17 +30,15 @@ const priceLine = (sale, share, earlier, { saleLine, qty, restock }) => {
 };
 
 /** The tax table of refund lines. */
-export const refundTaxes = (lines, currency) => {
-  const rateOf = (line) => toPlain(line.taxRate ?? 0);
-  return [...new Set(lines.map(rateOf))]
-    .sort((a, b) => new Decimal(a).cmp(b))
-    .map((rate) => {
-      const taxed = lines.filter((line) => rateOf(line) === rate);
+export const refundTaxes = (lines, currency) =>
+  [...placesByRate(lines)]
+    .sort(([a], [b]) => new Decimal(a).cmp(b))
+    .map(([rate, places]) => {
+      const taxed = places.map((place) => lines[place]);
       const tax = sum(taxed.map((line) => line.tax ?? 0));
       const net = sum(taxed.map((line) => line.lineTotal)).minus(tax);
       return { rate, net: toAmount(net, currency), tax: toAmount(tax, currency) };
     });
-};
 
 /**
  * The figures of a return of `lines` (`[{ saleLine, qty, restock }]`), all positive but for `cashRounding`:
@@ -49,11 +47,14 @@ export const refundTaxes = (lines, currency) => {
 export const priceReturn = ({ store, sale: sold, linked, lines: chosen }) => {
   const sale = { ...sold, currency: sold.currency ?? store.currency };
   const shares = paidShares(sale);
-  const lines = [];
+  const takenBack = sale.lines.map(() => []);
+  for (const line of linked.flatMap(({ record }) => record.lines)) takenBack[line.saleLine]?.push(line);
+  const lines = chosen.map((line) => {
+    const priced = priceLine(sale, shares[line.saleLine], takenBack[line.saleLine], line);
+    takenBack[line.saleLine].push(priced);
+    return priced;
+  });
   const withThis = [...linked, { record: { lines } }];
-  for (const line of chosen) {
-    lines.push(priceLine(sale, shares[line.saleLine], takenBack(withThis, line.saleLine), line));
-  }
   const total = sum(lines.map(({ lineTotal }) => lineTotal));
   const isLast = sum(heldQuantities(sale, withThis)).eq(0);
   const refunds = planRefunds({ sale, linked, total, isLast, cashStep: store.cashRounding });

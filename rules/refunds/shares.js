@@ -4,14 +4,26 @@ import { spreadAmount } from '../money/index.js';
 const weightOf = ({ qty, unitPrice, lineDiscount }) =>
   new Decimal(qty).times(unitPrice).minus(lineDiscount ?? 0);
 
+/** The places of `lines` under each tax rate. */
+export const placesByRate = (lines) => {
+  const places = new Map();
+  lines.forEach((line, place) => {
+    const rate = toPlain(line.taxRate ?? 0);
+    if (!places.has(rate)) places.set(rate, []);
+    places.get(rate).push(place);
+  });
+  return places;
+};
+
 // Another system's tax table may not fit its lines or its total. Its lines then share the total as one group.
 const taxGroups = (sale) => {
   const places = sale.lines.map((_, place) => place);
+  const byRate = placesByRate(sale.lines);
   const groups = (sale.taxes ?? []).map(({ rate, net, tax }) => ({
     rate: toPlain(rate),
     paid: new Decimal(net).plus(tax),
     tax: new Decimal(tax),
-    places: places.filter((place) => new Decimal(sale.lines[place].taxRate ?? 0).eq(rate)),
+    places: byRate.get(toPlain(rate)) ?? [],
   }));
   const fits =
     groups.every((group) => group.places.length > 0 && group.paid.gte(0) && group.tax.gte(0)) &&

@@ -3,10 +3,6 @@ import { Decimal, sum, toPlain } from '../decimal.js';
 
 // Throughout this folder `linked` is a sale's cancellations and returns, each as `{ kind, record }`.
 
-/** The lines of `linked` that took back part of one line of the sale. */
-export const takenBack = (linked, saleLine) =>
-  linked.flatMap(({ record }) => record.lines.filter((line) => line.saleLine === saleLine));
-
 const holds = (linked, kind) => linked.some((entry) => entry.kind === kind);
 
 /** How much of each line the customer still holds. */
