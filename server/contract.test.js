@@ -51,6 +51,7 @@ test('what the books could not hold is refused by name, and stores nothing', asy
   const most = '9999999999';
   const results = await cashier.send(
     sale({ createdAt: '2026-02-31T10:00:00Z' }),
+    sale({ createdAt: '2999-12-31T23:30:00Z' }),
     toItem('sale', bareSale({ id: 'half\ud800' }), { entityId: 'half' }),
     sale({ number: 'half\ud800' }),
     sale({ lines: [{ productId: 'mai-101', qty: most, unitPrice: most }] }),
@@ -59,6 +60,7 @@ test('what the books could not hold is refused by name, and stores nothing', asy
   assert.deepEqual(
     results.map(({ error }) => [error.code, error.field]),
     [
+      ['invalid', 'payload.createdAt'],
       ['invalid', 'payload.createdAt'],
       ['invalid', 'payload.id'],
       ['invalid', 'payload.number'],

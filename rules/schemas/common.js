@@ -42,8 +42,9 @@ const DAY = `([12]\\d{3}-(${MONTH_DAY})|(${LEAP_YEAR})-02-29)`;
 const HOUR_MINUTE = '([01]\\d|2[0-3]):[0-5]\\d';
 
 export const Day = Type.String({ pattern: `^${DAY}$`, description: 'a date such as 2026-07-14' });
+// Not in the first or the last year, where its business day could fall outside `Day`.
 export const Instant = Type.String({
-  pattern: `^${DAY}T${HOUR_MINUTE}(:[0-5]\\d(\\.\\d{1,9})?)?(Z|[+-]${HOUR_MINUTE})$`,
+  pattern: `^(?!1000|2999)${DAY}T${HOUR_MINUTE}(:[0-5]\\d(\\.\\d{1,9})?)?(Z|[+-]${HOUR_MINUTE})$`,
   description: 'an ISO 8601 time with its zone, such as 2026-07-14T21:50:00Z',
 });
 
