@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { isSignedBy, stretch } from '../../../../rules/index.js';
 import { saveUser } from '../../../../server/core.js';
+import { unavailable } from '../../../../server/erp/errors.js';
 import { createClock } from '../../../../testing/server.js';
 import { openShop, salesOnServer, sellForCash } from '../../../../testing/shop.js';
 import { approve, changeOwnPin, listApprovers } from '../approvals/index.js';
@@ -41,6 +42,17 @@ test('an offline sign-in checks the password, is audited, and its sales sync lat
     .where('action', '=', 'session.signed_in')
     .execute();
   assert.ok(entries.some(({ details }) => JSON.parse(details).offline));
+});
+
+test('with the ERP out of reach, only someone who signed in here before comes in', async (t) => {
+  const { server, device } = await openShop(t);
+  await device.data.session.signOut();
+  server.services.erp.authenticate = () => Promise.reject(unavailable('it is stopped'));
+  await assert.rejects(signIn(device, 'picker'), { code: 'connection_needed' });
+  await signIn(device, 'cashier');
+  await sellForCash(device.data);
+  await device.data.sync.once();
+  assert.equal((await salesOnServer(server)).length, 1);
 });
 
 test('the session ends after 72 hours, even if the clock is set back', async (t) => {

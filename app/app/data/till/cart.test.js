@@ -3,6 +3,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import Papa from 'papaparse';
 import { Decimal, LIMITS, sum, toAmount } from '../../../../rules/index.js';
+import { saveProducts, writeStore } from '../../../../server/core.js';
 import { startTill } from '../../../../testing/till.js';
 import { approve } from '../approvals/index.js';
 import { listParkedCarts } from './savedCarts.js';
@@ -205,3 +206,18 @@ test(
     assert.equal((await till.synced('ledger')).length, 1);
   },
 );
+
+test('a line keeps the name, price and tax rate that it was rung up at', async (t) => {
+  const till = await startTill(t);
+  const pen = await till.product('mai-101');
+  await till.add('mai-101');
+  const changed = { ...pen, name: 'Renamed', price: '9.00', taxRate: '5.5' };
+  await writeStore(till.server.services, 'store-1', (write) => saveProducts(write, [changed]));
+  await till.device.data.sync.once();
+  await till.add('mai-101');
+  await till.cart.payCash('11.00');
+
+  const [{ record }] = await till.synced('ledger');
+  const termsOf = ({ name, price, unitPrice = price, taxRate }) => [name, unitPrice, taxRate];
+  assert.deepEqual(JSON.parse(record).lines.map(termsOf), [pen, changed].map(termsOf));
+});

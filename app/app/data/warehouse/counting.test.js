@@ -229,3 +229,17 @@ test('a count of 5,000 lines goes through as one item', async (t) => {
   assert.ok(await counter.data.sync.once());
   assert.deepEqual([await stock(ids[0], A1), await stock(ids[4999], A1)], ['1', '0']);
 });
+
+test('typing over a counted figure is logged with what it was', async (t) => {
+  const { data } = await (await openWarehouse(t)).device('counter');
+  const { id: countId } = await startCount(data, {
+    kind: 'cycle',
+    scanMode: false,
+    locationIds: [bin('A-01').id],
+  });
+  for (const qty of ['10', '10', '12']) await setCountedQty(data, { countId, productId: 'epi-001', qty });
+  const logged = await data.db.all(
+    "SELECT details ->> 'from' AS was, details ->> 'countedQty' AS now FROM audit_entries WHERE action = 'count.line_changed'",
+  );
+  assert.deepEqual(logged, [{ was: '10', now: '12' }]);
+});
