@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, Text } from 'react-native';
 import colors from '../colors.json';
 import { useFormat } from '../hooks/useFormat';
+import ActionButton from './ActionButton';
 import Dialog from './Dialog';
 import Icon from './Icon';
 
@@ -13,17 +14,21 @@ import Icon from './Icon';
 const DateField = ({ label, value, onChange, max, className = '' }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const [open, setOpen] = useState(false);
+  // iOS reports a turn of the month wheel as a choice, and a tap on the day that it opened on as nothing.
+  const [draft, setDraft] = useState(null);
   const shown = value ? format.date(value) : t('common.anyDate');
+  const picker = { mode: 'date', maximumDate: max ? parseISO(max) : undefined };
 
-  const picker = {
-    mode: 'date',
-    value: value ? parseISO(value) : new Date(),
-    maximumDate: max ? parseISO(max) : undefined,
-    onValueChange: (_event, date) => {
-      setOpen(false);
-      onChange(lightFormat(date, 'yyyy-MM-dd'));
-    },
+  const choose = (date) => {
+    setDraft(null);
+    onChange(lightFormat(date, 'yyyy-MM-dd'));
+  };
+
+  const handleOpen = () => {
+    const first = value ? parseISO(value) : (picker.maximumDate ?? new Date());
+    if (Platform.OS === 'ios') setDraft(first);
+    else
+      DateTimePickerAndroid.open({ ...picker, value: first, onValueChange: (_event, date) => choose(date) });
   };
 
   return (
@@ -31,15 +36,26 @@ const DateField = ({ label, value, onChange, max, className = '' }) => {
       <Pressable
         role="button"
         aria-label={`${label}, ${shown}`}
-        onPress={() => (Platform.OS === 'android' ? DateTimePickerAndroid.open(picker) : setOpen(true))}
+        onPress={handleOpen}
         className={`min-h-12 flex-row items-center gap-2 rounded border border-edge px-3 active:bg-line ${className}`}
       >
         <Icon name="event" size={20} tone="muted" />
         <Text className="shrink text-base text-ink">{shown}</Text>
       </Pressable>
-      {open && (
-        <Dialog title={label} onClose={() => setOpen(false)}>
-          <DateTimePicker {...picker} display="inline" locale={format.language} accentColor={colors.brand} />
+      {draft && (
+        <Dialog
+          title={label}
+          onClose={() => setDraft(null)}
+          footer={<ActionButton label={t('common.confirm')} onPress={() => choose(draft)} />}
+        >
+          <DateTimePicker
+            {...picker}
+            value={draft}
+            onValueChange={(_event, date) => setDraft(date)}
+            display="inline"
+            locale={format.language}
+            accentColor={colors.brand}
+          />
         </Dialog>
       )}
     </>
