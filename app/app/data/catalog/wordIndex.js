@@ -1,0 +1,40 @@
+import { IN_LIST } from '../db/bulk.js';
+
+/** Follows FROM in a query: one row for each `word` of each product, whose key is `listed.value`. */
+export const WORDS_OF_PRODUCTS = 'product_words CROSS JOIN json_each(product_keys) AS listed';
+
+/** Indexes new products, given as the list of each one's words, whose keys run from `firstKey` up. */
+export const addWords = (tx, firstKey, wordLists) => {
+  const keysByWord = new Map();
+  wordLists.forEach((words, index) => {
+    for (const word of words) {
+      const keys = keysByWord.get(word);
+      if (keys) keys.push(firstKey + index);
+      else keysByWord.set(word, [firstKey + index]);
+    }
+  });
+  // A folded word needs no escaping, and an object with this many keys is slow to build.
+  const members = [...keysByWord].map(([word, keys]) => `"${word}":[${keys}]`);
+  return tx.run('INSERT INTO product_words SELECT key, ?, value FROM json_each(?)', [
+    firstKey,
+    `{${members}}`,
+  ]);
+};
+
+const ROWS_OF_PAIRS = `(word, first_key) IN (
+  SELECT pair.value ->> 0,
+    (SELECT max(first_key) FROM product_words WHERE word = pair.value ->> 0 AND first_key <= pair.value ->> 1)
+  FROM json_each(?) AS pair)`;
+
+/** Takes products, as `[{ key, words }]` of their table, out of the index. */
+export const removeWords = async (tx, products) => {
+  const pairs = products.flatMap(({ key, words }) => words.split(' ').map((word) => [word, key]));
+  const changed = await tx.all(
+    `UPDATE product_words
+     SET product_keys = (SELECT json_group_array(value) FROM json_each(product_keys) WHERE value NOT ${IN_LIST})
+     WHERE ${ROWS_OF_PAIRS} RETURNING word, first_key, product_keys = '[]' AS is_empty`,
+    [JSON.stringify(products.map(({ key }) => key)), JSON.stringify(pairs)],
+  );
+  const emptied = changed.filter((row) => row.is_empty).map((row) => [row.word, row.first_key]);
+  await tx.run(`DELETE FROM product_words WHERE ${ROWS_OF_PAIRS}`, [JSON.stringify(emptied)]);
+};
