@@ -11,7 +11,7 @@ const stores = async (db, { storeId, after, upTo }) => {
   return {
     entries: [
       {
-        seq: after + 1,
+        seq: after > 0 ? seq : 1,
         json: JSON.stringify({ ...JSON.parse(record), staff: await listStaff(db, storeId) }),
       },
     ],

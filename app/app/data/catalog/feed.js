@@ -1,61 +1,51 @@
 import { IN_LIST, insertRows } from '../db/bulk.js';
 import { keptUntilSwept } from '../db/staleRows.js';
+import { addWords, removeWords } from './wordIndex.js';
 import { foldWords } from './words.js';
 
 const PRODUCT_COLUMNS = ['key', 'store_id', 'id', 'sku', 'active', 'quick_key', 'words', 'product'];
 
-const codesOf = ({ barcodes, packs }) =>
-  new Map([
-    ...(packs ?? []).map(({ barcode, qty }) => [barcode, String(qty)]),
-    ...barcodes.map((code) => [code, '1']),
-  ]);
+// Where a code is both a pack's and the product's own, the later row stands.
+const codeRows = ({ barcodes, packs }, key) => {
+  const own = barcodes.map((code) => [code, key, '1']);
+  return packs ? [...packs.map(({ barcode, qty }) => [barcode, key, String(qty)]), ...own] : own;
+};
 
-const deletePairs = (tx, table, column, pairs) =>
-  tx.run(
-    `DELETE FROM ${table} WHERE (${column}, product_key) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))`,
-    [JSON.stringify(pairs)],
-  );
+const isFirst = (word, index, words) => words.indexOf(word) === index;
 
 const deleteProducts = async (tx, where, params) => {
   const gone = await tx.all(`DELETE FROM products WHERE ${where} RETURNING key, words, product`, params);
   if (gone.length > 0) {
-    const pairs = (listOf) => gone.flatMap((row) => listOf(row).map((text) => [text, row.key]));
-    await deletePairs(
-      tx,
-      'product_words',
-      'word',
-      pairs((row) => row.words.split(' ')),
-    );
-    await deletePairs(
-      tx,
-      'product_codes',
-      'code',
-      pairs((row) => [...codesOf(JSON.parse(row.product)).keys()]),
+    await removeWords(tx, gone);
+    const codes = gone.flatMap(({ key, product }) => codeRows(JSON.parse(product), key));
+    await tx.run(
+      'DELETE FROM product_codes WHERE (code, product_key) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))',
+      [JSON.stringify(codes)],
     );
   }
   tx.touch('catalog');
 };
 
 const insertProducts = async (tx, storeId, products) => {
-  let { key } = await tx.get('SELECT coalesce(max(key), 0) AS key FROM products');
-  const rows = [];
-  const codes = [];
-  const keysByWord = Object.create(null);
-  for (const product of products) {
-    key += 1;
-    const { id, sku, name, active, quickKey } = product;
-    const words = new Set(foldWords(`${name} ${sku}`));
-    for (const word of words) (keysByWord[word] ??= []).push(key);
-    for (const [code, qty] of codesOf(product)) codes.push([code, key, qty]);
-    rows.push([key, storeId, id, sku, active, Boolean(quickKey), ` ${[...words].join(' ')}`, product]);
-  }
+  const { firstKey } = await tx.get('SELECT coalesce(max(key), 0) + 1 AS firstKey FROM products');
+  const wordLists = products.map(({ name, sku }) => foldWords(`${name} ${sku}`).filter(isFirst));
+  const rows = products.map((product, index) => {
+    const { id, sku, active, quickKey } = product;
+    return [
+      firstKey + index,
+      storeId,
+      id,
+      sku,
+      active,
+      Boolean(quickKey),
+      ` ${wordLists[index].join(' ')}`,
+      product,
+    ];
+  });
+  const codes = products.flatMap((product, index) => codeRows(product, firstKey + index));
   await insertRows(tx, 'products', PRODUCT_COLUMNS, rows);
-  await insertRows(tx, 'product_codes', ['code', 'product_key', 'qty'], codes);
-  await tx.run(
-    `INSERT INTO product_words (word, product_key)
-     SELECT word.key, product.value FROM json_each(?) AS word, json_each(word.value) AS product`,
-    [JSON.stringify(keysByWord)],
-  );
+  await insertRows(tx, 'product_codes', ['code', 'product_key', 'qty'], codes, { replace: true });
+  await addWords(tx, firstKey, wordLists);
 };
 
 const idsOf = (rows) => JSON.stringify(rows.map(({ id }) => id));

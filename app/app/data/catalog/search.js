@@ -1,5 +1,6 @@
 import { LIMITS } from '../../../../rules/index.js';
 import { productOf } from './products.js';
+import { WORDS_OF_PRODUCTS } from './wordIndex.js';
 import { foldWords } from './words.js';
 
 const RESULTS = 40;
@@ -11,7 +12,7 @@ const prefixRange = (prefix) => [prefix, `${prefix}\u{10ffff}`];
 
 const rarestOf = async (db, words) => {
   if (words.length === 1) return words[0];
-  const count = `(SELECT count(*) FROM (SELECT 1 FROM product_words WHERE word BETWEEN ? AND ? LIMIT ${COUNTED_MATCHES}))`;
+  const count = `(SELECT count(*) FROM (SELECT 1 FROM ${WORDS_OF_PRODUCTS} WHERE word BETWEEN ? AND ? LIMIT ${COUNTED_MATCHES}))`;
   const counts = await db.get(
     `SELECT ${words.map((_, index) => `${count} AS n${index}`).join(', ')}`,
     words.flatMap(prefixRange),
@@ -26,13 +27,13 @@ export const searchProducts = async ({ db, storeId }, text, { includeInactive = 
   const words = foldWords(typed).slice(0, MOST_WORDS);
   if (words.length === 0) return [];
 
-  const matching = (table, column, more) =>
-    `SELECT * FROM (SELECT DISTINCT key FROM ${table} CROSS JOIN products ON key = product_key
+  const matching = (source, key, column, more) =>
+    `SELECT * FROM (SELECT DISTINCT products.key FROM ${source} CROSS JOIN products ON products.key = ${key}
      WHERE ${column} BETWEEN ? AND ? AND store_id = ? ${includeInactive ? '' : 'AND active'} ${more} LIMIT ${RESULTS})`;
   const rows = await db.all(
     `SELECT words, product FROM products WHERE key IN (
-       ${matching('product_words', 'word', 'AND instr(words, ?) '.repeat(words.length))}
-       UNION ${matching('product_codes', 'code', '')})`,
+       ${matching(WORDS_OF_PRODUCTS, 'listed.value', 'word', 'AND instr(words, ?) '.repeat(words.length))}
+       UNION ${matching('product_codes', 'product_key', 'code', '')})`,
     [
       ...prefixRange(await rarestOf(db, words)),
       storeId(),

@@ -13,9 +13,9 @@ export const addWords = (tx, firstKey, wordLists) => {
       else keysByWord.set(word, [firstKey + index]);
     }
   });
-  // A folded word needs no escaping, and an object with this many keys is slow to build.
-  const members = [...keysByWord].map(([word, keys]) => `"${word}":[${keys}]`);
-  return tx.run('INSERT INTO product_words SELECT key, ?, value FROM json_each(?)', [
+  // Written as text, since an object with this many keys is slow to build.
+  const members = [...keysByWord].map(([word, keys]) => `${JSON.stringify(word)}:[${keys}]`);
+  return tx.run('INSERT OR REPLACE INTO product_words SELECT key, ?, value FROM json_each(?)', [
     firstKey,
     `{${members}}`,
   ]);

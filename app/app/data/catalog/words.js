@@ -1,14 +1,17 @@
 const LIGATURES = { œ: 'oe', æ: 'ae', ß: 'ss' };
 const WORD = /[a-z0-9\u00c0-\u1fff\u3040-\uffff]+/g;
 
-/** The words of a text as search sees them: lower case, with no accents or punctuation. */
-export const foldWords = (text) =>
+const withoutAccents = (text) =>
   text
-    .toLowerCase()
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[œæß]/g, (letter) => LIGATURES[letter])
-    .match(WORD) ?? [];
+    .replace(/[œæß]/g, (letter) => LIGATURES[letter]);
+
+/** The words of a text as search sees them: lower case, with no accents or punctuation. */
+export const foldWords = (text) => {
+  const lower = text.toLowerCase();
+  return (/[^ -~]/.test(lower) ? withoutAccents(lower) : lower).match(WORD) ?? [];
+};
 
 /** Alphabetical order in the device's language. */
 export const compareText = new Intl.Collator().compare;

@@ -4,9 +4,11 @@
  */
 export const insertRows = async (db, table, columns, rows, { replace = false } = {}) => {
   if (rows.length === 0) return;
+  // OFFSET keeps the subquery apart, so that a row is parsed once and not for each of its columns.
   await db.run(
     `INSERT ${replace ? 'OR REPLACE' : ''} INTO ${table} (${columns.join(', ')})
-     SELECT ${columns.map((_, index) => `value ->> ${index}`).join(', ')} FROM json_each(?)`,
+     SELECT ${columns.map((_, index) => `row ->> '$[${index}]'`).join(', ')}
+     FROM (SELECT jsonb(value) AS row FROM json_each(?) LIMIT -1 OFFSET 0)`,
     [JSON.stringify(rows)],
   );
 };

@@ -51,7 +51,7 @@ CREATE TABLE outbox (
   closed_ms INTEGER,
   acknowledged_seq INTEGER
 );
-CREATE INDEX outbox_unsent ON outbox (position) WHERE state IN ('queued', 'refused');
+CREATE INDEX outbox_unsent ON outbox (position, state, counted, attempts) WHERE state IN ('queued', 'refused');
 CREATE INDEX outbox_by_entity ON outbox (entity_id);
 CREATE TRIGGER outbox_keeps_unsent BEFORE DELETE ON outbox WHEN OLD.keep AND OLD.state IN ('queued', 'refused')
   BEGIN SELECT RAISE(ABORT, 'an unsent item cannot be deleted'); END;
@@ -82,10 +82,12 @@ CREATE TABLE product_codes (
   qty TEXT NOT NULL,
   PRIMARY KEY (code, product_key)
 ) WITHOUT ROWID;
+-- Products that arrive together get the keys from first_key up, and share one row for each of their words.
 CREATE TABLE product_words (
   word TEXT NOT NULL,
-  product_key INTEGER NOT NULL,
-  PRIMARY KEY (word, product_key)
+  first_key INTEGER NOT NULL,
+  product_keys TEXT NOT NULL,
+  PRIMARY KEY (word, first_key)
 ) WITHOUT ROWID;
 
 CREATE TABLE locations (

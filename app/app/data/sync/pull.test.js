@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import { cpSync, rmSync } from 'node:fs';
 import { test } from 'node:test';
+import fc from 'fast-check';
 import { DAY_MS, Refusal } from '../../../../rules/index.js';
 import { saveProducts, writeStore } from '../../../../server/core.js';
 import { openShop, salesOnServer, sellForCash, stockOnDevice, until } from '../../../../testing/shop.js';
 import { findByCodes, findBySku, searchProducts } from '../catalog/index.js';
+import { WORDS_OF_PRODUCTS } from '../catalog/wordIndex.js';
 
 const product = (id, name, fields) => ({
   id,
@@ -43,6 +45,34 @@ test('search is blind to case, accents and word order, and follows the catalog',
     (await findByCodes(device.data, ['777001', '777002'])).map(({ code }) => code),
     ['777002'],
   );
+});
+
+test('after any changes, the word index holds the words of each product and nothing else', async (t) => {
+  const { server, device } = await openShop(t);
+  const name = fc.subarray(['zig', 'zag', 'zou', 'zèbre', '12']).map((words) => `Z ${words.join(' ')}`);
+  const change = fc.array(fc.tuple(fc.constantFrom('a', 'b', 'c', 'd', 'e'), name), { maxLength: 4 });
+  const { db, sync } = device.data;
+  for (const changes of fc.sample(change, { seed: 1, numRuns: 40 })) {
+    await publish(
+      server,
+      changes.map((fields) => product(...fields)),
+    );
+    await sync.pull();
+    const indexed = await db.all(`SELECT word, listed.value AS key FROM ${WORDS_OF_PRODUCTS}`);
+    const products = await db.all('SELECT key, words FROM products');
+    assert.deepEqual(
+      indexed.map(({ word, key }) => `${key} ${word}`).sort(),
+      products
+        .flatMap(({ key, words }) =>
+          words
+            .trim()
+            .split(' ')
+            .map((word) => `${key} ${word}`),
+        )
+        .sort(),
+    );
+    assert.deepEqual(await db.all("SELECT word FROM product_words WHERE product_keys = '[]'"), []);
+  }
 });
 
 test('a first download that is cut resumes where it stopped', async (t) => {
