@@ -2,13 +2,13 @@ import { tzOffset } from '@date-fns/tz/tzOffset';
 
 const MINUTE_MS = 60_000;
 
-// Asking Intl is slow, and a batch asks about the same minute many times in a row.
+// Asking Intl is slow, and a batch asks about the same time many times in a row. Clocks change on the quarter hour.
 let lastAsked = {};
 
 const offsetMinutes = (timeZone, date) => {
-  const minute = Math.floor(date.getTime() / MINUTE_MS);
-  if (lastAsked.minute !== minute || lastAsked.timeZone !== timeZone) {
-    lastAsked = { minute, timeZone, offset: tzOffset(timeZone, date) };
+  const quarter = Math.floor(date.getTime() / (15 * MINUTE_MS));
+  if (lastAsked.quarter !== quarter || lastAsked.timeZone !== timeZone) {
+    lastAsked = { quarter, timeZone, offset: tzOffset(timeZone, date) };
   }
   return lastAsked.offset;
 };

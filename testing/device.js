@@ -1,4 +1,3 @@
-import { nanoid } from 'nanoid';
 import { openData } from '../app/app/data/index.js';
 import { createTransport } from '../app/app/data/sync/transport.js';
 import { Refusal } from '../rules/index.js';
@@ -54,7 +53,7 @@ export const startDevice = async ({
   file,
   driver = openSqliteDriver(file),
   clock = createDeviceClock(() => server.clock?.now() ?? Date.now()),
-  newId = nanoid,
+  newId,
   random,
   onError,
 }) => {

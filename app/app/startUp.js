@@ -1,6 +1,5 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { getLocales } from 'expo-localization';
-import { nanoid } from 'nanoid';
 import { AppState } from 'react-native';
 import { openData } from './data/index.js';
 import { createTransport } from './data/sync/transport.js';
@@ -33,7 +32,6 @@ const open = async () => {
     driver,
     vault,
     transport: createTransport({ getServerUrl }),
-    newId: () => nanoid(),
   });
 
   const followUser = () => applyLanguage(data.session.state.getState().user);

@@ -5,7 +5,8 @@ import { LIMITS } from '../limits.js';
 
 const PLACES = LIMITS.decimalPlaces;
 
-const tenTo = (power) => BigInt(`1${'0'.repeat(power)}`);
+const POWERS = Array.from({ length: 2 * PLACES + 1 }, (_, power) => BigInt(`1${'0'.repeat(power)}`));
+const tenTo = (power) => POWERS[power];
 
 export const ONE = tenTo(PLACES);
 export const HUNDRED = 100n * ONE;
@@ -13,10 +14,11 @@ export const HUNDRED = 100n * ONE;
 /** A decimal string or a JSON number in millionths. What is left out counts as zero. */
 export const toMillionths = (value) => {
   if (!value) return 0n;
-  const [whole, fraction = ''] = (
-    typeof value === 'string' ? value : new Decimal(value).toFixed(PLACES)
-  ).split('.');
-  return BigInt(whole + fraction.padEnd(PLACES, '0').slice(0, PLACES));
+  const text = typeof value === 'string' ? value : new Decimal(value).toFixed(PLACES);
+  const point = text.indexOf('.');
+  if (point < 0) return BigInt(text) * ONE;
+  const fraction = text.slice(point + 1, point + 1 + PLACES);
+  return BigInt(text.slice(0, point) + fraction) * tenTo(PLACES - fraction.length);
 };
 
 /** The exact scale of a quantity times a price: millionths of millionths. */

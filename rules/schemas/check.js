@@ -26,10 +26,13 @@ export const checkShape = (schema, value, name) => {
   throw new Refusal('invalid', `${field} ${expectation(error)}`, { field });
 };
 
-const isDeeperThan = (value, levels) =>
-  value !== null &&
-  typeof value === 'object' &&
-  (levels === 0 || Object.values(value).some((inner) => isDeeperThan(inner, levels - 1)));
+const isDeeperThan = (value, levels) => {
+  if (value === null || typeof value !== 'object') return false;
+  if (levels === 0) return true;
+  if (Array.isArray(value)) return value.some((inner) => isDeeperThan(inner, levels - 1));
+  for (const key in value) if (isDeeperThan(value[key], levels - 1)) return true;
+  return false;
+};
 
 export const checkNesting = (value) => {
   if (isDeeperThan(value, LIMITS.nesting)) {

@@ -1,5 +1,5 @@
 import { Type } from '@sinclair/typebox';
-import { ACCESS } from '../../rules/index.js';
+import { ACCESS, DAY_MS } from '../../rules/index.js';
 import { AuditEntry, Code, Day, Id, Instant, maybe } from '../../rules/schemas/common.js';
 import { selectByKeys } from '../db/bulk.js';
 import { storesOf } from '../http/access.js';
@@ -20,10 +20,21 @@ const Entry = Type.Object({
   senderId: maybe(Id),
 });
 
+// No index holds the business day, but in any time zone its instants lie within these bounds.
+const aroundDay = (select, date) => {
+  const bound = (days) => new Date(Date.parse(date) + days * DAY_MS).toISOString();
+  return date ? select.where('at', '>=', bound(-1)).where('at', '<', bound(3)) : select;
+};
+
 const listAudit = async (db, request) => {
   const { storeId, date, entityId, user, action } = request.query;
   const all = db.selectFrom('audit_entries').selectAll().where('store_id', 'in', storesOf(request, storeId));
-  const select = whereGiven(all, { business_day: date, entity_id: entityId, user_id: user, action });
+  const select = whereGiven(aroundDay(all, date), {
+    business_day: date,
+    entity_id: entityId,
+    user_id: user,
+    action,
+  });
   const { rows, ...page } = await readPage(select, ['at', 'id'], request.query);
   const users = await byId(
     db.selectFrom('users').select(['id', 'display_name']),
@@ -61,7 +72,7 @@ const listFlags = async (db, request) => {
   const { storeId, date, entityId, code } = request.query;
   const storeIds = storesOf(request, storeId);
   const all = db.selectFrom('flags').selectAll().where('store_id', 'in', storeIds);
-  const select = whereGiven(all, { business_day: date, entity_id: entityId, code });
+  const select = whereGiven(aroundDay(all, date), { business_day: date, entity_id: entityId, code });
   const { rows, ...page } = await readPage(select, ['at', 'seq', 'store_id'], request.query);
   const ledger = await byId(
     db.selectFrom('ledger').select(['id', 'store_id', 'number', 'sale_id']),

@@ -2,6 +2,9 @@ import { PostgresAdapter, sql } from 'kysely';
 
 export const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAdapter;
 
+/** Ends a `create table` of small rows, so that SQLite keeps them in the primary key's own tree. */
+export const inKeyOrder = (db) => (isPostgres(db) ? '' : 'without rowid');
+
 /** Runs reads that all see the same moment. On SQLite every transaction does. */
 export const readSnapshot = (db, read) =>
   (isPostgres(db) ? db.transaction().setIsolationLevel('repeatable read') : db.transaction()).execute(read);

@@ -2,7 +2,6 @@ import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
-import pg from 'pg';
 
 const CACHED_STATEMENTS = 500;
 const SQLITE_BUSY_MS = 30_000;
@@ -36,7 +35,8 @@ const sqliteDialect = (directory) => {
   return new SqliteDialect({ database: withStatementCache(sqlite) });
 };
 
-const postgresDialect = (connectionString, log) => {
+const openPool = async (connectionString, log) => {
+  const { default: pg } = await import('pg');
   // Counters, minor units and their sums are whole numbers far below 2^53, and read as SQLite gives them.
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -45,9 +45,13 @@ const postgresDialect = (connectionString, log) => {
   // Unheard, a lost connection would end the process. Its query fails, and the pool opens another.
   pool.on('connect', (client) => client.on('error', () => {}));
   pool.on('error', (err) => log.warn({ err }, 'An idle database connection was lost'));
-  return new PostgresDialect({ pool });
+  return pool;
 };
 
 /** PostgreSQL at `databaseUrl`, else SQLite in the folder `data`, else SQLite in memory. */
 export const openDatabase = ({ databaseUrl, data }, log) =>
-  new Kysely({ dialect: databaseUrl ? postgresDialect(databaseUrl, log) : sqliteDialect(data) });
+  new Kysely({
+    dialect: databaseUrl
+      ? new PostgresDialect({ pool: () => openPool(databaseUrl, log) })
+      : sqliteDialect(data),
+  });

@@ -53,7 +53,7 @@ const toRow = (write, kind, { record, item }) => {
     card_minor: minor(tenders.card),
     voucher_minor: minor(tenders.voucher),
     rounding_minor: minor(cashRounding),
-    record: JSON.stringify(item.payload),
+    record: item.payloadText,
     completed: record === item.payload ? null : JSON.stringify(record),
   };
 };

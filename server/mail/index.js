@@ -1,4 +1,3 @@
-import nodemailer from 'nodemailer';
 import { Refusal } from '../../rules/index.js';
 import { setting } from '../core.js';
 
@@ -20,12 +19,15 @@ export const checkMailConfig = ({ smtpUrl, mailFrom }) => {
 /** `smtp`, `demo` (messages are built and thrown away) or null. */
 export const mailMode = ({ smtpUrl, demo }) => (smtpUrl && 'smtp') || (demo && 'demo') || null;
 
-export const sendMail = (config, { fromName, ...message }) =>
-  nodemailer
+export const sendMail = async (config, { fromName, ...message }) => {
+  // Loaded at first use: a server that sends no mail saves its memory.
+  const { default: nodemailer } = await import('nodemailer');
+  return nodemailer
     .createTransport(
       mailMode(config) === 'smtp' ? { url: config.smtpUrl, ...TIMEOUTS } : { jsonTransport: true },
     )
     .sendMail({ ...message, from: { name: fromName, address: config.mailFrom ?? 'demo@example.com' } });
+};
 
 /** The mail server refused this recipient or this message for good. A wrong password or an outage can be mended. */
 export const isUndeliverable = ({ responseCode, command }) =>

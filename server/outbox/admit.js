@@ -17,7 +17,8 @@ export const admit = ({ registry }, sent, { user, deviceId }) => {
   checkCompiled(PAYLOADS[entityType], payload, 'payload');
 
   // A digest of personal data would outlive its erasure, and could be matched against a guess.
-  const content = canonical([entityType, entityId, withoutFields(payload, handler.privateFields)]);
+  const payloadText = canonical(withoutFields(payload, handler.privateFields));
+  const content = JSON.stringify([entityType, entityId]) + payloadText;
   if (Buffer.byteLength(content) > LIMITS.itemBytes) {
     throw new Refusal('too_large', `An item may have ${LIMITS.itemBytes} bytes at most`, {
       limit: LIMITS.itemBytes,
@@ -31,6 +32,7 @@ export const admit = ({ registry }, sent, { user, deviceId }) => {
     entityType,
     entityId,
     payload,
+    payloadText,
     audit,
     clockErrorMs,
     replay: Boolean(sent.replay),

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { discountToApprove } from '../../rules/index.js';
+import { canonical, discountToApprove } from '../../rules/index.js';
 import { flagsOf, levelOf, openApi, outcomes } from '../../testing/api.js';
 import { approveAs, bareSale, createTill, toItem } from '../../testing/sales.js';
 import { findEntry, getProducts, saveProducts, writeStore } from '../core.js';
@@ -55,7 +55,7 @@ test("another system's sale is kept as it came, completed for reading, and flagg
   assert.deepEqual([record.total, record.change, record.currency], ['6.00', '4.00', 'EUR']);
   assert.deepEqual(record.taxes, [{ rate: '20', net: '5.00', tax: '1.00' }]);
   const row = await server.db.selectFrom('ledger').selectAll().executeTakeFirst();
-  assert.deepEqual([row.record, row.cash_minor], [JSON.stringify(sale), 600]);
+  assert.deepEqual([row.record, row.cash_minor], [canonical(sale), 600]);
 });
 
 test('a sale that took money is flagged and never refused', async (t) => {

@@ -3,6 +3,7 @@ import { openClock } from './clock.js';
 import { createDatabase } from './db/database.js';
 import { readMeta, writeMeta } from './db/meta.js';
 import { migrate } from './db/migrate.js';
+import { timeOrderedId } from './ids.js';
 import { runOperation } from './operation.js';
 import { forgetOldAcknowledgements } from './outbox/queue.js';
 import { upkeep } from './receipts/upkeep.js';
@@ -35,7 +36,7 @@ export const openData = async ({
   driver,
   vault,
   transport,
-  newId,
+  newId = timeOrderedId,
   wallClock = Date.now,
   monotonicClock = () => performance.now(),
   random = Math.random,

@@ -1,14 +1,15 @@
 import { sql } from 'kysely';
-import { makeAppendOnly } from '../dialect.js';
+import { inKeyOrder, makeAppendOnly } from '../dialect.js';
 
-const STATEMENTS = [
+const statements = (db) => [
   `create table settings (key text primary key, value text not null)`,
 
   // seq is the store's feed counter, and its row is the store's lock.
   `create table stores (
      id text primary key, record text not null, epoch text not null, seq bigint not null, changed_seq bigint not null)`,
+  `create index stores_epoch on stores (epoch)`,
   `create table closed_epochs (
-     store_id text not null, epoch text not null, last_seq bigint not null, primary key (store_id, epoch))`,
+     store_id text not null, epoch text not null, last_seq bigint not null, primary key (epoch, store_id))`,
 
   `create table users (
      id text primary key, username text not null unique, erp_user_id text not null, display_name text not null,
@@ -22,7 +23,8 @@ const STATEMENTS = [
      user_id text not null, salt text not null, rounds integer not null, key text not null,
      primary key (user_id, salt))`,
   `create table tokens (
-     hash text primary key, user_id text not null, device_id text not null, expires_at text not null)`,
+     hash text primary key, user_id text not null, device_id text not null, expires_at text not null)
+     ${inKeyOrder(db)}`,
   `create table sign_in_failures (key text primary key, failures integer not null, ends_at bigint not null)`,
   `create table known_devices (username text not null, device_id text not null, primary key (username, device_id))`,
   `create table devices (
@@ -42,20 +44,24 @@ const STATEMENTS = [
   `create index stock_movements_time on stock_movements (store_id, at)`,
   `create table stock_levels (
      store_id text not null, product_id text not null, location_id text not null, quantity_milli bigint not null,
-     moved_at text not null, counted_at text, seq bigint not null, primary key (store_id, product_id, location_id))`,
+     moved_at text not null, counted_at text, seq bigint not null, primary key (store_id, product_id, location_id))
+     ${inKeyOrder(db)}`,
   `create index stock_levels_feed on stock_levels (store_id, seq)`,
 
   `create table outbox_items (
      id text primary key, store_id text not null, seq bigint not null, entity_type text not null,
      entity_id text not null, digest text not null, device_id text not null, sender_id text not null,
-     author_id text not null, received_at text not null)`,
+     author_id text not null, received_at text not null) ${inKeyOrder(db)}`,
   `create index outbox_items_feed on outbox_items (store_id, device_id, seq)`,
 
+  // An entry is always about the same entity, so its key serves the search by entity too.
   `create table audit_entries (
      store_id text not null, id text not null, user_id text not null, device_id text not null, sender_id text,
      action text not null, entity_type text not null, entity_id text not null, at text not null,
-     business_day text not null, details text not null, primary key (store_id, id))`,
+     business_day text not null, details text not null, primary key (entity_id, id, store_id))`,
   `create index audit_entries_time on audit_entries (store_id, at)`,
+  `create index audit_entries_user on audit_entries (store_id, user_id, at)`,
+  `create index audit_entries_action on audit_entries (store_id, action, at)`,
   `create table flags (
      store_id text not null, seq bigint not null, code text not null, entity_type text not null,
      entity_id text not null, at text not null, business_day text not null, details text not null)`,
@@ -64,7 +70,7 @@ const STATEMENTS = [
 ];
 
 export const up = async (db) => {
-  for (const statement of STATEMENTS) await sql.raw(statement).execute(db);
+  for (const statement of statements(db)) await sql.raw(statement).execute(db);
   await makeAppendOnly(db, 'audit_entries');
   await makeAppendOnly(db, 'stock_movements');
 };

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import { makeAppendOnly } from '../dialect.js';
+import { inKeyOrder, makeAppendOnly } from '../dialect.js';
 
-const STATEMENTS = [
+const statements = (db) => [
   // record is the payload as it was sent and sealed. completed is set where the server had to fill in fields.
   // Amounts are signed: a cancellation or a return is negative. A sale's sale_id is its own id.
   `create table ledger (
@@ -18,11 +18,11 @@ const STATEMENTS = [
   `create table seals (
      store_id text not null, device_id text not null, seq integer not null, hash text not null,
      previous text not null, entity_type text not null, entity_id text not null,
-     primary key (store_id, device_id, seq, hash))`,
+     primary key (store_id, device_id, seq, hash)) ${inKeyOrder(db)}`,
 ];
 
 export const up = async (db) => {
-  for (const statement of STATEMENTS) await sql.raw(statement).execute(db);
+  for (const statement of statements(db)) await sql.raw(statement).execute(db);
   await makeAppendOnly(db, 'ledger');
   await makeAppendOnly(db, 'seals');
 };

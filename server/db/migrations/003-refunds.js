@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import { makeAppendOnly } from '../dialect.js';
+import { inKeyOrder, makeAppendOnly } from '../dialect.js';
 
-const STATEMENTS = [
+const statements = (db) => [
   `create index ledger_cashier on ledger (store_id, cashier_id, business_day, created_at)`,
   `create index ledger_number on ledger (number)`,
 
@@ -15,7 +15,7 @@ const STATEMENTS = [
   // The store's own chain, in order of arrival. Unlike the devices' chains, it also covers what came unsealed.
   `create table chain_links (
      store_id text not null, place bigint not null, entity_type text not null, entity_id text not null,
-     hash text not null, primary key (store_id, place))`,
+     hash text not null, primary key (store_id, place)) ${inKeyOrder(db)}`,
   // A chain that has lost its end still looks whole, so its last link is kept a second time.
   `create table chain_heads (
      store_id text primary key, place bigint not null, entity_type text not null, entity_id text not null,
@@ -23,6 +23,6 @@ const STATEMENTS = [
 ];
 
 export const up = async (db) => {
-  for (const statement of STATEMENTS) await sql.raw(statement).execute(db);
+  for (const statement of statements(db)) await sql.raw(statement).execute(db);
   await makeAppendOnly(db, 'chain_links');
 };

@@ -1,5 +1,5 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
-import { checkNesting, checkShape, LIMITS, PAYLOADS, Refusal } from '../../../../rules/index.js';
+import { canonical, checkNesting, checkShape, LIMITS, PAYLOADS, Refusal } from '../../../../rules/index.js';
 import { OutboxItem } from '../../../../rules/schemas/common.js';
 import { addMovements } from '../stock/movements.js';
 
@@ -11,7 +11,8 @@ export const enqueue = async (tx, { keep, madeMs, movements = [], counted, ...it
   checkNesting(item);
   checkShape(OutboxItem, item);
   checkShape(PAYLOADS[item.entityType], item.payload, 'payload');
-  const body = JSON.stringify(item);
+  // With sorted keys, which spares the server sorting them for the item's digest and its seal.
+  const body = canonical(item);
   const bytes = utf8ToBytes(body).length + ENVELOPE_BYTES;
   if (bytes > LIMITS.itemBytes) throw new Refusal('too_large', `An item may hold ${LIMITS.itemBytes} bytes`);
 
