@@ -39,6 +39,7 @@ test('the log pages through all devices, newest first, by user, action and busin
   assert.equal(await ids({ action: 'drawer.opened' }), 'edcba');
   assert.equal(await ids({ date: '2026-07-14', user: 'cashier' }), 'cba');
   assert.equal(await ids({ date: '2026-07-15' }), 'e');
+  assert.equal(await ids({ entityId: 'a-till', user: 'cashier' }), 'ecba');
   const [picked] = await list({ user: 'picker' });
   assert.deepEqual([picked.userName, picked.details], ['Préparation', audit[3].details]);
   assert.deepEqual((await list({ action: 'token.issued' })).map(({ userId }) => userId).sort(), [
@@ -47,6 +48,19 @@ test('the log pages through all devices, newest first, by user, action and busin
   ]);
   assert.equal((await manager.get('/audit', { cursor: 'made-up' })).data.field, 'cursor');
   assert.equal((await manager.get('/audit', { date: '14/07/2026' })).data.field, 'date');
+});
+
+test('the log of several stores pages as one', async (t) => {
+  const { manager } = await openApi(t);
+  const inStore = (storeId, ids) =>
+    toItem(
+      'audit',
+      {},
+      { storeId, audit: [...ids].map((id) => entry(id, { at: `2026-07-14T10:00:0${id}Z` })) },
+    );
+  await manager.send(inStore('store-1', '9872'), inStore('store-2', '65431'));
+  const entries = await readAll(manager, '/audit', 'entries', { action: 'drawer.opened', user: 'cashier' });
+  assert.equal(entries.map(({ id }) => id).join(''), '987654321');
 });
 
 test('flags are listed with the number of their sale', async (t) => {

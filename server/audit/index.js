@@ -1,9 +1,10 @@
 import { Type } from '@sinclair/typebox';
+import { sql } from 'kysely';
 import { ACCESS, DAY_MS } from '../../rules/index.js';
 import { AuditEntry, Code, Day, Id, Instant, maybe } from '../../rules/schemas/common.js';
 import { selectByKeys } from '../db/bulk.js';
 import { storesOf } from '../http/access.js';
-import { pageOf, pageQuery, readPage, whereGiven } from '../http/paging.js';
+import { pageOf, pageQuery, readPageOfStores, whereGiven } from '../http/paging.js';
 
 const config = { access: { roles: ACCESS.management } };
 
@@ -26,16 +27,27 @@ const aroundDay = (select, date) => {
   return date ? select.where('at', '>=', bound(-1)).where('at', '<', bound(3)) : select;
 };
 
+// Any action but a sale is rarer than a user. The literal opens its partial index, and the expression shuts the user's.
+const byUserAndAction = (select, user, action) => {
+  if (!action || action === 'sale.paid') return whereGiven(select, { user_id: user, action });
+  const ofAction = select.where('action', '=', action).where('action', '<>', sql.lit('sale.paid'));
+  return user ? ofAction.where(sql`user_id || ''`, '=', user) : ofAction;
+};
+
+// SQLite would rather read a whole store in order than sort one entity's rows. A subquery with a limit is read first.
+const rowsOf = (db, table, storeIds, entityId) => {
+  const all = db.selectFrom(table).selectAll();
+  if (!entityId) return all;
+  const ofEntity = all.where('store_id', 'in', storeIds).where('entity_id', '=', entityId);
+  return db.selectFrom(ofEntity.limit(Number.MAX_SAFE_INTEGER).as('of_entity')).selectAll();
+};
+
 const listAudit = async (db, request) => {
   const { storeId, date, entityId, user, action } = request.query;
-  const all = db.selectFrom('audit_entries').selectAll().where('store_id', 'in', storesOf(request, storeId));
-  const select = whereGiven(aroundDay(all, date), {
-    business_day: date,
-    entity_id: entityId,
-    user_id: user,
-    action,
-  });
-  const { rows, ...page } = await readPage(select, ['at', 'id'], request.query);
+  const storeIds = storesOf(request, storeId);
+  const all = aroundDay(rowsOf(db, 'audit_entries', storeIds, entityId), date);
+  const select = whereGiven(byUserAndAction(all, user, action), { business_day: date });
+  const { rows, ...page } = await readPageOfStores(select, storeIds, ['at', 'id'], request.query);
   const users = await byId(
     db.selectFrom('users').select(['id', 'display_name']),
     rows.map((row) => row.user_id),
@@ -71,9 +83,14 @@ const Flag = Type.Object({
 const listFlags = async (db, request) => {
   const { storeId, date, entityId, code } = request.query;
   const storeIds = storesOf(request, storeId);
-  const all = db.selectFrom('flags').selectAll().where('store_id', 'in', storeIds);
-  const select = whereGiven(aroundDay(all, date), { business_day: date, entity_id: entityId, code });
-  const { rows, ...page } = await readPage(select, ['at', 'seq', 'store_id'], request.query);
+  const all = aroundDay(rowsOf(db, 'flags', storeIds, entityId), date);
+  const select = whereGiven(aroundDay(all, date), { business_day: date, code });
+  const { rows, ...page } = await readPageOfStores(
+    select,
+    storeIds,
+    ['at', 'seq', 'store_id'],
+    request.query,
+  );
   const ledger = await byId(
     db.selectFrom('ledger').select(['id', 'store_id', 'number', 'sale_id']),
     rows.map((row) => row.entity_id),

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { sql } from 'kysely';
 import { Refusal } from '../../rules/index.js';
 import { writeStore } from '../stores/writeStore.js';
 
@@ -32,14 +33,11 @@ export const openEpochs = async (services) => {
 export const refuseLostCursor = async (db, cursor, storeId) => {
   if (!cursor) return;
   const { epoch, seq } = parseCursor(cursor);
-  const known = await db
-    .selectFrom('stores')
-    .select(['id', 'seq'])
-    .where('epoch', '=', epoch)
-    .unionAll(
-      db.selectFrom('closed_epochs').select(['store_id as id', 'last_seq as seq']).where('epoch', '=', epoch),
-    )
-    .executeTakeFirst();
+  const {
+    rows: [known],
+  } = await sql`
+    select id, seq from stores where epoch = ${epoch}
+    union all select store_id, last_seq from closed_epochs where epoch = ${epoch}`.execute(db);
   if (!known || seq > known.seq) {
     throw new Refusal('server_restored', 'The server was restored from a backup: send again what you kept');
   }

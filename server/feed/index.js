@@ -23,7 +23,13 @@ const routes = (api, services) => {
       schema: {
         summary: "Read a store's changes since a cursor",
         params: Type.Object({ id: Id }),
-        querystring: Type.Object({ since: Cursor, wait: Type.Optional(Type.Number({ minimum: 0 })) }),
+        querystring: Type.Object({
+          since: Cursor,
+          wait: Type.Optional(Type.Number({ minimum: 0 })),
+          limit: Type.Optional(
+            Type.Integer({ minimum: 1, description: 'the most rows of each kind in a page' }),
+          ),
+        }),
         headers: AcknowledgedHeader,
         response: {
           200: Type.Object({
@@ -40,14 +46,14 @@ const routes = (api, services) => {
       },
       config: { access: { roles: ROLES, store: ({ params }) => params.id } },
     },
-    async ({ params: { id: storeId }, query: { since, wait }, headers, user, deviceId }, reply) => {
+    async ({ params: { id: storeId }, query: { since, wait, limit }, headers, user, deviceId }, reply) => {
       await checkCursor(services, user, headers['x-acknowledged']);
       await checkCursor(services, user, since, storeId);
       const after = since ? parseCursor(since).seq : 0;
       if (wait && (await counterOf(services.db, storeId)).seq === after) {
         await services.feedWatch.waitPast(storeId, after, Math.min(wait, MAX_WAIT_SECONDS) * 1000);
       }
-      const page = await readFeed(services, { storeId, deviceId, after });
+      const page = await readFeed(services, { storeId, deviceId, after, limit });
       return reply.type('application/json; charset=utf-8').send(page);
     },
   );

@@ -43,6 +43,23 @@ export const readPage = async (select, columns, { cursor, limit = PAGE_ROWS }) =
   return { rows, cursor: hasMore ? Buffer.from(lastKeys).toString('base64url') : null, hasMore };
 };
 
+/**
+ * `readPage` over several stores, for `columns` that start with `at`. An index gives that order within one store
+ * only. But the page can't reach further back than any one store's own page does, which leaves little to sort.
+ */
+export const readPageOfStores = async (select, storeIds, columns, query) => {
+  const inStore = (storeId) => select.where('store_id', '=', storeId);
+  if (storeIds.length === 1) return readPage(inStore(storeIds[0]), columns, query);
+  let earliest = '';
+  for (const storeId of storeIds) {
+    const limit = (query.limit ?? PAGE_ROWS) + 1;
+    const keys = inStore(storeId).clearSelect().select(columns).where('at', '>=', earliest);
+    const { rows } = await readPage(keys, columns, { ...query, limit });
+    if (rows.length === limit) earliest = rows.at(-1).at;
+  }
+  return readPage(select.where('store_id', 'in', storeIds).where('at', '>=', earliest), columns, query);
+};
+
 /** Narrows a select by each filter that has a value: `{ column: value }`. */
 export const whereGiven = (select, filters) =>
   Object.entries(filters).reduce(

@@ -58,10 +58,11 @@ const statements = (db) => [
   `create table audit_entries (
      store_id text not null, id text not null, user_id text not null, device_id text not null, sender_id text,
      action text not null, entity_type text not null, entity_id text not null, at text not null,
-     business_day text not null, details text not null, primary key (entity_id, id, store_id))`,
+     business_day text not null, details text not null, primary key (store_id, entity_id, id))`,
   `create index audit_entries_time on audit_entries (store_id, at)`,
   `create index audit_entries_user on audit_entries (store_id, user_id, at)`,
-  `create index audit_entries_action on audit_entries (store_id, action, at)`,
+  // Most entries are sales, which any other index finds at once.
+  `create index audit_entries_action on audit_entries (store_id, action, at) where action <> 'sale.paid'`,
   `create table flags (
      store_id text not null, seq bigint not null, code text not null, entity_type text not null,
      entity_id text not null, at text not null, business_day text not null, details text not null)`,

@@ -3,6 +3,9 @@ import { acknowledgedHeader, readCursors, seqOf, updateCursors } from './cursors
 import { FEEDS } from './feeds.js';
 import { recoverFromRestore } from './restore.js';
 
+// A scan waits for the page that is being written, so pages are large only until the till can sell.
+const ROWS_WHILE_SELLING = 300;
+
 const applyPage = async (data, storeId, since, page) => {
   // Another pull, or a restore, may have moved the cursor while this page was on its way.
   const isNext = async (db) => (await readCursors(db, storeId)).since === since;
@@ -38,7 +41,11 @@ export const pullFeed = async (data, storeId, { waitSeconds, signal, onProgress 
     data
       .api({
         url: `/stores/${encodeURIComponent(storeId)}/catalog`,
-        params: { since: since ?? undefined, wait },
+        params: {
+          since: since ?? undefined,
+          wait,
+          limit: cursors.catalogReady ? ROWS_WHILE_SELLING : undefined,
+        },
         headers: acknowledgedHeader(cursors),
         signal,
       })
