@@ -1,4 +1,3 @@
-const { platformSelect } = require('nativewind/theme');
 const defaults = require('tailwindcss/defaultTheme');
 const colors = require('./app/colors.json');
 
@@ -29,7 +28,7 @@ module.exports = {
         hero: ['2.75rem', '3.25rem'],
       },
       // NativeWind asks Android for "mono", a family that it doesn't have.
-      fontFamily: { mono: platformSelect({ android: 'monospace', ios: 'Menlo', default: 'monospace' }) },
+      fontFamily: { mono: process.env.NATIVEWIND_OS === 'ios' ? 'Menlo' : 'monospace' },
       maxWidth: { column: '720px' },
     },
   },
