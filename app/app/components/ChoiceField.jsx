@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Pressable, Text, View } from 'react-native';
+import { useLargeText } from '../hooks/useLargeText';
 import Dialog from './Dialog';
 import Icon from './Icon';
 import ListRow from './ListRow';
@@ -7,6 +8,7 @@ import ListRow from './ListRow';
 /** One choice among too many for chips: the field shows it, and opens the list. */
 const ChoiceField = ({ label, options, value, onChange, className = '' }) => {
   const [open, setOpen] = useState(false);
+  const largeText = useLargeText();
   const chosen = options.find((option) => option.value === value);
 
   const handleChoose = (option) => {
@@ -20,7 +22,7 @@ const ChoiceField = ({ label, options, value, onChange, className = '' }) => {
         role="button"
         aria-label={`${label}, ${chosen?.label}`}
         onPress={() => setOpen(true)}
-        className={`min-h-12 flex-row items-center rounded border border-edge pl-3 pr-1 active:bg-line ${className}`}
+        className={`min-h-12 flex-row items-center rounded border border-edge pl-3 pr-1 active:bg-line ${largeText ? 'min-w-full' : ''} ${className}`}
       >
         <Text numberOfLines={1} className="flex-1 text-base text-ink">
           {chosen?.label}

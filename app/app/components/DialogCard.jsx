@@ -2,6 +2,7 @@ import { useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Platform, ScrollView, Text, View } from 'react-native';
 import { LayerContext, useOpenLayers } from '../hooks/useIsFront';
+import { useLargeText } from '../hooks/useLargeText';
 import { useSideways } from '../hooks/useSideways';
 import IconButton from './IconButton';
 import SafeFrame from './SafeFrame';
@@ -15,6 +16,7 @@ const FIRST_FOCUS = Platform.select({ web: { tabIndex: -1 } });
 
 const DialogCard = ({ title, subtitle, onClose, footer, keypad, wide, scroll, children }) => {
   const { t } = useTranslation();
+  const largeText = useLargeText();
   const layer = useContext(LayerContext);
   // Stacked dialogs share one scrim and show one card.
   const lowest = useOpenLayers(({ layers }) => layers.every((other) => other >= layer));
@@ -34,10 +36,18 @@ const DialogCard = ({ title, subtitle, onClose, footer, keypad, wide, scroll, ch
           >
             <View className="min-h-14 flex-row items-center pl-4 pr-1">
               <View className="flex-1 py-2 pr-3">
-                <Text role="heading" aria-level={2} className="text-xl font-bold leading-6 text-ink">
+                <Text
+                  role="heading"
+                  aria-level={2}
+                  className={`font-bold leading-6 text-ink ${largeText ? 'text-base' : 'text-xl'}`}
+                >
                   {title}
                 </Text>
-                {subtitle ? <Text className="text-sm text-muted">{subtitle}</Text> : null}
+                {subtitle ? (
+                  <Text numberOfLines={2} className="text-sm text-muted">
+                    {subtitle}
+                  </Text>
+                ) : null}
               </View>
               {onClose && (
                 <IconButton icon="close" tone="muted" label={t('common.close')} onPress={onClose} />

@@ -1,8 +1,21 @@
 import { Pressable, Text, View } from 'react-native';
+import { useLargeText } from '../hooks/useLargeText';
 import Icon from './Icon';
 
 const ListRow = ({ title, subtitle, value, icon, trailing, onPress, selected, label, children, ...rest }) => {
+  const largeText = useLargeText();
   const layout = `min-h-16 flex-row items-center gap-3 border-b border-line px-4 py-2 ${selected ? 'bg-brand-soft' : 'bg-surface'}`;
+  // A row with an icon ends in a mere tick or arrow, which needs no line of its own.
+  const stacked = largeText && !icon;
+  const ending =
+    value != null || trailing ? (
+      <View className={stacked ? 'flex-row flex-wrap items-center gap-x-3' : 'max-w-[50%] items-end gap-1'}>
+        {value != null && (
+          <Text className="text-right text-row font-bold tabular-nums text-ink">{value}</Text>
+        )}
+        {trailing}
+      </View>
+    ) : null;
   const content = (
     <>
       {icon && (
@@ -14,15 +27,9 @@ const ListRow = ({ title, subtitle, value, icon, trailing, onPress, selected, la
         <Text className="text-row font-bold text-ink">{title}</Text>
         {subtitle ? <Text className="text-sm text-muted">{subtitle}</Text> : null}
         {children}
+        {stacked && ending}
       </View>
-      {value != null || trailing ? (
-        <View className="max-w-[50%] items-end gap-1">
-          {value != null && (
-            <Text className="text-right text-row font-bold tabular-nums text-ink">{value}</Text>
-          )}
-          {trailing}
-        </View>
-      ) : null}
+      {!stacked && ending}
     </>
   );
 

@@ -2,6 +2,7 @@ import { useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, Text, View } from 'react-native';
 import { useFormat } from '../hooks/useFormat';
+import { useLargeText } from '../hooks/useLargeText';
 import { useTypedKeys } from '../hooks/useTypedKeys';
 import Icon from './Icon';
 import { pressKey } from './pressKey';
@@ -27,6 +28,7 @@ const NumberPad = ({
   replace = false,
 }) => {
   const { t } = useTranslation();
+  const largeText = useLargeText();
   const format = useFormat();
   const labels = { '.': t('common.decimalPoint'), Backspace: t('common.erase') };
 
@@ -63,7 +65,9 @@ const NumberPad = ({
                 {key === 'Backspace' ? (
                   <Icon name="backspace" tone="muted" />
                 ) : (
-                  <Text className="text-2xl font-semibold text-ink">{format.typed(key)}</Text>
+                  <Text className={`font-semibold text-ink ${largeText ? 'text-base' : 'text-2xl'}`}>
+                    {format.typed(key)}
+                  </Text>
                 )}
               </Pressable>
             ),

@@ -1,5 +1,6 @@
 import { Pressable, Text, View } from 'react-native';
 import { useIsFront } from '../hooks/useIsFront';
+import { useLargeText } from '../hooks/useLargeText';
 import { dismissToast, useToast } from './toast';
 
 const GROUNDS = { ok: 'bg-ok', warn: 'bg-warn', bad: 'bg-bad' };
@@ -8,6 +9,7 @@ const GROUNDS = { ok: 'bg-ok', warn: 'bg-warn', bad: 'bg-bad' };
 const ToastHost = ({ className }) => {
   const current = useToast((state) => state.current);
   const front = useIsFront();
+  const largeText = useLargeText();
   if (!current || !front) return null;
 
   const handleAction = () => {
@@ -20,9 +22,14 @@ const ToastHost = ({ className }) => {
       <View
         role="alert"
         pointerEvents={current.onAction ? 'auto' : 'none'}
-        className={`min-h-12 w-full max-w-md flex-row items-center rounded ${GROUNDS[current.tone] ?? 'bg-ink'}`}
+        className={`min-h-12 w-full max-w-md rounded ${largeText ? 'items-end' : 'flex-row items-center'} ${GROUNDS[current.tone] ?? 'bg-ink'}`}
       >
-        <Text className="flex-1 px-4 py-2 text-base text-surface">{current.text}</Text>
+        <Text
+          numberOfLines={current.onAction ? 2 : undefined}
+          className={`px-4 py-2 text-surface ${largeText ? 'w-full text-sm' : 'flex-1 text-base'}`}
+        >
+          {current.text}
+        </Text>
         {current.onAction && (
           <Pressable
             role="button"

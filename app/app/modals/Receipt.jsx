@@ -119,7 +119,10 @@ const Receipt = ({ kind = 'sale', record, duplicate = false, onScan, onDone }) =
             <Text className="text-center text-base font-bold text-ok">
               {t(`receipts.headline.${headline}`)}
             </Text>
-            <Text className="text-center text-hero font-bold tabular-nums text-ink">
+            {/* Only cash to hand over is large: a total in its place would be taken for the change. */}
+            <Text
+              className={`text-center font-bold tabular-nums text-ink ${handBack.gt(0) ? 'text-hero' : 'text-xl'}`}
+            >
               {money(figure, record.currency)}
             </Text>
           </View>

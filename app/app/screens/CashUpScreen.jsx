@@ -66,6 +66,7 @@ const CashUpScreen = () => {
       {report === null && (
         <EmptyState
           icon="point-of-sale"
+          title={t('cashUp.notOpenTitle')}
           message={t('cashUp.notOpen')}
           actionLabel={t('cashUp.enterFloat')}
           onAction={() => setDialog('float')}

@@ -8,9 +8,9 @@ import Screen from '../components/Screen';
 import LeadTile from '../components/shell/LeadTile';
 import ModuleTile from '../components/shell/ModuleTile';
 import SignOutButton from '../components/shell/SignOutButton';
+import { useLargeText } from '../hooks/useLargeText';
 import { useOpenRefunds } from '../hooks/useOpenRefunds';
 import { useSession } from '../hooks/useSession';
-import { useTextScale } from '../hooks/useTextScale';
 import { useWide } from '../hooks/useWide';
 
 // The first one that a user may open leads their Home.
@@ -31,12 +31,12 @@ const SWITCH_STORE = { route: 'SwitchStore', icon: 'storefront' };
 
 const HomeScreen = ({ navigation }) => {
   const { t } = useTranslation();
+  const largeText = useLargeText();
   const user = useSession((session) => session.user);
   const store = useSession((session) => session.store);
   const severalStores = useSession((session) => session.stores.length > 1);
   const openRefunds = useOpenRefunds();
-  // A tile is as wide as its text needs, so large text makes fewer columns.
-  const tileWidth = { flexBasis: (useWide() ? 220 : 150) * useTextScale() };
+  const columns = (useWide() ? 3 : 2) - (largeText ? 1 : 0);
   const [lead, ...others] = MODULES.filter(({ access }) => hasRole(user, ACCESS[access]));
 
   const tile = ({ route, icon }) => ({
@@ -56,17 +56,18 @@ const HomeScreen = ({ navigation }) => {
   const subtitle = store.demo ? t('home.inDemo', { name: user.displayName }) : user.displayName;
 
   return (
-    <Screen title={store.name} subtitle={subtitle} footer={footer} scroll>
+    <Screen title={store.name} subtitle={subtitle} footer={!largeText && footer} scroll>
       {hasRole(user, ACCESS.management) && <ErpWarning />}
       {lead && <LeadTile {...tile(lead)} hint={t(`home.hints.${lead.route}`)} />}
       <View className="-m-1 flex-row flex-wrap">
         {(severalStores ? [...others, SWITCH_STORE] : others).map((module) => (
-          <View key={module.route} className="max-w-full grow p-1" style={tileWidth}>
+          <View key={module.route} className="p-1" style={{ width: `${100 / columns}%` }}>
             <ModuleTile {...tile(module)} />
           </View>
         ))}
       </View>
       {store.demo && <Notice message={t('home.demo')} />}
+      {largeText && footer}
     </Screen>
   );
 };

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, Text, View } from 'react-native';
+import { useLargeText } from '../../hooks/useLargeText';
 import Chips from '../Chips';
 import DateField from '../DateField';
 
@@ -7,6 +8,7 @@ const PERIODS = ['today', 'yesterday', 'range', 'all'];
 
 const PeriodPicker = ({ choices: { day, period, range, setPeriod, setRange } }) => {
   const { t } = useTranslation();
+  const largeText = useLargeText();
   return (
     <View className="gap-2">
       <ScrollView
@@ -25,7 +27,7 @@ const PeriodPicker = ({ choices: { day, period, range, setPeriod, setRange } }) 
       {period === 'range' && (
         <View className="flex-row flex-wrap gap-2 px-4">
           {['from', 'to'].map((end) => (
-            <View key={end} className="min-w-36 flex-1 gap-1">
+            <View key={end} className={`gap-1 ${largeText ? 'w-full' : 'min-w-36 flex-1'}`}>
               <Text className="text-sm font-semibold text-ink">{t(`history.${end}`)}</Text>
               <DateField
                 label={t(`history.${end}`)}

@@ -2,12 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, Text, View } from 'react-native';
 import { Decimal, toPlain } from '../../../../rules/index.js';
 import { useFormat } from '../../hooks/useFormat';
+import { useLargeText } from '../../hooks/useLargeText';
 import Chips from '../Chips';
 import IconButton from '../IconButton';
 
 /** One line of the sale, with how much of it comes back (`choice`) out of what the customer still has (`held`). */
 const ReturnLine = ({ line, held, choice, onChange, onType }) => {
   const { t } = useTranslation();
+  const largeText = useLargeText();
   const format = useFormat();
   const { name, unit } = line;
   const qty = new Decimal(choice.qty);
@@ -19,7 +21,7 @@ const ReturnLine = ({ line, held, choice, onChange, onType }) => {
   return (
     <View className={`gap-2 border-b border-line py-2 pl-4 pr-2 ${qty.gt(0) ? 'bg-ground' : ''}`}>
       <View className="flex-row flex-wrap items-center justify-end gap-x-2">
-        <View className="min-w-36 flex-1">
+        <View className={largeText ? 'w-full' : 'min-w-36 flex-1'}>
           <Text numberOfLines={3} className="text-row font-bold text-ink">
             {name}
           </Text>

@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { cancelSale, quoteCancellation } from '../../data/history/takeBack.js';
 import { useAction } from '../../hooks/useAction';
 import { useData } from '../../hooks/useData';
+import { useLargeText } from '../../hooks/useLargeText';
 import Receipt from '../../modals/Receipt';
 import TakeBack from '../../modals/TakeBack';
 import ActionButton from '../ActionButton';
@@ -23,6 +24,7 @@ import { useSaleDetail } from './useSaleDetail';
 /** One sale with all that can be done to it: a screen on a phone, the second pane on a tablet. */
 const SaleDetail = ({ saleId, onClose }) => {
   const { t } = useTranslation();
+  const largeText = useLargeText();
   const navigation = useNavigation();
   const data = useData();
   const detail = useSaleDetail(saleId);
@@ -39,6 +41,38 @@ const SaleDetail = ({ saleId, onClose }) => {
   const cancellation = timeline.find(({ type }) => type === 'cancellation');
   const handleCancel = (decision) => cancelSale(data, { saleId, ...decision });
 
+  const actions = (
+    <View className="flex-row flex-wrap gap-2">
+      <ActionButton
+        className="grow"
+        variant="secondary"
+        icon="receipt-long"
+        label={t('history.receiptCopy')}
+        onPress={() => setCopy({ kind: 'sale', record: sale })}
+      />
+      <InvoiceAction saleId={saleId} syncState={detail.syncState} />
+      {!whyNotReturn && (
+        <>
+          <ActionButton
+            className="grow"
+            variant={whyNotCancel ? 'primary' : 'secondary'}
+            icon="assignment-return"
+            label={t('history.return.start')}
+            onPress={() => navigation.navigate('SaleReturn', { saleId })}
+          />
+          <ActionButton
+            className="grow"
+            variant="caution"
+            label={t('history.cancellation.start')}
+            disabled={Boolean(whyNotCancel)}
+            busy={startCancelling.busy}
+            onPress={startCancelling.run}
+          />
+        </>
+      )}
+    </View>
+  );
+
   return (
     <View className="flex-1">
       <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} contentContainerClassName="gap-4 p-4">
@@ -52,6 +86,7 @@ const SaleDetail = ({ saleId, onClose }) => {
             }
           />
         )}
+        {largeText && actions}
         <RefundRequests saleId={saleId} />
         <SaleLines sale={sale} held={standing === 'cancelled' ? null : held} />
         <SaleFigures sale={sale} />
@@ -63,35 +98,7 @@ const SaleDetail = ({ saleId, onClose }) => {
           </View>
         </Section>
       </ScrollView>
-      <View className="flex-row flex-wrap gap-2 border-t border-line px-4 py-3">
-        <ActionButton
-          className="grow"
-          variant="secondary"
-          icon="receipt-long"
-          label={t('history.receiptCopy')}
-          onPress={() => setCopy({ kind: 'sale', record: sale })}
-        />
-        <InvoiceAction saleId={saleId} syncState={detail.syncState} />
-        {!whyNotReturn && (
-          <>
-            <ActionButton
-              className="grow"
-              variant={whyNotCancel ? 'primary' : 'secondary'}
-              icon="assignment-return"
-              label={t('history.return.start')}
-              onPress={() => navigation.navigate('SaleReturn', { saleId })}
-            />
-            <ActionButton
-              className="grow"
-              variant="caution"
-              label={t('history.cancellation.start')}
-              disabled={Boolean(whyNotCancel)}
-              busy={startCancelling.busy}
-              onPress={startCancelling.run}
-            />
-          </>
-        )}
-      </View>
+      {!largeText && <View className="border-t border-line px-4 py-3">{actions}</View>}
       {quote && (
         <TakeBack kind="cancellation" quote={quote} onBook={handleCancel} onClose={() => setQuote(null)} />
       )}

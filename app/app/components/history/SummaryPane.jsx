@@ -20,14 +20,14 @@ const SummaryPane = ({ summary }) => {
       className="bg-ground"
       contentContainerClassName="gap-6 p-6"
     >
-      <Section title={t('history.byHour')}>
-        <HourChart tall hours={hours} />
-        {best && (
+      {best && (
+        <Section title={t('history.byHour')}>
+          <HourChart tall hours={hours} />
           <Text className="text-sm text-muted">
             {t('history.bestHour', { hour: t('history.hour', best), amount: money(best.takings) })}
           </Text>
-        )}
-      </Section>
+        </Section>
+      )}
       <Section title={t('history.summary')}>
         <View className="gap-2">
           <FigureRow label={t('history.sold')} value={money(sold)} />

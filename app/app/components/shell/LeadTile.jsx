@@ -15,7 +15,9 @@ const LeadTile = ({ icon, label, hint, onPress, testID }) => (
       <Text maxFontSizeMultiplier={1.2} className="text-[32px] leading-[40px] font-bold text-surface">
         {label}
       </Text>
-      <Text className="text-base text-surface">{hint}</Text>
+      <Text maxFontSizeMultiplier={1.5} className="text-[16px] leading-[24px] text-surface">
+        {hint}
+      </Text>
     </View>
     <Icon name="chevron-right" size={32} tone="surface" />
   </Pressable>

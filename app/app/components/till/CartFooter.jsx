@@ -1,18 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
+import { useLargeText } from '../../hooks/useLargeText';
 import DiscountApproval from '../../modals/DiscountApproval';
 import ActionButton from '../ActionButton';
 import Notice from '../Notice';
 import { dismissToast } from '../toast';
 import CartTotals from './CartTotals';
-
-// Past this, a second button takes a row that the cart needs. The payment sheet has the same key.
-const LARGE_TEXT = 1.3;
 
 const selectStatus = ({ cart, settlement, toApprove, isUnsaved }) => ({
   isEmpty: cart.lines.length === 0,
@@ -25,7 +23,7 @@ const CartFooter = ({ cart, onPay, onPaid, onDiscount }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { isEmpty, isPending, percentToApprove, isUnsaved } = useStore(cart.state, useShallow(selectStatus));
-  const { fontScale } = useWindowDimensions();
+  const largeText = useLargeText();
   const [subject, setSubject] = useState(null);
 
   const pay = useAction(async (exactCash) => {
@@ -55,7 +53,8 @@ const CartFooter = ({ cart, onPay, onPaid, onDiscount }) => {
       )}
       <CartTotals cart={cart} onDiscount={onDiscount} />
       <View className="flex-row flex-wrap gap-2">
-        {fontScale <= LARGE_TEXT && (
+        {/* It would take a row that the cart needs, and the payment sheet has the same key. */}
+        {!largeText && (
           <ActionButton
             variant="secondary"
             className="max-w-full grow"

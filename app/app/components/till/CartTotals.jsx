@@ -3,6 +3,7 @@ import { Pressable, Text, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Decimal } from '../../../../rules/index.js';
 import { useFormat } from '../../hooks/useFormat';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useSession } from '../../hooks/useSession';
 import FigureRow from '../FigureRow';
 
@@ -14,6 +15,7 @@ const countItems = (lines) =>
 
 const CartTotals = ({ cart, onDiscount }) => {
   const { t } = useTranslation();
+  const largeText = useLargeText();
   const format = useFormat();
   const exclusive = useSession((session) => session.store.taxMode === 'exclusive');
   const { cart: contents, priced, settlement } = useStore(cart.state);
@@ -57,8 +59,7 @@ const CartTotals = ({ cart, onDiscount }) => {
         <Text
           testID="cart-total"
           aria-live="polite"
-          maxFontSizeMultiplier={1.3}
-          className="shrink grow text-right text-total font-bold tabular-nums text-ink md:text-hero"
+          className={`shrink grow text-right font-bold tabular-nums text-ink ${largeText ? 'text-xl' : 'text-total md:text-hero'}`}
         >
           {format.money(priced.total)}
         </Text>

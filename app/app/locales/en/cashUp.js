@@ -1,7 +1,8 @@
 export default {
   cashUp: {
     title: 'Cash-up',
-    notOpen: 'The till opens with its float, or by itself at the first sale.',
+    notOpenTitle: 'The till is not open',
+    notOpen: 'It opens with its float, or by itself at the first sale.',
     float: 'Opening float',
     floatHint: 'The cash in the drawer before the first sale',
     enterFloat: 'Enter the float',

@@ -2,7 +2,12 @@ export default {
   receipts: {
     title: 'Receipt',
     duplicate: 'Duplicate receipt',
-    headline: { change: 'Change due', paid: 'Paid', handBack: 'Cash to hand back', refund: 'To refund' },
+    headline: {
+      change: 'Change due',
+      paid: 'Paid, no change due',
+      handBack: 'Cash to hand back',
+      refund: 'To refund',
+    },
     print: 'Print',
     none: 'No receipt',
     preview: 'Show the receipt',

@@ -127,7 +127,7 @@ export default {
       Refunds: 'Card refunds',
       ReceivingList: 'Receiving',
       PickingList: 'Picking',
-      CountSetup: 'Counting',
+      CountSetup: 'Stock count',
       StockLookup: 'Stock lookup',
       ActivityLog: 'Activity log',
       SyncCenter: 'Sync center',

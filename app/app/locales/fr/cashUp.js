@@ -1,7 +1,8 @@
 export default {
   cashUp: {
     title: 'Clôture de caisse',
-    notOpen: 'La caisse s’ouvre avec son fond, ou d’elle-même à la première vente.',
+    notOpenTitle: 'La caisse n’est pas ouverte',
+    notOpen: 'Elle s’ouvre avec son fond, ou d’elle-même à la première vente.',
     float: 'Fond de caisse',
     floatHint: 'Les espèces du tiroir avant la première vente',
     enterFloat: 'Saisir le fond',

@@ -4,7 +4,7 @@ export default {
     duplicate: 'Duplicata du ticket',
     headline: {
       change: 'Monnaie à rendre',
-      paid: 'Payé',
+      paid: 'Payé, rien à rendre',
       handBack: 'Espèces à rendre',
       refund: 'À rembourser',
     },
