@@ -9,7 +9,7 @@ export const leftToPick = ({ requestedQty, pickedQty }) =>
   toPlain(new Decimal(requestedQty).minus(pickedQty));
 
 /** The status that confirming gives an order with these lines. */
-export const confirmedStatus = (lines) =>
+const confirmedStatus = (lines) =>
   lines.every((line) => new Decimal(leftToPick(line)).lte(0)) ? 'completed' : 'partial';
 
 /** Refuses a round's quantity that, with the earlier rounds in `line.pickedQty`, exceeds the request. */

@@ -35,7 +35,7 @@ export const checkDeliveryLine = (line) => {
 };
 
 /** Where a store's deliveries land. */
-export const receivingLocationOf = (store) => store.receivingLocationId ?? store.salesLocationId;
+const receivingLocationOf = (store) => store.receivingLocationId ?? store.salesLocationId;
 
 export const deliveryMovements = (store, lines) =>
   lines

@@ -5,7 +5,7 @@ const QUICK_KEYS = 120;
 
 export const productOf = (row) => JSON.parse(row.product);
 
-export const byName = (a, b) => compareText(a.name, b.name);
+const byName = (a, b) => compareText(a.name, b.name);
 
 /** Every product, retired ones too, that holds one of these barcodes exactly, with the units that it stands for. */
 export const findByCodes = async ({ db, storeId }, codes) => {

@@ -1,25 +1,17 @@
 import { fromMilli } from '../../../../rules/index.js';
-import { IN_LIST } from '../db/bulk.js';
 
-// `stock_parts` is the server's levels together with this device's movements that they don't hold yet.
-const readLevels = async (db, where, params) => {
+/** A product's `{ productId, locationId, quantity, updatedAt }` at each location that has held it. */
+export const stockOf = async (db, storeId, productId) => {
+  // `stock_parts` is the server's levels together with this device's movements that they don't hold yet.
   const rows = await db.all(
-    `SELECT product_id, location_id, sum(qty_milli) AS qty_milli, max(at) AS at FROM stock_parts
-     WHERE ${where} GROUP BY product_id, location_id`,
-    params,
+    `SELECT location_id, sum(qty_milli) AS qty_milli, max(at) AS at FROM stock_parts
+     WHERE store_id = ? AND product_id = ? GROUP BY location_id`,
+    [storeId, productId],
   );
   return rows.map((row) => ({
-    productId: row.product_id,
+    productId,
     locationId: row.location_id,
     quantity: fromMilli(row.qty_milli),
     updatedAt: row.at,
   }));
 };
-
-/** A product's `{ productId, locationId, quantity, updatedAt }` at each location that has held it. */
-export const stockOf = (db, storeId, productId) =>
-  readLevels(db, 'store_id = ? AND product_id = ?', [storeId, productId]);
-
-/** The same for every product at the given locations. */
-export const stockAt = (db, storeId, locationIds) =>
-  readLevels(db, `store_id = ? AND location_id ${IN_LIST}`, [storeId, JSON.stringify(locationIds)]);
