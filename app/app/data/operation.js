@@ -5,7 +5,7 @@ import { enqueue } from './outbox/enqueue.js';
 
 const AUDIT_COLUMNS = 'id store_id user_id device_id action entity_type entity_id at details'.split(' ');
 
-const storeAudit = async (tx, storeId, entries) => {
+export const storeAudit = async (tx, storeId, entries) => {
   const rows = entries.map(({ id, userId, deviceId, action, entityType, entityId, at, details }) => [
     id,
     storeId,
