@@ -51,12 +51,6 @@ export const waitUntilCached = (page) =>
 
 /** Fails on whatever axe finds serious or critical in what is on screen. */
 export const expectAccessible = async (page) => {
-  // A dialog that is still fading in has no settled contrast.
-  await page.waitForFunction(() =>
-    [...document.querySelectorAll('[role=dialog] [style*=opacity]')].every(
-      ({ style }) => style.opacity === '1',
-    ),
-  );
   const { violations } = await new AxeBuilder({ page }).analyze();
   const serious = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

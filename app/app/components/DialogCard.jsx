@@ -8,7 +8,9 @@ import IconButton from './IconButton';
 import SafeFrame from './SafeFrame';
 import ToastHost from './ToastHost';
 
-const FADE = { toValue: 1, duration: 120, useNativeDriver: Platform.OS !== 'web' };
+// In a browser the fade would be a React render for each frame, in the way of the next scan.
+const FADES = Platform.OS !== 'web';
+const FADE = { toValue: 1, duration: 120, useNativeDriver: true };
 const RAISED = { boxShadow: '0 8px 24px rgba(28, 25, 23, 0.25)', outlineStyle: 'solid', outlineWidth: 0 };
 
 // The card takes a browser's first focus. On the close button, a reader's Enter would shut the dialog.
@@ -22,8 +24,10 @@ const DialogCard = ({ title, subtitle, onClose, footer, keypad, wide, scroll, ch
   const lowest = useOpenLayers(({ layers }) => layers.every((other) => other >= layer));
   const covered = useOpenLayers(({ layers }) => layers.some((other) => other > layer));
   const keypadBeside = useSideways() && Boolean(keypad);
-  const [opacity] = useState(() => new Animated.Value(0));
-  useEffect(() => Animated.timing(opacity, FADE).start(), [opacity]);
+  const [opacity] = useState(() => new Animated.Value(FADES ? 0 : 1));
+  useEffect(() => {
+    if (FADES) Animated.timing(opacity, FADE).start();
+  }, [opacity]);
 
   return (
     <Animated.View style={{ flex: 1, opacity }}>

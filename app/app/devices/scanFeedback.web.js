@@ -12,10 +12,11 @@ const players = { accepted: load(accepted), refused: load(refused) };
  * touched, and expo-audio leaves that rejection unhandled, so the page's own player is used.
  */
 export const scanFeedback = (outcome) => {
-  // After the frame that shows the scan.
-  setTimeout(() => {
+  const play = () => {
     players[outcome].currentTime = 0;
     Promise.allSettled([players[outcome].play()]);
     navigator.vibrate?.(VIBRATIONS_MS[outcome]);
-  });
+  };
+  // After the frame that shows the scan.
+  requestAnimationFrame(() => setTimeout(play));
 };

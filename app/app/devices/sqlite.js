@@ -4,6 +4,8 @@ import { claimStorage } from './storage';
 
 const FILE = 'warehouse-pos.db';
 const STATEMENTS_KEPT = 128;
+const CACHE_KB = 16_000;
+const IDLE_MS = 1000;
 
 /** The data layer's driver: one connection, with its most recently used statements kept prepared. */
 export const openDriver = async () => {
@@ -11,7 +13,8 @@ export const openDriver = async () => {
   const database = await openDatabaseAsync(FILE);
   // A browser has no shared memory, so WAL works there only under an exclusive lock.
   await database.execAsync(
-    'PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL',
+    `PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;
+     PRAGMA cache_size = -${CACHE_KB}`,
   );
 
   const statements = new Map();
@@ -43,10 +46,21 @@ export const openDriver = async () => {
       return outcome;
     });
 
+  // Left alone, SQLite empties the log inside whichever commit fills it, which may be a sale's.
+  let idle;
+  const checkpoint = async () => {
+    if (!(await database.isInTransactionAsync())) await database.execAsync('PRAGMA wal_checkpoint(PASSIVE)');
+  };
+  const checkpointWhenIdle = () => {
+    clearTimeout(idle);
+    // One that fails loses nothing: the pages stay in the log for the next.
+    idle = setTimeout(() => mutex.runExclusive(checkpoint).catch(() => {}), IDLE_MS);
+  };
+
   return {
-    exec: (sql) => mutex.runExclusive(() => database.execAsync(sql)),
+    exec: (sql) => mutex.runExclusive(() => database.execAsync(sql)).finally(checkpointWhenIdle),
     run: async (sql, params) => ({ changes: (await execute(sql, params)).changes }),
     all: async (sql, params) => (await execute(sql, params)).rows,
-    close: () => mutex.runExclusive(() => database.closeAsync()),
+    close: () => mutex.runExclusive(() => database.closeAsync()).finally(() => clearTimeout(idle)),
   };
 };

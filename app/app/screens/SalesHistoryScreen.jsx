@@ -1,5 +1,5 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ACCESS, hasRole } from '../../../rules/index.js';
@@ -33,7 +33,10 @@ const SalesHistoryScreen = ({ navigation }) => {
     },
   );
 
-  const handleOpen = (saleId) => (wide ? setOpenId(saleId) : navigation.navigate('SaleDetail', { saleId }));
+  const handleOpen = useCallback(
+    (saleId) => (wide ? setOpenId(saleId) : navigation.navigate('SaleDetail', { saleId })),
+    [wide, navigation],
+  );
 
   const actions = isManager && (
     <IconButton icon="file-download" label={t('history.export.title')} onPress={() => setExporting(true)} />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../EmptyState';
 import LongList from '../LongList';
@@ -40,19 +40,23 @@ const EntryList = ({ choices, summary, withChart, selectedId, onOpen }) => {
     );
 
   const showDate = !filter.from || filter.from !== filter.to;
+  const renderEntry = useCallback(
+    ({ item }) => (
+      <EntryRow entry={item} showDate={showDate} selected={item.saleId === selectedId} onPress={onOpen} />
+    ),
+    [showDate, selectedId, onOpen],
+  );
+
   return (
     <LongList
       ref={list}
       data={entries}
-      extraData={selectedId}
       loading={loading}
       empty={empty}
       ListHeaderComponent={<ListHeading choices={choices} summary={summary} withChart={withChart} />}
       onEndReached={loadMore}
       onEndReachedThreshold={3}
-      renderItem={({ item }) => (
-        <EntryRow entry={item} showDate={showDate} selected={item.saleId === selectedId} onPress={onOpen} />
-      )}
+      renderItem={renderEntry}
     />
   );
 };

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
@@ -42,4 +43,4 @@ const EntryRow = ({ entry, showDate, selected, onPress }) => {
   );
 };
 
-export default EntryRow;
+export default memo(EntryRow);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, Text, View } from 'react-native';
 import { Decimal } from '../../../../rules/index.js';
@@ -46,4 +47,4 @@ const SummaryPane = ({ summary }) => {
   );
 };
 
-export default SummaryPane;
+export default memo(SummaryPane);

@@ -3,45 +3,36 @@ import { useTranslation } from 'react-i18next';
 import { searchProducts } from '../../data/catalog/index.js';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import EmptyState from '../EmptyState';
-import ListRow from '../ListRow';
-import LongList from '../LongList';
-import StatusBadge from '../StatusBadge';
-import { usePriceText } from './usePriceText';
+import GrowingList from '../GrowingList';
+import SearchRow from './SearchRow';
 
 const SearchResults = ({ query, onPick, onClear }) => {
   const { t } = useTranslation();
-  const priceText = usePriceText();
-  const { data: products, isPending } = useLocalQuery(
+  const { data: products } = useLocalQuery(
     ['tillSearch', query],
     (data) => searchProducts(data, query),
     ['catalog'],
     { placeholderData: keepPreviousData },
   );
 
-  const renderProduct = ({ item }) => (
-    <ListRow
-      title={item.name}
-      subtitle={item.sku}
-      value={priceText(item.price, item.unit)}
-      trailing={item.active ? null : <StatusBadge label={t('till.search.inactive')} />}
-      onPress={() => onPick(item)}
-    />
-  );
+  // Keyed by place: giving a row new text costs less than making a row.
+  const renderProduct = (product, place) => <SearchRow key={place} product={product} onPick={onPick} />;
 
   return (
-    <LongList
+    <GrowingList
       testID="search-results"
-      data={products}
-      loading={isPending}
+      data={products ?? []}
       renderItem={renderProduct}
       empty={
-        <EmptyState
-          icon="search-off"
-          title={t('till.search.none')}
-          message={t('till.search.hint')}
-          actionLabel={t('till.search.clear')}
-          onAction={onClear}
-        />
+        products && (
+          <EmptyState
+            icon="search-off"
+            title={t('till.search.none')}
+            message={t('till.search.hint')}
+            actionLabel={t('till.search.clear')}
+            onAction={onClear}
+          />
+        )
       }
     />
   );

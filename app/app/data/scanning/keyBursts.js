@@ -16,7 +16,7 @@ const isFast = (keys) => {
 
 /**
  * Tells a reader's keys from a person's by their pace. Keys `{text, at}` are held until that is known; then either
- * `onScan(text)` or `onTyped(keys)` gets them. A suffix ends a scan at once, with no wait.
+ * `onScan(text, keys)` or `onTyped(keys)` gets them. A suffix ends a scan at once, with no wait.
  */
 export const createKeyBursts = ({ onScan, onTyped, now = () => performance.now() }) => {
   let held = [];
@@ -29,7 +29,7 @@ export const createKeyBursts = ({ onScan, onTyped, now = () => performance.now()
     held = [];
     const text = keys.map((key) => key.text).join('');
     const isScan = text.length >= shortest && isFast(keys);
-    if (isScan) onScan(text);
+    if (isScan) onScan(text, keys);
     else if (keys.length > 0) onTyped(keys);
     return isScan;
   };

@@ -9,7 +9,13 @@ const PICKER = 'select, input[type=date], input[type=time]';
 const CONTROL =
   'a, button, input, select, [role=button], [role=link], [role=radio], [role=checkbox], [role=tab]';
 
+const SEARCH_FIELD = 'input[enterkeyhint=search]';
+
 const focusIs = (selector) => document.activeElement?.matches(selector) ?? false;
+
+// Nearly every barcode starts with a digit, so a first letter in a search is shown without waiting to be sure.
+const isLikelyTyped = ({ key, target }) =>
+  /^[a-z]$/i.test(key) && focusIs(SEARCH_FIELD) && target.selectionStart === target.selectionEnd;
 
 const stop = (event) => {
   event.preventDefault();
@@ -48,8 +54,11 @@ export const listenToKeys = () => {
   };
 
   const bursts = createKeyBursts({
-    onScan: (text) => scanStream.scan(text, 'keyboard'),
-    onTyped: (keys) => keys.forEach(giveBack),
+    onScan: (text, [{ shownIn }]) => {
+      if (shownIn === document.activeElement) document.execCommand('delete');
+      scanStream.scan(text, 'keyboard');
+    },
+    onTyped: (keys) => keys.filter(({ shownIn }) => !shownIn).forEach(giveBack),
   });
 
   const handleNamedKey = (event) => {
@@ -64,6 +73,9 @@ export const listenToKeys = () => {
     if (!event.key || MODIFIERS.includes(event.key)) return;
     if (isSuffix(event) && bursts.suffix(event.timeStamp)) return stop(event);
     const text = scannedCharacter(event);
+    if (text && !bursts.isHolding() && isLikelyTyped(event)) {
+      return bursts.add({ text, at: event.timeStamp, shownIn: event.target });
+    }
     // No code starts with a space, and a space must go on pressing buttons.
     if (text && (text !== ' ' || bursts.isHolding())) {
       if (bursts.isHolding() || !focusIs(PICKER)) stop(event);
