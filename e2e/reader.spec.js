@@ -33,6 +33,12 @@ test('a reader fills the cart with no tap first, whatever its suffix, pace or la
   await scan(page, '400638133931');
   await expect(frontDialog(page)).toContainText('Barcode misread');
   await expect(page.locator('input')).toHaveValue('café m');
+  await page.keyboard.press('Escape');
+  await field.focus();
+  // A first letter is shown before it is known to be a reader's, and then taken back.
+  await scan(page, 'UNKNOWN-1');
+  await expect(frontDialog(page)).toContainText('UNKNOWN-1');
+  await expect(page.locator('input')).toHaveValue('café m');
 
   await scanAll(page, ['14006381333938', '2100001027506', '0212345012666']);
   await expect(cartTotal(page)).toHaveText('€184.76');

@@ -55,7 +55,8 @@ const addServiceWorker = async () => {
   const { warnings } = await generateSW({
     globDirectory: DRAFT,
     globPatterns: ['**/*'],
-    globIgnores: ['metadata.json'],
+    // The app draws its own header, so it never shows React Navigation's icons.
+    globIgnores: ['metadata.json', '**/@react-navigation/**'],
     swDest: join(DRAFT, 'sw.js'),
     // The page is served from the cache for "/" alone: every other path belongs to the API.
     ignoreURLParametersMatching: [/.*/],

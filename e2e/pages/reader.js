@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 /**
  * A barcode reader that acts as a keyboard. Like a real one it doesn't wait for the page between keys, so a busy
  * machine can't make it look like a person typing.
@@ -10,14 +12,19 @@ const eventsOf = (key) => [
 ];
 
 /** Scans each of `codes`, `apartMs` apart. `suffix` is the list of keys that the reader sends after a code. */
-export const scanAll = async (page, codes, { suffix = ['Enter'], apartMs = 20 } = {}) => {
+export const scanAll = async (page, codes, { suffix = ['Enter'], apartMs = 20, beforeSuffixMs } = {}) => {
   const session = await page.context().newCDPSession(page);
   const sent = [];
-  for (const code of codes) {
+  const press = (keys) => {
     const timestamp = Date.now() / 1000;
-    const events = [...code, ...suffix].flatMap(eventsOf);
+    const events = keys.flatMap(eventsOf);
     sent.push(...events.map((event) => session.send('Input.dispatchKeyEvent', { ...event, timestamp })));
-    await new Promise((resolve) => setTimeout(resolve, apartMs));
+  };
+  for (const code of codes) {
+    press([...code]);
+    if (beforeSuffixMs) await sleep(beforeSuffixMs);
+    press(suffix);
+    await sleep(apartMs);
   }
   await Promise.all(sent);
   await session.detach();

@@ -12,7 +12,8 @@ import {
 import { readPage, standingOfRow } from './list.js';
 import { mergeOtherTills } from './merge.js';
 
-const PAGE_ROWS = 1000;
+// Each page holds the database and then the screen, so a small one keeps both answering.
+const PAGE_ROWS = 250;
 
 // Excel reads a file by its own regional settings, and takes it for UTF-8 only after a byte order mark.
 const DIALECTS = { en: { delimiter: ',', point: '.' }, fr: { delimiter: ';', point: ',' } };
@@ -49,7 +50,7 @@ const cellsOf = (row, { store, point, word, nameOf }) => {
     time,
     asText(record.number),
     word(`kinds.${row.kind}`),
-    row.is_sale ? word(`standings.${standingOfRow(row)}`) : '',
+    row.kind === 'sale' ? word(`standings.${standingOfRow(row)}`) : '',
     asText(record.saleNumber),
     asText(nameOf(record.cashierId, record.cashierName)),
     ...[total, tax.neg().plus(total), tax, ...TENDERS.map((method) => tenders[method]), cashRounding].map(

@@ -58,6 +58,22 @@ const searchParts = async (data, store, text) => {
   ].filter(Boolean);
 };
 
+const lastSearches = new WeakMap();
+
+/** The ledger positions that a search finds, as JSON. The totals and every page of the list share one answer. */
+const findPositions = async (data, store, text) => {
+  const { sql, params } = joinParts(await searchParts(data, store, text), ' UNION ');
+  // The ledger only grows, so an answer holds for as long as its end stays where it is.
+  const { end } = await data.db.get('SELECT max(position) AS "end" FROM ledger');
+  const key = JSON.stringify([end, sql, params]);
+  if (lastSearches.get(data)?.key !== key) {
+    const finding = data.db.get(`SELECT json_group_array(position) AS positions FROM (${sql})`, params);
+    finding.catch(() => lastSearches.delete(data));
+    lastSearches.set(data, { key, finding });
+  }
+  return (await lastSearches.get(data).finding).positions;
+};
+
 const indexFor = ({ cashierId, status, tender }) => {
   if (status && status !== 'paid') return 'history_taken_back';
   if (tender === 'voucher') return 'history_by_voucher';
@@ -84,7 +100,9 @@ export const matchingRows = async (data, filter) => {
     );
   }
   const text = filter.search.trim().slice(0, LIMITS.nameLength);
-  const found = joinParts(await searchParts(data, store, text), ' UNION ALL ');
-  const source = [`history_rows AS h NOT INDEXED WHERE h.position IN (${found.sql})`, ...found.params];
+  const source = [
+    'json_each(?) AS found CROSS JOIN history_rows AS h NOT INDEXED WHERE h.position = found.value',
+    await findPositions(data, store, text),
+  ];
   return joinParts([source, ...conditions], ' AND ');
 };

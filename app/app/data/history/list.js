@@ -10,7 +10,7 @@ export const readPage = async (data, filter, { columns, after, limit }) => {
   // The range ends at the cursor's day, so that the index is entered there and not walked from the top.
   const { sql, params } = await matchingRows(data, after ? { ...filter, to: after[0] } : filter);
   const rows = await data.db.all(
-    `SELECT ${columns}, h.* FROM (
+    `SELECT ${columns}, status, is_partial, h.business_day, h.created_at, h.position FROM (
        SELECT h.* FROM ${sql} ${after ? 'AND (h.business_day, h.created_at, h.position) < (?, ?, ?)' : ''}
        ORDER BY ${NEWEST_FIRST} LIMIT ${limit}
      ) AS h CROSS JOIN ledger USING (position) ORDER BY ${NEWEST_FIRST}`,
@@ -22,7 +22,8 @@ export const readPage = async (data, filter, { columns, after, limit }) => {
 
 export const standingOfRow = (row) => (row.is_partial ? 'partly_returned' : row.status);
 
-const LIST_COLUMNS = `id, kind, sale_id, number, record ->> 'cashierName' AS cashier_name,
+const LIST_COLUMNS = `id, kind, sale_id, number, h.cashier_id, h.total_minor, tenders,
+  record ->> 'cashierName' AS cashier_name,
   record ->> 'saleNumber' AS sale_number, record ->> '$.lines[0].name' AS first_name,
   json_array_length(record, '$.lines') AS line_count, ${syncStateSql('ledger.sale_id')} AS sync_state`;
 
