@@ -145,14 +145,14 @@ const UNREADABLE = {
   ],
   'an old workbook': ['', /\.xls files are not read/, { extension: 'xls' }],
   'text named xlsx': [CLEAN, /can't be read as an xlsx workbook/, xlsx],
-  'two tables': [await toXlsx({ Old: TABLE, New: TABLE }), /"Old", "New" each have headings.*--sheet/, xlsx],
+  'two tables': [toXlsx({ Old: TABLE, New: TABLE }), /"Old", "New" each have headings.*--sheet/, xlsx],
   'a tax cell with no format': [
-    await toXlsx({ A: [TABLE[0], ['A', null, 'x', 1, 0.2]] }),
+    toXlsx({ A: [TABLE[0], ['A', null, 'x', 1, 0.2]] }),
     /Row 2: .*ambiguous/,
     xlsx,
   ],
   'a sku turned into a date': [
-    await toXlsx({ A: [TABLE[0], [new Date(0), null, 'x', 1, 20]] }),
+    toXlsx({ A: [TABLE[0], [new Date(0), null, 'x', 1, 20]] }),
     /Row 2: .*into a date/,
     xlsx,
   ],
@@ -166,7 +166,7 @@ const UNREADABLE = {
 
 for (const [name, [content, cause, flags]] of Object.entries(UNREADABLE)) {
   test(`a file with ${name} is refused with its cause`, async () => {
-    assert.match((await (await openShop()).refusal('catalog', content, flags))[0], cause);
+    assert.match((await (await openShop()).refusal('catalog', await content, flags))[0], cause);
   });
 }
 
