@@ -9,11 +9,12 @@ export const cardSlipSubject = ({ id, amount, status }) => ({
   status,
 });
 
-/** What a manager signs when they settle a refund request. */
-export const settlementSubject = ({ requestId, status }) => ({
+/** What a manager signs when they settle a refund request. It names the last try, so it can't allow another after it. */
+export const settlementSubject = ({ requestId, status, attemptId }) => ({
   action: 'refund.settle',
   entityId: requestId,
   status,
+  attemptId: attemptId ?? null,
 });
 
 /**

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { listRefunds, refundsOfSale } from '../../app/app/data/cards/refundList.js';
+import { findRefund, listRefunds, refundsOfSale } from '../../app/app/data/cards/refundList.js';
 import { refundOnTerminal, requestCartRefund, settleRefund } from '../../app/app/data/cards/refunds.js';
 import {
   cancelSale,
@@ -33,7 +33,8 @@ const giveBack = async (data, { id: saleId }, qty) => {
 };
 
 const settle = async (data, requestId, status) => {
-  const approval = await approveAsManager(data, settlementSubject({ requestId, status }));
+  const { attemptId } = await findRefund(data, requestId);
+  const approval = await approveAsManager(data, settlementSubject({ requestId, status, attemptId }));
   return settleRefund(data, { requestId, status, note: 'Slip 42', approval });
 };
 
@@ -142,6 +143,22 @@ test('after an unknown outcome, only a manager lets the terminal try again', asy
   terminal.behaviour = 'approve';
   await settle(device.data, request.id, 'open');
   assert.equal((await refundOnTerminal(device.data, request.id, FAST)).status, 'refunded');
+});
+
+test('a signature that allowed one more try does not allow the next', async (t) => {
+  const { server, device, terminal, request } = await openRequest(t);
+  const { data } = device;
+  terminal.behaviour = 'hangUp';
+  const { attemptId } = await refundOnTerminal(data, request.id, FAST);
+  const settlement = { requestId: request.id, status: 'open', attemptId, note: 'No slip' };
+  const approval = await approveAsManager(data, settlementSubject(settlement));
+  await settleRefund(data, { ...settlement, approval });
+  await refundOnTerminal(data, request.id, FAST);
+
+  await settleRefund(data, { ...settlement, approval });
+  await data.sync.once();
+  assert.equal((await findRefund(data, request.id)).status, 'unknown');
+  assert.deepEqual(await flagsStarting(server, 'approval'), ['approval_invalid']);
 });
 
 test('a manager settles a request for every till, and a signature over something else does not', async (t) => {

@@ -61,7 +61,12 @@ export const refundCard = ({ dice, bank }, till) =>
     } else if (['held', 'unknown'].includes(request?.status)) {
       // The manager goes by the terminal's slips.
       const status = bank.moves.some(({ requestId }) => requestId === request.id) ? 'refunded' : 'open';
-      const settlement = { requestId: request.id, status, note: 'As on the slips' };
+      const settlement = {
+        requestId: request.id,
+        status,
+        attemptId: request.attemptId,
+        note: 'As on the slips',
+      };
       await settleRefund(till.data, { ...settlement, approval: till.approve(settlementSubject(settlement)) });
     }
   });

@@ -27,7 +27,7 @@ const SettleRefund = ({ request, onClose }) => {
   const [status, setStatus] = useState('refunded');
   const [note, setNote] = useState(null);
   const { control, handleSubmit } = useForm({ resolver, defaultValues: { note: '' } });
-  const settlement = { requestId: request.id, status };
+  const settlement = { requestId: request.id, status, attemptId: request.attemptId };
 
   const handleConfirm = handleSubmit((values) => setNote(values.note));
   const { run: handleApproved } = useAction(async (approval) => {
