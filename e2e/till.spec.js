@@ -1,11 +1,12 @@
 import { setCardMode } from '../server/cards/terminals.js';
 import { writeStore } from '../server/core.js';
+import { DEMO_PRODUCTS } from '../server/demo/catalog.js';
 import { expect, expectAccessible, TABLET, test } from './fixtures.js';
 import { closeTill, enterFloat, expectedCash, moveCash } from './pages/cashUp.js';
 import { expectSynced, goBack, openModule } from './pages/home.js';
 import { enterNumber, frontDialog } from './pages/keypad.js';
 import { openPayment, payBy, remaining, tenders } from './pages/payment.js';
-import { scan } from './pages/reader.js';
+import { scan, scanAll } from './pages/reader.js';
 import { signIn } from './pages/signIn.js';
 import {
   addItems,
@@ -44,6 +45,28 @@ test('a page reloaded in the middle of a payment comes back with its tenders', a
   await scan(page, '4006381333931');
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(cartTotal(page)).toHaveText('€2.00');
+});
+
+test('a long cart scrolls down to its first line, and back to the top at the next scan', async ({ page }) => {
+  const products = DEMO_PRODUCTS.filter(({ barcodes, unit }) => barcodes.length > 0 && !unit).slice(0, 41);
+  const [first, last] = [products[0], products.pop()];
+  await signIn(page);
+  await openTill(page);
+  await scanAll(
+    page,
+    products.map(({ barcodes }) => barcodes[0]),
+  );
+  await expect(cartLines(page).first()).toContainText(products.at(-1).name);
+
+  await cartLines(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1000);
+    await expect(cartLines(page).filter({ hasText: first.name })).toBeInViewport({ timeout: 200 });
+  }).toPass();
+  await expect(cartLines(page)).toHaveCount(40);
+
+  await scan(page, last.barcodes[0]);
+  await expect(cartLines(page).filter({ hasText: last.name })).toBeInViewport();
 });
 
 test('on a tablet: search, weigh, remove and undo, park and resume', async ({ page }) => {
