@@ -126,3 +126,37 @@ test('a cash-up from the float to the Z report', async ({ page, server }) => {
   await expectSynced(page);
   expect(await server.db.selectFrom('flags').select('code').execute()).toEqual([{ code: 'cash_difference' }]);
 });
+
+test('a sale from the keyboard alone', async ({ page }) => {
+  const byHand = { delay: 150 };
+  const tabTo = async (control) => {
+    await control.waitFor();
+    await expect(async () => {
+      await page.keyboard.press('Tab');
+      await expect(control).toBeFocused({ timeout: 50 });
+    }).toPass({ intervals: [0] });
+  };
+  await page.setViewportSize(TABLET);
+  await signIn(page);
+  await tabTo(page.getByTestId('open-Till'));
+  await page.keyboard.press('Enter');
+  await cartTotal(page).waitFor();
+
+  await page.keyboard.type('magnum', byHand);
+  await expect(await searchField(page)).toHaveValue('magnum');
+  await tabTo(page.getByRole('button', { name: 'Magnum millésimé' }));
+  await page.keyboard.press('Enter');
+  await expect(cartTotal(page)).toHaveText('€100.00');
+  await page.keyboard.type('mai-101', byHand);
+  await page.keyboard.press('Enter');
+  await expect(cartTotal(page)).toHaveText('€102.00');
+
+  await page.keyboard.press('F2');
+  await remaining(page).waitFor();
+  await page.keyboard.type('110', byHand);
+  await page.keyboard.press('Enter');
+  await expect(await receipt(page)).toContainText('Change due€8.00');
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(cartTotal(page)).toHaveText('€0.00');
+});

@@ -36,6 +36,7 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
 
   const { payments } = contents;
   const pending = payments.find(({ status }) => status === 'pending');
+  const isPartlyPaid = payments.some(({ status }) => status === 'approved');
   const amount = parseTyped(typed);
   const { change } = settle({
     total: settlement.remaining,
@@ -109,7 +110,7 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
     <Dialog
       wide={wide}
       title={t('till.payment.title')}
-      subtitle={t(payments.length > 0 ? 'till.payment.totalAndPaid' : 'till.payment.total', {
+      subtitle={t(isPartlyPaid ? 'till.payment.totalAndPaid' : 'till.payment.total', {
         total: format.money(priced.total),
         paid: format.money(settlement.tendered),
       })}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
+import { useLargeText } from '../../hooks/useLargeText';
 
 const QR_SIZE = 132;
 
@@ -9,6 +10,7 @@ const lookOf = ({ bold, large, detail }) =>
 
 const DocumentBlock = ({ block }) => {
   const { t } = useTranslation();
+  const largeText = useLargeText();
   const look = lookOf(block);
 
   if (block.type === 'rule') return <View className="my-1.5 border-b border-line" />;
@@ -24,9 +26,9 @@ const DocumentBlock = ({ block }) => {
   }
   if (block.type === 'row') {
     return (
-      <View className="flex-row gap-2">
-        <Text className={`min-w-0 flex-1 ${look}`}>{block.label}</Text>
-        <Text className={`max-w-[60%] text-right ${look}`}>{block.value}</Text>
+      <View className={largeText ? '' : 'flex-row gap-2'}>
+        <Text className={`${largeText ? '' : 'min-w-0 flex-1'} ${look}`}>{block.label}</Text>
+        <Text className={`${largeText ? '' : 'max-w-[60%]'} text-right ${look}`}>{block.value}</Text>
       </View>
     );
   }

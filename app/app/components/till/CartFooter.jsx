@@ -6,11 +6,15 @@ import { useShallow } from 'zustand/react/shallow';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
 import { useLargeText } from '../../hooks/useLargeText';
+import { useTypedKeys } from '../../hooks/useTypedKeys';
 import DiscountApproval from '../../modals/DiscountApproval';
 import ActionButton from '../ActionButton';
 import Notice from '../Notice';
 import { dismissToast } from '../toast';
 import CartTotals from './CartTotals';
+
+// Tab would have to pass every quick key and every line. No browser keeps this key for itself.
+const PAY_KEY = 'F2';
 
 const selectStatus = ({ cart, settlement, toApprove, isUnsaved }) => ({
   isEmpty: cart.lines.length === 0,
@@ -35,6 +39,8 @@ const CartFooter = ({ cart, onPay, onPaid, onDiscount }) => {
     const { sale } = await (settlement.isPaid ? cart.complete() : cart.payCash(settlement.cashDue));
     return sale && onPaid(sale);
   });
+
+  useTypedKeys((key) => key === PAY_KEY && pay.run(false), { enabled: !isEmpty });
 
   const approve = useAction(async (approval) => {
     setSubject(null);

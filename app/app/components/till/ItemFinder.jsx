@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 import { Decimal } from '../../../../rules/index.js';
 import { scanFeedback } from '../../devices/scanFeedback';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
 import { useProductScan } from '../../hooks/useProductScan';
+import { useTypedKeys } from '../../hooks/useTypedKeys';
 import Confirm from '../../modals/Confirm';
 import NumberEntry from '../../modals/NumberEntry';
 import IconButton from '../IconButton';
@@ -60,6 +61,16 @@ const ItemFinder = ({ cart, wide, pane, onPane, children }) => {
       return true;
     },
   });
+
+  // On a phone, a focused field would take a keyboard reader's keys from the catcher.
+  useTypedKeys(
+    (key) => {
+      if (key.length !== 1) return;
+      setQuery((text) => text + key);
+      field.current?.focus();
+    },
+    { enabled: Platform.OS === 'web' },
+  );
 
   const pick = useAction((product) => {
     Keyboard.dismiss();

@@ -3,6 +3,7 @@ import { createKeyBursts } from '../../data/scanning/keyBursts.js';
 import { scanStream } from '../scanStream';
 
 const MODIFIERS = ['Shift', 'Control', 'Alt', 'AltGraph', 'Meta', 'CapsLock', 'NumLock'];
+const FUNCTION_KEY = /^F\d+$/;
 const TEXT_FIELD = 'textarea, input:not([type=checkbox], [type=radio], [type=file])';
 // These take digits only from real key presses, so a held key can't be given back to them.
 const PICKER = 'select, input[type=date], input[type=time]';
@@ -63,6 +64,7 @@ export const listenToKeys = () => {
 
   const handleNamedKey = (event) => {
     if (event.key === 'Tab') typedAt = null;
+    if (FUNCTION_KEY.test(event.key) && !event.repeat) return void type(event.key);
     if (focusIs(TEXT_FIELD) || isShortcut(event) || ['Tab', ' '].includes(event.key)) return;
     if (event.key !== 'Enter') type(event.key);
     else if ((!focusIs(CONTROL) || typedAt === document.activeElement) && type('Enter')) stop(event);
