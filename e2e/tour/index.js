@@ -4,13 +4,13 @@ import { counting, picking, receiving } from './warehouse.js';
 
 /**
  * A day in the demo store, through every screen. Each walk starts on the Home of its user, and calls
- * `look(name)` wherever there is something new to see.
+ * `look(name)` wherever there is something new to see. `twoPanes` marks the screens that a tablet lays out anew.
  */
 export const WALKS = [
-  { username: 'cashier', walk: till },
+  { username: 'cashier', walk: till, twoPanes: true },
   { username: 'cashier', walk: cart },
   { username: 'cashier', walk: cashUp },
-  { username: 'manager', walk: history },
+  { username: 'manager', walk: history, twoPanes: true },
   { username: 'receiver', walk: receiving },
   { username: 'picker', walk: picking },
   { username: 'counter', walk: counting },

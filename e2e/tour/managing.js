@@ -7,8 +7,10 @@ import { scan } from '../pages/reader.js';
 import { openReaderTest, testedTexts } from '../pages/scanning.js';
 import { enterCredentials } from '../pages/signIn.js';
 import { openTill, sellForCash, tap } from '../pages/till.js';
+import { wordsOf } from '../pages/words.js';
 
 export const managing = async (page, look, server) => {
+  const t = await wordsOf(page);
   await openTill(page);
   await sellForCash(page, 'CAV-004');
   await openModule(page, 'ActivityLog');
@@ -17,8 +19,10 @@ export const managing = async (page, look, server) => {
   await logEntries(page, '10').first().click();
   await look('activity-entry');
   await tap(page, 'common.close');
-  await (await server.signIn('cashier')).send(toItem('sale', bareSale()));
+  const cashier = await server.signIn('cashier');
+  await cashier.send(toItem('sale', bareSale({ cashierId: cashier.user.id })));
   await choose(page, 'activity.tabs.flags');
+  await page.getByRole('button', { name: t('flags.seal_missing') }).waitFor();
   await look('flags');
 
   await openTill(page);
@@ -31,9 +35,16 @@ export const managing = async (page, look, server) => {
   await look('sync-error');
 };
 
-export const settings = async (page, look) => {
+export const settings = async (page, look, server) => {
+  const t = await wordsOf(page);
   await openModule(page, 'SwitchStore');
   await look('stores');
+  server.faults.fail({ path: '/stores/store-2/catalog' });
+  await page.getByTestId('store').last().click();
+  await page.getByText(t('download.paused')).waitFor();
+  await look('download');
+  server.faults.clear();
+  await page.getByTestId('open-Settings').waitFor({ timeout: 60_000 });
   await openReaderTest(page);
   await scan(page, ']C101030176204220031727063010L42');
   await testedTexts(page).waitFor();

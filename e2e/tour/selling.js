@@ -9,6 +9,7 @@ import { scan } from '../pages/reader.js';
 import { refundRow } from '../pages/refunds.js';
 import {
   addItems,
+  button,
   cartLines,
   chooseFromMenu,
   discountCart,
@@ -31,6 +32,10 @@ export const till = async (page, look) => {
   await look('home');
   await openTill(page);
   await look('till-empty');
+  await tap(page, 'till.useCamera');
+  await frontDialog(page).waitFor();
+  await look('no-camera');
+  await close(page);
   await (await searchField(page)).fill('beurre');
   await page.getByRole('button', { name: 'Beurre demi-sel' }).waitFor();
   await look('till-search');
@@ -73,6 +78,8 @@ export const cart = async (page, look) => {
   await tap(page, 'till.removeLine');
   await expect(cartLines(page)).toHaveCount(2);
   await look('line-removed');
+  await tap(page, 'common.undo');
+  await expect(cartLines(page)).toHaveCount(3);
   await tap(page, 'till.lineDiscount');
   await look('discount');
   await enterNumber(page, '10');
@@ -114,7 +121,10 @@ export const cashUp = async (page, look) => {
   await enterNumber(page, '200');
   await look('close-till');
   await tap(page, 'cashUp.confirmClose');
-  await frontDialog(page).getByText(/ Z |^Z /).first().waitFor();
+  await frontDialog(page)
+    .getByText(/ Z |^Z /)
+    .first()
+    .waitFor();
   await look('z-report');
 };
 
@@ -142,6 +152,10 @@ export const history = async (page, look) => {
 
   await openSale(page, 'Beurre');
   await look('sale');
+  await tap(page, 'invoices.kinds.invoice');
+  await tap(page, 'invoices.issue');
+  await look('invoice');
+  await close(page);
   await tap(page, 'history.return.start');
   await returnTotal(page).waitFor();
   await tap(page, 'history.return.everything');
@@ -158,6 +172,7 @@ export const history = async (page, look) => {
   await look('cancel-approval');
   await approveWithPin(page);
   await skipReceipt(page);
+  await expect(await button(page, 'history.cancellation.start')).toHaveCount(0);
   await look('sale-cancelled');
 
   await goOnline(page);
