@@ -70,12 +70,12 @@ const DialogCard = ({ title, subtitle, onClose, footer, keypad, wide, scroll, ch
             ) : (
               <View className="shrink">{children}</View>
             )}
-            {footer ? <View className="gap-2 border-t border-line px-4 py-3">{footer}</View> : null}
             {keypadBeside && (
               <View className="absolute bottom-0 right-0 top-0 w-72 justify-center border-l border-line px-4">
                 {keypad}
               </View>
             )}
+            {footer ? <View className="gap-2 border-t border-line px-4 py-3">{footer}</View> : null}
           </View>
           <ToastHost className="top-2" />
         </View>

@@ -82,7 +82,7 @@ const Approval = ({ subject, message, onApproved, onCancel }) => {
         <View
           className={`min-h-16 items-center justify-center gap-2 rounded border-2 p-2 ${problem ? 'border-bad' : 'border-brand'}`}
         >
-          <Text className="text-center text-sm text-muted">
+          <Text numberOfLines={2} className="text-center text-sm text-muted">
             {t('approval.pinOf', { name: approver.displayName })}
           </Text>
           {problem ? (
