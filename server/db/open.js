@@ -29,6 +29,8 @@ const sqliteDialect = (directory) => {
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('secure_delete = ON');
+  // 8 MB holds all that a full batch changes, and the system caches the rest.
+  sqlite.pragma('cache_size = -8000');
   sqlite.pragma('temp_store = MEMORY');
   // The default of 1,000 pages would copy the same index pages back after every large batch.
   sqlite.pragma('wal_autocheckpoint = 8000');

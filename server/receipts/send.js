@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import QRCode from 'qrcode';
 import { documentHtml, documentText, plainLine, qrValuesOf, receiptDocument } from '../../rules/index.js';
 import { findEntry, flag, getStore, listStores, saveStore, writeStore } from '../core.js';
 import { isUndeliverable, mailMode, sendMail } from '../mail/index.js';
@@ -21,6 +20,9 @@ export const announceMail = async (services) => {
   }
 };
 
+// Loaded at first use, like the mailer.
+const drawQr = async (text) => (await import('qrcode')).toBuffer(text, { scale: 8 });
+
 const messageOf = async (db, receipt, email) => {
   const store = await getStore(db, receipt.store_id);
   const { kind, record } = await findEntry(db, receipt.entry_id);
@@ -38,7 +40,7 @@ const messageOf = async (db, receipt, email) => {
     subject: `${plainLine(store.name)} - ${document.title}`,
     text: documentText(document),
     html: documentHtml(document, new Map([[code, '<img src="cid:qr" width="140" height="140" alt="QR">']])),
-    attachments: [{ cid: 'qr', filename: 'qr.png', content: await QRCode.toBuffer(code, { scale: 8 }) }],
+    attachments: [{ cid: 'qr', filename: 'qr.png', content: await drawQr(code) }],
   };
 };
 
