@@ -4,7 +4,7 @@ import { BARCODES, PASSWORD } from '../testing/tryton/company.js';
 import { test as base, expect, expectAccessible } from './fixtures.js';
 import { startCount, typeCount } from './pages/counting.js';
 import { giveReason, openHistory, openSale, saleHeading } from './pages/history.js';
-import { expectSynced, openModule } from './pages/home.js';
+import { expectSynced, goHome, openModule } from './pages/home.js';
 import { approveWithPin, frontDialog } from './pages/keypad.js';
 import { openOrder, pickStatus, pickStep } from './pages/picking.js';
 import { scanAll } from './pages/reader.js';
@@ -79,7 +79,7 @@ test("a day's work reaches Tryton exactly, though it is stopped for part of it",
   await expect(page.getByTestId('count-discrepancy')).toContainText('Expected 38 · Counted 35');
   await expectSynced(page);
   await openModule(page, 'SyncCenter');
-  await expect(page.getByText('The link to Tryton is interrupted')).toBeVisible();
+  await expect(page.getByRole('alert')).toContainText('The link to Tryton is interrupted');
 
   // Tryton comes back without the place where count differences go.
   await erp.server.services.jobs.stop();
@@ -94,6 +94,9 @@ test("a day's work reaches Tryton exactly, though it is stopped for part of it",
   await expect(refusal).toContainText('has no Lost and Found location', WHILE_POSTING);
   await expectAccessible(page);
 
+  await goHome(page);
+  await expect(page.getByRole('alert')).toContainText('Tryton refused 1 operation.');
+  await tap(page, 'erp.review');
   await erp.edit('stock.location', warehouse, { lost_found_location: lost });
   await refusal.getByRole('button', { name: 'Retry' }).click();
   await expect(figure(page, 'Refused by Tryton')).toHaveText(/Tryton0$/);

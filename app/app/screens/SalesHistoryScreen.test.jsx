@@ -26,6 +26,9 @@ test('offline, a sale is opened from the history and cancelled with a reason and
   await press('Ask for the manager’s PIN');
   for (const digit of '246810') await press(digit);
   await press('Approve');
+  // The receipt's buttons are deaf at first, against a double tap.
+  await screen.findByRole('button', { name: 'No receipt' });
+  await act(() => new Promise((resolve) => setTimeout(resolve, 400)));
   await press('No receipt');
 
   await screen.findByText('This sale was cancelled. Reason: Rung up wrongly');
