@@ -6,9 +6,6 @@ import Spinner from './Spinner';
 // FlashList otherwise holds the scroll position, which hides a row that is added at the top.
 const FOLLOW_DATA = { disabled: true };
 
-// FlashList otherwise fills its first screen two rows at a time, and lays out the page after each pair.
-const FIRST_SCREEN_AT_ONCE = { initialDrawBatchSize: 12 };
-
 const LongList = ({
   data,
   empty = <EmptyState />,
@@ -23,7 +20,6 @@ const LongList = ({
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={FOLLOW_DATA}
       ListEmptyComponent={loading ? <Spinner /> : empty}
-      overrideProps={FIRST_SCREEN_AT_ONCE}
       tabIndex={0}
       {...rest}
     />
