@@ -45,7 +45,11 @@ const TestedScan = ({ scan }) => {
           })}
         </Text>
       </View>
-      <Text testID="scanned-text" selectable className="my-1 rounded bg-ground p-2 font-mono text-base text-ink">
+      <Text
+        testID="scanned-text"
+        selectable
+        className="my-1 rounded bg-ground p-2 font-mono text-base text-ink"
+      >
         {[...scan.text].map(spellOut).join('')}
       </Text>
       {facts.map(([name, value]) => (

@@ -12,7 +12,13 @@ const press = async (name) => {
 };
 
 test('pairing leads through permission, power, the list and a failed try, and remembers the reader', async () => {
-  Object.assign(radio, { permitted: false, answer: 'never_ask_again', on: false, paired: [], inReach: false });
+  Object.assign(radio, {
+    permitted: false,
+    answer: 'never_ask_again',
+    on: false,
+    paired: [],
+    inReach: false,
+  });
   await renderAlone(
     <>
       <ReaderSettings />
