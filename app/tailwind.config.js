@@ -21,6 +21,9 @@ module.exports = {
     extend: {
       // Tailwind's reset paints placeholders in gray.400, whose own shade is too faint to read.
       colors: { ...colors, gray: { 400: colors.muted } },
+      // Readable from its first frame, since a queue is waiting.
+      keyframes: { 'fade-in': { from: { opacity: '0.4' } } },
+      animation: { 'fade-in': 'fade-in 120ms' },
       borderRadius: { DEFAULT: '6px', dialog: '10px' },
       fontSize: {
         row: ['1.0625rem', '1.5rem'],

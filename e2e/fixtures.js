@@ -51,6 +51,10 @@ export const waitUntilCached = (page) =>
 
 /** Fails on whatever axe finds serious or critical in what is on screen. */
 export const expectAccessible = async (page) => {
+  // A dialog that is still fading in has no settled contrast.
+  await page.waitForFunction(
+    () => !document.getAnimations().some(({ animationName }) => animationName === 'fade-in'),
+  );
   // The app has no frames, so axe needs no second page to join their results in.
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()

@@ -52,7 +52,7 @@ for (const { suffix, options, stops } of SETS) {
         const look = async (name) => {
           if (!names.includes(name)) return;
           await page.waitForTimeout(SETTLE_MS);
-          await page.screenshot({ path: `${FOLDER}${name}${suffix}.png` });
+          await page.screenshot({ path: `${FOLDER}${name}${suffix}.png`, animations: 'disabled' });
         };
         await signIn(page, WALKS.find((other) => other.walk === walk).username);
         await walk(page, look, server);

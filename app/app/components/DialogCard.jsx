@@ -8,8 +8,8 @@ import IconButton from './IconButton';
 import SafeFrame from './SafeFrame';
 import ToastHost from './ToastHost';
 
-// In a browser the fade would be a React render for each frame, in the way of the next scan.
-const FADES = Platform.OS !== 'web';
+// A browser fades by CSS instead: there, each frame of this would be a React render, in the way of the next scan.
+const FADES_NATIVELY = Platform.OS !== 'web';
 const FADE = { toValue: 1, duration: 120, useNativeDriver: true };
 const RAISED = { boxShadow: '0 8px 24px rgba(28, 25, 23, 0.25)', outlineStyle: 'solid', outlineWidth: 0 };
 
@@ -24,14 +24,14 @@ const DialogCard = ({ title, subtitle, onClose, footer, keypad, wide, scroll, ch
   const lowest = useOpenLayers(({ layers }) => layers.every((other) => other >= layer));
   const covered = useOpenLayers(({ layers }) => layers.some((other) => other > layer));
   const keypadBeside = useSideways() && Boolean(keypad);
-  const [opacity] = useState(() => new Animated.Value(FADES ? 0 : 1));
+  const [opacity] = useState(() => new Animated.Value(FADES_NATIVELY ? 0 : 1));
   useEffect(() => {
-    if (FADES) Animated.timing(opacity, FADE).start();
+    if (FADES_NATIVELY) Animated.timing(opacity, FADE).start();
   }, [opacity]);
 
   return (
     <Animated.View style={{ flex: 1, opacity }}>
-      <SafeFrame className={lowest ? 'bg-ink/40' : 'bg-transparent'}>
+      <SafeFrame className={`web:animate-fade-in ${lowest ? 'bg-ink/40' : 'bg-transparent'}`}>
         <View className="flex-1 items-center justify-center p-2">
           <View
             {...FIRST_FOCUS}
