@@ -22,12 +22,24 @@ const emptySqliteLog = async (connection) => {
   await sql`pragma wal_checkpoint(truncate)`.execute(connection).finally(() => setTimeoutTo(timeout));
 };
 
+const LOCK_NOT_AVAILABLE = '55P03';
+
+// VACUUM FULL would copy a deleted row for as long as any older transaction runs, in any database of the cluster.
+// A change of type copies only the rows that are visible.
+const rewritePostgresTable = (db) =>
+  db
+    .transaction()
+    .execute(async (trx) => {
+      await sql`set local lock_timeout = ${sql.lit(READER_WAIT_MS)}`.execute(trx);
+      await sql`alter table receipt_addresses alter column email type text using email || ''`.execute(trx);
+    })
+    .catch((error) => {
+      if (error.code !== LOCK_NOT_AVAILABLE) throw error;
+    });
+
 // A deleted row lives on in PostgreSQL's table until it is rewritten, and in SQLite's log until that is emptied.
 // Neither waits for a backup to finish, which would hold up every till.
-const scrub = (db) =>
-  isPostgres(db)
-    ? sql`vacuum (full, skip_locked) receipt_addresses`.execute(db)
-    : db.connection().execute(emptySqliteLog);
+const scrub = (db) => (isPostgres(db) ? rewritePostgresTable(db) : db.connection().execute(emptySqliteLog));
 
 /** Scrubs on every run, so that it also finishes an erasure that a crash or a long reader cut short. */
 export const eraseExpired = async ({ db, clock }) => {

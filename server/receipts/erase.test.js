@@ -11,6 +11,7 @@ import { emailReceipt } from '../../app/app/data/receipts/receipts.js';
 import { DAY_MS } from '../../rules/index.js';
 import { SQLITE_ONLY } from '../../testing/cardShop.js';
 import { openShop, sellForCash } from '../../testing/shop.js';
+import { POSTGRES_URL } from '../../testing/storage.js';
 import { isPostgres } from '../core.js';
 import { backUp } from '../db/backup.js';
 import { sqliteFile } from '../db/open.js';
@@ -38,7 +39,12 @@ const postgresHolds = async (db, text) => {
           else position(convert_to(${text}, 'UTF8') in pg_read_binary_file(folder || '/' || name, 0, 99999999, true)) > 0 end`.execute(
     db,
   );
-  return rows.length > 0;
+  // A checkpoint leaves an unlogged table's pages in memory, so those are read too, dead rows included.
+  await sql`create extension if not exists pageinspect`.execute(db);
+  const pages = await sql`
+    select page from generate_series(0, pg_relation_size('receipt_addresses') / 8192 - 1) as page
+    where position(convert_to(${text}, 'UTF8') in get_raw_page('receipt_addresses', page)) > 0`.execute(db);
+  return rows.length + pages.rows.length > 0;
 };
 
 const newBackupHolds = async (t, server, text) => {
@@ -148,3 +154,21 @@ test('an erasure that a long reader held up is finished by the next run', SQLITE
   assert.deepEqual(await whoHolds(EMAIL), []);
   assert.deepEqual((await sql`pragma busy_timeout`.execute(server.db)).rows, [{ timeout: 30_000 }]);
 });
+
+test(
+  'an older transaction elsewhere does not keep an address in PostgreSQL',
+  { skip: !POSTGRES_URL && 'it needs PostgreSQL' },
+  async (t) => {
+    const { server, addTill, whoHolds } = await openTracedShop(t);
+    await sellAndEmail(await addTill('till'), EMAIL);
+    await server.db.transaction().execute(async (older) => {
+      await sql`select pg_current_xact_id()`.execute(older);
+      server.clock.advance(90 * DAY_MS);
+      await server.services.jobs.run('receipt-erasure');
+    });
+    assert.deepEqual(await whoHolds(EMAIL), ['till']);
+    const column = await sql`select attstattarget from pg_attribute
+    where attrelid = 'receipt_addresses'::regclass and attname = 'email'`.execute(server.db);
+    assert.deepEqual(column.rows, [{ attstattarget: 0 }]);
+  },
+);
