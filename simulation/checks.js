@@ -107,15 +107,17 @@ function* checkAudit({ tills }, { ledger, audit }) {
   for (const { id, number } of ledger) if (!numbers.has(number)) yield `audit: ${id} has no entry`;
 }
 
-/** Each item still queued must be a real conflict, or wait behind one: another device did that work first. */
+/** Each item still queued must be a real conflict, or wait behind one: another device did the same work. */
 export async function* checkQueues({ tills, model, server }) {
   const itemIds = new Set((await rowsOf(server, 'outbox_items')).map(({ id }) => id));
   const winners = model.entries.filter(({ itemId }) => itemIds.has(itemId));
   for (const till of tills) {
     const blocked = new Set();
     for (const { entityType, entityId, lastError } of await listQueue(till.data)) {
-      const hasRival = winners.some((entry) => entry.entityId === entityId && entry.till !== till);
-      if (hasRival && CONFLICTS.includes(lastError?.code)) blocked.add(entityId);
+      // After a restore the rival's item may be the one that loses, and this till's later round fails with it.
+      const hasRival = model.entries.some((entry) => entry.entityId === entityId && entry.till !== till);
+      const isWon = winners.some((entry) => entry.entityId === entityId);
+      if (hasRival && isWon && CONFLICTS.includes(lastError?.code)) blocked.add(entityId);
       if (!blocked.has(entityId))
         yield `outbox: ${till.name} still holds a ${entityType} (${lastError?.code})`;
     }
