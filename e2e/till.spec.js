@@ -29,7 +29,14 @@ test('a page reloaded in the middle of a payment comes back with its tenders', a
   await payBy(page, 'card', '0.51');
   await expect(tenders(page)).toContainText('Declined');
   await page.getByRole('button', { name: '2', exact: true }).click();
-  await (await button(page, 'till.tenders.cash')).dblclick({ delay: 50 });
+  // The page times this double tap, so that a busy machine can't stretch it into two separate ones.
+  await (
+    await button(page, 'till.tenders.cash')
+  ).evaluate(async (cash) => {
+    cash.click();
+    await new Promise((resolve) => setTimeout(resolve, 200));
+    cash.click();
+  });
   await expect(remaining(page)).toHaveText('€48.00');
 
   await page.reload();

@@ -1,18 +1,29 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 const DOUBLE_TAP_MS = 350;
 const RESTING = { pointerEvents: 'none' };
 
 /**
- * `[style, rest]` for controls whose meaning changes after a tap. `rest()` makes a View with that style deaf for as
- * long as a double tap takes, so that its second half can't pay the balance or remove the next line.
+ * `[style, rest, unlessResting]` for controls whose meaning changes after a tap. `rest()` makes a View with that style
+ * deaf for as long as a double tap takes, so that its second half can't pay the balance or remove the next line.
+ * The style needs a render and stops no key, so a handler that takes money is wrapped in `unlessResting` too.
  */
 export const useTapGuard = (startsResting = false) => {
   const [resting, setResting] = useState(startsResting);
+  const isDeaf = useRef(startsResting);
   useEffect(() => {
     if (!resting) return undefined;
-    const timer = setTimeout(() => setResting(false), DOUBLE_TAP_MS);
+    const timer = setTimeout(() => {
+      isDeaf.current = false;
+      setResting(false);
+    }, DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
   }, [resting]);
-  return [resting ? RESTING : undefined, () => setResting(true)];
+
+  const rest = () => {
+    isDeaf.current = true;
+    setResting(true);
+  };
+  const unlessResting = (handler) => (value) => (isDeaf.current ? undefined : handler(value));
+  return [resting ? RESTING : undefined, rest, unlessResting];
 };

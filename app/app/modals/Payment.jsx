@@ -32,7 +32,7 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
   const [typed, setTyped] = useState('');
   const [problem, setProblem] = useState(null);
   const [voucher, setVoucher] = useState(false);
-  const [guard, rest] = useTapGuard(true);
+  const [guard, rest, unlessResting] = useTapGuard(true);
 
   const { payments } = contents;
   const pending = payments.find(({ status }) => status === 'pending');
@@ -77,7 +77,9 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
     <>
       <Balance remaining={settlement.remaining} change={change} />
       {problem && <Notice tone="bad" message={problem} />}
-      {!pending && <CashKeys due={settlement.cashDue} currency={currency} onCash={handleCash} />}
+      {!pending && (
+        <CashKeys due={settlement.cashDue} currency={currency} onCash={unlessResting(handleCash)} />
+      )}
     </>
   );
   const keypad = (
@@ -99,8 +101,8 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
   const footer = !pending && (
     <View style={guard} className="gap-2">
       <TenderButtons
-        onCash={() => handleCash(amount)}
-        onCard={handleCard}
+        onCash={unlessResting(() => handleCash(amount))}
+        onCard={unlessResting(handleCard)}
         onVoucher={() => setVoucher(true)}
       />
     </View>
