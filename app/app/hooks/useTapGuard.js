@@ -6,7 +6,7 @@ const RESTING = { pointerEvents: 'none' };
 /**
  * `[style, rest, unlessResting]` for controls whose meaning changes after a tap. `rest()` makes a View with that style
  * deaf for as long as a double tap takes, so that its second half can't pay the balance or remove the next line.
- * The style needs a render and stops no key, so a handler that takes money is wrapped in `unlessResting` too.
+ * The style needs a render and stops no key, so such a handler is wrapped in `unlessResting` too.
  */
 export const useTapGuard = (startsResting = false) => {
   const [resting, setResting] = useState(startsResting);

@@ -26,7 +26,7 @@ const LineTools = ({ cart }) => {
   const format = useFormat();
   const { qty, unit, fixed } = useStore(cart.state, useShallow(selectShown));
   const [editing, setEditing] = useState(null);
-  const [guard, rest] = useTapGuard();
+  const [guard, rest, unlessResting] = useTapGuard();
 
   const restore = useAction(cart.restoreLine);
   const change = useAction(async (action) => {
@@ -42,7 +42,8 @@ const LineTools = ({ cart }) => {
   if (!qty) return null;
 
   const weighed = unit === 'kg';
-  const handleStep = (step) => change.run((lineId) => cart.stepQuantity(lineId, step));
+  const handleStep = unlessResting((step) => change.run((lineId) => cart.stepQuantity(lineId, step)));
+  const handleRemove = unlessResting(() => change.run(cart.removeLine));
   const handleEdit = (what) => setEditing({ what, line: markedLine(cart.state.getState()) });
   const handleClose = () => setEditing(null);
   const handleQuantity = async (value) => {
@@ -83,12 +84,7 @@ const LineTools = ({ cart }) => {
         />
         <View className="grow flex-row justify-end">
           <IconButton icon="percent" label={t('till.lineDiscount')} onPress={() => handleEdit('discount')} />
-          <IconButton
-            icon="delete-outline"
-            tone="bad"
-            label={t('till.removeLine')}
-            onPress={() => change.run(cart.removeLine)}
-          />
+          <IconButton icon="delete-outline" tone="bad" label={t('till.removeLine')} onPress={handleRemove} />
         </View>
       </View>
       {editing?.what === 'quantity' && (
