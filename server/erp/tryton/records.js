@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { businessDay } from '../../../rules/index.js';
 import { refused, unavailable } from '../errors.js';
 
@@ -22,13 +23,23 @@ export const findOwn = async (rpc, model, domain, content) => {
   )?.id;
 };
 
+// On SQLite, Tryton's time stamps count whole seconds.
+const TIMESTAMP_STEP_MS = 1000;
+
 /** Writes `[record, values]` pairs in one transaction, unless one of them changed since it was read. */
-export const writeUnchanged = (rpc, model, ...pairs) =>
-  rpc.call(
-    `model.${model}.write`,
-    pairs.flatMap(([{ id }, values]) => [[id], values]),
-    { _timestamp: Object.fromEntries(pairs.map(([{ id, _timestamp }]) => [`${model},${id}`, _timestamp])) },
-  );
+export const writeUnchanged = async (rpc, model, ...pairs) => {
+  try {
+    await rpc.call(
+      `model.${model}.write`,
+      pairs.flatMap(([{ id }, values]) => [[id], values]),
+      { _timestamp: Object.fromEntries(pairs.map(([{ id, _timestamp }]) => [`${model},${id}`, _timestamp])) },
+    );
+  } catch (error) {
+    // This write may yet land. The next try must leave a later time stamp, or both would pass the guard.
+    await sleep(TIMESTAMP_STEP_MS);
+    throw error;
+  }
+};
 
 /** Presses `buttons[state]` until the record is in one of the states `until`. */
 export const advance = async (rpc, model, id, buttons, until) => {
