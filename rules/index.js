@@ -12,6 +12,7 @@ export * from './receipt/index.js';
 export * from './refunds/index.js';
 export * from './Refusal.js';
 export * from './roles.js';
+export * from './saleLine.js';
 export * from './schemas/check.js';
 export * from './schemas/index.js';
 export * from './seals.js';

@@ -138,3 +138,13 @@ test('a slip names its sale and its reason, and markup in them stays text', () =
   assert.doesNotMatch(html, /<script/);
   assert.match(html, /Vin &amp; &quot;Co&quot;/);
 });
+
+test('a price label shows what it stands for in the unit of its product', () => {
+  const label = { qty: '1', unitPrice: '12.66', taxRate: '20' };
+  const lines = [
+    { ...label, name: 'Cheese', unit: 'kg', stockQty: '0.423' },
+    { ...label, name: 'Pens', stockQty: '6' },
+  ];
+  const details = linesOf(documentOf(saleOf({ lines }))).filter((line) => line.startsWith('1 x'));
+  assert.deepEqual(details, ['1 x €12.66, 0.423 kg, VAT 20%', '1 x €12.66, 6, VAT 20%']);
+});

@@ -1,5 +1,6 @@
 import { receiptCode } from '../barcodes/index.js';
 import { Decimal, sum, toAmount } from '../decimal.js';
+import { isPriceLabel } from '../saleLine.js';
 import { block, makeDocument } from './document.js';
 import { formatDateTime, formatMoney, formatPercent, formatPrice, formatQty } from './format.js';
 import { storeHeader, taxTable } from './parts.js';
@@ -25,8 +26,8 @@ const grossOf = (line, currency) => toAmount(new Decimal(line.qty).times(line.un
 
 const saleLine = (line, { currency, language, words, row, rowUnlessZero }) => {
   const detail = [
-    `${formatQty(line.qty, language, line.stockQty ? undefined : line.unit)} x ${formatPrice(line.unitPrice, currency, language)}`,
-    line.stockQty && formatQty(line.stockQty, language, 'kg'),
+    `${formatQty(line.qty, language, isPriceLabel(line) ? undefined : line.unit)} x ${formatPrice(line.unitPrice, currency, language)}`,
+    isPriceLabel(line) && formatQty(line.stockQty, language, line.unit),
     `${words.vat} ${formatPercent(line.taxRate ?? 0, language)}`,
   ];
   return [

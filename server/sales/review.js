@@ -1,12 +1,9 @@
-import { Decimal, discountToApprove, sum, toAmount } from '../../rules/index.js';
+import { Decimal, discountToApprove, isPriceLabel, sum, toAmount } from '../../rules/index.js';
 import { checkApproval } from '../auth/approvals.js';
 
 const MAX_NAMED_PRODUCTS = 20;
 
 const isSame = (a, b) => a === b || new Decimal(a).eq(b);
-
-// A price label is a line of one at the label's price, with the weight that it stands for beside it.
-const isPriceLabel = (line) => Boolean(line.stockQty) && !isSame(line.stockQty, line.qty);
 
 const LINE_DOUBTS = Object.entries({
   product_unknown: (line, product) => !product,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, Text, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { isPriceLabel } from '../../data/till/lines.js';
+import { isPriceLabel } from '../../../../rules/index.js';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
 import { useTapGuard } from '../../hooks/useTapGuard';

@@ -1,6 +1,6 @@
-import { Decimal, Refusal } from '../../../../rules/index.js';
+import { Decimal, isPriceLabel, Refusal } from '../../../../rules/index.js';
 import { checkGoods, emptyCart } from './figures.js';
-import { describeLine, findLine, isPriceLabel, replaceLine, withItem, withQuantity } from './lines.js';
+import { describeLine, findLine, replaceLine, withItem, withQuantity } from './lines.js';
 
 /** The cart's actions on what is being bought. */
 export const goodsActions = ({ state, inTurn, show, commit, price, store, newId }) => {

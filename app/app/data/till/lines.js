@@ -1,4 +1,4 @@
-import { Decimal, lineDiscountAmount, Refusal, toPlain } from '../../../../rules/index.js';
+import { Decimal, isPriceLabel, lineDiscountAmount, Refusal, toPlain } from '../../../../rules/index.js';
 import { checkFits } from './figures.js';
 
 // A line that did not change keeps its identity, so the screen redraws only the rows that did.
@@ -21,9 +21,6 @@ export const withDiscount = (line, discount, currency) => {
   checkFits(lineDiscount);
   return { ...line, discount, lineDiscount };
 };
-
-/** A price label is one weighed piece, so its line has no quantity to change. */
-export const isPriceLabel = (line) => line.stockQty !== undefined;
 
 export const withQuantity = (line, qty, currency) => {
   const quantity = new Decimal(qty).round(QUANTITY_PLACES);

@@ -1,0 +1,5 @@
+/**
+ * A label that embeds a price is a line of one at exactly that price. What it stands for in stock is kept beside it
+ * as `stockQty`, even where that is 1 too.
+ */
+export const isPriceLabel = (line) => Boolean(line.stockQty);
