@@ -23,6 +23,7 @@ import warehouse from './warehouse/index.js';
  * - `routes(api, services)`
  * - `outbox`: by entity type, `{ roles, apply(write, item), applyMany?, storeOf?, authorOf?, action?, privateFields? }`
  * - `feed`: sources by key
+ * - `feedRoles`: by key, the roles that may read a source that is not for everyone
  * - `jobs`: `[{ name, everyMs, run(services) }]`
  * - `options`: flags of `serve`, which arrive in `services.config`
  * - `start(services)` and `stop(services)`, around the life of the services
@@ -56,5 +57,6 @@ export const registry = {
   features,
   outbox: new Map(features.flatMap((feature) => Object.entries(feature.outbox ?? {}))),
   feed: Object.assign({}, ...features.map((feature) => feature.feed)),
+  feedRoles: Object.assign({}, ...features.map((feature) => feature.feedRoles)),
   jobs: features.flatMap((feature) => feature.jobs ?? []),
 };

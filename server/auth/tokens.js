@@ -26,5 +26,15 @@ export const findSession = async ({ db, clock }, token) => {
   return rows.map((row) => ({ user: toUser(row), username: row.username, deviceId: row.device_id }))[0];
 };
 
+/** Everyone whose token for a device still holds. */
+export const usersOnDevice = async ({ db, clock }, deviceId) => {
+  const { rows } = await sql`
+    select id, erp_user_id, display_name, roles, store_ids, locale from users where active = 1 and id in (
+      select user_id from tokens where device_id = ${deviceId} and expires_at > ${isoNow(clock)})`.execute(
+    db,
+  );
+  return rows.map(toUser);
+};
+
 export const forgetExpiredTokens = ({ db, clock }) =>
   db.deleteFrom('tokens').where('expires_at', '<=', isoNow(clock)).execute();

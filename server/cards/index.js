@@ -1,3 +1,4 @@
+import { ACCESS } from '../../rules/index.js';
 import { tableSource } from '../core.js';
 import { reviewTransactions } from './claims.js';
 import { cardSlip } from './payments.js';
@@ -18,6 +19,7 @@ export default {
     refund_settlement: refundSettlement,
   },
   feed: { refundRequests: tableSource('refund_requests', toWireRequest) },
+  feedRoles: { refundRequests: ACCESS.till },
   jobs: [{ name: 'card-review', everyMs: 30_000, run: reviewTransactions }],
   restored: holdOpenRequests,
   start: async (services) => {

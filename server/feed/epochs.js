@@ -3,16 +3,20 @@ import { sql } from 'kysely';
 import { Refusal } from '../../rules/index.js';
 import { writeStore } from '../stores/writeStore.js';
 
-export const CURSOR_PATTERN = '^([0-9a-z]{1,32}\\.\\d{1,15})?$';
+export const CURSOR_PATTERN = '^([0-9a-z]{1,32}(\\.[a-zA-Z]{1,32}:\\d{1,15}){0,8}\\.\\d{1,15})?$';
 
 // Random even where a test passes its own ids in: a restored server must never repeat an epoch.
 export const newEpoch = () => randomBytes(6).toString('hex');
 
-export const toCursor = (epoch, seq) => `${epoch}.${seq}`;
+/** `behind` lists, as `[key, seq]`, the keys of the feed that have not been read as far as the others. */
+export const toCursor = (epoch, seq, behind = []) =>
+  `${epoch}${behind.map(([key, position]) => `.${key}:${position}`).join('')}.${seq}`;
 
 export const parseCursor = (cursor) => {
-  const [epoch, seq] = cursor.split('.');
-  return { epoch, seq: Number(seq) };
+  const [epoch, ...parts] = cursor.split('.');
+  const seq = Number(parts.pop());
+  const behind = parts.map((part) => part.split(':')).map(([key, position]) => [key, Number(position)]);
+  return { epoch, seq, behind: new Map(behind) };
 };
 
 /** Closes each store's epoch at its counter's value and opens a new one. */

@@ -1,11 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { SESSION_MS } from '../../rules/index.js';
 import { openApi } from '../../testing/api.js';
 import { bareSale, toItem } from '../../testing/sales.js';
 import { startServer } from '../../testing/server.js';
 import { DEMO_PRODUCTS } from '../demo/catalog.js';
 import { restoredAt, saveLocations, saveProducts, saveStore, writeStore } from '../core.js';
+import { saveDeliveries } from '../warehouse/documents.js';
+import { parseCursor } from './epochs.js';
 
 const FEED = '/stores/store-1/catalog';
 
@@ -51,6 +54,33 @@ test('a device hears which of its own items the levels now hold', async (t) => {
     own.stockLevels.map(({ productId }) => productId),
     ['mai-101'],
   );
+});
+
+test('a device reads only what someone signed in on it may see, and catches up when they sign in', async (t) => {
+  const { server } = await openApi(t);
+  const signIn = (name) => server.signIn(name, { deviceId: 'shared' });
+  const closed = (page) => ['deliveries', 'pickOrders', 'refundRequests'].filter((key) => !(key in page));
+  const counter = await signIn('counter');
+  let page = await read(counter);
+  assert.deepEqual(closed(page), ['deliveries', 'pickOrders', 'refundRequests']);
+
+  await signIn('receiver');
+  await change(server, (write) => saveProducts(write, [product('new')]));
+  const ids = [];
+  do {
+    page = (await counter.get(FEED, { since: page.cursor, limit: 1, wait: 12 })).data;
+    ids.push(...[...page.products, ...page.deliveries].map(({ id }) => id));
+  } while (page.hasMore);
+  assert.deepEqual(ids.sort(), ['bl-1001', 'bl-1002', 'bl-1003', 'new']);
+  assert.deepEqual(closed(page), ['pickOrders', 'refundRequests']);
+
+  server.clock.advance(SESSION_MS);
+  const later = await signIn('counter');
+  await change(server, (write) => saveDeliveries(write, [{ id: 'bl-1002', removed: true }]));
+  page = await read(later, page.cursor);
+  assert.equal(page.deliveries, undefined);
+  const back = await read(await signIn('receiver'), page.cursor, 12);
+  assert.deepEqual(back.deliveries, [{ id: 'bl-1002', removed: true }]);
 });
 
 test('pages miss nothing, also when rows change between them', async (t) => {
@@ -134,8 +164,8 @@ test('a cursor outlives a restart; one from a lost history, another store or a c
   assert.equal((await read(cashier, cursor)).applied.length, 2);
 
   assert.equal(await restoredAt(server.db, 'store-1'), null);
-  const [epoch, seq] = cursor.split('.');
-  for (const lost of [`${epoch}.${Number(seq) + 1}`, 'abcdef.1']) {
+  const { epoch, seq } = parseCursor(cursor);
+  for (const lost of [`${epoch}.${seq + 1}`, 'abcdef.1']) {
     assert.equal((await read(cashier, lost)).code, 'server_restored');
     const headers = { 'x-acknowledged': lost };
     const pushed = await server.request({

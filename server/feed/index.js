@@ -4,6 +4,7 @@ import { Id } from '../../rules/schemas/common.js';
 import { CURSOR_PATTERN, parseCursor } from './epochs.js';
 import { counterOf, readFeed } from './readFeed.js';
 import { checkCursor } from './restores.js';
+import { withheldKeys } from './withheld.js';
 
 // Leaves a slow link time to answer inside the app's 15 s.
 const MAX_WAIT_SECONDS = 12;
@@ -49,11 +50,13 @@ const routes = (api, services) => {
     async ({ params: { id: storeId }, query: { since, wait, limit }, headers, user, deviceId }, reply) => {
       await checkCursor(services, user, headers['x-acknowledged']);
       await checkCursor(services, user, since, storeId);
-      const after = since ? parseCursor(since).seq : 0;
-      if (wait && (await counterOf(services.db, storeId)).seq === after) {
+      const { seq: after, behind } = since ? parseCursor(since) : { seq: 0, behind: new Map() };
+      const withheld = await withheldKeys(services, { user, deviceId, storeId });
+      const isLevel = [...behind.keys()].every((key) => withheld.includes(key));
+      if (wait && isLevel && (await counterOf(services.db, storeId)).seq === after) {
         await services.feedWatch.waitPast(storeId, after, Math.min(wait, MAX_WAIT_SECONDS) * 1000);
       }
-      const page = await readFeed(services, { storeId, deviceId, after, limit });
+      const page = await readFeed(services, { storeId, deviceId, after, behind, withheld, limit });
       return reply.type('application/json; charset=utf-8').send(page);
     },
   );

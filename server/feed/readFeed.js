@@ -13,21 +13,38 @@ export const counterOf = async (db, storeId) => {
   return counter;
 };
 
-/** One page of a store's changes after position `after`, as JSON text. It ends where the first source fills its share. */
-export const readFeed = ({ db, registry }, { storeId, deviceId, after, limit = PAGE_ROWS }) =>
+/**
+ * One page of a store's changes after position `after`, as JSON text. It ends where the first source fills its share.
+ * A `withheld` key stays `behind` in the cursor, and catches up from there once the device may read it.
+ */
+export const readFeed = (
+  { db, registry },
+  { storeId, deviceId, after, behind, withheld, limit = PAGE_ROWS },
+) =>
   readSnapshot(db, async (trx) => {
     const { epoch, seq } = await counterOf(trx, storeId);
     let upTo = seq;
     const read = [];
+    const stillBehind = [];
     for (const [key, source] of Object.entries(registry.feed)) {
+      const from = Math.min(behind.get(key) ?? after, after);
+      if (withheld.includes(key)) {
+        stillBehind.push([key, from]);
+        continue;
+      }
       const { entries, isFull } =
-        upTo > after ? await source(trx, { storeId, deviceId, after, upTo, limit }) : { entries: [] };
-      if (isFull) upTo = entries.at(-1).seq;
+        upTo > from ? await source(trx, { storeId, deviceId, after: from, upTo, limit }) : { entries: [] };
+      if (isFull) {
+        const last = entries.at(-1).seq;
+        if (last < after) stillBehind.push([key, last]);
+        upTo = Math.max(last, after);
+      }
       read.push([key, entries]);
     }
     const lists = read.map(([key, entries]) => {
       const rows = entries.filter((entry) => entry.seq <= upTo).map(({ json }) => json);
       return `"${key}":[${rows.join()}]`;
     });
-    return `{${lists.join()},"cursor":"${toCursor(epoch, upTo)}","hasMore":${upTo < seq},"remaining":${seq - upTo}}`;
+    const hasMore = upTo < seq || stillBehind.length > withheld.length;
+    return `{${lists.join()},"cursor":"${toCursor(epoch, upTo, stillBehind)}","hasMore":${hasMore},"remaining":${seq - upTo}}`;
   });

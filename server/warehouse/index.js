@@ -1,3 +1,4 @@
+import { ACCESS } from '../../rules/index.js';
 import { tableSource } from '../core.js';
 import { countHandler, fullCountHandler } from './counting.js';
 import { demo } from './demo.js';
@@ -33,4 +34,5 @@ export default {
     pickOrders: documentSource('pick_orders', ['id', 'removed', 'document']),
     counts: documentSource('counts', ['document']),
   },
+  feedRoles: { deliveries: ACCESS.receiving, pickOrders: ACCESS.picking },
 };

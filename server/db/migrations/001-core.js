@@ -25,6 +25,7 @@ const statements = (db) => [
   `create table tokens (
      hash text primary key, user_id text not null, device_id text not null, expires_at text not null)
      ${inKeyOrder(db)}`,
+  `create index tokens_device on tokens (device_id)`,
   `create table sign_in_failures (key text primary key, failures integer not null, ends_at bigint not null)`,
   `create table known_devices (username text not null, device_id text not null, primary key (username, device_id))`,
   `create table devices (
