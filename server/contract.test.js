@@ -80,6 +80,23 @@ test('an amount alone charges a card, and the answer gives the id to ask again w
   assert.equal(await countRows(server, 'card_transactions'), 1);
 });
 
+test('a payment that carries the terminal’s reference holds that charge, and no other payment can', async (t) => {
+  const { server, cashier } = await openApi(t);
+  const { terminalRef } = (await cashier.post('/payments/card', { amount: 1 })).data;
+  const card = (id) => ({ id, method: 'card', amount: 1, status: 'approved', terminalRef });
+  const cash = { id: 'cash', method: 'cash', amount: 1, status: 'approved' };
+  const { terminalRef: otherRef } = (await cashier.post('/payments/card', { amount: 1 })).data;
+  const other = (id) => ({ ...card(id), terminalRef: otherRef });
+  const items = [
+    [card('a'), cash],
+    [card('b'), cash],
+    [other('c'), other('d')],
+  ].map((payments) => sale({ payments }));
+  await cashier.send(items);
+  const isDoubted = async ({ entityId }) => (await flagsOf(server, entityId)).includes('card_not_approved');
+  assert.deepEqual(await Promise.all(items.map(isDoubted)), [false, true, true]);
+});
+
 test('a refund request needs no body, even when it is labelled as JSON', async (t) => {
   const { server, cashier } = await openApi(t);
   const item = sale({

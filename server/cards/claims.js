@@ -13,27 +13,44 @@ import {
 // A cart may stay open a while after its card was approved, or its till may be offline.
 const CLAIM_WITHIN_MS = 2 * 60 * 60 * 1000;
 
+// Another system may charge with an amount alone, and then knows the charge only by the terminal's reference.
+const chargesOf = async ({ trx, store }, { paymentId, terminalRef }) => {
+  const charge = await findTransaction(trx, paymentId);
+  if (charge || !terminalRef) return charge ? [charge] : [];
+  return trx
+    .selectFrom('card_transactions')
+    .selectAll()
+    .where('store_id', '=', store.id)
+    .where('terminal_ref', '=', terminalRef)
+    .orderBy('started_at')
+    .execute();
+};
+
 /** Gives an approved charge to `claimant`, once. False when the terminal approved no such payment for this sale. */
-export const claimCharge = async (write, { paymentId, saleId, amount }, claimant) => {
-  const charge = await findTransaction(write.trx, paymentId);
-  const fits =
-    charge?.store_id === write.store.id &&
-    charge.action === 'debit' &&
-    (charge.sale_id ?? saleId) === saleId &&
-    (charge.claimed_by ?? claimant) === claimant &&
-    charge.amount_minor === toMinor(amount, write.store.currency) &&
-    paymentStatus(charge) === 'approved';
-  if (fits) await updateTransaction(write, paymentId, { claimed_by: claimant, reviewed: 1 });
-  return fits;
+export const claimCharge = async (write, payment, claimant) => {
+  const { paymentId, saleId, amount } = payment;
+  // Two payments of one sale can't both stand on a charge that neither names by its id.
+  const holderOf = ({ id }) => (id === paymentId ? claimant : JSON.stringify([claimant, paymentId]));
+  const charge = (await chargesOf(write, payment)).find(
+    (each) =>
+      each.store_id === write.store.id &&
+      each.action === 'debit' &&
+      (each.sale_id ?? saleId) === saleId &&
+      (each.claimed_by ?? holderOf(each)) === holderOf(each) &&
+      each.amount_minor === toMinor(amount, write.store.currency) &&
+      paymentStatus(each) === 'approved',
+  );
+  if (charge) await updateTransaction(write, charge.id, { claimed_by: holderOf(charge), reviewed: 1 });
+  return Boolean(charge);
 };
 
 /** Matches new sales' card payments with the terminal's approvals. A standalone terminal tells the server nothing. */
 export const claimCardPayments = async (write, sales) => {
   const flags = [];
   for (const sale of sales) {
-    for (const { id: paymentId, method, status, amount } of sale.payments) {
+    for (const { id: paymentId, method, status, amount, terminalRef } of sale.payments) {
       if (method !== 'card' || status !== 'approved') continue;
-      const claimed = await claimCharge(write, { paymentId, saleId: sale.id, amount }, sale.id);
+      const claimed = await claimCharge(write, { paymentId, saleId: sale.id, amount, terminalRef }, sale.id);
       if (claimed || write.store.cardMode !== 'linked') continue;
       flags.push({
         code: 'card_not_approved',

@@ -55,7 +55,13 @@ export const openRefundRequest = async (write, { kind, sale, record, at, held })
     );
     await open(write, request, {
       paidMinor: toMinor(payment?.amount ?? 0, write.store.currency),
-      vouched: payment && (await claimCharge(write, { ...request, amount: payment.amount }, sale.id)),
+      vouched:
+        payment &&
+        (await claimCharge(
+          write,
+          { ...request, amount: payment.amount, terminalRef: payment.terminalRef },
+          sale.id,
+        )),
       held: held || (await awaitsReplays(write, sale)),
       saleNumber: sale.number,
       createdAt: at,

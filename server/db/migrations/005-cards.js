@@ -14,6 +14,7 @@ const STATEMENTS = [
      user_id text not null, device_id text, started_at text not null)`,
   `create index card_transactions_running on card_transactions (store_id) where status = 'running'`,
   `create index card_transactions_unreviewed on card_transactions (started_at) where reviewed = 0`,
+  `create index card_transactions_reference on card_transactions (store_id, terminal_ref)`,
 
   `create table refund_requests (
      store_id text not null, id text not null, seq bigint not null, sale_id text not null, sale_number text,
