@@ -1,7 +1,7 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import Papa from 'papaparse';
 import { Refusal } from '../../rules/index.js';
-import { tidy } from './cells.js';
-import { decodeText } from './encoding.js';
+import { quote, tidy } from './cells.js';
 import { findHeadings, HEADING_ROWS } from './headings.js';
 import { tooManyRows } from './sizes.js';
 
@@ -16,9 +16,21 @@ const parse = (text, delimiter, preview) => {
   return { rows, errors };
 };
 
+const refuseUnreadable = (text, encoding) => {
+  const at = text.indexOf('\ufffd');
+  if (at < 0) return;
+  const lines = text.slice(0, at + 1).split('\n');
+  throw new Refusal(
+    'invalid',
+    `Row ${lines.length}: ${quote(tidy(lines.at(-1).slice(-40)))} is not ${encoding} text. For Excel's plain "CSV", ` +
+      'add --encoding windows-1252 (macintosh on a Mac). Or save the file as "CSV UTF-8" or xlsx.',
+  );
+};
+
 /** The rows of a text file, parted by whichever separator gives it the most known headings. */
-export const readCsv = (bytes, kind, { encoding, note }) => {
-  const text = decodeText(bytes, encoding, note).replace(/\r\n?/g, '\n');
+export const readCsv = (bytes, kind, { encoding }) => {
+  const text = legacyHookDecode(bytes, encoding).replace(/\r\n?/g, '\n');
+  refuseUnreadable(text, encoding);
   const top = text.slice(0, TOP_CHARACTERS);
   const fieldCount = (delimiter) =>
     findHeadings(kind, parse(top, delimiter, HEADING_ROWS).rows)?.fieldCount ?? 0;

@@ -63,7 +63,7 @@ export const importFile = async (services, kind, file, options, onProgress = () 
   const { noun, action, plan, weigh, save } = KINDS[kind];
   const store = await findStore(services.db, options.store);
   onProgress(`Reading ${file}`);
-  const table = await readTable(file, kind, options);
+  const table = await readTable(file, kind, { encoding: 'utf-8', ...options });
   onProgress(`Checking ${table.rows.length} rows`);
   const items = await plan(services, store, table, options);
   refuseProblems(table);

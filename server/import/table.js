@@ -58,9 +58,7 @@ const asideTest = (heading, places, body) => {
  * and `notes`, which say what was left out.
  */
 export const readTable = async (file, kind, options) => {
-  const notes = [];
-  const note = (text) => void notes.push(text);
-  const all = (await readRows(file, kind, { ...options, note })).filter(({ cells }) => cells.some(Boolean));
+  const all = (await readRows(file, kind, options)).filter(({ cells }) => cells.some(Boolean));
   const { index, places } = findHeadings(kind, all) ?? {};
   if (!places) throw noHeadings(kind, all);
   const heading = all[index];
@@ -69,12 +67,13 @@ export const readTable = async (file, kind, options) => {
   if (body.length > LIMITS.importRows) throw tooManyRows();
 
   const problems = [];
+  const notes = [];
   const complain = ({ line }, text) => void problems.push({ line, text });
   const headingAt = (place) => textOf(heading.cells[place]);
 
   const used = new Set(Object.values(places).flat());
   const unused = filled(heading.cells.filter((_, place) => !used.has(place)));
-  if (unused.length > 0) note(`Columns not read: ${unused.map(quote).join(', ')}.`);
+  if (unused.length > 0) notes.push(`Columns not read: ${unused.map(quote).join(', ')}.`);
 
   // An unquoted comma in 3,49 pushes every later value one column along.
   const width = heading.cells.findLastIndex(Boolean) + 1;
@@ -90,7 +89,7 @@ export const readTable = async (file, kind, options) => {
   const isAside = asideTest(heading, places, body);
   const rows = body.filter((row) => {
     const shown = () => quote(filled(row.cells).join(', '));
-    if (isAside(row)) return note(`Row ${row.line} is not data, and was left out: ${shown()}.`);
+    if (isAside(row)) return void notes.push(`Row ${row.line} is not data, and was left out: ${shown()}.`);
     if (!isShifted(row)) return true;
     const counts = `${row.cells.length} values under ${width} headings`;
     return complain(

@@ -20,7 +20,7 @@ export default (program) => {
       group.command(`${kind} <file>`).description(description).requiredOption('--store <id>', 'the store'),
     )
       .option('--check', 'name the bad rows, and save nothing')
-      .option('--encoding <name>', 'of a CSV file that is neither UTF-8 nor windows-1252', parseEncoding)
+      .option('--encoding <name>', 'of a CSV file that is not UTF-8, such as windows-1252', parseEncoding)
       .option('--sheet <name>', 'of a workbook that has several tables')
       .addOption(
         new Option('--decimal <mark>', 'settles what 1.234 means').choices(Object.keys(DECIMAL_MARKS)),
