@@ -12,10 +12,13 @@ export const createTransport = ({ getServerUrl, timeoutMs = REQUEST_TIMEOUT_MS }
     transitional: { clarifyTimeoutError: true },
   });
   return async ({ body, ...request }) => {
+    const sentMs = performance.now();
     try {
       return await client.request({ ...request, data: body, baseURL: getServerUrl() });
     } catch (error) {
-      throw new Refusal(error.code === 'ETIMEDOUT' ? 'timeout' : 'offline', error.message);
+      // React Native on Android reports its own time-out as any other network error.
+      const timedOut = error.code === 'ETIMEDOUT' || performance.now() - sentMs >= timeoutMs;
+      throw new Refusal(timedOut ? 'timeout' : 'offline', error.message);
     }
   };
 };
