@@ -39,7 +39,7 @@ test('a shop with no ERP goes from nothing to its first sale', async (t) => {
   t.after(() => server.stop());
   const { passes, fails } = commandsOn(server.storage);
   await passes(
-    'store create corner --time-zone Europe/Zurich --currency CHF --cash-rounding 0,05 --scale-rules 21:grams',
+    'store create corner --time-zone Europe/Zurich --currency CHF --cash-rounding 0,05 --scale-rules 21:grams --sales-location SHOP',
   );
   const [made] = await Promise.all([
     passes('user create till --roles cashier'),
@@ -62,6 +62,7 @@ test('a shop with no ERP goes from nothing to its first sale', async (t) => {
     [currency, cashRounding, scaleRules, demo],
     ['CHF', null, [{ prefix: '21', value: 'grams' }], false],
   );
+  assert.deepEqual(locations.map(({ code }) => code).sort(), ['B-04', 'SHOP']);
   assert.equal(locations.find(({ id }) => id === receivingLocationId).barcode, 'LOC-B-04');
   assert.deepEqual(
     staff.map(({ displayName, pin }) => [displayName, Boolean(pin)]),

@@ -6,6 +6,6 @@ export const unavailable = (cause) =>
 
 /**
  * The ERP said no, and a manager retries once it is put right. The app words `cause`, `{ code, name? }`, in their
- * language. Without one it shows `reason`, which should then be the ERP's own words.
+ * language. Without one, `reason` should be the ERP's own words, which the app saves for the ERP's administrator.
  */
 export const refused = (reason, cause) => new Refusal('erp_refused', reason, { cause });

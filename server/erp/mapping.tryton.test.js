@@ -96,7 +96,9 @@ test("what Tryton's own rules refuse comes with Tryton's words", async () => {
   await erp.edit('account.period', [], { state: 'close' });
   await shop.sell({ COFFEE: '1' });
   await erp.exchange();
-  assert.match((await shop.erp()).failures[0].reason, /period/);
+  const [{ reason, cause }] = (await shop.erp()).failures;
+  assert.match(reason, /period/);
+  assert.deepEqual(cause, { code: 'own_words' });
   await admin.run('account.period', 'reopen', periods);
   await post(shop.client, 'retry', {});
   await assertSettled(erp, shop);

@@ -30,14 +30,15 @@ const post = async ({ services, connector, assertHeld, change }, row) => {
       if (error.code === 'erp_unavailable') throw error;
       if (!(error instanceof Refusal)) services.log.error({ err: error }, 'The ERP connector failed');
       const reason = error.message.slice(0, LIMITS.reasonLength);
-      const cause = error instanceof Refusal ? error.details.cause : { code: 'fault' };
+      const cause =
+        error instanceof Refusal ? (error.details.cause ?? { code: 'own_words' }) : { code: 'fault' };
       await change(store.id, async (write) => {
         await updatePosting(write, row, {
           state: 'failed',
           reason,
-          cause: cause ? JSON.stringify(cause) : null,
+          cause: JSON.stringify(cause),
         });
-        await auditPosting(write, row, 'erp.refused', { reason, ...(cause && { cause }) });
+        await auditPosting(write, row, 'erp.refused', { reason, cause });
       });
       return false;
     }

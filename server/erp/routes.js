@@ -26,7 +26,7 @@ const Status = Type.Object({
       number: orNull(Type.String()),
       at: Instant,
       reason: Type.String(),
-      cause: orNull(Type.Object({ code: Type.String(), name: Type.Optional(Type.String()) })),
+      cause: Type.Object({ code: Type.String(), name: Type.Optional(Type.String()) }),
     }),
   ),
 });
@@ -75,7 +75,7 @@ const dismiss = async (write, who, { reference }) => {
   await auditPosting(write, row, 'erp.dismissed', {
     ...who,
     reason: row.reason,
-    ...(row.cause && { cause: JSON.parse(row.cause) }),
+    cause: JSON.parse(row.cause),
   });
 };
 

@@ -48,7 +48,7 @@ const fullShop = async () => {
 test('a catalog brings barcodes, cases, weighed goods, locations and opening stock', async () => {
   const shop = await fullShop();
   assert.deepEqual(await shop.products(), PRODUCTS);
-  assert.deepEqual(await shop.stock(), { '0012 FLOOR': '20', '0012 a-01': '36', 'TOM a-01': '12.5' });
+  assert.deepEqual(await shop.stock(), { '0012 MAGASIN': '20', '0012 a-01': '36', 'TOM a-01': '12.5' });
 });
 
 test('importing again changes nothing, also after a sale, and with zeros lost meanwhile', async () => {
@@ -86,7 +86,7 @@ test('a column or a product that is left out keeps what is stored', async () => 
     TOM: { ...PRODUCTS.TOM, price: '3.10' },
     OLD: { ...PRODUCTS.OLD, active: true },
   });
-  assert.equal((await shop.stock())['OLD FLOOR'], '4');
+  assert.equal((await shop.stock())['OLD MAGASIN'], '4');
 });
 
 test('what could overwrite a product or double its stock is refused', async () => {

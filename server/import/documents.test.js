@@ -130,7 +130,7 @@ test('rows make pick orders, and a column that is left out keeps what is stored'
   const [floor, bin] = (await listLocations(server.db, shop.id)).map(({ id }) => id);
   await shop.load(
     'pick-orders',
-    'Commande;Client;Destination;Code article;Emplacement;Quantité\nC-1;Cantine;;0012;a-01;3\nC-1;;;TOM;;1,5\nR-1;;FLOOR;0012;LOC-A-01;6',
+    'Commande;Client;Destination;Code article;Emplacement;Quantité\nC-1;Cantine;;0012;a-01;3\nC-1;;;TOM;;1,5\nR-1;;MAGASIN;0012;LOC-A-01;6',
   );
   const figures = (order) => [
     order.reference,

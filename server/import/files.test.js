@@ -116,7 +116,7 @@ test('1.234 is read only where the file or --decimal settles it', async () => {
   const stockOf = async (price, stock, flags) => {
     const shop = await openShop();
     await shop.load('catalog', `sku;name;price;vat;stock\nA;x;${price};20;${stock}`, flags);
-    return (await shop.stock())['A FLOOR'];
+    return (await shop.stock())['A MAGASIN'];
   };
   assert.equal(await stockOf('2.50', '1.234'), '1.234');
   assert.equal(await stockOf('2,50', '1,234'), '1.234');

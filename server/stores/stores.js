@@ -1,5 +1,5 @@
 import { canonical, Refusal } from '../../rules/index.js';
-import { saveLocations } from '../catalog/locations.js';
+import { labelLocation, saveLocations } from '../catalog/locations.js';
 import { selectByKeys } from '../db/bulk.js';
 import { newEpoch } from '../feed/epochs.js';
 import { writeStore } from './writeStore.js';
@@ -21,6 +21,9 @@ export const STORE_DEFAULTS = Object.freeze({
   siret: null,
   receiptFooter: null,
 });
+
+// In French, like a new account's language and a new store's time zone.
+export const SALES_FLOOR = 'MAGASIN';
 
 const toStore = ({ record }) => JSON.parse(record);
 
@@ -61,7 +64,7 @@ export const saveStore = async (write, changes) => {
 };
 
 /** Creates a store. Unless `salesLocationId` names one, it gets a sales floor, where deliveries land too. */
-export const createStore = async (services, settings) => {
+export const createStore = async (services, settings, floorCode = SALES_FLOOR) => {
   const { id } = settings;
   const salesLocationId = settings.salesLocationId ?? `${id}-floor`;
   const store = {
@@ -79,7 +82,7 @@ export const createStore = async (services, settings) => {
     .executeTakeFirst();
   if (!created) throw new Refusal('store_exists', `There is already a store ${id}`);
   if (!settings.salesLocationId) {
-    const floor = { id: salesLocationId, code: 'FLOOR', zone: 'FLOOR', barcode: 'LOC-FLOOR' };
+    const floor = { id: salesLocationId, ...labelLocation(floorCode) };
     await writeStore(services, id, (write) => saveLocations(write, [floor]));
   }
   return store;

@@ -2,7 +2,7 @@ import { Refusal, SCALE_VALUES } from '../../../rules/index.js';
 import { recordAudit } from '../../audit/record.js';
 import { labelLocation, listLocations, saveLocations } from '../../catalog/locations.js';
 import { checkStoreSettings } from '../../stores/settings.js';
-import { createStore, listStores, saveStore, STORE_DEFAULTS } from '../../stores/stores.js';
+import { createStore, listStores, SALES_FLOOR, saveStore, STORE_DEFAULTS } from '../../stores/stores.js';
 import { writeStore } from '../../stores/writeStore.js';
 import { storageOptions, withServices } from '../context.js';
 
@@ -53,7 +53,11 @@ const audit = (write, action, details) =>
 const create = async (services, id, options) => {
   const settings = { id, name: id, ...settingsIn(options) };
   checkStoreSettings({ ...STORE_DEFAULTS, ...settings });
-  await createStore(services, { ...settings, demo: services.config.demo });
+  await createStore(
+    services,
+    { ...settings, demo: services.config.demo },
+    options.salesLocation || SALES_FLOOR,
+  );
   await writeStore(services, id, (write) => audit(write, 'store.created', settings));
   console.log(`Created store ${id}`);
 };
@@ -127,9 +131,9 @@ const run = (work) => (name, options) => withServices(options, (services) => wor
 
 export default (program) => {
   const store = program.command('store').description('set up the stores of a shop with no ERP');
-  settingOptions(store.command('create <id>').description('create a store and its sales floor')).action(
-    run(create),
-  );
+  settingOptions(store.command('create <id>').description('create a store and its sales floor'))
+    .option('--sales-location <code>', `the code of its sales floor; ${SALES_FLOOR} at first`)
+    .action(run(create));
   settingOptions(store.command('update <id>').description('change the settings that are given'))
     .option('--sales-location <code>', 'where sales take stock from')
     .option('--receiving-location <code>', 'where deliveries land')

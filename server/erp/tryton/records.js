@@ -8,8 +8,7 @@ import { refused, unavailable } from '../errors.js';
 
 export const readOne = async (rpc, model, id, fields) => {
   const [row] = await rpc.find(model, [['id', '=', id]], ['_timestamp', 'rec_name', 'state', ...fields]);
-  if (!row)
-    throw refused(`Tryton no longer has ${model} ${id}.`, { code: 'missing', name: `${model} ${id}` });
+  if (!row) throw refused(`Tryton no longer has ${model} ${id}.`, { code: 'missing', name: String(id) });
   return row;
 };
 

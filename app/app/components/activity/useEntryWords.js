@@ -51,8 +51,10 @@ export const useEntryWords = () => {
     discount: (value, { kind }) => (kind === 'percent' ? spell.percent(value) : spell.money(value)),
     tender: (method) => t(`till.tenders.${method}`, ''),
     // Receiving gives a code and the ERP a cause; anywhere else it is what a person typed.
-    reason: (reason, { noteRef, cause }) =>
-      noteRef ? t(`warehouse.receiving.reasons.${reason}`, '') : refusalText(t, { reason, cause }),
+    reason: (reason, { noteRef, cause }) => {
+      if (noteRef) return t(`warehouse.receiving.reasons.${reason}`, '');
+      return cause ? refusalText(t, cause) : reason;
+    },
     user: nameOf,
     error: (code) => errorText({ code }),
   };

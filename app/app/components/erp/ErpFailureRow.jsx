@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
+import { saveFile } from '../../devices/saveFile';
+import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
 import ActionButton from '../ActionButton';
 import StatusBadge from '../StatusBadge';
@@ -9,6 +11,12 @@ const ErpFailureRow = ({ failure, canDismiss, busy, onRetry, onDismiss }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const title = [t(`erp.kinds.${failure.kind}`), failure.number].filter(Boolean).join(' ');
+  const when = format.dateTime(failure.at);
+
+  // The ERP words its own refusals for its administrator, and in whichever language it is set to.
+  const saveMessage = useAction(() =>
+    saveFile({ name: 'erp.txt', mimeType: 'text/plain', text: [title, when, failure.reason].join('\n') }),
+  );
 
   return (
     <View role="group" aria-label={title} className="gap-1 border-t border-line pt-3">
@@ -16,11 +24,14 @@ const ErpFailureRow = ({ failure, canDismiss, busy, onRetry, onDismiss }) => {
         <Text className="min-w-32 flex-1 text-row font-bold text-ink">{title}</Text>
         <StatusBadge tone="bad" label={t('erp.refused')} />
       </View>
-      <Text className="text-sm text-muted">{format.dateTime(failure.at)}</Text>
+      <Text className="text-sm text-muted">{when}</Text>
       <Text selectable className="text-base text-bad">
-        {refusalText(t, failure)}
+        {refusalText(t, failure.cause)}
       </Text>
       <View className="flex-row flex-wrap justify-end gap-2 pt-1">
+        {failure.cause.code === 'own_words' && (
+          <ActionButton variant="quiet" label={t('erp.saveMessage')} onPress={saveMessage.run} />
+        )}
         {canDismiss && <ActionButton variant="quiet" label={t('erp.dismiss')} onPress={onDismiss} />}
         <ActionButton variant="secondary" label={t('common.retry')} disabled={busy} onPress={onRetry} />
       </View>

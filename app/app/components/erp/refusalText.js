@@ -1,3 +1,1 @@
-/** A refusal with no cause comes in the ERP's own words. */
-export const refusalText = (t, { reason, cause }) =>
-  cause ? t([`erp.causes.${cause.code}`, 'errors.erp_refused'], { name: cause.name }) : reason;
+export const refusalText = (t, { code, name }) => t([`erp.causes.${code}`, 'errors.erp_refused'], { name });

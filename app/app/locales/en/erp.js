@@ -11,6 +11,7 @@ export default {
     stoppedMessage: 'Carry on as usual. Everything is kept, and goes out when it is back.',
     advice: 'Have the cause put right in {{name}}, then retry.',
     retryAll: 'Retry all refused',
+    saveMessage: 'Save the ERP’s message',
     dismiss: 'Done by hand',
     dismissTitle: 'Already entered in {{name}}?',
     dismissMessage:
@@ -31,6 +32,7 @@ export default {
       not_salable: '“{{name}}” is not for sale in the ERP.',
       order_reduced: 'In the ERP, “{{name}}” now asks for less than was picked.',
       other_currency: 'The ERP keeps its books in {{name}}, and the till took another currency.',
+      own_words: 'The ERP refused this for a reason of its own. Its administrator will need its message.',
       wrong_state: 'The state of “{{name}}” in the ERP does not allow this.',
     },
     kinds: {

@@ -27,7 +27,7 @@ export default {
   },
   errors: {
     invoice_seller_incomplete:
-      'The store’s full address or VAT number is missing. Ask whoever runs the server to set “store update {{setting}}”.',
+      'An invoice needs the store’s full address and VAT number, and one is missing. Tell a manager: this sale can be invoiced later.',
     invoice_issued: 'This sale was already invoiced to another customer ({{number}}).',
     invoice_currency: 'Only sales in euros can be invoiced.',
     invoice_figures_wrong: 'This sale’s amounts don’t add up, so it can’t be invoiced. Tell a manager.',

@@ -11,6 +11,7 @@ export default {
     stoppedMessage: 'Continuez normalement. Tout est conservé et partira dès son retour.',
     advice: 'Faites corriger la cause dans {{name}}, puis réessayez.',
     retryAll: 'Renvoyer tous les refus',
+    saveMessage: 'Enregistrer le message de l’ERP',
     dismiss: 'Saisi à la main',
     dismissTitle: 'Déjà saisi dans {{name}} ?',
     dismissMessage:
@@ -32,6 +33,8 @@ export default {
       not_salable: '« {{name}} » n’est pas vendable dans l’ERP.',
       order_reduced: 'Dans l’ERP, « {{name}} » demande désormais moins que ce qui a été prélevé.',
       other_currency: 'L’ERP tient ses comptes en {{name}}, et la caisse a encaissé une autre devise.',
+      own_words:
+        'L’ERP a refusé pour un motif qui lui est propre. Transmettez son message à l’administrateur.',
       wrong_state: 'L’état de « {{name}} » dans l’ERP ne permet pas cette opération.',
     },
     kinds: {

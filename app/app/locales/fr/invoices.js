@@ -28,7 +28,7 @@ export default {
   },
   errors: {
     invoice_seller_incomplete:
-      'Il manque l’adresse complète ou le n° de TVA du magasin. Demandez à qui gère le serveur de renseigner « store update {{setting}} ».',
+      'Il manque l’adresse complète ou le n° de TVA du magasin. Prévenez un responsable : la facture pourra être émise plus tard.',
     invoice_issued: 'Cette vente a déjà été facturée à un autre client ({{number}}).',
     invoice_currency: 'Seules les ventes en euros peuvent être facturées.',
     invoice_figures_wrong:
