@@ -72,14 +72,16 @@ function* checkCards({ bank }, { ledger, refundRequests }) {
   }
 }
 
-function* checkStock({ model, tills, floorId }, { ledger, saleIds, itemIds, levels }) {
+function* checkStock({ model, tills, floorId }, { ledger, saleIds, itemIds, levels, movements }) {
   const winners = model.entries.filter(({ itemId }) => itemIds.has(itemId));
   for (const contest of new Set(model.entries.map((entry) => entry.contest))) {
     const wins = winners.filter((entry) => entry.contest === contest).length;
     if (wins > 1) yield `stock: ${contest} was booked ${wins} times`;
   }
   const takeBackIds = ledger.map(({ id }) => id).filter((id) => model.takeBacks.has(id));
-  for (const [key, qty] of expectedStock(model, { floorId, saleIds, takeBackIds, winners })) {
+  const countedIds = movements.filter(({ kind }) => kind === 'count_overlap').map((row) => row.source_id);
+  const facts = { floorId, saleIds, takeBackIds, winners, countedIds };
+  for (const [key, qty] of expectedStock(model, facts)) {
     if ((levels.get(key) ?? 0) !== qty) yield `stock: ${key} is ${levels.get(key)} on the server, not ${qty}`;
   }
   for (const till of tills) {
@@ -135,6 +137,7 @@ export async function* checkWorld(world) {
     refundRequests: await rowsOf(server, 'refund_requests'),
     itemIds: new Set((await rowsOf(server, 'outbox_items')).map(({ id }) => id)),
     levels: await serverLevels(server),
+    movements: await rowsOf(server, 'stock_movements'),
   };
   for (const check of [checkLedger, checkCards, checkStock, checkAudit]) yield* check(world, facts);
   for (const { verify } of server.services.registry.features) {

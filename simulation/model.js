@@ -15,7 +15,7 @@ export const createModel = (openingLevels) => ({
   carts: new Map(),
   /** By record id: `{ till, at, saleId, lines: [{ saleLine, qty, restock }], total }`. */
   takeBacks: new Map(),
-  /** Validations and picks: `{ till, itemId, entityId, contest, at, moves }`. Of those in one contest, one must win. */
+  /** Validations and picks: `{ till, id, itemId, entityId, contest, at, moves }`. Of those in one contest, one must win. */
   entries: [],
   /** `{ at, key, qty }` */
   counts: [],
@@ -38,9 +38,10 @@ const restocks = (model, floorId, takeBackIds) => {
 
 /**
  * The stock that follows from what happened. Which of two rival records arrived first is the network's choice,
- * so `takeBackIds` (in order of arrival) and `winners` come from the server.
+ * so `takeBackIds` (in order of arrival) and `winners` come from the server. So do `countedIds`, the records whose
+ * goods a count happened to find first: which movements had arrived by then is the network's choice too.
  */
-export const expectedStock = (model, { floorId, saleIds, takeBackIds, winners }) => {
+export const expectedStock = (model, { floorId, saleIds, takeBackIds, winners, countedIds }) => {
   const sold = saleIds.flatMap((id) => {
     const { at, lines } = model.carts.get(id);
     return lines.map(({ productId, qty }) => ({
@@ -49,7 +50,9 @@ export const expectedStock = (model, { floorId, saleIds, takeBackIds, winners })
       change: -Number(qty),
     }));
   });
-  const moved = winners.flatMap(({ at, moves }) => moves.map((move) => ({ at, ...move })));
+  const moved = winners.flatMap(({ id, at, moves }) =>
+    moves.filter(({ change }) => change < 0 || !countedIds.includes(id)).map((move) => ({ at, ...move })),
+  );
   const events = [...sold, ...restocks(model, floorId, takeBackIds), ...moved, ...model.counts];
 
   const levels = new Map(model.openingLevels);

@@ -1,5 +1,6 @@
 import { fitText, LIMITS, Refusal } from '../../rules/index.js';
 import { selectByKeys } from '../db/bulk.js';
+import { inChunks } from '../lists.js';
 import {
   findDocument,
   openDeliveryIds,
@@ -9,7 +10,6 @@ import {
 } from '../warehouse/documents.js';
 import { auditImport } from './auditImport.js';
 import { roundId, UNFINISHED } from './postings.js';
-import { inChunks } from './queue.js';
 
 const DOCUMENTS_PER_WRITE = 25;
 

@@ -3,8 +3,8 @@ import { canonical, Decimal, toAmount, toPlain } from '../../rules/index.js';
 import { Unsigned } from '../../rules/schemas/common.js';
 import { getProducts, saveProducts } from '../catalog/products.js';
 import { getSetting, saveSetting } from '../db/settings.js';
+import { inChunks } from '../lists.js';
 import { auditImport } from './auditImport.js';
-import { inChunks } from './queue.js';
 
 export const PRODUCTS_CURSOR = 'erp.products';
 const ROWS_PER_WRITE = 250;

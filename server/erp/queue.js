@@ -1,13 +1,9 @@
 import { toMilli } from '../../rules/index.js';
 import { insertRows, selectByKeys } from '../db/bulk.js';
+import { inChunks } from '../lists.js';
 
 // An ERP books a posting in one request, which a full count would make last for many minutes.
 const MOVEMENTS_PER_COUNT = 300;
-
-export const inChunks = (values, size) =>
-  Array.from({ length: Math.ceil(values.length / size) }, (_, index) =>
-    values.slice(index * size, (index + 1) * size),
-  );
 
 const inParts = (posting) =>
   posting.kind === 'count'

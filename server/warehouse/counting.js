@@ -1,6 +1,7 @@
 import { ACCESS, checkDistinctLines, Decimal, Refusal } from '../../rules/index.js';
 import { bookCount, correctedTime, listLocations } from '../core.js';
 import { queuePosting } from '../erp/queue.js';
+import { reviewOverlaps } from './overlaps.js';
 
 const findStatus = async (write, id) => {
   const row = await write.trx
@@ -80,5 +81,8 @@ export const countHandler = {
       .filter(({ bookedQty }) => !new Decimal(bookedQty).eq(0))
       .map(({ productId, locationId, bookedQty }) => ({ productId, locationId, qty: bookedQty }));
     await queuePosting(write, { kind: 'count', id, document: { at, movements }, replay: item.replay });
+    const found = booked.filter(({ bookedQty }) => new Decimal(bookedQty).gt(0));
+    if (found.length > 0)
+      await reviewOverlaps(write, found, { from: found.map((line) => line.at).sort()[0] });
   },
 };

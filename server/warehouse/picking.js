@@ -2,6 +2,7 @@ import {
   ACCESS,
   applyPick,
   checkDistinctLines,
+  destinationOf,
   pickMovements,
   Refusal,
   stockKey,
@@ -9,6 +10,7 @@ import {
 import { correctedTime, moveStock } from '../core.js';
 import { queuePosting } from '../erp/queue.js';
 import { findDocument, putDocument } from './documents.js';
+import { reviewOverlaps } from './overlaps.js';
 
 const findPick = (write, orderId, revision) =>
   write.trx
@@ -70,5 +72,6 @@ export const pickHandler = {
       document: { at, orderId, movements },
       replay: item.replay,
     });
+    if (destinationOf(write.store, order)) await reviewOverlaps(write, movements, { from: at, sourceId: id });
   },
 };

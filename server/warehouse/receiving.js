@@ -10,6 +10,7 @@ import {
 import { correctedTime, moveStock } from '../core.js';
 import { queuePosting } from '../erp/queue.js';
 import { findDocument, putDocument } from './documents.js';
+import { reviewOverlaps } from './overlaps.js';
 
 const photoPath = (storeId, photoId) =>
   `/stores/${encodeURIComponent(storeId)}/photos/${encodeURIComponent(photoId)}`;
@@ -72,6 +73,7 @@ export const deliveryHandler = {
     });
     const document = { at, deliveryId, movements };
     await queuePosting(write, { kind: 'receipt', id, document, replay: item.replay });
+    await reviewOverlaps(write, movements, { from: at, sourceId: id });
   },
 };
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { flagsOf } from '../../testing/api.js';
 import { bin, FLOOR, openWarehouse, STORE_ID as storeId } from '../../testing/warehouse.js';
 import { saveStore } from '../core.js';
 import { openDeliveryIds, saveDeliveries, savePickOrders } from './documents.js';
@@ -134,4 +135,54 @@ test('announcements change nothing when repeated, and never reopen finished work
   await send('pick');
   const order = { id: 'cmd-1001', type: 'customer', lines: [{ productId: 'epi-001', requestedQty: 2 }] };
   assert.equal(await write((w) => savePickOrders(w, [order])), 0);
+});
+
+for (const order of [
+  ['count', 'delivery'],
+  ['delivery', 'count'],
+]) {
+  for (const [surplus, rise, flags] of [
+    [6, 6, ['counted_before_arrival']],
+    [0, 6, []],
+    [4, 10, ['maybe_counted_twice']],
+  ]) {
+    test(`${surplus} too many counted before a delivery of 6, the ${order[0]} arriving first`, async (t) => {
+      const { server, send, stock, later } = await open(t);
+      const before = Number(await stock('epi-101', FLOOR));
+      const line = {
+        productId: 'epi-101',
+        locationId: FLOOR.id,
+        countedQty: before + surplus,
+        countedAt: at,
+      };
+      later();
+      const changes = { count: { lines: [line] }, delivery: { validatedAt: '2026-07-14T08:01:00Z' } };
+      for (const type of [...order, ...order]) assert.equal(await send(type, changes[type]), 'ok');
+      assert.equal((await stock('epi-101', FLOOR)) - before, rise);
+      assert.deepEqual(await flagsOf(server, 'delivery'), flags);
+    });
+  }
+}
+
+test('a surplus explains one delivery only, wherever the goods were counted', async (t) => {
+  const { send, stock, later } = await open(t);
+  const before = Number(await stock('epi-101', FLOOR));
+  await send('count', { lines: [{ ...counted, productId: 'epi-101', countedQty: 6 }] });
+  later();
+  const validatedAt = '2026-07-14T08:01:00Z';
+  await send('delivery', { validatedAt });
+  await send('delivery', { id: 'second', deliveryId: 'bl-1002', validatedAt });
+  assert.deepEqual([await stock('epi-101', A1), (await stock('epi-101', FLOOR)) - before], ['6', 6]);
+});
+
+test('goods of an internal order that are counted at its destination before Confirm arrive once', async (t) => {
+  const { send, stock, later } = await open(t);
+  const countedQty = Number(await stock('epi-005', FLOOR)) + 6;
+  later();
+  later();
+  const countedAt = '2026-07-14T08:01:00Z';
+  await send('count', { lines: [{ productId: 'epi-005', locationId: FLOOR.id, countedQty, countedAt }] });
+  const lines = [{ productId: 'epi-005', locationId: bin('A-02').id, pickedQty: 6, pickedAt: at }];
+  await send('pick', { orderId: 'cmd-1003', confirmedAt: '2026-07-14T08:02:00Z', lines });
+  assert.equal(await stock('epi-005', FLOOR), String(countedQty));
 });

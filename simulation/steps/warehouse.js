@@ -55,8 +55,8 @@ const pickOpen = async ({ dice, documents, goodsFor }, till, list, doneStatus) =
   return dice.pick(open.filter((document) => goodsFor(till).includes(document?.lines[0].productId)));
 };
 
-const noteEntry = ({ model, server }, till, { id: itemId, entityId }, entry) =>
-  model.entries.push({ ...entry, till, itemId, entityId, at: server.clock.now() });
+const noteEntry = ({ model, server }, till, { id: itemId, entityId, payload }, entry) =>
+  model.entries.push({ ...entry, till, id: payload.id, itemId, entityId, at: server.clock.now() });
 
 export const receive = async (world, till) => {
   const delivery = await pickOpen(world, till, listDeliveries, 'validated');

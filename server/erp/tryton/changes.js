@@ -1,5 +1,5 @@
 import { DAY_MS } from '../../../rules/index.js';
-import { inChunks } from '../queue.js';
+import { inChunks } from '../../lists.js';
 import { instant } from './rpc.js';
 
 export const ROWS_PER_READ = 250;

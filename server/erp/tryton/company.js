@@ -1,4 +1,5 @@
 import { ROLES } from '../../../rules/index.js';
+import { groupBy } from '../../lists.js';
 import { idOf } from './names.js';
 
 const ROLE_GROUPS = new Map(ROLES.map((role) => [`pos ${role}`, role]));
@@ -57,15 +58,6 @@ export const readUsers = async (rpc, domain, options) => {
       locale: user['language.']?.code.startsWith('fr') ? 'fr' : 'en',
     };
   });
-};
-
-export const groupBy = (rows, keyOf) => {
-  const groups = new Map();
-  for (const row of rows) {
-    if (!groups.has(keyOf(row))) groups.set(keyOf(row), []);
-    groups.get(keyOf(row)).push(row);
-  }
-  return groups;
 };
 
 /** Which store each of Tryton's locations belongs to. A store's are those under its warehouse's storage location. */

@@ -1,5 +1,5 @@
+import { groupBy } from '../../lists.js';
 import { mirror } from './changes.js';
-import { groupBy } from './company.js';
 import { idOf, isTagged, toQuantity } from './names.js';
 
 const OPEN_MOVES = [

@@ -1,5 +1,5 @@
 import { canonical, sha256Hex, sum, toPlain } from '../../../rules/index.js';
-import { inChunks } from '../queue.js';
+import { inChunks } from '../../lists.js';
 import { openWindow, ROWS_PER_READ } from './changes.js';
 import { idOf, WITH_INACTIVE } from './names.js';
 

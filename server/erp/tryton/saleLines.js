@@ -1,6 +1,6 @@
 import { Decimal, ledgerFigures, spreadAmount, sum, toPlain } from '../../../rules/index.js';
+import { groupBy } from '../../lists.js';
 import { refused } from '../errors.js';
-import { groupBy } from './company.js';
 import { findTrytonId, PRICE_PLACES, toFloat, trytonId, WITH_INACTIVE } from './names.js';
 import { lostAndFound, readWarehouse } from './postCount.js';
 import { readTaxes } from './products.js';

@@ -1,4 +1,4 @@
-import { inChunks } from '../queue.js';
+import { inChunks } from '../../lists.js';
 import { openWindow, ROWS_PER_READ } from './changes.js';
 import { findTrytonId, idOf, toQuantity, WITH_INACTIVE } from './names.js';
 

@@ -37,6 +37,11 @@ export default {
     price_differs: 'Sold at another price than the catalog’s: {{products}}',
     tax_rate_differs: 'Sold at another tax rate than the catalog’s: {{products}}',
     stock_negative: 'Stock went below zero: {{products}}',
+    counted_before_arrival:
+      'A count had already found exactly these goods, so they were added to stock once: {{products}}',
+    maybe_counted_twice:
+      'A count found a surplus before this was booked, and may have included these goods. Count again: {{products}}',
+    import_unfinished: 'The import of {{name}} is not finished. If it was cut short, run it again.',
     total_differs: 'The total does not match the lines',
     taxes_differ: 'The taxes do not match the lines',
     payments_differ: 'The payments do not match the total',

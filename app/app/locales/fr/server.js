@@ -37,6 +37,11 @@ export default {
     price_differs: 'Vendu à un autre prix que celui du catalogue : {{products}}',
     tax_rate_differs: 'Vendu à un autre taux de TVA que celui du catalogue : {{products}}',
     stock_negative: 'Stock passé sous zéro : {{products}}',
+    counted_before_arrival:
+      'Un inventaire avait déjà trouvé exactement cette marchandise, entrée en stock une seule fois : {{products}}',
+    maybe_counted_twice:
+      'Un inventaire a trouvé un excédent avant cette entrée, et comptait peut-être cette marchandise. À recompter : {{products}}',
+    import_unfinished: 'L’import de {{name}} n’est pas terminé. S’il a été interrompu, relancez-le.',
     total_differs: 'Le total ne correspond pas aux lignes',
     taxes_differ: 'La TVA ne correspond pas aux lignes',
     payments_differ: 'Les règlements ne correspondent pas au total',
