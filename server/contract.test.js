@@ -30,6 +30,20 @@ test('a sale that arrives cancelled takes neither money nor stock, however often
   assert.deepEqual(await verifySeals(server.services), []);
 });
 
+test('a sale is the same one when it is sent back as it was listed, and not with another figure', async (t) => {
+  const { server, cashier } = await openApi(t);
+  await cashier.send(sale({ createdAt: '2026-07-14T12:00:00+02:00' }));
+  const [listed] = (await cashier.get('/sales')).data.sales;
+  const again = [{ createdAt: '2026-07-14T10:00:00.000Z' }, CANCELLED, { cartDiscount: '0.01' }];
+  const results = await cashier.send(again.map((changes) => toItem('sale', { ...listed, ...changes })));
+  assert.deepEqual(outcomes(results), ['ok', 'ok', 'id_reused']);
+  assert.deepEqual(
+    (await cashier.get('/sales')).data.sales.map(({ status }) => status),
+    ['cancelled'],
+  );
+  assert.deepEqual(await verifySeals(server.services), []);
+});
+
 test('the noise of a JSON number is dropped, so that a till can cancel that sale', async (t) => {
   const { server, device } = await openShop(t, { listen: false });
   const lines = [{ productId: 'mai-101', qty: 0.1 * 3, unitPrice: 1.1 * 3 }];

@@ -1,4 +1,4 @@
-import { canonical, Refusal } from '../../rules/index.js';
+import { Refusal } from '../../rules/index.js';
 import { flag } from '../audit/record.js';
 import { claimCardPayments } from '../cards/claims.js';
 import { getProducts } from '../catalog/products.js';
@@ -7,10 +7,8 @@ import { queuePosting } from '../erp/queue.js';
 import { storeEntries } from '../ledger/entries.js';
 import { correctedTime, moveStock } from '../stock/moveStock.js';
 import { readSale } from './complete.js';
+import { isSameSale } from './isSameSale.js';
 import { amountDue, amountPaid, reviewSale } from './review.js';
-
-const substanceOf = ({ storeId, cashierId, createdAt, lines, total, payments }) =>
-  canonical([storeId, cashierId, createdAt, lines, total, payments]);
 
 /** Leaves out the sales that came before under another outbox id. */
 const withoutStored = async (write, items) => {
@@ -19,7 +17,7 @@ const withoutStored = async (write, items) => {
   const stored = new Map(rows.map(({ id, record }) => [id, JSON.parse(record)]));
   return items.filter(({ payload }) => {
     const earlier = stored.get(payload.id);
-    if (earlier && substanceOf(earlier) !== substanceOf(payload)) {
+    if (earlier && !isSameSale(earlier, payload)) {
       throw new Refusal('id_reused', 'Another sale already has this id', { field: 'payload.id' });
     }
     stored.set(payload.id, payload);
