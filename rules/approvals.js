@@ -13,7 +13,8 @@ export const PIN_PATTERN = /^\d{6,12}$/;
 export const stretch = async (secret, { salt, rounds }) =>
   bytesToHex(await pbkdf2Async(sha256, secret, salt, { c: rounds, dkLen: 32 }));
 
-export const verifierOf = (key) => sha256Hex(key);
+/** A device passes its platform's SHA-256 as `digest`, and awaits the answer. */
+export const verifierOf = (key, digest = sha256Hex) => digest(key);
 
 const proofOf = (key, { approverId, at, subject }) =>
   bytesToHex(hmac(sha256, hexToBytes(key), utf8ToBytes(canonical([approverId, at, subject]))));

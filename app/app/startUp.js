@@ -3,6 +3,7 @@ import { getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
 import { openData } from './data/index.js';
 import { createTransport } from './data/sync/transport.js';
+import { platformSha256 } from './devices/digest';
 import { announceLanguage } from './devices/language';
 import { watchNetwork } from './devices/network';
 import { getServerUrl } from './devices/server';
@@ -31,6 +32,7 @@ const open = async () => {
   const data = await openData({
     driver,
     vault,
+    digest: platformSha256,
     transport: createTransport({ getServerUrl }),
   });
 

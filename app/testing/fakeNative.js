@@ -1,5 +1,6 @@
-// The native halves of expo-sqlite, expo-secure-store and NetInfo, as their Kotlin and Swift read. The libraries'
+// The native halves of expo-sqlite, expo-secure-store, expo-crypto and NetInfo, as their Kotlin and Swift read. The libraries'
 // own JavaScript runs on top of them, so import this file first.
+import { createHash } from 'node:crypto';
 import Database from 'better-sqlite3';
 import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 
@@ -75,6 +76,12 @@ const mockSecureStore = {
   },
 };
 
+const mockCrypto = {
+  digestStringAsync: async (algorithm, text, { encoding }) =>
+    createHash(algorithm).update(text).digest(encoding),
+};
+
+jest.mock('../../node_modules/expo-crypto/build/ExpoCrypto', () => mockCrypto);
 jest.mock('../../node_modules/expo-sqlite/build/ExpoSQLite', () => mockSqlite);
 jest.mock('../../node_modules/expo-secure-store/build/ExpoSecureStore', () => mockSecureStore);
 // It would look for Metro.

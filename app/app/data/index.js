@@ -30,12 +30,14 @@ const identify = (db, newId) =>
 
 /**
  * Opens everything that a device knows. The platform is passed in, so that a test can drive it:
- * `driver` is one SQLite connection, `vault` is secure storage, and `transport` reaches the server.
+ * `driver` is one SQLite connection, `vault` is secure storage, `transport` reaches the server, and `digest` is
+ * the SHA-256 that checks PINs and passwords.
  */
 export const openData = async ({
   driver,
   vault,
   transport,
+  digest = sha256Hex,
   newId = timeOrderedId,
   wallClock = Date.now,
   monotonicClock = () => performance.now(),
@@ -52,6 +54,7 @@ export const openData = async ({
   const data = {
     db,
     vault,
+    digest,
     clock,
     newId,
     deviceId,

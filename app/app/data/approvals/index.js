@@ -22,7 +22,7 @@ export const approve = async (data, { approverId, pin, subject }) => {
 
   const key = await tryWithLockout(data, { name: 'pin', lockedCode: 'pin_locked' }, async () => {
     const stretched = await stretch(pin, recipe);
-    return verifierOf(stretched) === recipe.verifier && stretched;
+    return (await verifierOf(stretched, data.digest)) === recipe.verifier && stretched;
   });
   if (!key) {
     await data.operate((op) =>

@@ -6,7 +6,9 @@ const vaultKey = (userId) => `account.${sha256Hex(userId)}`;
 const nameKey = (username) => username.trim().toLowerCase();
 
 /** The people who signed in online on this device, with what it takes to let them in again offline. */
-export const createAccounts = ({ db, vault, newId }) => {
+export const createAccounts = ({ db, vault, newId, digest }) => {
+  const verifierFor = async (password, recipe) => verifierOf(await stretch(password, recipe), digest);
+
   const forget = async (userId) => {
     await db.run('DELETE FROM accounts WHERE user_id = ?', [userId]);
     await vault.remove(vaultKey(userId));
@@ -23,14 +25,13 @@ export const createAccounts = ({ db, vault, newId }) => {
     byUserId: (userId) => load('user_id', userId),
     byUsername: (username) => load('username', nameKey(username)),
     users: async () => (await db.all('SELECT user FROM accounts')).map(({ user }) => JSON.parse(user)),
-    hasPassword: async (account, password) =>
-      verifierOf(await stretch(password, account)) === account.verifier,
+    hasPassword: async (account, password) => (await verifierFor(password, account)) === account.verifier,
     updateUser: (user) =>
       db.run('UPDATE accounts SET user = ? WHERE user_id = ?', [JSON.stringify(user), user.id]),
 
     remember: async ({ username, password, token, user, expiresMs }) => {
       const recipe = { salt: newId(), rounds: STRETCH_ROUNDS };
-      const verifier = verifierOf(await stretch(password, recipe));
+      const verifier = await verifierFor(password, recipe);
       await vault.set(vaultKey(user.id), JSON.stringify({ token, ...recipe, verifier }));
       await db.run(
         'INSERT OR REPLACE INTO accounts (user_id, username, user, expires_ms) VALUES (?, ?, ?, ?)',
