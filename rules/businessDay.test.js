@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { businessDay, storeTime } from './businessDay.js';
+import { businessDay, storeTime, toUtc } from './businessDay.js';
 
 const paris = { timeZone: 'Europe/Paris' };
 const bar = { ...paris, dayStart: '04:00' };
@@ -31,4 +31,10 @@ test('the hour that happens twice reads the same on the store clock', () => {
   const expected = { date: '2026-10-25', time: '02:30', hour: 2 };
   assert.deepEqual(storeTime(paris, '2026-10-25T00:30:00Z'), expected);
   assert.deepEqual(storeTime(paris, '2026-10-25T01:30:00Z'), expected);
+});
+
+test('every spelling of an instant becomes the one that sorts', () => {
+  for (const instant of ['2026-07-14T21:50:00.000Z', '2026-07-14T21:50Z', '2026-07-14T23:50:00+02:00']) {
+    assert.equal(toUtc(instant), '2026-07-14T21:50:00.000Z');
+  }
 });

@@ -1,4 +1,4 @@
-import { businessDay } from '../../rules/index.js';
+import { businessDay, toUtc } from '../../rules/index.js';
 import { insertRows } from '../db/bulk.js';
 
 /** Stands for the user or the device where the server itself, or its command line, acted. */
@@ -10,7 +10,7 @@ export const recordAudit = (write, entries) =>
     write.trx,
     'audit_entries',
     [entries].flat().map((entry) => {
-      const at = entry.at ? new Date(entry.at).toISOString() : write.now;
+      const at = entry.at ? toUtc(entry.at) : write.now;
       return {
         store_id: write.store.id,
         id: entry.id ?? write.services.newId(),

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { businessDay, ledgerFigures, storeTime, toMinor } from '../../rules/index.js';
+import { businessDay, ledgerFigures, storeTime, toMinor, toUtc } from '../../rules/index.js';
 import { flag } from '../audit/record.js';
 import { insertRows } from '../db/bulk.js';
 import { extendChain, rowContent } from '../seals/chain.js';
@@ -45,7 +45,7 @@ const toRow = (write, kind, { record, item }) => {
     number: record.number,
     cashier_id: record.cashierId ?? item.authorId,
     sender_id: item.senderId,
-    created_at: new Date(record.createdAt).toISOString(),
+    created_at: toUtc(record.createdAt),
     business_day: businessDay(write.store, record.createdAt),
     hour: storeTime(write.store, record.createdAt).hour,
     total_minor: minor(total),
@@ -78,7 +78,7 @@ export const storeEntries = async (write, kind, list) => {
   await storeSeals(
     write,
     kind,
-    list.map(({ record, item }) => ({ id: record.id, record: item.payload })),
+    list.map(({ record, item }) => ({ id: record.id, record: item.payload, text: item.payloadText })),
   );
   await flag(
     write,

@@ -20,16 +20,19 @@ const storedNeighbours = async (write, deviceId, records) => {
 };
 
 // A neighbour that has not arrived yet is no fault: the link is checked when it does.
-const faultOf = (entityType, record, chain) => {
+const faultOf = (entityType, { record, text }, chain) => {
   const { seq, previous, hash } = record.seal;
-  if (sealHash(entityType, record, nativeSha256) !== hash) return 'seal_wrong';
+  if (sealHash(entityType, record, nativeSha256, text) !== hash) return 'seal_wrong';
   if (chain.get(seq)?.some((other) => other.hash !== hash)) return 'seal_forked';
   if (chain.get(seq - 1)?.every((before) => before.hash !== previous)) return 'seal_unlinked';
   if (chain.get(seq + 1)?.every((next) => next.previous !== hash)) return 'seal_unlinked';
   return null;
 };
 
-/** Stores the seals of `[{ id, record }]`, each record as it was sent, and flags those that are missing or don't hold. */
+/**
+ * Stores the seals of `[{ id, record, text }]`, each record as it was sent with its canonical text, and flags those
+ * that are missing or don't hold.
+ */
 export const storeSeals = async (write, entityType, entries) => {
   const flags = [];
   const byDevice = new Map();
@@ -47,9 +50,10 @@ export const storeSeals = async (write, entityType, entries) => {
       deviceId,
       sealed.map(({ record }) => record),
     );
-    for (const { id, record } of sealed) {
+    for (const entry of sealed) {
+      const { id, record } = entry;
       const { seq, previous, hash } = record.seal;
-      const code = faultOf(entityType, record, chain);
+      const code = faultOf(entityType, entry, chain);
       if (code) flags.push({ code, entityType, entityId: id, details: { deviceId, seq } });
       chain.set(seq, [...(chain.get(seq) ?? []), record.seal]);
       rows.push({
@@ -69,6 +73,7 @@ export const storeSeals = async (write, entityType, entries) => {
 
 /** Seals a record that is kept outside the ledger. Its feature's `sealed` hook gives it back to `verify`. */
 export const storeSeal = async (write, entityType, record) => {
-  await storeSeals(write, entityType, [{ id: record.id, record }]);
-  await extendChain(write, entityType, [{ id: record.id, content: recordContent(record) }]);
+  const text = recordContent(record);
+  await storeSeals(write, entityType, [{ id: record.id, record, text }]);
+  await extendChain(write, entityType, [{ id: record.id, content: text }]);
 };

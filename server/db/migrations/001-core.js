@@ -41,8 +41,8 @@ const statements = (db) => [
 
   `create table stock_movements (
      store_id text not null, seq bigint not null, product_id text not null, location_id text not null,
-     qty_milli bigint not null, kind text not null, source_id text not null, at text not null)`,
-  `create index stock_movements_time on stock_movements (store_id, at)`,
+     qty_milli bigint not null, kind text not null, source_id text not null, at text not null,
+     primary key (store_id, at, seq)) ${inKeyOrder(db)}`,
   `create table stock_levels (
      store_id text not null, product_id text not null, location_id text not null, quantity_milli bigint not null,
      moved_at text not null, counted_at text, seq bigint not null, primary key (store_id, product_id, location_id))
