@@ -3,6 +3,7 @@ import auth from './auth/index.js';
 import cards from './cards/index.js';
 import cashUp from './cashUp/index.js';
 import catalog from './catalog/index.js';
+import writeAheadLog from './db/writeAheadLog.js';
 import devices from './devices/index.js';
 import erp from './erp/index.js';
 import feed from './feed/index.js';
@@ -51,6 +52,7 @@ const features = [
   erp,
   seals,
   invoices,
+  writeAheadLog,
 ];
 
 export const registry = {

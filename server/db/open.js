@@ -32,7 +32,7 @@ const sqliteDialect = (directory) => {
   // 8 MB holds all that a full batch changes, and the system caches the rest.
   sqlite.pragma('cache_size = -8000');
   sqlite.pragma('temp_store = MEMORY');
-  // The default of 1,000 pages would copy the same index pages back after every large batch.
+  // `writeAheadLog.js` copies the log aside. Under writes that never pause, this copies the rest and lets it restart.
   sqlite.pragma('wal_autocheckpoint = 8000');
   return new SqliteDialect({ database: withStatementCache(sqlite) });
 };

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
 import { addressDigest, KEEP_EMAIL_MS } from '../../rules/index.js';
 import { isPostgres, recordAudit, writeStore } from '../core.js';
+import { emptySqliteLog } from '../db/writeAheadLog.js';
 
 const READER_WAIT_MS = 250;
 
@@ -13,13 +14,6 @@ const removeAddresses = async (trx, narrow) => {
     .where('id', 'in', narrow(trx.selectFrom('receipt_addresses').select('receipt_id')))
     .execute();
   return Number((await narrow(trx.deleteFrom('receipt_addresses')).executeTakeFirst()).numDeletedRows);
-};
-
-const emptySqliteLog = async (connection) => {
-  const [{ timeout }] = (await sql`pragma busy_timeout`.execute(connection)).rows;
-  const setTimeoutTo = (ms) => sql`pragma busy_timeout = ${sql.lit(ms)}`.execute(connection);
-  await setTimeoutTo(READER_WAIT_MS);
-  await sql`pragma wal_checkpoint(truncate)`.execute(connection).finally(() => setTimeoutTo(timeout));
 };
 
 const LOCK_NOT_AVAILABLE = '55P03';
@@ -39,7 +33,7 @@ const rewritePostgresTable = (db) =>
 
 // A deleted row lives on in PostgreSQL's table until it is rewritten, and in SQLite's log until that is emptied.
 // Neither waits for a backup to finish, which would hold up every till.
-const scrub = (db) => (isPostgres(db) ? rewritePostgresTable(db) : db.connection().execute(emptySqliteLog));
+const scrub = (db) => (isPostgres(db) ? rewritePostgresTable(db) : emptySqliteLog(db, READER_WAIT_MS));
 
 /** Scrubs on every run, so that it also finishes an erasure that a crash or a long reader cut short. */
 export const eraseExpired = async ({ db, clock }) => {
