@@ -3,6 +3,18 @@ import { LIMITS } from '../../rules/index.js';
 import { writeStore } from '../stores/writeStore.js';
 import { storeItems } from './storeItems.js';
 
+const MOST_GATHERED = 64;
+
+// SQLite never yields, so the requests already on the sockets get their turns here. Node accepts one connection in a
+// turn and reads it in the next: with one turn for each commit, tills that reconnect together would wait for many.
+const gather = async (queue) => {
+  for (let quietTurns = 0; quietTurns < 2 && queue.length < MOST_GATHERED;) {
+    const { length } = queue;
+    await nextTurn();
+    quietTurns = queue.length > length ? 0 : quietTurns + 1;
+  }
+};
+
 /**
  * Gives `commit(storeId, jobs)`, which resolves once the jobs are on disk. Requests that arrive while a store is
  * being written share its next transaction, and so one flush to disk.
@@ -19,8 +31,7 @@ export const createGroupCommit = (services) => {
 
   const drain = async (storeId, queue) => {
     do {
-      // SQLite never yields, so the requests already on the sockets get their turn here.
-      await nextTurn();
+      await gather(queue);
       const group = takeGroup(queue);
       try {
         await writeStore(services, storeId, (write) =>
