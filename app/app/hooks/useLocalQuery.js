@@ -24,10 +24,12 @@ export const useLocalQuery = (key, read, topics = [], options = {}) => {
   const topicList = topics.join();
   useEffect(() => {
     const filter = { predicate: ({ queryHash }) => queryHash === hash };
+    // Cancelling a read that is under way would show nothing for as long as a sync keeps committing.
+    const startOrJoinRead = () => client.invalidateQueries(filter, { cancelRefetch: false });
     return data.db.subscribe(topicList.split(','), async () => {
-      // A first read still under way would be joined, not restarted, and it may predate the commit.
-      await client.cancelQueries(filter);
-      await client.invalidateQueries(filter);
+      // That read may predate the commit, so another follows it.
+      if (client.isFetching(filter)) await startOrJoinRead();
+      await startOrJoinRead();
     });
   }, [client, data, hash, topicList]);
 

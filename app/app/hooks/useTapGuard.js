@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 const DOUBLE_TAP_MS = 350;
 const RESTING = { pointerEvents: 'none' };
@@ -11,19 +11,23 @@ const RESTING = { pointerEvents: 'none' };
 export const useTapGuard = (startsResting = false) => {
   const [resting, setResting] = useState(startsResting);
   const isDeaf = useRef(startsResting);
-  useEffect(() => {
-    if (!resting) return undefined;
-    const timer = setTimeout(() => {
-      isDeaf.current = false;
-      setResting(false);
-    }, DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [resting]);
+  const timer = useRef(null);
 
-  const rest = () => {
-    isDeaf.current = true;
-    setResting(true);
-  };
+  const rest = useCallback(() => {
+    const deafen = (deaf) => {
+      isDeaf.current = deaf;
+      setResting(deaf);
+    };
+    deafen(true);
+    clearTimeout(timer.current);
+    timer.current = setTimeout(() => deafen(false), DOUBLE_TAP_MS);
+  }, []);
+
+  useEffect(() => {
+    if (isDeaf.current) rest();
+    return () => clearTimeout(timer.current);
+  }, [rest]);
+
   const unlessResting = (handler) => (value) => (isDeaf.current ? undefined : handler(value));
   return [resting ? RESTING : undefined, rest, unlessResting];
 };
