@@ -99,10 +99,47 @@ test('a scan never becomes the value of a focused field, and never submits it', 
   expect(amount()).toHaveDisplayValue('12');
 });
 
+test('a scan survives a freeze of the app in its middle', async () => {
+  fireEvent.changeText(catcher(), PEN.slice(0, 7));
+  const now = jest.spyOn(performance, 'now').mockReturnValue(performance.now() + 900);
+  fireEvent.changeText(catcher(), `${PEN}\n`);
+  now.mockRestore();
+  await pass(200);
+  expect(heard.scans).toEqual([PEN]);
+});
+
+// Android joins the changes of one frame, and a built-in scanner writes its whole code at once.
+test.each([
+  ['in pieces', ['12400', '124006381', `12${PEN}`], PEN],
+  ['whole', [`12${PEN}`], PEN],
+  ['over the selected value', ['400', PEN], PEN],
+  ['over a selected value that starts as it does', ['1', '140', '14006381333938'], '14006381333938'],
+])('a scan that reaches a field %s leaves its value alone', async (_how, texts, code) => {
+  for (const text of texts) {
+    fireEvent.changeText(amount(), text);
+    await pass(16);
+  }
+  fireEvent(amount(), 'submitEditing');
+  await pass(200);
+  expect(heard).toEqual({ scans: [code], keys: [], amounts: [] });
+});
+
+test('Android’s second report of a reader’s Enter submits nothing, however late it is handled', async () => {
+  await typeInto(amount(), '12', PEN);
+  const enter = (text) => fireEvent(amount(), 'submitEditing', { nativeEvent: { text } });
+  enter(`12${PEN}`);
+  await pass(200);
+  enter(`12${PEN}`);
+  expect(heard.keys).toEqual([]);
+  enter('12');
+  expect(heard.keys).toEqual(['submit']);
+});
+
 test('a person still types, erases, pastes and submits in that field', async () => {
   await typeInto(amount(), '12', ',5', 150);
   fireEvent.changeText(amount(), '12,');
   fireEvent.changeText(amount(), `12,${PEN}`);
+  await pass(200);
   fireEvent(amount(), 'submitEditing');
   expect(heard).toEqual({ scans: [], keys: ['submit'], amounts: ['12,', '12,5', '12,', `12,${PEN}`] });
 });

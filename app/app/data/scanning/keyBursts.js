@@ -16,9 +16,18 @@ const isFast = (keys) => {
 
 /**
  * Tells a reader's keys from a person's by their pace. Keys `{text, at}` are held until that is known; then either
- * `onScan(text, keys)` or `onTyped(keys)` gets them. A suffix ends a scan at once, with no wait.
+ * `onScan(text, keys)` or `onTyped(keys)` gets them. A suffix ends a scan at once, with no wait. Keys that all say
+ * `mayBePasted` need one.
+ *
+ * `knowsPressTimes` says that `at` is when a key was pressed. Where it is only when the app heard of it, a long gap
+ * is the app's own freeze and ends nothing.
  */
-export const createKeyBursts = ({ onScan, onTyped, now = () => performance.now() }) => {
+export const createKeyBursts = ({
+  onScan,
+  onTyped,
+  knowsPressTimes = false,
+  now = () => performance.now(),
+}) => {
   let held = [];
   let timer;
   let scannedAt = -Infinity;
@@ -34,7 +43,7 @@ export const createKeyBursts = ({ onScan, onTyped, now = () => performance.now()
     return isScan;
   };
 
-  const flush = () => settle(SHORTEST_WITHOUT_SUFFIX);
+  const flush = () => settle(held.every((key) => key.mayBePasted) ? Infinity : SHORTEST_WITHOUT_SUFFIX);
 
   const wait = (ms, mayExtend) => {
     const due = now() + ms;
@@ -49,7 +58,7 @@ export const createKeyBursts = ({ onScan, onTyped, now = () => performance.now()
     isHolding: () => held.length > 0,
 
     add(key) {
-      if (held.length > 0 && key.at - held[held.length - 1].at > NEW_BURST_MS) flush();
+      if (knowsPressTimes && held.length > 0 && key.at - held.at(-1).at > NEW_BURST_MS) flush();
       held.push(key);
       wait(held.length > 1 ? BURST_WAIT_MS : FIRST_WAIT_MS, true);
     },

@@ -1,6 +1,9 @@
 import { createKeyBursts } from '../../data/scanning/keyBursts.js';
 import { scanStream } from '../scanStream';
 
+// Android joins the keys of one frame, so several can arrive as one change. So does a word from the soft keyboard.
+const PART_OF_CODE = /^\S*\d\S*$/;
+
 /** What was typed at the caret to turn `before` into `after`; empty for any other edit. */
 const insertion = (before, after) => {
   let start = 0;
@@ -28,12 +31,15 @@ export const createFieldGuard = (setDraft) => {
     },
   });
 
-  const addedBy = (text) => {
-    if (bursts.isHolding()) return insertion(shown, text) || insertion(field.value ?? '', text);
-    const added = (holdsScan && insertion(shown, text)) || insertion(field.value ?? '', text);
-    // A paste or a suggested word arrives whole, while a key that replaces a selection is all that is left.
-    if (added.length === 1) return added;
-    return text.length === 1 && !field.value?.startsWith(text) ? text : '';
+  const nextKeys = (text) => insertion(shown, text) || insertion(field.value ?? '', text);
+
+  const firstKeys = (text) => {
+    const value = field.value ?? '';
+    const isErasure = text.length > 1 && insertion(text, value).length === 1;
+    if (isErasure) return '';
+    // Keys that replace a selection are all that is left.
+    const added = (holdsScan && insertion(shown, text)) || insertion(value, text) || text;
+    return added.length === 1 || PART_OF_CODE.test(added) ? added : '';
   };
 
   return {
@@ -44,24 +50,22 @@ export const createFieldGuard = (setDraft) => {
     },
 
     change(text) {
-      const added = addedBy(text);
+      const mayBePasted = !bursts.isHolding();
+      const added = mayBePasted ? firstKeys(text) : nextKeys(text);
       const at = performance.now();
-      holdsScan = false;
-      // A field of several lines gets the suffix as text.
-      if (/^[\n\t]$/.test(added) && bursts.suffix(at)) {
-        shown = text;
-        return;
-      }
       if (!added) bursts.flush();
+      holdsScan = false;
       shown = text;
       if (added) {
         setDraft(text);
-        [...added].forEach((character) => bursts.add({ text: character, at }));
+        [...added].forEach((character) => bursts.add({ text: character, at, mayBePasted }));
       } else field.onChangeText?.(text);
     },
 
     submit(event) {
-      if (!bursts.suffix(performance.now())) field.onSubmitEditing?.(event);
+      // Android reports a hardware Enter twice, as the key goes down and as it comes up.
+      const repeatsSuffix = holdsScan && event?.nativeEvent.text === shown;
+      if (!repeatsSuffix && !bursts.suffix(performance.now())) field.onSubmitEditing?.(event);
     },
   };
 };

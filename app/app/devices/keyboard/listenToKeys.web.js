@@ -55,6 +55,7 @@ export const listenToKeys = () => {
   };
 
   const bursts = createKeyBursts({
+    knowsPressTimes: true,
     onScan: (text, [{ shownIn }]) => {
       if (shownIn === document.activeElement) document.execCommand('delete');
       scanStream.scan(text, 'keyboard');
