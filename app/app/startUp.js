@@ -2,6 +2,7 @@ import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
 import { openData } from './data/index.js';
+import { logSettings } from './data/logSettings.js';
 import { createTransport } from './data/sync/transport.js';
 import { platformSha256 } from './devices/digest';
 import { announceLanguage } from './devices/language';
@@ -40,6 +41,7 @@ const open = async () => {
   followUser();
   usePreferences.subscribe(followUser);
   data.session.state.subscribe(followUser);
+  usePreferences.subscribe((next, before) => logSettings(data, before, next).catch(console.error));
 
   watchNetwork((online) => data.sync.setPlatformOnline(online));
   AppState.addEventListener('change', (state) => state === 'active' && data.sync.wake());

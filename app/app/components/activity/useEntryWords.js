@@ -29,6 +29,8 @@ const DETAILS = {
   difference: 'money',
   lineCount: 'qty',
   discrepancies: 'qty',
+  paper: 'qty',
+  language: 'language',
   reason: 'reason',
   note: 'text',
   error: 'error',
@@ -55,6 +57,7 @@ export const useEntryWords = () => {
       if (noteRef) return t(`warehouse.receiving.reasons.${reason}`, '');
       return cause ? refusalText(t, cause) : reason;
     },
+    language: (lng) => t('shell.languageName', { lng }),
     user: nameOf,
     error: (code) => errorText({ code }),
   };

@@ -125,44 +125,43 @@ export const goToLocation = (data, { countId, location }) =>
     return op.db.run('UPDATE counts SET at_location_id = ? WHERE id = ?', [location.id, countId]);
   });
 
-// A line's expected quantity is the stock at the moment that it was last counted.
-const recordLine = (data, { countId, productId, locationId, qty }, countedSql, beforeChange) =>
+const LINE = 'count_id = ? AND location_id = ? AND product_id = ?';
+
+/** Gives an item's line, which is added if need be, the thousandths that `recount(op, line, beforeMilli)` answers. */
+const changeLine = (data, { countId, productId, locationId }, recount) =>
   changeDraft(data, countId, async (op, count) => {
-    const key = [countId, locationId ?? count.atLocationId, productId];
+    const line = { productId, locationId: locationId ?? count.atLocationId };
     const wanted = count.productIds.length === 0 || count.productIds.includes(productId);
-    if (!wanted || !coversLocation(count, key[1])) throw new Refusal('item_out_of_scope');
-    const added = await op.db.all(
-      'INSERT OR IGNORE INTO count_lines (count_id, location_id, product_id) VALUES (?, ?, ?) RETURNING 1',
-      key,
-    );
-    if (added.length > 0) await checkSize(op, countId);
-    await beforeChange?.(op, key);
+    if (!wanted || !coversLocation(count, line.locationId)) throw new Refusal('item_out_of_scope');
+
+    const key = [countId, line.locationId, productId];
+    const row = await op.db.get(`SELECT counted_milli FROM count_lines WHERE ${LINE}`, key);
+    if (!row) {
+      await op.db.run('INSERT INTO count_lines (count_id, location_id, product_id) VALUES (?, ?, ?)', key);
+      await checkSize(op, countId);
+    }
+    // A line's expected quantity is the stock at the moment that it was last counted.
     await op.db.run(
-      `UPDATE count_lines SET counted_milli = ${countedSql}, expected_milli = ${STOCK_NOW}, counted_at = ?
-       WHERE count_id = ? AND location_id = ? AND product_id = ?`,
-      [checkedMilli(qty), op.store.id, op.store.id, op.now, ...key],
+      `UPDATE count_lines SET counted_milli = ?, expected_milli = ${STOCK_NOW}, counted_at = ? WHERE ${LINE}`,
+      [recount(op, line, row?.counted_milli ?? null), op.store.id, op.store.id, op.now, ...key],
     );
   });
 
 /** Counts `qty` more of an item, where the counter stands unless `locationId` says otherwise. */
-export const scanCountItem = (data, scan) =>
-  recordLine(data, { qty: '1', ...scan }, 'coalesce(counted_milli, 0) + ?');
+export const scanCountItem = (data, { qty = '1', ...item }) =>
+  changeLine(data, item, (op, line, beforeMilli) => {
+    op.audit('count.item_scanned', 'count', item.countId, { ...line, qty });
+    return (beforeMilli ?? 0) + checkedMilli(qty);
+  });
 
-/** A first figure reaches the log with its count. Typing over one is logged at once, with what it was. */
-export const setCountedQty = (data, line) =>
-  recordLine(data, line, '?', async (op, key) => {
-    const [countId, locationId, productId] = key;
-    const { counted_milli: before } = await op.db.get(
-      'SELECT counted_milli FROM count_lines WHERE count_id = ? AND location_id = ? AND product_id = ?',
-      key,
-    );
-    if (before === null || before === checkedMilli(line.qty)) return;
-    op.audit('count.line_changed', 'count', countId, {
-      productId,
-      locationId,
-      countedQty: line.qty,
-      from: fromMilli(before),
-    });
+export const setCountedQty = (data, { qty, ...item }) =>
+  changeLine(data, item, (op, line, beforeMilli) => {
+    const milli = checkedMilli(qty);
+    if (milli !== beforeMilli) {
+      const from = beforeMilli === null ? undefined : fromMilli(beforeMilli);
+      op.audit('count.line_changed', 'count', item.countId, { ...line, countedQty: qty, from });
+    }
+    return milli;
   });
 
 const readUncounted = async (op, countId) => {

@@ -230,7 +230,7 @@ test('a count of 5,000 lines goes through as one item', async (t) => {
   assert.deepEqual([await stock(ids[0], A1), await stock(ids[4999], A1)], ['1', '0']);
 });
 
-test('typing over a counted figure is logged with what it was', async (t) => {
+test('a typed figure is logged with what it replaces', async (t) => {
   const { data } = await (await openWarehouse(t)).device('counter');
   const { id: countId } = await startCount(data, {
     kind: 'cycle',
@@ -239,7 +239,10 @@ test('typing over a counted figure is logged with what it was', async (t) => {
   });
   for (const qty of ['10', '10', '12']) await setCountedQty(data, { countId, productId: 'epi-001', qty });
   const logged = await data.db.all(
-    "SELECT details ->> 'from' AS was, details ->> 'countedQty' AS now FROM audit_entries WHERE action = 'count.line_changed'",
+    "SELECT details ->> 'from' AS was, details ->> 'countedQty' AS now FROM audit_entries WHERE action = 'count.line_changed' ORDER BY rowid",
   );
-  assert.deepEqual(logged, [{ was: '10', now: '12' }]);
+  assert.deepEqual(logged, [
+    { was: null, now: '10' },
+    { was: '10', now: '12' },
+  ]);
 });

@@ -93,14 +93,22 @@ export const scanPickLocation = (data, { orderId, location }) =>
     return savePlace(op, order, { atLocationId: location.id, line: current, chosen: true });
   });
 
+const whyNotPicked = (current, atLocationId) => {
+  if (!current) return new Refusal('nothing_to_pick');
+  const details = { location: current.locationCode };
+  return current.locationId === atLocationId
+    ? new Refusal('item_not_on_run', 'Not to be picked here', details)
+    : new Refusal('location_first', 'Scan the location first', details);
+};
+
 /** Picks `qty` more of an item, at the location that was scanned last. */
 export const scanPickItem = (data, { orderId, productId, qty = '1' }) =>
-  changeRun(data, orderId, (op, order, { lines, current, atLocationId }) => {
-    const line = findLine(lines, { productId, locationId: atLocationId });
-    if (line) return saveRoundQty(op, order, line, new Decimal(line.roundQty).plus(qty).toFixed());
-    if (!current) throw new Refusal('nothing_to_pick');
-    const code = current.locationId === atLocationId ? 'item_not_on_run' : 'location_first';
-    throw new Refusal(code, code, { location: current.locationCode });
+  changeRun(data, orderId, async (op, order, { lines, current, atLocationId }) => {
+    const scanned = { productId, locationId: atLocationId };
+    const line = findLine(lines, scanned);
+    if (!line) throw whyNotPicked(current, atLocationId);
+    await saveRoundQty(op, order, line, new Decimal(line.roundQty).plus(qty).toFixed());
+    op.audit('pick.item_scanned', PICK, orderId, { reference: order.reference, ...scanned, qty });
   });
 
 /** Replaces what this run picked of a line. */

@@ -34,15 +34,17 @@ const closeDraft = async (op, deliveryId) => {
 
 /** Counts a scanned item as delivered and accepted. An item that is not on the note gets a line of its own. */
 export const scanDeliveryItem = (data, { deliveryId, productId, qty = '1' }) =>
-  changeDraft(data, deliveryId, (op) =>
-    op.db.run(
+  changeDraft(data, deliveryId, async (op, { noteRef }) => {
+    const milli = checkedMilli(qty);
+    await op.db.run(
       `INSERT INTO delivery_lines (store_id, delivery_id, product_id, scanned_milli, accepted_milli)
        VALUES (?, ?, ?, ?, ?)
        ON CONFLICT DO UPDATE SET scanned_milli = scanned_milli + excluded.scanned_milli,
          accepted_milli = accepted_milli + excluded.accepted_milli`,
-      [op.store.id, deliveryId, productId, checkedMilli(qty), checkedMilli(qty)],
-    ),
-  );
+      [op.store.id, deliveryId, productId, milli, milli],
+    );
+    op.audit('delivery.item_scanned', DELIVERY, deliveryId, { noteRef, productId, qty });
+  });
 
 /**
  * Saves typed figures. Without `scannedQty` the line keeps its scanned total, which starts as the note's quantity.
