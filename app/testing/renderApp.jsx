@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Refusal } from '../../rules/index.js';
 import { openSqliteDriver } from '../../testing/sqliteDriver.js';
 import ScreenFrame from '../app/components/ScreenFrame';
@@ -12,6 +12,7 @@ import Providers from '../app/Providers';
 
 const Stack = createNativeStackNavigator();
 const opened = [];
+const HELD_KEYS_MS = 400;
 
 afterEach(async () => {
   await act(async () => dismissToast());
@@ -80,3 +81,9 @@ export const renderAlone = (element, options = {}) =>
       </Stack.Screen>
     </Stack.Navigator>,
   );
+
+/** Fills in a field, and waits until it can tell that no reader did. */
+export const fillIn = async (label, text) => {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await act(() => new Promise((resolve) => setTimeout(resolve, HELD_KEYS_MS)));
+};

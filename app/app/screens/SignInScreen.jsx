@@ -9,13 +9,14 @@ import IconButton from '../components/IconButton';
 import LanguageSwitch from '../components/LanguageSwitch';
 import Notice from '../components/Notice';
 import Logo from '../components/shell/Logo';
+import { signInAt } from '../components/shell/signInAt';
 import { signInSchema } from '../components/shell/signInSchema';
 import { ASKS_FOR_SERVER, getServerUrl } from '../devices/server';
 import { useAction } from '../hooks/useAction';
 import { useData } from '../hooks/useData';
 import { useErrorText } from '../hooks/useErrorText';
 import { useSession } from '../hooks/useSession';
-import { usePreferences } from '../preferences';
+import Confirm from '../modals/Confirm';
 
 const resolver = joiResolver(signInSchema({ asksForServer: ASKS_FOR_SERVER, allowPlainHttp: __DEV__ }));
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false, submitBehavior: 'submit' };
@@ -26,6 +27,7 @@ const SignInScreen = ({ navigation }) => {
   const errorText = useErrorText();
   const endedBy = useSession((session) => session.endedBy);
   const [failure, setFailure] = useState(null);
+  const [moving, setMoving] = useState(null);
   const [revealed, setRevealed] = useState(false);
   const { control, handleSubmit, setFocus } = useForm({
     resolver,
@@ -35,12 +37,16 @@ const SignInScreen = ({ navigation }) => {
   useEffect(() => navigation.setOptions({ title: t('shell.appName') }), [navigation, t]);
 
   const signIn = useAction(
-    handleSubmit(async ({ serverUrl, username, password }) => {
+    (fields) => {
+      setMoving(null);
       setFailure(null);
-      usePreferences.setState({ serverUrl });
-      await data.session.signIn({ username, password });
-    }),
+      return signInAt(data.session, fields);
+    },
     { onError: setFailure },
+  );
+  // Another server would take this device's last 35 days for its own lost history, and be sent them.
+  const handleSignIn = handleSubmit((fields) =>
+    ['', fields.serverUrl].includes(getServerUrl()) ? signIn.run(fields) : setMoving(fields),
   );
 
   return (
@@ -85,7 +91,7 @@ const SignInScreen = ({ navigation }) => {
           autoComplete="current-password"
           secureTextEntry={!revealed}
           enterKeyHint="go"
-          onSubmitEditing={() => signIn.run()}
+          onSubmitEditing={() => handleSignIn()}
           trailing={
             <IconButton
               icon={revealed ? 'visibility-off' : 'visibility'}
@@ -96,9 +102,19 @@ const SignInScreen = ({ navigation }) => {
           }
           {...VERBATIM}
         />
-        <ActionButton large label={t('signIn.submit')} busy={signIn.busy} onPress={signIn.run} />
+        <ActionButton large label={t('signIn.submit')} busy={signIn.busy} onPress={handleSignIn} />
         <LanguageSwitch className="justify-center" />
       </View>
+      {moving && (
+        <Confirm
+          danger
+          title={t('signIn.moved.title')}
+          message={t('signIn.moved.message', { known: getServerUrl() })}
+          confirmLabel={t('signIn.moved.confirm')}
+          onConfirm={() => signIn.run(moving)}
+          onCancel={() => setMoving(null)}
+        />
+      )}
     </ScrollView>
   );
 };

@@ -1,12 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { openDevice, renderApp } from '../../testing/renderApp';
+import { fillIn, openDevice, renderApp } from '../../testing/renderApp';
 import { signInSchema } from '../components/shell/signInSchema';
 import { getServerUrl } from '../devices/server';
+import { usePreferences } from '../preferences';
 
-const submit = (fields) => {
-  for (const [label, text] of Object.entries(fields))
-    fireEvent.changeText(screen.getByLabelText(label), text);
-  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
+
+const submit = async (fields) => {
+  for (const [label, text] of Object.entries(fields)) await fillIn(label, text);
+  press('Sign in');
 };
 
 test('a phone signs in at the address typed, and Home shows the tiles of that role only', async () => {
@@ -14,13 +16,39 @@ test('a phone signs in at the address typed, and Home shows the tiles of that ro
   device.data.sync.start();
   await renderApp({ device });
 
-  submit({ 'Server address': `${process.env.DEMO_SERVER_URL}/`, Username: 'picker', Password: 'wrong' });
+  await submit({
+    'Server address': `${process.env.DEMO_SERVER_URL}/`,
+    Username: 'picker',
+    Password: 'wrong',
+  });
   await screen.findByText('Wrong credentials');
 
-  submit({ Password: 'demo' });
+  await submit({ Password: 'demo' });
   await screen.findByRole('button', { name: 'Picking' });
   expect(screen.queryByRole('button', { name: 'Till' })).toBeNull();
   expect(screen.queryByRole('button', { name: 'Activity log' })).toBeNull();
+});
+
+test('another address is asked about, signs nobody in offline, and is kept only once it has answered', async () => {
+  const serverUrl = process.env.DEMO_SERVER_URL;
+  usePreferences.setState({ serverUrl });
+  const device = await openDevice({ getServerUrl });
+  await device.data.session.signOut();
+  await renderApp({ device });
+
+  const movedUrl = serverUrl.replace('http', 'HTTP');
+  await submit({ 'Server address': movedUrl, Username: 'cashier', Password: 'demo' });
+  await screen.findByText('Has the server moved?');
+  press('Same server');
+  await screen.findByText('Connection needed');
+  expect(getServerUrl()).toBe(serverUrl);
+
+  device.network.offline = false;
+  await submit({});
+  await screen.findByText('Has the server moved?');
+  press('Same server');
+  await screen.findByRole('button', { name: 'Till' });
+  expect(getServerUrl()).toBe(movedUrl);
 });
 
 test.each([

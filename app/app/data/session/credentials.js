@@ -19,8 +19,8 @@ const forgetIfOutdated = async (accounts, { username, password }) => {
   if (account && (await accounts.hasPassword(account, password))) await accounts.forget(account.user.id);
 };
 
-/** The account that these credentials open: by the server's word, or by this device's when it can't be had. */
-export const checkCredentials = async (data, accounts, { username, password }) => {
+/** The account that these credentials open: by the server's word, or else by this device's, unless `onlineOnly`. */
+export const checkCredentials = async (data, accounts, { username, password, onlineOnly }) => {
   const credentials = { username: username.trim(), password };
   let answer;
   try {
@@ -31,7 +31,10 @@ export const checkCredentials = async (data, accounts, { username, password }) =
       anonymous: true,
     });
   } catch (error) {
-    if (isPassing(error) && error.details.status !== 429) return checkOffline(data, accounts, credentials);
+    if (isPassing(error) && error.details.status !== 429) {
+      if (onlineOnly) throw new Refusal('connection_needed');
+      return checkOffline(data, accounts, credentials);
+    }
     if (error.code === 'wrong_credentials') await forgetIfOutdated(accounts, credentials);
     // Whoever holds a revoked device must not get in by switching its network off.
     if (error.code === 'device_revoked')
