@@ -5,6 +5,7 @@ import { phone } from '../testing/fakeNative';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { applyNativeStyles } from '../testing/nativeStyles';
+import { fillIn } from '../testing/renderApp';
 import App from './App';
 import { dismissToast } from './components/toast';
 import { i18n } from './locales/index.js';
@@ -41,7 +42,6 @@ const press = (name, role = 'button') =>
   tap(() => screen.getAllByRole(role, { name, disabled: false }).at(-1));
 const pressKey = (key, role) => press(i18n.t(key), role);
 const pressId = (testID) => tap(() => screen.getAllByTestId(testID)[0]);
-const type = (label, text) => act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 const expectText = (testID, text) =>
   waitFor(() => expect(screen.getByTestId(testID)).toHaveTextContent(text));
 
@@ -63,9 +63,9 @@ const visit = async (route, work) => {
 
 const signIn = async () => {
   await screen.findByLabelText('Server address');
-  await type('Server address', process.env.DEMO_SERVER_URL);
-  await type('Username', 'manager');
-  await type('Password', 'demo');
+  await fillIn('Server address', process.env.DEMO_SERVER_URL);
+  await fillIn('Username', 'manager');
+  await fillIn('Password', 'demo');
   await press('Sign in');
   const data = await startUp();
   await waitFor(() => expect(data.session.state.getState().user).toBeTruthy());
@@ -101,7 +101,7 @@ const cancel = async () => {
 const receive = async () => {
   await press(/BL-1001/);
   await press(/Pâte à tartiner/);
-  await type('Accepted', '10');
+  await fillIn('Accepted', '10');
   await press('Save');
   await press('Validate');
   await screen.findByText('Delivery validated');
@@ -165,6 +165,11 @@ test('a first launch signs in, works through every module offline, and outlives 
   render(<App />);
   await expectText('sync-badge', '4 pending');
   expect(phone.databaseOpenings).toBe(1);
+  const { db } = await startUp();
+  expect(await db.get('PRAGMA fullfsync')).toEqual({ fullfsync: 1 });
+  expect(await db.all("SELECT details FROM audit_entries WHERE action = 'language.chosen'")).toEqual([
+    { details: '{"language":"en"}' },
+  ]);
   expect(outsideRequests).not.toHaveBeenCalled();
   expect(logged).not.toHaveBeenCalled();
 }, 300_000);

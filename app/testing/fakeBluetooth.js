@@ -1,9 +1,10 @@
 // The native half of react-native-bluetooth-classic 1.73, as its Java and Swift read. The library's own JavaScript
 // runs on top of it, so import this file first. What would crash or hang a phone is recorded in `radio.crashes`.
-import { DeviceEventEmitter, NativeModules, PermissionsAndroid, Platform } from 'react-native';
+import { NativeModules, PermissionsAndroid, Platform } from 'react-native';
 
 const IS_ANDROID = Platform.OS === 'android';
 const IOS_STREAM_ROOM = 512;
+const IOS_STREAMS_OPEN_MS = 1000;
 
 export const READER = { address: '00:11:22:33:44:55', name: 'Serial reader' };
 
@@ -22,13 +23,7 @@ export const radio = {
   loseLink: () => links.clear(),
 
   receive(text) {
-    const link = links.get(READER.address);
-    link.buffer += text;
-    while (link.listening && link.buffer) {
-      const data = take(link);
-      if (data === null) return;
-      DeviceEventEmitter.emit(`DEVICE_READ@${READER.address}`, { device: READER, data });
-    }
+    links.get(READER.address).buffer += text;
   },
 };
 
@@ -88,7 +83,7 @@ NativeModules.RNBluetoothClassic = {
     await Promise.resolve();
     connecting.delete(address);
     if (!radio.inReach) throw new Error('Connection failed');
-    links.set(address, { delimiter, buffer: '', listening: false });
+    links.set(address, { delimiter, buffer: '', madeMs: Date.now() });
     return READER;
   },
 
@@ -102,25 +97,15 @@ NativeModules.RNBluetoothClassic = {
   readFromDevice: async (address) => take(linkTo(address)),
 
   async writeToDevice(address, base64) {
-    linkTo(address);
+    const { madeMs } = linkTo(address);
     if (!radio.inReach) throw new Error('Broken pipe');
-    radio.written.push(
-      ...Buffer.from(base64, 'base64').subarray(0, IS_ANDROID ? undefined : IOS_STREAM_ROOM),
-    );
+    const iosRoom = Date.now() - madeMs < IOS_STREAMS_OPEN_MS ? 0 : IOS_STREAM_ROOM;
+    radio.written.push(...Buffer.from(base64, 'base64').subarray(0, IS_ANDROID ? undefined : iosRoom));
     return true;
   },
 
-  addListener(event) {
-    const link = links.get(event.split('@')[1]);
-    if (IS_ANDROID && !link) radio.crashes.push('IllegalStateException');
-    if (!IS_ANDROID && link?.delimiter === '') radio.crashes.push('read() never returns nil');
-    if (link) link.listening = true;
-  },
-
-  removeListener(event) {
-    const link = links.get(event.split('@')[1]);
-    if (link) link.listening = false;
-  },
+  // Android throws if the link has dropped, which it can at any moment. With no delimiter, iOS reads for ever.
+  addListener: () => void radio.crashes.push('read listener'),
 };
 
 if (IS_ANDROID) {

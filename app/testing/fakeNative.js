@@ -67,7 +67,10 @@ const mockSqlite = {
 
 const mockSecureStore = {
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-  getValueWithKeyAsync: async (key) => secrets.get(key) ?? null,
+  async getValueWithKeyAsync(key) {
+    if (phone.keychainFault) throw Object.assign(new Error('No value'), { code: phone.keychainFault });
+    return secrets.get(key) ?? null;
+  },
   deleteValueWithKeyAsync: async (key) => void secrets.delete(key),
   async setValueWithKeyAsync(value, key, { keychainAccessible }) {
     if (Buffer.byteLength(value) > KEYCHAIN_VALUE_BYTES) throw new Error('Too large for some keychains');
@@ -103,6 +106,7 @@ Object.assign(NativeModules.RNCNetInfo, {
 
 export const phone = {
   databaseOpenings: 0,
+  keychainFault: null,
   isConnected: () => isConnected,
 
   setAirplaneMode(on) {

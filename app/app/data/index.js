@@ -44,8 +44,8 @@ export const openData = async ({
   random = Math.random,
   onError = console.error,
 }) => {
-  // A sale is on disk before it shows as paid, and an erased email leaves no bytes behind.
-  await driver.exec('PRAGMA synchronous = FULL; PRAGMA secure_delete = ON');
+  // A sale is on disk before it shows as paid, which on iOS takes `fullfsync`. An erased email leaves no bytes behind.
+  await driver.exec('PRAGMA synchronous = FULL; PRAGMA fullfsync = ON; PRAGMA secure_delete = ON');
   const db = createDatabase(driver);
   await migrate(db);
   const deviceId = await identify(db, newId);

@@ -1,5 +1,5 @@
 import { toast } from '../components/toast';
-import { DEFAULT_PRINTER, openDrawer, print } from '../devices/printer/printer';
+import { openDrawer, print } from '../devices/printer/printer';
 import { usePreferences } from '../preferences';
 import { useAction } from './useAction';
 
@@ -8,7 +8,7 @@ import { useAction } from './useAction';
  * a fault is shown as a toast, or handed to `onFault`.
  */
 export const usePrinter = ({ onFault } = {}) => {
-  const printer = usePreferences((preferences) => preferences.printer ?? DEFAULT_PRINTER);
+  const printer = usePreferences((preferences) => preferences.printer);
   const onError = (error, text) => (onFault ? onFault(error) : toast(text, { tone: 'bad' }));
 
   const kick = useAction(() => openDrawer(printer), { onError });

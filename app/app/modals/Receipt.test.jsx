@@ -25,7 +25,7 @@ const press = async (name) => {
   await act(async () => fireEvent.press(button));
 };
 
-const showReceipt = async ({ printer, ...props }) => {
+const showReceipt = async ({ printer = usePreferences.getInitialState().printer, ...props }) => {
   usePreferences.setState({ printer });
   const device = await openDevice();
   const cart = await openCart(device.data);
@@ -111,7 +111,7 @@ test('an address is checked before its receipt is queued', async () => {
 });
 
 test('a printer is paired in Settings, and prints a test page at the chosen width', async () => {
-  usePreferences.setState({ printer: undefined });
+  usePreferences.setState(usePreferences.getInitialState());
   await renderAlone(<PrinterSettings />);
   await press('Pair a printer');
   await press(new RegExp(PRINTER.name));

@@ -63,6 +63,13 @@ test('a denied camera is explained, and a photo is shrunk by its longest side an
   };
   ImageManipulator.manipulate.mockReturnValue(context);
   requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  launchCameraAsync.mockRejectedValueOnce({ code: 'ERR_MISSING_ACTIVITY_TO_HANDLE_INTENT' });
+  await press('Take a photo');
+  await screen.findByText(/no camera app/);
+  launchCameraAsync.mockRejectedValueOnce({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+  await press('Take a photo');
+  await screen.findByText(/Camera access is off/);
+
   launchCameraAsync.mockResolvedValue({ assets: [{ uri: 'file:///carton.jpg', width: 3000, height: 4000 }] });
   await press('Take a photo');
   await screen.findByLabelText('Photo of the goods');

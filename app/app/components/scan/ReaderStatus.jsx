@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSerialReader } from '../../devices/bluetooth/serialReader';
+import { useReaderStatus } from '../../devices/bluetooth/keepReaderConnected';
+import { usePreferences } from '../../preferences';
 import StatusBadge from '../StatusBadge';
 
 const LOOKS = {
@@ -12,8 +13,9 @@ const AWAY = { tone: 'bad', icon: 'bluetooth-disabled' };
 /** The state of the serial reader's link. Nothing where no reader is paired. */
 const ReaderStatus = ({ className }) => {
   const { t } = useTranslation();
-  const { device, status } = useSerialReader();
-  if (!device) return null;
+  const reader = usePreferences((preferences) => preferences.reader);
+  const status = useReaderStatus();
+  if (!reader) return null;
 
   return (
     <View role="status" className={className}>

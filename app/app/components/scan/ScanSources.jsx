@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 import { keepReaderConnected } from '../../devices/bluetooth/keepReaderConnected';
-import { useSerialReader } from '../../devices/bluetooth/serialReader';
 import { listenToKeys } from '../../devices/keyboard/listenToKeys';
+import { usePreferences } from '../../preferences';
 import KeyCatcher from './KeyCatcher';
 
 /** Feeds the scan stream from both kinds of reader while someone is signed in. */
 const ScanSources = () => {
-  const address = useSerialReader((reader) => reader.device?.address);
+  const address = usePreferences(({ reader }) => reader?.address);
 
   useEffect(() => listenToKeys(), []);
   useEffect(() => (address ? keepReaderConnected(address) : undefined), [address]);

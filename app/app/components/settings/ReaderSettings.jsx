@@ -3,16 +3,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 import { bluetooth } from '../../devices/bluetooth/link';
-import { rememberReader, useSerialReader } from '../../devices/bluetooth/serialReader';
 import BluetoothPairing from '../../modals/BluetoothPairing';
+import { usePreferences } from '../../preferences';
 import ActionButton from '../ActionButton';
 import ReaderStatus from '../scan/ReaderStatus';
 import Section from '../Section';
 
+const rememberReader = (reader) => usePreferences.setState({ reader });
+
 const ReaderSettings = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const device = useSerialReader((reader) => reader.device);
+  const device = usePreferences(({ reader }) => reader);
   const [pairing, setPairing] = useState(false);
 
   const handlePaired = (paired) => {

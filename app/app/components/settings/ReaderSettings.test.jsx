@@ -44,7 +44,7 @@ test('pairing leads through permission, power, the list and a failed try, and re
   await press('Retry');
 
   await screen.findByText('Reader connected');
-  expect(await AsyncStorage.getItem('serial-reader')).toContain(READER.address);
+  expect(await AsyncStorage.getItem('preferences')).toContain(READER.address);
 
   await press('Forget this reader');
   await waitFor(() => expect(radio.isLinked()).toBe(false));

@@ -1,11 +1,14 @@
 import { AppState } from 'react-native';
+import { create } from 'zustand';
 import { createSerialFrames } from '../../data/scanning/serialFrames.js';
 import { scanStream } from '../scanStream';
 import { bluetooth } from './link';
-import { useSerialReader } from './serialReader';
 
 // Android tells nobody of a link that was lost while the app slept, so the link is looked at in turns.
 const CHECK_MS = 3000;
+
+/** The state of the serial reader's link: 'connecting', 'connected', or the code of the refusal that keeps it away. */
+export const useReaderStatus = create(() => 'connecting');
 
 /** Feeds the scan stream from the reader at `address`, and connects again whenever the link is lost. */
 export const keepReaderConnected = (address) => {
@@ -15,7 +18,7 @@ export const keepReaderConnected = (address) => {
   let isStopped = false;
 
   const report = (status) => {
-    if (!isStopped && useSerialReader.getState().status !== status) useSerialReader.setState({ status });
+    if (!isStopped) useReaderStatus.setState(status);
   };
 
   const letGo = () => {
@@ -31,8 +34,9 @@ export const keepReaderConnected = (address) => {
       if (stopListening && (await bluetooth.isConnected(address))) return;
       if (stopListening) report('connecting');
       letGo();
-      await bluetooth.connect(address);
-      if (isStopped) return await bluetooth.disconnect(address);
+      // Stopping closes the link after any attempt that is under way, but not after one that starts later.
+      if (!isStopped) await bluetooth.connect(address);
+      if (isStopped) return;
       stopListening = bluetooth.listen(address, frames.add);
       report('connected');
     } catch (refusal) {

@@ -16,7 +16,10 @@ const OPTIONS = { delimiter: '', charset: IS_ANDROID ? 'ISO-8859-1' : 0x0201 };
 // iOS drops what its stream has no room for, and a small printer's buffer overflows just as silently.
 const CHUNK_BYTES = 128;
 const CHUNK_PAUSE_MS = 20;
-const IOS_READ_MS = 40;
+const READ_MS = 40;
+
+// iOS answers before the link's two streams are open, and then sleeps for half a second on each.
+const IOS_OPENING_MS = 1200;
 
 const IOS_WAKE_MS = 2000;
 const IOS_WAKE_STEP_MS = 50;
@@ -59,6 +62,12 @@ const whenReady = async (work) => {
   }
 };
 
+const open = async (address) => {
+  if (await Classic.isDeviceConnected(address)) return;
+  await Classic.connectToDevice(address, OPTIONS);
+  if (!IS_ANDROID) await pause(IOS_OPENING_MS);
+};
+
 // Both platforms reject when there is no link, which is the state that was asked for.
 const close = (address) => Classic.disconnectFromDevice(address).catch(() => false);
 
@@ -76,16 +85,10 @@ const readWaiting = async (address, onText) => {
   if (text) onText(text);
 };
 
-const listenOnAndroid = (address, onText) => {
-  const subscription = Classic.onDeviceRead(address, ({ data }) => onText(data));
-  // The scan that woke the reader may already be there, and would otherwise wait for the next one.
-  readWaiting(address, onText);
-  return () => subscription.remove();
-};
-
-// With no delimiter, a read listener makes iOS loop for ever. Asking for what has arrived is safe.
-const listenOnIos = (address, onText) => {
-  const timer = setInterval(() => readWaiting(address, onText), IOS_READ_MS);
+// The library's read listener makes iOS loop for ever with no delimiter, and ends the app on Android if the link
+// has dropped since it connected. Asking for what has arrived is safe on both.
+const listen = (address, onText) => {
+  const timer = setInterval(() => readWaiting(address, onText), READ_MS);
   return () => clearInterval(timer);
 };
 
@@ -112,20 +115,20 @@ export const bluetooth = {
       (await Classic.getBondedDevices()).map(({ address, name }) => ({ address, name: name || address })),
     ),
 
-  connect: (address) => inTurn(address, () => whenReady(() => Classic.connectToDevice(address, OPTIONS))),
+  connect: (address) => inTurn(address, () => whenReady(() => open(address))),
 
   disconnect: (address) => inTurn(address, () => close(address)),
 
   isConnected: (address) => Classic.isDeviceConnected(address).catch(() => false),
 
-  /** Call it once connected, and again after each new connection. Returns the function that stops it. */
-  listen: IS_ANDROID ? listenOnAndroid : listenOnIos,
+  /** Hands over what arrives whenever there is a link. Returns the function that stops it. */
+  listen,
 
   /** Connects if need be. A failed write closes the link, so that the next one starts afresh. */
   write: (address, bytes) =>
     inTurn(address, () =>
       whenReady(async () => {
-        await Classic.connectToDevice(address, OPTIONS);
+        await open(address);
         try {
           await writeChunks(address, bytes);
         } catch (error) {

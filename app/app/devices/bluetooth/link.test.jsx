@@ -2,17 +2,17 @@ import { radio, READER } from '../../../testing/fakeBluetooth';
 import { Platform } from 'react-native';
 import { SCREENS } from '../../data/scanning/scanStream.js';
 import { scanStream } from '../scanStream';
-import { keepReaderConnected } from './keepReaderConnected';
+import { keepReaderConnected, useReaderStatus } from './keepReaderConnected';
 import { bluetooth } from './link';
-import { useSerialReader } from './serialReader';
 
 const PEN = '4006381333931';
 const SPREAD = '3017620422003';
 const { address } = READER;
 const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
-const status = () => useSerialReader.getState().status;
+const status = useReaderStatus.getState;
+const CONNECTING_MS = 1500;
 
-test('the first print of a launch goes out, though iOS has yet to learn that Bluetooth is on', async () => {
+test('the first print of a launch goes out, though iOS has yet to learn that Bluetooth is on, and to open its streams', async () => {
   await bluetooth.write(address, Uint8Array.of(1, 2, 3));
   expect(radio.written).toEqual([1, 2, 3]);
 });
@@ -23,7 +23,7 @@ describe('a serial reader', () => {
 
   const start = async () => {
     stops.push(keepReaderConnected(address));
-    await pass(100);
+    await pass(CONNECTING_MS);
   };
 
   beforeEach(() => {
@@ -48,7 +48,7 @@ describe('a serial reader', () => {
   });
 
   test('gives the code that was sent before anyone listened', async () => {
-    await bluetooth.connect(address);
+    await Promise.all([bluetooth.connect(address), pass(CONNECTING_MS)]);
     radio.receive(`${PEN}\r`);
     await start();
     expect(scans).toEqual([PEN]);
@@ -64,7 +64,7 @@ describe('a serial reader', () => {
     await pass(3000);
     expect(status()).toBe('bluetooth_off');
     Object.assign(radio, { on: true, inReach: true });
-    await pass(3000);
+    await pass(3000 + CONNECTING_MS);
     radio.receive(`${PEN}\r`);
     await pass(100);
     expect([status(), ...scans]).toEqual(['connected', PEN]);
@@ -74,6 +74,13 @@ describe('a serial reader', () => {
     keepReaderConnected(address)();
     await pass(5000);
     expect(radio.isLinked()).toBe(false);
+  });
+
+  test('stays linked for someone who signs in while the last attempt is under way', async () => {
+    keepReaderConnected(address)();
+    await start();
+    await pass(CONNECTING_MS - 200);
+    expect([status(), radio.isLinked()]).toEqual(['connected', true]);
   });
 
   test('is left alone where Android has not granted the permission', async () => {

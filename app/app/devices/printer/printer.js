@@ -5,9 +5,6 @@ import { encodeDocument, encodeDrawerKick } from './escPos';
 import { loadEncoder } from './loadEncoder';
 import { printPage } from './printPage';
 
-/** `device` is a paired `{ address, name }`; without one, printing goes through the system's dialog. */
-export const DEFAULT_PRINTER = Object.freeze({ device: null, paper: 58, drawer: false });
-
 const pageOf = async (document) => {
   const pictures = await Promise.all(
     qrValuesOf(document).map(async (value) => [value, await QRCode.toString(value, { type: 'svg' })]),
