@@ -1,4 +1,4 @@
-import { findUser, listUsers, saveUser, saveUserAudited } from '../auth/users.js';
+import { listUsers, saveUserAudited } from '../auth/users.js';
 import { listLocations, saveLocations } from '../catalog/locations.js';
 import { createStore, getStore, saveStore } from '../stores/stores.js';
 import { auditImport } from './auditImport.js';
@@ -15,12 +15,6 @@ export const importStores = async ({ services, connector, change, whenChanged })
   return Promise.all(announced.map(({ id }) => getStore(services.db, id)));
 };
 
-/** A name may pass from one account to another, and only one can hold it here. */
-export const releaseUsername = async (services, { id, username }) => {
-  const holder = await findUser(services.db, username);
-  if (holder && holder.id !== id) await saveUser(services, { id: holder.id, username: holder.id });
-};
-
 export const hasAccess = ({ roles, storeIds }) => roles.length > 0 && storeIds.length > 0;
 
 export const importUsers = async ({ services, connector }) => {
@@ -31,7 +25,6 @@ export const importUsers = async ({ services, connector }) => {
       await saveUserAudited(services, { id, active: false }, { action: 'user.disabled' });
   }
   for (const user of users) {
-    await releaseUsername(services, user);
     await saveUserAudited(
       services,
       { ...user, active: true },

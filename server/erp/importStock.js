@@ -2,13 +2,40 @@ import { toMilli } from '../../rules/index.js';
 import { selectByKeys } from '../db/bulk.js';
 import { getSetting, saveSetting } from '../db/settings.js';
 import { openLevels } from '../stock/levels.js';
+import { moveStock } from '../stock/moveStock.js';
 import { pendingNotBehind } from './postings.js';
 
 const CURSOR = 'erp.stock';
+const CLOCK_DRIFT_MS = 10 * 60_000;
+
+const bookedIds = async (write, lines) => {
+  const times = lines.flatMap(({ movements }) => movements.map(({ at }) => Date.parse(at)));
+  if (times.length === 0) return new Set();
+  // The ERP's clock is measured anew at each look, so a movement's time is not the same twice.
+  const earliest = times.reduce((a, b) => Math.min(a, b), Date.parse(write.now)) - CLOCK_DRIFT_MS;
+  const rows = await write.trx
+    .selectFrom('stock_movements')
+    .select('source_id')
+    .where('store_id', '=', write.store.id)
+    .where('at', '>=', new Date(earliest).toISOString())
+    .where('kind', '=', 'erp')
+    .execute();
+  return new Set(rows.map((row) => row.source_id));
+};
+
+/** The latest of the ERP's movements that add up to `difference`. An old one comes again when someone edits it. */
+const explaining = (movements, difference) => {
+  const inTime = movements.toSorted((a, b) => a.at.localeCompare(b.at));
+  let total = inTime.reduce((milli, { qty }) => milli + toMilli(qty), 0);
+  while (inTime.length > 0 && total !== difference) total -= toMilli(inTime.shift().qty);
+  return inTime;
+};
 
 /**
  * Our level is the ERP's plus our own movements that it does not hold yet, and any difference is booked as a
  * movement. So what we posted can never come back and count twice, and a drift of any cause mends itself.
+ *
+ * What was moved in the ERP is booked at its own time, since a count may have seen it before the link brought it.
  */
 const matchLevels = async (write, locationId, theirs) => {
   const lines = theirs.map((line) => ({ ...line, locationId }));
@@ -25,12 +52,25 @@ const matchLevels = async (write, locationId, theirs) => {
   );
   const ahead = new Map(unposted.map((row) => [row.product_id, Number(row.qty_milli)]));
   const levels = await openLevels(write, lines);
+  const booked = await bookedIds(write, lines);
+  const dated = [];
   for (const line of lines) {
     const level = levels.of(line);
     const difference = toMilli(line.quantity) + (ahead.get(line.productId) ?? 0) - level.quantity_milli;
-    if (difference !== 0) levels.move(level, difference, { kind: 'erp', sourceId: 'erp', at: write.now });
+    const known = explaining(
+      line.movements.filter(({ id }) => !booked.has(id)),
+      difference,
+    );
+    for (const { id, qty, at } of known) {
+      const place = { productId: line.productId, locationId };
+      dated.push({ ...place, qty, kind: 'erp', sourceId: id, at: at < write.now ? at : write.now });
+    }
+    if (difference !== 0 && known.length === 0) {
+      levels.move(level, difference, { kind: 'erp', sourceId: 'erp', at: write.now });
+    }
   }
   await levels.save();
+  await moveStock(write, dated);
 };
 
 const heldAt = async (db, storeId, locationId) => {

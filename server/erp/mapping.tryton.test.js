@@ -13,14 +13,6 @@ let shop;
 let admin;
 
 const idOf = async (model, field, value) => (await admin.search(model, [[field, '=', value]]))[0];
-const place = (code) => idOf('stock.location', 'code', code);
-const move = async (sku, quantity, from, to) => {
-  const [product] = await admin.find('product.product', [['code', '=', sku]], ['default_uom']);
-  const route = { from_location: await place(from), to_location: await place(to) };
-  return { product: product.id, uom: product.default_uom, quantity, ...route };
-};
-const moveInTryton = async (...what) =>
-  admin.run('stock.move', 'do', [await admin.create('stock.move', await move(...what))]);
 const setSalable = (name, salable) => erp.edit('product.template', [['name', '=', name]], { salable });
 const post = (client, action, body) => client.post(`/stores/${shop.store.id}/erp/${action}`, body);
 
@@ -47,7 +39,7 @@ test('a refusal shows its reason, holds back only its own sale, and passes when 
   await shop.cancel(await shop.sell({ SOAP: '2' }, { number: 'T1-000001' }));
   await shop.count({ COFFEE: '11' });
   await setSalable('Soap', false);
-  await moveInTryton('SOAP', 5, 'A-01', 'FLOOR');
+  await erp.moveByHand('SOAP', 5, 'A-01', 'FLOOR');
   await erp.exchange();
 
   const { pending, failures } = await shop.erp();
@@ -108,7 +100,7 @@ test('a pick that Tryton no longer wants is refused, and once dismissed our stoc
   const order = (await shop.orders()).find(({ type }) => type === 'customer');
   await shop.pick(order, { SOAP: '2' });
   await admin.run('stock.shipment.out', 'cancel', await admin.search('stock.shipment.out', []));
-  await moveInTryton('SOAP', 1, 'A-01', 'FLOOR');
+  await erp.moveByHand('SOAP', 1, 'A-01', 'FLOOR');
   await erp.exchange();
   const [{ reason, reference }] = (await shop.erp()).failures;
   assert.match(reason, /no longer waiting to be picked/);
@@ -150,13 +142,13 @@ test("a supplier's shipment that is announced in cases is received in units", as
   });
   const priced = { unit_price: decimal('10'), currency: await idOf('currency.currency', 'code', 'EUR') };
   const moves = [
-    { ...(await move('SOAP', 2, 'SUP', 'IN')), ...priced, uom },
-    { ...(await move('COFFEE', 3, 'SUP', 'IN')), ...priced },
+    { ...(await erp.move('SOAP', 2, 'SUP', 'IN')), ...priced, uom },
+    { ...(await erp.move('COFFEE', 3, 'SUP', 'IN')), ...priced },
   ];
   const id = await admin.create('stock.shipment.in', {
     reference: 'BL-1002',
     supplier: await idOf('party.party', 'name', 'Test supplier'),
-    warehouse: await place('WH'),
+    warehouse: await erp.place('WH'),
     moves: [['create', moves]],
   });
   await erp.exchange();
@@ -175,7 +167,7 @@ test("a supplier's shipment that is announced in cases is received in units", as
 });
 
 test('goods for another warehouse leave the store, and wait in transit', async () => {
-  const line = await move('SOAP', 8, 'STO', 'DEPOT');
+  const line = await erp.move('SOAP', 8, 'STO', 'DEPOT');
   const today = await admin.run('ir.date', 'today');
   const id = await admin.create('stock.shipment.internal', {
     from_location: line.from_location,

@@ -28,7 +28,7 @@ const queueParts = async (write, parts) => {
     reference,
     seq: write.nextSeq(),
     kind,
-    subject_id: document.record?.saleId ?? document.deliveryId ?? document.orderId ?? id,
+    subject_id: document.record?.saleId ?? document.saleId ?? document.deliveryId ?? document.orderId ?? id,
     document: JSON.stringify(document),
     replay: Number(Boolean(replay)),
     state: 'pending',
@@ -57,6 +57,7 @@ const queueParts = async (write, parts) => {
  * a second cancellation or a damaged return has none. Beside those:
  *
  * - `sale`, `cancellation`, `return`: `record`, the ledger entry as it was stored
+ * - `invoice`: `saleId`, `entryReference` (the posting that it is about) and `invoice`, also for a credit note
  * - `receipt`: `deliveryId`
  * - `pick`: `orderId`
  * - `count`: nothing. A later correction of a count is a `count` with an id of its own.

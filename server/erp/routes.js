@@ -35,8 +35,15 @@ const failedIn = (db, storeId) =>
   db.selectFrom('erp_postings').selectAll().where('store_id', '=', storeId).where('state', '=', 'failed');
 
 const toFailure = ({ reference, kind, reason, cause, document }) => {
-  const { at, record } = JSON.parse(document);
-  return { reference, kind, number: record?.number ?? null, at, reason, cause: JSON.parse(cause) };
+  const { at, record, invoice } = JSON.parse(document);
+  return {
+    reference,
+    kind,
+    number: (record ?? invoice)?.number ?? null,
+    at,
+    reason,
+    cause: JSON.parse(cause),
+  };
 };
 
 const readStatus = async ({ db, erp }, storeId) => {

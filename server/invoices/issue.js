@@ -14,13 +14,14 @@ import {
   toSeller,
 } from '../../rules/index.js';
 import { entriesOfSale, flag, recordAudit, restoredAt } from '../core.js';
+import { queuePosting } from '../erp/queue.js';
 import { amountDue, amountPaid, isSameTaxTable } from '../sales/review.js';
 import { documentsOfSale } from './documents.js';
 import { nextNumber } from './numbers.js';
 
 const dateOf = (store, instant) => storeTime(store, instant).date;
 
-const storeDocument = async (write, record, content, author) => {
+const storeDocument = async (write, { kind, record }, content, author) => {
   const { trx, store } = write;
   const { number, series, place } = await nextNumber(write, content.kind);
   const document = {
@@ -57,6 +58,18 @@ const storeDocument = async (write, record, content, author) => {
     entityId: document.saleId,
     details: { number, total: document.total },
   });
+  const { saleId, issueDate, buyer } = document;
+  await queuePosting(write, {
+    kind: 'invoice',
+    id: number,
+    document: {
+      at: write.now,
+      movements: [],
+      saleId,
+      entryReference: `${kind}:${record.id}`,
+      invoice: { kind: document.kind, number, issueDate, buyer },
+    },
+  });
   return document;
 };
 
@@ -74,7 +87,7 @@ const issueCredits = async (write, invoice, { sale, linked }, from) => {
       await flag(write, { code: 'credit_note_differs', entityType: kind, entityId: record.id, details });
     }
     if (credit.lines.length === 0) continue;
-    await storeDocument(write, record, {
+    await storeDocument(write, linked[place], {
       kind: 'credit_note',
       saleId: sale.id,
       invoice: { number: invoice.number, issueDate: invoice.issueDate },
@@ -139,6 +152,6 @@ export const issueInvoice = async (write, { saleId, buyer, neverInvoiced, author
     deliveryDate: dateOf(store, sale.createdAt),
     cashRounding: cashRoundingOf(sale),
   };
-  const invoice = await storeDocument(write, sale, { ...content, ...invoiceAmounts(sale) }, author);
+  const invoice = await storeDocument(write, sold, { ...content, ...invoiceAmounts(sale) }, author);
   await issueCredits(write, invoice, { sale, linked }, 0);
 };

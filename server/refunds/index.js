@@ -56,8 +56,8 @@ const takeBack = (kind, judge) => async (write, item) => {
     movements.map((movement) => ({ ...movement, kind, sourceId: id, at })),
   );
   await openRefundRequest(write, { kind, sale, record, at, held: replay || codes.length > 0 });
-  await creditLastEntry(write, { sale, linked: [...linked, { kind, record }] });
   await queuePosting(write, { kind, id, document: { at, movements, record }, replay });
+  await creditLastEntry(write, { sale, linked: [...linked, { kind, record }] });
 };
 
 const cancel = takeBack('cancellation', judgeCancellation);

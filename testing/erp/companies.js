@@ -100,11 +100,21 @@ export const startWithTryton = async ({ through = (url) => url, ...options } = {
     const ids = await tryton.admin.search(model, domain, { active_test: false });
     await tryton.admin.run(model, 'write', ids, values);
   };
+  const place = async (code) => (await tryton.admin.search('stock.location', [['code', '=', code]]))[0];
+  const move = async (sku, quantity, from, to) => {
+    const [product] = await tryton.admin.find('product.product', [['code', '=', sku]], ['default_uom']);
+    const route = { from_location: await place(from), to_location: await place(to) };
+    return { product: product.id, uom: product.default_uom, quantity, ...route };
+  };
   await exchange();
 
   return {
     server,
     tryton,
+    place,
+    move,
+    moveByHand: async (...what) =>
+      tryton.admin.run('stock.move', 'do', [await tryton.admin.create('stock.move', await move(...what))]),
     config,
     edit,
     books: trytonBooks(tryton.admin),

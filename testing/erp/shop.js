@@ -139,14 +139,14 @@ export const openShop = async (server, username, password) => {
         })),
       }),
 
-    async count(counted) {
+    async count(counted, countedAt = now()) {
       const locationId = store.salesLocationId;
       const count = { ...header(), kind: 'cycle', scanMode: false, scope: [locationId], countedBy: who };
       const lines = await eachSku(counted, ({ id }, countedQty) => ({
         productId: id,
         locationId,
         countedQty,
-        countedAt: now(),
+        countedAt,
       }));
       return send('count', count.id, { ...count, submittedAt: now(), lines });
     },

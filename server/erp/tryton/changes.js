@@ -11,17 +11,16 @@ const RECHECK_EVERY_MS = 2 * 60_000;
 const RECHECK_OVERLAP_MS = 5 * 60_000;
 
 /**
- * The span to look at after `cursor`: `changed(...paths)` is its domain, and `next` the cursor that follows.
- * A `key` other than the cursor's makes it `full`.
+ * The span to look at after `cursor`: `changed(...paths)` is its domain, which the first look lacks, and `next`
+ * the cursor that follows. A `key` other than the cursor's makes it `full`.
  */
 export const openWindow = (now, cursor, key = '') => {
-  if (!cursor || cursor.key !== key || now - cursor.fullAt > DAY_MS) {
-    return { full: true, changed: () => [], next: { key, fullAt: now, checkedAt: now, at: now } };
-  }
-  const isRecheck = now - cursor.checkedAt > RECHECK_EVERY_MS;
+  if (!cursor) return { full: true, next: { key, fullAt: now, checkedAt: now, at: now } };
+  const full = cursor.key !== key || now - cursor.fullAt > DAY_MS;
+  const isRecheck = full || now - cursor.checkedAt > RECHECK_EVERY_MS;
   const since = instant(isRecheck ? cursor.checkedAt - RECHECK_OVERLAP_MS : cursor.at - OVERLAP_MS);
   return {
-    full: false,
+    full,
     // `write_date` is null until a row's first edit.
     changed: (...paths) => [
       'OR',
@@ -29,7 +28,7 @@ export const openWindow = (now, cursor, key = '') => {
         ['create_date', 'write_date'].map((field) => [path + field, '>=', since]),
       ),
     ],
-    next: { ...cursor, at: now, ...(isRecheck && { checkedAt: now }) },
+    next: { ...cursor, key, at: now, ...(isRecheck && { checkedAt: now }), ...(full && { fullAt: now }) },
   };
 };
 

@@ -1,6 +1,7 @@
 import { ROLES } from '../../../rules/index.js';
 import { groupBy } from '../../lists.js';
-import { idOf } from './names.js';
+import { refused } from '../errors.js';
+import { idOf, trytonId } from './names.js';
 
 const ROLE_GROUPS = new Map(ROLES.map((role) => [`pos ${role}`, role]));
 const STORE_GROUP = 'pos store ';
@@ -13,6 +14,19 @@ export const readWarehouses = (rpc, options) =>
     {},
     options,
   );
+
+export const readWarehouse = async (rpc, store) => {
+  const fields = ['name', 'storage_location', 'lost_found_location'];
+  return (await rpc.read('stock.location', [trytonId('warehouse', store.id)], fields))[0];
+};
+
+export const lostAndFound = (warehouse) => {
+  if (warehouse.lost_found_location) return warehouse.lost_found_location;
+  throw refused(`The warehouse "${warehouse.name}" has no Lost and Found location in Tryton.`, {
+    code: 'no_loss_location',
+    name: warehouse.name,
+  });
+};
 
 export const readStores = async (rpc, options) => {
   const [company] = await rpc.find(

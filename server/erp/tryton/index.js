@@ -2,11 +2,12 @@ import { LEDGER_KINDS } from '../../../rules/index.js';
 import { mirror } from './changes.js';
 import { mapPlaces, readStores, readUsers, readWarehouses } from './company.js';
 import { createOrderReader } from './orders.js';
+import { postBuyer } from './postBuyer.js';
 import { postCount } from './postCount.js';
 import { postMoney } from './postMoney.js';
 import { postPick } from './postPick.js';
 import { postReceipt } from './postReceipt.js';
-import { postSale } from './postSale.js';
+import { postSales } from './postSale.js';
 import { pullProducts } from './products.js';
 import { createRpc } from './rpc.js';
 import { pullStock } from './stock.js';
@@ -14,14 +15,9 @@ import { pullStock } from './stock.js';
 // The device gives up after 15 s, and must hear before then that it may use its offline sign-in.
 const SIGN_IN_TIMEOUT_MS = 10_000;
 
-const GOODS = {
-  sale: postSale,
-  cancellation: postSale,
-  return: postSale,
-  receipt: postReceipt,
-  pick: postPick,
-  count: postCount,
-};
+const GOODS = { receipt: postReceipt, pick: postPick, count: postCount };
+
+const areEntries = ([{ kind }]) => LEDGER_KINDS.includes(kind);
 
 /** The connector for Tryton 6.0. docs/erp-connectors.md describes each function. */
 export const connectTryton = (settings) => {
@@ -52,9 +48,13 @@ export const connectTryton = (settings) => {
     readOrders: async () => readOrders(await readPlaces()),
     pullProducts: (request) => pullProducts(rpc, request),
     pullStock: async (request) => pullStock(rpc, await readPlaces(), request),
-    postGoods: (posting) => GOODS[posting.kind](rpc, posting),
-    postMoney: async (posting) => {
-      if (LEDGER_KINDS.includes(posting.kind)) await postMoney(rpc, posting);
+    postGoods: async (postings) => {
+      const [first] = postings;
+      await (areEntries(postings) ? postSales(rpc, postings) : GOODS[first.kind]?.(rpc, first));
+    },
+    postMoney: async (postings) => {
+      if (areEntries(postings)) await postMoney(rpc, postings);
+      if (postings[0].kind === 'invoice') await postBuyer(rpc, postings[0]);
     },
   };
 };

@@ -1,5 +1,5 @@
 import { Decimal } from '../../../rules/index.js';
-import { findOwn } from './records.js';
+import { furthestOf } from './records.js';
 import { PRICE_PLACES, toFloat, toQuantity, trytonId } from './names.js';
 import { decimal } from './rpc.js';
 
@@ -89,5 +89,12 @@ export const placing = (moves, goods, side) =>
 /** A shipment that someone else made keeps its reference, and gets the tag after it. */
 export const withTag = (reference, tag) => [reference, tag].filter(Boolean).join(' ');
 
-export const findTagged = (rpc, model, tag) =>
-  findOwn(rpc, model, [['reference', 'like', `%${tag}`]], 'moves');
+/** An id may hold `_` or `%`, which `like` takes for any character, so the ending is compared again here. */
+export const findTagged = async (rpc, model, tag) => {
+  const pattern = `%${tag.replaceAll('\\', '_')}`;
+  const rows = await rpc.find(model, [['reference', 'like', pattern]], ['state', 'reference', 'moves']);
+  return furthestOf(
+    rows.filter(({ reference }) => reference.endsWith(tag)),
+    'moves',
+  );
+};

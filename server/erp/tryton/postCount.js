@@ -1,28 +1,10 @@
-import { refused } from '../errors.js';
+import { lostAndFound, readWarehouse } from './company.js';
 import { goodsOf } from './moves.js';
-import { tagOf, toFloat, trytonId } from './names.js';
-import { advance, dayOf, findOwn, readOne, writeUnchanged } from './records.js';
+import { tagOf, toFloat } from './names.js';
+import { advance, dayOf, findEachOwn, readOne, writeUnchanged } from './records.js';
 import { day } from './rpc.js';
 
 const MODEL = 'stock.shipment.internal';
-
-export const readWarehouse = async (rpc, store) => {
-  const id = trytonId('warehouse', store.id);
-  const [warehouse] = await rpc.read(
-    'stock.location',
-    [id],
-    ['name', 'storage_location', 'lost_found_location'],
-  );
-  return warehouse;
-};
-
-export const lostAndFound = (warehouse) => {
-  if (warehouse.lost_found_location) return warehouse.lost_found_location;
-  throw refused(`The warehouse "${warehouse.name}" has no Lost and Found location in Tryton.`, {
-    code: 'no_loss_location',
-    name: warehouse.name,
-  });
-};
 
 const prepare = async (rpc, posting, warehouse, sign) => {
   const goods = goodsOf(posting, sign);
@@ -31,15 +13,20 @@ const prepare = async (rpc, posting, warehouse, sign) => {
   const route = (shelf) =>
     sign > 0 ? { from_location: lost, to_location: shelf } : { from_location: shelf, to_location: lost };
   const reference = `${tagOf(posting)}:${sign > 0 ? 'found' : 'lost'}`;
+  const [found] = await findEachOwn(rpc, MODEL, {
+    field: 'reference',
+    values: [reference],
+    content: 'moves',
+  });
   const id =
-    (await findOwn(rpc, MODEL, [['reference', '=', reference]], 'moves')) ??
+    found ??
     (await rpc.create(MODEL, {
       reference,
       effective_date: day(await dayOf(rpc, posting)),
       ...route(warehouse.storage_location),
     }));
   // Only past draft may a shipment's moves use the children of its locations.
-  await advance(rpc, MODEL, id, { draft: 'wait' }, ['waiting', 'assigned', 'done']);
+  await advance(rpc, MODEL, [id], { draft: 'wait' }, ['waiting', 'assigned', 'done']);
   const shipment = await readOne(rpc, MODEL, id, ['moves']);
   if (shipment.moves.length === 0) {
     const products = await rpc.read(
@@ -55,7 +42,7 @@ const prepare = async (rpc, posting, warehouse, sign) => {
     }));
     await writeUnchanged(rpc, MODEL, [shipment, { moves: [['create', moves]] }]);
   }
-  await advance(rpc, MODEL, id, { waiting: 'assign_force' }, ['assigned', 'done']);
+  await advance(rpc, MODEL, [id], { waiting: 'assign_force' }, ['assigned', 'done']);
   return shipment.state === 'done' ? [] : [id];
 };
 

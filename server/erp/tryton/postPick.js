@@ -57,7 +57,7 @@ const claim = async (rpc, kind, posting, orderId, splitId) => {
     });
   }
   const isWhole = (await shareOut(rpc, posting, before)).every(({ left }) => left.eq(0));
-  await advance(rpc, kind.model, orderId, { assigned: 'wait', waiting: 'draft' }, ['draft']);
+  await advance(rpc, kind.model, [orderId], { assigned: 'wait', waiting: 'draft' }, ['draft']);
   const order = await readShipment(rpc, kind, orderId);
   const claimed = {
     reference: withTag(order.reference, tagOf(posting)),
@@ -112,5 +112,5 @@ export const postPick = async (rpc, posting) => {
     const changes = placing(moves, goodsOf(posting, -1), 'from_location');
     if (changes.length > 0) await writeUnchanged(rpc, kind.model, [shipment, { moves: changes }]);
   }
-  await advance(rpc, kind.model, id, ...kind.finish(shipment));
+  await advance(rpc, kind.model, [id], ...kind.finish(shipment));
 };

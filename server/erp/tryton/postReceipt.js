@@ -94,11 +94,11 @@ export const postReceipt = async (rpc, posting) => {
     ? await fromPurchase(rpc, posting, purchaseId, claimed)
     : (claimed ?? (await fromShipment(rpc, posting, trytonId('incoming', deliveryId))));
 
-  await advance(rpc, MODEL, id, { draft: 'receive' }, ['received', 'done']);
+  await advance(rpc, MODEL, [id], { draft: 'receive' }, ['received', 'done']);
   const shipment = await readOne(rpc, MODEL, id, ['inventory_moves']);
   if (shipment.state === 'done') return;
   const moves = await readMoves(rpc, [['id', 'in', shipment.inventory_moves]]);
   const changes = placing(moves, goodsOf(posting, 1), 'to_location');
   if (changes.length > 0) await writeUnchanged(rpc, MODEL, [shipment, { moves: changes }]);
-  await advance(rpc, MODEL, id, { received: 'done' }, ['done']);
+  await advance(rpc, MODEL, [id], { received: 'done' }, ['done']);
 };

@@ -53,7 +53,7 @@ export const pullProducts = async (rpc, { cursor, save }) => {
   const taxes = await readTaxes(rpc);
   // A tax that changes touches no product's row, and changes many prices.
   const window = openWindow(rpc.now(), cursor, sha256Hex(canonical([...taxes])));
-  const changed = window.changed('template.', 'template.list_prices.', 'identifiers.');
+  const changed = window.full ? [] : window.changed('template.', 'template.list_prices.', 'identifiers.');
   for (const ids of inChunks(await rpc.search('product.product', changed, WITH_INACTIVE), ROWS_PER_READ)) {
     const rows = await rpc.find('product.product', [['id', 'in', ids]], FIELDS, WITH_INACTIVE);
     await save(rows.map((row) => toProduct(row, taxes)));

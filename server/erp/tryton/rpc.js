@@ -19,9 +19,13 @@ export const instant = (milliseconds) => {
   return { ...day(text.slice(0, 10)), __class__: 'datetime', hour, minute, second, microsecond: 0 };
 };
 
-// Decimals and dates come out as the strings that the rest of the server uses.
+// Decimals, dates and times come out as the strings that the rest of the server uses.
 const revive = (key, value) => {
   if (value?.__class__ === 'Decimal') return value.decimal;
+  if (value?.__class__ === 'datetime') {
+    const { year, month, day: date, hour, minute, second, microsecond } = value;
+    return new Date(Date.UTC(year, month - 1, date, hour, minute, second, microsecond / 1000)).toISOString();
+  }
   if (value?.__class__ !== 'date') return value;
   return new Date(Date.UTC(value.year, value.month - 1, value.day)).toISOString().slice(0, 10);
 };
@@ -116,6 +120,7 @@ export const createRpc = ({ url, username, password, signal }) => {
       call(`model.${model}.search_read`, [domain, 0, null, [['id', 'ASC']], fields], context, options),
     create: async (model, values) => (await call(`model.${model}.create`, [[values]]))[0],
     companyId: async (options) => (session ??= await openSession(options)).context.company,
+    userId: async () => (session ??= await openSession()).userId,
     /** Tryton's clock as of its last answer, at most a second behind. */
     now: () => Date.now() + clockAheadMs,
 

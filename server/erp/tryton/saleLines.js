@@ -1,8 +1,8 @@
 import { Decimal, ledgerFigures, spreadAmount, sum, toPlain } from '../../../rules/index.js';
 import { groupBy } from '../../lists.js';
 import { refused } from '../errors.js';
-import { findTrytonId, PRICE_PLACES, toFloat, trytonId, WITH_INACTIVE } from './names.js';
-import { lostAndFound, readWarehouse } from './postCount.js';
+import { lostAndFound, readWarehouse } from './company.js';
+import { findTrytonId, idOf, PRICE_PLACES, toFloat, trytonId, WITH_INACTIVE } from './names.js';
 import { readTaxes } from './products.js';
 import { day, decimal } from './rpc.js';
 
@@ -34,16 +34,35 @@ const taxIdsFor = (taxes, category, rate) => {
   return match?.ids ?? [];
 };
 
-/** A ledger entry's lines as Tryton wants them, each with the stock moves that it made. A refund's are negative. */
-export const saleLines = async (rpc, { kind, store, document }, { customer, currency, date }) => {
-  const items = itemsOf(kind, document.record).filter(({ lines }) => stockQtyOf(lines).gt(0));
-  const taxes = await readTaxes(rpc);
-  const warehouse = await readWarehouse(rpc, store);
-  const ids = items.map(({ productId }) => findTrytonId('product', productId)).filter(Boolean);
+/** What `saleLines` must know of Tryton for these postings. */
+export const readSaleFacts = async (rpc, postings) => {
+  const warehouses = new Map();
+  for (const { store } of postings) {
+    if (!warehouses.has(store.id)) warehouses.set(store.id, await readWarehouse(rpc, store));
+  }
+  const ids = postings
+    .flatMap(({ document }) => document.record.lines)
+    .flatMap(({ productId }) => findTrytonId('product', productId) ?? []);
   const fields = ['rec_name', 'salable', 'type', 'default_uom', 'account_category'];
   const products = await rpc.find('product.product', [['id', 'in', ids]], fields, WITH_INACTIVE);
+  return {
+    warehouses,
+    taxes: await readTaxes(rpc),
+    products: new Map(products.map((product) => [idOf('product', product.id), product])),
+  };
+};
+
+/** A ledger entry's lines as Tryton wants them, each with the stock moves that it made. A refund's are negative. */
+export const saleLines = (
+  { warehouses, taxes, products },
+  { kind, store, document },
+  { customer, currency, date },
+) => {
+  const items = itemsOf(kind, document.record).filter(({ lines }) => stockQtyOf(lines).gt(0));
   // Tryton would refuse this too, without saying which product it means.
-  const retired = products.find(({ salable }) => !salable);
+  const retired = items
+    .map(({ productId }) => products.get(productId))
+    .find((product) => product && !product.salable);
   if (retired)
     throw refused(`"${retired.rec_name}" is not salable in Tryton.`, {
       code: 'not_salable',
@@ -52,14 +71,14 @@ export const saleLines = async (rpc, { kind, store, document }, { customer, curr
   const unclaimed = groupBy(document.movements, ({ productId }) => productId);
 
   return items.map(({ productId, lines, rate, net }) => {
-    const product = products.find(({ id }) => id === findTrytonId('product', productId));
+    const product = products.get(productId);
     const damaged = kind === 'return' ? stockQtyOf(lines.filter(({ restock }) => !restock)) : new Decimal(0);
     const goods = [
       ...(unclaimed.get(productId) ?? []).map(({ locationId, qty }) => ({
         location: trytonId('location', locationId),
         qty: new Decimal(qty).abs(),
       })),
-      ...(damaged.gt(0) ? [{ location: lostAndFound(warehouse), qty: damaged }] : []),
+      ...(damaged.gt(0) ? [{ location: lostAndFound(warehouses.get(store.id)), qty: damaged }] : []),
     ].filter(({ qty }) => qty.gt(0));
     unclaimed.delete(productId);
 

@@ -42,6 +42,7 @@ export default {
       receipt: 'Delivery',
       pick: 'Pick',
       count: 'Count',
+      invoice: 'Invoice’s buyer',
     },
   },
   errors: {

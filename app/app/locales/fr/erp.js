@@ -44,6 +44,7 @@ export default {
       receipt: 'Réception',
       pick: 'Préparation',
       count: 'Inventaire',
+      invoice: 'Client d’une facture',
     },
   },
   errors: {
