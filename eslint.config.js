@@ -85,6 +85,20 @@ export default [
   forbid(['server/**'], folders(['app', 'testing'], 'The server shares only rules/ with the app.')),
   forbid(['app/app/**'], OUTSIDE_APP, NODE, DATE_FNS),
   forbid(
+    ['app/app/hooks/**'],
+    folders(['screens', 'modals'], 'A hook that draws something belongs in components/.'),
+    OUTSIDE_APP,
+    NODE,
+    DATE_FNS,
+  ),
+  forbid(
+    ['app/app/devices/**'],
+    folders(['screens', 'modals', 'components', 'hooks'], 'Screens import devices, never the reverse.'),
+    OUTSIDE_APP,
+    NODE,
+    DATE_FNS,
+  ),
+  forbid(
     ['app/app/data/**'],
     folders(
       ['screens', 'modals', 'components', 'hooks', 'devices'],

@@ -5,7 +5,7 @@ import { LIMITS } from './limits.js';
 export const Decimal = Big();
 Decimal.RM = Decimal.roundHalfUp;
 
-const QUANTITY_PLACES = 3;
+export const QUANTITY_PLACES = 3;
 
 // ISO 4217 currencies whose minor unit is not a hundredth.
 const MINOR_PLACES = new Map([

@@ -5,6 +5,9 @@ export const TENDERS = Object.freeze(['cash', 'card', 'voucher']);
 /** The records that move money for goods. Each is a ledger entry. */
 export const LEDGER_KINDS = Object.freeze(['sale', 'cancellation', 'return']);
 
+/** The sale that a ledger entry is, or takes back. */
+export const saleIdOf = (kind, record) => (kind === 'sale' ? record.id : record.saleId);
+
 /**
  * What a ledger entry adds to the takings, signed: a cancellation or a return is negative.
  * Cash is net of change, so the tenders add up to `total + cashRounding`.

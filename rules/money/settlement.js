@@ -41,9 +41,14 @@ export const settle = ({ total, currency, payments, cashStep }) => {
   };
 };
 
+/** While a card's outcome is unknown, nothing may change what is owed or what was paid. */
+export const checkNonePending = (settlement) => {
+  if (settlement.isPending) throw new Refusal('tender_pending', 'A card payment is still pending');
+};
+
 /** The `amount` that a new tender pays and, for a voucher, the `excess` that is lost. Throws a Refusal. */
 export const acceptTender = (settlement, { method, amount, reference }, currency) => {
-  if (settlement.isPending) throw new Refusal('tender_pending', 'A card payment is still pending');
+  checkNonePending(settlement);
   if (settlement.isPaid) throw new Refusal('tender_not_needed', 'The sale is already paid');
 
   const given = new Decimal(toAmount(amount, currency));

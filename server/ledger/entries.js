@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { businessDay, ledgerFigures, storeTime, toMinor, toUtc } from '../../rules/index.js';
+import { businessDay, ledgerFigures, saleIdOf, storeTime, toMinor, toUtc } from '../../rules/index.js';
 import { flag } from '../audit/record.js';
 import { insertRows } from '../db/bulk.js';
 import { extendChain, rowContent } from '../seals/chain.js';
@@ -39,7 +39,7 @@ const toRow = (write, kind, { record, item }) => {
     kind,
     store_id: write.store.id,
     seq: write.nextSeq(),
-    sale_id: kind === 'sale' ? record.id : record.saleId,
+    sale_id: saleIdOf(kind, record),
     device_id: record.deviceId,
     till_session_id: record.tillSessionId,
     number: record.number,

@@ -10,15 +10,7 @@ import { upkeep } from './receipts/upkeep.js';
 import { openSession } from './session/session.js';
 import { createApi } from './sync/api.js';
 import { openSync } from './sync/sync.js';
-
-// No I, L, O or U: these are read aloud and typed from paper.
-const CODE_LETTERS = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
-
-// From the device's own id, so that tills need no server to keep their receipt numbers apart.
-export const tillCodeOf = (deviceId) =>
-  sha256Hex(deviceId)
-    .slice(0, 10)
-    .replace(/../g, (byte) => CODE_LETTERS[parseInt(byte, 16) % CODE_LETTERS.length]);
+import { tillCodeOf } from './tillCode.js';
 
 const identify = (db, newId) =>
   db.transaction(async (tx) => {

@@ -9,7 +9,7 @@ import BuyerFields from '../components/invoices/BuyerFields';
 import IssuedDocument from '../components/invoices/IssuedDocument';
 import Notice from '../components/Notice';
 import Spinner from '../components/Spinner';
-import { listDocuments, requestInvoice } from '../data/invoices/invoices.js';
+import { listInvoices, requestInvoice } from '../data/invoices/invoices.js';
 import { useAction } from '../hooks/useAction';
 import { useData } from '../hooks/useData';
 import { useErrorText } from '../hooks/useErrorText';
@@ -34,7 +34,7 @@ const Invoice = ({ saleId, syncState, form, onClose }) => {
     data: documents,
     error,
     refetch,
-  } = useQuery({ queryKey, queryFn: () => listDocuments(data, saleId), enabled: !wait });
+  } = useQuery({ queryKey, queryFn: () => listInvoices(data, saleId), enabled: !wait });
 
   const neverInvoiced = isManager && refusal?.code === 'invoice_maybe_lost';
   const issue = useAction(

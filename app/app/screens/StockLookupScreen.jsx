@@ -1,11 +1,11 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../components/EmptyState';
+import { useProductScan } from '../components/scan/useProductScan';
 import Screen from '../components/Screen';
 import ItemResults from '../components/warehouse/ItemResults';
 import ScanBar from '../components/warehouse/ScanBar';
 import StockFigures from '../components/warehouse/StockFigures';
-import { useProductScan } from '../hooks/useProductScan';
 
 const StockLookupScreen = () => {
   const { t } = useTranslation();

@@ -7,7 +7,6 @@ import { quoteReturn, returnGoods } from '../../data/history/takeBack.js';
 import { useAction } from '../../hooks/useAction';
 import { useData } from '../../hooks/useData';
 import { useFormat } from '../../hooks/useFormat';
-import { useProductScan } from '../../hooks/useProductScan';
 import { useSession } from '../../hooks/useSession';
 import NumberEntry from '../../modals/NumberEntry';
 import TakeBack from '../../modals/TakeBack';
@@ -15,6 +14,7 @@ import ActionButton from '../ActionButton';
 import FigureRow from '../FigureRow';
 import LongList from '../LongList';
 import Notice from '../Notice';
+import { useProductScan } from '../scan/useProductScan';
 import Screen from '../Screen';
 import ReturnLine from './ReturnLine';
 

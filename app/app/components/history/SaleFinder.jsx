@@ -5,11 +5,11 @@ import { LIMITS, Refusal } from '../../../../rules/index.js';
 import { findSale } from '../../data/history/saleDetail.js';
 import { useAction } from '../../hooks/useAction';
 import { useData } from '../../hooks/useData';
-import { useProductScan } from '../../hooks/useProductScan';
 import HistoryFilters from '../../modals/HistoryFilters';
 import IconButton from '../IconButton';
 import CameraPane from '../scan/CameraPane';
 import ScanField from '../scan/ScanField';
+import { useProductScan } from '../scan/useProductScan';
 
 /** The search field and the filters. A scanned receipt opens its sale, and a scanned product lists its sales. */
 const SaleFinder = ({ choices, onOpen }) => {

@@ -4,8 +4,8 @@ import { AppState, Linking } from 'react-native';
 import { renderAlone } from '../../../testing/renderApp';
 import { scanFeedback } from '../../devices/scanFeedback';
 import { scanStream } from '../../devices/scanStream';
-import { useProductScan } from '../../hooks/useProductScan';
 import CameraPane from './CameraPane';
+import { useProductScan } from './useProductScan';
 
 jest.mock('expo-camera', () => ({
   CameraView: 'CameraView',

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Refusal } from '../../../../rules/index.js';
 import { useAction } from '../../hooks/useAction';
 import { useErrorText } from '../../hooks/useErrorText';
-import { useProductScan } from '../../hooks/useProductScan';
 import IconButton from '../IconButton';
 import Notice from '../Notice';
+import { useProductScan } from '../scan/useProductScan';
 import ItemSearch from './ItemSearch';
 import ScanBar from './ScanBar';
 

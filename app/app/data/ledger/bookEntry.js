@@ -1,3 +1,4 @@
+import { saleIdOf } from '../../../../rules/index.js';
 import { ensureOpenTill } from '../cashUp/tillSession.js';
 import { readMeta, writeMeta } from '../db/meta.js';
 import { storeEntry } from './storeEntry.js';
@@ -31,7 +32,7 @@ export const bookEntry = async (op, kind, fields, { movements, audit } = {}) => 
     deviceId: op.deviceId,
     tillSessionId,
   });
-  const saleId = record.saleId ?? record.id;
+  const saleId = saleIdOf(kind, record);
   await storeEntry(op.db, op.store, kind, record);
   op.audit(ACTIONS[kind], 'sale', saleId, { number: record.number, total: record.total, ...audit });
   await op.send({ entityType: kind, entityId: saleId, payload: record, movements });

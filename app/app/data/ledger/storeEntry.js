@@ -1,4 +1,4 @@
-import { businessDay, ledgerFigures, storeTime, toMinor } from '../../../../rules/index.js';
+import { businessDay, ledgerFigures, saleIdOf, storeTime, toMinor } from '../../../../rules/index.js';
 import { IN_LIST, insertRows } from '../db/bulk.js';
 import { indexEntries } from '../history/indexEntries.js';
 
@@ -13,7 +13,7 @@ const toRow = (store, { kind, record }) => {
     record.id,
     kind,
     store.id,
-    kind === 'sale' ? record.id : record.saleId,
+    saleIdOf(kind, record),
     record.deviceId,
     record.tillSessionId,
     record.number,

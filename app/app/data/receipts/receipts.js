@@ -1,17 +1,16 @@
-import { Refusal } from '../../../../rules/index.js';
+import { Refusal, saleIdOf } from '../../../../rules/index.js';
 
 const ACTIONS = { print: 'receipt.printed', email: 'receipt.emailed', none: 'receipt.declined' };
 
-const saleIdOf = ({ kind, record }) => (kind === 'sale' ? record.id : record.saleId);
-
 const saveReceipt = async (op, receipt) => {
   const { id, kind, record, channel, duplicate = false, email = null, itemId = null } = receipt;
+  const saleId = saleIdOf(kind, record);
   await op.db.run(
     'INSERT INTO receipts (id, store_id, sale_id, channel, email, item_id, created_at) VALUES (?, ?, ?, ?, ?, ?, ?)',
-    [id, op.store.id, saleIdOf(receipt), channel, email, itemId, op.now],
+    [id, op.store.id, saleId, channel, email, itemId, op.now],
   );
   const action = channel === 'print' && duplicate ? 'receipt.reprinted' : ACTIONS[channel];
-  op.audit(action, 'sale', saleIdOf(receipt), { kind, number: record.number, duplicate });
+  op.audit(action, 'sale', saleId, { kind, number: record.number, duplicate });
 };
 
 /** Notes that the receipt of a ledger entry was printed, or that the customer wanted none. */
@@ -23,7 +22,7 @@ export const emailReceipt = (data, { kind, record, email, language, duplicate = 
   data.operate(async (op) => {
     if (!op.store.mail) throw new Refusal('no_mail_server');
     const id = op.newId();
-    const saleId = saleIdOf({ kind, record });
+    const saleId = saleIdOf(kind, record);
     const entryId = kind === 'sale' ? undefined : record.id;
     const itemId = await op.send({
       entityType: 'receipt',

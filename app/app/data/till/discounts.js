@@ -1,5 +1,5 @@
 import { Decimal, Refusal } from '../../../../rules/index.js';
-import { checkGoods } from './figures.js';
+import { checkApproved, checkGoods } from './figures.js';
 import { findLine, replaceLine, withDiscount } from './lines.js';
 
 const ceilingOf = (kind, line, figures) => {
@@ -31,11 +31,6 @@ export const discountActions = ({ state, inTurn, commit, price, store }) => {
     });
   };
 
-  const requireCovered = (cart) => {
-    const subject = price(cart).toApprove;
-    if (subject) throw new Refusal('discount_needs_pin', 'This discount needs a manager’s PIN', { subject });
-  };
-
   return {
     /** The figures that a discount would give, with `toApprove` set if it needs a PIN. No `lineId` is the cart. */
     previewDiscount: ({ lineId, discount }) => price(discounted(state.getState().cart, lineId, discount)),
@@ -45,7 +40,7 @@ export const discountActions = ({ state, inTurn, commit, price, store }) => {
       inTurn(async ({ cart }) => {
         const next = { ...discounted(cart, lineId, discount), approval: approval ?? cart.approval };
         const target = lineId ? findLine(next, lineId) : next;
-        if (target.discount) requireCovered(next);
+        if (target.discount) checkApproved(price(next));
         await commitDiscounts(next, target.discount ? 'cart.discounted' : 'cart.discount_removed', {
           name: target.name,
           ...target.discount,
@@ -57,7 +52,7 @@ export const discountActions = ({ state, inTurn, commit, price, store }) => {
     approveDiscounts: (approval) =>
       inTurn(async ({ cart }) => {
         const next = { ...cart, approval };
-        requireCovered(next);
+        checkApproved(price(next));
         const { amount, percent } = approval.subject;
         await commitDiscounts(next, 'cart.discount_approved', {
           amount,

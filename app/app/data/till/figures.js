@@ -1,5 +1,6 @@
 import {
   cartDiscountAmount,
+  checkNonePending,
   discountToApprove,
   LIMITS,
   priceSale,
@@ -37,7 +38,7 @@ export const checkFits = (figure) => {
 
 /** Refuses a change to the goods that the sale's record could not hold, or that its tenders rule out. */
 export const checkGoods = (cart, { priced, settlement }) => {
-  if (settlement.isPending) throw new Refusal('tender_pending', 'A card payment is still pending');
+  checkNonePending(settlement);
   if (cart.lines.length > LIMITS.linesPerSale) {
     throw new Refusal('cart_full', 'The cart is full', { limit: LIMITS.linesPerSale });
   }
@@ -46,4 +47,8 @@ export const checkGoods = (cart, { priced, settlement }) => {
   if (settlement.isPaid && hasTenders(cart)) {
     throw new Refusal('cart_below_tendered', 'The total would fall to what is already paid');
   }
+};
+
+export const checkApproved = ({ toApprove: subject }) => {
+  if (subject) throw new Refusal('discount_needs_pin', 'A discount needs a manager’s PIN', { subject });
 };

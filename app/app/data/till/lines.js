@@ -1,9 +1,14 @@
-import { Decimal, isPriceLabel, lineDiscountAmount, Refusal, toPlain } from '../../../../rules/index.js';
+import {
+  Decimal,
+  isPriceLabel,
+  lineDiscountAmount,
+  QUANTITY_PLACES,
+  Refusal,
+  toPlain,
+} from '../../../../rules/index.js';
 import { checkFits } from './figures.js';
 
 // A line that did not change keeps its identity, so the screen redraws only the rows that did.
-
-const QUANTITY_PLACES = 3;
 
 export const findLine = (cart, lineId) => {
   const line = cart.lines.find(({ id }) => id === lineId);

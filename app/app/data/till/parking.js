@@ -1,4 +1,4 @@
-import { fitText, LIMITS, Refusal } from '../../../../rules/index.js';
+import { checkNonePending, fitText, LIMITS, Refusal } from '../../../../rules/index.js';
 import { requestCartRefund } from '../cards/refunds.js';
 import { emptyCart, hasTenders } from './figures.js';
 import { describeLine } from './lines.js';
@@ -38,7 +38,7 @@ export const parkingActions = ({ inTurn, commit, newId }) => {
     abandon: () =>
       inTurn(async ({ cart, priced, settlement }) => {
         if (cart.lines.length === 0) return;
-        if (settlement.isPending) throw new Refusal('tender_pending', 'A card payment is still pending');
+        checkNonePending(settlement);
         await commit(async (op) => {
           op.audit('cart.abandoned', 'sale', cart.id, {
             total: priced.total,

@@ -1,7 +1,7 @@
-import { acceptTender, LIMITS, Refusal } from '../../../../rules/index.js';
+import { acceptTender, checkNonePending, LIMITS, Refusal } from '../../../../rules/index.js';
 import { requestCartRefund } from '../cards/refunds.js';
 import { bookSale } from './bookSale.js';
-import { checkFits, emptyCart } from './figures.js';
+import { checkApproved, checkFits, emptyCart } from './figures.js';
 
 /** Why a card can't be taken now, as a refusal code; null when it can. */
 export const cardObstacle = (store, online) => {
@@ -17,10 +17,9 @@ const describePayment = ({ id, method, amount, terminalRef, reference, approval 
   approverId: approval?.approverId,
 });
 
-const checkPayable = ({ cart, toApprove }) => {
-  if (cart.lines.length === 0) throw new Refusal('cart_empty', 'The cart is empty');
-  if (toApprove)
-    throw new Refusal('discount_needs_pin', 'A discount needs a manager’s PIN', { subject: toApprove });
+const checkPayable = (now) => {
+  if (now.cart.lines.length === 0) throw new Refusal('cart_empty', 'The cart is empty');
+  checkApproved(now);
 };
 
 /** The cart's actions on money. Each answers `{ payment?, sale? }`, with the sale once it is paid in full. */
@@ -105,7 +104,7 @@ export const tenderActions = (data, { state, inTurn, commit, price, store, newId
       inTurn(async ({ cart, settlement }) => {
         const payment = cart.payments.find(({ id, status }) => id === paymentId && status === 'approved');
         if (!payment) return;
-        if (settlement.isPending) throw new Refusal('tender_pending', 'A card payment is still pending');
+        checkNonePending(settlement);
         await commit(async (op) => {
           op.audit('payment.removed', 'sale', cart.id, describePayment(payment));
           await requestCartRefund(op, { saleId: cart.id, payments: [payment] });

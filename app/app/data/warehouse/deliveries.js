@@ -5,19 +5,18 @@ import {
   readBarcode,
   Refusal,
 } from '../../../../rules/index.js';
-import { DELIVERY, listDocuments, readDocument } from './documents.js';
-import { compareText, withProducts } from './names.js';
+import { compareUrgency, DELIVERY, listDocuments, readDocument } from './documents.js';
+import { compareCodes, withProducts } from './names.js';
 
 export const DELIVERY_TOPICS = [DELIVERY, 'outbox', 'catalog'];
 
 const LIST_ORDER = ['in_progress', 'expected', 'validated'];
 
 const byUrgency = (a, b) =>
-  b.refused - a.refused ||
-  LIST_ORDER.indexOf(a.status) - LIST_ORDER.indexOf(b.status) ||
-  compareText(b.validatedAt, a.validatedAt) ||
-  compareText(a.expectedOn, b.expectedOn) ||
-  compareText(a.noteRef, b.noteRef);
+  compareUrgency(a, b, LIST_ORDER) ||
+  compareCodes(b.validatedAt, a.validatedAt) ||
+  compareCodes(a.expectedOn, b.expectedOn) ||
+  compareCodes(a.noteRef, b.noteRef);
 
 export const listDeliveries = async (data) =>
   (await listDocuments(data.db, data.storeId(), DELIVERY)).sort(byUrgency);
@@ -28,7 +27,7 @@ const PART_SEPARATORS = /[\s/?&=#;|,"]+/;
 /** The deliveries that a scanned or typed note reference, QR code or SSCC names. Refuses when there is none. */
 export const findDeliveries = async (data, text) => {
   const deliveries = await listDeliveries(data);
-  const spellings = [text, ...codeVariants(text)].map((spelling) => spelling.trim());
+  const spellings = codeVariants(text).map((spelling) => spelling.trim());
   const named = (references) => {
     const wanted = new Set(references.map((reference) => reference.toLowerCase()));
     return deliveries.filter(({ noteRef }) => wanted.has(noteRef.toLowerCase()));

@@ -90,3 +90,7 @@ export const listDocuments = (db, storeId, kind) => readDocuments(db, { storeId,
 
 /** A document without what reading it added, for storing again. */
 export const bareDocument = ({ overtaken: _overtaken, refused: _refused, ...document }) => document;
+
+/** Compares documents for a list: what the server refused first, then in the order of `statuses`. */
+export const compareUrgency = (a, b, statuses) =>
+  b.refused - a.refused || statuses.indexOf(a.status) - statuses.indexOf(b.status);

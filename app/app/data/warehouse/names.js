@@ -3,12 +3,12 @@ import { listLocations, readProducts } from '../catalog/index.js';
 // Pads numbers so that A-2 comes before A-10. Hermes has no dependable numeric collation.
 const walkingKey = (text) => (text ?? '').toLowerCase().replace(/\d+/g, (digits) => digits.padStart(12, '0'));
 
-export const compareText = (a, b) => {
+export const compareCodes = (a, b) => {
   const [first, second] = [walkingKey(a), walkingKey(b)];
   return Number(first > second) - Number(first < second);
 };
 
-const byPlace = (a, b) => compareText(a.zone, b.zone) || compareText(a.code, b.code);
+const byPlace = (a, b) => compareCodes(a.zone, b.zone) || compareCodes(a.code, b.code);
 
 /** The store's locations in the order that one walks past them: by zone, then by code. */
 export const readLocations = async (db, storeId) =>

@@ -8,18 +8,17 @@ import {
   stockKey,
   toPlain,
 } from '../../../../rules/index.js';
-import { listDocuments, PICK, readDocument } from './documents.js';
-import { compareText, readLocations, withLocations, withProducts } from './names.js';
+import { compareUrgency, listDocuments, PICK, readDocument } from './documents.js';
+import { compareCodes, readLocations, withLocations, withProducts } from './names.js';
 
 export const PICK_TOPICS = [PICK, 'outbox', 'catalog'];
 
 const LIST_ORDER = ['in_progress', 'open', 'partial', 'completed'];
 
 const byUrgency = (a, b) =>
-  b.refused - a.refused ||
-  LIST_ORDER.indexOf(a.status) - LIST_ORDER.indexOf(b.status) ||
-  compareText(b.confirmedAt, a.confirmedAt) ||
-  compareText(a.reference, b.reference);
+  compareUrgency(a, b, LIST_ORDER) ||
+  compareCodes(b.confirmedAt, a.confirmedAt) ||
+  compareCodes(a.reference, b.reference);
 
 const withDestinations = async (db, store, orders) => {
   const codes = new Map((await readLocations(db, store.id)).map(({ id, code }) => [id, code]));
@@ -27,8 +26,7 @@ const withDestinations = async (db, store, orders) => {
 };
 
 export const listPickOrders = async (data, { type, status } = {}) => {
-  const { store } = data.session.state.getState();
-  if (!store) return [];
+  const store = data.store();
   const orders = (await listDocuments(data.db, store.id, PICK)).filter(
     (order) => (!type || order.type === type) && (!status || order.status === status),
   );
@@ -37,7 +35,7 @@ export const listPickOrders = async (data, { type, status } = {}) => {
 
 /** The order whose reference was scanned or typed. */
 export const findPickOrder = async (data, text) => {
-  const spellings = [text, ...codeVariants(text)].map((spelling) => spelling.trim().toLowerCase());
+  const spellings = codeVariants(text).map((spelling) => spelling.trim().toLowerCase());
   const order = (await listPickOrders(data)).find(({ reference }) =>
     spellings.includes(reference.toLowerCase()),
   );
@@ -89,8 +87,8 @@ export const isPickable = ({ status, refused }) =>
 
 export const getPickOrder = (data, id) =>
   data.db.transaction(async (tx) => {
-    const { store } = data.session.state.getState();
-    const order = store && (await readDocument(tx, store.id, PICK, id));
+    const store = data.store();
+    const order = await readDocument(tx, store.id, PICK, id);
     if (!order) return null;
     const run = await readRun(tx, store.id, order);
     const lines = await withProducts(tx, store.id, run.lines);

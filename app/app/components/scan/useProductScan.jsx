@@ -1,14 +1,14 @@
-import { createElement, useLayoutEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Refusal } from '../../../rules/index.js';
-import { toast } from '../components/toast';
-import { resolveScan } from '../data/scanning/resolveScan.js';
-import { scanFeedback } from '../devices/scanFeedback';
-import ProductChoice from '../modals/ProductChoice';
-import ScanProblem from '../modals/ScanProblem';
-import { useData } from './useData';
-import { useErrorText } from './useErrorText';
-import { useScan } from './useScan';
+import { Refusal } from '../../../../rules/index.js';
+import { resolveScan } from '../../data/scanning/resolveScan.js';
+import { scanFeedback } from '../../devices/scanFeedback';
+import { useData } from '../../hooks/useData';
+import { useErrorText } from '../../hooks/useErrorText';
+import { useScan } from '../../hooks/useScan';
+import ProductChoice from '../../modals/ProductChoice';
+import ScanProblem from '../../modals/ScanProblem';
+import { toast } from '../toast';
 
 // A problem that the next scan takes off the screen sooner than this was not read.
 const READING_MS = 1000;
@@ -94,11 +94,7 @@ export const useProductScan = ({ onProduct, onOther, onSearch, allowInactive = f
     setTimeout(() => latest.current.onSearch(problem.typed ? problem.code : ''));
   };
 
-  if (question) return createElement(ProductChoice, { choices: question.choices, onAnswer: question.answer });
+  if (question) return <ProductChoice choices={question.choices} onAnswer={question.answer} />;
   if (!problem) return null;
-  return createElement(ScanProblem, {
-    problem,
-    onSearch: onSearch && handleSearch,
-    onClose: () => show(null),
-  });
+  return <ScanProblem problem={problem} onSearch={onSearch && handleSearch} onClose={() => show(null)} />;
 };
