@@ -89,7 +89,7 @@ test('on a tablet: search, weigh, remove and undo, park and resume', async ({ pa
 
   await tap(page, 'till.removeLine');
   await expect(cartTotal(page)).toHaveText('€100.00');
-  await tap(page, 'common.undo');
+  await tap(page, 'till.restoreLine');
   await expect(cartLines(page)).toHaveCount(2);
 
   await chooseFromMenu(page, 'till.parked.park');

@@ -12,11 +12,11 @@ import {
   editLine,
   openDelivery,
   saveLine,
+  takePhoto,
   validateDelivery,
 } from './pages/receiving.js';
 import { signIn } from './pages/signIn.js';
 import { lookUp, stockAt } from './pages/stockLookup.js';
-import { tap } from './pages/till.js';
 
 test('a new delivery, a full count and another device’s stock change show with no tap', async ({
   page,
@@ -59,16 +59,7 @@ test('a line and its photo survive a reload offline, and the shrunk photo reache
   await goOffline(page);
   await openDelivery(page, 'BL-1001');
   await editLine(page, 'Pâte à tartiner', { rejected: '4', reason: 'damaged' });
-  const picture = await page.evaluate(() => {
-    const canvas = Object.assign(document.createElement('canvas'), { width: 1600, height: 400 });
-    canvas.getContext('2d').fillRect(0, 0, 800, 400);
-    return canvas.toDataURL().split(',')[1];
-  });
-  const choosing = page.waitForEvent('filechooser');
-  await tap(page, 'warehouse.receiving.takePhoto');
-  await (
-    await choosing
-  ).setFiles({ name: 'carton.png', mimeType: 'image/png', buffer: Buffer.from(picture, 'base64') });
+  await takePhoto(page);
   await expect(page.getByRole('button', { name: 'Retake' })).toBeVisible();
   await expectAccessible(page);
   await saveLine(page);

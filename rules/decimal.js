@@ -15,6 +15,8 @@ const MINOR_PLACES = new Map([
 
 export const minorPlaces = (currency) => MINOR_PLACES.get(currency) ?? 2;
 
+export const isZero = (value) => new Decimal(value ?? 0).eq(0);
+
 export const sum = (values) => values.reduce((total, value) => total.plus(value), new Decimal(0));
 
 // Most figures arrive spelled already, and a batch of sales holds many thousands: those skip the arithmetic.

@@ -3,7 +3,6 @@ import { tapKeys } from './keypad.js';
 import { tap } from './till.js';
 
 export const remaining = (page) => page.getByTestId('remaining');
-export const changeDue = (page) => page.getByTestId('change');
 export const tenders = (page) => page.getByTestId('tender');
 
 export const openPayment = async (page) => {

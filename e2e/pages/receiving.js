@@ -26,6 +26,20 @@ export const editLine = async (page, name, { reason, ...quantities }) => {
   if (reason) await page.getByRole('radio', { name: t(`warehouse.receiving.reasons.${reason}`) }).click();
 };
 
+/** Gives the open line a picture of 1600 by 400 pixels. */
+export const takePhoto = async (page) => {
+  const picture = await page.evaluate(() => {
+    const canvas = Object.assign(document.createElement('canvas'), { width: 1600, height: 400 });
+    canvas.getContext('2d').fillRect(0, 0, 800, 400);
+    return canvas.toDataURL().split(',')[1];
+  });
+  const choosing = page.waitForEvent('filechooser');
+  await tap(page, 'warehouse.receiving.takePhoto');
+  await (
+    await choosing
+  ).setFiles({ name: 'carton.png', mimeType: 'image/png', buffer: Buffer.from(picture, 'base64') });
+};
+
 export const saveLine = async (page) => {
   await tap(page, 'common.save');
   await expect(page.getByRole('dialog')).toHaveCount(0);

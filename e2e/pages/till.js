@@ -31,17 +31,12 @@ export const addItems = async (page, ...codes) => {
   }
 };
 
-const giveDiscount = async (page, key, value, kind) => {
+export const discountCart = async (page, value, kind = 'percent') => {
   const t = await wordsOf(page);
-  await tap(page, key);
+  await tap(page, 'till.cartDiscount');
   await page.getByRole('radio', { name: t(`till.discount.kinds.${kind}`) }).click();
   await enterNumber(page, value);
 };
-
-export const discountCart = (page, value, kind = 'percent') =>
-  giveDiscount(page, 'till.cartDiscount', value, kind);
-export const discountLine = (page, value, kind = 'percent') =>
-  giveDiscount(page, 'till.lineDiscount', value, kind);
 
 export const chooseFromMenu = async (page, key) => {
   const t = await wordsOf(page);
@@ -54,9 +49,10 @@ export const chooseFromMenu = async (page, key) => {
 export const receipt = async (page) =>
   page.getByRole('dialog', { name: (await wordsOf(page))('receipts.title'), exact: true });
 
-/** Leaves the receipt open. */
+/** Leaves the receipt open. With large text, the way there is through the payment sheet. */
 export const payExactCash = async (page) => {
-  await tap(page, 'till.exactCash');
+  const isShort = await (await button(page, 'till.exactCash')).isVisible();
+  for (const key of isShort ? ['till.exactCash'] : ['till.pay', 'till.tenders.cash']) await tap(page, key);
   await expect(await receipt(page)).toBeVisible();
 };
 

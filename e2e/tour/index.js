@@ -1,5 +1,6 @@
+import { cards } from './cards.js';
 import { managing, settings } from './managing.js';
-import { cart, cashUp, history, till } from './selling.js';
+import { cart, cashUp, history, oddScans, till } from './selling.js';
 import { counting, picking, receiving } from './warehouse.js';
 
 /**
@@ -9,6 +10,8 @@ import { counting, picking, receiving } from './warehouse.js';
 export const WALKS = [
   { username: 'cashier', walk: till, twoPanes: true },
   { username: 'cashier', walk: cart },
+  { username: 'cashier', walk: oddScans },
+  { username: 'cashier', walk: cards },
   { username: 'cashier', walk: cashUp },
   { username: 'manager', walk: history, twoPanes: true },
   { username: 'receiver', walk: receiving },

@@ -5,9 +5,11 @@ import { choose } from '../pages/history.js';
 import { goBack, openModule, signOut, syncBadge } from '../pages/home.js';
 import { scan } from '../pages/reader.js';
 import { openReaderTest, testedTexts } from '../pages/scanning.js';
-import { enterCredentials } from '../pages/signIn.js';
+import { enterCredentials, signIn } from '../pages/signIn.js';
 import { openTill, sellForCash, tap } from '../pages/till.js';
 import { wordsOf } from '../pages/words.js';
+
+const PAST_THE_SESSION_MS = 73 * 60 * 60 * 1000;
 
 export const managing = async (page, look, server) => {
   const t = await wordsOf(page);
@@ -55,13 +57,22 @@ export const settings = async (page, look, server) => {
   await tap(page, 'common.save');
   await look('change-pin');
   await tap(page, 'common.close');
+  await server.signIn('manager', { deviceId: 'other-till' });
   await tap(page, 'devices.title');
+  await tap(page, 'devices.revoke');
+  await look('revoke');
+  await tap(page, 'common.close');
   await look('devices');
 
   await signOut(page);
   await look('sign-in');
+  await signIn(page, 'manager');
+  await page.clock.setFixedTime(Date.now() + PAST_THE_SESSION_MS);
+  await page.reload();
+  await page.getByText(t('signIn.endedBy.expired')).waitFor();
+  await look('session-expired');
   await goOffline(page);
   await enterCredentials(page, 'picker');
-  await page.getByRole('alert').waitFor();
+  await page.getByText(t('errors.connection_needed')).waitFor();
   await look('sign-in-offline');
 };

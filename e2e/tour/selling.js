@@ -1,11 +1,12 @@
 import { expect } from '@playwright/test';
+import { saveProducts, writeStore } from '../../server/core.js';
 import { goOffline, goOnline } from '../fixtures.js';
 import { enterFloat } from '../pages/cashUp.js';
 import { choose, giveReason, historyEntries, openHistory, openSale, returnTotal } from '../pages/history.js';
 import { expectSynced, goBack, openModule, syncBadge } from '../pages/home.js';
 import { approveWithPin, enterNumber, frontDialog, tapKeys } from '../pages/keypad.js';
 import { openPayment, payBy, tenders } from '../pages/payment.js';
-import { scan } from '../pages/reader.js';
+import { scan, scanAll } from '../pages/reader.js';
 import { refundRow } from '../pages/refunds.js';
 import {
   addItems,
@@ -25,6 +26,8 @@ import {
 const BASKET = ['BOU-001', 'FRA-002', 'FRA-005', 'FRA-009', 'EPI-021', 'CAV-004'];
 const UNKNOWN_CODE = '9529999999993';
 const COMTE_LABEL = '0212345007457';
+const PEN = '4006381333931';
+const EXPIRED_SPREAD = '(01)03017620422003(17)200131';
 
 const close = (page) => tap(page, 'common.close');
 
@@ -78,7 +81,7 @@ export const cart = async (page, look) => {
   await tap(page, 'till.removeLine');
   await expect(cartLines(page)).toHaveCount(2);
   await look('line-removed');
-  await tap(page, 'common.undo');
+  await tap(page, 'till.restoreLine');
   await expect(cartLines(page)).toHaveCount(3);
   await tap(page, 'till.lineDiscount');
   await look('discount');
@@ -103,6 +106,27 @@ export const cart = async (page, look) => {
   await close(page);
   await syncBadge(page).click();
   await look('sync-offline');
+};
+
+export const oddScans = async (page, look, server) => {
+  const twin = { id: 'twin', sku: 'TWIN', name: 'Stylo vert', barcodes: [PEN], price: '9.00', taxRate: '20' };
+  await writeStore(server.services, 'store-1', (write) => saveProducts(write, [{ ...twin, active: true }]));
+  await openTill(page);
+  await (await searchField(page)).fill(twin.sku);
+  await page.getByRole('button', { name: twin.name }).waitFor();
+  await scan(page, PEN);
+  await frontDialog(page).waitFor();
+  await look('shared-barcode');
+  await frontDialog(page).getByRole('button', { name: twin.name }).click();
+  await expect(cartLines(page)).toHaveCount(1);
+
+  await scanAll(page, [UNKNOWN_CODE, EXPIRED_SPREAD]);
+  await (await button(page, 'till.expired.sell')).waitFor();
+  const [toast, title] = await Promise.all(
+    ['alert', 'heading'].map((role) => frontDialog(page).getByRole(role).boundingBox()),
+  );
+  expect(toast.y + toast.height).toBeLessThanOrEqual(title.y);
+  await look('past-its-date');
 };
 
 export const cashUp = async (page, look) => {

@@ -1,12 +1,11 @@
 import { receiptCode } from '../barcodes/index.js';
-import { Decimal, sum, toAmount } from '../decimal.js';
+import { Decimal, isZero, sum, toAmount } from '../decimal.js';
 import { isPriceLabel } from '../saleLine.js';
 import { block, makeDocument } from './document.js';
 import { formatDateTime, formatMoney, formatPercent, formatPrice, formatQty } from './format.js';
 import { storeHeader, taxTable } from './parts.js';
 import { receiptWords } from './words.js';
 
-const isZero = (amount) => new Decimal(amount ?? 0).eq(0);
 const negative = (amount) => new Decimal(amount ?? 0).neg();
 
 const penOf = (currency, language) => {

@@ -106,9 +106,10 @@ export const saveUserAudited = async (services, changes, entry) => {
   const before = await getUser(services.db, changes.id);
   const user = await saveUser(services, changes);
   if (!changes.password && !changes.pin && canonical(user) === canonical(before)) return user;
+  const details = { ...entry.details, name: user.displayName };
   for (const { id } of await getStores(services.db, [...user.storeIds, ...(before?.storeIds ?? [])])) {
     await writeStore(services, id, (write) =>
-      recordAudit(write, { ...entry, entityType: 'user', entityId: user.id }),
+      recordAudit(write, { ...entry, details, entityType: 'user', entityId: user.id }),
     );
   }
   return user;

@@ -1,5 +1,6 @@
 import { ActivityIndicator, Pressable, Text } from 'react-native';
 import colors from '../colors.json';
+import { useLargeText } from '../hooks/useLargeText';
 import Icon from './Icon';
 
 const VARIANTS = {
@@ -13,6 +14,7 @@ const DISABLED = { box: 'border-line bg-line active:bg-line', tone: 'muted' };
 const RAISED = { boxShadow: '0 1px 3px rgba(28, 25, 23, 0.3)' };
 const RIPPLE = { color: 'rgba(28, 25, 23, 0.12)', foreground: true };
 
+/** While `resting` it takes no tap, and doesn't turn grey for so short a time. */
 const ActionButton = ({
   label,
   onPress,
@@ -20,29 +22,30 @@ const ActionButton = ({
   variant = 'primary',
   busy = false,
   disabled = false,
+  resting = false,
   large = false,
   className = '',
   ...rest
 }) => {
+  const largeText = useLargeText();
+  // Capitals are a third wider, which large text can't spare.
+  const type = largeText ? 'text-sm leading-4' : `uppercase ${large ? 'text-row' : 'text-sm'}`;
   const { box, tone, raised } = disabled ? DISABLED : VARIANTS[variant];
   return (
     <Pressable
       role="button"
       aria-label={label}
       aria-busy={busy}
-      disabled={disabled || busy}
+      disabled={disabled || busy || resting}
       onPress={() => onPress()}
       android_ripple={RIPPLE}
       style={raised ? RAISED : undefined}
-      className={`max-w-full flex-row items-center justify-center gap-2 overflow-hidden rounded border px-3 py-2 ${large ? 'min-h-14' : 'min-h-12'} ${box} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 overflow-hidden rounded border py-2 ${largeText ? 'px-2' : 'px-3'} ${large ? 'min-h-14' : 'min-h-12'} ${box} ${className}`}
       {...rest}
     >
       {busy && <ActivityIndicator color={colors[tone]} aria-hidden />}
       {!busy && icon && <Icon name={icon} size={large ? 24 : 20} tone={tone} />}
-      <Text
-        style={{ color: colors[tone] }}
-        className={`shrink text-center font-bold uppercase ${large ? 'text-row' : 'text-sm'}`}
-      >
+      <Text style={{ color: colors[tone] }} className={`shrink text-center font-bold ${type}`}>
         {label}
       </Text>
     </Pressable>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Pressable, Text, View } from 'react-native';
+import { Pressable, Text } from 'react-native';
 import { useLargeText } from '../hooks/useLargeText';
 import Dialog from './Dialog';
 import Icon from './Icon';
@@ -30,18 +30,16 @@ const ChoiceField = ({ label, options, value, onChange, className = '' }) => {
         <Icon name="arrow-drop-down" tone="muted" />
       </Pressable>
       {open && (
-        <Dialog title={label} onClose={() => setOpen(false)}>
-          <View className="-mx-4">
-            {options.map((option) => (
-              <ListRow
-                key={String(option.value)}
-                title={option.label}
-                selected={option === chosen}
-                trailing={option === chosen && <Icon name="check" tone="brand" />}
-                onPress={() => handleChoose(option)}
-              />
-            ))}
-          </View>
+        <Dialog rows title={label} onClose={() => setOpen(false)}>
+          {options.map((option) => (
+            <ListRow
+              key={String(option.value)}
+              title={option.label}
+              selected={option === chosen}
+              trailing={option === chosen && <Icon name="check" tone="brand" />}
+              onPress={() => handleChoose(option)}
+            />
+          ))}
         </Dialog>
       )}
     </>

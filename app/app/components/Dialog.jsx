@@ -4,13 +4,14 @@ import { LayerContext, useOpenLayers } from '../hooks/useIsFront';
 import DialogCard from './DialogCard';
 import Overlay from './Overlay';
 import ScanLayer from './scan/ScanLayer';
-import { withdrawOffer } from './toast';
+import { withdrawToast } from './toast';
 
 let lastLayer = 0;
 
 /**
  * A card over the screen for as long as it is mounted. Without `onClose` it can't be dismissed.
- * A `keypad` goes under the children, or beside them on a phone that lies on its side.
+ * A `keypad` and its `readout` stay in view while the children scroll. A `tall` card keeps one height whatever it holds.
+ * With `rows` the children are list rows, which reach the card's edges.
  * On a phone its children are drawn at the screen's root, so provide a context of your own inside it.
  */
 const Dialog = ({ title, onClose, wide = false, scroll = true, onScan, onTypedKey, passScans, ...card }) => {
@@ -19,7 +20,7 @@ const Dialog = ({ title, onClose, wide = false, scroll = true, onScan, onTypedKe
 
   useLayoutEffect(() => {
     if (!focused) return undefined;
-    withdrawOffer();
+    withdrawToast();
     useOpenLayers.setState(({ layers }) => ({ layers: [...layers, layer] }));
     return () =>
       useOpenLayers.setState(({ layers }) => ({ layers: layers.filter((open) => open !== layer) }));

@@ -10,7 +10,7 @@ const Notice = ({ tone = 'neutral', title, message, actionLabel, onAction, class
       className={`flex-row flex-wrap items-center justify-end gap-x-2 rounded px-3 ${ground} ${className}`}
     >
       <Icon name={icon} size={20} tone={tone} />
-      <View className="min-w-40 flex-1 py-3">
+      <View className={`flex-1 py-3 ${title ? 'min-w-52' : 'min-w-40'}`}>
         {title ? <Text className={`text-base font-bold ${text}`}>{title}</Text> : null}
         {message ? <Text className={`text-sm ${text}`}>{message}</Text> : null}
         {children}

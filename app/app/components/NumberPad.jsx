@@ -48,9 +48,9 @@ const NumberPad = ({
   useTypedKeys(handleKey);
 
   return (
-    <View className="gap-2">
+    <View className={largeText ? 'gap-1' : 'gap-2'}>
       {ROWS.map((row) => (
-        <View key={row[0]} className="flex-row gap-2">
+        <View key={row[0]} className={`flex-row ${largeText ? 'gap-1' : 'gap-2'}`}>
           {row.map((key) =>
             key === '.' && (digitsOnly || places === 0) ? (
               <View key={key} className="flex-1" />

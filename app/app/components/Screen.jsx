@@ -1,9 +1,10 @@
-import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { useFocusEffect, useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, Text, View } from 'react-native';
 import IconButton from './IconButton';
 import SyncBadge from './SyncBadge';
+import { leaveToastBehind } from './toast';
 import ToastHost from './ToastHost';
 
 // Like the platforms' own bars, the header grows little with large text, to leave the room to the content.
@@ -28,6 +29,7 @@ const Screen = ({
   const column = `w-full self-center ${wide ? '' : 'max-w-column'}`;
 
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  useFocusEffect(leaveToastBehind);
 
   return (
     <View className="flex-1 bg-surface">
@@ -35,7 +37,7 @@ const Screen = ({
         {!first && (
           <IconButton testID="back" icon="arrow-back" label={t('common.back')} onPress={navigation.goBack} />
         )}
-        <View className="min-w-[25%] flex-1 py-1">
+        <View className="min-w-[20%] flex-1 py-1.5">
           <Text
             role="heading"
             numberOfLines={2}
@@ -69,7 +71,7 @@ const Screen = ({
         ) : (
           <View className={`flex-1 ${column}`}>{children}</View>
         )}
-        <ToastHost className={`bottom-3 ${toastClassName}`} />
+        <ToastHost className={`absolute bottom-3 left-4 right-4 ${toastClassName}`} />
       </View>
       {footer ? (
         <View className="border-t border-line">

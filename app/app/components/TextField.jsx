@@ -45,7 +45,7 @@ const TextField = ({
           onFocus={handleFocus}
           onBlur={handleBlur}
           style={NO_OUTLINE}
-          className="min-h-12 min-w-0 flex-1 px-3 py-2 text-[1rem] text-ink"
+          className="min-h-12 min-w-0 flex-1 px-3 py-2 text-[1rem] text-ink web:text-ellipsis"
           {...input}
           {...guard}
         />

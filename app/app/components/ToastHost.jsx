@@ -18,7 +18,7 @@ const ToastHost = ({ className }) => {
   };
 
   return (
-    <View pointerEvents="box-none" className={`absolute left-4 right-4 items-center ${className}`}>
+    <View pointerEvents="box-none" className={`items-center ${className}`}>
       <View
         role="alert"
         pointerEvents={current.onAction ? 'auto' : 'none'}
@@ -26,7 +26,7 @@ const ToastHost = ({ className }) => {
       >
         <Text
           numberOfLines={current.onAction ? 2 : undefined}
-          className={`px-4 py-2 text-surface ${largeText ? 'w-full text-sm' : 'flex-1 text-base'}`}
+          className={`px-4 py-2 text-surface ${largeText ? 'w-full text-sm leading-4' : 'flex-1 text-base'}`}
         >
           {current.text}
         </Text>

@@ -1,15 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
+import { Text } from 'react-native';
 import { PIN_PATTERN, Refusal } from '../../../rules/index.js';
 import ActionButton from '../components/ActionButton';
 import Chips from '../components/Chips';
 import Dialog from '../components/Dialog';
 import Notice from '../components/Notice';
 import NumberPad from '../components/NumberPad';
+import PinReadout from '../components/PinReadout';
 import { approve, listApprovers } from '../data/approvals/index.js';
 import { useAction } from '../hooks/useAction';
 import { useData } from '../hooks/useData';
+import { useLargeText } from '../hooks/useLargeText';
 import { useSession } from '../hooks/useSession';
 
 const LONGEST_PIN = 12;
@@ -18,6 +20,7 @@ const LONGEST_PIN = 12;
 const Approval = ({ subject, message, onApproved, onCancel }) => {
   const { t } = useTranslation();
   const data = useData();
+  const largeText = useLargeText();
   // The staff is read here so that a PIN set on another device shows while the dialog is open.
   const { user } = useSession((session) => session);
   const approvers = listApprovers(data);
@@ -62,10 +65,13 @@ const Approval = ({ subject, message, onApproved, onCancel }) => {
     <Dialog
       title={t('approval.title')}
       onClose={() => submit.busy || onCancel()}
+      readout={approver && <PinReadout name={approver.displayName} length={pin.length} problem={problem} />}
       keypad={keypad}
       footer={footer}
     >
-      {message ? <Text className="text-base text-ink">{message}</Text> : null}
+      {message ? (
+        <Text className={`text-ink ${largeText ? 'text-sm leading-4' : 'text-base'}`}>{message}</Text>
+      ) : null}
       {approvers.length === 0 && (
         <Notice tone="warn" title={t('errors.no_approver')} message={t('approval.setPin')} />
       )}
@@ -78,30 +84,6 @@ const Approval = ({ subject, message, onApproved, onCancel }) => {
         />
       )}
       {approvers.length > 1 && !approver && <Text className="text-sm text-muted">{t('approval.who')}</Text>}
-      {approver && (
-        <View
-          className={`min-h-16 items-center justify-center gap-2 rounded border-2 p-2 ${problem ? 'border-bad' : 'border-brand'}`}
-        >
-          <Text numberOfLines={2} className="text-center text-sm text-muted">
-            {t('approval.pinOf', { name: approver.displayName })}
-          </Text>
-          {problem ? (
-            <Text role="alert" className="text-center text-sm font-bold text-bad">
-              {problem}
-            </Text>
-          ) : (
-            <View
-              role="status"
-              aria-label={t('approval.digits', { count: pin.length })}
-              className="h-5 flex-row items-center gap-2"
-            >
-              {[...pin].map((_digit, place) => (
-                <View key={place} className="h-3 w-3 rounded-full bg-ink" />
-              ))}
-            </View>
-          )}
-        </View>
-      )}
     </Dialog>
   );
 };

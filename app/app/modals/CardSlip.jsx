@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
-import { cardSlipSubject, LIMITS } from '../../../rules/index.js';
+import { cardSlipSubject } from '../../../rules/index.js';
 import ActionButton from '../components/ActionButton';
+import SlipReference from '../components/cards/SlipReference';
 import Dialog from '../components/Dialog';
-import TextField from '../components/TextField';
 import { recordSlip } from '../data/cards/payments';
 import { useAction } from '../hooks/useAction';
 import { useData } from '../hooks/useData';
@@ -38,14 +38,7 @@ const CardSlip = ({ payment, onRecorded, onCancel }) => {
     <>
       <Dialog title={t('cards.slip.title')} onClose={onCancel} footer={footer}>
         <Text className="text-base text-ink">{t('cards.slip.question', { amount })}</Text>
-        <TextField
-          label={t('cards.slip.reference')}
-          value={terminalRef}
-          onChangeText={setTerminalRef}
-          maxLength={LIMITS.codeLength}
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
+        <SlipReference value={terminalRef} onChange={setTerminalRef} />
       </Dialog>
       {status && (
         <Approval

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 import { LIMITS } from '../../../rules/index.js';
 import Dialog from '../components/Dialog';
@@ -79,20 +78,22 @@ const CartMenu = ({ cart, onOpen, onClose }) => {
 
   const hasLines = lines.length > 0;
   return (
-    <Dialog title={t('till.menu')} scroll={false} onClose={onClose}>
-      <ScrollView keyboardShouldPersistTaps="handled" className="mb-3 shrink grow-0">
-        {hasLines && <ListRow icon="pause" title={t('till.parked.park')} onPress={() => setStep('park')} />}
-        <ListRow icon="play-arrow" title={t('till.parked.title')} onPress={() => onOpen('parked')} />
-        {hasLines && (
-          <ListRow
-            icon="remove-shopping-cart"
-            title={t('till.abandon.title')}
-            onPress={() => setStep('abandon')}
-          />
-        )}
-        <ListRow icon="receipt-long" title={t('till.history')} onPress={() => handleGo('SalesHistory')} />
-        <ListRow icon="calculate" title={t('cashUp.title')} onPress={() => handleGo('CashUp')} />
-      </ScrollView>
+    <Dialog rows title={t('till.menu')} onClose={onClose}>
+      {hasLines && <ListRow icon="pause" title={t('till.parked.park')} onPress={() => setStep('park')} />}
+      <ListRow icon="play-arrow" title={t('till.parked.title')} onPress={() => onOpen('parked')} />
+      {hasLines && (
+        <ListRow
+          icon="remove-shopping-cart"
+          title={t('till.abandon.title')}
+          onPress={() => setStep('abandon')}
+        />
+      )}
+      <ListRow
+        icon="receipt-long"
+        title={t('home.modules.SalesHistory')}
+        onPress={() => handleGo('SalesHistory')}
+      />
+      <ListRow icon="payments" title={t('cashUp.title')} onPress={() => handleGo('CashUp')} />
     </Dialog>
   );
 };

@@ -8,6 +8,7 @@ import Notice from '../components/Notice';
 import NumberPad from '../components/NumberPad';
 import { useAction } from '../hooks/useAction';
 import { useFormat } from '../hooks/useFormat';
+import { useLargeText } from '../hooks/useLargeText';
 
 /** Asks for one number. `validate` returns a sentence or null; `onSubmit` gets a decimal string. */
 const NumberEntry = ({
@@ -24,6 +25,7 @@ const NumberEntry = ({
 }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const largeText = useLargeText();
   const [typed, setTyped] = useState(null);
   const [problem, setProblem] = useState(null);
   const text = typed ?? String(initial);
@@ -43,6 +45,24 @@ const NumberEntry = ({
     setProblem(null);
   };
 
+  // The problem goes above the figure, so that the figure stays next to its keys.
+  const readout = (
+    <>
+      {problem ? <Notice tone="bad" message={problem} /> : null}
+      <View
+        role="status"
+        className="flex-row items-baseline justify-end gap-2 rounded border-2 border-brand px-3 py-1"
+      >
+        <Text
+          testID="number-entry"
+          className={`shrink font-bold tabular-nums ${largeText ? 'text-row' : 'text-total'} ${text ? 'text-ink' : 'text-muted'} ${typed === null && text ? 'bg-brand-soft' : ''}`}
+        >
+          {format.typed(text || '0')}
+        </Text>
+        {unit ? <Text className={`text-muted ${largeText ? 'text-sm' : 'text-xl'}`}>{unit}</Text> : null}
+      </View>
+    </>
+  );
   const keypad = (
     <NumberPad
       value={text}
@@ -61,21 +81,15 @@ const NumberEntry = ({
   );
 
   return (
-    <Dialog title={title} subtitle={subtitle} onClose={onCancel} keypad={keypad} footer={footer}>
+    <Dialog
+      title={title}
+      subtitle={subtitle}
+      onClose={onCancel}
+      readout={readout}
+      keypad={keypad}
+      footer={footer}
+    >
       {children}
-      <View
-        role="status"
-        className="flex-row items-baseline justify-end gap-2 rounded border-2 border-brand px-3 py-2"
-      >
-        <Text
-          testID="number-entry"
-          className={`shrink text-total font-bold tabular-nums ${text ? 'text-ink' : 'text-muted'} ${typed === null && text ? 'bg-brand-soft' : ''}`}
-        >
-          {format.typed(text || '0')}
-        </Text>
-        {unit ? <Text className="text-xl text-muted">{unit}</Text> : null}
-      </View>
-      {problem ? <Notice tone="bad" message={problem} /> : null}
     </Dialog>
   );
 };

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import Dialog from '../components/Dialog';
 import EmptyState from '../components/EmptyState';
 import ListRow from '../components/ListRow';
@@ -21,30 +20,29 @@ const ParkedCarts = ({ cart, onClose }) => {
 
   return (
     <Dialog
+      rows
       title={t('till.parked.title')}
       subtitle={swaps && t('till.parked.swap')}
-      scroll={false}
+
       onClose={onClose}
     >
-      <ScrollView keyboardShouldPersistTaps="handled" className="mb-3 shrink grow-0">
-        {parked?.length === 0 && (
-          <EmptyState
-            icon="pause"
-            message={t('till.parked.empty')}
-            actionLabel={t('till.backToCart')}
-            onAction={onClose}
-          />
-        )}
-        {parked?.map(({ id, label, names, parkedAt, total }) => (
-          <ListRow
-            key={id}
-            title={label ?? names[0]}
-            subtitle={`${t('till.lines', { count: names.length })} · ${format.dateTime(parkedAt)}`}
-            value={format.money(total)}
-            onPress={() => resume.run(id)}
-          />
-        ))}
-      </ScrollView>
+      {parked?.length === 0 && (
+        <EmptyState
+          icon="pause"
+          message={t('till.parked.empty')}
+          actionLabel={t('till.backToCart')}
+          onAction={onClose}
+        />
+      )}
+      {parked?.map(({ id, label, names, parkedAt, total }) => (
+        <ListRow
+          key={id}
+          title={label ?? names[0]}
+          subtitle={`${t('till.lines', { count: names.length })} · ${format.dateTime(parkedAt)}`}
+          value={format.money(total)}
+          onPress={() => resume.run(id)}
+        />
+      ))}
     </Dialog>
   );
 };

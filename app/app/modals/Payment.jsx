@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import { useStore } from 'zustand';
 import { minorPlaces, parseTyped, settle } from '../../../rules/index.js';
 import CardProgress from '../components/cards/CardProgress';
@@ -13,10 +13,13 @@ import StandaloneSlip from '../components/till/StandaloneSlip';
 import TakenTenders from '../components/till/TakenTenders';
 import TenderButtons from '../components/till/TenderButtons';
 import TypedAmount from '../components/till/TypedAmount';
+import { cardObstacle } from '../data/till/tenders.js';
 import { useAction } from '../hooks/useAction';
 import { useFormat } from '../hooks/useFormat';
+import { useLargeText } from '../hooks/useLargeText';
 import { useSession } from '../hooks/useSession';
 import { useSideways } from '../hooks/useSideways';
+import { useSync } from '../hooks/useSync';
 import { useTapGuard } from '../hooks/useTapGuard';
 import { useWide } from '../hooks/useWide';
 import VoucherEntry from './VoucherEntry';
@@ -25,15 +28,18 @@ import VoucherEntry from './VoucherEntry';
 const Payment = ({ cart, onPaid, onScan, onClose }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const largeText = useLargeText();
   const sideways = useSideways();
   const wide = useWide() && !sideways;
-  const { currency, cashRounding: cashStep } = useSession((session) => session.store);
+  const store = useSession((session) => session.store);
+  const online = useSync((sync) => sync.online);
   const { cart: contents, priced, settlement } = useStore(cart.state);
   const [typed, setTyped] = useState('');
   const [problem, setProblem] = useState(null);
   const [voucher, setVoucher] = useState(false);
   const [guard, rest, unlessResting] = useTapGuard(true);
 
+  const { currency, cashRounding: cashStep } = store;
   const { payments } = contents;
   const pending = payments.find(({ status }) => status === 'pending');
   const isPartlyPaid = payments.some(({ status }) => status === 'approved');
@@ -62,72 +68,78 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
   const handleVoucher = (value, reference) => tender.run(() => cart.payVoucher(value, reference));
   const handleSettled = (state) =>
     tender.run(async () => {
-      const outcome = await cart.settleCard(state);
+      const settled = await cart.settleCard(state);
       if (state.status === 'declined')
         setProblem(t([`cards.reasons.${state.reason}`, 'till.payment.declined']));
-      return outcome;
+      return settled;
     });
 
   // A late item goes back to the cart. The camera, though, sees whatever lies on the counter.
   const handleScan = (text, source) => source !== 'camera' && onScan(text, source);
 
   const CardOutcome = pending?.cardMode === 'standalone' ? StandaloneSlip : CardProgress;
-  const taken = payments.length > 0 && <TakenTenders payments={payments} onRemove={cart.removePayment} />;
-  const summary = (
-    <>
-      <Balance remaining={settlement.remaining} change={change} />
-      {problem && <Notice tone="bad" message={problem} />}
-      {!pending && (
-        <CashKeys due={settlement.cashDue} currency={currency} onCash={unlessResting(handleCash)} />
-      )}
-    </>
+  const obstacle = cardObstacle(store, online);
+  const readout = !pending && <TypedAmount typed={typed} />;
+  const keypad = !pending && (
+    <View style={guard}>
+      <NumberPad
+        value={typed}
+        places={minorPlaces(currency)}
+        onChange={setTyped}
+        onSubmit={(text) => text && handleCash(parseTyped(text))}
+      />
+    </View>
   );
-  const keypad = (
-    <NumberPad
-      value={typed}
-      places={minorPlaces(currency)}
-      onChange={setTyped}
-      onSubmit={(text) => text && handleCash(parseTyped(text))}
-    />
-  );
-  const entry = pending ? (
-    <CardOutcome key={pending.id} payment={pending} onSettled={handleSettled} />
-  ) : (
-    <>
-      <TypedAmount typed={typed} />
-      {!sideways && keypad}
-    </>
-  );
+  const outcome = pending && <CardOutcome key={pending.id} payment={pending} onSettled={handleSettled} />;
   const footer = !pending && (
-    <View style={guard} className="gap-2">
+    <View style={guard}>
       <TenderButtons
         onCash={unlessResting(() => handleCash(amount))}
-        onCard={unlessResting(handleCard)}
+        onCard={obstacle ? undefined : unlessResting(handleCard)}
         onVoucher={() => setVoucher(true)}
       />
     </View>
   );
 
+  // The keys keep their place from one tender to the next, and as the network comes and goes.
+  const layout = wide ? { wide } : { tall: true, readout, keypad };
   return (
     <Dialog
-      wide={wide}
+      {...layout}
       title={t('till.payment.title')}
-      subtitle={t(isPartlyPaid ? 'till.payment.totalAndPaid' : 'till.payment.total', {
-        total: format.money(priced.total),
-        paid: format.money(settlement.tendered),
-      })}
-      keypad={sideways && !pending && <View style={guard}>{keypad}</View>}
+      subtitle={
+        !largeText &&
+        t(isPartlyPaid ? 'till.payment.totalAndPaid' : 'till.payment.total', {
+          total: format.money(priced.total),
+          paid: format.money(settlement.tendered),
+        })
+      }
       footer={footer}
       onScan={pending ? undefined : handleScan}
       onClose={onClose}
     >
-      <View style={guard} className={wide ? 'flex-row gap-6' : 'gap-2'}>
-        <View className={wide ? 'flex-1 gap-4' : 'gap-2'}>
-          {summary}
-          {wide && taken}
+      <View style={guard} className="flex-row gap-6">
+        <View className={`flex-1 ${wide ? 'gap-4' : 'gap-2'}`}>
+          <Balance remaining={settlement.remaining} change={change} />
+          {problem && <Notice tone="bad" message={problem} />}
+          {!pending && (
+            <CashKeys due={settlement.cashDue} currency={currency} onCash={unlessResting(handleCash)} />
+          )}
+          {!wide && outcome}
+          {obstacle && !pending && (
+            <Text role="status" className="text-sm leading-4 text-warn">
+              {t(`errors.${obstacle}`)}
+            </Text>
+          )}
+          {payments.length > 0 && <TakenTenders payments={payments} onRemove={cart.removePayment} />}
         </View>
-        <View className={wide ? 'w-80 gap-2' : 'gap-2'}>{entry}</View>
-        {!wide && taken}
+        {wide && (
+          <View className="w-80 gap-2">
+            {outcome}
+            {readout}
+            {keypad}
+          </View>
+        )}
       </View>
       {voucher && (
         <VoucherEntry

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import Dialog from '../components/Dialog';
 import ListRow from '../components/ListRow';
 import { useFormat } from '../hooks/useFormat';
@@ -11,21 +10,20 @@ const ProductChoice = ({ choices, onAnswer }) => {
 
   return (
     <Dialog
+      rows
       title={t('scan.several.title')}
       subtitle={t('scan.several.message')}
       onClose={() => onAnswer(null)}
     >
-      <View className="-mx-4 border-t border-line">
-        {choices.map((choice) => (
-          <ListRow
-            key={choice.product.id}
-            title={choice.product.name}
-            subtitle={choice.product.sku}
-            value={format.price(choice.price ?? choice.product.price)}
-            onPress={() => onAnswer(choice)}
-          />
-        ))}
-      </View>
+      {choices.map((choice) => (
+        <ListRow
+          key={choice.product.id}
+          title={choice.product.name}
+          subtitle={choice.product.sku}
+          value={format.price(choice.price ?? choice.product.price)}
+          onPress={() => onAnswer(choice)}
+        />
+      ))}
     </Dialog>
   );
 };

@@ -51,11 +51,7 @@ const CashUpScreen = () => {
         label={t('cashUp.xReport')}
         onPress={handleReading}
       />
-      <ActionButton
-        className="max-w-full grow-[3]"
-        label={t('cashUp.close')}
-        onPress={() => setDialog('close')}
-      />
+      <ActionButton className="grow-[3]" label={t('cashUp.close')} onPress={() => setDialog('close')} />
     </View>
   );
 

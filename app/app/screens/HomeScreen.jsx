@@ -37,7 +37,10 @@ const HomeScreen = ({ navigation }) => {
   const severalStores = useSession((session) => session.stores.length > 1);
   const openRefunds = useOpenRefunds();
   const columns = (useWide() ? 3 : 2) - (largeText ? 1 : 0);
-  const [lead, ...others] = MODULES.filter(({ access }) => hasRole(user, ACCESS[access]));
+  const refundsCards = store.cardMode !== 'none' || openRefunds > 0;
+  const [lead, ...others] = MODULES.filter(
+    ({ route, access }) => hasRole(user, ACCESS[access]) && (route !== 'Refunds' || refundsCards),
+  );
 
   const tile = ({ route, icon }) => ({
     icon,

@@ -54,7 +54,7 @@ const ReceivingListScreen = ({ navigation }) => {
         empty={<EmptyState icon="local-shipping" message={t('warehouse.receiving.empty')} />}
       />
       {matches && (
-        <Dialog title={t('warehouse.receiving.whichDelivery')} onClose={() => setMatches(null)}>
+        <Dialog rows title={t('warehouse.receiving.whichDelivery')} onClose={() => setMatches(null)}>
           {matches.map((match) => (
             <DeliveryRow key={match.id} delivery={match} onPress={() => handleOpen(match)} />
           ))}

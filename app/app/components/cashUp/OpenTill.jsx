@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { TENDERS } from '../../../../rules/index.js';
 import { useFormat } from '../../hooks/useFormat';
+import { useLargeText } from '../../hooks/useLargeText';
 import ActionButton from '../ActionButton';
 import FigureRow from '../FigureRow';
 import Notice from '../Notice';
@@ -10,13 +11,17 @@ import Section from '../Section';
 const OpenTill = ({ report, onMove }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const largeText = useLargeText();
   const hasFloat = report.moves.some(({ kind }) => kind === 'float');
 
   return (
     <>
       <View>
         <Text className="text-base text-muted">{t('cashUp.expected')}</Text>
-        <Text testID="expected-cash" className="text-hero font-bold tabular-nums text-ink">
+        <Text
+          testID="expected-cash"
+          className={`font-bold tabular-nums text-ink ${largeText ? 'text-2xl' : 'text-hero'}`}
+        >
           {format.money(report.expectedCash)}
         </Text>
         <Text className="text-sm text-muted">
@@ -35,7 +40,7 @@ const OpenTill = ({ report, onMove }) => {
           <ActionButton
             key={kind}
             variant="secondary"
-            className="max-w-full grow"
+            className="grow"
             icon={kind === 'in' ? 'add' : 'remove'}
             label={t(`cashUp.moves.${kind}`)}
             onPress={() => onMove(kind)}

@@ -7,26 +7,23 @@ const Balance = ({ remaining, change }) => {
   const { t } = useTranslation();
   const largeText = useLargeText();
   const format = useFormat();
+
+  const figure = (name, amount, size) => (
+    <>
+      <Text className={`text-muted ${largeText ? 'text-xs' : 'text-sm'}`}>{t(`till.payment.${name}`)}</Text>
+      <Text
+        testID={name}
+        className={`font-bold tabular-nums text-ink ${largeText ? 'text-row leading-5' : size}`}
+      >
+        {format.money(amount)}
+      </Text>
+    </>
+  );
+
   return (
     <View aria-live="polite" className="flex-row flex-wrap items-start justify-between gap-x-3">
-      <View>
-        <Text className="text-sm text-muted">{t('till.payment.remaining')}</Text>
-        <Text
-          testID="remaining"
-          className={`font-bold tabular-nums text-ink ${largeText ? 'text-row' : 'text-total'}`}
-        >
-          {format.money(remaining)}
-        </Text>
-      </View>
-      <View className="grow items-end">
-        <Text className="text-sm text-muted">{t('till.payment.change')}</Text>
-        <Text
-          testID="change"
-          className={`font-bold tabular-nums text-ink ${largeText ? 'text-row' : 'text-2xl leading-10'}`}
-        >
-          {format.money(change)}
-        </Text>
-      </View>
+      <View>{figure('remaining', remaining, 'text-total')}</View>
+      <View className="grow items-end">{figure('change', change, 'text-2xl leading-10')}</View>
     </View>
   );
 };

@@ -9,6 +9,7 @@ import { useLargeText } from '../../hooks/useLargeText';
 import { useTypedKeys } from '../../hooks/useTypedKeys';
 import DiscountApproval from '../../modals/DiscountApproval';
 import ActionButton from '../ActionButton';
+import FinalButton from '../FinalButton';
 import Notice from '../Notice';
 import { dismissToast } from '../toast';
 import CartTotals from './CartTotals';
@@ -59,11 +60,20 @@ const CartFooter = ({ cart, onPay, onPaid, onDiscount }) => {
       )}
       <CartTotals cart={cart} onDiscount={onDiscount} />
       <View className="flex-row flex-wrap gap-2">
-        {/* It would take a row that the cart needs, and the payment sheet has the same key. */}
-        {!largeText && (
+        {/* Large text leaves the total no room for Discount, and the payment sheet has a key for exact cash. */}
+        {largeText ? (
           <ActionButton
             variant="secondary"
-            className="max-w-full grow"
+            className="grow"
+            label={t('till.discount.short')}
+            aria-label={t('till.cartDiscount')}
+            disabled={isEmpty}
+            onPress={onDiscount}
+          />
+        ) : (
+          <FinalButton
+            variant="secondary"
+            className="grow"
             label={t('till.exactCash')}
             disabled={isEmpty || isPending}
             onPress={() => pay.run(true)}
@@ -71,7 +81,7 @@ const CartFooter = ({ cart, onPay, onPaid, onDiscount }) => {
         )}
         <ActionButton
           large
-          className="min-w-36 max-w-full grow-[3]"
+          className="min-w-36 grow-[3]"
           label={t('till.pay')}
           disabled={isEmpty}
           onPress={() => pay.run(false)}

@@ -4,12 +4,14 @@ import { Pressable, Text, View } from 'react-native';
 import { useStore } from 'zustand';
 import { isPriceLabel, priceSale } from '../../../../rules/index.js';
 import { useFormat } from '../../hooks/useFormat';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useSession } from '../../hooks/useSession';
 import { usePriceText } from './usePriceText';
 
 const CartRow = ({ cart, line }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const largeText = useLargeText();
   const priceText = usePriceText();
   const currency = useSession((session) => session.store.currency);
   const marked = useStore(cart.state, ({ markedId }) => markedId === line.id);
@@ -20,6 +22,10 @@ const CartRow = ({ cart, line }) => {
     : `${format.qty(line.qty, line.unit)} × ${priceText(line.unitPrice, line.unit)}`;
   const share = line.discount?.kind === 'percent' ? ` ${format.percent(line.discount.value)}` : '';
 
+  const size = largeText ? 'text-sm leading-4' : 'text-row';
+  const total = <Text className={`font-bold tabular-nums text-ink ${size}`}>{format.money(lineTotal)}</Text>;
+  const figures = <Text className="text-sm tabular-nums text-muted">{detail}</Text>;
+
   return (
     <Pressable
       role="button"
@@ -29,17 +35,24 @@ const CartRow = ({ cart, line }) => {
       className={`min-h-16 flex-row items-center gap-3 border-b border-l-4 border-b-line py-2 pl-3 pr-4 active:bg-line ${marked ? 'border-l-brand bg-brand-soft' : 'border-l-surface bg-surface'}`}
     >
       <View className="flex-1">
-        <Text numberOfLines={2} className="text-row font-bold text-ink">
+        <Text numberOfLines={2} className={`font-bold text-ink ${size}`}>
           {line.name}
         </Text>
-        <Text className="text-sm tabular-nums text-muted">{detail}</Text>
+        {largeText ? (
+          <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+            {figures}
+            {total}
+          </View>
+        ) : (
+          figures
+        )}
         {line.discount && (
           <Text className="text-sm font-semibold tabular-nums text-brand-dark">
             {t('till.lineDiscounted', { share, amount: format.money(line.lineDiscount) })}
           </Text>
         )}
       </View>
-      <Text className="text-row font-bold tabular-nums text-ink">{format.money(lineTotal)}</Text>
+      {!largeText && total}
     </Pressable>
   );
 };

@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, Text, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Decimal } from '../../../../rules/index.js';
+import { Decimal, isZero } from '../../../../rules/index.js';
 import { useFormat } from '../../hooks/useFormat';
 import { useLargeText } from '../../hooks/useLargeText';
 import { useSession } from '../../hooks/useSession';
 import FigureRow from '../FigureRow';
-
-const isZero = (amount) => new Decimal(amount).eq(0);
 
 // A weighing counts as one item, whatever it weighs.
 const countItems = (lines) =>
@@ -24,7 +22,9 @@ const CartTotals = ({ cart, onDiscount }) => {
 
   return (
     <View>
-      {discount && <FigureRow label={t('till.subtotal')} value={format.money(priced.subtotal)} />}
+      {discount && !largeText && (
+        <FigureRow label={t('till.subtotal')} value={format.money(priced.subtotal)} />
+      )}
       {!isZero(priced.rounding) && (
         <FigureRow label={t('till.rounding')} value={format.money(priced.rounding)} />
       )}
@@ -44,9 +44,11 @@ const CartTotals = ({ cart, onDiscount }) => {
       <View className="flex-row flex-wrap items-center gap-x-2">
         <View>
           <Text className="text-row font-bold text-ink">{t('till.total')}</Text>
-          <Text className="text-sm text-muted">{t('till.items', { count: countItems(lines) })}</Text>
+          {!largeText && (
+            <Text className="text-sm text-muted">{t('till.items', { count: countItems(lines) })}</Text>
+          )}
         </View>
-        {lines.length > 0 && (
+        {lines.length > 0 && !largeText && (
           <Pressable
             role="button"
             aria-label={t('till.cartDiscount')}
@@ -59,7 +61,7 @@ const CartTotals = ({ cart, onDiscount }) => {
         <Text
           testID="cart-total"
           aria-live="polite"
-          className={`shrink grow text-right font-bold tabular-nums text-ink ${largeText ? 'text-xl' : 'text-total md:text-hero'}`}
+          className={`shrink grow text-right font-bold tabular-nums text-ink ${largeText ? 'text-xl leading-6' : 'text-total md:text-hero'}`}
         >
           {format.money(priced.total)}
         </Text>

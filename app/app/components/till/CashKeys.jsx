@@ -1,16 +1,24 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, Text, View } from 'react-native';
+import { Pressable, ScrollView, Text } from 'react-native';
 import { likelyNotes } from '../../../../rules/index.js';
 import { useFormat } from '../../hooks/useFormat';
+import { useLargeText } from '../../hooks/useLargeText';
 
-/** One tap for the exact amount in cash, or for a likely note. */
+/** One tap for the exact amount in cash, or for a likely note. They keep to one row, which leaves room for the keypad. */
 const CashKeys = ({ due, currency, onCash }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const largeText = useLargeText();
   const keys = [due, ...likelyNotes(due, currency)];
 
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      className="grow-0"
+      contentContainerClassName="grow gap-2"
+    >
       {keys.map((amount) => (
         <Pressable
           key={amount}
@@ -21,13 +29,17 @@ const CashKeys = ({ due, currency, onCash }) => {
           onPress={() => onCash(amount)}
           className="min-h-12 grow items-center justify-center rounded border border-brand px-1 active:bg-brand-soft md:min-h-14"
         >
-          {amount === due && <Text className="text-xs text-muted">{t('till.payment.exact')}</Text>}
-          <Text className="text-sm font-bold tabular-nums text-brand md:text-base">
+          {amount === due && !largeText && (
+            <Text className="text-xs text-muted">{t('till.payment.exact')}</Text>
+          )}
+          <Text
+            className={`font-bold tabular-nums text-brand md:text-base ${largeText ? 'text-xs' : 'text-sm'}`}
+          >
             {format.money(amount)}
           </Text>
         </Pressable>
       ))}
-    </View>
+    </ScrollView>
   );
 };
 

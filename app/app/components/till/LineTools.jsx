@@ -34,7 +34,7 @@ const LineTools = ({ cart }) => {
     if (!removed) return;
     rest();
     toast(t('till.removed', { name: removed.line.name }), {
-      actionLabel: t('common.undo'),
+      actionLabel: t('till.restoreLine'),
       onAction: () => restore.run(removed),
     });
   });

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { LIMITS } from '../../../../rules/index.js';
 import { useFormat } from '../../hooks/useFormat';
 import ActionButton from '../ActionButton';
+import SlipReference from '../cards/SlipReference';
 import Notice from '../Notice';
-import TextField from '../TextField';
 
 /** A standalone terminal tells the till nothing, so the cashier says what its slip reads. */
 const StandaloneSlip = ({ payment, onSettled }) => {
@@ -21,14 +20,7 @@ const StandaloneSlip = ({ payment, onSettled }) => {
         title={t('till.slip.key', { amount: format.money(payment.amount) })}
         message={t('till.slip.then')}
       />
-      <TextField
-        label={t('till.slip.reference')}
-        value={terminalRef}
-        onChangeText={setTerminalRef}
-        maxLength={LIMITS.codeLength}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+      <SlipReference value={terminalRef} onChange={setTerminalRef} />
       <View className="flex-row flex-wrap gap-2">
         <ActionButton
           variant="secondary"

@@ -5,6 +5,7 @@ import { useLocalQuery } from '../../hooks/useLocalQuery';
 import Dialog from '../Dialog';
 import ListRow from '../ListRow';
 import LongList from '../LongList';
+import { zoneText } from './zoneText';
 
 const CountLocationPicker = ({ countId, onChoose, onClose }) => {
   const { t } = useTranslation();
@@ -21,7 +22,7 @@ const CountLocationPicker = ({ countId, onChoose, onClose }) => {
           renderItem={({ item }) => (
             <ListRow
               title={item.code}
-              subtitle={[item.zone && t('warehouse.zone', item), t('warehouse.counting.progress', item)]
+              subtitle={[zoneText(t, item.zone, item.code), t('warehouse.counting.progress', item)]
                 .filter(Boolean)
                 .join(' · ')}
               onPress={() => onChoose(item)}

@@ -14,6 +14,7 @@ import { useData } from '../../hooks/useData';
 import { useFormat } from '../../hooks/useFormat';
 import NumberEntry from '../../modals/NumberEntry';
 import EmptyState from '../EmptyState';
+import FinalButton from '../FinalButton';
 import Icon from '../Icon';
 import ListRow from '../ListRow';
 import LongList from '../LongList';
@@ -21,7 +22,6 @@ import Screen from '../Screen';
 import StatusBadge from '../StatusBadge';
 import CountLocationPicker from './CountLocationPicker';
 import DiscardDraft from './DiscardDraft';
-import FinishButton from './FinishButton';
 import ItemScanner from './ItemScanner';
 import UncountedQuestion from './UncountedQuestion';
 import { useLastScanned } from './useLastScanned';
@@ -86,7 +86,9 @@ const CountSheet = ({ sheet }) => {
     <Screen
       title={t(`warehouse.counting.kinds.${sheet.kind}`)}
       subtitle={t('warehouse.counting.progress', sheet)}
-      footer={<FinishButton label={t('warehouse.counting.submit')} action={submit} />}
+      footer={
+        <FinalButton large label={t('warehouse.counting.submit')} busy={submit.busy} onPress={submit.run} />
+      }
     >
       <ItemScanner
         label={t('warehouse.counting.scopeField')}

@@ -11,6 +11,7 @@ import {
 } from '../../data/warehouse/receiving.js';
 import { useAction } from '../../hooks/useAction';
 import { useData } from '../../hooks/useData';
+import FinalButton from '../FinalButton';
 import LongList from '../LongList';
 import Notice from '../Notice';
 import Screen from '../Screen';
@@ -18,7 +19,6 @@ import ChoiceDialog from './ChoiceDialog';
 import DeliveryLineEditor from './DeliveryLineEditor';
 import DeliveryLineRow from './DeliveryLineRow';
 import DiscardDraft from './DiscardDraft';
-import FinishButton from './FinishButton';
 import ItemScanner from './ItemScanner';
 import { useLastScanned } from './useLastScanned';
 
@@ -58,7 +58,14 @@ const DeliveryDraft = ({ delivery }) => {
     <Screen
       title={delivery.noteRef}
       subtitle={delivery.supplierName}
-      footer={<FinishButton label={t('warehouse.receiving.validate')} action={validate} />}
+      footer={
+        <FinalButton
+          large
+          label={t('warehouse.receiving.validate')}
+          busy={validate.busy}
+          onPress={validate.run}
+        />
+      }
     >
       <ItemScanner label={t('warehouse.receiving.itemField')} onItem={handleItem} />
       {delivery.overtaken && (

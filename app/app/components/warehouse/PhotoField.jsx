@@ -19,7 +19,7 @@ const PhotoField = ({ photo, onChange }) => {
         <ActionButton
           variant="secondary"
           icon="photo-camera"
-          className="max-w-full grow"
+          className="grow"
           label={t(photo ? 'warehouse.receiving.retakePhoto' : 'warehouse.receiving.takePhoto')}
           busy={take.busy}
           onPress={take.run}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import ListRow from '../ListRow';
 import StatusBadge from '../StatusBadge';
+import { zoneText } from './zoneText';
 
 const PickLineRow = ({ line, selected, onPress }) => {
   const { t } = useTranslation();
@@ -10,7 +11,7 @@ const PickLineRow = ({ line, selected, onPress }) => {
     picked: format.qty(line.pickedQty, line.unit),
     requested: format.qty(line.requestedQty, line.unit),
   });
-  const zone = line.zone && t('warehouse.zone', line);
+  const zone = zoneText(t, line.zone, line.locationCode);
   const badge =
     line.leftQty === '0' ? (
       <StatusBadge tone="ok" label={t('warehouse.picking.done')} />

@@ -14,11 +14,11 @@ import { useAction } from '../../hooks/useAction';
 import { useData } from '../../hooks/useData';
 import Confirm from '../../modals/Confirm';
 import NumberEntry from '../../modals/NumberEntry';
+import FinalButton from '../FinalButton';
 import LongList from '../LongList';
 import Notice from '../Notice';
 import Screen from '../Screen';
 import DiscardDraft from './DiscardDraft';
-import FinishButton from './FinishButton';
 import ItemScanner from './ItemScanner';
 import PickLineRow from './PickLineRow';
 import PickStep from './PickStep';
@@ -67,7 +67,9 @@ const PickRun = ({ order }) => {
     <Screen
       title={order.reference}
       subtitle={subtitle(order)}
-      footer={<FinishButton label={t('warehouse.picking.confirm')} action={confirm} />}
+      footer={
+        <FinalButton large label={t('warehouse.picking.confirm')} busy={confirm.busy} onPress={confirm.run} />
+      }
     >
       <ItemScanner
         label={t(arrived ? 'warehouse.picking.itemField' : 'warehouse.picking.locationField')}

@@ -37,7 +37,7 @@ const PickSummary = ({ order }) => {
         {order.pickable && (
           <ActionButton
             variant="secondary"
-            className="max-w-full grow"
+            className="grow"
             label={t('warehouse.picking.pickRest')}
             busy={pickRest.busy}
             onPress={pickRest.run}

@@ -8,6 +8,7 @@ import EmptyState from '../EmptyState';
 import ListRow from '../ListRow';
 import LongList from '../LongList';
 import Notice from '../Notice';
+import { zoneText } from './zoneText';
 
 const StockFigures = ({ product }) => {
   const { t } = useTranslation();
@@ -46,7 +47,7 @@ const StockFigures = ({ product }) => {
     <ListRow
       testID="stock-level"
       title={item.locationCode}
-      subtitle={item.zone && item.zone !== item.locationCode && t('warehouse.zone', { zone: item.zone })}
+      subtitle={zoneText(t, item.zone, item.locationCode)}
       value={format.qty(item.quantity, product.unit)}
     >
       {item.updatedAt && (

@@ -20,7 +20,6 @@ export default {
     save: 'Save',
     search: 'Search',
     today: 'Today',
-    undo: 'Undo',
     unexpected: 'That did not work. Try again, and tell a manager if it keeps failing.',
     yes: 'Yes',
     unknownUser: 'Unknown user',

@@ -2,7 +2,6 @@ export default {
   till: {
     title: 'Till',
     menu: 'Cart and till',
-    history: 'Sales history',
     empty: 'Scan an item, search for it or use a quick key.',
     useCamera: 'Use the camera',
     inCash: 'In cash, rounded',
@@ -20,6 +19,7 @@ export default {
     markedLine: 'Marked line',
     removeLine: 'Remove the line',
     removed: 'Removed: {{name}}',
+    restoreLine: 'Undo',
     lineDiscount: 'Line discount',
     cartDiscount: 'Cart discount',
     lineDiscounted: 'Discount{{share}}: -{{amount}}',
@@ -108,7 +108,6 @@ export default {
     slip: {
       key: 'Key {{amount}} on the card terminal',
       then: 'Then say what its slip reads.',
-      reference: 'Authorisation number (optional)',
       approved: 'Approved',
       declined: 'Not paid',
     },

@@ -74,7 +74,7 @@ export default {
     },
     advice: {
       queued: 'La demande partira à la prochaine synchronisation. La carte pourra ensuite être recréditée.',
-      open: 'Lancez-le seulement quand le client est devant le TPE avec la carte qui a payé.',
+      open: 'Lancez le remboursement seulement quand le client est devant le TPE avec la carte qui a payé.',
       offline: 'Le TPE ne s’utilise que si cette caisse est en ligne.',
       standalone: 'Faites le remboursement sur le TPE, puis faites-le solder ici par un responsable.',
       held: 'Le serveur n’a pas pu confirmer cette demande. Un responsable doit d’abord la vérifier.',

@@ -2,7 +2,7 @@ export default {
   cashUp: {
     title: 'Clôture de caisse',
     notOpenTitle: 'La caisse n’est pas ouverte',
-    notOpen: 'Elle s’ouvre avec son fond, ou d’elle-même à la première vente.',
+    notOpen: 'Saisissez le fond de caisse pour l’ouvrir. Sinon, elle s’ouvre à la première vente.',
     float: 'Fond de caisse',
     floatHint: 'Les espèces du tiroir avant la première vente',
     enterFloat: 'Saisir le fond',

@@ -10,7 +10,7 @@ export default {
     forbidden: 'Votre compte ne permet pas cette action.',
     invalid: 'Une valeur est absente ou incorrecte.',
     too_large: 'Cet envoi est trop volumineux. Procédez en plusieurs fois.',
-    too_deep: 'Cet envoi est mal formé et ne peut pas partir.',
+    too_deep: 'Cet envoi est illisible et ne peut pas partir. Prévenez un responsable.',
     database_newer:
       'Les données de cet appareil viennent d’une version plus récente. Mettez l’application à jour : rien n’a été modifié.',
     no_approver: 'Aucun responsable de ce magasin n’a encore de code PIN.',

@@ -123,7 +123,7 @@ export default {
     },
     export: {
       title: 'Exporter en CSV',
-      message: 'Le fichier reprend la liste telle qu’elle est filtrée. Quel Excel l’ouvrira ?',
+      message: 'Le fichier reprend la liste filtrée. Choisissez la langue de votre Excel.',
       openWith: 'Langue d’Excel',
       en: 'Excel anglais',
       fr: 'Excel français',
@@ -164,7 +164,7 @@ export default {
     sale_has_return: 'Cette vente a un retour et ne peut plus être annulée. Faites un retour pour le reste.',
     cancel_too_late: 'Une vente ne s’annule que le jour même. Faites un retour client.',
     return_empty: 'Choisissez au moins un article.',
-    return_exceeds_sale: 'C’est plus que ce qu’il reste au client sur cette vente.',
+    return_exceeds_sale: 'Cette quantité dépasse ce qui peut encore être retourné.',
     not_in_sale: 'Cet article ne fait pas partie de cette vente.',
     refund_reason_missing: 'Indiquez un motif.',
     refund_approval_missing: 'L’accord d’un responsable est nécessaire.',

@@ -21,8 +21,7 @@ export default {
     issue: 'Émettre la facture',
     issueAnyway: 'Jamais facturée : émettre',
     save: 'Enregistrer le PDF',
-    offline:
-      'C’est le serveur qui numérote et conserve les factures. Revenez sur cette vente une fois en ligne.',
+    offline: 'Une facture nécessite une connexion. Revenez sur cette vente une fois en ligne.',
     notSynced: 'Cette vente n’est pas encore synchronisée. Vous pourrez continuer dès qu’elle le sera.',
     syncFailed: 'Cette vente n’a pas pu être synchronisée. Ouvrez d’abord le centre de synchro.',
   },

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+
+const SHORTEST_PIN = 6;
+
+/** A dot for each digit of `name`'s PIN typed so far, or what was wrong with the last one. */
+const PinReadout = ({ name, length, problem }) => {
+  const { t } = useTranslation();
+  return (
+    <View
+      className={`min-h-16 items-center justify-center gap-1 rounded border-2 px-2 py-1 ${problem ? 'border-bad' : 'border-brand'}`}
+    >
+      <Text numberOfLines={1} className="text-center text-sm text-muted">
+        {t('approval.pinOf', { name })}
+      </Text>
+      {problem ? (
+        <Text role="alert" className="text-center text-sm font-bold text-bad">
+          {problem}
+        </Text>
+      ) : (
+        <View
+          role="status"
+          aria-label={t('approval.digits', { count: length })}
+          className="h-5 flex-row items-center gap-2"
+        >
+          {Array.from({ length: Math.max(length, SHORTEST_PIN) }, (_dot, place) => (
+            <View
+              key={place}
+              className={`h-3 w-3 rounded-full border ${place < length ? 'border-ink bg-ink' : 'border-edge bg-surface'}`}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+};
+
+export default PinReadout;
