@@ -1,6 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DAY_MS } from '../../../rules/index.js';
 import { openDevice, renderApp } from '../../testing/renderApp';
 import { findByCodes } from '../data/catalog/index.js';
+import { today } from '../data/history/periods.js';
 import { openCart } from '../data/till/cart.js';
 
 const tap = async (finding) => {
@@ -33,4 +35,38 @@ test('offline, a sale is opened from the history and cancelled with a reason and
 
   await screen.findByText('This sale was cancelled. Reason: Rung up wrongly');
   expect(screen.queryByRole('button', { name: 'Cancel sale' })).toBeNull();
+});
+
+test('the list is filtered by day and by cashier, and yesterday’s sale says why it cannot be cancelled', async () => {
+  const device = await openDevice();
+  const { clock } = device.data;
+  const [{ product }] = await findByCodes(device.data, ['4006381333931']);
+  const cart = await openCart(device.data);
+  const sell = async (qty) => {
+    await cart.add({ product, qty });
+    await cart.payCash('10.00');
+  };
+  await sell('1');
+  // Noon in Paris, or an hour off it, on the store's next day.
+  const tomorrowNoon = Date.parse(`${today(device.data)}T10:00Z`) + DAY_MS;
+  clock.now = () => tomorrowNoon;
+  await sell('2');
+  await renderApp({ device, route: 'SalesHistory' });
+  const expectOnly = (total) =>
+    waitFor(() => expect(screen.getByTestId('history-entry')).toHaveTextContent(total, { exact: false }));
+  const filterBy = async (cashier) => {
+    await press(/^Filters/);
+    await press(cashier, 'radio');
+    await press('Show sales');
+  };
+
+  await expectOnly('€4.00');
+  await press('Yesterday', 'radio');
+  await expectOnly('€2.00');
+  await filterBy('Responsable');
+  await screen.findByText('No sale found');
+  await filterBy('Caisse');
+  await tap(screen.findByTestId('history-entry'));
+  await screen.findByText(/can be cancelled only on its own business day/);
+  expect(screen.getByRole('button', { name: 'Cancel sale' })).toBeDisabled();
 });

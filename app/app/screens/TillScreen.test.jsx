@@ -1,5 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { renderAlone } from '../../testing/renderApp';
+import { openDevice, renderAlone } from '../../testing/renderApp';
+import { feed } from '../data/catalog/feed.js';
+import { findBySku } from '../data/catalog/index.js';
+import { openCart } from '../data/till/cart.js';
 import { scanStream } from '../devices/scanStream';
 import TillScreen from './TillScreen';
 
@@ -10,8 +13,10 @@ const button = (name) => screen.getByRole('button', { name });
 const expectTotal = (text) => waitFor(() => expect(screen.getByTestId('cart-total')).toHaveTextContent(text));
 const scan = (...codes) => act(async () => codes.forEach((code) => void scanStream.scan(code, 'serial')));
 
-const openTill = async () => {
-  const { data } = await renderAlone(<TillScreen />);
+const openTill = async (settings) => {
+  const device = await openDevice();
+  device.data.session.state.setState({ store: { ...device.data.store(), ...settings } });
+  const { data } = await renderAlone(<TillScreen />, { device });
   await screen.findByTestId('cart-total');
   return data;
 };
@@ -40,4 +45,60 @@ test('an expired item asks first, and the scan behind it waits for the answer', 
   await scan(EXPIRED_PEN, '3017620422003');
   fireEvent.press(await screen.findByRole('button', { name: 'Put it aside' }));
   await expectTotal('€3.50');
+});
+
+test('a wrong check digit, an unknown code and a retired item each say their own thing, and sell nothing', async () => {
+  const data = await openTill();
+  await scan('4006381333932');
+  await screen.findByText('Barcode misread');
+  await scan('9529999999993');
+  await screen.findByText('Item not found');
+  expect(button('Search by name')).toBeEnabled();
+
+  const [pen] = await findBySku(data, 'MAI-101');
+  await data.db.transaction((tx) => feed.products.apply(tx, data.storeId(), [{ ...pen, active: false }]));
+  await scan(PEN);
+  await screen.findByText('Item no longer sold');
+  expect(screen.getByText(pen.name)).toBeOnTheScreen();
+  fireEvent.press(button('Close'));
+  await expectTotal('€0.00');
+});
+
+test('an exclusive store adds its tax, and a Rounding line makes the lines add up', async () => {
+  const data = await openTill({ taxMode: 'exclusive' });
+  const cart = await openCart(data);
+  const product = { ...(await findBySku(data, 'MAI-101'))[0], unit: 'kg' };
+  // Each weighing is 1.005, shown as 1.01. Together they are 2.01, and 20% of that is 0.40.
+  for (const qty of ['0.5', '0.5']) await act(() => cart.add({ product, qty, unitPrice: '2.01' }));
+  await expectTotal('€2.41');
+  expect(screen.root).toHaveTextContent(/Rounding-€0\.01.*VAT€0\.40/);
+});
+
+test('Pay asks for the PIN once the cart has shrunk under its discount', async () => {
+  const data = await openTill();
+  const cart = await openCart(data);
+  await scan(...Array(5).fill(PEN));
+  await expectTotal('€10.00');
+  await act(() => cart.setDiscount({ discount: { kind: 'amount', value: '1' } }));
+  await act(() => cart.setQuantity(cart.state.getState().markedId, '1'));
+  fireEvent.press(button('Pay'));
+  await screen.findByText('Discount of €1.00, up to 50% off');
+  expect(screen.queryByRole('button', { name: 'Card' })).toBeNull();
+});
+
+test('with no terminal and no mail server, Card and Email are off and say why', async () => {
+  const data = await openTill({ cardMode: 'none', mail: false });
+  await act(async () => data.sync.state.setState({ online: true }));
+  await scan(PEN);
+  await expectTotal('€2.00');
+  fireEvent.press(button('Pay'));
+  expect(button('Card')).toBeDisabled();
+  expect(screen.getByText('No card terminal is set up for this store.')).toBeOnTheScreen();
+
+  await waitFor(() => {
+    const cash = screen.queryByRole('button', { name: 'Cash' });
+    if (cash) fireEvent.press(cash);
+    expect(button('Email')).toBeDisabled();
+  });
+  expect(screen.getByText('Email is unavailable: no mail server is set up.')).toBeOnTheScreen();
 });
