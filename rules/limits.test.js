@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { checkShape, LIMITS, PAYLOADS } from './index.js';
+import { checkShape, LIMITS, PAYLOADS, REQUEST_TIMEOUT_MS } from './index.js';
 
 // Every field at its longest, in the characters that take the most bytes.
 const largest = (schema) => {
@@ -42,3 +42,7 @@ for (const entityType of [
     assert.ok(bytes < LIMITS.itemBytes, `${bytes} bytes`);
   });
 }
+
+test('other systems can count on batches of 500 items and on 15 s to answer', () => {
+  assert.deepEqual([LIMITS.batchItems, REQUEST_TIMEOUT_MS], [500, 15_000]);
+});

@@ -140,6 +140,15 @@ test('a device that learns of its revocation forgets everyone who signed in on i
   await assert.rejects(signIn(device, 'picker'), { code: 'connection_needed' });
 });
 
+test('a password that the server no longer takes opens nothing offline either', async (t) => {
+  const { server, device } = await openShop(t);
+  await device.data.session.signOut();
+  await saveUser(server.services, { id: 'cashier', password: 'another one' });
+  await assert.rejects(signIn(device, 'cashier'), { code: 'wrong_credentials' });
+  device.network.offline = true;
+  await assert.rejects(signIn(device, 'cashier'), { code: 'connection_needed' });
+});
+
 test('the chosen store is remembered', async (t) => {
   const { device } = await openShop(t, { device: { username: null } });
   await signIn(device, 'manager');
@@ -185,6 +194,7 @@ test("a manager's new PIN reaches the store's other devices", async (t) => {
   await assert.rejects(changeOwnPin(office.data, { password: 'nope', pin: '135790' }), {
     code: 'wrong_password',
   });
+  await assert.rejects(changeOwnPin(office.data, { password: 'demo', pin: '13579' }), { code: 'pin_format' });
   await changeOwnPin(office.data, { password: 'demo', pin: '135790' });
   await device.data.sync.pull();
   await assert.rejects(askPin(device, '246810'), { code: 'pin_wrong' });

@@ -135,8 +135,17 @@ test('after a restore, the device sends again what was lost and drops what the s
   for (let count = 0; count < 5; count += 1) await sellForCash(other.data);
   await other.data.sync.once();
 
+  const sent = [];
+  device.network.intercept = (request, send) => {
+    if (request.url === '/sync/outbox') sent.push(...JSON.parse(request.body));
+    return send(request);
+  };
   await device.data.sync.once();
   await device.data.sync.once();
+  assert.deepEqual(
+    sent.filter(({ entityType }) => entityType === 'sale').map(({ replay }) => replay),
+    [true, true],
+  );
   assert.equal((await salesOnServer(server)).length, 7);
   assert.equal(await stockOnDevice(device.data), before - 7);
   assert.deepEqual(await findBySku(device.data, 'LATE'), []);

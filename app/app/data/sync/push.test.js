@@ -3,6 +3,8 @@ import { createServer } from 'node:http';
 import { test } from 'node:test';
 import { DAY_MS, Refusal } from '../../../../rules/index.js';
 import { verifySeals } from '../../../../server/seals/verify.js';
+import { countRows } from '../../../../testing/api.js';
+import { cancelWithPin } from '../../../../testing/history.js';
 import { createClock } from '../../../../testing/server.js';
 import { openShop, salesOnServer, sellForCash, stockOnDevice, until } from '../../../../testing/shop.js';
 import { listQueue, resolveItem, retryItems, syncStateOf } from '../outbox/queue.js';
@@ -92,6 +94,65 @@ test('a refused item fails alone, shows its reason after five tries, and waits f
   await retryItems(device.data, [item.id]);
   await device.data.sync.push();
   assert.equal(await syncStateOf(device.data, refused.id), 'synced');
+});
+
+test('what follows a refused sale waits for it, and uses up none of its own tries', async (t) => {
+  const { server, device } = await openShop(t);
+  const [sale] = await sellOffline(device, 1);
+  await cancelWithPin(device.data, sale.id);
+  rewriteItems(device, (items) =>
+    items.map((item) => (item.entityType === 'sale' ? { ...item, payload: {} } : item)),
+  );
+  await times(5, device.data.sync.push);
+  device.network.intercept = null;
+  await device.data.sync.push();
+  assert.deepEqual(
+    (await listQueue(device.data)).map(({ entityType, attempts }) => [entityType, attempts]),
+    [
+      ['sale', 5],
+      ['cancellation', 0],
+    ],
+  );
+
+  await retryItems(device.data);
+  await device.data.sync.push();
+  assert.equal(await countRows(server, 'ledger'), 2);
+});
+
+test('an item that carries only audit entries syncs without showing in the badge', async (t) => {
+  const { server, device } = await openShop(t);
+  device.network.offline = true;
+  await device.data.operate((op) => op.audit('cart.parked', 'sale', 'parked-cart'));
+  await device.data.sync.push();
+  assert.deepEqual(badge(device), { pending: 0, failed: 0 });
+  device.network.offline = false;
+  await device.data.sync.push();
+  const { entries } = (await (await server.signIn('manager')).get('/audit', { entityId: 'parked-cart' }))
+    .data;
+  assert.equal(entries.length, 1);
+});
+
+test('the platform’s word that the network is back cuts the wait short', async (t) => {
+  // Jitter that makes every wait last for days.
+  const { server, device } = await openShop(t, { device: { random: () => 1_000_000 } });
+  const { sync } = device.data;
+  device.network.offline = true;
+  await sellForCash(device.data);
+  sync.start();
+  await sync.once();
+  device.network.offline = false;
+  sync.setPlatformOnline(true);
+  await until(sync.state, ({ pending }) => pending === 0);
+  assert.equal(await countRows(server, 'ledger'), 1);
+});
+
+test('the last successful sync is still known offline after a restart', async (t) => {
+  const { device } = await openShop(t, { clock: createClock('2026-07-14T08:00:00Z') });
+  device.network.offline = true;
+  device.clock.advance(60_000);
+  const { sync } = await device.restart();
+  await sync.once();
+  assert.equal(sync.state.getState().lastSyncAt, '2026-07-14T08:00:00.000Z');
 });
 
 test('being offline is no attempt; time-outs and 5xx are, and go out by themselves afterwards', async (t) => {

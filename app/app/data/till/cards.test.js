@@ -95,15 +95,19 @@ test('an unknown outcome stays pending until a manager reads the slip', async (t
     await recordSlip(data, { ...payment, status: 'approved', approval }),
   );
   assert.equal(sale.payments[0].approval.approverId, 'manager');
+  const logged = (await till.synced('audit_entries')).find(({ action }) => action === 'card.slip_recorded');
+  assert.equal(JSON.parse(logged.details).approverId, 'manager');
 });
 
-test('giving up a cart with an approved card asks for its refund', async (t) => {
+test('giving back an approved card, or giving up its cart, asks for its refund', async (t) => {
   const { till } = await startLinkedTill(t, 'approve');
+  const { payment } = await follow(till, (await till.cart.startCard('10')).payment);
+  await till.cart.removePayment(payment.id);
   await follow(till, (await till.cart.startCard('30')).payment);
   await till.cart.abandon();
   assert.deepEqual(
-    (await till.synced('refund_requests')).map((request) => request.amount_minor),
-    [3000],
+    (await till.synced('refund_requests')).map((request) => request.amount_minor).sort(),
+    [1000, 3000],
   );
 });
 

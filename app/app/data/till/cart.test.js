@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import Papa from 'papaparse';
 import { Decimal, LIMITS, sum, toAmount } from '../../../../rules/index.js';
 import { saveProducts, writeStore } from '../../../../server/core.js';
+import { saveStore } from '../../../../server/stores/stores.js';
 import { startTill } from '../../../../testing/till.js';
 import { approve } from '../approvals/index.js';
 import { listParkedCarts } from './savedCarts.js';
@@ -98,6 +99,47 @@ test('a discount over the limit is applied only with a PIN, which the server the
   await till.cart.setDiscount({ ...change, approval });
   assert.equal((await till.cart.payCash('75')).sale.total, '75.00');
   assert.deepEqual(await till.synced('flags'), []);
+});
+
+test('the till and the server both go by the store’s own limit', async (t) => {
+  const till = await startTill(t, { prepare: (write) => saveStore(write, { discountLimit: '30' }) });
+  await till.add(HUNDRED);
+  await assert.rejects(till.cart.setDiscount({ discount: percent('31') }), { code: 'discount_needs_pin' });
+  await till.cart.setDiscount({ discount: percent('30') });
+  await till.cart.payCash('70');
+  assert.deepEqual(await till.synced('flags'), []);
+});
+
+test('an exclusive store adds its tax, and the server agrees', async (t) => {
+  const till = await startTill(t, { prepare: (write) => saveStore(write, { taxMode: 'exclusive' }) });
+  await till.add(TWO);
+  const { sale } = await till.cart.payVoucher('5', ' GIFT-1 ');
+  assert.deepEqual(
+    [sale.total, sale.change, sale.taxes],
+    ['2.40', '0.00', [{ rate: '20', net: '2.00', tax: '0.40' }]],
+  );
+  assert.deepEqual([sale.payments[0].amount, sale.payments[0].reference], ['2.40', 'GIFT-1']);
+  assert.deepEqual(await till.synced('flags'), []);
+});
+
+test('the cart outlasts a session that the server ended, and whoever finishes it is its cashier', async (t) => {
+  const till = await startTill(t);
+  await till.add(TWO);
+  await till.cart.saved();
+  await till.server.db.deleteFrom('tokens').execute();
+  await till.device.data.sync.once();
+  await till.device.restart();
+  assert.equal(till.device.data.session.state.getState().user, null);
+  await till.device.signIn('manager');
+  await till.restart();
+  const { sale } = await till.cart.payCash('2');
+  assert.deepEqual([sale.total, sale.cashierId], ['2.00', 'manager']);
+});
+
+test('a retired product is named and not sold', async (t) => {
+  const till = await startTill(t);
+  const product = { ...(await till.product(TWO)), active: false };
+  await assert.rejects(till.cart.add({ product }), { code: 'not_for_sale', details: { name: product.name } });
 });
 
 test('an emptied cart keeps no approval for the next customer, unless the removal is undone', async (t) => {
