@@ -167,3 +167,28 @@ test('a forwarded address counts only when it comes from a trusted proxy', async
   assert.equal(await login(proxy, '127.0.1.2', 'demo'), 200);
   assert.equal(await login(other, '127.0.2.99', 'demo'), 429);
 });
+
+test('an account that is disabled while its PIN is being set stays disabled', async (t) => {
+  const { server } = await openApi(t);
+  await Promise.all([
+    saveUser(server.services, { id: 'manager', pin: '135790' }),
+    saveUser(server.services, { id: 'manager', active: false }),
+  ]);
+  assert.equal((await tryLogin(server, { username: 'manager' })).status, 401);
+});
+
+test('a change of account that was cut short reaches the tills when it is made again', async (t) => {
+  const { server, cashier } = await openApi(t);
+  const feed = async (since) => (await cashier.get('/stores/store-1/catalog', { since })).data;
+  const { cursor } = await feed();
+  const disable = (services) =>
+    saveUser(services, { id: 'manager', active: false }, { action: 'user.disabled' });
+  const dying = { ...server.services, clock: { now: () => assert.fail('the process died') } };
+  await assert.rejects(disable(dying), /died/);
+  await disable(server.services);
+  const [store] = (await feed(cursor)).stores;
+  assert.deepEqual(
+    store.staff.filter(({ pin }) => pin),
+    [],
+  );
+});

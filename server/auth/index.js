@@ -4,7 +4,7 @@ import { Id, Instant, oneOf, text } from '../../rules/schemas/common.js';
 import { createAuthenticator } from './authenticator.js';
 import { signIn } from './signIn.js';
 import { forgetExpiredTokens } from './tokens.js';
-import { Pin, saveUserAudited } from './users.js';
+import { Pin, saveUser } from './users.js';
 
 const HOUR_MS = 3_600_000;
 // Nobody has proved who they are yet, so they get no room for a large body.
@@ -43,7 +43,7 @@ const routes = (api, services) => {
     async ({ body: { username, password, deviceId = services.newId() }, ip }) => {
       const profile = await authenticate({ username, password, deviceId, address: ip });
       if (!profile) throw new Refusal('wrong_credentials', 'Wrong credentials', { status: 401 });
-      return signIn(services, { username, ...profile }, deviceId);
+      return signIn(services, profile, deviceId);
     },
   );
 
@@ -65,7 +65,7 @@ const routes = (api, services) => {
       if (profile?.id !== user.id) {
         throw new Refusal('wrong_password', 'Wrong password', { status: 403, field: 'password' });
       }
-      await saveUserAudited(services, { id: user.id, pin }, { userId: user.id, deviceId, action: 'pin.set' });
+      await saveUser(services, { id: user.id, pin }, { userId: user.id, deviceId, action: 'pin.set' });
       return { status: 'ok' };
     },
   );

@@ -4,7 +4,6 @@ import { insertRows, selectByKeys } from '../db/bulk.js';
 import { getStores } from '../stores/stores.js';
 import { writeStore } from '../stores/writeStore.js';
 import { issueToken } from './tokens.js';
-import { saveUserAudited } from './users.js';
 
 const refuseRevoked = async (db, deviceId, storeIds) => {
   const revoked = db
@@ -29,13 +28,9 @@ const noteSignIn = async (write, userId, deviceId) => {
   });
 };
 
-/** Opens a session on a device for the user whose `profile` the ERP gave. */
+/** Opens a session on a device for the stored user whom the ERP has just vouched for. */
 export const signIn = async (services, profile, deviceId) => {
-  const { id, erpUserId, displayName, roles, storeIds, locale } = await saveUserAudited(
-    services,
-    { active: true, ...profile },
-    { action: 'user.saved', details: { roles: profile.roles } },
-  );
+  const { id, erpUserId, displayName, roles, storeIds, locale } = profile;
   await refuseRevoked(services.db, deviceId, storeIds);
 
   const stores = await getStores(services.db, storeIds);

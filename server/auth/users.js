@@ -4,7 +4,7 @@ import { canonical, fitText, LIMITS, PIN_PATTERN, stretch, STRETCH_ROUNDS } from
 import { recordAudit } from '../audit/record.js';
 import { insertRows } from '../db/bulk.js';
 import { announceStore, getStores } from '../stores/stores.js';
-import { writeStore } from '../stores/writeStore.js';
+import { writeStores } from '../stores/writeStore.js';
 import { hashPassword } from './passwords.js';
 
 export const Pin = Type.String({ pattern: PIN_PATTERN.source, description: '6 to 12 digits' });
@@ -47,16 +47,10 @@ const saveGrants = async (trx, { id, roles, storeIds, active }) => {
   await insertRows(trx, 'grants', grants, { replaceOn: ['store_id', 'user_id', 'role'] });
 };
 
-/**
- * Creates or changes the user `id`: `{ username, erpUserId, displayName, roles, storeIds, locale, active, password, pin }`.
- * What is left out stays as it is. A new password, or `active: false`, ends the user's sessions.
- * Opens its own transactions, so it can't be called inside `writeStore`.
- */
-export const saveUser = async (services, { id, password, pin, ...changes }) => {
-  const before = await getUser(services.db, id);
+const withChanges = (before, { id, ...changes }) => {
   const username = foldUsername(changes.username ?? before?.username ?? id);
   const value = (field, fallback) => changes[field] ?? before?.[field] ?? fallback;
-  const user = {
+  return {
     id,
     username,
     erpUserId: value('erpUserId', username),
@@ -66,10 +60,17 @@ export const saveUser = async (services, { id, password, pin, ...changes }) => {
     locale: value('locale', 'fr'),
     active: value('active', true),
   };
-  if (!password && !pin && canonical(user) === canonical(before)) return user;
+};
 
-  // Earlier keys stay, so that an approval signed offline with the old PIN still verifies.
-  const pinKey = pin && (await newPinKey(id, pin));
+const storeUser = async (trx, user, { passwordHash, pinKey }) => {
+  const { id, username } = user;
+  // An ERP may give a name to someone new. Whoever had it keeps their records, and goes by their id.
+  await trx
+    .updateTable('users')
+    .set((eb) => ({ username: eb.ref('id') }))
+    .where('username', '=', username)
+    .where('id', '<>', id)
+    .execute();
   const row = {
     id,
     username,
@@ -79,38 +80,50 @@ export const saveUser = async (services, { id, password, pin, ...changes }) => {
     store_ids: JSON.stringify(user.storeIds),
     locale: user.locale,
     active: Number(user.active),
-    ...(password && { password_hash: await hashPassword(password, services.config.passwordCost) }),
+    ...(passwordHash && { password_hash: passwordHash }),
     ...(pinKey && { pin_salt: pinKey.salt }),
   };
-  await services.db.transaction().execute(async (trx) => {
-    // An ERP may give a name to someone new. Whoever had it keeps their records, and goes by their id.
-    await trx
-      .updateTable('users')
-      .set((eb) => ({ username: eb.ref('id') }))
-      .where('username', '=', username)
-      .where('id', '<>', id)
-      .execute();
-    await insertRows(trx, 'users', [row], { replaceOn: ['id'] });
-    await saveGrants(trx, user);
-    if (pinKey) await insertRows(trx, 'pin_keys', [pinKey]);
-    if (password || !user.active) await trx.deleteFrom('tokens').where('user_id', '=', id).execute();
-  });
-  for (const store of await getStores(services.db, [...user.storeIds, ...(before?.storeIds ?? [])])) {
-    await writeStore(services, store.id, announceStore);
-  }
-  return user;
+  await insertRows(trx, 'users', [row], { replaceOn: ['id'] });
+  await saveGrants(trx, user);
+  // Earlier keys stay, so that an approval signed offline with the old PIN still verifies.
+  if (pinKey) await insertRows(trx, 'pin_keys', [pinKey]);
+  if (passwordHash || !user.active) await trx.deleteFrom('tokens').where('user_id', '=', id).execute();
 };
 
-/** `saveUser`, with the audit entry `{ action, userId?, deviceId?, details? }` in each store that a change concerns. */
-export const saveUserAudited = async (services, changes, entry) => {
-  const before = await getUser(services.db, changes.id);
-  const user = await saveUser(services, changes);
-  if (!changes.password && !changes.pin && canonical(user) === canonical(before)) return user;
-  const details = { ...entry.details, name: user.displayName };
-  for (const { id } of await getStores(services.db, [...user.storeIds, ...(before?.storeIds ?? [])])) {
-    await writeStore(services, id, (write) =>
-      recordAudit(write, { ...entry, details, entityType: 'user', entityId: user.id }),
+/**
+ * Creates or changes the user `id`: `{ username, erpUserId, displayName, roles, storeIds, locale, active, password, pin }`.
+ * What is left out stays as it is. A new password, or `active: false`, ends the user's sessions.
+ *
+ * The change, its word to the tills and its audit `entry` (`{ action, userId?, deviceId?, details? }`) commit as one,
+ * so this can't be called inside `writeStore`.
+ */
+export const saveUser = async (services, { password, pin, ...changes }, entry) => {
+  const { db, config } = services;
+  const secrets = {
+    passwordHash: password && (await hashPassword(password, config.passwordCost)),
+    pinKey: pin && (await newPinKey(changes.id, pin)),
+  };
+  for (;;) {
+    const before = await getUser(db, changes.id);
+    const user = withChanges(before, changes);
+    if (!password && !pin && canonical(user) === canonical(before)) return user;
+    const stores = await getStores(db, [...user.storeIds, ...(before?.storeIds ?? [])]);
+    const isSaved = await writeStores(
+      services,
+      stores.map(({ id }) => id),
+      async (writes, trx) => {
+        // Another process changed the account meanwhile, perhaps to disable it.
+        if (canonical(await getUser(trx, user.id)) !== canonical(before)) return false;
+        await storeUser(trx, user, secrets);
+        for (const write of writes) {
+          await announceStore(write);
+          if (!entry) continue;
+          const details = { name: user.displayName, ...entry.details };
+          await recordAudit(write, { ...entry, entityType: 'user', entityId: user.id, details });
+        }
+        return true;
+      },
     );
+    if (isSaved) return user;
   }
-  return user;
 };

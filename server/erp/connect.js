@@ -1,7 +1,7 @@
 import { Refusal } from '../../rules/index.js';
 import { getStores } from '../stores/stores.js';
 import { unavailable } from './errors.js';
-import { hasAccess } from './importCompany.js';
+import { hasAccess, importUser } from './importCompany.js';
 import { connectTryton } from './tryton/index.js';
 
 const checkSettings = ({ erpUrl, erpUser, erpPassword, demo }) => {
@@ -31,7 +31,7 @@ export const connectErp = (services) => {
       if ((await getStores(services.db, user.storeIds)).length === 0) {
         throw unavailable('its stores have not been read yet');
       }
-      return user;
+      return importUser(services, user);
     },
   };
 };

@@ -1,4 +1,4 @@
-import { listUsers, saveUserAudited } from '../auth/users.js';
+import { listUsers, saveUser } from '../auth/users.js';
 import { listLocations, saveLocations } from '../catalog/locations.js';
 import { createStore, getStore, saveStore } from '../stores/stores.js';
 import { auditImport } from './auditImport.js';
@@ -17,20 +17,16 @@ export const importStores = async ({ services, connector, change, whenChanged })
 
 export const hasAccess = ({ roles, storeIds }) => roles.length > 0 && storeIds.length > 0;
 
+export const importUser = (services, user) =>
+  saveUser(services, { ...user, active: true }, { action: 'user.saved', details: { roles: user.roles } });
+
 export const importUsers = async ({ services, connector }) => {
   const users = (await connector.readUsers()).filter(hasAccess);
   const ids = new Set(users.map(({ id }) => id));
   for (const { id, active } of await listUsers(services.db)) {
-    if (active && !ids.has(id))
-      await saveUserAudited(services, { id, active: false }, { action: 'user.disabled' });
+    if (active && !ids.has(id)) await saveUser(services, { id, active: false }, { action: 'user.disabled' });
   }
-  for (const user of users) {
-    await saveUserAudited(
-      services,
-      { ...user, active: true },
-      { action: 'user.saved', details: { roles: user.roles } },
-    );
-  }
+  for (const user of users) await importUser(services, user);
 };
 
 export const importLocations = async ({ connector, change, whenChanged }, stores) => {

@@ -26,38 +26,50 @@ const openAttempts = (trx, afterCommit) => {
   return { attempt, refuseIfLost };
 };
 
-/**
- * The one way to change a store: a transaction that holds the store's lock until it commits. Feed positions
- * are therefore handed out in commit order. Inside, use only `write.trx`: on SQLite `services.db` would wait for ever.
- * `write.attempt(part)` runs a part of the transaction that may fail alone.
- */
-export const writeStore = async (services, storeId, change) => {
+// Writing the row is what takes the lock, on either database.
+const lockStore = async (trx, storeId) => {
+  const { rows } =
+    await sql`update stores set seq = seq where id = ${storeId} returning id, record, epoch, seq`.execute(
+      trx,
+    );
+  if (rows.length === 0) throw new Refusal('store_not_found', `There is no store ${storeId}`);
+  return { ...rows[0], lastSeq: rows[0].seq };
+};
+
+/** `writeStore` for any number of stores at once. `change(writes, trx)` gets a `write` for each. */
+export const writeStores = async (services, storeIds, change) => {
   const afterCommit = [];
-  let seq;
+  const rows = [];
   const result = await services.db.transaction().execute(async (trx) => {
-    // Writing the row is what takes the lock, on either database.
-    const locked =
-      await sql`update stores set seq = seq where id = ${storeId} returning record, epoch, seq`.execute(trx);
-    const [row] = locked.rows;
-    if (!row) throw new Refusal('store_not_found', `There is no store ${storeId}`);
-    seq = row.seq;
+    // Always in one order, or two processes could each hold a lock that the other waits for.
+    for (const id of storeIds.toSorted()) rows.push(await lockStore(trx, id));
     const { attempt, refuseIfLost } = openAttempts(trx, afterCommit);
-    const write = {
+    const writes = rows.map((row) => ({
       services,
       trx,
       store: JSON.parse(row.record),
       epoch: row.epoch,
       now: new Date(services.clock.now()).toISOString(),
-      nextSeq: () => (seq += 1),
+      nextSeq: () => (row.lastSeq += 1),
       afterCommit: (callback) => afterCommit.push(callback),
       attempt,
-    };
-    const value = await change(write);
+    }));
+    const value = await change(writes, trx);
     refuseIfLost();
-    if (seq !== row.seq) await sql`update stores set seq = ${seq} where id = ${storeId}`.execute(trx);
+    for (const { id, seq, lastSeq } of rows) {
+      if (lastSeq !== seq) await sql`update stores set seq = ${lastSeq} where id = ${id}`.execute(trx);
+    }
     return value;
   });
-  services.feedWatch.announce(storeId, seq);
+  for (const { id, lastSeq } of rows) services.feedWatch.announce(id, lastSeq);
   for (const callback of afterCommit) callback();
   return result;
 };
+
+/**
+ * The one way to change a store: a transaction that holds the store's lock until it commits. Feed positions
+ * are therefore handed out in commit order. Inside, use only `write.trx`: on SQLite `services.db` would wait for ever.
+ * `write.attempt(part)` runs a part of the transaction that may fail alone.
+ */
+export const writeStore = (services, storeId, change) =>
+  writeStores(services, [storeId], ([write]) => change(write));

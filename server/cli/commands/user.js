@@ -3,7 +3,7 @@ import { Option } from 'commander';
 import { nanoid } from 'nanoid';
 import { checkShape, LIMITS, Refusal, ROLES } from '../../../rules/index.js';
 import { oneOf, text } from '../../../rules/schemas/common.js';
-import { findUser, listUsers, Pin, saveUserAudited } from '../../auth/users.js';
+import { findUser, listUsers, Pin, saveUser } from '../../auth/users.js';
 import { listStores } from '../../stores/stores.js';
 import { storageOptions, withServices } from '../context.js';
 import { setting } from '../setting.js';
@@ -52,7 +52,7 @@ const save = async (services, changes, roles) => {
   if (unknown !== undefined) throw new Refusal('store_not_found', `There is no store ${unknown}`);
   if (changes.pin && !roles.includes('manager')) throw new Refusal('invalid', 'Only a manager has a PIN');
   const details = { roles, newPassword: Boolean(changes.password), newPin: Boolean(changes.pin) };
-  await saveUserAudited(services, changes, {
+  await saveUser(services, changes, {
     action: changes.active === false ? 'user.disabled' : 'user.saved',
     details,
   });
