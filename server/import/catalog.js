@@ -81,13 +81,14 @@ export const catalog = {
     const locations = placeStock(store, await listLocations(db, store.id), items);
     if (locations.length > 0)
       table.notes.push(`New locations: ${someOf(locations.map(({ code }) => code))}.`);
-    return [...locations.map((location) => ({ location, stock: [] })), ...items];
+    // All in one step: a rerun that found only "01" stored would take "1" for the same place.
+    return [{ locations, stock: [] }, ...items];
   },
 
   weigh: ({ stock }) => 1 + stock.length,
 
   async save(write, step, count) {
-    const locations = step.flatMap(({ location }) => location ?? []);
+    const locations = step.flatMap((item) => item.locations ?? []);
     const placed = locations.length > 0 ? await saveLocations(write, locations) : 0;
     const items = step.filter(({ changes }) => changes);
     const stored = await getProducts(

@@ -3,13 +3,15 @@ import { existsSync, readFileSync } from 'node:fs';
 import { after, test } from 'node:test';
 import Papa from 'papaparse';
 import { readBarcode } from '../../rules/index.js';
+import { flagsOf } from '../../testing/api.js';
 import { startImports } from '../../testing/imports.js';
 import { moveStock, saveSetting, writeStore } from '../core.js';
 import { PRODUCTS_CURSOR } from '../erp/importProducts.js';
+import { importFile } from './importFile.js';
 
 const REAL_NAMES = new URL('../../../shared/data/catalog-off.csv', import.meta.url);
 
-const { server, openShop, stop } = await startImports();
+const { server, write: writeFile, openShop, stop } = await startImports();
 after(stop);
 
 const FULL = `sku,barcode,barcode 2,name,price,tax rate,unit,quick key,active,case barcode,case quantity,stock,location
@@ -112,6 +114,29 @@ test("a shop's own numbers need --own-barcodes, and a shared barcode is pointed 
     /Several products have the barcode 96385074/,
   );
   assert.deepEqual((await shop.products()).OLD.barcodes, ['100000001', '0000100000009', '100000009']);
+});
+
+test('an import that is cut short is flagged, and a rerun gives what one whole run does', async () => {
+  const rows = Array.from({ length: 600 }, (_, index) => `P${index},Item ${index},1,20,5,B-${index % 7}`);
+  const content = ['sku,name,price,vat,stock,location', ...rows].join('\n');
+  const [whole, cut] = [await openShop(), await openShop()];
+  await whole.load('catalog', content);
+
+  const file = writeFile(content);
+  const run = (onProgress) => importFile(server.services, 'catalog', file, { store: cut.id }, onProgress);
+  await assert.rejects(run((line) => assert.doesNotMatch(line, /^Saved/)));
+  assert.equal(Object.keys(await cut.products()).length, 250);
+  assert.deepEqual(await flagsOf(server, cut.id), ['import_unfinished']);
+  await run();
+  assert.deepEqual([await cut.products(), await cut.stock()], [await whole.products(), await whole.stock()]);
+  assert.deepEqual(await flagsOf(server, cut.id), []);
+});
+
+test('with no sku, rows that share a barcode are one product, in the first run as in the next', async () => {
+  const shop = await openShop();
+  const content = 'barcode,name,price,vat\n96385074|042563008123,Tea,1,20\n0042563008123,Tea,1,20';
+  assert.equal(await shop.load('catalog', content), 'Products: 1 added.');
+  assert.equal(await shop.load('catalog', content), 'Products: 1 unchanged.');
 });
 
 test('an exclusive store takes the price before tax, in its own currency', async () => {

@@ -1,7 +1,7 @@
 import { basename } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Refusal } from '../../rules/index.js';
-import { getSetting, getStore, listStores, recordAudit, writeStore } from '../core.js';
+import { flag, getSetting, getStore, listStores, recordAudit, writeStore } from '../core.js';
 import { PRODUCTS_CURSOR } from '../erp/importProducts.js';
 import { catalog } from './catalog.js';
 import { deliveries } from './deliveries.js';
@@ -15,6 +15,7 @@ import { readTable } from './table.js';
 const KINDS = { catalog, deliveries, 'pick-orders': pickOrders };
 
 const STEP_WEIGHT = 500;
+const UNFINISHED = 'import_unfinished';
 
 const findStore = async (db, id) => {
   if (await getSetting(db, PRODUCTS_CURSOR)) {
@@ -46,6 +47,19 @@ const inSteps = function* (items, weigh) {
   if (step.length > 0) yield step;
 };
 
+/** A flag stands from a file's first step to its last, so that not even a kill leaves part of it unnoticed. */
+const markUnfinished = async (write, details, isUnfinished) => {
+  const { id } = write.store;
+  await write.trx
+    .deleteFrom('flags')
+    .where('entity_id', '=', id)
+    .where('store_id', '=', id)
+    .where('code', '=', UNFINISHED)
+    .where('details', '=', JSON.stringify(details))
+    .execute();
+  if (isUnfinished) await flag(write, { code: UNFINISHED, entityType: 'store', entityId: id, details });
+};
+
 const refuseProblems = ({ problems }) => {
   if (problems.length === 0) return;
   const rowCount = new Set(problems.map(({ line }) => line)).size;
@@ -71,16 +85,23 @@ export const importFile = async (services, kind, file, options, onProgress = () 
 
   const counts = new Map();
   const count = (outcome, more = 1) => more > 0 && counts.set(outcome, (counts.get(outcome) ?? 0) + more);
+  const name = basename(file);
+  const steps = [...inSteps(items, weigh)];
   let isLogged = false;
   let done = 0;
-  for (const step of inSteps(items, weigh)) {
+  const saveStep = async (write, step) => {
+    const hasChanged = await save(write, step, count);
+    const isLast = step === steps.at(-1);
+    if (isLast || (hasChanged && !isLogged)) await markUnfinished(write, { name }, !isLast);
+    if (!hasChanged || isLogged) return;
+    const details = { name, lineCount: table.rows.length };
+    await recordAudit(write, { action, entityType: 'store', entityId: store.id, details });
+    isLogged = true;
+  };
+  if (steps.length > 1) onProgress('Saving in steps. If this stops before 100%, run the same command again.');
+  for (const step of steps) {
     const started = performance.now();
-    await writeStore(services, store.id, async (write) => {
-      if (!(await save(write, step, count)) || isLogged) return;
-      const details = { name: basename(file), lineCount: table.rows.length };
-      await recordAudit(write, { action, entityType: 'store', entityId: store.id, details });
-      isLogged = true;
-    });
+    await writeStore(services, store.id, (write) => saveStep(write, step));
     const tenths = () => Math.floor((10 * done) / items.length);
     const before = tenths();
     done += step.length;

@@ -63,10 +63,18 @@ const gather = (table, store, known, options) => {
     active: readYesNo,
   });
   const entries = new Map();
+  // An earlier row owns its barcodes as it will once it is stored, so that a rerun finds the same products.
+  const skuByBarcode = new Map();
+  const skuOfBarcodes = (barcodes, owner) => {
+    const [first] = barcodes;
+    const sku = owner?.sku ?? (first && (skuByBarcode.get(barcodeKey(first)) ?? first));
+    for (const code of barcodes) skuByBarcode.set(barcodeKey(code), sku);
+    return sku;
+  };
   for (const row of table.rows) {
     const barcodes = table.readAll(row, 'barcode', (cell) => readBarcodes(cell, options));
     const owners = table.has('sku') || barcodes.length === 0 ? [] : known.withBarcode(barcodes[0]);
-    const sku = table.has('sku') ? table.read(row, 'sku', readCode) : (owners[0]?.sku ?? barcodes[0]);
+    const sku = table.has('sku') ? table.read(row, 'sku', readCode) : skuOfBarcodes(barcodes, owners[0]);
     if (owners.length > 1)
       table.complain(row, `several products have the barcode ${barcodes[0]}. Add a column "sku".`);
     const key = table.has('sku') ? 'sku' : 'barcode';
