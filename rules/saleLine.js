@@ -3,3 +3,6 @@
  * as `stockQty`, even where that is 1 too.
  */
 export const isPriceLabel = (line) => Boolean(line.stockQty);
+
+/** What a line's `qty` counts. A price label is one piece, also of goods that are sold by the kilogram. */
+export const unitOf = (line) => (isPriceLabel(line) ? null : (line.unit ?? null));

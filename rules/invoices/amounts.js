@@ -1,4 +1,5 @@
 import { Decimal, sum, toAmount, toPlain } from '../decimal.js';
+import { unitOf } from '../saleLine.js';
 import { plainText } from './parties.js';
 
 /** The French rules want VAT in euros, and no exchange rate is known here. */
@@ -8,10 +9,10 @@ const DERIVED_PRICE_PLACES = 4;
 
 const amount = (value) => toAmount(value, INVOICE_CURRENCY);
 
-const toLine = ({ name, sku, productId, unit, qty, taxRate }, price, discount = 0) => ({
+const toLine = ({ name, sku, productId, qty, taxRate, ...line }, price, discount = 0) => ({
   name: plainText(name) || plainText(sku) || plainText(productId) || '-',
   sku: plainText(sku) || null,
-  unit: unit === 'kg' ? 'kg' : null,
+  unit: unitOf(line) === 'kg' ? 'kg' : null,
   qty: toPlain(qty),
   rate: toPlain(taxRate),
   price: toPlain(price),

@@ -1,6 +1,6 @@
 import { receiptCode } from '../barcodes/index.js';
 import { Decimal, isZero, sum, toAmount } from '../decimal.js';
-import { isPriceLabel } from '../saleLine.js';
+import { isPriceLabel, unitOf } from '../saleLine.js';
 import { block, makeDocument } from './document.js';
 import { formatDateTime, formatMoney, formatPercent, formatPrice, formatQty } from './format.js';
 import { storeHeader, taxTable } from './parts.js';
@@ -25,7 +25,7 @@ const grossOf = (line, currency) => toAmount(new Decimal(line.qty).times(line.un
 
 const saleLine = (line, { currency, language, words, row, rowUnlessZero }) => {
   const detail = [
-    `${formatQty(line.qty, language, isPriceLabel(line) ? undefined : line.unit)} x ${formatPrice(line.unitPrice, currency, language)}`,
+    `${formatQty(line.qty, language, unitOf(line))} x ${formatPrice(line.unitPrice, currency, language)}`,
     isPriceLabel(line) && formatQty(line.stockQty, language, line.unit),
     `${words.vat} ${formatPercent(line.taxRate ?? 0, language)}`,
   ];

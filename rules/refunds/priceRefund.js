@@ -1,4 +1,5 @@
-import { Decimal, sum, toAmount, toPlain } from '../decimal.js';
+import { Decimal, fromMilli, sum, toAmount, toMilli, toPlain } from '../decimal.js';
+import { isPriceLabel, unitOf } from '../saleLine.js';
 import { paidShares, placesByRate } from './shares.js';
 import { heldQuantities } from './standing.js';
 import { planRefunds } from './tenders.js';
@@ -19,10 +20,13 @@ const priceLine = (sale, share, earlier, { saleLine, qty, restock }) => {
     productId: sold.productId,
     name: sold.name ?? null,
     sku: sold.sku ?? null,
-    unit: sold.unit ?? null,
+    unit: unitOf(sold),
     unitPrice: toPlain(sold.unitPrice),
     taxRate: share.rate,
     qty: toPlain(qty),
+    ...(isPriceLabel(sold) && {
+      stockQty: fromMilli(toMilli(new Decimal(sold.stockQty).times(qty).div(sold.qty))),
+    }),
     lineTotal: owed(share.paid, 'lineTotal'),
     tax: owed(share.tax, 'tax'),
     restock,

@@ -6,6 +6,7 @@ import {
   exceedsTenders,
   fromMinor,
   heldQuantities,
+  invoiceAmounts,
   ledgerFigures,
   priceCancellation,
   priceReturn,
@@ -203,6 +204,13 @@ describe('what goes back on the shelf', () => {
   test('a price label brings back the weight behind it', () => {
     const sale = sell({ lines: [{ unitPrice: '12.66', stockQty: '0.423' }] });
     assert.deepEqual(restockOf(sale, [], one(0)), [{ productId: 'p0', qty: '0.423' }]);
+  });
+
+  test('a price label goes back as one piece, with its weight beside it', () => {
+    const sale = sell({ lines: [{ unitPrice: '12.66', unit: 'kg', stockQty: '0.423' }] });
+    const [{ qty, unit, stockQty }] = giveBack(sale, [], one(0)).record.lines;
+    assert.deepEqual([qty, unit, stockQty], ['1', null, '0.423']);
+    assert.equal(invoiceAmounts(sale).lines[0].unit, null);
   });
 
   test('damaged goods stay out, even when another till then cancels the whole sale', () => {

@@ -15,6 +15,7 @@ export const RefundLine = Type.Object({
   name: maybe(Name),
   sku: maybe(Code),
   unit: maybe(Code),
+  stockQty: maybe(Unsigned),
   unitPrice: maybe(Unsigned),
   taxRate: maybe(Unsigned),
   tax: maybe(Signed),

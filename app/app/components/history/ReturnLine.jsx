@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, Text, View } from 'react-native';
-import { Decimal, toPlain } from '../../../../rules/index.js';
+import { Decimal, toPlain, unitOf } from '../../../../rules/index.js';
 import { useFormat } from '../../hooks/useFormat';
 import { useLargeText } from '../../hooks/useLargeText';
 import Chips from '../Chips';
@@ -11,7 +11,8 @@ const ReturnLine = ({ line, held, choice, onChange, onType }) => {
   const { t } = useTranslation();
   const largeText = useLargeText();
   const format = useFormat();
-  const { name, unit } = line;
+  const { name } = line;
+  const unit = unitOf(line);
   const qty = new Decimal(choice.qty);
   // A weighed piece comes back whole, unless a weight is typed.
   const step = unit === 'kg' ? held : 1;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { Decimal } from '../../../../rules/index.js';
+import { Decimal, unitOf } from '../../../../rules/index.js';
 import { useFormat } from '../../hooks/useFormat';
 import ActionButton from '../ActionButton';
 import Section from '../Section';
@@ -23,7 +23,7 @@ const SaleLines = ({ sale, held }) => {
             <View className="flex-1">
               <Text className="text-base font-semibold text-ink">{line.name}</Text>
               <Text className="text-sm tabular-nums text-muted">
-                {`${format.qty(line.qty, line.unit)} × ${format.price(line.unitPrice)}`}
+                {`${format.qty(line.qty, unitOf(line))} × ${format.price(line.unitPrice)}`}
               </Text>
               {new Decimal(line.lineDiscount ?? 0).gt(0) && (
                 <Text className="text-sm text-muted">
@@ -32,7 +32,7 @@ const SaleLines = ({ sale, held }) => {
               )}
               {returned.gt(0) && (
                 <Text className="text-sm font-semibold text-warn">
-                  {t('history.returnedQty', { qty: format.qty(returned, line.unit) })}
+                  {t('history.returnedQty', { qty: format.qty(returned, unitOf(line)) })}
                 </Text>
               )}
             </View>
