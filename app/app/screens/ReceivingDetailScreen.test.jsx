@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
-import { renderApp } from '../../testing/renderApp';
+import { fillIn, renderApp } from '../../testing/renderApp';
 import { getDelivery } from '../data/warehouse/deliveries.js';
 import { readPhoto } from '../data/warehouse/photos.js';
 
@@ -34,15 +34,15 @@ const openLine = async () => {
 
 test('a line says what is wrong beside the field, and validates once it is right', async () => {
   await openLine();
-  fireEvent.changeText(screen.getByLabelText('Rejected'), '4');
+  await fillIn('Rejected', '4');
   await waitFor(() => expect(screen.getByLabelText('Accepted').props.value).toBe('6'));
   await press('Save');
   await screen.findByText('Choose a reason for the rejected quantity.');
 
   fireEvent.press(screen.getByRole('radio', { name: 'Damaged' }));
-  fireEvent.changeText(screen.getByLabelText('Accepted'), '6,5');
+  await fillIn('Accepted', '6,5');
   await screen.findByText('Accepted and rejected add up to more than was delivered.');
-  fireEvent.changeText(screen.getByLabelText('Accepted'), '6');
+  await fillIn('Accepted', '6');
   await waitFor(() => expect(screen.queryByText(/add up to more/)).toBeNull());
   await press('Save');
   await screen.findByText('Partial');

@@ -20,9 +20,16 @@ const WORDS = /^\D*$|\s/;
  *
  * `onProduct(hit)` takes a `product` result of `resolveScan`, and returns false or throws a Refusal to refuse it.
  * `onOther(result)` sees any other result first: true takes it, false refuses it, and nothing leaves it to this hook.
- * `onSearch(text)` opens the screen's search.
+ * `onSearch(text)` opens the screen's search. `takesLocations` is as for `resolveScan`.
  */
-export const useProductScan = ({ onProduct, onOther, onSearch, allowInactive = false, enabled = true }) => {
+export const useProductScan = ({
+  onProduct,
+  onOther,
+  onSearch,
+  allowInactive = false,
+  takesLocations = false,
+  enabled = true,
+}) => {
   const { t } = useTranslation();
   const data = useData();
   const errorText = useErrorText();
@@ -77,7 +84,7 @@ export const useProductScan = ({ onProduct, onOther, onSearch, allowInactive = f
     const typed = source === 'typed';
     clearProblem();
     try {
-      const accepted = await settle(await resolveScan(data, text, { typed }), typed);
+      const accepted = await settle(await resolveScan(data, text, { typed, takesLocations }), typed);
       if (accepted !== undefined) scanFeedback(accepted ? 'accepted' : 'refused');
     } catch (error) {
       toast(errorText(error), { tone: 'bad' });

@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, View } from 'react-native';
 import { Decimal } from '../../../../rules/index.js';
+import { needsWeight } from '../../data/scanning/measure.js';
 import { scanFeedback } from '../../devices/scanFeedback';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
@@ -38,8 +39,7 @@ const ItemFinder = ({ cart, wide, pane, onPane, children }) => {
     const { product, price, stockQty, lot, expiry } = hit;
     if (hit.expired) scanFeedback('refused');
     if (hit.expired && !(await ask('expiry', hit))) return false;
-    const needsWeight = product.active && product.unit === 'kg' && !hit.measured;
-    const qty = needsWeight ? await ask('weight', hit) : hit.qty;
+    const qty = product.active && needsWeight(hit) ? await ask('weight', hit) : hit.qty;
     if (qty === null) return false;
     await cart.add({ product, qty, unitPrice: price, stockQty, lot, expiry });
     setQuery('');

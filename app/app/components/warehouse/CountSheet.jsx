@@ -53,8 +53,9 @@ const CountSheet = ({ sheet }) => {
   const move = useAction(handleLocation);
 
   // Without scanning, a code or a search only finds the item, and its quantity is typed.
-  const handleItem = async ({ product, qty, searched }) => {
-    if (sheet.scanMode && !searched) await scanCountItem(data, { countId, productId: product.id, qty });
+  const handleItem = async ({ product, qty, searched, unweighed }) => {
+    if (sheet.scanMode && !searched && !unweighed)
+      await scanCountItem(data, { countId, productId: product.id, qty });
     else
       setTyping(
         lines.find(({ productId }) => productId === product.id) ?? { ...product, productId: product.id },

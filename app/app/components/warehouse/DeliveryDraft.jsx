@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
+import { unlistedLine } from '../../data/warehouse/deliveries.js';
 import {
   discardDelivery,
   removeDeliveryLine,
@@ -35,9 +36,10 @@ const DeliveryDraft = ({ delivery }) => {
   const handleValidate = (unchecked) => validateDelivery(data, { deliveryId, unchecked });
   const validate = useAction(() => (uncheckedCount > 0 ? setAsking(true) : handleValidate()));
 
-  const handleItem = async ({ product, qty, searched }) => {
+  const handleItem = async ({ product, qty, searched, unweighed }) => {
     const listed = lines.find(({ productId }) => productId === product.id);
-    if (searched && listed) setEditing(listed);
+    if (listed && (searched || unweighed)) setEditing(listed);
+    else if (unweighed) setEditing(unlistedLine(product));
     else await scanDeliveryItem(data, { deliveryId, productId: product.id, qty });
     setLastId(product.id);
   };

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Refusal } from '../../../../rules/index.js';
+import { needsWeight } from '../../data/scanning/measure.js';
 import { useAction } from '../../hooks/useAction';
 import { useErrorText } from '../../hooks/useErrorText';
 import IconButton from '../IconButton';
@@ -11,8 +12,9 @@ import ScanBar from './ScanBar';
 
 /**
  * Takes items and locations from a reader, the camera, the keyboard or a search. `onItem` gets
- * `{ product, qty, searched }`, and `onUnknown` a code that names nothing. A handler refuses by throwing a
- * Refusal, which stays on screen until the next scan: a clerk looks at the shelf, and would miss a toast.
+ * `{ product, qty, searched, unweighed }`, where `unweighed` says that `qty` must be typed, and `onUnknown` a code
+ * that names nothing. A handler refuses by throwing a Refusal, which stays on screen until the next scan: a clerk
+ * looks at the shelf, and would miss a toast.
  */
 const ItemScanner = ({ label, onItem, onLocation, onUnknown }) => {
   const { t } = useTranslation();
@@ -36,7 +38,9 @@ const ItemScanner = ({ label, onItem, onLocation, onUnknown }) => {
 
   const outcome = useProductScan({
     allowInactive: true,
-    onProduct: ({ product, qty, stockQty }) => offer(onItem, { product, qty: stockQty ?? qty }),
+    takesLocations: Boolean(onLocation),
+    onProduct: (hit) =>
+      offer(onItem, { product: hit.product, qty: hit.stockQty ?? hit.qty, unweighed: needsWeight(hit) }),
     onOther: ({ kind, code, location }) => {
       if (kind === 'location' && onLocation) return offer(onLocation, location);
       return kind === 'notFound' && onUnknown ? offer(onUnknown, code) : undefined;
@@ -45,7 +49,7 @@ const ItemScanner = ({ label, onItem, onLocation, onUnknown }) => {
   });
   const choose = useAction((product) => {
     setSearch(null);
-    return offer(onItem, { product, qty: '1', searched: true });
+    return offer(onItem, { product, qty: '1', searched: true, unweighed: needsWeight({ product }) });
   });
 
   return (

@@ -45,6 +45,10 @@ const PickRun = ({ order }) => {
   });
 
   const handleLocation = (location) => scanPickLocation(data, { orderId, location });
+  const handleItem = ({ product: { id: productId }, qty, unweighed }) => {
+    const line = order.lines.find((each) => each.productId === productId && each.locationId === atLocationId);
+    return unweighed && line ? setTyping(line) : scanPickItem(data, { orderId, productId, qty });
+  };
   const handleTyped = async (qty) => {
     await setPickedQty(data, { orderId, productId: typing.productId, locationId: typing.locationId, qty });
     setTyping(null);
@@ -75,7 +79,7 @@ const PickRun = ({ order }) => {
         label={t(arrived ? 'warehouse.picking.itemField' : 'warehouse.picking.locationField')}
         onLocation={handleLocation}
         onUnknown={arrived ? undefined : (code) => handleLocation({ code })}
-        onItem={({ product, qty }) => scanPickItem(data, { orderId, productId: product.id, qty })}
+        onItem={handleItem}
       />
       <LongList
         ref={listRef}

@@ -16,7 +16,8 @@ const spellingsOf = ({ code, gtin }) => [
 
 const holding = (matches, codes) => matches.filter(({ code }) => codes.includes(code));
 
-const bySku = async (data, sku) => (await findBySku(data, sku)).map((product) => ({ product, qty: '1' }));
+const bySku = async (data, sku) =>
+  (await findBySku(data, sku)).map((product) => ({ product, qty: '1', bySku: true }));
 
 const firstFound = async (...searches) => {
   for (const search of searches) {
@@ -80,9 +81,10 @@ const findLocation = async (data, codes) => {
  * - `sscc`: `{sscc}`. `receipt`: `{saleId}`. `location`: `{location}`.
  * - `misread`: a wrong check digit. `notFound`: a sound code that nothing has.
  *
- * A text that a person typed (`typed`) is not searched for under other keyboard layouts.
+ * A text that a person typed (`typed`) is not searched for under other keyboard layouts. On a screen that
+ * `takesLocations`, a location wins over a SKU: its label is the only way to name it there.
  */
-export const resolveScan = async (data, text, { typed = false } = {}) => {
+export const resolveScan = async (data, text, { typed = false, takesLocations = false } = {}) => {
   const reading = readBarcode(text);
   const { code, gtin, sscc, saleId } = reading;
   if (!code) return { kind: reading.misread ? 'misread' : 'notFound', code };
@@ -92,13 +94,14 @@ export const resolveScan = async (data, text, { typed = false } = {}) => {
   const variants = gtin || typed ? [] : codeVariants(code).slice(1);
   // A pallet's label names its contents too, but it is the pallet that was scanned.
   const matches = sscc && gtin ? [] : await findProducts(data, store, reading, exact, variants);
+  const mayBeLocation = takesLocations ? matches.every((match) => match.bySku) : matches.length === 0;
+  const location =
+    mayBeLocation && (await findLocation(data, [...exact, ...spellingsOf(reading), ...variants]));
+  if (location) return { kind: 'location', code, location };
   if (matches.length > 0) {
     const hits = matches.map((match) => describe(data, store, reading, match));
     return choose(code, hits);
   }
-
-  const location = await findLocation(data, [...exact, ...spellingsOf(reading), ...variants]);
-  if (location) return { kind: 'location', code, location };
   if (sscc) return { kind: 'sscc', code, sscc };
   if (saleId) return { kind: 'receipt', code, saleId };
   return { kind: reading.misread ? 'misread' : 'notFound', code };

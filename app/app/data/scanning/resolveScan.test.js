@@ -80,6 +80,22 @@ test('a weight label sets the quantity', async () => {
   await gives('01095201234567883103000195', { product: 'ham', qty: '0.195' });
 });
 
+test('a count of pieces on weighed goods is no weight', async () => {
+  await gives('02095201234567883712', { product: 'ham', qty: '1', measured: false });
+  await gives('020952012345678831030041503712', { product: 'ham', qty: '4.15', measured: true });
+});
+
+test('where locations are scanned, one wins over a SKU but not over a barcode', async () => {
+  const device = await openScanCatalog({
+    products: [{ id: 'it', sku: '101', barcodes: ['102'] }],
+    locations: ['101', '102'].map((code) => ({ id: code, code })),
+  });
+  const kindOf = async (text, options) => (await resolveScan(device, text, options)).kind;
+  assert.equal(await kindOf('101'), 'product');
+  assert.equal(await kindOf('101', { takesLocations: true }), 'location');
+  assert.equal(await kindOf('102', { takesLocations: true }), 'product');
+});
+
 test('a price label is one line at that price, with its weight for stock', async () => {
   const cheese = { product: 'cheese', qty: '1', price: '12.66', stockQty: '0.423' };
   await gives(withCheckDigit('021234501266'), cheese);

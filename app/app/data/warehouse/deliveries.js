@@ -54,6 +54,13 @@ const uncheckedLine = ({ productId, orderedQty }) => ({
   checked: false,
 });
 
+/** The blank line of a product that is not on the note, to type its figures into. */
+export const unlistedLine = ({ id, name, unit }) => ({
+  ...uncheckedLine({ productId: id, orderedQty: '0' }),
+  name,
+  unit,
+});
+
 const draftLines = async (db, storeId, delivery) => {
   const rows = await db.all(
     'SELECT * FROM delivery_lines WHERE store_id = ? AND delivery_id = ? ORDER BY rowid',
