@@ -14,6 +14,9 @@ const RETAIL_SYMBOLOGY = /^\][EI]/i;
 // A key, perhaps behind dates. Anything else without a marker is a plain code that starts with digits.
 const UNMARKED_GS1 = /^(1[1357]\d{6})*(00\d{18}|0[12]\d{14})/;
 
+// Under its bars, a label prints a key in groups, and that is how a person types it.
+const PRINTED_KEY = /^(\(0[012]\)|\d)\d*( \d+)+$/;
+
 const MISREAD = { misread: true };
 
 const readKey = (code, symbology) => {
@@ -59,6 +62,10 @@ export const readBarcode = (text) => {
   const trimmed = String(text ?? '').trim();
   if (trimmed.length > LONGEST_CODE) return { code: trimmed.slice(0, LONGEST_CODE) };
   const literal = readLiterally(trimmed);
+  if (PRINTED_KEY.test(trimmed)) {
+    const { gtin, sscc } = readLiterally(trimmed.replace(/ /g, ''));
+    if (gtin ?? sscc) return { code: trimmed, ...(gtin ? { gtin } : { sscc }) };
+  }
   // A wrong layout leaves no digit standing, so a reference such as 2026-001 is never taken for one.
   if (/\d/.test(trimmed)) return literal;
   // Only a check digit can vouch for another keyboard layout, so words are left as they are.

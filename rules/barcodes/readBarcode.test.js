@@ -47,6 +47,13 @@ test('an SSCC in each of its five forms', () => {
   reads({ misread: true }, ...forms('123456789012345676'));
 });
 
+test('a key may be typed in the groups that its label prints, and other figures stay a search', () => {
+  reads({ sscc: '123456789012345675' }, '(00) 1 2345678 901234567 5', '(00) 123456789012345675');
+  reads({ gtin: '04006381333931' }, '4 006381 333931', '(01) 0 4006381 33393 1');
+  reads({ misread: true }, '(00) 1 2345678 901234567 6');
+  reads({}, '4 006381 333932', '6 33');
+});
+
 test('lot and expiry, and no expiry is guessed when the separator is lost', () => {
   const label = { gtin: '05000456112253', lot: 'COV0109', expiry: '2022-09-01' };
   reads(
