@@ -33,6 +33,8 @@ for (const name of ['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION', 'RECORD_AU
 
 const [application] = android.manifest.manifest.application;
 assert.equal(application.$['android:allowBackup'], 'false', 'A restored backup would clone the till');
+// Since Android 12 that switch leaves phone-to-phone transfers on. These rules carry over no file of the app's.
+assert.equal(application.$['android:dataExtractionRules'], '@xml/secure_store_data_extraction_rules');
 assert.ok(
   application.service.some(
     ({ $ }) => $['android:name'].endsWith('TransportBackendDiscovery') && $['tools:node'] === 'remove',

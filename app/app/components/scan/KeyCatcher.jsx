@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { TextInput } from 'react-native';
 import { createCaughtText } from '../../devices/keyboard/caughtText';
 import { keyCatcher } from '../../devices/keyboard/focus';
@@ -11,10 +11,16 @@ const REFOCUS_MS = 200;
  */
 const KeyCatcher = () => {
   const [caught] = useState(createCaughtText);
+  const hasFocus = useRef(false);
 
   useEffect(() => {
     const takeFocus = () => {
-      if (!TextInput.State.currentlyFocusedInput()) keyCatcher.current?.focus();
+      const focused = TextInput.State.currentlyFocusedInput();
+      // React Native counts a field as focused once it has asked, and never asks again. The system can say no, as
+      // behind the photo camera.
+      const wasRefused = focused === keyCatcher.current && !hasFocus.current;
+      if (wasRefused) keyCatcher.current?.blur();
+      if (wasRefused || !focused) keyCatcher.current?.focus();
       if (caught.isStale()) keyCatcher.current?.clear();
     };
     takeFocus();
@@ -24,6 +30,7 @@ const KeyCatcher = () => {
 
   // Android moves the focus on Tab and types nothing, so losing the focus in mid-scan is that suffix.
   const handleBlur = () => {
+    hasFocus.current = false;
     if (caught.endsScan()) keyCatcher.current?.focus();
   };
 
@@ -45,6 +52,7 @@ const KeyCatcher = () => {
       importantForAccessibility="no-hide-descendants"
       onChangeText={caught.change}
       onKeyPress={({ nativeEvent }) => caught.press(nativeEvent.key)}
+      onFocus={() => (hasFocus.current = true)}
       onBlur={handleBlur}
     />
   );

@@ -157,3 +157,15 @@ test('a dialog that opens takes the focus from a field at once, and never from a
   expect(keyCatcher.current.focus).toHaveBeenCalledTimes(1);
   focused.mockRestore();
 });
+
+test('the catcher asks for the focus until the system has given it', async () => {
+  const focused = jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(keyCatcher.current);
+  const { focus } = keyCatcher.current;
+  focus.mockClear();
+  await pass(450);
+  expect(focus).toHaveBeenCalledTimes(2);
+  fireEvent(catcher(), 'focus');
+  await pass(1000);
+  expect(focus).toHaveBeenCalledTimes(2);
+  focused.mockRestore();
+});
