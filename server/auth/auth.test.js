@@ -192,3 +192,12 @@ test('a change of account that was cut short reaches the tills when it is made a
     [],
   );
 });
+
+test('a password that is replaced while it is being checked opens no session', async (t) => {
+  const { server } = await openApi(t);
+  const { services } = server;
+  await saveUser({ ...services, config: {} }, { id: 'picker', password: 'slow to check' });
+  const checking = services.erp.authenticate({ username: 'picker', password: 'slow to check' });
+  await server.db.updateTable('users').set({ password_hash: null }).where('id', '=', 'picker').execute();
+  assert.equal(await checking, null);
+});

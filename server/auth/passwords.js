@@ -2,7 +2,7 @@ import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
 
 // 8 MiB a hash, since each worker thread keeps that much once it has hashed. The high p makes up the work.
-export const PASSWORD_COST = Object.freeze({ N: 2 ** 13, r: 8, p: 10 });
+const PASSWORD_COST = Object.freeze({ N: 2 ** 13, r: 8, p: 10 });
 
 const derive = (password, salt, cost) => promisify(scrypt)(password.normalize('NFKC'), salt, 32, cost);
 

@@ -2,7 +2,7 @@ import { Refusal } from '../../rules/index.js';
 import { recordAudit } from '../audit/record.js';
 import { insertRows, selectByKeys } from '../db/bulk.js';
 import { getStores } from '../stores/stores.js';
-import { writeStore } from '../stores/writeStore.js';
+import { writeStores } from '../stores/writeStore.js';
 import { issueToken } from './tokens.js';
 
 const refuseRevoked = async (db, deviceId, storeIds) => {
@@ -31,11 +31,16 @@ const noteSignIn = async (write, userId, deviceId) => {
 /** Opens a session on a device for the stored user whom the ERP has just vouched for. */
 export const signIn = async (services, profile, deviceId) => {
   const { id, erpUserId, displayName, roles, storeIds, locale } = profile;
-  await refuseRevoked(services.db, deviceId, storeIds);
-
   const stores = await getStores(services.db, storeIds);
-  for (const store of stores)
-    await writeStore(services, store.id, (write) => noteSignIn(write, id, deviceId));
-  const user = { id, erpUserId, displayName, roles, storeIds, locale };
-  return { ...(await issueToken(services, id, deviceId)), user, stores };
+  // Under the stores' locks, so that a revocation either refuses this token or finds it.
+  const session = await writeStores(
+    services,
+    stores.map((store) => store.id),
+    async (writes, trx) => {
+      await refuseRevoked(trx, deviceId, storeIds);
+      for (const write of writes) await noteSignIn(write, id, deviceId);
+      return issueToken({ ...services, db: trx }, id, deviceId);
+    },
+  );
+  return { ...session, user: { id, erpUserId, displayName, roles, storeIds, locale }, stores };
 };
