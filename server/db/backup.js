@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { existsSync, mkdirSync } from 'node:fs';
-import { chmod, rename, rm } from 'node:fs/promises';
+import { rename, rm, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import Database from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
@@ -35,9 +35,10 @@ export const backUp = async ({ data, databaseUrl }, file) => {
   if (existsSync(file)) throw new Refusal('file_exists', `${file} exists already`);
   const partial = `${file}.partial`;
   await rm(partial, { force: true });
+  // Made first, so that nobody else can read it while it fills.
+  await writeFile(partial, '', { flag: 'wx', mode: 0o600 });
   if (databaseUrl) await runPostgresTool('pg_dump', databaseUrl, ['--format=custom', '--file', partial]);
   else copySqlite(data, partial);
-  await chmod(partial, 0o600);
   await rename(partial, file);
 };
 
