@@ -1,5 +1,5 @@
 import { setImmediate as letRequestsIn } from 'node:timers/promises';
-import { canonical } from '../../rules/index.js';
+import { canonical, Refusal } from '../../rules/index.js';
 import { getSetting, saveSetting } from '../db/settings.js';
 import { nativeSha256 } from '../digest.js';
 import { writeStore } from '../stores/writeStore.js';
@@ -36,20 +36,26 @@ const openLink = (services, assertHeld) => ({
   },
 });
 
-/** Gives what went wrong, or null. A stage that is refused, over access rights say, does not stop the others. */
+/**
+ * Gives what went wrong, or null. A read that fails, over access rights or an odd record, stops no other stage.
+ * A posting that is left half done stops them all.
+ */
 const runStages = async (link) => {
   let problem = null;
-  const note =
-    (...codes) =>
-    (error) => {
-      if (!codes.includes(error.code)) throw error;
-      problem = error.message;
-    };
+  const note = (error) => {
+    if (!(error instanceof Refusal)) link.services.log.error({ err: error }, 'The ERP connector failed');
+    problem = error.message;
+  };
   const run = async () => {
     const stores = await importStores(link);
-    for (const stage of STAGES) await stage(link, stores).catch(note('erp_refused'));
+    for (const stage of STAGES) {
+      await stage(link, stores).catch((error) => {
+        if (stage === postQueue || error.code === 'erp_unavailable') throw error;
+        note(error);
+      });
+    }
   };
-  await run().catch(note('erp_refused', 'erp_unavailable'));
+  await run().catch(note);
   return problem;
 };
 
