@@ -51,7 +51,11 @@ test('a shop with no ERP goes from nothing to its first sale', async (t) => {
     fails('user create clerk --roles boss', /roles.0 must be one of cashier/),
     fails('serve --demo', /holds real stores/),
   ]);
-  await passes('store update corner --receiving-location B-04 --cash-rounding none');
+  await Promise.all([
+    passes('store update corner --receiving-location B-04 --cash-rounding none'),
+    fails('store location B-05 --store corner --barcode loc-b-04', /from the location B-04/),
+    fails(`store location ${'B'.repeat(65)} --store corner`, /code is wrong/),
+  ]);
 
   await assert.rejects(server.signIn('manager'), { code: 'wrong_credentials' });
   await server.signIn('boss', { password: 'long enough' });

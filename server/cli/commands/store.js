@@ -1,6 +1,6 @@
 import { Refusal, SCALE_VALUES } from '../../../rules/index.js';
 import { recordAudit } from '../../audit/record.js';
-import { labelLocation, listLocations, saveLocations } from '../../catalog/locations.js';
+import { checkLocation, labelLocation, listLocations, saveLocations } from '../../catalog/locations.js';
 import { checkStoreSettings } from '../../stores/settings.js';
 import { createStore, listStores, SALES_FLOOR, saveStore, STORE_DEFAULTS } from '../../stores/stores.js';
 import { writeStore } from '../../stores/writeStore.js';
@@ -113,9 +113,14 @@ const list = async ({ db }) => {
 
 const addLocation = async (services, code, { store, zone, barcode }) => {
   await writeStore(services, store, async (write) => {
-    const stored = (await listLocations(write.trx, store)).find((location) => location.code === code);
+    const locations = await listLocations(write.trx, store);
+    const stored = locations.find((location) => location.code === code);
     const before = stored ?? { id: services.newId(), ...labelLocation(code) };
     const location = { ...before, zone: zone ?? before.zone, barcode: barcode ?? before.barcode };
+    checkLocation(
+      location,
+      locations.filter((other) => other !== stored),
+    );
     await saveLocations(write, [location]);
     await recordAudit(write, {
       action: 'location.saved',
