@@ -1,17 +1,17 @@
 // What features build on.
-export { flag, recordAudit, SERVER } from './audit/record.js';
+export { flag, recordAudit } from './audit/record.js';
 export { checkApproval } from './auth/approvals.js';
-export { findUser, getUser, listUsers, saveUser } from './auth/users.js';
+export { listUsers, saveUser } from './auth/users.js';
 export { listLocations, saveLocations } from './catalog/locations.js';
 export { getProducts, listProducts, saveProducts } from './catalog/products.js';
 export { setting } from './cli/setting.js';
 export { insertRows, selectByKeys } from './db/bulk.js';
-export { isPostgres, makeAppendOnly, readSnapshot } from './db/dialect.js';
+export { isPostgres } from './db/dialect.js';
 export { getSetting, saveSetting } from './db/settings.js';
 export { nativeSha256 } from './digest.js';
 export { noteRestore, restoredAt } from './feed/restores.js';
 export { tableSource } from './feed/tableSource.js';
-export { requireStore, storesOf } from './http/access.js';
+export { inStore, storesOf } from './http/access.js';
 export { pageOf, pageQuery, readPage, whereGiven } from './http/paging.js';
 export { entriesOfSale, findEntry, recordOf, storeEntry } from './ledger/entries.js';
 export { storeSeal } from './ledger/seals.js';

@@ -3,4 +3,4 @@ export { gtinSpellings, hasCheckDigit, withCheckDigit } from './gtin.js';
 export { codeVariants } from './keyboardLayouts.js';
 export { readBarcode } from './readBarcode.js';
 export { receiptCode } from './receiptCode.js';
-export { checkScaleRules, readScaleLabel, SCALE_VALUES, ScaleRules } from './scaleLabels.js';
+export { checkScaleRules, readScaleLabel, SCALE_VALUES } from './scaleLabels.js';

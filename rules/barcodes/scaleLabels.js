@@ -17,7 +17,7 @@ const MEASURES = {
 
 export const SCALE_VALUES = Object.keys(MEASURES);
 
-export const ScaleRules = Type.Array(
+const ScaleRules = Type.Array(
   Type.Object(
     {
       prefix: Type.String({ pattern: '^(02|2)\\d{0,2}$', description: 'digits that start with 02 or 2' }),

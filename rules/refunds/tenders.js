@@ -29,7 +29,7 @@ const paidTenders = (sale) => {
 };
 
 /** Each tender of a sale with what it has `left` to give back. All of its cash counts as one tender. */
-export const refundableTenders = (sale, linked) => {
+const refundableTenders = (sale, linked) => {
   const earlier = linked.flatMap(({ record }) => record.refunds);
   return paidTenders(sale).map(({ paid, ...tender }) => {
     const given = earlier.filter(

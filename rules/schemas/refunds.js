@@ -5,7 +5,7 @@ import { Code, Id, Instant, maybe, Name, oneOf, Reason, Signed, Unsigned } from 
 import { tillFields } from './sale.js';
 
 /** Goods that come back. `saleLine` is the line's place in the sale; `lineTotal` is what was really paid for `qty`. */
-export const RefundLine = Type.Object({
+const RefundLine = Type.Object({
   saleLine: Type.Integer({ minimum: 0, maximum: LIMITS.linesPerSale - 1 }),
   productId: Id,
   qty: Unsigned,

@@ -50,7 +50,7 @@ const DiscountApproval = Type.Object({
   }),
 });
 
-export const SaleLine = Type.Object({
+const SaleLine = Type.Object({
   productId: Id,
   qty: Unsigned,
   unitPrice: Unsigned,

@@ -1,7 +1,7 @@
 import { Type } from '@sinclair/typebox';
 import { ACCESS, PAYLOADS } from '../../rules/index.js';
 import { Day, Id } from '../../rules/schemas/common.js';
-import { pageOf, pageQuery, readPage, whereGiven } from '../core.js';
+import { inStore, pageOf, pageQuery, readPage, whereGiven } from '../core.js';
 import { reviewClosings, sealedRecords, storeCashMove, storeClosing } from './records.js';
 
 const authorOf = ({ payload }) => payload.cashierId;
@@ -16,7 +16,7 @@ const routes = (api, { db }) =>
         querystring: Type.Object({ date: Type.Optional(Day), ...pageQuery }),
         response: { 200: pageOf('closings', PAYLOADS.till_closing) },
       },
-      config: { access: { roles: ACCESS.management, store: ({ params }) => params.id } },
+      config: inStore(ACCESS.management),
     },
     async ({ params, query }) => {
       const select = whereGiven(db.selectFrom('till_records').select(['id', 'created_at', 'record']), {

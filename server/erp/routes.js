@@ -1,6 +1,7 @@
 import { Type } from '@sinclair/typebox';
 import { ACCESS, Refusal } from '../../rules/index.js';
 import { Id, Instant, text } from '../../rules/schemas/common.js';
+import { inStore } from '../http/access.js';
 import { writeStore } from '../stores/writeStore.js';
 import { auditPosting, noteGoodsPosted, UNFINISHED, updatePosting } from './postings.js';
 
@@ -11,7 +12,6 @@ const FAILURES_SHOWN = 50;
 const orNull = (schema) => Type.Union([schema, Type.Null()]);
 const Reference = text(250, 1);
 const params = Type.Object({ id: Id });
-const access = (roles) => ({ access: { roles, store: (request) => request.params.id } });
 
 const Status = Type.Object({
   name: orNull(Type.String()),
@@ -98,7 +98,7 @@ export const routes = (api, services) => {
 
   api.get(
     '/stores/:id/erp',
-    { schema: schema('What waits for the ERP, and what it refused'), config: access(ACCESS.sync) },
+    { schema: schema('What waits for the ERP, and what it refused'), config: inStore(ACCESS.sync) },
     (request) => readStatus(services, request.params.id),
   );
   api.post(
@@ -108,7 +108,7 @@ export const routes = (api, services) => {
         'Send one refused posting again, or all',
         Type.Object({ reference: Type.Optional(Reference) }),
       ),
-      config: access(ACCESS.sync),
+      config: inStore(ACCESS.sync),
     },
     acting(retry),
   );
@@ -119,7 +119,7 @@ export const routes = (api, services) => {
         'Give up a refused posting that was entered in the ERP by hand',
         Type.Object({ reference: Reference }),
       ),
-      config: access(ACCESS.management),
+      config: inStore(ACCESS.management),
     },
     acting(dismiss),
   );

@@ -1,6 +1,7 @@
 import { Type } from '@sinclair/typebox';
 import { ROLES } from '../../rules/index.js';
 import { Id } from '../../rules/schemas/common.js';
+import { inStore } from '../http/access.js';
 import { CURSOR_PATTERN, parseCursor } from './epochs.js';
 import { counterOf, readFeed } from './readFeed.js';
 import { checkCursor } from './restores.js';
@@ -45,7 +46,7 @@ const routes = (api, services) => {
           }),
         },
       },
-      config: { access: { roles: ROLES, store: ({ params }) => params.id } },
+      config: inStore(ROLES),
     },
     async ({ params: { id: storeId }, query: { since, wait, limit }, headers, user, deviceId }, reply) => {
       await checkCursor(services, user, headers['x-acknowledged']);

@@ -1,7 +1,7 @@
 import { Type } from '@sinclair/typebox';
 import { ACCESS, LEDGER_KINDS } from '../../rules/index.js';
 import { Code, Day, Id, oneOf } from '../../rules/schemas/common.js';
-import { entriesOfSale, storesOf } from '../core.js';
+import { entriesOfSale, inStore, storesOf } from '../core.js';
 import { pageOf, pageQuery } from '../http/paging.js';
 import { listDays, readDay } from './days.js';
 import { listSales } from './listSales.js';
@@ -10,7 +10,7 @@ const Record = Type.Object({}, { additionalProperties: true });
 const Entries = Type.Array(Type.Object({ kind: oneOf(LEDGER_KINDS), record: Record }));
 const filters = (fields) => Type.Partial(Type.Object(fields));
 
-const inStore = { access: { roles: ACCESS.history, store: ({ params }) => params.id } };
+const config = inStore(ACCESS.history);
 
 const saleIdOfNumber = async (db, storeId, number) => {
   const rows = await db
@@ -44,7 +44,7 @@ const routes = (api, { db }) => {
         querystring: filters({ from: Day, to: Day }),
         response: { 200: Type.Object({ days: Type.Array(Type.Object({ day: Day, seq: Type.Integer() })) }) },
       },
-      config: inStore,
+      config,
     },
     async ({ params, query }) => ({ days: await listDays(db, params.id, query) }),
   );
@@ -58,7 +58,7 @@ const routes = (api, { db }) => {
         querystring: filters({ after: Type.Integer({ minimum: 0, maximum: Number.MAX_SAFE_INTEGER }) }),
         response: { 200: Type.Object({ entries: Entries, seq: Type.Integer(), hasMore: Type.Boolean() }) },
       },
-      config: inStore,
+      config,
     },
     ({ params, query }) => readDay(db, params.id, params.day, query.after),
   );
@@ -72,7 +72,7 @@ const routes = (api, { db }) => {
         querystring: filters({ saleId: Id, number: Code }),
         response: { 200: Type.Object({ entries: Entries }) },
       },
-      config: inStore,
+      config,
     },
     async ({ params, query: { saleId, number } }) => {
       const id = saleId ?? (number && (await saleIdOfNumber(db, params.id, number)));

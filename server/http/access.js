@@ -11,6 +11,9 @@ export const requireStore = (user, storeId) => {
 /** The stores that a list covers: the one asked for, or else all of the user's. Never empty. */
 export const storesOf = ({ user }, storeId) => (storeId ? [requireStore(user, storeId)] : user.storeIds);
 
+/** The `config` of a route under `/stores/:id`, for those who hold one of `roles` there. */
+export const inStore = (roles) => ({ access: { roles, store: ({ params }) => params.id } });
+
 /**
  * Holds every route of `api` to its `config.access`: `'public'`, or `{ roles, store?(request) }`.
  * A route that declares none stops the server from starting.

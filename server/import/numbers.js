@@ -1,9 +1,8 @@
-import { Decimal, LIMITS, minorPlaces, toAmount } from '../../rules/index.js';
+import { Decimal, LIMITS, minorPlaces, QUANTITY_PLACES, toAmount } from '../../rules/index.js';
 import { BadCell, textOf } from './cells.js';
 
 export const DECIMAL_MARKS = { point: '.', comma: ',' };
 
-const QUANTITY_PLACES = 3;
 const LARGEST = new Decimal(10).pow(LIMITS.wholeDigits);
 
 const SPELLINGS = {

@@ -1,7 +1,7 @@
 import { Type } from '@sinclair/typebox';
 import { ACCESS, hasRole, Refusal, toBuyer } from '../../rules/index.js';
 import { Id } from '../../rules/schemas/common.js';
-import { getStore, writeStore } from '../core.js';
+import { getStore, inStore, writeStore } from '../core.js';
 import { readConsumerTotals } from './consumerTotals.js';
 import { documentsOfSale } from './documents.js';
 import { readFile } from './files.js';
@@ -15,11 +15,9 @@ const ofSale = {
   response: { 200: Type.Object({ documents: Type.Array(Summary) }) },
 };
 
-const accessFor = (roles) => ({ access: { roles, store: ({ params }) => params.id } });
-
 export const staffRoutes = (api, services) => {
   const { db } = services;
-  const config = accessFor(ACCESS.history);
+  const config = inStore(ACCESS.history);
   const listDocuments = async ({ params }) => ({
     documents: (await documentsOfSale(db, params.id, params.saleId)).map(toSummary),
   });
@@ -73,7 +71,7 @@ export const staffRoutes = (api, services) => {
 
   api.get(
     '/stores/:id/consumer-totals',
-    { schema: consumerTotalsSchema, config: accessFor(ACCESS.management) },
+    { schema: consumerTotalsSchema, config: inStore(ACCESS.management) },
     async ({ params, query }) => readConsumerTotals(db, await getStore(db, params.id), query),
   );
 };

@@ -1,6 +1,7 @@
 import { Type } from '@sinclair/typebox';
 import { ACCESS } from '../../rules/index.js';
 import { Day, Id, oneOf } from '../../rules/schemas/common.js';
+import { inStore } from '../http/access.js';
 import { getStore } from '../stores/stores.js';
 import { readTotals, SPANS } from './totals.js';
 import { verifySeals } from './verify.js';
@@ -23,7 +24,7 @@ const routes = (api, { db }) => {
         querystring: Type.Partial(Type.Object({ by: oneOf(Object.keys(SPANS)), from: Day, to: Day })),
         response: { 200: Type.Object({ currency: Type.String(), totals: Type.Array(Period) }) },
       },
-      config: { access: { roles: ACCESS.management, store: ({ params }) => params.id } },
+      config: inStore(ACCESS.management),
     },
     async ({ params, query }) => {
       const store = await getStore(db, params.id);

@@ -5,7 +5,7 @@ const COUNTS = { sale: 'sales', cancellation: 'cancellations', return: 'returns'
 const AMOUNTS = ['total_minor', 'cash_minor', 'card_minor', 'voucher_minor', 'rounding_minor'];
 export const DAY_FIGURES = [...Object.values(COUNTS), ...AMOUNTS, 'tax_minor'];
 
-export const noFigures = () => Object.fromEntries(DAY_FIGURES.map((figure) => [figure, 0]));
+const noFigures = () => Object.fromEntries(DAY_FIGURES.map((figure) => [figure, 0]));
 
 /** Adds a ledger row and its complete record to `days`, a map of `ledger_days` rows by business day. */
 export const countEntry = (days, store, row, record) => {

@@ -7,7 +7,7 @@ import {
   Refusal,
 } from '../../rules/index.js';
 import { Id, oneOf } from '../../rules/schemas/common.js';
-import { pageOf, pageQuery, readPage, storesOf, whereGiven } from '../core.js';
+import { inStore, pageOf, pageQuery, readPage, storesOf, whereGiven } from '../core.js';
 
 const Document = Type.Object({ id: Id, storeId: Id, status: Type.String() }, { additionalProperties: true });
 
@@ -55,8 +55,8 @@ const photoRoute = (api, { db }) => {
     params: Type.Object({ id: Id, photoId: Id }),
     querystring: Type.Object({ encoding: Type.Optional(Type.Literal('base64')) }),
   };
-  const access = { roles: ACCESS.receiving, store: ({ params }) => params.id };
-  api.get('/stores/:id/photos/:photoId', { schema, config: { access } }, async ({ params, query }, reply) => {
+  const config = inStore(ACCESS.receiving);
+  api.get('/stores/:id/photos/:photoId', { schema, config }, async ({ params, query }, reply) => {
     const photo = await db
       .selectFrom('delivery_photos')
       .select('jpeg_base64 as jpegBase64')
