@@ -87,6 +87,8 @@ const approval = {
 
 const record = (fields) => ({ id: nextId('record'), storeId: 'store-1', ...fields });
 
+const progress = () => ({ documentId: 'a-document', storeId: 'store-1', revision: 0, status: 'started' });
+
 const tillRecord = (cashierId, fields) =>
   record({
     cashierId,
@@ -181,6 +183,8 @@ export const OUTBOX_TYPES = {
         lines: [{ ...place, pickedQty: '1' }],
       }),
   },
+  deliveryProgress: { roles: RECEIVING, payload: progress },
+  pickProgress: { roles: PICKING, payload: progress },
   fullCount: { roles: COUNTING, payload: () => record({ status: 'started', at }) },
   count: {
     roles: COUNTING,

@@ -63,6 +63,8 @@ const DeliveryPhoto = Type.Object({
   }),
 });
 
+const Revision = Type.Integer({ minimum: 0, maximum: 2 ** 31 - 1 });
+
 // `revision` counts the picks that the order already held; `pickedQty` is this round's alone.
 // `pickedAt` is when the goods left their location, which a count made before Confirm has already seen.
 const Pick = Type.Object({
@@ -70,14 +72,19 @@ const Pick = Type.Object({
   orderId: Id,
   storeId: Id,
   reference: maybe(Code),
-  revision: Type.Integer({ minimum: 0, maximum: 2 ** 31 - 1 }),
+  revision: Revision,
   pickedBy: Id,
   confirmedAt: Instant,
   lines: lines({ productId: Id, locationId: Id, pickedQty: Unsigned, pickedAt: maybe(Instant) }),
 });
 
+const Begun = oneOf(['started', 'abandoned']);
+
+// Tells the store that a delivery, or a round of an order, is in progress on this device. Finishing it ends that too.
+const Progress = Type.Object({ documentId: Id, storeId: Id, revision: Revision, status: Begun });
+
 // Tells the store's tills that a full count is in progress. Submitting the count ends it too.
-const FullCount = Type.Object({ id: Id, storeId: Id, status: oneOf(['started', 'abandoned']), at: Instant });
+const FullCount = Type.Object({ id: Id, storeId: Id, status: Begun, at: Instant });
 
 // `expectedQty` is what the device believed; the server works out its own from `countedAt`.
 const Count = Type.Object({
@@ -101,7 +108,9 @@ const Count = Type.Object({
 export const payloads = {
   delivery: ValidatedDelivery,
   deliveryPhoto: DeliveryPhoto,
+  deliveryProgress: Progress,
   pick: Pick,
+  pickProgress: Progress,
   fullCount: FullCount,
   count: Count,
 };

@@ -15,7 +15,8 @@ export const findDocument = async (write, table, id) => {
 export const putDocument = async (write, table, document, { removed = false } = {}) => {
   const values = {
     seq: write.nextSeq(),
-    status: document.status,
+    // The lists' status. The document keeps the one that it goes back to if the work is abandoned.
+    status: document.workers ? 'in_progress' : document.status,
     document: JSON.stringify(document),
     removed: Number(removed),
     ...(document.type && { type: document.type }),
@@ -93,7 +94,9 @@ const saveAll = (kind) => async (write, rows) => {
     const stored = await findDocument(write, kind.table, row.id);
     if (stored ? stored.document.status === kind.finished : removed) continue;
     const keepsLines = removed || (stored && stored.document.status !== kind.untouched);
-    const document = keepsLines ? stored.document : kind.build(write.store, row);
+    const document = keepsLines
+      ? stored.document
+      : { ...kind.build(write.store, row), workers: stored?.document.workers };
     if (stored && canonical(stored) === canonical({ document, removed })) continue;
     await putDocument(write, kind.table, document, { removed });
     changed += 1;

@@ -2,8 +2,8 @@ import { ACCESS } from '../../rules/index.js';
 import { tableSource } from '../core.js';
 import { countHandler, fullCountHandler } from './counting.js';
 import { demo } from './demo.js';
-import { pickHandler } from './picking.js';
-import { deliveryHandler, photoHandler } from './receiving.js';
+import { pickHandler, pickProgressHandler } from './picking.js';
+import { deliveryHandler, deliveryProgressHandler, photoHandler } from './receiving.js';
 import { routes } from './routes.js';
 
 // A row carries all its lines, so pages are shorter than the catalog's.
@@ -25,7 +25,9 @@ export default {
   outbox: {
     delivery: deliveryHandler,
     deliveryPhoto: photoHandler,
+    deliveryProgress: deliveryProgressHandler,
     pick: pickHandler,
+    pickProgress: pickProgressHandler,
     fullCount: fullCountHandler,
     count: countHandler,
   },

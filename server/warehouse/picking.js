@@ -10,6 +10,7 @@ import {
 import { correctedTime, moveStock } from '../core.js';
 import { queuePosting } from '../erp/queue.js';
 import { findDocument, putDocument } from './documents.js';
+import { progressHandler } from './progress.js';
 import { reviewOverlaps } from './overlaps.js';
 
 const findPick = (write, orderId, revision) =>
@@ -65,7 +66,7 @@ export const pickHandler = {
         record: JSON.stringify(item.payload),
       })
       .execute();
-    await putDocument(write, 'pick_orders', { ...after, confirmedAt });
+    await putDocument(write, 'pick_orders', { ...after, confirmedAt, workers: undefined });
     await queuePosting(write, {
       kind: 'pick',
       id,
@@ -75,3 +76,9 @@ export const pickHandler = {
     if (destinationOf(write.store, order)) await reviewOverlaps(write, movements, { from: at, sourceId: id });
   },
 };
+
+export const pickProgressHandler = progressHandler({
+  table: 'pick_orders',
+  roles: ACCESS.picking,
+  isOpenAt: (order, revision) => order.status !== 'completed' && order.revision === revision,
+});

@@ -10,6 +10,7 @@ import {
 import { correctedTime, moveStock } from '../core.js';
 import { queuePosting } from '../erp/queue.js';
 import { findDocument, putDocument } from './documents.js';
+import { progressHandler } from './progress.js';
 import { reviewOverlaps } from './overlaps.js';
 
 const photoPath = (storeId, photoId) =>
@@ -66,6 +67,7 @@ export const deliveryHandler = {
     await putDocument(write, 'deliveries', {
       ...delivery,
       status: 'validated',
+      workers: undefined,
       validationId: id,
       validatedBy,
       validatedAt,
@@ -76,6 +78,12 @@ export const deliveryHandler = {
     await reviewOverlaps(write, movements, { from: at, sourceId: id });
   },
 };
+
+export const deliveryProgressHandler = progressHandler({
+  table: 'deliveries',
+  roles: ACCESS.receiving,
+  isOpenAt: (delivery) => delivery.status !== 'validated',
+});
 
 export const photoHandler = {
   roles: ACCESS.receiving,

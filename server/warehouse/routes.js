@@ -14,7 +14,7 @@ const Document = Type.Object({ id: Id, storeId: Id, status: Type.String() }, { a
 const LISTS = [
   {
     path: '/deliveries',
-    summary: 'Expected and validated deliveries, the last changed first',
+    summary: 'Deliveries, the last changed first',
     key: 'deliveries',
     table: 'deliveries',
     roles: ACCESS.receiving,
@@ -40,12 +40,12 @@ const listRoute = (api, { db }, { path, summary, key, table, roles, filters }) =
     const { storeId, status, type } = request.query;
     const select = db
       .selectFrom(table)
-      .select(['seq', 'store_id', 'document'])
+      .select(['seq', 'store_id', 'status', 'document'])
       .where('store_id', 'in', storesOf(request, storeId))
       .where('removed', '=', 0);
     const filtered = whereGiven(select, { status, ...(filters.type && { type }) });
     const { rows, ...page } = await readPage(filtered, ['seq', 'store_id'], request.query);
-    return { [key]: rows.map(({ document }) => JSON.parse(document)), ...page };
+    return { [key]: rows.map((row) => ({ ...JSON.parse(row.document), status: row.status })), ...page };
   });
 };
 

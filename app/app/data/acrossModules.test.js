@@ -6,10 +6,13 @@ import { savePickOrders } from '../../../server/warehouse/documents.js';
 import { cancelWithPin, returnWithPin } from '../../../testing/history.js';
 import { sellForCash } from '../../../testing/shop.js';
 import { bin, deviceStock, FLOOR, openWarehouse } from '../../../testing/warehouse.js';
+import { listQueue } from './outbox/queue.js';
 import { setCountedQty, startCount, submitCount } from './warehouse/counting.js';
+import { listDeliveries } from './warehouse/deliveries.js';
 import { lookUpStock } from './warehouse/lookup.js';
-import { confirmPick, scanPickItem, scanPickLocation } from './warehouse/picking.js';
-import { validateDelivery } from './warehouse/receiving.js';
+import { confirmPick, discardPick, scanPickItem, scanPickLocation, startPick } from './warehouse/picking.js';
+import { listPickOrders } from './warehouse/pickOrders.js';
+import { discardDelivery, scanDeliveryItem, validateDelivery } from './warehouse/receiving.js';
 
 const [PEN, SPREAD, FLOUR] = ['mai-101', 'epi-101', 'epi-001'];
 const [SHELF, DOCK, DESK] = ['A-01', 'C-01', 'C-02'].map(bin);
@@ -104,4 +107,49 @@ test('each operation made offline is logged with who, where, when and what, on t
     const { reason, approverId } = JSON.parse(entriesOf('sale.cancelled')[0].details);
     assert.deepEqual([reason, approverId], ['Wrong item', 'manager']);
   }
+});
+
+test('work that has started shows to the server and to other devices, until it is discarded or finished', async (t) => {
+  const shop = await openWarehouse(t);
+  const [{ data }, other] = [await shop.device('manager'), await shop.device('manager')];
+  const api = await shop.server.signIn('manager');
+  const inProgress = async () => {
+    await data.sync.once();
+    await other.data.sync.once();
+    const query = { status: 'in_progress' };
+    const { deliveries } = (await api.get('/deliveries', query)).data;
+    const { pickOrders } = (await api.get('/pick-orders', query)).data;
+    const onOther = [...(await listDeliveries(other.data)), ...(await listPickOrders(other.data))].filter(
+      ({ status }) => status === 'in_progress',
+    );
+    assert.deepEqual(
+      onOther.map(({ id, startedBy, status }) => [id, startedBy, status]),
+      [...deliveries, ...pickOrders].map(({ id, status }) => [id, ['manager'], status]),
+    );
+    return onOther.map(({ id }) => id);
+  };
+  const work = { deliveryId: 'bl-1001', orderId: 'cmd-1001' };
+  const start = async () => {
+    await scanDeliveryItem(data, { ...work, productId: SPREAD });
+    await startPick(data, work);
+  };
+
+  await start();
+  assert.deepEqual(await listQueue(data), []);
+  assert.deepEqual(await inProgress(), ['bl-1001', 'cmd-1001']);
+  await discardDelivery(data, work);
+  await discardPick(data, work);
+  assert.deepEqual(await inProgress(), []);
+
+  await start();
+  await inProgress();
+  // The other device starts too, and is heard from only once the work is done.
+  await scanDeliveryItem(other.data, { ...work, productId: SPREAD });
+  await startPick(other.data, work);
+  await receive(data);
+  await pickTwo(data, work.orderId);
+  await data.sync.once();
+  await other.data.sync.once();
+  assert.deepEqual((await api.get('/deliveries', { status: 'in_progress' })).data.deliveries, []);
+  assert.deepEqual((await api.get('/pick-orders', { status: 'in_progress' })).data.pickOrders, []);
 });

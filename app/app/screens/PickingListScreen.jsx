@@ -8,6 +8,7 @@ import ListRow from '../components/ListRow';
 import LongList from '../components/LongList';
 import Screen from '../components/Screen';
 import CodeScanner from '../components/warehouse/CodeScanner';
+import StartedBy from '../components/warehouse/StartedBy';
 import { usePickSubtitle } from '../components/warehouse/usePickSubtitle';
 import WorkStatus from '../components/warehouse/WorkStatus';
 import { findPickOrder, listPickOrders, PICK_TOPICS } from '../data/warehouse/pickOrders.js';
@@ -81,7 +82,9 @@ const PickingListScreen = ({ navigation }) => {
             subtitle={`${subtitle(item)} · ${t('warehouse.lines', { count: item.lineCount })}`}
             trailing={<WorkStatus status={item.refused ? 'error' : item.status} />}
             onPress={() => handleOpen(item)}
-          />
+          >
+            <StartedBy userIds={item.startedBy} />
+          </ListRow>
         )}
       />
     </Screen>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import ListRow from '../ListRow';
+import StartedBy from './StartedBy';
 import WorkStatus from './WorkStatus';
 
 const DeliveryRow = ({ delivery, onPress }) => {
@@ -17,7 +18,9 @@ const DeliveryRow = ({ delivery, onPress }) => {
       subtitle={facts.filter(Boolean).join(' · ')}
       trailing={<WorkStatus status={delivery.refused ? 'error' : delivery.status} />}
       onPress={onPress}
-    />
+    >
+      <StartedBy userIds={delivery.startedBy} />
+    </ListRow>
   );
 };
 

@@ -18,8 +18,7 @@ const byUrgency = (a, b) =>
   compareCodes(a.expectedOn, b.expectedOn) ||
   compareCodes(a.noteRef, b.noteRef);
 
-export const listDeliveries = async (data) =>
-  (await listDocuments(data.db, data.storeId(), DELIVERY)).sort(byUrgency);
+export const listDeliveries = async (data) => (await listDocuments(data, DELIVERY)).sort(byUrgency);
 
 // A note's QR code may be a link, or several fields, with the reference as one of its parts.
 const PART_SEPARATORS = /[\s/?&=#;|,"]+/;

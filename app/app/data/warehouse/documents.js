@@ -27,6 +27,18 @@ export const putDocuments = async (tx, { storeId, kind, source, itemId = null },
   tx.touch(kind);
 };
 
+/**
+ * Tells the store that work on a document has `started` or was `abandoned`. The item is an entity of its own, so
+ * that it never holds the work back.
+ */
+export const announceProgress = (op, kind, document, status) =>
+  op.send({
+    entityType: `${kind}Progress`,
+    entityId: op.newId(),
+    payload: { documentId: document.id, storeId: op.store.id, revision: revisionOf(document), status },
+    counted: false,
+  });
+
 export const dropDraft = async (op, kind, id) => {
   await op.db.run("DELETE FROM documents WHERE store_id = ? AND kind = ? AND id = ? AND source = 'draft'", [
     op.store.id,
@@ -85,11 +97,17 @@ const readDocuments = async (db, { storeId, kind, id }) => {
 export const readDocument = async (db, storeId, kind, id) =>
   (await readDocuments(db, { storeId, kind, id }))[0] ?? null;
 
-/** Every document of a kind, without its lines. */
-export const listDocuments = (db, storeId, kind) => readDocuments(db, { storeId, kind });
+/** Every document of a kind, without its lines. One that is `startedBy` people on other devices is in progress too. */
+export const listDocuments = async (data, kind) =>
+  (await readDocuments(data.db, { storeId: data.storeId(), kind })).map(({ workers = [], ...document }) => {
+    const others = workers.filter(({ deviceId }) => deviceId !== data.deviceId);
+    const startedBy = [...new Set(others.map(({ userId }) => userId))];
+    return { ...document, startedBy, status: startedBy.length > 0 ? 'in_progress' : document.status };
+  });
 
-/** A document without what reading it added, for storing again. */
-export const bareDocument = ({ overtaken: _overtaken, refused: _refused, ...document }) => document;
+/** A document without what reading it added or the server keeps current, for storing again. */
+export const bareDocument = ({ overtaken: _overtaken, refused: _refused, workers: _workers, ...document }) =>
+  document;
 
 /** Compares documents for a list: what the server refused first, then in the order of `statuses`. */
 export const compareUrgency = (a, b, statuses) =>

@@ -27,7 +27,7 @@ const withDestinations = async (db, store, orders) => {
 
 export const listPickOrders = async (data, { type, status } = {}) => {
   const store = data.store();
-  const orders = (await listDocuments(data.db, store.id, PICK)).filter(
+  const orders = (await listDocuments(data, PICK)).filter(
     (order) => (!type || order.type === type) && (!status || order.status === status),
   );
   return withDestinations(data.db, store, orders.sort(byUrgency));

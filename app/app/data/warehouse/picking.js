@@ -7,7 +7,7 @@ import {
   Refusal,
   stockKey,
 } from '../../../../rules/index.js';
-import { bareDocument, dropDraft, PICK, putDocuments, readDocument } from './documents.js';
+import { announceProgress, bareDocument, dropDraft, PICK, putDocuments, readDocument } from './documents.js';
 import { operateAs } from './operateAs.js';
 import { isPickable, readRun } from './pickOrders.js';
 import { checkedMilli } from './quantities.js';
@@ -25,6 +25,7 @@ const changeRun = (data, orderId, work) =>
     if (!isPickable(order)) throw new Refusal('pick_order_closed');
     if (order.status !== 'in_progress') {
       await putDocuments(op.db, { storeId: op.store.id, kind: PICK, source: 'draft' }, [bareDocument(order)]);
+      await announceProgress(op, PICK, order, 'started');
       op.audit('pick.started', PICK, orderId, { reference: order.reference, revision: order.revision });
     }
     op.db.touch(PICK);
@@ -127,6 +128,7 @@ export const discardPick = (data, { orderId }) =>
   withOrder(data, orderId, async (op, order, run) => {
     if (order.status !== 'in_progress') return;
     await closeRun(op, orderId);
+    await announceProgress(op, PICK, order, 'abandoned');
     op.audit('pick.discarded', PICK, orderId, { reference: order.reference, lines: figuresOf(run) });
   });
 

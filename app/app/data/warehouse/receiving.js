@@ -1,6 +1,13 @@
 import { ACCESS, checkDeliveryLine, deliveryMovements, Refusal } from '../../../../rules/index.js';
 import { readDeliveryLines } from './deliveries.js';
-import { bareDocument, DELIVERY, dropDraft, putDocuments, readDocument } from './documents.js';
+import {
+  announceProgress,
+  bareDocument,
+  DELIVERY,
+  dropDraft,
+  putDocuments,
+  readDocument,
+} from './documents.js';
 import { operateAs } from './operateAs.js';
 import { sendPhoto } from './photos.js';
 import { checkedMilli } from './quantities.js';
@@ -18,6 +25,7 @@ const changeDraft = (data, deliveryId, work) =>
     if (delivery.status === 'expected') {
       const place = { storeId: op.store.id, kind: DELIVERY, source: 'draft' };
       await putDocuments(op.db, place, [bareDocument(delivery)]);
+      await announceProgress(op, DELIVERY, delivery, 'started');
       op.audit('delivery.started', DELIVERY, deliveryId, { noteRef: delivery.noteRef });
     }
     op.db.touch(DELIVERY);
@@ -86,6 +94,7 @@ export const discardDelivery = (data, { deliveryId }) =>
     if (delivery.status !== 'in_progress') return;
     const lines = (await readDeliveryLines(op.db, op.store.id, delivery)).filter(({ checked }) => checked);
     await closeDraft(op, deliveryId);
+    await announceProgress(op, DELIVERY, delivery, 'abandoned');
     op.audit('delivery.discarded', DELIVERY, deliveryId, { noteRef: delivery.noteRef, lines });
   });
 

@@ -78,6 +78,8 @@ export default {
       delivery: 'Delivery',
       deliveryPhoto: 'Delivery photo',
       pick: 'Picked order',
+      deliveryProgress: 'Delivery status',
+      pickProgress: 'Order status',
       fullCount: 'Full count status',
       count: 'Stock count',
       other: 'Operation',

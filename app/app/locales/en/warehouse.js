@@ -25,6 +25,7 @@ export default {
     itemSearch: 'Name, SKU or barcode',
     noMatch: 'No item matches',
     noMatchHint: 'Check the spelling, or scan the item.',
+    startedBy: 'Started on another device by {{names}}',
     refresh: 'Refresh',
     notFound: 'No longer available',
     notAccepted: 'The server has not accepted this. Your figures are kept in the Sync center.',

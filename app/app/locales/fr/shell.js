@@ -78,6 +78,8 @@ export default {
       delivery: 'Réception',
       deliveryPhoto: 'Photo de réception',
       pick: 'Préparation',
+      deliveryProgress: 'État de la réception',
+      pickProgress: 'État de la préparation',
       fullCount: 'État de l’inventaire complet',
       count: 'Inventaire',
       other: 'Opération',

@@ -25,6 +25,7 @@ export default {
     itemSearch: 'Nom, référence ou code-barres',
     noMatch: 'Aucun article trouvé',
     noMatchHint: 'Vérifiez l’orthographe, ou scannez l’article.',
+    startedBy: 'Commencée sur un autre appareil par {{names}}',
     refresh: 'Actualiser',
     notFound: 'N’est plus disponible',
     notAccepted: 'Le serveur ne l’a pas accepté. Vos chiffres sont conservés dans le centre de synchro.',
