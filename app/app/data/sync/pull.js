@@ -64,8 +64,11 @@ export const pullFeed = async (data, storeId, { waitSeconds, signal, onProgress 
     }
     if (error) throw error;
     if (page.cursor === since) return;
-    // The next page travels while this one is written.
-    if (page.hasMore) answer = ask(page.cursor);
+    if (page.hasMore) {
+      // The next page travels while this one is written. The pause lets its request leave first.
+      answer = ask(page.cursor);
+      await new Promise((resolve) => setTimeout(resolve));
+    }
     if (!(await applyPage(data, storeId, since, page))) break;
     if (!page.hasMore) return;
     since = page.cursor;
