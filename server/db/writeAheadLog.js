@@ -19,6 +19,7 @@ const openPool = ({ log }) =>
     minThreads: 0,
     maxThreads: 1,
     idleTimeout: THREAD_IDLE_MS,
+    resourceLimits: { maxYoungGenerationSizeMb: 1 },
   }).on('error', (err) => log.warn({ err }, 'The thread that makes checkpoints ended while idle'));
 
 /** Copies the log into the database on another thread. Otherwise a commit does it, and every till waits for that. */
