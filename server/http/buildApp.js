@@ -25,7 +25,8 @@ const apiRoutes = async (api, services) => {
   await api.register(compress, {
     encodings: ['br', 'gzip'],
     globalDecompression: false,
-    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 4 } },
+    // The default window of 4 MB costs each answer 10 MB of memory, and a feed page gains little from it.
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 4, [constants.BROTLI_PARAM_LGWIN]: 18 } },
     zlibOptions: { level: 4 },
   });
   guardRoutes(api, services);
