@@ -22,7 +22,7 @@ module.exports = {
       // Tailwind's reset paints placeholders in gray.400, whose own shade is too faint to read.
       colors: { ...colors, gray: { 400: colors.muted } },
       // Readable from its first frame, since a queue is waiting.
-      keyframes: { 'fade-in': { from: { opacity: '0.4' } } },
+      keyframes: { 'fade-in': { from: { opacity: '0.7' } } },
       animation: { 'fade-in': 'fade-in 120ms' },
       borderRadius: { DEFAULT: '6px', dialog: '10px' },
       fontSize: {

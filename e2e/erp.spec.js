@@ -93,6 +93,9 @@ test("a day's work reaches Tryton exactly, though it is stopped for part of it",
   const refusal = page.getByRole('group', { name: 'Count' });
   await expect(refusal).toContainText('has no Lost and Found location', WHILE_POSTING);
   await expectAccessible(page);
+  await tap(page, 'erp.dismiss');
+  await expectAccessible(page);
+  await tap(page, 'common.close');
 
   await goHome(page);
   await expect(page.getByRole('alert')).toContainText('Tryton refused 1 operation.');

@@ -14,6 +14,15 @@ body {
   display: flex;
 }
 
+/* A double tap must neither select a label nor zoom the page. */
+[role='button'],
+[role='radio'],
+[role='checkbox'] {
+  -webkit-user-select: none;
+  user-select: none;
+  touch-action: manipulation;
+}
+
 /* The splash screen, until the app has drawn something. */
 #root:empty {
   background: url('/icon.svg') center / 96px no-repeat;

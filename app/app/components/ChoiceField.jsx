@@ -36,7 +36,7 @@ const ChoiceField = ({ label, options, value, onChange, className = '' }) => {
               key={String(option.value)}
               title={option.label}
               selected={option === chosen}
-              trailing={option === chosen && <Icon name="check" tone="brand" />}
+              mark={option === chosen && 'check'}
               onPress={() => handleChoose(option)}
             />
           ))}

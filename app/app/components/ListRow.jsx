@@ -2,11 +2,22 @@ import { Pressable, Text, View } from 'react-native';
 import { useLargeText } from '../hooks/useLargeText';
 import Icon from './Icon';
 
-const ListRow = ({ title, subtitle, value, icon, trailing, onPress, selected, label, children, ...rest }) => {
-  const largeText = useLargeText();
+/** `icon` leads the row and `mark`, a tick or an arrow, ends it. Large text puts `value` and `trailing` under the title. */
+const ListRow = ({
+  title,
+  subtitle,
+  value,
+  icon,
+  mark,
+  trailing,
+  onPress,
+  selected,
+  label,
+  children,
+  ...rest
+}) => {
+  const stacked = useLargeText();
   const layout = `min-h-16 flex-row items-center gap-3 border-b border-line px-4 py-2 ${selected ? 'bg-brand-soft' : 'bg-surface'}`;
-  // A row with an icon ends in a mere tick or arrow, which needs no line of its own.
-  const stacked = largeText && !icon;
   const ending =
     value != null || trailing ? (
       <View className={stacked ? 'flex-row flex-wrap items-center gap-x-3' : 'max-w-[50%] items-end gap-1'}>
@@ -30,6 +41,7 @@ const ListRow = ({ title, subtitle, value, icon, trailing, onPress, selected, la
         {stacked && ending}
       </View>
       {!stacked && ending}
+      {mark && <Icon name={mark} tone={selected ? 'brand' : 'muted'} />}
     </>
   );
 

@@ -26,7 +26,7 @@ const ToastHost = ({ className }) => {
       >
         <Text
           numberOfLines={current.onAction ? 2 : undefined}
-          className={`px-4 py-2 text-surface ${largeText ? 'w-full text-sm leading-4' : 'flex-1 text-base'}`}
+          className={`my-2 px-4 text-surface ${largeText ? 'w-full text-sm leading-4' : 'flex-1 text-base'}`}
         >
           {current.text}
         </Text>

@@ -79,9 +79,9 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
 
   const CardOutcome = pending?.cardMode === 'standalone' ? StandaloneSlip : CardProgress;
   const obstacle = cardObstacle(store, online);
-  const readout = !pending && <TypedAmount typed={typed} />;
   const keypad = !pending && (
-    <View style={guard}>
+    <View style={guard} className="gap-2">
+      <TypedAmount typed={typed} />
       <NumberPad
         value={typed}
         places={minorPlaces(currency)}
@@ -102,7 +102,7 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
   );
 
   // The keys keep their place from one tender to the next, and as the network comes and goes.
-  const layout = wide ? { wide } : { tall: true, readout, keypad };
+  const layout = wide ? { wide } : { tall: true, keypad };
   return (
     <Dialog
       {...layout}
@@ -136,7 +136,6 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
         {wide && (
           <View className="w-80 gap-2">
             {outcome}
-            {readout}
             {keypad}
           </View>
         )}

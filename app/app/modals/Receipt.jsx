@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { Decimal, ledgerFigures, receiptDocument } from '../../../rules/index.js';
 import ActionButton from '../components/ActionButton';
+import BigFigure from '../components/BigFigure';
 import Dialog from '../components/Dialog';
 import Notice from '../components/Notice';
 import DocumentView from '../components/receipts/DocumentView';
@@ -120,11 +121,15 @@ const Receipt = ({ kind = 'sale', record, duplicate = false, onScan, onDone }) =
               {t(`receipts.headline.${headline}`)}
             </Text>
             {/* Only cash to hand over is large: a total in its place would be taken for the change. */}
-            <Text
-              className={`text-center font-bold tabular-nums text-ink ${handBack.gt(0) ? 'text-hero' : 'text-xl'}`}
-            >
-              {money(figure, record.currency)}
-            </Text>
+            {handBack.gt(0) ? (
+              <BigFigure size="hero" className="text-center">
+                {money(figure, record.currency)}
+              </BigFigure>
+            ) : (
+              <Text className="text-center text-xl font-bold tabular-nums text-ink">
+                {money(figure, record.currency)}
+              </Text>
+            )}
           </View>
         )}
         {!store.mail && <Text className="text-sm text-muted">{t('errors.no_mail_server')}</Text>}

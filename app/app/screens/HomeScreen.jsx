@@ -11,6 +11,7 @@ import SignOutButton from '../components/shell/SignOutButton';
 import { useLargeText } from '../hooks/useLargeText';
 import { useOpenRefunds } from '../hooks/useOpenRefunds';
 import { useSession } from '../hooks/useSession';
+import { useSideways } from '../hooks/useSideways';
 import { useWide } from '../hooks/useWide';
 
 // The first one that a user may open leads their Home.
@@ -32,6 +33,7 @@ const SWITCH_STORE = { route: 'SwitchStore', icon: 'storefront' };
 const HomeScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const largeText = useLargeText();
+  const cramped = useSideways() || largeText;
   const user = useSession((session) => session.user);
   const store = useSession((session) => session.store);
   const severalStores = useSession((session) => session.stores.length > 1);
@@ -59,7 +61,7 @@ const HomeScreen = ({ navigation }) => {
   const subtitle = store.demo ? t('home.inDemo', { name: user.displayName }) : user.displayName;
 
   return (
-    <Screen title={store.name} subtitle={subtitle} footer={!largeText && footer} scroll>
+    <Screen title={store.name} subtitle={subtitle} footer={!cramped && footer} scroll>
       {hasRole(user, ACCESS.management) && <ErpWarning />}
       {lead && <LeadTile {...tile(lead)} hint={t(`home.hints.${lead.route}`)} />}
       <View className="-m-1 flex-row flex-wrap">
@@ -70,7 +72,7 @@ const HomeScreen = ({ navigation }) => {
         ))}
       </View>
       {store.demo && <Notice message={t('home.demo')} />}
-      {largeText && footer}
+      {cramped && footer}
     </Screen>
   );
 };

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../components/EmptyState';
-import Icon from '../components/Icon';
 import ListRow from '../components/ListRow';
 import LongList from '../components/LongList';
 import Screen from '../components/Screen';
@@ -23,7 +22,7 @@ const StorePickerScreen = ({ navigation }) => {
       title={item.name}
       subtitle={item.address}
       selected={item.id === currentId}
-      trailing={<Icon name={item.id === currentId ? 'check' : 'chevron-right'} tone="muted" />}
+      mark={item.id === currentId ? 'check' : 'chevron-right'}
       onPress={() => choose.run(item.id)}
     />
   );

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { openDevice, renderAlone } from '../../testing/renderApp';
 import { feed } from '../data/catalog/feed.js';
 import { findBySku } from '../data/catalog/index.js';
@@ -38,6 +39,19 @@ test('offline, a scanned cart is paid in cash, and a scan on its receipt starts 
 
   await scan(PEN);
   await expectTotal('€2.00');
+});
+
+test('the second half of a double tap on a dialog does not take exact cash', async () => {
+  const window = Dimensions.get('window');
+  Dimensions.set({ window: { ...window, fontScale: 1 } });
+  await openTill();
+  await scan(PEN);
+  await expectTotal('€2.00');
+  fireEvent.press(button('Cart discount'));
+  fireEvent.press(button('Close'));
+  expect(button('Exact cash')).toBeDisabled();
+  await waitFor(() => expect(button('Exact cash')).toBeEnabled());
+  act(() => Dimensions.set({ window }));
 });
 
 test('an expired item asks first, and the scan behind it waits for the answer', async () => {

@@ -4,7 +4,6 @@ import { Text } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { useServerPages } from '../../hooks/useServerPages';
 import EmptyState from '../EmptyState';
-import Icon from '../Icon';
 import ListRow from '../ListRow';
 import LongList from '../LongList';
 import ServerNotice from './ServerNotice';
@@ -19,7 +18,7 @@ const FlagList = ({ date, onClear }) => {
     <ListRow
       title={[t([`sync.kinds.${entityType}`, 'sync.kinds.other']), number].filter(Boolean).join(' ')}
       subtitle={format.dateTime(at)}
-      trailing={saleId && <Icon name="chevron-right" tone="muted" />}
+      mark={saleId && 'chevron-right'}
       onPress={saleId ? () => navigation.navigate('SaleDetail', { saleId }) : undefined}
     >
       <Text className="text-base text-warn">

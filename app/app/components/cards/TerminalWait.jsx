@@ -3,6 +3,7 @@ import { ActivityIndicator, Text, View } from 'react-native';
 import colors from '../../colors.json';
 import { useFormat } from '../../hooks/useFormat';
 import { useSession } from '../../hooks/useSession';
+import BigFigure from '../BigFigure';
 import Notice from '../Notice';
 import StatusBadge from '../StatusBadge';
 
@@ -14,7 +15,7 @@ const TerminalWait = ({ amount, unreachable }) => {
     <>
       <View role="status" className="items-center gap-1 rounded bg-ground p-4">
         <ActivityIndicator size="large" color={colors.brand} aria-hidden />
-        <Text className="text-total font-bold tabular-nums text-ink">{money(amount)}</Text>
+        <BigFigure>{money(amount)}</BigFigure>
         <Text className="text-center text-base font-bold text-ink">{t('cards.waiting')}</Text>
         <Text className="text-center text-sm text-muted">{t('cards.redKey')}</Text>
         {demo && <StatusBadge label={t('cards.demoTerminal')} />}

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { TENDERS } from '../../../../rules/index.js';
 import { useFormat } from '../../hooks/useFormat';
-import { useLargeText } from '../../hooks/useLargeText';
 import ActionButton from '../ActionButton';
+import BigFigure from '../BigFigure';
 import FigureRow from '../FigureRow';
 import Notice from '../Notice';
 import Section from '../Section';
@@ -11,19 +11,15 @@ import Section from '../Section';
 const OpenTill = ({ report, onMove }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const largeText = useLargeText();
   const hasFloat = report.moves.some(({ kind }) => kind === 'float');
 
   return (
     <>
       <View>
         <Text className="text-base text-muted">{t('cashUp.expected')}</Text>
-        <Text
-          testID="expected-cash"
-          className={`font-bold tabular-nums text-ink ${largeText ? 'text-2xl' : 'text-hero'}`}
-        >
+        <BigFigure testID="expected-cash" size="hero">
           {format.money(report.expectedCash)}
-        </Text>
+        </BigFigure>
         <Text className="text-sm text-muted">
           {t('cashUp.since', { time: format.dateTime(report.openedAt) })}
         </Text>

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { MERGED_DAYS } from '../../data/history/merge.js';
+import { useLargeText } from '../../hooks/useLargeText';
+import { useSideways } from '../../hooks/useSideways';
 import Notice from '../Notice';
 import HourChart from './HourChart';
 import PeriodPicker from './PeriodPicker';
@@ -13,6 +15,10 @@ import { usePersonName } from './usePersonName';
 const ListHeading = ({ choices, summary, withChart }) => {
   const { t } = useTranslation();
   const nameOf = usePersonName();
+  const largeText = useLargeText();
+  const sideways = useSideways();
+  // The first sales must show without a scroll, above all when one is being looked for.
+  const hasRoom = !largeText && !sideways && !choices.filter.search;
   const { alone, retry } = useOtherTills(choices.filter);
   const { cashierId, status, tender } = choices.narrowing;
   const narrowedTo = [
@@ -37,7 +43,7 @@ const ListHeading = ({ choices, summary, withChart }) => {
           className="mx-4"
           tone="warn"
           title={t('history.alone.title')}
-          message={t('history.alone.message')}
+          message={hasRoom && t('history.alone.message')}
           actionLabel={t('common.retry')}
           onAction={retry}
         />
@@ -48,7 +54,7 @@ const ListHeading = ({ choices, summary, withChart }) => {
       {summary?.hours.length > 0 && (
         <View className="gap-2 border-y border-line bg-ground px-4 py-2">
           <Takings summary={summary} />
-          {withChart && <HourChart hours={summary.hours} />}
+          {withChart && hasRoom && <HourChart hours={summary.hours} />}
         </View>
       )}
     </View>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
+import BigFigure from '../BigFigure';
 import IconButton from '../IconButton';
 import StatusBadge from '../StatusBadge';
 import { STANDING_TONES, SYNC_BADGES } from './standings';
@@ -10,6 +11,7 @@ const SaleHeading = ({ detail: { sale, standing, syncState }, onClose }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const nameOf = usePersonName();
+  const cancelled = standing === 'cancelled';
   return (
     <View testID="sale-heading" className="flex-row items-start">
       <View className="flex-1 gap-1">
@@ -17,11 +19,9 @@ const SaleHeading = ({ detail: { sale, standing, syncState }, onClose }) => {
           <Text role="heading" aria-level={2} className="shrink text-xl font-bold text-ink">
             {sale.number ?? t('history.unnumbered')}
           </Text>
-          <Text
-            className={`text-total font-bold tabular-nums ${standing === 'cancelled' ? 'text-muted line-through' : 'text-ink'}`}
-          >
+          <BigFigure muted={cancelled} className={cancelled ? 'line-through' : ''}>
             {format.money(sale.total)}
-          </Text>
+          </BigFigure>
         </View>
         <Text className="text-sm text-muted">{`${format.dateTime(sale.createdAt)} · ${nameOf(sale.cashierId, sale.cashierName)}`}</Text>
         <View className="flex-row flex-wrap gap-2 pt-1">

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { TENDERS } from '../../../../rules/index.js';
 import { useFormat } from '../../hooks/useFormat';
+import BigFigure from '../BigFigure';
 
 /** The headline of a summary: what was taken, by how many sales, and through which tenders. */
 const Takings = ({ summary }) => {
@@ -20,9 +21,7 @@ const Takings = ({ summary }) => {
               ` · ${t('history.refundCount', { count: refundCount, figure: format.qty(refundCount) })}`}
           </Text>
         </View>
-        <Text className="shrink grow text-right text-total font-bold tabular-nums text-ink">
-          {format.money(takings)}
-        </Text>
+        <BigFigure className="shrink grow text-right">{format.money(takings)}</BigFigure>
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-4">
         {TENDERS.map((method) => (

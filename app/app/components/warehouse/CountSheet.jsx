@@ -15,7 +15,6 @@ import { useFormat } from '../../hooks/useFormat';
 import NumberEntry from '../../modals/NumberEntry';
 import EmptyState from '../EmptyState';
 import FinalButton from '../FinalButton';
-import Icon from '../Icon';
 import ListRow from '../ListRow';
 import LongList from '../LongList';
 import Screen from '../Screen';
@@ -100,7 +99,7 @@ const CountSheet = ({ sheet }) => {
         icon="place"
         title={location.code}
         subtitle={t('warehouse.counting.changeLocation')}
-        trailing={<Icon name="unfold-more" tone="muted" />}
+        mark="unfold-more"
         onPress={() => setMoving(true)}
       />
       <LongList

@@ -6,6 +6,7 @@ import { Text, View } from 'react-native';
 import { REJECTION_REASONS } from '../../../../rules/index.js';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
+import { useLargeText } from '../../hooks/useLargeText';
 import Confirm from '../../modals/Confirm';
 import ActionButton from '../ActionButton';
 import Chips from '../Chips';
@@ -19,6 +20,8 @@ const QUANTITY = { inputMode: 'decimal', selectTextOnFocus: true };
 const DeliveryLineEditor = ({ line, onSave, onRemove, onClose }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const largeText = useLargeText();
+  const half = largeText ? '' : 'flex-1';
   const [leaving, setLeaving] = useState(false);
   const acceptedTyped = useRef(line.checked && line.acceptedQty !== restToAccept(line));
   const { control, handleSubmit, getValues, setValue, formState } = useForm({
@@ -66,9 +69,9 @@ const DeliveryLineEditor = ({ line, onSave, onRemove, onClose }) => {
         footer={<ActionButton label={t('common.save')} busy={save.busy} onPress={save.run} />}
       >
         {quantityField('scannedQty', 'delivered')}
-        <View className="flex-row gap-3">
-          {quantityField('acceptedQty', 'accepted', 'flex-1')}
-          {quantityField('rejectedQty', 'rejected', 'flex-1')}
+        <View className={largeText ? 'gap-3' : 'flex-row gap-3'}>
+          {quantityField('acceptedQty', 'accepted', half)}
+          {quantityField('rejectedQty', 'rejected', half)}
         </View>
         <View className="gap-1">
           <Text className="text-sm font-semibold text-ink">{t('warehouse.receiving.reason')}</Text>

@@ -4,6 +4,7 @@ import { lookUpStock } from '../../data/warehouse/lookup.js';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSync } from '../../hooks/useSync';
+import BigFigure from '../BigFigure';
 import EmptyState from '../EmptyState';
 import ListRow from '../ListRow';
 import LongList from '../LongList';
@@ -28,9 +29,9 @@ const StockFigures = ({ product }) => {
       <Text className="text-sm text-muted">{product.sku}</Text>
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <Text className="text-base text-muted">{t('warehouse.stock.total')}</Text>
-        <Text testID="stock-total" className="text-total font-bold tabular-nums text-ink">
+        <BigFigure testID="stock-total">
           {stock.data ? format.qty(stock.data.total, product.unit) : ''}
-        </Text>
+        </BigFigure>
       </View>
       {lastSyncAt && (
         <Notice

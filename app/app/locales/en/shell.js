@@ -82,6 +82,7 @@ export default {
       pickProgress: 'Order status',
       fullCount: 'Full count status',
       count: 'Stock count',
+      store: 'Store',
       other: 'Operation',
       refund_attempt: 'Card refund attempt',
     },

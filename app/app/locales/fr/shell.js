@@ -82,6 +82,7 @@ export default {
       pickProgress: 'État de la préparation',
       fullCount: 'État de l’inventaire complet',
       count: 'Inventaire',
+      store: 'Magasin',
       other: 'Opération',
       refund_attempt: 'Tentative de remboursement carte',
     },

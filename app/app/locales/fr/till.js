@@ -126,7 +126,7 @@ export default {
     line_gone: 'Cette ligne n’est plus dans le panier.',
     not_for_sale: '{{name}} : article retiré de la vente.',
     parked_cart_gone: 'Ce panier n’est plus en attente.',
-    price_too_high: 'Le prix forcé doit être inférieur au prix de vente.',
+    price_too_high: 'Le prix forcé ne peut pas dépasser le prix de vente.',
     quantity_empty: 'La quantité doit être supérieure à zéro.',
     quantity_fixed: 'La quantité d’une étiquette prix ne se modifie pas.',
     sale_unpaid: 'La vente n’est pas entièrement réglée.',
