@@ -26,7 +26,7 @@ const apiRoutes = async (api, services) => {
     encodings: ['br', 'gzip'],
     globalDecompression: false,
     // The default window of 4 MB costs each answer 10 MB of memory, and a feed page gains little from it.
-    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 4, [constants.BROTLI_PARAM_LGWIN]: 18 } },
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 5, [constants.BROTLI_PARAM_LGWIN]: 18 } },
     zlibOptions: { level: 4 },
   });
   guardRoutes(api, services);
