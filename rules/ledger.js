@@ -1,4 +1,5 @@
-import { Decimal, sum, toAmount } from './decimal.js';
+import { businessDay, storeTime, toUtc } from './businessDay.js';
+import { Decimal, sum, toAmount, toMinor } from './decimal.js';
 
 export const TENDERS = Object.freeze(['cash', 'card', 'voucher']);
 
@@ -31,5 +32,33 @@ export const ledgerFigures = (kind, record) => {
       voucher: signed(through('voucher')),
     },
     taxes: record.taxes.map(({ rate, net, tax }) => ({ rate, net: signed(net), tax: signed(tax) })),
+  };
+};
+
+/** An amount in its store's minor units. One in another currency can't be added to the store's, and counts as zero. */
+export const minorInStore = (store, record, amount) =>
+  record.currency === store.currency ? toMinor(amount, store.currency) : 0;
+
+/** The columns by which a device and the server both find a ledger entry and add it up. */
+export const ledgerColumns = (store, kind, record) => {
+  const { total, tenders, cashRounding } = ledgerFigures(kind, record);
+  const minor = (amount) => minorInStore(store, record, amount);
+  return {
+    id: record.id,
+    kind,
+    store_id: store.id,
+    sale_id: saleIdOf(kind, record),
+    device_id: record.deviceId,
+    till_session_id: record.tillSessionId,
+    number: record.number,
+    cashier_id: record.cashierId,
+    created_at: toUtc(record.createdAt),
+    business_day: businessDay(store, record.createdAt),
+    hour: storeTime(store, record.createdAt).hour,
+    total_minor: minor(total),
+    cash_minor: minor(tenders.cash),
+    card_minor: minor(tenders.card),
+    voucher_minor: minor(tenders.voucher),
+    rounding_minor: minor(cashRounding),
   };
 };

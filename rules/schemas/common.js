@@ -3,6 +3,9 @@ import { LIMITS } from '../limits.js';
 
 export const oneOf = (values) => Type.Union(values.map((value) => Type.Literal(value)));
 
+/** Fields that share one schema, by their names with spaces between. */
+export const fieldsOf = (names, schema) => Object.fromEntries(names.split(' ').map((name) => [name, schema]));
+
 /** A field that may be left out or null. */
 export const maybe = (schema) => Type.Optional(Type.Union([schema, Type.Null()]));
 

@@ -84,7 +84,7 @@ const listFlags = async (db, request) => {
   const { storeId, date, entityId, code } = request.query;
   const storeIds = storesOf(request, storeId);
   const all = aroundDay(rowsOf(db, 'flags', storeIds, entityId), date);
-  const select = whereGiven(aroundDay(all, date), { business_day: date, code });
+  const select = whereGiven(all, { business_day: date, code });
   const { rows, ...page } = await readPageOfStores(
     select,
     storeIds,

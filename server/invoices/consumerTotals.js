@@ -25,7 +25,9 @@ const totalDay = async (db, store, day) => {
         continue;
       }
       counts[row.kind === 'sale' ? 'sales' : 'refunds'] += 1;
-      for (const { rate, net, tax } of ledgerFigures(row.kind, recordOf(row)).taxes) {
+      const record = recordOf(row);
+      if (record.currency !== store.currency) continue;
+      for (const { rate, net, tax } of ledgerFigures(row.kind, record).taxes) {
         const before = rates.get(toPlain(rate)) ?? { net: 0, tax: 0 };
         rates.set(toPlain(rate), { net: sum([before.net, net]), tax: sum([before.tax, tax]) });
       }

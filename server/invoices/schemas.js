@@ -1,9 +1,8 @@
 import { Type } from '@sinclair/typebox';
-import { Code, Day, Id, maybe, Name, oneOf } from '../../rules/schemas/common.js';
+import { Code, Day, fieldsOf, Id, maybe, Name, oneOf } from '../../rules/schemas/common.js';
 import { MAX_DAYS } from './consumerTotals.js';
 import { FORMATS } from './files.js';
 
-const fieldsOf = (names, schema) => Object.fromEntries(names.split(' ').map((name) => [name, schema]));
 const texts = (names) => fieldsOf(names, Type.String());
 
 export const Party = Type.Object({

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { businessDay, ledgerFigures, saleIdOf, storeTime, toMinor, toUtc } from '../../rules/index.js';
+import { ledgerColumns } from '../../rules/index.js';
 import { flag } from '../audit/record.js';
 import { insertRows } from '../db/bulk.js';
 import { extendChain, rowContent } from '../seals/chain.js';
@@ -31,32 +31,14 @@ export const entriesOfSale = async (db, storeId, saleId) => {
   return [sale, ...linked.map(toEntry)];
 };
 
-const toRow = (write, kind, { record, item }) => {
-  const { total, tenders, cashRounding } = ledgerFigures(kind, record);
-  const minor = (amount) => toMinor(amount, write.store.currency);
-  return {
-    id: record.id,
-    kind,
-    store_id: write.store.id,
+const toRow = (write, kind, { record, item }) =>
+  Object.assign(ledgerColumns(write.store, kind, record), {
     seq: write.nextSeq(),
-    sale_id: saleIdOf(kind, record),
-    device_id: record.deviceId,
-    till_session_id: record.tillSessionId,
-    number: record.number,
     cashier_id: record.cashierId ?? item.authorId,
     sender_id: item.senderId,
-    created_at: toUtc(record.createdAt),
-    business_day: businessDay(write.store, record.createdAt),
-    hour: storeTime(write.store, record.createdAt).hour,
-    total_minor: minor(total),
-    cash_minor: minor(tenders.cash),
-    card_minor: minor(tenders.card),
-    voucher_minor: minor(tenders.voucher),
-    rounding_minor: minor(cashRounding),
     record: item.payloadText,
     completed: record === item.payload ? null : JSON.stringify(record),
-  };
-};
+  });
 
 /**
  * Stores `[{ record, item }]` in the ledger with their seals. `record` is the item's payload itself, or a copy

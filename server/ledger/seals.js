@@ -2,7 +2,10 @@ import { CHAIN_START, sealHash } from '../../rules/index.js';
 import { flag } from '../audit/record.js';
 import { insertRows, selectByKeys } from '../db/bulk.js';
 import { nativeSha256 } from '../digest.js';
+import { groupBy } from '../lists.js';
 import { extendChain, recordContent } from '../seals/chain.js';
+
+const isSealed = ({ record }) => Boolean(record.seal && record.deviceId);
 
 const storedNeighbours = async (write, deviceId, records) => {
   const rows = await selectByKeys(
@@ -34,14 +37,10 @@ const faultOf = (entityType, { record, text }, chain) => {
  * that are missing or don't hold.
  */
 export const storeSeals = async (write, entityType, entries) => {
-  const flags = [];
-  const byDevice = new Map();
-  for (const entry of entries) {
-    const { seal, deviceId } = entry.record;
-    if (!seal || !deviceId) flags.push({ code: 'seal_missing', entityType, entityId: entry.id });
-    else if (byDevice.has(deviceId)) byDevice.get(deviceId).push(entry);
-    else byDevice.set(deviceId, [entry]);
-  }
+  const flags = entries
+    .filter((entry) => !isSealed(entry))
+    .map(({ id }) => ({ code: 'seal_missing', entityType, entityId: id }));
+  const byDevice = groupBy(entries.filter(isSealed), ({ record }) => record.deviceId);
 
   const rows = [];
   for (const [deviceId, sealed] of byDevice) {

@@ -48,7 +48,7 @@ const figureDoubts = ({ sale, linked }, record, due) => {
  * request: the rules refuse it, and it is for nothing if the sale is cancelled already.
  */
 export const judgeCancellation = (facts, payload, id) => {
-  const { store } = facts;
+  const { store, sale } = facts;
   const why = whyNotCancel({ ...facts, at: payload.createdAt });
   if (!payload.refunds && REASONS[why]) throw new Refusal(why, REASONS[why]);
 
@@ -58,14 +58,14 @@ export const judgeCancellation = (facts, payload, id) => {
     id,
     storeId: store.id,
     cashierId: payload.cancelledBy,
-    currency: store.currency,
+    currency: sale.currency,
   });
   const broken = why === 'sale_cancelled' ? 'cancelled_twice' : FLAGS[why];
   return { record, goods: due.lines, doubts: broken ? [broken] : figureDoubts(facts, record, due) };
 };
 
 export const judgeReturn = (facts, payload) => {
-  const { store, sale } = facts;
+  const { sale } = facts;
   const { lines } = payload;
   const why = whyNotReturn({ ...facts, lines });
   const isSold = ({ saleLine, productId, qty }) =>
@@ -75,9 +75,9 @@ export const judgeReturn = (facts, payload) => {
   const due = broken ? null : priceReturn({ ...facts, lines });
   const record = completed(payload, {
     saleNumber: sale.number ?? null,
-    currency: store.currency,
-    taxes: due?.taxes ?? refundTaxes(lines, store.currency),
-    cashRounding: roundingOf(payload, store.currency),
+    currency: sale.currency,
+    taxes: due?.taxes ?? refundTaxes(lines, sale.currency),
+    cashRounding: roundingOf(payload, sale.currency),
   });
   return { record, goods: lines, doubts: broken ? [broken] : figureDoubts(facts, record, due) };
 };

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { canonical, discountToApprove } from '../../rules/index.js';
+import { canonical, discountToApprove, sum } from '../../rules/index.js';
 import { flagsOf, levelOf, openApi, outcomes } from '../../testing/api.js';
 import { approveAs, bareSale, createTill, toItem } from '../../testing/sales.js';
 import { findEntry, getProducts, saveProducts, writeStore } from '../core.js';
@@ -82,6 +82,27 @@ test('a sale that took money is flagged and never refused', async (t) => {
   assert.deepEqual(await flagsAfter(sell({ payments: cash('1.00'), cashRounding: '-1.00' })), [
     'payments_differ',
   ]);
+});
+
+test("a sale in another currency is kept, and neither it nor its cancellation counts in the store's totals", async (t) => {
+  const { server, cashier, manager } = await openSales(t);
+  const takings = async () => {
+    const { totals } = (await manager.get('/stores/store-1/totals?by=year')).data;
+    return ['total', 'tax', 'cash'].map((figure) => sum(totals.map((period) => period[figure])).toFixed(2));
+  };
+  const before = await takings();
+  const sale = bareSale({ currency: 'CHF' });
+  assert.deepEqual(outcomes(await cashier.send(toItem('sale', sale))), ['ok']);
+  assert.equal((await findEntry(server.db, sale.id)).record.currency, 'CHF');
+  assert.deepEqual(await takings(), before);
+
+  const { id: saleId, createdAt } = sale;
+  const cancellation = { id: 'undo-1', saleId, createdAt, cancelReason: 'Francs', cancelledBy: 'manager' };
+  assert.deepEqual(outcomes(await manager.send(toItem('cancellation', cancellation))), ['ok']);
+  assert.deepEqual(await takings(), before);
+
+  const sameId = toItem('sale', bareSale({ id: cancellation.id }));
+  assert.deepEqual(outcomes(await cashier.send(sameId)), ['id_reused']);
 });
 
 test('a sale that took no money is refused, unless there was nothing to pay', async (t) => {

@@ -13,14 +13,14 @@ import { amountDue, amountPaid, reviewSale } from './review.js';
 /** Leaves out the sales that came before under another outbox id. */
 const withoutStored = async (write, items) => {
   const ids = items.map(({ payload }) => payload.id);
-  const rows = await selectByKeys(write.trx.selectFrom('ledger').select(['id', 'record']), 'id', ids);
-  const stored = new Map(rows.map(({ id, record }) => [id, JSON.parse(record)]));
+  const rows = await selectByKeys(write.trx.selectFrom('ledger').select(['id', 'kind', 'record']), 'id', ids);
+  const stored = new Map(rows.map(({ id, kind, record }) => [id, { kind, payload: JSON.parse(record) }]));
   return items.filter(({ payload }) => {
     const earlier = stored.get(payload.id);
-    if (earlier && !isSameSale(earlier, payload)) {
-      throw new Refusal('id_reused', 'Another sale already has this id', { field: 'payload.id' });
+    if (earlier && (earlier.kind !== 'sale' || !isSameSale(earlier.payload, payload))) {
+      throw new Refusal('id_reused', 'Another record already has this id', { field: 'payload.id' });
     }
-    stored.set(payload.id, payload);
+    stored.set(payload.id, { kind: 'sale', payload });
     return !earlier;
   });
 };

@@ -1,12 +1,10 @@
 import { Type } from '@sinclair/typebox';
 import { ACCESS } from '../../rules/index.js';
-import { Day, Id, oneOf } from '../../rules/schemas/common.js';
+import { Day, fieldsOf, Id, oneOf } from '../../rules/schemas/common.js';
 import { inStore } from '../http/access.js';
 import { getStore } from '../stores/stores.js';
 import { readTotals, SPANS } from './totals.js';
 import { verifySeals } from './verify.js';
-
-const fieldsOf = (names, schema) => Object.fromEntries(names.split(' ').map((name) => [name, schema]));
 
 const Period = Type.Object({
   period: Type.String(),

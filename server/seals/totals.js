@@ -1,4 +1,4 @@
-import { fromMinor, sum, TENDERS, toMinor } from '../../rules/index.js';
+import { fromMinor, minorInStore, sum, TENDERS } from '../../rules/index.js';
 import { insertRows, selectByKeys } from '../db/bulk.js';
 
 const COUNTS = { sale: 'sales', cancellation: 'cancellations', return: 'returns' };
@@ -17,7 +17,7 @@ export const countEntry = (days, store, row, record) => {
   day[COUNTS[row.kind]] += 1;
   for (const amount of AMOUNTS) day[amount] += row[amount];
   day.tax_minor +=
-    (row.kind === 'sale' ? 1 : -1) * toMinor(sum(record.taxes.map(({ tax }) => tax)), store.currency);
+    (row.kind === 'sale' ? 1 : -1) * minorInStore(store, record, sum(record.taxes.map(({ tax }) => tax)));
 };
 
 export const storedDays = (db, storeId) =>

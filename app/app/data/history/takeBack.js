@@ -59,7 +59,13 @@ const takeBack = async (data, { kind, id, saleId, lines, reason, approval }, des
     const record = await bookEntry(
       op,
       kind,
-      { ...figures, ...describe(op, reason.trim()), cashierName: op.user.displayName, approval },
+      {
+        ...figures,
+        ...describe(op, reason.trim()),
+        currency: sale.currency,
+        cashierName: op.user.displayName,
+        approval,
+      },
       {
         movements: restockOf(sale, linked, figures.lines).map((goods) => ({
           ...goods,

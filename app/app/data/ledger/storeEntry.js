@@ -1,30 +1,11 @@
-import { businessDay, ledgerFigures, saleIdOf, storeTime, toMinor } from '../../../../rules/index.js';
+import { ledgerColumns } from '../../../../rules/index.js';
 import { IN_LIST, insertRows } from '../db/bulk.js';
 import { indexEntries } from '../history/indexEntries.js';
 
-const COLUMNS =
-  `id kind store_id sale_id device_id till_session_id number cashier_id created_at business_day hour
-  total_minor cash_minor card_minor voucher_minor rounding_minor record`.split(/\s+/);
-
-const toRow = (store, { kind, record }) => {
-  const { total, tenders, cashRounding } = ledgerFigures(kind, record);
-  const amounts = [total, tenders.cash, tenders.card, tenders.voucher, cashRounding];
-  return [
-    record.id,
-    kind,
-    store.id,
-    saleIdOf(kind, record),
-    record.deviceId,
-    record.tillSessionId,
-    record.number,
-    record.cashierId,
-    new Date(record.createdAt).toISOString(),
-    businessDay(store, record.createdAt),
-    storeTime(store, record.createdAt).hour,
-    ...amounts.map((amount) => toMinor(amount, record.currency)),
-    JSON.stringify(record),
-  ];
-};
+const toRow = (store, { kind, record }) => ({
+  ...ledgerColumns(store, kind, record),
+  record: JSON.stringify(record),
+});
 
 /** Stores ledger entries (`{ kind, record }`), this till's or another's. One that is here already is left as it is. */
 export const storeEntries = async (tx, store, entries) => {
@@ -33,12 +14,8 @@ export const storeEntries = async (tx, store, entries) => {
   for (const { id } of known) byId.delete(id);
   if (byId.size === 0) return;
   const fresh = [...byId.values()];
-  await insertRows(
-    tx,
-    'ledger',
-    COLUMNS,
-    fresh.map((entry) => toRow(store, entry)),
-  );
+  const rows = fresh.map((entry) => toRow(store, entry));
+  await insertRows(tx, 'ledger', Object.keys(rows[0]), rows.map(Object.values));
   await indexEntries(tx, store, fresh);
   tx.touch('ledger');
 };
