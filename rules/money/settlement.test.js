@@ -8,7 +8,9 @@ import { acceptTender, likelyNotes, settle } from './index.js';
 const paid = (method, amount, status = 'approved') => ({ method, amount, status });
 const after = (total, payments, cashStep) => settle({ total, currency: 'EUR', payments, cashStep });
 
-test('cash gives change', () => {
+test('only cash gives change', () => {
+  for (const method of ['card', 'voucher'])
+    assert.equal(after('8.00', [paid(method, '10.00')]).change, '0.00');
   assert.equal(after('749.00', [paid('cash', '1000.00')]).change, '251.00');
 });
 

@@ -130,6 +130,9 @@ test("the sender's store and the author's role are checked, and both people are 
   );
   const [entry] = (await manager.get('/audit', { entityId: sentByPicker.entityId })).data.entries;
   assert.deepEqual([entry.userId, entry.senderId], ['cashier', 'picker']);
+  assert.deepEqual(await server.db.selectFrom('ledger').select(['cashier_id', 'sender_id']).execute(), [
+    { cashier_id: 'cashier', sender_id: 'picker' },
+  ]);
 
   const inSecondStore = { storeId: 'store-2', cashierId: 'manager' };
   assert.deepEqual(

@@ -60,6 +60,11 @@ test('a receipt asked for offline is sent once, in its language, with names kept
   assert.match(message.html, /&lt;b&gt;Crème&lt;\/b&gt;/);
   assert.equal(message.attachments[0].contentType, 'image/png');
   assert.deepEqual(await device.data.db.all("SELECT id FROM outbox WHERE entity_type = 'receipt'"), []);
+  assert.deepEqual(await device.data.db.all('SELECT sale_id, channel, email FROM receipts'), [
+    { sale_id: sale.id, channel: 'email', email: EMAIL },
+  ]);
+  const { sent_at: sentAt } = await server.db.selectFrom('receipts').select('sent_at').executeTakeFirst();
+  assert.ok(sentAt >= sale.createdAt);
 });
 
 test('a passing refusal is tried again later, a final one is flagged, and neither logs the address', async (t) => {
