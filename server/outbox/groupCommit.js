@@ -8,11 +8,12 @@ const MOST_GATHERED = 64;
 // SQLite never yields, so the requests already on the sockets get their turns here. Node accepts one connection in a
 // turn and reads it in the next: with one turn for each commit, tills that reconnect together would wait for many.
 const gather = async (queue) => {
-  for (let quietTurns = 0; quietTurns < 2 && queue.length < MOST_GATHERED;) {
+  let quietTurns = 0;
+  do {
     const { length } = queue;
     await nextTurn();
     quietTurns = queue.length > length ? 0 : quietTurns + 1;
-  }
+  } while (quietTurns < 2 && queue.length < MOST_GATHERED);
 };
 
 /**
