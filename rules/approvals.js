@@ -7,7 +7,8 @@ import { canonical, sha256Hex } from './digest.js';
 // About 0.4 s on Hermes: the longest that a queue can be asked to wait for a manager's PIN.
 export const STRETCH_ROUNDS = 10_000;
 
-export const PIN_PATTERN = /^\d{6,12}$/;
+export const PIN_DIGITS = Object.freeze({ fewest: 6, most: 12 });
+export const PIN_PATTERN = new RegExp(`^\\d{${PIN_DIGITS.fewest},${PIN_DIGITS.most}}$`);
 
 /** The key behind a PIN or a password. Devices keep only its verifier, which can check a secret but not sign. */
 export const stretch = async (secret, { salt, rounds }) =>

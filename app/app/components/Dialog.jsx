@@ -6,6 +6,7 @@ import Overlay from './Overlay';
 import ScanLayer from './scan/ScanLayer';
 import { withdrawToast } from './toast';
 
+// Numbered as they render, so that a dialog inside another is in front of it even when both open at once.
 let lastLayer = 0;
 
 /**
@@ -30,7 +31,7 @@ const Dialog = ({ title, onClose, wide = false, scroll = true, onScan, onTypedKe
   return (
     <Overlay layer={layer} label={title} onClose={onClose}>
       <LayerContext value={layer}>
-        <ScanLayer onScan={onScan} onTypedKey={onTypedKey} passScans={passScans}>
+        <ScanLayer order={layer} onScan={onScan} onTypedKey={onTypedKey} passScans={passScans}>
           <DialogCard title={title} onClose={onClose} wide={wide} scroll={scroll} {...card} />
         </ScanLayer>
       </LayerContext>

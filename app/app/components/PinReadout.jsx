@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-
-const SHORTEST_PIN = 6;
+import { PIN_DIGITS } from '../../../rules/index.js';
 
 /** A dot for each digit of `name`'s PIN typed so far, or what was wrong with the last one. */
 const PinReadout = ({ name, length, problem }) => {
@@ -23,7 +22,7 @@ const PinReadout = ({ name, length, problem }) => {
           aria-label={t('approval.digits', { count: length })}
           className="h-5 flex-row items-center gap-2"
         >
-          {Array.from({ length: Math.max(length, SHORTEST_PIN) }, (_dot, place) => (
+          {Array.from({ length: Math.max(length, PIN_DIGITS.fewest) }, (_dot, place) => (
             <View
               key={place}
               className={`h-3 w-3 rounded-full border ${place < length ? 'border-ink bg-ink' : 'border-edge bg-surface'}`}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
-import { PIN_PATTERN, Refusal } from '../../../rules/index.js';
+import { PIN_DIGITS, PIN_PATTERN, Refusal } from '../../../rules/index.js';
 import ActionButton from '../components/ActionButton';
 import Chips from '../components/Chips';
 import Dialog from '../components/Dialog';
@@ -13,8 +13,6 @@ import { useAction } from '../hooks/useAction';
 import { useData } from '../hooks/useData';
 import { useLargeText } from '../hooks/useLargeText';
 import { useSession } from '../hooks/useSession';
-
-const LONGEST_PIN = 12;
 
 /** A manager picks their name and signs `subject` with their PIN. `message` tells them what they sign. */
 const Approval = ({ subject, message, onApproved, onCancel }) => {
@@ -55,7 +53,13 @@ const Approval = ({ subject, message, onApproved, onCancel }) => {
   };
 
   const keypad = approver && (
-    <NumberPad digitsOnly maxLength={LONGEST_PIN} value={pin} onChange={handleChange} onSubmit={submit.run} />
+    <NumberPad
+      digitsOnly
+      maxLength={PIN_DIGITS.most}
+      value={pin}
+      onChange={handleChange}
+      onSubmit={submit.run}
+    />
   );
   const footer = approver && (
     <ActionButton label={t('approval.approve')} busy={submit.busy} onPress={() => submit.run(pin)} />

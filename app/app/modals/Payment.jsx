@@ -37,6 +37,7 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
   const [typed, setTyped] = useState('');
   const [problem, setProblem] = useState(null);
   const [voucher, setVoucher] = useState(false);
+  const [attempt, setAttempt] = useState(0);
   const [guard, rest, unlessResting] = useTapGuard(true);
 
   const { currency, cashRounding: cashStep } = store;
@@ -74,6 +75,12 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
       return settled;
     });
 
+  // The terminal's answer could not be saved. Asking for it again charges nothing.
+  const handleAskAgain = () => {
+    setProblem(null);
+    setAttempt(attempt + 1);
+  };
+
   // A late item goes back to the cart. The camera, though, sees whatever lies on the counter.
   const handleScan = (text, source) => source !== 'camera' && onScan(text, source);
 
@@ -90,7 +97,9 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
       />
     </View>
   );
-  const outcome = pending && <CardOutcome key={pending.id} payment={pending} onSettled={handleSettled} />;
+  const outcome = pending && (
+    <CardOutcome key={`${pending.id}/${attempt}`} payment={pending} onSettled={handleSettled} />
+  );
   const footer = !pending && (
     <View style={guard}>
       <TenderButtons
@@ -121,9 +130,21 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
       <View style={guard} className="flex-row gap-6">
         <View className={`flex-1 ${wide ? 'gap-4' : 'gap-2'}`}>
           <Balance remaining={settlement.remaining} change={change} />
-          {problem && <Notice tone="bad" message={problem} />}
+          {problem && (
+            <Notice
+              tone="bad"
+              message={problem}
+              actionLabel={t('common.retry')}
+              onAction={pending?.cardMode === 'linked' ? handleAskAgain : undefined}
+            />
+          )}
           {!pending && (
-            <CashKeys due={settlement.cashDue} currency={currency} onCash={unlessResting(handleCash)} />
+            <CashKeys
+              wrap={wide}
+              due={settlement.cashDue}
+              currency={currency}
+              onCash={unlessResting(handleCash)}
+            />
           )}
           {!wide && outcome}
           {obstacle && !pending && (

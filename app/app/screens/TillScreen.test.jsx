@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
+import { Refusal } from '../../../rules/index.js';
 import { openDevice, renderAlone } from '../../testing/renderApp';
 import { feed } from '../data/catalog/feed.js';
 import { findBySku } from '../data/catalog/index.js';
@@ -59,6 +60,39 @@ test('an expired item asks first, and the scan behind it waits for the answer', 
   await scan(EXPIRED_PEN, '3017620422003');
   fireEvent.press(await screen.findByRole('button', { name: 'Put it aside' }));
   await expectTotal('€3.50');
+});
+
+test('a quick key and a scan that each have a question both get their answer', async () => {
+  await openTill();
+  fireEvent.press(button('Quick keys'));
+  const bananas = await screen.findByText('Bananes');
+  scanStream.scan(EXPIRED_PEN, 'serial');
+  fireEvent.press(bananas);
+  // The scan puts the keys away as it reaches the till.
+  await waitFor(() => expect(bananas).not.toBeOnTheScreen());
+
+  fireEvent.press(button('1'));
+  fireEvent.press(button('Add'));
+  fireEvent.press(await screen.findByRole('button', { name: 'Sell anyway' }));
+  await expectTotal('€3.99');
+});
+
+test('an approved card that could not be saved is asked for again', async () => {
+  const data = await openTill();
+  const cart = await openCart(data);
+  await act(async () => data.sync.state.setState({ online: true }));
+  await scan(PEN);
+  await expectTotal('€2.00');
+  const { payment } = await act(() => cart.startCard('2.00'));
+  jest.spyOn(data, 'api').mockResolvedValue({ id: payment.id, status: 'approved', terminalRef: 'A1' });
+  jest.spyOn(cart, 'settleCard').mockRejectedValueOnce(new Refusal('invalid'));
+
+  fireEvent.press(button('Pay'));
+  await waitFor(() => {
+    const retry = screen.queryByRole('button', { name: 'Retry' });
+    if (retry) fireEvent.press(retry);
+    expect(button('No receipt')).toBeOnTheScreen();
+  });
 });
 
 test('a wrong check digit, an unknown code and a retired item each say their own thing, and sell nothing', async () => {

@@ -2,7 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { Decimal, priceReturn, Refusal, toPlain, unitOf, whyNotReturn } from '../../../../rules/index.js';
+import {
+  Decimal,
+  priceReturn,
+  QUANTITY_PLACES,
+  Refusal,
+  toPlain,
+  unitOf,
+  whyNotReturn,
+} from '../../../../rules/index.js';
 import { quoteReturn, returnGoods } from '../../data/history/takeBack.js';
 import { useAction } from '../../hooks/useAction';
 import { useData } from '../../hooks/useData';
@@ -108,7 +116,7 @@ const ReturnForm = ({ detail: { sale, linked, held, whyNotReturn: closed } }) =>
           title={sale.lines[typing].name}
           subtitle={t('history.return.upTo', { qty: format.qty(held[typing], unitOf(sale.lines[typing])) })}
           initial={choiceAt(typing).qty}
-          places={unitOf(sale.lines[typing]) === 'kg' || held[typing].includes('.') ? 3 : 0}
+          places={unitOf(sale.lines[typing]) === 'kg' || held[typing].includes('.') ? QUANTITY_PLACES : 0}
           validate={(qty) => (new Decimal(qty).gt(held[typing]) ? t('errors.return_exceeds_sale') : null)}
           onSubmit={handleTyped}
           onCancel={() => setTyping(null)}

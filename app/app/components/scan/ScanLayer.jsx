@@ -2,17 +2,12 @@ import { useLayoutEffect, useState } from 'react';
 import { ScanLayerContext, scanStream } from '../../devices/scanStream';
 import LayerListeners from './LayerListeners';
 
-let opened = 0;
-
-// Numbered as they render, so that a dialog inside another is in front of it even when both open at once.
-const newLayer = (passesScans) => ({ order: ++opened, passesScans });
-
 /**
  * Puts a dialog in front of the scan stream for as long as it is mounted. Scans go to `onScan` or to a `useScan`
  * among the children, and are refused if there is neither. With `passScans` they go to whatever is behind.
  */
-const ScanLayer = ({ onScan, onTypedKey, passScans = false, children }) => {
-  const [layer] = useState(() => newLayer(passScans));
+const ScanLayer = ({ order, onScan, onTypedKey, passScans = false, children }) => {
+  const [layer] = useState({ order, passesScans: passScans });
 
   useLayoutEffect(() => scanStream.open(layer), [layer]);
 

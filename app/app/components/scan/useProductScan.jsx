@@ -49,9 +49,11 @@ export const useProductScan = ({
 
   const clearProblem = () => {
     if (!shown.current) return;
-    const { kind, code, at } = shown.current;
+    const { kind, code, product, at } = shown.current;
     if (performance.now() - at < READING_MS)
-      toast(t('scan.missed', { problem: t(`scan.${kind}.title`), code }), { tone: 'bad' });
+      toast(t('scan.missed', { problem: t(`scan.${kind}.title`), code: product?.name ?? code }), {
+        tone: 'bad',
+      });
     show(null);
   };
 

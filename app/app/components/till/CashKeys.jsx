@@ -4,8 +4,8 @@ import { likelyNotes } from '../../../../rules/index.js';
 import { useFormat } from '../../hooks/useFormat';
 import { useLargeText } from '../../hooks/useLargeText';
 
-/** One tap for the exact amount in cash, or for a likely note. They keep to one row, which leaves room for the keypad. */
-const CashKeys = ({ due, currency, onCash }) => {
+/** One tap for the exact amount in cash, or for a likely note. Unless they `wrap`, they keep to one row above the keypad. */
+const CashKeys = ({ due, currency, wrap, onCash }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const largeText = useLargeText();
@@ -13,11 +13,11 @@ const CashKeys = ({ due, currency, onCash }) => {
 
   return (
     <ScrollView
-      horizontal
+      horizontal={!wrap}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       className="grow-0"
-      contentContainerClassName="grow gap-2"
+      contentContainerClassName={`grow flex-row gap-2 ${wrap ? 'flex-wrap' : ''}`}
     >
       {keys.map((amount) => (
         <Pressable

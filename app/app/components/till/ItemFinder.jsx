@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { Mutex } from 'async-mutex';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, View } from 'react-native';
-import { Decimal } from '../../../../rules/index.js';
+import { Decimal, QUANTITY_PLACES } from '../../../../rules/index.js';
 import { needsWeight } from '../../data/scanning/measure.js';
 import { scanFeedback } from '../../devices/scanFeedback';
 import { useAction } from '../../hooks/useAction';
@@ -27,13 +28,17 @@ const ItemFinder = ({ cart, wide, pane, onPane, children }) => {
   const field = useRef(null);
   const [query, setQuery] = useState('');
   const [question, setQuestion] = useState(null);
+  const [turns] = useState(() => new Mutex());
+  const asked = useRef(0);
 
-  // Scans that are already queued wait for the answer, so none replaces the question.
-  const ask = async (about, hit) => {
-    const answer = await new Promise((resolve) => setQuestion({ about, hit, resolve }));
-    setQuestion(null);
-    return answer;
-  };
+  // A scan and a tap may each have a question, and neither must replace the other's.
+  const ask = (about, hit) =>
+    turns.runExclusive(async () => {
+      const number = (asked.current += 1);
+      const answer = await new Promise((resolve) => setQuestion({ number, about, hit, resolve }));
+      setQuestion(null);
+      return answer;
+    });
 
   const sell = async (hit) => {
     const { product, price, stockQty, lot, expiry } = hit;
@@ -110,7 +115,8 @@ const ItemFinder = ({ cart, wide, pane, onPane, children }) => {
         <NumberEntry
           title={t('till.weight')}
           subtitle={question.hit.product.name}
-          places={3}
+          key={question.number}
+          places={QUANTITY_PLACES}
           unit={t('till.kg')}
           confirmLabel={t('till.add')}
           validate={(qty) => (new Decimal(qty).gt(0) ? null : t('errors.quantity_empty'))}

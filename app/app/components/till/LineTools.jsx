@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, Text, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { isPriceLabel } from '../../../../rules/index.js';
+import { isPriceLabel, QUANTITY_PLACES } from '../../../../rules/index.js';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
 import { useTapGuard } from '../../hooks/useTapGuard';
@@ -92,7 +92,7 @@ const LineTools = ({ cart }) => {
           title={t(weighed ? 'till.weight' : 'till.quantity')}
           subtitle={editing.line.name}
           initial={editing.line.qty}
-          places={weighed ? 3 : 0}
+          places={weighed ? QUANTITY_PLACES : 0}
           unit={weighed ? t('till.kg') : null}
           onSubmit={handleQuantity}
           onCancel={handleClose}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { QUANTITY_PLACES } from '../../../../rules/index.js';
 import {
   abandonCount,
   findUncounted,
@@ -125,7 +126,7 @@ const CountSheet = ({ sheet }) => {
           title={t('warehouse.counting.countedQty')}
           subtitle={typing.name}
           initial={typing.countedQty ?? ''}
-          places={3}
+          places={QUANTITY_PLACES}
           unit={typing.unit}
           confirmLabel={t('common.save')}
           onSubmit={handleTyped}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { stockKey } from '../../../../rules/index.js';
+import { QUANTITY_PLACES, stockKey } from '../../../../rules/index.js';
 import {
   chooseLine,
   confirmPick,
@@ -103,7 +103,7 @@ const PickRun = ({ order }) => {
           title={t('warehouse.picking.qtyTitle')}
           subtitle={typing.name}
           initial={typing.roundQty}
-          places={3}
+          places={QUANTITY_PLACES}
           unit={typing.unit}
           confirmLabel={t('common.save')}
           onSubmit={handleTyped}
