@@ -71,6 +71,8 @@ const signIn = async () => {
   await waitFor(() => expect(data.session.state.getState().user).toBeTruthy());
   if (!data.storeId()) await press(new RegExp(data.session.state.getState().stores[0].name));
   await screen.findByTestId('open-Till');
+  // The account's language wins over the phone's, until someone chooses one here.
+  expect(i18n.language).toBe('fr');
   await press('English', 'radio');
   await expectText('sync-badge', 'Synced');
 };

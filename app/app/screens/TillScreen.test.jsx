@@ -15,6 +15,14 @@ const button = (name) => screen.getByRole('button', { name });
 const expectTotal = (text) => waitFor(() => expect(screen.getByTestId('cart-total')).toHaveTextContent(text));
 const scan = (...codes) => act(async () => codes.forEach((code) => void scanStream.scan(code, 'serial')));
 
+// New keys ignore the second half of a double tap, so press until they listen.
+const pressUntil = (name, check) =>
+  waitFor(() => {
+    const key = screen.queryByRole('button', { name });
+    if (key) fireEvent.press(key);
+    check();
+  });
+
 const openTill = async (settings) => {
   const device = await openDevice();
   device.data.session.state.setState({ store: { ...device.data.store(), ...settings } });
@@ -30,12 +38,7 @@ test('offline, a scanned cart is paid in cash, and a scan on its receipt starts 
 
   fireEvent.press(button('Pay'));
   expect(button('Card')).toBeDisabled();
-  // The keys ignore the second half of a double tap on Pay, so press until they listen.
-  await waitFor(() => {
-    const note = screen.queryByRole('button', { name: '€30.00 in cash' });
-    if (note) fireEvent.press(note);
-    expect(button('No receipt')).toBeOnTheScreen();
-  });
+  await pressUntil('€30.00 in cash', () => expect(button('No receipt')).toBeOnTheScreen());
   expect(await data.db.all('SELECT cash_minor FROM ledger')).toEqual([{ cash_minor: 2200 }]);
 
   await scan(PEN);
@@ -143,10 +146,17 @@ test('with no terminal and no mail server, Card and Email are off and say why', 
   expect(button('Card')).toBeDisabled();
   expect(screen.getByText('No card terminal is set up for this store.')).toBeOnTheScreen();
 
-  await waitFor(() => {
-    const cash = screen.queryByRole('button', { name: 'Cash' });
-    if (cash) fireEvent.press(cash);
-    expect(button('Email')).toBeDisabled();
-  });
+  await pressUntil('Cash', () => expect(button('Email')).toBeDisabled());
   expect(screen.getByText('Email is unavailable: no mail server is set up.')).toBeOnTheScreen();
+});
+
+test('the demo’s receipt and its email say that they are a demo', async () => {
+  await openTill();
+  await scan(PEN);
+  await expectTotal('€2.00');
+  fireEvent.press(button('Pay'));
+  await pressUntil('Cash', () => expect(screen.getByText('DEMO - NOT A REAL RECEIPT')).toBeOnTheScreen());
+  await pressUntil('Email', () =>
+    expect(screen.getByText('Demo: no email really leaves.')).toBeOnTheScreen(),
+  );
 });
