@@ -137,6 +137,9 @@ test('work that has started shows to the server and to other devices, until it i
   await start();
   assert.deepEqual(await listQueue(data), []);
   assert.deepEqual(await inProgress(), ['bl-1001', 'cmd-1001']);
+  const lines = [{ productId: FLOUR, locationId: SHELF.id, requestedQty: 6 }];
+  await shop.write((write) => savePickOrders(write, [{ id: work.orderId, type: 'customer', lines }]));
+  assert.deepEqual(await inProgress(), ['bl-1001', 'cmd-1001'], 'after an amendment');
   await discardDelivery(data, work);
   await discardPick(data, work);
   assert.deepEqual(await inProgress(), []);
