@@ -1,6 +1,6 @@
-import { countUnsettledRefunds } from '../data/cards/refundList';
+import { countUnsettledRefunds, REFUND_TOPICS } from '../data/cards/refundList';
 import { useLocalQuery } from './useLocalQuery';
 
 /** How many refund requests of the store still need someone. */
 export const useOpenRefunds = () =>
-  useLocalQuery('openRefunds', countUnsettledRefunds, ['refunds']).data ?? 0;
+  useLocalQuery('openRefunds', countUnsettledRefunds, REFUND_TOPICS).data ?? 0;

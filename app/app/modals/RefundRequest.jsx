@@ -7,7 +7,7 @@ import TerminalWait from '../components/cards/TerminalWait';
 import Dialog from '../components/Dialog';
 import FigureRow from '../components/FigureRow';
 import Notice from '../components/Notice';
-import { findRefund } from '../data/cards/refundList';
+import { findRefund, REFUND_TOPICS } from '../data/cards/refundList';
 import { refundOnTerminal } from '../data/cards/refunds';
 import { useAction } from '../hooks/useAction';
 import { useData } from '../hooks/useData';
@@ -27,9 +27,11 @@ const RefundRequest = ({ requestId, onClose }) => {
   const online = useSync((sync) => sync.online);
   const linked = useSession((session) => session.store.cardMode === 'linked');
   const staff = useSession((session) => session.staff);
-  const { data: request } = useLocalQuery(['refund', requestId], () => findRefund(data, requestId), [
-    'refunds',
-  ]);
+  const { data: request } = useLocalQuery(
+    ['refund', requestId],
+    () => findRefund(data, requestId),
+    REFUND_TOPICS,
+  );
   const [settling, setSettling] = useState(false);
   const [guard] = useTapGuard(true);
   const asking = useRef(null);

@@ -5,7 +5,7 @@ import Chips from '../components/Chips';
 import EmptyState from '../components/EmptyState';
 import LongList from '../components/LongList';
 import Screen from '../components/Screen';
-import { listRefunds } from '../data/cards/refundList';
+import { listRefunds, REFUND_TOPICS } from '../data/cards/refundList';
 import { useLocalQuery } from '../hooks/useLocalQuery';
 import RefundRequest from '../modals/RefundRequest';
 
@@ -13,7 +13,11 @@ const RefundsScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const [settled, setSettled] = useState(false);
   const [openId, setOpenId] = useState(null);
-  const requests = useLocalQuery(['refunds', settled], (data) => listRefunds(data, { settled }), ['refunds']);
+  const requests = useLocalQuery(
+    ['refunds', settled],
+    (data) => listRefunds(data, { settled }),
+    REFUND_TOPICS,
+  );
 
   return (
     <Screen title={t('refunds.title')}>

@@ -1,11 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { MAX_ATTEMPTS } from '../../../rules/index.js';
 import { openDevice, renderApp } from '../../testing/renderApp';
+import { saveRefunds } from '../data/cards/refundList.js';
 import { findBySku } from '../data/catalog/index.js';
 import { openCart } from '../data/till/cart.js';
 
 // An offline sale, left as five refusals by the server would leave it.
-const withRefusedSale = async (username) => {
+const withRefusedSale = async (username, prepare) => {
   const device = await openDevice({ username });
   const cart = await openCart(device.data);
   const [product] = await findBySku(device.data, 'MAI-101');
@@ -15,6 +16,7 @@ const withRefusedSale = async (username) => {
     "UPDATE outbox SET state = 'refused', attempts = ?, last_error = ? WHERE entity_type = 'sale'",
     [MAX_ATTEMPTS, JSON.stringify({ code: 'too_large', message: 'Server text' })],
   );
+  await prepare?.(device.data, sale);
   await renderApp({ device, route: 'SyncCenter' });
   await screen.findByText(`Sale ${sale.number}`);
   return sale;
@@ -29,6 +31,17 @@ test('a cashier reads a translated error and can retry, but not resolve', async 
   fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
   await screen.findByText('Not everything went through. Nothing is lost.');
   expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+});
+
+test('resolving a sale takes its queued card refund off Home', async () => {
+  const request = { id: 'refund', status: 'queued', seq: 0, createdAt: '2026-07-14T10:00:00.000Z' };
+  await withRefusedSale('manager', (data, sale) =>
+    data.db.transaction((tx) => saveRefunds(tx, data.storeId(), [{ ...request, saleId: sale.id }])),
+  );
+  const count = await screen.findByText('1 to do', { includeHiddenElements: true });
+  fireEvent.press(screen.getByRole('button', { name: 'Resolve' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Resolve' }));
+  await waitFor(() => expect(count).not.toBeOnTheScreen());
 });
 
 test('a manager resolves it, and the activity log keeps its figures', async () => {

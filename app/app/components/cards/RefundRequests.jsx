@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { refundsOfSale } from '../../data/cards/refundList';
+import { REFUND_TOPICS, refundsOfSale } from '../../data/cards/refundList';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import RefundRequest from '../../modals/RefundRequest';
 import Section from '../Section';
@@ -11,9 +11,11 @@ import RefundRow from './RefundRow';
 const RefundRequests = ({ saleId }) => {
   const { t } = useTranslation();
   const [openId, setOpenId] = useState(null);
-  const { data: requests } = useLocalQuery(['saleRefunds', saleId], (data) => refundsOfSale(data, saleId), [
-    'refunds',
-  ]);
+  const { data: requests } = useLocalQuery(
+    ['saleRefunds', saleId],
+    (data) => refundsOfSale(data, saleId),
+    REFUND_TOPICS,
+  );
 
   if (!requests?.length) return null;
   return (

@@ -2,6 +2,8 @@ import { UNSETTLED_REFUNDS } from '../../../../rules/index.js';
 import { IN_LIST } from '../db/bulk.js';
 import { syncStateSql } from '../outbox/queue.js';
 
+export const REFUND_TOPICS = ['refunds', 'resolutions'];
+
 const LISTED_SETTLED = 500;
 
 // A request whose cause a manager gave up on in the Sync center will never reach the server.

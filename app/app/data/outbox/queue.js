@@ -88,6 +88,7 @@ export const resolveItem = (data, id, note) =>
       await op.db.run('DELETE FROM outbox WHERE id = ?', [id]);
     }
     await dropMovements(op.db, [id]);
+    op.db.touch('resolutions');
     op.audit('outbox.resolved', item.entityType, item.entityId, {
       authorId: item.authorId,
       error: item.lastError.code,
