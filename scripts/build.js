@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { dirname, join, relative } from 'node:path';
+import { join, relative } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import subsetFont from 'subset-font';
@@ -12,11 +12,11 @@ import { APP, ROOT, runExpo } from './commands.js';
 
 const DIST = join(APP, 'dist');
 const DRAFT = join(APP, '.cache', 'web');
-const ICON_FONT = join(APP, 'generated', 'MaterialIcons.ttf');
+const ICONS = join(APP, 'generated');
 const ICON_SET = '@expo/vector-icons/build/vendor/react-native-vector-icons';
 const STAMP = '.sources';
 const SOURCE_FOLDERS = ['app/app', 'app/assets', 'app/public', 'rules'];
-const COMPRESSIBLE = /\.(css|html|js|json|svg|ttf|wasm)$/;
+const COMPRESSIBLE = /\.(css|html|js|json|svg|ttf|wasm|wav)$/;
 
 const filesIn = async (folder, { recursive = true } = {}) =>
   (await readdir(folder, { recursive, withFileTypes: true }))
@@ -43,12 +43,16 @@ const trimIconFont = async () => {
   const require = createRequire(import.meta.url);
   const glyphs = require(`${ICON_SET}/glyphmaps/MaterialIcons.json`);
   const code = await Promise.all((await filesIn(join(APP, 'app'))).map((file) => readFile(file, 'utf8')));
-  const icons = [...code.join().matchAll(/['"]([a-z\d-]+)(?=['"])/g)]
-    .filter(([, name]) => Object.hasOwn(glyphs, name))
-    .map(([, name]) => String.fromCodePoint(glyphs[name]));
+  const icons = Object.fromEntries(
+    [...code.join().matchAll(/['"]([a-z\d-]+)(?=['"])/g)]
+      .filter(([, name]) => Object.hasOwn(glyphs, name))
+      .map(([, name]) => [name, glyphs[name]]),
+  );
   const whole = await readFile(require.resolve(`${ICON_SET}/Fonts/MaterialIcons.ttf`));
-  await mkdir(dirname(ICON_FONT), { recursive: true });
-  await writeFile(ICON_FONT, await subsetFont(whole, icons.join('')));
+  const trimmed = await subsetFont(whole, String.fromCodePoint(...Object.values(icons)));
+  await mkdir(ICONS, { recursive: true });
+  await writeFile(join(ICONS, 'MaterialIcons.ttf'), trimmed);
+  await writeFile(join(ICONS, 'MaterialIcons.json'), JSON.stringify(icons));
 };
 
 const addServiceWorker = async () => {
@@ -83,7 +87,7 @@ const stamp = join(DIST, STAMP);
 if (!existsSync(stamp) || (await readFile(stamp, 'utf8')) !== sources) {
   console.log('Building the web app...');
   await trimIconFont();
-  await runExpo(['export', '--platform', 'web', '--output-dir', DRAFT], { ICON_FONT });
+  await runExpo(['export', '--platform', 'web', '--output-dir', DRAFT], { ICONS });
   await addServiceWorker();
   await Promise.all((await filesIn(DRAFT)).filter((file) => COMPRESSIBLE.test(file)).map(compress));
   await writeFile(join(DRAFT, STAMP), sources);

@@ -4,7 +4,13 @@ import refused from '../../assets/sounds/refused.wav';
 
 const VIBRATIONS_MS = { accepted: [30], refused: [120, 60, 120] };
 
-const load = (sound) => new Audio(Asset.fromModule(sound).uri);
+// Fetched here, since a player's own request is neither compressed nor shared with the service worker's.
+const load = (sound) => {
+  const player = new Audio();
+  const loading = fetch(Asset.fromModule(sound).uri).then((response) => response.blob());
+  Promise.allSettled([loading.then((blob) => (player.src = URL.createObjectURL(blob)))]);
+  return player;
+};
 const players = { accepted: load(accepted), refused: load(refused) };
 
 /**
