@@ -1,5 +1,5 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import colors from './colors.json';
 import { DataContext } from './hooks/useData';
@@ -12,6 +12,9 @@ const QUERY_DEFAULTS = {
   queries: { networkMode: 'always', retry: false },
   mutations: { networkMode: 'always' },
 };
+
+// With its usual timer, an answer often misses the frame that it was ready for.
+notifyManager.setScheduler(queueMicrotask);
 
 const Providers = ({ data, initialState, children }) => {
   const [client] = useState(() => new QueryClient({ defaultOptions: QUERY_DEFAULTS }));

@@ -1,17 +1,17 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 
-// No row is lower than this, so the rows drawn always reach past what is in view.
-const LOWEST_ROW = 56;
+const SCREEN_HEADER = 56;
 
 /**
  * A list of bounded length that changes with every key or scan. It draws from its top to a little past what is in
  * view, in one pass. `LongList` places each row itself, so it measures them all again at every change.
+ * No row may be lower than `lowestRow`, so that the rows drawn always reach past what is in view.
  */
-const GrowingList = ({ ref, data, renderItem, empty, ...rest }) => {
-  const { height } = useWindowDimensions();
+const GrowingList = ({ ref, data, renderItem, empty, lowestRow = 56, ...rest }) => {
+  const height = useWindowDimensions().height - SCREEN_HEADER;
   const [screensScrolled, setScreensScrolled] = useState(0);
-  const rows = Math.ceil((height * (1 + 2 * screensScrolled)) / LOWEST_ROW);
+  const rows = Math.ceil((height * (1 + 2 * screensScrolled)) / lowestRow);
 
   const view = useRef(null);
   useImperativeHandle(ref, () => ({

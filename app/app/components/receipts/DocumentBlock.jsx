@@ -5,11 +5,24 @@ import { useLargeText } from '../../hooks/useLargeText';
 
 const QR_SIZE = 132;
 
+const HEIGHTS = { rule: 13, qr: QR_SIZE + 24 };
+
+/** A block's height at the usual text size, unless it wraps. */
+export const leastHeightOf = ({ type, large }) => HEIGHTS[type] ?? (large ? 24 : 20);
+
 const lookOf = ({ bold, large, detail }) =>
   `tabular-nums ${large ? 'text-row' : 'text-sm'} ${bold ? 'font-bold' : ''} ${detail ? 'pl-3 text-muted' : 'text-ink'}`;
 
-const DocumentBlock = ({ block }) => {
+const Code = ({ value }) => {
   const { t } = useTranslation();
+  return (
+    <View accessible role="img" aria-label={t('receipts.qrCode')} className="items-center py-3">
+      <QRCode value={value} size={QR_SIZE} />
+    </View>
+  );
+};
+
+const DocumentBlock = ({ block }) => {
   const largeText = useLargeText();
   const look = lookOf(block);
 
@@ -17,13 +30,7 @@ const DocumentBlock = ({ block }) => {
   if (block.type === 'text') {
     return <Text className={`${look} ${block.center ? 'text-center' : ''}`}>{block.text}</Text>;
   }
-  if (block.type === 'qr') {
-    return (
-      <View accessible role="img" aria-label={t('receipts.qrCode')} className="items-center py-3">
-        <QRCode value={block.value} size={QR_SIZE} />
-      </View>
-    );
-  }
+  if (block.type === 'qr') return <Code value={block.value} />;
   if (block.type === 'row') {
     return (
       <View className={largeText ? '' : 'flex-row gap-2'}>

@@ -5,9 +5,11 @@ import { useLocalQuery } from '../../hooks/useLocalQuery';
 import EmptyState from '../EmptyState';
 import GrowingList from '../GrowingList';
 import SearchRow from './SearchRow';
+import { usePriceText } from './usePriceText';
 
 const SearchResults = ({ query, onPick, onClear }) => {
   const { t } = useTranslation();
+  const priceText = usePriceText();
   const { data: products } = useLocalQuery(
     ['tillSearch', query],
     (data) => searchProducts(data, query),
@@ -16,12 +18,15 @@ const SearchResults = ({ query, onPick, onClear }) => {
   );
 
   // Keyed by place: giving a row new text costs less than making a row.
-  const renderProduct = (product, place) => <SearchRow key={place} product={product} onPick={onPick} />;
+  const renderProduct = (product, place) => (
+    <SearchRow key={place} product={product} price={priceText(product.price, product.unit)} onPick={onPick} />
+  );
 
   return (
     <GrowingList
       testID="search-results"
       data={products ?? []}
+      lowestRow={64}
       renderItem={renderProduct}
       empty={
         products && (

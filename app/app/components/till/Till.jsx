@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SCREENS } from '../../data/scanning/scanStream.js';
@@ -23,24 +23,25 @@ import ParkedButton from './ParkedButton';
 // A tap on Undo that comes just after its toast has gone must not take payment.
 const CLEAR_OF_PAY = 'mr-[50%]';
 
+const scanBehind = (text, source) => void scanStream.scan(text, source, SCREENS);
+
 // Nothing here reads the cart's state, so a scan redraws only the small parts that do.
-const Till = ({ cart }) => {
+const Counter = memo(({ cart, onSold }) => {
   const { t } = useTranslation();
   const sideways = useSideways();
   const wide = useWide() || sideways;
   const typing = useSoftKeyboard();
   const [pane, setPane] = useState(null);
   const [dialog, setDialog] = useState(() => (hasTenders(cart.state.getState().cart) ? 'payment' : null));
-  const [sale, setSale] = useState(null);
 
   const handleClose = () => setDialog(null);
   const handlePaid = (record) => {
     setDialog(null);
-    setSale(record);
+    onSold(record);
   };
   const handleLateScan = (text, source) => {
     setDialog(null);
-    scanStream.scan(text, source, SCREENS);
+    scanBehind(text, source);
   };
 
   const actions = (
@@ -88,8 +89,18 @@ const Till = ({ cart }) => {
       {dialog === 'payment' && (
         <Payment cart={cart} onPaid={handlePaid} onScan={handleLateScan} onClose={handleClose} />
       )}
-      {sale && <Receipt kind="sale" record={sale} onScan={handleLateScan} onDone={() => setSale(null)} />}
     </Screen>
+  );
+});
+
+// Apart from the counter, so that a receipt opens and closes without drawing that again.
+const Till = ({ cart }) => {
+  const [sale, setSale] = useState(null);
+  return (
+    <>
+      <Counter cart={cart} onSold={setSale} />
+      {sale && <Receipt kind="sale" record={sale} onScan={scanBehind} onDone={() => setSale(null)} />}
+    </>
   );
 };
 

@@ -40,7 +40,6 @@ export default {
       none: 'No item matches',
       hint: 'Try fewer letters, the SKU or the barcode.',
       clear: 'Clear the search',
-      inactive: 'Not sold',
     },
     expired: {
       title: 'Past its date',

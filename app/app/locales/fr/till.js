@@ -40,7 +40,6 @@ export default {
       none: 'Aucun article trouvé',
       hint: 'Essayez avec moins de lettres, la référence ou le code-barres.',
       clear: 'Effacer la recherche',
-      inactive: 'Retiré de la vente',
     },
     expired: {
       title: 'Date dépassée',
