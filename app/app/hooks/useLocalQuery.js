@@ -3,15 +3,18 @@ import { useEffect } from 'react';
 import { useData } from './useData';
 import { useSession } from './useSession';
 
-/** Reads the device's database, and reads again after each commit that touches one of `topics`. */
-export const useLocalQuery = (key, read, topics = [], options = {}) => {
+/**
+ * Reads the device's database, and reads again after each commit that touches one of `topics`.
+ * With `abortable`, `read` is also given a signal that says when its answer is no longer wanted.
+ */
+export const useLocalQuery = (key, read, topics = [], { abortable, ...options } = {}) => {
   const data = useData();
   const storeId = useSession((session) => session.store?.id);
   const client = useQueryClient();
   const queryKey = ['local', storeId, ...[key].flat()];
   const query = useQuery({
     queryKey,
-    queryFn: async () => (await read(data)) ?? null,
+    queryFn: async (context) => (await read(data, abortable && context.signal)) ?? null,
     // Nothing listens for an unmounted query, so its answer must not be kept.
     gcTime: 0,
     retry: false,

@@ -9,7 +9,7 @@ import { usePersonName } from '../components/history/usePersonName';
 import Notice from '../components/Notice';
 import { toast } from '../components/toast';
 import { exportCsv } from '../data/history/exportCsv.js';
-import { saveFile } from '../devices/saveFile';
+import { startTextFile } from '../devices/saveFile';
 import { useAction } from '../hooks/useAction';
 import { useData } from '../hooks/useData';
 
@@ -23,11 +23,18 @@ const HistoryExport = ({ filter, onClose }) => {
 
   const save = useAction(async () => {
     const word = (key) => t(`history.${key}`, { lng: language });
-    const file = await exportCsv(data, filter, { language, word, nameOf, allowPartial: partial });
-    if (!file) return setPartial(true);
     const name = [...new Set([word('export.fileName'), filter.from, filter.to])].filter(Boolean).join('_');
-    await saveFile({ name: `${name}.csv`, text: file.text, mimeType: 'text/csv' });
-    toast(t('history.export.done', { count: file.count }));
+    const file = startTextFile({ name: `${name}.csv`, mimeType: 'text/csv' });
+    const done = await exportCsv(data, filter, {
+      language,
+      word,
+      nameOf,
+      write: file.write,
+      allowPartial: partial,
+    });
+    if (!done) return setPartial(true);
+    await file.save();
+    toast(t('history.export.done', { count: done.count }));
     return onClose();
   });
 

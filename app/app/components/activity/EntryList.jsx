@@ -10,7 +10,7 @@ import EntryDetail from './EntryDetail';
 import EntryRow from './EntryRow';
 import ServerNotice from './ServerNotice';
 
-const PAGE_ROWS = 100;
+const PAGE_ROWS = 50;
 
 const EntryList = ({ filter, onClear }) => {
   const { t } = useTranslation();
@@ -37,11 +37,13 @@ const EntryList = ({ filter, onClear }) => {
 
   const renderEntry = useCallback(({ item }) => <EntryRow entry={item} onPress={setOpened} />, []);
 
+  // The device answers at once, and a list that starts empty is laid out twice.
+  if (local.isPending) return null;
   return (
     <>
       <LongList
         data={entries}
-        loading={local.isPending || remote.loading}
+        loading={remote.loading}
         renderItem={renderEntry}
         onEndReached={handleEnd}
         ListHeaderComponent={<ServerNotice source={remote} offlineMessage={t('activity.offline')} />}

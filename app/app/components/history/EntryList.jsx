@@ -4,15 +4,13 @@ import { useTranslation } from 'react-i18next';
 import EmptyState from '../EmptyState';
 import LongList from '../LongList';
 import EntryRow from './EntryRow';
-import ListHeading from './ListHeading';
-import { useEntries } from './useEntries';
 import { NO_NARROWING } from './useHistoryFilter';
 
-const EntryList = ({ choices, summary, withChart, selectedId, onOpen }) => {
+const EntryList = ({ choices, listed, heading, selectedId, onOpen }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { filter } = choices;
-  const { entries, loading, loadMore } = useEntries(filter);
+  const { entries, isOneDay, loadMore } = listed;
   const list = useRef(null);
   useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
 
@@ -39,21 +37,19 @@ const EntryList = ({ choices, summary, withChart, selectedId, onOpen }) => {
       />
     );
 
-  const showDate = !filter.from || filter.from !== filter.to;
   const renderEntry = useCallback(
     ({ item }) => (
-      <EntryRow entry={item} showDate={showDate} selected={item.saleId === selectedId} onPress={onOpen} />
+      <EntryRow entry={item} showDate={!isOneDay} selected={item.saleId === selectedId} onPress={onOpen} />
     ),
-    [showDate, selectedId, onOpen],
+    [isOneDay, selectedId, onOpen],
   );
 
   return (
     <LongList
       ref={list}
       data={entries}
-      loading={loading}
       empty={empty}
-      ListHeaderComponent={<ListHeading choices={choices} summary={summary} withChart={withChart} />}
+      ListHeaderComponent={heading}
       onEndReached={loadMore}
       onEndReachedThreshold={3}
       renderItem={renderEntry}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { Decimal } from '../../../../rules/index.js';
@@ -56,4 +57,4 @@ const HourChart = ({ hours, tall = false }) => {
   );
 };
 
-export default HourChart;
+export default memo(HourChart);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { MERGED_DAYS } from '../../data/history/merge.js';
@@ -12,7 +13,7 @@ import { useOtherTills } from './useOtherTills';
 import { usePersonName } from './usePersonName';
 
 /** What the list covers and what it adds up to. It scrolls away with the list. */
-const ListHeading = ({ choices, summary, withChart }) => {
+const ListHeading = ({ choices, summary, isAdding, withChart }) => {
   const { t } = useTranslation();
   const nameOf = usePersonName();
   const largeText = useLargeText();
@@ -20,6 +21,7 @@ const ListHeading = ({ choices, summary, withChart }) => {
   // The first sales must show without a scroll, above all when one is being looked for.
   const hasRoom = !largeText && !sideways && !choices.filter.search;
   const { alone, retry } = useOtherTills(choices.filter);
+  const { day, period, range, setPeriod, setRange } = choices;
   const { cashierId, status, tender } = choices.narrowing;
   const narrowedTo = [
     cashierId && nameOf(cashierId),
@@ -29,7 +31,7 @@ const ListHeading = ({ choices, summary, withChart }) => {
 
   return (
     <View className="gap-2">
-      <PeriodPicker choices={choices} />
+      <PeriodPicker day={day} period={period} range={range} onPeriod={setPeriod} onRange={setRange} />
       {narrowedTo.length > 0 && (
         <Notice
           className="mx-4"
@@ -48,12 +50,12 @@ const ListHeading = ({ choices, summary, withChart }) => {
           onAction={retry}
         />
       )}
-      {!alone && choices.period === 'all' && (
+      {!alone && period === 'all' && (
         <Text className="px-4 text-sm text-muted">{t('history.mergedDays', { days: MERGED_DAYS })}</Text>
       )}
-      {summary?.hours.length > 0 && (
+      {summary.hours.length > 0 && (
         <View className="gap-2 border-y border-line bg-ground px-4 py-2">
-          <Takings summary={summary} />
+          <Takings summary={summary} isAdding={isAdding} />
           {withChart && hasRoom && <HourChart hours={summary.hours} />}
         </View>
       )}
@@ -61,4 +63,4 @@ const ListHeading = ({ choices, summary, withChart }) => {
   );
 };
 
-export default ListHeading;
+export default memo(ListHeading);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, Text, View } from 'react-native';
 import { useLargeText } from '../../hooks/useLargeText';
@@ -6,7 +7,7 @@ import DateField from '../DateField';
 
 const PERIODS = ['today', 'yesterday', 'range', 'all'];
 
-const PeriodPicker = ({ choices: { day, period, range, setPeriod, setRange } }) => {
+const PeriodPicker = ({ day, period, range, onPeriod, onRange }) => {
   const { t } = useTranslation();
   const largeText = useLargeText();
   return (
@@ -21,7 +22,7 @@ const PeriodPicker = ({ choices: { day, period, range, setPeriod, setRange } }) 
           label={t('history.period')}
           options={PERIODS.map((value) => ({ value, label: t(`history.periods.${value}`) }))}
           value={period}
-          onChange={setPeriod}
+          onChange={onPeriod}
         />
       </ScrollView>
       {period === 'range' && (
@@ -33,7 +34,7 @@ const PeriodPicker = ({ choices: { day, period, range, setPeriod, setRange } }) 
                 label={t(`history.${end}`)}
                 value={range[end]}
                 max={day}
-                onChange={(chosen) => setRange({ ...range, [end]: chosen })}
+                onChange={(chosen) => onRange({ ...range, [end]: chosen })}
               />
             </View>
           ))}
@@ -43,4 +44,4 @@ const PeriodPicker = ({ choices: { day, period, range, setPeriod, setRange } }) 
   );
 };
 
-export default PeriodPicker;
+export default memo(PeriodPicker);

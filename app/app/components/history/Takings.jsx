@@ -1,17 +1,22 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { TENDERS } from '../../../../rules/index.js';
 import { useFormat } from '../../hooks/useFormat';
 import BigFigure from '../BigFigure';
 
-/** The headline of a summary: what was taken, by how many sales, and through which tenders. */
-const Takings = ({ summary }) => {
+/**
+ * The headline of a summary: what was taken, by how many sales, and through which tenders.
+ * The figures are greyed while `isAdding`, since they are still those of the last search.
+ */
+const Takings = ({ summary, isAdding }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { saleCount, refundCount, takings, tenders } = summary;
+  const figure = `tabular-nums ${isAdding ? 'text-muted' : 'text-ink'}`;
 
   return (
-    <View testID="history-takings" className="gap-1">
+    <View testID="history-takings" aria-busy={isAdding} className="gap-1">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <View className="shrink">
           <Text className="text-sm font-bold uppercase text-muted">{t('history.takings')}</Text>
@@ -21,15 +26,15 @@ const Takings = ({ summary }) => {
               ` · ${t('history.refundCount', { count: refundCount, figure: format.qty(refundCount) })}`}
           </Text>
         </View>
-        <BigFigure className="shrink grow text-right">{format.money(takings)}</BigFigure>
+        <BigFigure muted={isAdding} className="shrink grow text-right">
+          {format.money(takings)}
+        </BigFigure>
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-4">
         {TENDERS.map((method) => (
           <View key={method}>
             <Text className="text-sm text-muted">{t(`history.tenders.${method}`)}</Text>
-            <Text className="text-base font-semibold tabular-nums text-ink">
-              {format.money(tenders[method])}
-            </Text>
+            <Text className={`text-base font-semibold ${figure}`}>{format.money(tenders[method])}</Text>
           </View>
         ))}
       </View>
@@ -37,4 +42,4 @@ const Takings = ({ summary }) => {
   );
 };
 
-export default Takings;
+export default memo(Takings);

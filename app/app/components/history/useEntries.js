@@ -11,7 +11,10 @@ export const useEntries = (filter) => {
   const client = useQueryClient();
   const query = useInfiniteQuery({
     queryKey: [...LISTS.queryKey, data.storeId(), filter],
-    queryFn: ({ pageParam }) => listEntries(data, filter, pageParam),
+    queryFn: async ({ pageParam, signal }) => ({
+      ...(await listEntries(data, filter, pageParam, signal)),
+      isOneDay: Boolean(filter.from) && filter.from === filter.to,
+    }),
     initialPageParam: null,
     getNextPageParam: ({ next }) => next,
     placeholderData: keepPreviousData,
@@ -32,7 +35,9 @@ export const useEntries = (filter) => {
   const pages = query.data?.pages;
   return {
     entries: useMemo(() => pages?.flatMap(({ entries }) => entries), [pages]),
-    loading: query.isPending,
+    // Of the entries shown, which are the last filter's until this one's have been read.
+    isOneDay: pages?.[0].isOneDay,
+    isCurrent: query.isSuccess && !query.isPlaceholderData,
     loadMore: () => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false }),
   };
 };

@@ -1,8 +1,7 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { daysOf, today } from '../../data/history/periods.js';
 import { useData } from '../../hooks/useData';
 
-const TYPING_PAUSE_MS = 150;
 const DAY_CHECK_MS = 30_000;
 
 export const NO_NARROWING = Object.freeze({ cashierId: null, status: null, tender: null });
@@ -15,12 +14,7 @@ export const useHistoryFilter = () => {
   const [range, setRange] = useState({ from: day, to: day });
   const [narrowing, setNarrowing] = useState(NO_NARROWING);
   const [text, setText] = useState('');
-  const [search, setSearch] = useState('');
-
-  useEffect(() => {
-    const timer = setTimeout(() => setSearch(text.trim()), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
+  const search = text.trim();
 
   // The history may stay open over midnight.
   useEffect(() => {
@@ -41,7 +35,7 @@ export const useHistoryFilter = () => {
     narrowing,
     narrowedBy: Object.values(narrowing).filter(Boolean).length,
     text,
-    setPeriod: (next) => setPeriods({ ...periods, [mode]: next }),
+    setPeriod: useCallback((next) => setPeriods((before) => ({ ...before, [mode]: next })), [mode]),
     setRange,
     setNarrowing,
     setText: (next) => {

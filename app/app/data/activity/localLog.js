@@ -15,8 +15,8 @@ const firstInstant = (store, day, isReached) => {
 };
 
 /** This device's newest audit entries for the current store. Each filter is optional. */
-export const listLocalLog = async ({ db, session }, { user, action, date, limit }) => {
-  const { store } = session.state.getState();
+export const listLocalLog = async (data, { user, action, date, limit }) => {
+  const store = data.store();
   const conditions = Object.entries({
     'store_id = ?': store.id,
     'user_id = ?': user,
@@ -24,7 +24,7 @@ export const listLocalLog = async ({ db, session }, { user, action, date, limit 
     'at >= ?': date && firstInstant(store, date, (day) => day >= date),
     'at < ?': date && firstInstant(store, date, (day) => day > date),
   }).filter(([, value]) => value);
-  const rows = await db.all(
+  const rows = await data.db.all(
     `SELECT id, user_id AS userId, device_id AS deviceId, action, entity_type AS entityType,
        entity_id AS entityId, at, details
      FROM audit_entries WHERE ${conditions.map(([sql]) => sql).join(' AND ')}

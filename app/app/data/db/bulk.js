@@ -2,11 +2,12 @@
  * Inserts rows, given as arrays in column order, with one statement. Crossing into SQLite once per row is
  * 25 times slower on the web.
  */
-export const insertRows = async (db, table, columns, rows, { replace = false } = {}) => {
+export const insertRows = async (db, table, columns, rows, { replace, ignore } = {}) => {
   if (rows.length === 0) return;
+  const onConflict = (replace && 'OR REPLACE') || (ignore && 'OR IGNORE') || '';
   // OFFSET keeps the subquery apart, so that a row is parsed once and not for each of its columns.
   await db.run(
-    `INSERT ${replace ? 'OR REPLACE' : ''} INTO ${table} (${columns.join(', ')})
+    `INSERT ${onConflict} INTO ${table} (${columns.join(', ')})
      SELECT ${columns.map((_, index) => `row ->> '$[${index}]'`).join(', ')}
      FROM (SELECT jsonb(value) AS row FROM json_each(?) LIMIT -1 OFFSET 0)`,
     [JSON.stringify(rows)],
@@ -15,3 +16,9 @@ export const insertRows = async (db, table, columns, rows, { replace = false } =
 
 /** Follows a column name in a query; bind the list as JSON. */
 export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
+
+/** Joins pieces of a query, each `[sql, ...params]`, into one such piece. Falsy ones are left out. */
+export const joinParts = (parts, glue) => {
+  const kept = parts.filter(Boolean);
+  return [kept.map(([sql]) => sql).join(glue), ...kept.flatMap(([, ...params]) => params)];
+};

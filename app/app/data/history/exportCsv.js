@@ -71,10 +71,11 @@ const isMerged = (data, filter) =>
 
 /**
  * The entries of a filter as CSV for Excel in `language`, for a manager. `word(key)` gives a heading or a status,
- * and `nameOf(id, fallback)` a person. Resolves to `{ text, count }`, and leaves an audit entry.
- * Resolves to null where the other tills' entries can't be fetched first, unless `allowPartial`.
+ * and `nameOf(id, fallback)` a person. The text goes to `write` a page at a time, so none of it stays in memory.
+ * Resolves to `{ count }`, and leaves an audit entry. Resolves to null where the other tills' entries can't be fetched
+ * first, unless `allowPartial`.
  */
-export const exportCsv = async (data, filter, { language, word, nameOf, allowPartial = false }) => {
+export const exportCsv = async (data, filter, { language, word, nameOf, write, allowPartial = false }) => {
   const store = data.store();
   const { user } = data.session.state.getState();
   if (!hasRole(user, ACCESS.management)) throw new Refusal('forbidden');
@@ -82,12 +83,12 @@ export const exportCsv = async (data, filter, { language, word, nameOf, allowPar
   const { delimiter, point } = DIALECTS[language];
   const toLines = (rows) => (rows.length > 0 ? `${Papa.unparse(rows, { delimiter })}\r\n` : '');
 
-  const chunks = [BYTE_ORDER_MARK, toLines([COLUMNS.map((column) => word(`csv.${column}`))])];
+  write(BYTE_ORDER_MARK + toLines([COLUMNS.map((column) => word(`csv.${column}`))]));
   let count = 0;
   let after = null;
   do {
     const { rows, next } = await readPage(data, filter, { columns: 'kind, record', after, limit: PAGE_ROWS });
-    chunks.push(toLines(rows.map((row) => cellsOf(row, { store, point, word, nameOf }))));
+    write(toLines(rows.map((row) => cellsOf(row, { store, point, word, nameOf }))));
     count += rows.length;
     after = next;
   } while (after);
@@ -95,5 +96,5 @@ export const exportCsv = async (data, filter, { language, word, nameOf, allowPar
   await data.operate((op) =>
     op.audit('history.exported', 'store', store.id, { from: filter.from, to: filter.to, count }),
   );
-  return { text: chunks.join(''), count };
+  return { count };
 };

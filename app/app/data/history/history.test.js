@@ -26,6 +26,11 @@ const listAll = async (data, filter, after) => {
 };
 const idsOf = async (data, filter) => (await listAll(data, filter)).map(({ id }) => id);
 
+const storeSales = (data, sales) => {
+  const entries = sales.map((sale) => ({ kind: 'sale', record: { taxes: [], currency: 'EUR', ...sale } }));
+  return data.db.transaction((tx) => storeEntries(tx, data.store(), entries));
+};
+
 test('a sale is found by its number, its amount, a word of an item or a barcode', async (t) => {
   const { data } = (await open(t)).device;
   const [pen, both] = [await sellForCash(data), await sellForCash(data, [PEN, SPREAD])];
@@ -36,8 +41,57 @@ test('a sale is found by its number, its amount, a word of an item or a barcode'
   assert.deepEqual(await found('2'), [both.id, pen.id], 'receipt 2, and a total of 2.00');
   assert.deepEqual(await found('PATE tart'), [both.id]);
   assert.deepEqual(await found(PEN), [both.id, pen.id]);
-  for (const nothing of ['%', "'", 'caviar', '9.99']) assert.deepEqual(await found(nothing), []);
+  for (const nothing of ['%', "'", 'caviar', '9.99', 'pate surligneur'])
+    assert.deepEqual(await found(nothing), []);
   assert.equal((await summarize(data, { search: 'surligneur' })).takings, '7.50');
+});
+
+test('a receipt number is found as it is spoken', async (t) => {
+  const { data } = (await open(t)).device;
+  await storeSales(
+    data,
+    ['09K1R-000042', 'ABCDE-000042'].map((number) => foreignSale(number, { number }).payload),
+  );
+  for (const search of ['42', 'n° 42', 'No 42', 'no. 42', '#42']) {
+    assert.equal((await idsOf(data, { search })).length, 2, search);
+  }
+  for (const search of ['09k1r 42', 'O9KIR-42', 'n° o9klr 0042']) {
+    assert.deepEqual(await idsOf(data, { search }), ['09K1R-000042'], search);
+  }
+});
+
+test('a search finds and adds up the same sales whether its words are common or rare', async (t) => {
+  const { data } = (await open(t)).device;
+  const NAMES = ['Pain complet', 'Lait entier', 'Pain au lait'];
+  const [line] = foreignSale('model').payload.lines;
+  const sales = Array.from({ length: 12_000 }, (_, n) => {
+    const names = n % 1000 === 7 ? ['Pain azyme'] : [NAMES[n % 3], NAMES[n % 2]];
+    return foreignSale(`s${n}`, {
+      createdAt: new Date(Date.parse('2026-06-01T08:00:00Z') + n * 60_000).toISOString(),
+      lines: names.map((name) => ({ ...line, productId: name, name })),
+    }).payload;
+  });
+  await storeSales(data, sales);
+
+  for (const [search, name] of [
+    ['pai', /Pain/],
+    ['lait pain', /Pain au lait/],
+    ['pain azy', /azyme/],
+    ['complet entier', /^$/],
+  ]) {
+    const kept = sales.filter(({ lines }) => lines.some((each) => name.test(each.name))).reverse();
+    const first = await listEntries(data, { search });
+    const second = first.next ? (await listEntries(data, { search }, first.next)).entries : [];
+    assert.deepEqual(
+      [...first.entries, ...second].map(({ id }) => id),
+      kept.slice(0, 80).map(({ id }) => id),
+    );
+    const { saleCount, takings, hours } = await summarize(data, { search });
+    const expected = toAmount(sum(kept.map(({ total }) => total)), 'EUR');
+    assert.deepEqual([saleCount, takings], [kept.length, expected]);
+    assert.equal(toAmount(sum(hours.map((hour) => hour.takings)), 'EUR'), expected);
+  }
+  await assert.rejects(summarize(data, { search: 'pain' }, AbortSignal.abort()), /no longer wanted/);
 });
 
 test('a status keeps a sale together with what took it back', async (t) => {
@@ -86,13 +140,7 @@ test('pages and totals agree with a plain reading of the records, for any filter
       currency: 'EUR',
     }).payload;
   });
-  await data.db.transaction((tx) =>
-    storeEntries(
-      tx,
-      store,
-      sales.map((record) => ({ kind: 'sale', record })),
-    ),
-  );
+  await storeSales(data, sales);
 
   const day = fc.integer({ min: 0, max: 130 }).map((count) => addDays('2026-01-10', count));
   const filters = fc.record(
@@ -170,7 +218,8 @@ test('CSV has the separators of its language, and text that Excel would convert 
     ['fr', ';', '-3,50'],
     ['en', ',', '-3.50'],
   ]) {
-    const { text, count } = await exportCsv(data, DAY, { language, ...WORDS });
+    let text = '';
+    const { count } = await exportCsv(data, DAY, { language, ...WORDS, write: (part) => (text += part) });
     assert.deepEqual([text[0], count], ['\ufeff', 8]);
     const rows = Papa.parse(text, { delimiter, header: true, skipEmptyLines: true }).data.filter(
       (row) => row['csv.reason'],
@@ -190,7 +239,7 @@ test('CSV has the separators of its language, and text that Excel would convert 
 
 test('only a manager exports, and offline only knowingly', async (t) => {
   const { device, addDevice } = await open(t, 'manager');
-  const options = { language: 'en', ...WORDS };
+  const options = { language: 'en', ...WORDS, write: () => {} };
   await assert.rejects(exportCsv((await addDevice()).data, DAY, options), { code: 'forbidden' });
   device.network.offline = true;
   assert.equal(await exportCsv(device.data, DAY, options), null);

@@ -3,16 +3,26 @@ import { foldWords } from '../catalog/words.js';
 import { insertRows } from '../db/bulk.js';
 import { readSale } from '../ledger/readSale.js';
 
-const indexNames = (tx, storeId, entries) => {
-  const lines = new Map(
-    entries.flatMap(({ record }) => record.lines).map((line) => [`${line.productId} ${line.name}`, line]),
-  );
-  const rows = [...lines.values()].map(({ productId, name, sku }) => [
-    storeId,
-    productId,
-    ` ${foldWords(`${name ?? ''} ${sku ?? ''}`).join(' ')} `,
-  ]);
-  return insertRows(tx, 'history_names', ['store_id', 'product_id', 'words'], rows, { replace: true });
+const ADD_ROWS = `
+  INSERT INTO history_rows (position, store_id, business_day, created_at, hour, cashier_id, status, tenders, is_sale,
+    serial, total_minor, cash_minor, card_minor, voucher_minor, words)
+  SELECT position, store_id, business_day, created_at, hour, cashier_id,
+    CASE kind WHEN 'sale' THEN 'paid' WHEN 'return' THEN 'returned' ELSE 'cancelled' END,
+    (cash_minor <> 0) + 2 * (card_minor <> 0) + 4 * (voucher_minor <> 0), kind = 'sale',
+    nullif(CAST(substr(number, instr(number, '-') + 1) AS INTEGER), 0),
+    total_minor, cash_minor, card_minor, voucher_minor, entry.value ->> 1
+  FROM json_each(?) AS entry CROSS JOIN ledger ON ledger.id = entry.value ->> 0`;
+
+const addRows = async (tx, entries) => {
+  const sold = new Map();
+  const textOf = ({ productId, name, sku }) => {
+    const words = foldWords(`${name ?? ''} ${sku ?? ''}`);
+    for (const word of words) sold.set(`${word} ${productId}`, [word, productId]);
+    return ` ${words.join(' ')} `;
+  };
+  const rows = entries.map(({ record }) => [record.id, record.lines.map(textOf)]);
+  await tx.run(ADD_ROWS, [JSON.stringify(rows)]);
+  await insertRows(tx, 'history_words', ['word', 'product_id'], [...sold.values()], { ignore: true });
 };
 
 const indexStanding = async (tx, storeId, saleId) => {
@@ -24,12 +34,9 @@ const indexStanding = async (tx, storeId, saleId) => {
   );
 };
 
-/**
- * The part of the history's index that needs the rules; triggers on the ledger keep the rest.
- * A cancellation or a return is never stored before its sale.
- */
+/** Adds new ledger entries to the history. A cancellation or a return is never stored before its sale. */
 export const indexEntries = async (tx, store, entries) => {
-  await indexNames(tx, store.id, entries);
+  await addRows(tx, entries);
   const takenBack = entries.filter(({ kind }) => kind !== 'sale').map(({ record }) => record.saleId);
   for (const saleId of new Set(takenBack)) await indexStanding(tx, store.id, saleId);
 };

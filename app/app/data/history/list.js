@@ -1,19 +1,23 @@
 import { fromMinor, TENDERS } from '../../../../rules/index.js';
 import { syncStateSql } from '../outbox/queue.js';
 import { matchingRows, TENDER_BITS } from './filter.js';
+import { planSearch, stopIfAborted } from './search.js';
 
 const PAGE_ROWS = 40;
 const NEWEST_FIRST = 'h.business_day DESC, h.created_at DESC, h.position DESC';
 
 /** One page of what a filter keeps, newest first, with `columns` of the ledger. `next` is the next page's `after`. */
-export const readPage = async (data, filter, { columns, after, limit }) => {
+export const readPage = async (data, filter, { columns, after, limit, signal }) => {
+  const search = await planSearch(data, filter.search);
+  stopIfAborted(signal);
   // The range ends at the cursor's day, so that the index is entered there and not walked from the top.
-  const { sql, params } = await matchingRows(data, after ? { ...filter, to: after[0] } : filter);
+  const days = after ? { ...filter, to: after[0] } : filter;
+  const [sql, ...params] = matchingRows(data.store().id, days, search);
   const rows = await data.db.all(
     `SELECT ${columns}, status, is_partial, h.business_day, h.created_at, h.position FROM (
-       SELECT h.* FROM ${sql} ${after ? 'AND (h.business_day, h.created_at, h.position) < (?, ?, ?)' : ''}
+       SELECT h.position FROM ${sql} ${after ? 'AND (h.business_day, h.created_at, h.position) < (?, ?, ?)' : ''}
        ORDER BY ${NEWEST_FIRST} LIMIT ${limit}
-     ) AS h CROSS JOIN ledger USING (position) ORDER BY ${NEWEST_FIRST}`,
+     ) CROSS JOIN history_rows AS h USING (position) CROSS JOIN ledger USING (position) ORDER BY ${NEWEST_FIRST}`,
     [...params, ...(after ?? [])],
   );
   const last = rows[limit - 1];
@@ -28,9 +32,14 @@ const LIST_COLUMNS = `id, kind, sale_id, number, h.cashier_id, h.total_minor, te
   json_array_length(record, '$.lines') AS line_count, ${syncStateSql('ledger.sale_id')} AS sync_state`;
 
 /** The sales, cancellations and returns that a filter keeps, as `{ entries, next }`. Totals are signed. */
-export const listEntries = async (data, filter, after = null) => {
+export const listEntries = async (data, filter, after = null, signal) => {
   const { currency } = data.store();
-  const { rows, next } = await readPage(data, filter, { columns: LIST_COLUMNS, after, limit: PAGE_ROWS });
+  const { rows, next } = await readPage(data, filter, {
+    columns: LIST_COLUMNS,
+    after,
+    limit: PAGE_ROWS,
+    signal,
+  });
   const entries = rows.map((row) => ({
     id: row.id,
     kind: row.kind,

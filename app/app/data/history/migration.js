@@ -15,6 +15,7 @@ const addToTotals = (row, sign) =>
 export const migration = `
 -- The ledger without its records, so that a filter reads few pages. tenders: 1 cash, 2 card, 4 voucher, added up.
 -- status is what the filter goes by: paid, cancelled or returned. serial is the count in a receipt number.
+-- words is a JSON array with the folded name and SKU of each line.
 CREATE TABLE history_rows (
   position INTEGER PRIMARY KEY,
   store_id TEXT NOT NULL,
@@ -27,7 +28,8 @@ CREATE TABLE history_rows (
   is_sale INTEGER NOT NULL,
   is_partial INTEGER NOT NULL DEFAULT 0,
   serial INTEGER,
-  ${SUMS.map((column) => `${column} INTEGER NOT NULL`)}
+  ${SUMS.map((column) => `${column} INTEGER NOT NULL`)},
+  words TEXT NOT NULL
 );
 CREATE INDEX history_by_time ON history_rows (store_id, business_day, created_at, position, status, tenders);
 CREATE INDEX history_by_cashier ON history_rows (cashier_id, business_day, created_at, position, status, tenders);
@@ -43,12 +45,11 @@ CREATE TABLE history_lines (
   PRIMARY KEY (product_id, position)
 ) WITHOUT ROWID;
 
--- Every name that a product was sold under, folded for search.
-CREATE TABLE history_names (
-  store_id TEXT NOT NULL,
+-- Every word that a product was sold under.
+CREATE TABLE history_words (
+  word TEXT NOT NULL,
   product_id TEXT NOT NULL,
-  words TEXT NOT NULL,
-  PRIMARY KEY (store_id, product_id, words)
+  PRIMARY KEY (word, product_id)
 ) WITHOUT ROWID;
 
 -- span is day or month. Whole months keep a summary over years as quick as one over weeks.
@@ -74,13 +75,7 @@ CREATE TABLE history_merged_days (
   PRIMARY KEY (store_id, day)
 ) WITHOUT ROWID;
 
-CREATE TRIGGER history_follows_ledger AFTER INSERT ON ledger BEGIN
-  INSERT INTO history_rows (position, store_id, business_day, created_at, ${GROUP}, serial, ${SUMS})
-  VALUES (NEW.position, NEW.store_id, NEW.business_day, NEW.created_at, NEW.hour, NEW.cashier_id,
-    CASE NEW.kind WHEN 'sale' THEN 'paid' WHEN 'return' THEN 'returned' ELSE 'cancelled' END,
-    (NEW.cash_minor <> 0) + 2 * (NEW.card_minor <> 0) + 4 * (NEW.voucher_minor <> 0), NEW.kind = 'sale',
-    nullif(CAST(substr(NEW.number, instr(NEW.number, '-') + 1) AS INTEGER), 0),
-    ${SUMS.map((column) => `NEW.${column}`)});
+CREATE TRIGGER history_lines_follow_ledger AFTER INSERT ON ledger BEGIN
   INSERT INTO history_lines SELECT DISTINCT value ->> 'productId', NEW.position FROM json_each(NEW.record, '$.lines');
 END;
 CREATE TRIGGER history_totals_follow_rows AFTER INSERT ON history_rows BEGIN ${addToTotals('NEW', 1)}

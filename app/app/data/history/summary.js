@@ -1,5 +1,10 @@
 import { fromMinor, TENDERS } from '../../../../rules/index.js';
-import { conditionsOf, isSearch, joinParts, matchingRows, rangeOf } from './filter.js';
+import { joinParts } from '../db/bulk.js';
+import { conditionsOf, matchingRows, rangeOf } from './filter.js';
+import { planSearch, stopIfAborted } from './search.js';
+
+// A search's totals are read in parts of this size, so that a key or a scan waits for one part at most.
+const ENTRIES_AT_ONCE = 10_000;
 
 // The months inside the range come whole, and the two at its ends by day.
 const matchingTotals = (storeId, filter) => {
@@ -15,29 +20,56 @@ const matchingTotals = (storeId, filter) => {
           days(`${lastMonth}-00`, to),
         ];
   const selects = periods.map((period) => {
-    const { sql, params } = joinParts([['store_id = ?', storeId], period, ...conditionsOf(filter)], ' AND ');
+    const [sql, ...params] = joinParts([['store_id = ?', storeId], period, ...conditionsOf(filter)], ' AND ');
     return [`SELECT * FROM history_totals AS h WHERE ${sql}`, ...params];
   });
-  const { sql, params } = joinParts(selects, ' UNION ALL ');
-  return { sql: `(${sql})`, params };
+  const [sql, ...params] = joinParts(selects, ' UNION ALL ');
+  return [`(${sql})`, ...params];
 };
+
+const sumByHour = (db, [source, ...params], entries) =>
+  db.all(
+    `SELECT hour, sum(${entries}) AS entry_count, sum(is_sale * ${entries}) AS sale_count,
+       sum(total_minor) AS takings, sum(is_sale * total_minor) AS sold,
+       ${TENDERS.map((method) => `sum(${method}_minor) AS ${method}`)}
+     FROM ${source} GROUP BY hour HAVING entry_count > 0`,
+    params,
+  );
+
+/** The filter's days, as ranges that hold about `ENTRIES_AT_ONCE` entries each. */
+const splitDays = (db, storeId, filter) =>
+  db.all(
+    `SELECT min(period) AS "from", max(period) AS "to" FROM (
+       SELECT period, sum(sum(entries)) OVER (ORDER BY period) AS so_far FROM history_totals
+       WHERE store_id = ? AND span = 'day' AND period BETWEEN ? AND ? GROUP BY period)
+     GROUP BY so_far / ${ENTRIES_AT_ONCE}`,
+    [storeId, ...rangeOf(filter)],
+  );
+
+const readSums = async (data, storeId, filter, signal) => {
+  const search = await planSearch(data, filter.search);
+  if (!search) return sumByHour(data.db, matchingTotals(storeId, filter), 'entries');
+  const sums = [];
+  for (const days of search.candidates ? [{}] : await splitDays(data.db, storeId, filter)) {
+    stopIfAborted(signal);
+    sums.push(...(await sumByHour(data.db, matchingRows(storeId, { ...filter, ...days }, search), '1')));
+  }
+  return sums;
+};
+
+const addUp = (rows, column) => rows.reduce((sum, row) => sum + row[column], 0);
 
 /**
  * What the entries of a filter add up to. `sold` and `refunded` make up the `takings`; cash rounding is in the
  * `tenders` only. `hours` has the takings of each hour of the store's clock in which something happened.
+ * `signal` gives up a long search.
  */
-export const summarize = async (data, filter) => {
+export const summarize = async (data, filter, signal) => {
   const { id, currency } = data.store();
-  const { sql, params } = isSearch(filter) ? await matchingRows(data, filter) : matchingTotals(id, filter);
-  const entries = isSearch(filter) ? '1' : 'entries';
-  const hours = await data.db.all(
-    `SELECT hour, sum(${entries}) AS entry_count, sum(is_sale * ${entries}) AS sale_count,
-       sum(total_minor) AS takings, sum(is_sale * total_minor) AS sold,
-       ${TENDERS.map((method) => `sum(${method}_minor) AS ${method}`)}
-     FROM ${sql} GROUP BY hour HAVING entry_count > 0 ORDER BY hour`,
-    params,
-  );
-  const total = (column) => hours.reduce((sum, row) => sum + row[column], 0);
+  const sums = await readSums(data, id, filter, signal);
+  const hours = [...new Set(sums.map(({ hour }) => hour))].sort((a, b) => a - b);
+  const sumsOf = (hour) => sums.filter((row) => row.hour === hour);
+  const total = (column) => addUp(sums, column);
   const amount = (minor) => fromMinor(minor, currency);
   return {
     saleCount: total('sale_count'),
@@ -47,6 +79,6 @@ export const summarize = async (data, filter) => {
     takings: amount(total('takings')),
     tenders: Object.fromEntries(TENDERS.map((method) => [method, amount(total(method))])),
     cashRounding: amount(TENDERS.reduce((sum, method) => sum + total(method), 0) - total('takings')),
-    hours: hours.map(({ hour, takings }) => ({ hour, takings: amount(takings) })),
+    hours: hours.map((hour) => ({ hour, takings: amount(addUp(sumsOf(hour), 'takings')) })),
   };
 };

@@ -1,7 +1,7 @@
 // A reader types a character every 1 to 40 ms. A fast typist can match that for two keys, but not for a word.
 const READER_GAP_MS = 50;
 // How long a lone key is held back, in case it is the first of a scan.
-const FIRST_WAIT_MS = 60;
+export const FIRST_WAIT_MS = 60;
 // A Bluetooth reader can stall in the middle of a code.
 const BURST_WAIT_MS = 150;
 const NEW_BURST_MS = 400;

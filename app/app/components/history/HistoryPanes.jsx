@@ -1,0 +1,44 @@
+import { useDeferredValue } from 'react';
+import { View } from 'react-native';
+import EntryList from './EntryList';
+import ListHeading from './ListHeading';
+import SaleDetail from './SaleDetail';
+import SummaryPane from './SummaryPane';
+import { useEntries } from './useEntries';
+import { useSummary } from './useSummary';
+
+/** The list under its `finder`, and on a tablet a second pane with the open sale or the summary. */
+const HistoryPanes = ({ choices, wide, finder, openId, onOpen, onClose }) => {
+  const listed = useEntries(choices.filter);
+  const { summary, isAdding } = useSummary(choices.filter, listed.isCurrent);
+  // Drawn together, so that the rows are measured once and the takings never push them down.
+  const isRead = Boolean(listed.entries && summary);
+  const paneSummary = useDeferredValue(wide && isRead ? summary : null);
+
+  return (
+    <View className="flex-1 flex-row">
+      <View className={wide ? 'w-[44%] min-w-[360px] border-r border-line' : 'flex-1'}>
+        {finder}
+        {isRead && (
+          <EntryList
+            choices={choices}
+            listed={listed}
+            heading={
+              <ListHeading choices={choices} summary={summary} isAdding={isAdding} withChart={!wide} />
+            }
+            selectedId={openId}
+            onOpen={onOpen}
+          />
+        )}
+      </View>
+      {wide && (
+        <View className={`flex-1 ${openId ? '' : 'bg-ground'}`}>
+          {openId && <SaleDetail key={openId} saleId={openId} onClose={onClose} />}
+          {!openId && paneSummary && <SummaryPane summary={paneSummary} />}
+        </View>
+      )}
+    </View>
+  );
+};
+
+export default HistoryPanes;
