@@ -1,3 +1,4 @@
+export { TAX_MODES } from './checkTerms.js';
 export * from './discounts.js';
 export * from './largestRemainder.js';
 export * from './priceSale.js';

@@ -1,4 +1,5 @@
 import { LIMITS } from '../limits.js';
+import { checkTerms } from './checkTerms.js';
 import { largestRemainder } from './largestRemainder.js';
 import {
   addUp,
@@ -39,6 +40,7 @@ const splitTax = (base, rate, taxMode) => {
  * - `lines[i].lineTotal` is what the customer is shown, and `lines[i].paid` is that line's share of `total`.
  */
 export const priceSale = ({ taxMode, currency, lines, cartDiscount }) => {
+  checkTerms({ taxMode, currency, lines, cartDiscount });
   const minor = minorUnit(currency);
   const exactLines = lines.map((line) => exactGross(line) - toExact(line.lineDiscount));
   const exactSum = addUp(exactLines);

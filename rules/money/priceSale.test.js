@@ -14,6 +14,21 @@ test('2.30 less 5% is 2.18', () => {
   assert.equal(price([line('2.30', { lineDiscount })]).total, '2.18');
 });
 
+test('terms that could only be priced wrongly are refused by their field', () => {
+  const cases = {
+    taxMode: { taxMode: 'Exclusive' },
+    currency: { currency: 'xof' },
+    cartDiscount: { cartDiscount: '-1.00' },
+    lines: { lines: undefined },
+    'lines.0.qty': { lines: [line('1.00', { qty: NaN })] },
+    'lines.1.unitPrice': { lines: [line('1.00'), line('1,50')] },
+    'lines.0.lineDiscount': { lines: [line('1.00', { lineDiscount: '0.0000001' })] },
+    'lines.0.taxRate': { lines: [line('1.00', { taxRate: '20%' })] },
+  };
+  for (const [field, terms] of Object.entries(cases))
+    assert.throws(() => price([], terms), { code: 'invalid', details: { field } });
+});
+
 test('exclusive tax is rounded once per rate', () => {
   const lines = [line('1.48', { qty: '4' }), line('1.52'), line('1.54'), line('0.39')];
   const priced = price(

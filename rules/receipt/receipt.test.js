@@ -145,6 +145,8 @@ test('a price label shows what it stands for in the unit of its product', () => 
     { ...label, name: 'Cheese', unit: 'kg', stockQty: '0.423' },
     { ...label, name: 'Pens', stockQty: '6' },
   ];
-  const details = linesOf(documentOf(saleOf({ lines }))).filter((line) => line.startsWith('1 x'));
+  const details = linesOf(documentOf(saleOf({ taxMode: 'inclusive', lines }))).filter((line) =>
+    line.startsWith('1 x'),
+  );
   assert.deepEqual(details, ['1 x €12.66, 0.423 kg, VAT 20%', '1 x €12.66, 6, VAT 20%']);
 });

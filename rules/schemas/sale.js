@@ -1,6 +1,7 @@
 import { Type } from '@sinclair/typebox';
 import { TENDERS } from '../ledger.js';
 import { LIMITS } from '../limits.js';
+import { TAX_MODES } from '../money/index.js';
 import {
   Approval,
   Code,
@@ -95,7 +96,7 @@ export const Sale = Type.Object({
   cartDiscount: maybe(Unsigned),
   total: Unsigned,
   payments: Type.Array(Payment, { maxItems: LIMITS.paymentsPerSale }),
-  taxMode: maybe(oneOf(['inclusive', 'exclusive'])),
+  taxMode: maybe(oneOf(TAX_MODES)),
   change: maybe(Unsigned),
   ...tillFields,
   approval: maybe(DiscountApproval),

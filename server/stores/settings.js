@@ -1,5 +1,5 @@
 import { Type } from '@sinclair/typebox';
-import { checkScaleRules, checkShape, Decimal, Refusal, toAmount } from '../../rules/index.js';
+import { checkScaleRules, checkShape, Decimal, Refusal, toAmount, TAX_MODES } from '../../rules/index.js';
 import { Code, Currency, maybe, Name, oneOf, Unsigned } from '../../rules/schemas/common.js';
 
 // An id is part of addresses and of the app's storage keys.
@@ -9,7 +9,7 @@ const Settings = Type.Object({
   id: StoreId,
   name: Type.String({ ...Name, minLength: 1 }),
   currency: Type.String({ ...Currency, description: 'an ISO 4217 code such as EUR' }),
-  taxMode: oneOf(['inclusive', 'exclusive']),
+  taxMode: oneOf(TAX_MODES),
   dayStart: Type.String({ pattern: '^([01]\\d|2[0-3]):[0-5]\\d$', description: 'a time such as 04:00' }),
   discountLimit: Unsigned,
   cashRounding: maybe(Unsigned),

@@ -14,8 +14,9 @@ const CartRow = ({ cart, line }) => {
   const largeText = useLargeText();
   const priceText = usePriceText();
   const currency = useSession((session) => session.store.currency);
+  const taxMode = useSession((session) => session.store.taxMode);
   const marked = useStore(cart.state, ({ markedId }) => markedId === line.id);
-  const [{ lineTotal }] = priceSale({ currency, lines: [line] }).lines;
+  const [{ lineTotal }] = priceSale({ taxMode, currency, lines: [line] }).lines;
 
   const detail = isPriceLabel(line)
     ? format.qty(line.stockQty, line.unit)

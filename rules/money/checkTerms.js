@@ -1,0 +1,30 @@
+import { LIMITS } from '../limits.js';
+import { Refusal } from '../Refusal.js';
+
+export const TAX_MODES = Object.freeze(['inclusive', 'exclusive']);
+
+const FIGURE = new RegExp(`^\\d+(\\.\\d{1,${LIMITS.decimalPlaces}}0*)?$`);
+
+const isFigure = (value) =>
+  typeof value === 'string' ? FIGURE.test(value) : Number.isFinite(value) && value >= 0;
+
+const refuse = (field, expected) => {
+  throw new Refusal('invalid', `${field} must be ${expected}`, { field });
+};
+
+const refuseFigure = (field) =>
+  refuse(field, `a decimal of zero or more, with ${LIMITS.decimalPlaces} places at most, such as "12.50"`);
+
+/** Refuses what would otherwise be priced wrongly. By hand, since a schema's check costs more than the pricing. */
+export const checkTerms = ({ taxMode, currency, lines, cartDiscount }) => {
+  if (!TAX_MODES.includes(taxMode)) refuse('taxMode', `one of ${TAX_MODES.join(', ')}`);
+  if (!/^[A-Z]{3}$/.test(currency)) refuse('currency', 'an ISO 4217 code such as EUR');
+  if (!isFigure(cartDiscount ?? 0)) refuseFigure('cartDiscount');
+  if (!Array.isArray(lines)) refuse('lines', 'a list');
+  lines.forEach((line, index) => {
+    if (!isFigure(line?.qty)) refuseFigure(`lines.${index}.qty`);
+    if (!isFigure(line.unitPrice)) refuseFigure(`lines.${index}.unitPrice`);
+    if (!isFigure(line.lineDiscount ?? 0)) refuseFigure(`lines.${index}.lineDiscount`);
+    if (!isFigure(line.taxRate ?? 0)) refuseFigure(`lines.${index}.taxRate`);
+  });
+};
