@@ -1,4 +1,4 @@
-import { Decimal, discountToApprove, isPriceLabel, sum, toAmount } from '../../rules/index.js';
+import { DAY_MS, Decimal, discountToApprove, isPriceLabel, sum, toAmount } from '../../rules/index.js';
 import { checkApproval } from '../auth/approvals.js';
 
 const MAX_NAMED_PRODUCTS = 20;
@@ -56,6 +56,10 @@ const figureDoubts = (sale, priced, store) => {
   return doubts;
 };
 
+// Such a sale is filed under a day that nobody will look at.
+const timeDoubts = ({ now }, sale) =>
+  Date.parse(sale.createdAt) - Date.parse(now) > DAY_MS ? [{ code: 'dated_ahead' }] : [];
+
 const discountDoubts = async (write, sale) => {
   const { discountLimit } = write.store;
   const subject = discountToApprove(sale, discountLimit);
@@ -75,5 +79,6 @@ export const reviewSale = async (write, { record: sale, priced }, products) =>
   [
     ...catalogDoubts(sale, products),
     ...figureDoubts(sale, priced, write.store),
+    ...timeDoubts(write, sale),
     ...(await discountDoubts(write, sale)),
   ].map((doubt) => ({ ...doubt, entityType: 'sale', entityId: sale.id }));

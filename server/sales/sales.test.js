@@ -76,6 +76,7 @@ test('a sale that took money is flagged and never refused', async (t) => {
     taxes_differ: { taxes: [{ rate: '20', net: '2.00', tax: '0.00' }] },
     payments_differ: { payments: cash('1.50') },
     settings_differ: { currency: 'CHF' },
+    dated_ahead: { createdAt: '2998-01-01T12:00:00Z' },
   };
   for (const [codes, changes] of Object.entries(cases))
     assert.deepEqual(await flagsAfter(sell(changes)), codes.split(' '));

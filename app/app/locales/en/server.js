@@ -46,6 +46,7 @@ export default {
     taxes_differ: 'The taxes do not match the lines',
     payments_differ: 'The payments do not match the total',
     settings_differ: 'Sold in another currency or tax mode than the store’s',
+    dated_ahead: 'Dated more than a day ahead. Check the till’s clock',
     discount_unapproved: 'Discount above the limit without a manager’s approval',
     approval_missing: 'No manager’s approval',
     approval_invalid: 'The approval was not signed with the manager’s PIN',
