@@ -1,5 +1,5 @@
 import { setCountedQty, startCount, submitCount } from '../app/app/data/warehouse/counting.js';
-import { writeStore } from '../server/core.js';
+import { writeStore } from '../server/stores/writeStore.js';
 import { saveDeliveries } from '../server/warehouse/documents.js';
 import { startDevice } from '../testing/device.js';
 import { bin, STORE_ID } from '../testing/warehouse.js';

@@ -4,7 +4,7 @@ import { PAYLOADS, ROLES, SESSION_MS } from '../rules/index.js';
 import { OUTBOX_TYPES, ROUTES, STATIC_ROUTES } from '../testing/accessTable.js';
 import { bareSale, toItem } from '../testing/sales.js';
 import { startServer } from '../testing/server.js';
-import { saveUser } from './core.js';
+import { saveUser } from './auth/users.js';
 
 let server;
 let outsider;

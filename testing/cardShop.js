@@ -3,7 +3,7 @@ import { approve } from '../app/app/data/approvals/index.js';
 import { chargeCard } from '../app/app/data/cards/payments.js';
 import { openCart } from '../app/app/data/till/cart.js';
 import { linkTerminal } from '../server/cards/terminals.js';
-import { writeStore } from '../server/core.js';
+import { writeStore } from '../server/stores/writeStore.js';
 import { openShop, productByCode } from './shop.js';
 import { POSTGRES_URL } from './storage.js';
 import { startTerminal } from './terminal.js';

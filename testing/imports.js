@@ -3,8 +3,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import ExcelJS from 'exceljs';
 import { fromMilli } from '../rules/index.js';
-import { createStore, listLocations, listProducts } from '../server/core.js';
+import { listLocations } from '../server/catalog/locations.js';
+import { listProducts } from '../server/catalog/products.js';
 import { importFile } from '../server/import/importFile.js';
+import { createStore } from '../server/stores/stores.js';
 import { startServer } from './server.js';
 
 /** The bytes of a workbook. `sheets` maps a name to its rows, and `style(workbook)` may format cells. */

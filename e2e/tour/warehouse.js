@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { writeStore } from '../../server/core.js';
+import { writeStore } from '../../server/stores/writeStore.js';
 import { saveDeliveries } from '../../server/warehouse/documents.js';
 import { goOffline } from '../fixtures.js';
 import { countLines, discrepancies, startCount, typeCount } from '../pages/counting.js';

@@ -3,8 +3,10 @@ import { test } from 'node:test';
 import { SESSION_MS, stretch, verifierOf } from '../../rules/index.js';
 import { openApi } from '../../testing/api.js';
 import { approveAs } from '../../testing/sales.js';
-import { checkApproval, saveUser, writeStore } from '../core.js';
+import { writeStore } from '../stores/writeStore.js';
+import { checkApproval } from './approvals.js';
 import { hashPassword, matchesPassword } from './passwords.js';
+import { saveUser } from './users.js';
 
 const FEED = '/stores/store-1/catalog';
 

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { toMinor } from '../../rules/index.js';
-import { flag, writeStore } from '../core.js';
+import { flag } from '../audit/record.js';
+import { writeStore } from '../stores/writeStore.js';
 import {
   findTransaction,
   flagTransaction,

@@ -1,5 +1,5 @@
 import { ACCESS } from '../../rules/index.js';
-import { tableSource } from '../core.js';
+import { tableSource } from '../feed/tableSource.js';
 import { reviewTransactions } from './claims.js';
 import { cardSlip } from './payments.js';
 import { refundAttempt, refundSettlement } from './refunding.js';

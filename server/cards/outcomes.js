@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { fromMinor } from '../../rules/index.js';
-import { flag, recordAudit } from '../core.js';
+import { flag, recordAudit } from '../audit/record.js';
 import { findRequest, updateRequest } from './requestRows.js';
 import { predatesRestore } from './restores.js';
 

@@ -1,5 +1,7 @@
-import { ACCESS, cardSlipSubject, fromMinor, Decimal, Refusal, toMinor } from '../../rules/index.js';
-import { checkApproval, flag, writeStore } from '../core.js';
+import { ACCESS, cardSlipSubject, Decimal, fromMinor, Refusal, toMinor } from '../../rules/index.js';
+import { flag } from '../audit/record.js';
+import { checkApproval } from '../auth/approvals.js';
+import { writeStore } from '../stores/writeStore.js';
 import { flagTransaction, isAnswered, paymentStatus, updateTransaction } from './outcomes.js';
 import { awaitOutcome, beginTransaction, findRepeat, insertTransaction } from './transactions.js';
 

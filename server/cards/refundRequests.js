@@ -1,5 +1,6 @@
 import { ACCESS, cardRefundsOf, cartRefundsOf, toMinor } from '../../rules/index.js';
-import { correctedTime, flag } from '../core.js';
+import { flag } from '../audit/record.js';
+import { correctedTime } from '../stock/moveStock.js';
 import { claimCharge } from './claims.js';
 import { findRequest, requestsOfSale } from './requestRows.js';
 import { awaitsReplays, predatesRestore } from './restores.js';

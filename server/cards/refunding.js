@@ -1,5 +1,8 @@
 import { ACCESS, Refusal, settlementsFrom, settlementSubject, UNSETTLED_REFUNDS } from '../../rules/index.js';
-import { checkApproval, correctedTime, flag, writeStore } from '../core.js';
+import { flag } from '../audit/record.js';
+import { checkApproval } from '../auth/approvals.js';
+import { correctedTime } from '../stock/moveStock.js';
+import { writeStore } from '../stores/writeStore.js';
 import { findTransaction } from './outcomes.js';
 import { findRequest, updateRequest } from './requestRows.js';
 import { predatesRestore } from './restores.js';

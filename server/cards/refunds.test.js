@@ -19,7 +19,7 @@ import {
   SQLITE_ONLY,
   takeBackup,
 } from '../../testing/cardShop.js';
-import { noteRestore } from '../core.js';
+import { noteRestore } from '../feed/restores.js';
 
 const cancel = async (data, { id: saleId }) => {
   const approval = await approveAsManager(data, (await quoteCancellation(data, { saleId })).subject);

@@ -1,6 +1,6 @@
 import { SESSION_MS } from '../../rules/index.js';
-import { restoredAt } from '../core.js';
 import { parseCursor } from '../feed/epochs.js';
+import { restoredAt } from '../feed/restores.js';
 import { updateRequest } from './requestRows.js';
 
 // A restored database has forgotten the refunds made since its backup, until the tills that made them say so.

@@ -2,7 +2,7 @@ import { Type } from '@sinclair/typebox';
 import { ACCESS, Refusal } from '../../rules/index.js';
 import { CardCharge, RefundAsk } from '../../rules/schemas/cards.js';
 import { Id, oneOf } from '../../rules/schemas/common.js';
-import { findEntry } from '../core.js';
+import { findEntry } from '../ledger/entries.js';
 import { chargeCard } from './payments.js';
 import { refundOnTerminal } from './refunding.js';
 import { requestsOfSale, toWireRequest } from './requestRows.js';

@@ -1,5 +1,6 @@
 import { Refusal } from '../../rules/index.js';
-import { recordAudit, saveStore } from '../core.js';
+import { recordAudit } from '../audit/record.js';
+import { saveStore } from '../stores/stores.js';
 
 export const listTerminals = (db, storeId) =>
   db.selectFrom('terminals').selectAll().where('store_id', '=', storeId).orderBy('id').execute();

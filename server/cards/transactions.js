@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Refusal } from '../../rules/index.js';
-import { writeStore } from '../core.js';
+import { writeStore } from '../stores/writeStore.js';
 import { openTerminal } from '../terminal/index.js';
 import {
   findTransaction,

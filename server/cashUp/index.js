@@ -1,7 +1,8 @@
 import { Type } from '@sinclair/typebox';
 import { ACCESS, PAYLOADS } from '../../rules/index.js';
 import { Day, Id } from '../../rules/schemas/common.js';
-import { inStore, pageOf, pageQuery, readPage, whereGiven } from '../core.js';
+import { inStore } from '../http/access.js';
+import { pageOf, pageQuery, readPage, whereGiven } from '../http/paging.js';
 import { reviewClosings, sealedRecords, storeCashMove, storeClosing } from './records.js';
 
 const authorOf = ({ payload }) => payload.cashierId;

@@ -7,7 +7,12 @@ import {
   Refusal,
   tillFigures,
 } from '../../rules/index.js';
-import { flag, listStores, recordAudit, recordOf, selectByKeys, storeSeal, writeStore } from '../core.js';
+import { flag, recordAudit } from '../audit/record.js';
+import { selectByKeys } from '../db/bulk.js';
+import { recordOf } from '../ledger/entries.js';
+import { storeSeal } from '../ledger/seals.js';
+import { listStores } from '../stores/stores.js';
+import { writeStore } from '../stores/writeStore.js';
 
 const recordsOf = (write, entityType) =>
   write.trx

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { openApi } from '../../testing/api.js';
-import { saveUser } from '../core.js';
+import { saveUser } from '../auth/users.js';
 
 const FEED = '/stores/store-1/catalog';
 

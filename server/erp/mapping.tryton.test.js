@@ -5,7 +5,8 @@ import { startWithTryton } from '../../testing/erp/companies.js';
 import { openShop } from '../../testing/erp/shop.js';
 import { assertSettled } from '../../testing/tryton/assertions.js';
 import { PASSWORD } from '../../testing/tryton/company.js';
-import { saveStore, writeStore } from '../core.js';
+import { saveStore } from '../stores/stores.js';
+import { writeStore } from '../stores/writeStore.js';
 import { day, decimal } from './tryton/rpc.js';
 
 let erp;

@@ -5,10 +5,14 @@ import { SESSION_MS } from '../../rules/index.js';
 import { openApi } from '../../testing/api.js';
 import { bareSale, toItem } from '../../testing/sales.js';
 import { startServer } from '../../testing/server.js';
+import { saveLocations } from '../catalog/locations.js';
+import { saveProducts } from '../catalog/products.js';
 import { DEMO_PRODUCTS } from '../demo/catalog.js';
-import { restoredAt, saveLocations, saveProducts, saveStore, writeStore } from '../core.js';
+import { saveStore } from '../stores/stores.js';
+import { writeStore } from '../stores/writeStore.js';
 import { saveDeliveries } from '../warehouse/documents.js';
 import { parseCursor } from './epochs.js';
+import { restoredAt } from './restores.js';
 
 const FEED = '/stores/store-1/catalog';
 

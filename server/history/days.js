@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { selectByKeys } from '../core.js';
+import { selectByKeys } from '../db/bulk.js';
 import { storedDays } from '../seals/totals.js';
 import { ledgerRows, linkedRows, toEntry } from './entries.js';
 

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
-import { recordOf, selectByKeys } from '../core.js';
+import { selectByKeys } from '../db/bulk.js';
+import { recordOf } from '../ledger/entries.js';
 
 export const toEntry = (row) => ({ kind: row.kind, record: recordOf(row) });
 

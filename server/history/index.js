@@ -1,8 +1,9 @@
 import { Type } from '@sinclair/typebox';
 import { ACCESS, LEDGER_KINDS } from '../../rules/index.js';
 import { Code, Day, Id, oneOf } from '../../rules/schemas/common.js';
-import { entriesOfSale, inStore, storesOf } from '../core.js';
+import { inStore, storesOf } from '../http/access.js';
 import { pageOf, pageQuery } from '../http/paging.js';
+import { entriesOfSale } from '../ledger/entries.js';
 import { listDays, readDay } from './days.js';
 import { listSales } from './listSales.js';
 

@@ -1,6 +1,6 @@
 import { saleStanding } from '../../rules/index.js';
-import { recordOf } from '../core.js';
 import { PAGE_ROWS, readPage, whereGiven } from '../http/paging.js';
+import { recordOf } from '../ledger/entries.js';
 import { ledgerRows, linkedRows, toEntry } from './entries.js';
 
 const toSale = (sale, linked) => {

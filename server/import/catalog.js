@@ -1,13 +1,7 @@
-import { labelLocation } from '../catalog/locations.js';
-import {
-  getProducts,
-  listLocations,
-  listProducts,
-  moveStock,
-  saveLocations,
-  saveProducts,
-  selectByKeys,
-} from '../core.js';
+import { labelLocation, listLocations, saveLocations } from '../catalog/locations.js';
+import { getProducts, listProducts, saveProducts } from '../catalog/products.js';
+import { selectByKeys } from '../db/bulk.js';
+import { moveStock } from '../stock/moveStock.js';
 import { barcodeKey } from './barcodes.js';
 import { caseBarcodesOf, codeKey, indexBy, indexLocations, stableId } from './lookups.js';
 import { readCatalog } from './readCatalog.js';

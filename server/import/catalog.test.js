@@ -5,8 +5,10 @@ import Papa from 'papaparse';
 import { readBarcode } from '../../rules/index.js';
 import { flagsOf } from '../../testing/api.js';
 import { startImports } from '../../testing/imports.js';
-import { moveStock, saveSetting, writeStore } from '../core.js';
+import { saveSetting } from '../db/settings.js';
 import { PRODUCTS_CURSOR } from '../erp/importProducts.js';
+import { moveStock } from '../stock/moveStock.js';
+import { writeStore } from '../stores/writeStore.js';
 import { importFile } from './importFile.js';
 
 const REAL_NAMES = new URL('../../../shared/data/catalog-off.csv', import.meta.url);

@@ -1,6 +1,6 @@
 // What deliveries and pick orders share: one row for each line, gathered under a reference.
 import { Decimal, LIMITS, sum } from '../../rules/index.js';
-import { listProducts } from '../core.js';
+import { listProducts } from '../catalog/products.js';
 import { findDocument } from '../warehouse/documents.js';
 import { readCodes } from './barcodes.js';
 import { BadCell, quote, readCode, withoutZeros } from './cells.js';

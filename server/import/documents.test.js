@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { startImports, toXlsx } from '../../testing/imports.js';
-import { listLocations, writeStore } from '../core.js';
+import { listLocations } from '../catalog/locations.js';
+import { writeStore } from '../stores/writeStore.js';
 import { putDocument } from '../warehouse/documents.js';
 
 const { server, openShop, stop } = await startImports();

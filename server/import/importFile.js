@@ -1,8 +1,11 @@
 import { basename } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Refusal } from '../../rules/index.js';
-import { flag, getSetting, getStore, listStores, recordAudit, writeStore } from '../core.js';
+import { flag, recordAudit } from '../audit/record.js';
+import { getSetting } from '../db/settings.js';
 import { PRODUCTS_CURSOR } from '../erp/importProducts.js';
+import { getStore, listStores } from '../stores/stores.js';
+import { writeStore } from '../stores/writeStore.js';
 import { catalog } from './catalog.js';
 import { deliveries } from './deliveries.js';
 import { pickOrders } from './pickOrders.js';

@@ -1,4 +1,4 @@
-import { nativeSha256 } from '../core.js';
+import { nativeSha256 } from '../digest.js';
 import { barcodeKey } from './barcodes.js';
 import { withoutZeros } from './cells.js';
 

@@ -1,4 +1,4 @@
-import { listLocations } from '../core.js';
+import { listLocations } from '../catalog/locations.js';
 import { savePickOrders } from '../warehouse/documents.js';
 import { BadCell, choice, quote, readCode, readName } from './cells.js';
 import { gather, referenceKey, saving, storedDocuments } from './documents.js';

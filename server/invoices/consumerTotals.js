@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { DAY_MS, Decimal, ledgerFigures, Refusal, sum, toAmount, toPlain } from '../../rules/index.js';
-import { recordOf, selectByKeys } from '../core.js';
+import { selectByKeys } from '../db/bulk.js';
+import { recordOf } from '../ledger/entries.js';
 import { storedDays } from '../seals/totals.js';
 import { pagesOf } from '../seals/walk.js';
 

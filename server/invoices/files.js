@@ -1,4 +1,4 @@
-import { insertRows } from '../core.js';
+import { insertRows } from '../db/bulk.js';
 import { getDocument } from './documents.js';
 
 export const FORMATS = Object.freeze({

@@ -5,7 +5,8 @@ import { inflateSync } from 'node:zlib';
 import { SaxesParser } from 'saxes';
 import { openApi } from '../../testing/api.js';
 import { askInvoice, BUYER, sendSale } from '../../testing/invoices.js';
-import { saveStore, writeStore } from '../core.js';
+import { saveStore } from '../stores/stores.js';
+import { writeStore } from '../stores/writeStore.js';
 
 const TYPED = 'A&B; <b>"x"</b> &amp; &#0; ]]>\r\none\u0007two\ud800\uffff 漢';
 const SHOWN = 'A&B; <b>"x"</b> &amp; &#0; ]]> one two 漢';

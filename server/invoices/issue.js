@@ -13,8 +13,10 @@ import {
   toAmount,
   toSeller,
 } from '../../rules/index.js';
-import { entriesOfSale, flag, recordAudit, restoredAt } from '../core.js';
+import { flag, recordAudit } from '../audit/record.js';
 import { queuePosting } from '../erp/queue.js';
+import { restoredAt } from '../feed/restores.js';
+import { entriesOfSale } from '../ledger/entries.js';
 import { amountDue, amountPaid, isSameTaxTable } from '../sales/review.js';
 import { documentsOfSale } from './documents.js';
 import { nextNumber } from './numbers.js';

@@ -3,7 +3,9 @@ import { test } from 'node:test';
 import { flagsOf, openApi, outcomes } from '../../testing/api.js';
 import { askInvoice, BUYER, cancellationOf, invoiceUrl, returnOf, sendSale } from '../../testing/invoices.js';
 import { bareSale, toItem } from '../../testing/sales.js';
-import { noteRestore, saveStore, writeStore } from '../core.js';
+import { noteRestore } from '../feed/restores.js';
+import { saveStore } from '../stores/stores.js';
+import { writeStore } from '../stores/writeStore.js';
 
 const THREE_PENS = { lines: [{ productId: 'mai-101', qty: '3' }] };
 

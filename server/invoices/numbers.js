@@ -1,5 +1,6 @@
 import { customAlphabet } from 'nanoid';
-import { flag, getSetting, saveSetting } from '../core.js';
+import { flag } from '../audit/record.js';
+import { getSetting, saveSetting } from '../db/settings.js';
 
 const LETTERS = { invoice: 'F', credit_note: 'A' };
 const PLACE_DIGITS = 5;

@@ -1,9 +1,9 @@
 import { Type } from '@sinclair/typebox';
 import { Refusal } from '../../rules/index.js';
-import { getStore, pageOf, pageQuery } from '../core.js';
 import { CURSOR_PATTERN, parseCursor, refuseLostCursor, toCursor } from '../feed/epochs.js';
 import { bearerToken } from '../http/access.js';
-import { PAGE_ROWS } from '../http/paging.js';
+import { PAGE_ROWS, pageOf, pageQuery } from '../http/paging.js';
+import { getStore } from '../stores/stores.js';
 import { readConsumerTotals } from './consumerTotals.js';
 import { documentsAfter } from './documents.js';
 import { readFile } from './files.js';

@@ -1,6 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import { Refusal } from '../../rules/index.js';
-import { nativeSha256, recordAudit, writeStore } from '../core.js';
+import { recordAudit } from '../audit/record.js';
+import { nativeSha256 } from '../digest.js';
+import { writeStore } from '../stores/writeStore.js';
 
 const audit = async (services, storeIds, action, name) => {
   for (const id of storeIds) {

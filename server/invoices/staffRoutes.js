@@ -1,7 +1,9 @@
 import { Type } from '@sinclair/typebox';
 import { ACCESS, hasRole, Refusal, toBuyer } from '../../rules/index.js';
 import { Id } from '../../rules/schemas/common.js';
-import { getStore, inStore, writeStore } from '../core.js';
+import { inStore } from '../http/access.js';
+import { getStore } from '../stores/stores.js';
+import { writeStore } from '../stores/writeStore.js';
 import { readConsumerTotals } from './consumerTotals.js';
 import { documentsOfSale } from './documents.js';
 import { readFile } from './files.js';

@@ -1,5 +1,5 @@
 import { Refusal } from '../../rules/index.js';
-import { setting } from '../core.js';
+import { setting } from '../cli/setting.js';
 
 const TIMEOUTS = { connectionTimeout: 15_000, greetingTimeout: 15_000, socketTimeout: 30_000 };
 

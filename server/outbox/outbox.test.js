@@ -5,7 +5,7 @@ import { LIMITS } from '../../rules/index.js';
 import { countRows, flagsOf, levelOf, openApi, outcomes } from '../../testing/api.js';
 import { bareSale, toItem } from '../../testing/sales.js';
 import { POSTGRES_URL } from '../../testing/storage.js';
-import { saveUser } from '../core.js';
+import { saveUser } from '../auth/users.js';
 
 const sale = (changes, envelope) => toItem('sale', bareSale(changes), envelope);
 

@@ -5,8 +5,10 @@ import { flagsStarting } from '../../testing/cardShop.js';
 import { startMailServer } from '../../testing/mailServer.js';
 import { startServer } from '../../testing/server.js';
 import { openShop, PEN, productByCode, sellForCash } from '../../testing/shop.js';
-import { createStore, getStore, saveProducts, writeStore } from '../core.js';
+import { saveProducts } from '../catalog/products.js';
 import { createLog } from '../log.js';
+import { createStore, getStore } from '../stores/stores.js';
+import { writeStore } from '../stores/writeStore.js';
 import { sendReceipts } from './send.js';
 
 const EMAIL = 'client@example.com';

@@ -1,8 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
 import { addressDigest, KEEP_EMAIL_MS } from '../../rules/index.js';
-import { isPostgres, recordAudit, writeStore } from '../core.js';
+import { recordAudit } from '../audit/record.js';
+import { isPostgres } from '../db/dialect.js';
 import { emptySqliteLog } from '../db/writeAheadLog.js';
+import { writeStore } from '../stores/writeStore.js';
 
 const READER_WAIT_MS = 250;
 

@@ -12,8 +12,8 @@ import { DAY_MS } from '../../rules/index.js';
 import { SQLITE_ONLY } from '../../testing/cardShop.js';
 import { openShop, sellForCash } from '../../testing/shop.js';
 import { POSTGRES_URL } from '../../testing/storage.js';
-import { isPostgres } from '../core.js';
 import { backUp } from '../db/backup.js';
+import { isPostgres } from '../db/dialect.js';
 import { sqliteFile } from '../db/open.js';
 import { createLog } from '../log.js';
 

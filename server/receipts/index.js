@@ -1,4 +1,4 @@
-import { tableSource } from '../core.js';
+import { tableSource } from '../feed/tableSource.js';
 import { checkMailConfig, mailOptions } from '../mail/index.js';
 import { eraseExpired } from './erase.js';
 import { receiptItem } from './queue.js';

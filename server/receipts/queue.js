@@ -1,5 +1,7 @@
 import { ACCESS, isErasedBy, KEEP_EMAIL_MS, Refusal } from '../../rules/index.js';
-import { correctedTime, findEntry, nativeSha256 } from '../core.js';
+import { nativeSha256 } from '../digest.js';
+import { findEntry } from '../ledger/entries.js';
+import { correctedTime } from '../stock/moveStock.js';
 
 const mayKeep = async (write, address) => {
   if (!address.email || Date.parse(write.now) - Date.parse(address.createdAt) >= KEEP_EMAIL_MS) return false;

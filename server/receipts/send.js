@@ -1,7 +1,10 @@
 import { sql } from 'kysely';
 import { documentHtml, documentText, plainLine, qrValuesOf, receiptDocument } from '../../rules/index.js';
-import { findEntry, flag, getStore, listStores, saveStore, writeStore } from '../core.js';
+import { flag } from '../audit/record.js';
+import { findEntry } from '../ledger/entries.js';
 import { isUndeliverable, mailMode, sendMail } from '../mail/index.js';
+import { getStore, listStores, saveStore } from '../stores/stores.js';
+import { writeStore } from '../stores/writeStore.js';
 
 const MINUTE_MS = 60_000;
 // From one minute to six hours apart, for about two days.

@@ -1,18 +1,12 @@
 import { ACCESS, canonical, refundSubject, Refusal, restockOf } from '../../rules/index.js';
+import { flag, recordAudit } from '../audit/record.js';
+import { checkApproval } from '../auth/approvals.js';
 import { openRefundRequest } from '../cards/refundRequests.js';
-import {
-  checkApproval,
-  correctedTime,
-  entriesOfSale,
-  findEntry,
-  flag,
-  moveStock,
-  nativeSha256,
-  recordAudit,
-  storeEntry,
-} from '../core.js';
+import { nativeSha256 } from '../digest.js';
 import { queuePosting } from '../erp/queue.js';
 import { creditLastEntry } from '../invoices/issue.js';
+import { entriesOfSale, findEntry, storeEntry } from '../ledger/entries.js';
+import { correctedTime, moveStock } from '../stock/moveStock.js';
 import { judgeCancellation, judgeReturn } from './judge.js';
 
 /** Whether this very entry came before, under another outbox id. */

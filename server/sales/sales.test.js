@@ -3,7 +3,9 @@ import { test } from 'node:test';
 import { canonical, discountToApprove, sum } from '../../rules/index.js';
 import { flagsOf, levelOf, openApi, outcomes } from '../../testing/api.js';
 import { approveAs, bareSale, createTill, toItem } from '../../testing/sales.js';
-import { findEntry, getProducts, saveProducts, writeStore } from '../core.js';
+import { getProducts, saveProducts } from '../catalog/products.js';
+import { findEntry } from '../ledger/entries.js';
+import { writeStore } from '../stores/writeStore.js';
 
 const openSales = async (t) => {
   const api = await openApi(t);

@@ -10,7 +10,8 @@ import { runCommand } from '../../testing/cli.js';
 import { foreignSale } from '../../testing/history.js';
 import { createClock } from '../../testing/server.js';
 import { openShop, sellForCash } from '../../testing/shop.js';
-import { isPostgres, nativeSha256 } from '../core.js';
+import { isPostgres } from '../db/dialect.js';
+import { nativeSha256 } from '../digest.js';
 import { verifySeals } from './verify.js';
 
 const cli = (...args) => runCommand(args);

@@ -3,8 +3,10 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { levelOf, openApi } from '../../testing/api.js';
 import { bareSale, nextId, toItem } from '../../testing/sales.js';
-import { bookCount, moveStock, writeStore } from '../core.js';
+import { writeStore } from '../stores/writeStore.js';
+import { bookCount } from './bookCount.js';
 import stock from './index.js';
+import { moveStock } from './moveStock.js';
 
 const START = Date.parse('2026-07-14T08:00:00Z');
 const minute = (number) => new Date(START + number * 60_000).toISOString();

@@ -1,6 +1,8 @@
 import { ACCESS, checkDistinctLines, Decimal, Refusal } from '../../rules/index.js';
-import { bookCount, correctedTime, listLocations } from '../core.js';
+import { listLocations } from '../catalog/locations.js';
 import { queuePosting } from '../erp/queue.js';
+import { bookCount } from '../stock/bookCount.js';
+import { correctedTime } from '../stock/moveStock.js';
 import { reviewOverlaps } from './overlaps.js';
 
 const findStatus = async (write, id) => {

@@ -1,5 +1,5 @@
 import { ACCESS } from '../../rules/index.js';
-import { tableSource } from '../core.js';
+import { tableSource } from '../feed/tableSource.js';
 import { countHandler, fullCountHandler } from './counting.js';
 import { demo } from './demo.js';
 import { pickHandler, pickProgressHandler } from './picking.js';

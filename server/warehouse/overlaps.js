@@ -1,8 +1,11 @@
 import { DAY_MS, fromMilli } from '../../rules/index.js';
-import { flag, getProducts, moveStock, selectByKeys } from '../core.js';
+import { flag } from '../audit/record.js';
+import { getProducts } from '../catalog/products.js';
+import { selectByKeys } from '../db/bulk.js';
 import { queuePosting } from '../erp/queue.js';
 import { groupBy, inChunks } from '../lists.js';
 import { openLevels } from '../stock/levels.js';
+import { moveStock } from '../stock/moveStock.js';
 
 // Goods that came on a Friday may be shelved and counted before anyone does their note on Monday.
 const UNVALIDATED_MS = 3 * DAY_MS;

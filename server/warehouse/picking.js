@@ -7,11 +7,11 @@ import {
   Refusal,
   stockKey,
 } from '../../rules/index.js';
-import { correctedTime, moveStock } from '../core.js';
 import { queuePosting } from '../erp/queue.js';
+import { correctedTime, moveStock } from '../stock/moveStock.js';
 import { findDocument, putDocument } from './documents.js';
-import { progressHandler } from './progress.js';
 import { reviewOverlaps } from './overlaps.js';
+import { progressHandler } from './progress.js';
 
 const findPick = (write, orderId, revision) =>
   write.trx

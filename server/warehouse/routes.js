@@ -7,7 +7,8 @@ import {
   Refusal,
 } from '../../rules/index.js';
 import { Id, oneOf } from '../../rules/schemas/common.js';
-import { inStore, pageOf, pageQuery, readPage, storesOf, whereGiven } from '../core.js';
+import { inStore, storesOf } from '../http/access.js';
+import { pageOf, pageQuery, readPage, whereGiven } from '../http/paging.js';
 
 const Document = Type.Object({ id: Id, storeId: Id, status: Type.String() }, { additionalProperties: true });
 

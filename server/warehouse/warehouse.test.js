@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { flagsOf } from '../../testing/api.js';
 import { bin, FLOOR, openWarehouse, STORE_ID as storeId } from '../../testing/warehouse.js';
-import { saveStore } from '../core.js';
+import { saveStore } from '../stores/stores.js';
 import { openDeliveryIds, saveDeliveries, savePickOrders } from './documents.js';
 
 const at = '2026-07-14T08:00:00Z';

@@ -1,7 +1,7 @@
 import { cpSync, rmSync } from 'node:fs';
 import { listQueue, resolveItem, retryItems } from '../../app/app/data/outbox/queue.js';
 import { DAY_MS } from '../../rules/index.js';
-import { noteRestore } from '../../server/core.js';
+import { noteRestore } from '../../server/feed/restores.js';
 import { announceDocuments } from './warehouse.js';
 
 const HOUR_MS = DAY_MS / 24;

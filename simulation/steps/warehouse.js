@@ -8,7 +8,7 @@ import { listDeliveries } from '../../app/app/data/warehouse/deliveries.js';
 import { confirmPick, scanPickLocation, setPickedQty } from '../../app/app/data/warehouse/picking.js';
 import { getPickOrder, listPickOrders } from '../../app/app/data/warehouse/pickOrders.js';
 import { saveDeliveryLine, validateDelivery } from '../../app/app/data/warehouse/receiving.js';
-import { writeStore } from '../../server/core.js';
+import { writeStore } from '../../server/stores/writeStore.js';
 import { saveDeliveries, savePickOrders } from '../../server/warehouse/documents.js';
 import { levelKey } from '../model.js';
 import { STORE_ID } from '../till.js';

@@ -1,13 +1,11 @@
-import {
-  createStore,
-  saveLocations,
-  saveProducts,
-  saveUser,
-  writeStore,
-  moveStock,
-} from '../../server/core.js';
 import { ROLES } from '../../rules/index.js';
+import { saveUser } from '../../server/auth/users.js';
+import { saveLocations } from '../../server/catalog/locations.js';
+import { saveProducts } from '../../server/catalog/products.js';
 import { decimal } from '../../server/erp/tryton/rpc.js';
+import { moveStock } from '../../server/stock/moveStock.js';
+import { createStore } from '../../server/stores/stores.js';
+import { writeStore } from '../../server/stores/writeStore.js';
 import { saveDeliveries, savePickOrders } from '../../server/warehouse/documents.js';
 import { startServer } from '../server.js';
 import { startTryton } from '../tryton.js';

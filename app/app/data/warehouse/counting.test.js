@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS } from '../../../../rules/index.js';
-import { moveStock, saveProducts, saveStore } from '../../../../server/core.js';
+import { saveProducts } from '../../../../server/catalog/products.js';
+import { moveStock } from '../../../../server/stock/moveStock.js';
+import { saveStore } from '../../../../server/stores/stores.js';
 import { bin, deviceStock, FLOOR, openWarehouse, STORE_ID } from '../../../../testing/warehouse.js';
 import { listQueue } from '../outbox/queue.js';
 import {
