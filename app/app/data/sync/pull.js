@@ -6,17 +6,31 @@ import { recoverFromRestore } from './restore.js';
 // A scan waits for the page that is being written, so pages are large only until the till can sell.
 const ROWS_WHILE_SELLING = 300;
 
-const applyPage = async (data, storeId, since, page) => {
+// A product is far the costliest row to write, and writing one twice does no harm. So a selling till writes them
+// in small transactions ahead of the page's cursor.
+const PRODUCTS_WHILE_SELLING = 50;
+
+const applyRows = async (tx, storeId, page) => {
+  for (const [key, { apply }] of FEEDS) {
+    if (page[key]?.length > 0) await apply(tx, storeId, page[key]);
+  }
+};
+
+const applyPage = async (data, storeId, { since, isSelling }, page) => {
   // Another pull, or a restore, may have moved the cursor while this page was on its way.
   const isNext = async (db) => (await readCursors(db, storeId)).since === since;
   if (!(await isNext(data.db))) return false;
   for (const store of page.stores ?? []) await data.session.updateStore(store);
 
+  const products = [...(page.products ?? [])];
+  while (isSelling && products.length > PRODUCTS_WHILE_SELLING) {
+    const ahead = { products: products.splice(0, PRODUCTS_WHILE_SELLING) };
+    await data.db.transaction(async (tx) => (await isNext(tx)) && applyRows(tx, storeId, ahead));
+  }
+
   return data.db.transaction(async (tx) => {
     if (!(await isNext(tx))) return false;
-    for (const [key, { apply }] of FEEDS) {
-      if (page[key]?.length > 0) await apply(tx, storeId, page[key]);
-    }
+    await applyRows(tx, storeId, { ...page, products });
     if (page.hasMore) {
       await updateCursors(tx, storeId, { since: page.cursor });
       return true;
@@ -32,7 +46,7 @@ const applyPage = async (data, storeId, since, page) => {
 };
 
 /**
- * Reads a store's feed to its end. Each page commits with its cursor, so a download resumes where it stopped.
+ * Reads a store's feed to its end. A cursor commits with the last of its page, so a download resumes where it stopped.
  * With `waitSeconds`, the server holds the first answer until there is news.
  */
 export const pullFeed = async (data, storeId, { waitSeconds, signal, onProgress }) => {
@@ -69,7 +83,7 @@ export const pullFeed = async (data, storeId, { waitSeconds, signal, onProgress 
       answer = ask(page.cursor);
       await new Promise((resolve) => setTimeout(resolve));
     }
-    if (!(await applyPage(data, storeId, since, page))) break;
+    if (!(await applyPage(data, storeId, { since, isSelling: cursors.catalogReady }, page))) break;
     if (!page.hasMore) return;
     since = page.cursor;
     onProgress(seqOf(since) / (seqOf(since) + page.remaining));

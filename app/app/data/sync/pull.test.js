@@ -76,6 +76,24 @@ test('after any changes, the word index holds the words of each product and noth
   }
 });
 
+test('a selling till writes a page of products in parts, and finishes one that was cut short', async (t) => {
+  const { server, device } = await openShop(t);
+  const { db, sync } = device.data;
+  await publish(
+    server,
+    Array.from({ length: 120 }, (_, n) => product(`ZX-${n}`, 'Zèbre')),
+  );
+  const stored = async () => (await db.get("SELECT count(*) AS n FROM products WHERE id LIKE 'ZX-%'")).n;
+  await db.run(`CREATE TRIGGER cut BEFORE INSERT ON products WHEN (SELECT count(*) FROM products WHERE id LIKE 'ZX-%') > 70
+    BEGIN SELECT RAISE(ABORT, 'disk full'); END`);
+  await assert.rejects(sync.pull(), /disk full/);
+  assert.equal(await stored(), 50);
+
+  await db.run('DROP TRIGGER cut');
+  await sync.pull();
+  assert.equal(await stored(), 120);
+});
+
 test('a first download that is cut resumes where it stopped', async (t) => {
   const { server, device } = await openShop(t, { device: { username: null } });
   await publish(
