@@ -1,6 +1,7 @@
-import { memo, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { createStore, useStore } from 'zustand';
 import { SCREENS } from '../../data/scanning/scanStream.js';
 import { hasTenders } from '../../data/till/figures.js';
 import { scanStream } from '../../devices/scanStream';
@@ -95,7 +96,10 @@ const Counter = memo(({ cart, onSold }) => {
 
 // Apart from the counter, so that a receipt opens and closes without drawing that again.
 const Till = ({ cart }) => {
-  const [sale, setSale] = useState(null);
+  // A store is drawn at once, in the frame that empties the cart. State would wait for the frame after.
+  const [sold] = useState(() => createStore(() => ({ sale: null })));
+  const { sale } = useStore(sold);
+  const setSale = useCallback((record) => sold.setState({ sale: record }), [sold]);
   return (
     <>
       <Counter cart={cart} onSold={setSale} />
