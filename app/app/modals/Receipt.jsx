@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { Decimal, ledgerFigures, receiptDocument } from '../../../rules/index.js';
@@ -7,7 +7,6 @@ import BigFigure from '../components/BigFigure';
 import Dialog from '../components/Dialog';
 import Notice from '../components/Notice';
 import DocumentView from '../components/receipts/DocumentView';
-import DrawerOpening from '../components/receipts/DrawerOpening';
 import { recordReceipt } from '../data/receipts/receipts';
 import { useAction } from '../hooks/useAction';
 import { useData } from '../hooks/useData';
@@ -44,6 +43,9 @@ const Receipt = ({ kind = 'sale', record, duplicate = false, onScan, onDone }) =
   const [headline, figure] = handBack.gt(0)
     ? [kind === 'sale' ? 'change' : 'handBack', handBack]
     : [kind === 'sale' ? 'paid' : 'refund', record.total];
+
+  const handleShown = useEffectEvent(() => !duplicate && !cash.eq(0) && printer.openDrawer());
+  useEffect(() => void handleShown(), []);
 
   const { run: saveChoice } = useAction((channel) =>
     recordReceipt(data, { kind, record, channel, duplicate }),
@@ -107,7 +109,6 @@ const Receipt = ({ kind = 'sale', record, duplicate = false, onScan, onDone }) =
 
   return (
     <>
-      {!duplicate && !cash.eq(0) && <DrawerOpening onFault={setFault} />}
       <Dialog
         title={t(duplicate ? 'receipts.duplicate' : 'receipts.title')}
         onClose={handleNone}
