@@ -58,14 +58,14 @@ export const till = async (page, look) => {
   await look('till');
 
   await openPayment(page);
-  await look('payment');
+  await look('payment-empty');
   await payBy(page, 'voucher', '5');
   await scan(page, 'GIFT-004512');
   await look('voucher');
   await tap(page, 'till.voucher.take');
   await expect(tenders(page)).toHaveCount(1);
   await tapKeys(page, '50');
-  await look('payment-split');
+  await look('payment');
   await payBy(page, 'cash');
   await expect(await receipt(page)).toBeVisible();
   await look('receipt');
