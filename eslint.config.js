@@ -40,6 +40,11 @@ const PHONE_SYNTAX = [
     selector: 'ImportDeclaration[source.value="react-native"] > ImportSpecifier[imported.name="Alert"]',
     message: 'Alert does nothing in a browser and takes a reader’s keys on a phone: use Dialog.',
   },
+  {
+    selector:
+      'ImportDeclaration[source.value="react-native"] > ImportSpecifier[imported.name=/List$|^(Button|ImageBackground|Switch|Touchable.+)$/]',
+    message: 'The web build leaves this out: take it off the list in app/metro.config.js, and off this one.',
+  },
 ];
 
 export default [
