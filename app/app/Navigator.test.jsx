@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { renderAlone, renderApp } from '../testing/renderApp';
 
@@ -11,6 +11,8 @@ test('every tile of a manager’s Home opens its screen offline, and Back return
 
   for (const tile of tiles) {
     fireEvent.press(screen.getByTestId(tile));
+    // A screen that has loaded replaces the header that it showed meanwhile.
+    await act(async () => {});
     fireEvent.press(await screen.findByTestId('back'));
     await screen.findByTestId(tile);
   }
