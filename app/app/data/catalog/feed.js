@@ -1,6 +1,6 @@
 import { IN_LIST, insertRows } from '../db/bulk.js';
 import { keptUntilSwept } from '../db/staleRows.js';
-import { addWords, removeWords } from './wordIndex.js';
+import { addWords, removeWords, wordsToIndex } from './wordIndex.js';
 import { foldWords } from './words.js';
 
 const PRODUCT_COLUMNS = ['key', 'store_id', 'id', 'sku', 'active', 'quick_key', 'words', 'product'];
@@ -45,7 +45,11 @@ const insertProducts = async (tx, storeId, products) => {
   const codes = products.flatMap((product, index) => codeRows(product, firstKey + index));
   await insertRows(tx, 'products', PRODUCT_COLUMNS, rows);
   await insertRows(tx, 'product_codes', ['code', 'product_key', 'qty'], codes, { replace: true });
-  await addWords(tx, firstKey, wordLists);
+  await addWords(
+    tx,
+    firstKey,
+    wordLists.map((words, index) => wordsToIndex(words, products[index].sku)),
+  );
 };
 
 const idsOf = (rows) => JSON.stringify(rows.map(({ id }) => id));

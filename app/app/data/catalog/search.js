@@ -1,6 +1,6 @@
 import { LIMITS } from '../../../../rules/index.js';
 import { productOf } from './products.js';
-import { WORDS_OF_PRODUCTS } from './wordIndex.js';
+import { SKUS_OF_PRODUCTS, WORDS_OF_PRODUCTS } from './wordIndex.js';
 import { foldWords } from './words.js';
 
 const RESULTS = 40;
@@ -8,14 +8,19 @@ const MOST_WORDS = 8;
 // Counting further than this costs more than a poor choice of word does.
 const COUNTED_MATCHES = 3000;
 
+const WORD_SOURCES = [WORDS_OF_PRODUCTS, SKUS_OF_PRODUCTS];
+
 const prefixRange = (prefix) => [prefix, `${prefix}\u{10ffff}`];
 
 const rarestOf = async (db, words) => {
   if (words.length === 1) return words[0];
-  const count = `(SELECT count(*) FROM (SELECT 1 FROM ${WORDS_OF_PRODUCTS} WHERE word BETWEEN ? AND ? LIMIT ${COUNTED_MATCHES}))`;
+  const count = WORD_SOURCES.map(
+    (source) =>
+      `(SELECT count(*) FROM (SELECT 1 FROM ${source} WHERE word BETWEEN ? AND ? LIMIT ${COUNTED_MATCHES}))`,
+  ).join(' + ');
   const counts = await db.get(
     `SELECT ${words.map((_, index) => `${count} AS n${index}`).join(', ')}`,
-    words.flatMap(prefixRange),
+    words.flatMap((word) => WORD_SOURCES.flatMap(() => prefixRange(word))),
   );
   const ranked = words.map((word, index) => ({ word, matches: counts[`n${index}`] }));
   return ranked.sort((a, b) => a.matches - b.matches || b.word.length - a.word.length)[0].word;
@@ -30,17 +35,17 @@ export const searchProducts = async ({ db, storeId }, text, { includeInactive = 
   const matching = (source, key, column, more) =>
     `SELECT * FROM (SELECT DISTINCT products.key FROM ${source} CROSS JOIN products ON products.key = ${key}
      WHERE ${column} BETWEEN ? AND ? AND store_id = ? ${includeInactive ? '' : 'AND active'} ${more} LIMIT ${RESULTS})`;
+  const hasWords = 'AND instr(words, ?) '.repeat(words.length);
+  const wordParams = [
+    ...prefixRange(await rarestOf(db, words)),
+    storeId(),
+    ...words.map((word) => ` ${word}`),
+  ];
   const rows = await db.all(
     `SELECT words, product FROM products WHERE key IN (
-       ${matching(WORDS_OF_PRODUCTS, 'listed.value', 'word', 'AND instr(words, ?) '.repeat(words.length))}
+       ${WORD_SOURCES.map((source) => matching(source, 'listed.value', 'word', hasWords)).join(' UNION ')}
        UNION ${matching('product_codes', 'product_key', 'code', '')})`,
-    [
-      ...prefixRange(await rarestOf(db, words)),
-      storeId(),
-      ...words.map((word) => ` ${word}`),
-      ...prefixRange(typed),
-      storeId(),
-    ],
+    [...WORD_SOURCES.flatMap(() => wordParams), ...prefixRange(typed), storeId()],
   );
 
   // Names that begin with what was typed come first; folded words sort without the cost of a collator.

@@ -3,6 +3,16 @@ import { IN_LIST } from '../db/bulk.js';
 /** Follows FROM in a query: one row for each `word` of each product, whose key is `listed.value`. */
 export const WORDS_OF_PRODUCTS = 'product_words CROSS JOIN json_each(product_keys) AS listed';
 
+/** The same for SKUs. One that is a single word is left out of the index of words, where it would be half of the rows. */
+export const SKUS_OF_PRODUCTS = '(SELECT sku AS word, key AS value FROM products) AS listed';
+
+/** Which of a product's words the index of words must hold. */
+export const wordsToIndex = (words, sku) => {
+  // SQLite ignores the case of ASCII letters only.
+  const skuWord = /^[a-z\d]+$/i.test(sku) && sku.toLowerCase();
+  return words.filter((word) => word !== skuWord);
+};
+
 /** Indexes new products, given as the list of each one's words, whose keys run from `firstKey` up. */
 export const addWords = (tx, firstKey, wordLists) => {
   const keysByWord = new Map();

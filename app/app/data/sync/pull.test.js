@@ -7,7 +7,7 @@ import { saveProducts } from '../../../../server/catalog/products.js';
 import { writeStore } from '../../../../server/stores/writeStore.js';
 import { openShop, salesOnServer, sellForCash, stockOnDevice, until } from '../../../../testing/shop.js';
 import { findByCodes, findBySku, searchProducts } from '../catalog/index.js';
-import { WORDS_OF_PRODUCTS } from '../catalog/wordIndex.js';
+import { WORDS_OF_PRODUCTS, wordsToIndex } from '../catalog/wordIndex.js';
 
 const product = (id, name, fields) => ({
   id,
@@ -48,6 +48,21 @@ test('search is blind to case, accents and word order, and follows the catalog',
   );
 });
 
+test('a SKU is found by its start in any case, alone or among other words', async (t) => {
+  const { server, device } = await openShop(t);
+  await publish(server, [product('Zq77', 'Yaourt'), product('ZQÉ9', 'Yuzu'), product('zq78', 'Zq78 igname')]);
+  await device.data.sync.pull();
+  const expected = {
+    zq77: ['Yaourt'],
+    'yao ZQ7': ['Yaourt'],
+    zqe: ['Yuzu'],
+    zq78: ['Zq78 igname'],
+    'yuzu zq7': [],
+  };
+  for (const [text, names] of Object.entries(expected))
+    assert.deepEqual(await found(device, text), names, text);
+});
+
 test('after any changes, the word index holds the words of each product and nothing else', async (t) => {
   const { server, device } = await openShop(t);
   const name = fc.subarray(['zig', 'zag', 'zou', 'zèbre', '12']).map((words) => `Z ${words.join(' ')}`);
@@ -60,15 +75,12 @@ test('after any changes, the word index holds the words of each product and noth
     );
     await sync.pull();
     const indexed = await db.all(`SELECT word, listed.value AS key FROM ${WORDS_OF_PRODUCTS}`);
-    const products = await db.all('SELECT key, words FROM products');
+    const products = await db.all('SELECT key, sku, words FROM products');
     assert.deepEqual(
       indexed.map(({ word, key }) => `${key} ${word}`).sort(),
       products
-        .flatMap(({ key, words }) =>
-          words
-            .trim()
-            .split(' ')
-            .map((word) => `${key} ${word}`),
+        .flatMap(({ key, sku, words }) =>
+          wordsToIndex(words.trim().split(' '), sku).map((word) => `${key} ${word}`),
         )
         .sort(),
     );
