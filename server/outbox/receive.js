@@ -3,6 +3,9 @@ import { requireStore } from '../http/access.js';
 import { toErrorBody } from '../http/errors.js';
 import { admit } from './admit.js';
 
+// Other tills wait for the whole of a commit, so a full batch takes two.
+const ITEMS_PER_COMMIT = 250;
+
 const textOrNull = (value) => (typeof value === 'string' ? value : null);
 
 /** The results of one request, and the entities whose later items must wait behind a failed one. */
@@ -68,6 +71,7 @@ export const receive = async (services, commit, { body: sentItems, user, deviceI
     if (!attempt(index, () => requireStore(user, item.storeId))) continue;
     if (item.storeId !== waiting[0]?.item.storeId) await commitWaiting();
     waiting.push({ item, handler, digest, index, batch });
+    if (waiting.length === ITEMS_PER_COMMIT) await commitWaiting();
   }
   await commitWaiting();
   return batch.results;
