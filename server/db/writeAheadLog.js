@@ -4,7 +4,8 @@ import { Tinypool } from 'tinypool';
 import { isPostgres } from './dialect.js';
 import { sqliteFile } from './open.js';
 
-const PAGES_WORTH_COPYING = 1000;
+// Copying more often writes the same pages again, and its flushes slow the commits.
+const PAGES_WORTH_COPYING = 5000;
 const THREAD_IDLE_MS = 30_000;
 
 const pools = new WeakMap();

@@ -12,7 +12,7 @@ const options = { skip: Boolean(POSTGRES_URL) && 'SQLite only' };
 const startWithLongLog = async (t) => {
   const server = await startServer({ persistent: true, jobs: false, listen: false });
   t.after(() => server.stop());
-  await saveSetting(server.services.db, 'filler', 'a long log '.repeat(500_000));
+  await saveSetting(server.services.db, 'filler', 'a long log '.repeat(2_200_000));
   return { ...server.services, file: sqliteFile(server.services.config.data) };
 };
 
