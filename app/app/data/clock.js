@@ -21,7 +21,10 @@ export const openClock = async (db, { wallClock, monotonicClock }) => {
     // A jump forwards can't be told from sleep, unless it undoes the setting back.
     const putRight = jumpMs > JITTER_MS && Math.abs(jumpMs - state.setBackMs) < PUT_RIGHT_WITHIN_MS;
     if (jumpMs < -JITTER_MS) state.setBackMs -= jumpMs;
-    else if (putRight) state.setBackMs = Math.max(0, state.setBackMs - jumpMs);
+    else if (putRight) {
+      state.putRight = { afterMs: state.lastMs, byMs: Math.min(jumpMs, state.setBackMs) };
+      state.setBackMs -= state.putRight.byMs;
+    }
     state.lastMs = Math.max(state.lastMs, wallClock() + state.offsetMs + state.setBackMs);
     return state.lastMs;
   };
@@ -36,8 +39,10 @@ export const openClock = async (db, { wallClock, monotonicClock }) => {
     const sentTick = monotonicClock();
     return async (serverMs) => {
       const errorMs = now() - serverMs;
-      const previousMs = state.checkedMs ?? 0;
-      state.checkedMs = serverMs;
+      // Being behind by just what was put right shows that it was sleep after all. Until then the clock was right.
+      const slept = state.putRight && Math.abs(errorMs + state.putRight.byMs) <= JITTER_MS;
+      const rightUntilMs = slept ? state.putRight.afterMs + 1 : (state.checkedMs ?? 0);
+      Object.assign(state, { checkedMs: serverMs, putRight: undefined });
       // The answer may have spent the whole round trip on its way here.
       if (errorMs >= -JITTER_MS && errorMs <= monotonicClock() - sentTick + JITTER_MS) return;
       Object.assign(state, { offsetMs: serverMs - wallClock(), setBackMs: 0, lastMs: serverMs });
@@ -46,7 +51,7 @@ export const openClock = async (db, { wallClock, monotonicClock }) => {
         await tx.run(
           `UPDATE outbox SET clock_error_ms = clock_error_ms + ?
            WHERE state IN ('queued', 'refused') AND made_ms - clock_error_ms - max(?, 0) >= ?`,
-          [errorMs, errorMs, previousMs],
+          [errorMs, errorMs, rightUntilMs],
         );
         await save(tx);
       });

@@ -80,6 +80,28 @@ test('a clock that is set back and then put right loses and gains nothing', asyn
   }
 });
 
+test('a sleep that looks like a clock being put right does not move the sales made before it', async (t) => {
+  const { server, device } = await openShop(t, stopped());
+  const sell = async () => {
+    server.clock.advance(60_000);
+    return [(await sellForCash(device.data)).id, new Date(server.clock.now()).toISOString()];
+  };
+  device.clock.shift(-HOUR_MS);
+  const before = await sell();
+  await device.data.clock.save();
+  server.clock.advance(55 * 60_000);
+  await device.restart();
+  const after = await sell();
+  await device.data.sync.once();
+
+  const moved = server.db
+    .selectFrom('stock_movements')
+    .select(['source_id', 'at'])
+    .where('kind', '=', 'sale');
+  const times = new Map((await moved.execute()).map((row) => [row.source_id, row.at]));
+  for (const [id, at] of [before, after]) assert.equal(times.get(id), at);
+});
+
 test('a sale made while the clock ran ahead moves stock at the time it really happened', async (t) => {
   const { server, device } = await openShop(t, stopped());
   server.clock.advance(HOUR_MS);
