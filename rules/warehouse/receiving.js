@@ -1,4 +1,4 @@
-import { Decimal, toPlain } from '../decimal.js';
+import { Decimal, isZero, toPlain } from '../decimal.js';
 import { Refusal } from '../Refusal.js';
 
 export const DELIVERY_STATUSES = Object.freeze(['expected', 'in_progress', 'validated']);
@@ -6,7 +6,7 @@ export const REJECTION_REASONS = Object.freeze(['damaged', 'out_of_order', 'othe
 
 export const deliveryLineStatus = ({ orderedQty, acceptedQty }) => {
   const accepted = new Decimal(acceptedQty);
-  if (new Decimal(orderedQty).eq(0)) return 'not_ordered';
+  if (isZero(orderedQty)) return 'not_ordered';
   if (accepted.eq(0)) return 'rejected';
   return accepted.lt(orderedQty) ? 'partial' : 'accepted';
 };

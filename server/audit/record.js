@@ -4,6 +4,9 @@ import { insertRows } from '../db/bulk.js';
 /** Stands for the user or the device where the server itself, or its command line, acted. */
 export const SERVER = 'server';
 
+/** How many products one flag names. */
+export const MAX_NAMED_PRODUCTS = 20;
+
 /** Appends one audit entry or a list of them. An id that is stored already is left as it is. */
 export const recordAudit = (write, entries) =>
   insertRows(

@@ -1,4 +1,4 @@
-import { ACCESS, cardRefundsOf, cartRefundsOf, toMinor } from '../../rules/index.js';
+import { ACCESS, cardRefundsOf, cartRefundsOf, toMinor, toUtc } from '../../rules/index.js';
 import { flag } from '../audit/record.js';
 import { correctedTime } from '../stock/moveStock.js';
 import { claimCharge } from './claims.js';
@@ -36,7 +36,7 @@ const open = async (write, request, { paidMinor, vouched, held, saleNumber, crea
       amount_minor: dueMinor,
       currency: store.currency,
       status: dueMinor > 0 ? status : 'waived',
-      created_at: new Date(createdAt).toISOString(),
+      created_at: toUtc(createdAt),
     })
     .execute();
 };

@@ -6,6 +6,7 @@ import {
   KEEP_ACKNOWLEDGED_MS,
   Refusal,
   tillFigures,
+  toUtc,
 } from '../../rules/index.js';
 import { flag, recordAudit } from '../audit/record.js';
 import { selectByKeys } from '../db/bulk.js';
@@ -36,7 +37,7 @@ const storeRecord = async (write, entityType, record, tillSessionId) => {
       entity_type: entityType,
       id: record.id,
       till_session_id: tillSessionId,
-      created_at: new Date(record.createdAt).toISOString(),
+      created_at: toUtc(record.createdAt),
       business_day: businessDay(write.store, record.createdAt),
       record: canonical(record),
     })

@@ -1,7 +1,6 @@
 import { DAY_MS, Decimal, discountToApprove, isPriceLabel, sum, toAmount } from '../../rules/index.js';
+import { MAX_NAMED_PRODUCTS } from '../audit/record.js';
 import { checkApproval } from '../auth/approvals.js';
-
-const MAX_NAMED_PRODUCTS = 20;
 
 const isSame = (a, b) => a === b || new Decimal(a).eq(b);
 

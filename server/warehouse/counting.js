@@ -1,4 +1,4 @@
-import { ACCESS, checkDistinctLines, Decimal, Refusal } from '../../rules/index.js';
+import { ACCESS, checkDistinctLines, Decimal, isZero, Refusal } from '../../rules/index.js';
 import { listLocations } from '../catalog/locations.js';
 import { queuePosting } from '../erp/queue.js';
 import { bookCount } from '../stock/bookCount.js';
@@ -80,7 +80,7 @@ export const countHandler = {
     await putCount(write, { id, status: 'submitted', at, corrections }, { ...item.payload, lines: booked });
 
     const movements = booked
-      .filter(({ bookedQty }) => !new Decimal(bookedQty).eq(0))
+      .filter(({ bookedQty }) => !isZero(bookedQty))
       .map(({ productId, locationId, bookedQty }) => ({ productId, locationId, qty: bookedQty }));
     await queuePosting(write, { kind: 'count', id, document: { at, movements }, replay: item.replay });
     const found = booked.filter(({ bookedQty }) => new Decimal(bookedQty).gt(0));

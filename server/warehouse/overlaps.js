@@ -1,5 +1,5 @@
 import { DAY_MS, fromMilli } from '../../rules/index.js';
-import { flag } from '../audit/record.js';
+import { flag, MAX_NAMED_PRODUCTS } from '../audit/record.js';
 import { getProducts } from '../catalog/products.js';
 import { selectByKeys } from '../db/bulk.js';
 import { queuePosting } from '../erp/queue.js';
@@ -9,7 +9,6 @@ import { moveStock } from '../stock/moveStock.js';
 
 // Goods that came on a Friday may be shelved and counted before anyone does their note on Monday.
 const UNVALIDATED_MS = 3 * DAY_MS;
-const MAX_NAMED_PRODUCTS = 20;
 const OVERLAP = 'count_overlap';
 const FROM_COUNTS = ['count', 'count_correction'];
 const ARRIVALS = ['delivery', 'pick'];

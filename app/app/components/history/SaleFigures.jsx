@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { Decimal, priceSale } from '../../../../rules/index.js';
+import { Decimal, isZero, priceSale } from '../../../../rules/index.js';
 import { useFormat } from '../../hooks/useFormat';
 import { useNameOf } from '../../hooks/useNameOf';
 import FigureRow from '../FigureRow';
@@ -15,7 +15,7 @@ const SaleFigures = ({ sale }) => {
   const taxAdded = sale.taxMode === 'exclusive';
 
   const unlessZero = (key, amount) =>
-    !new Decimal(amount ?? 0).eq(0) && <FigureRow label={t(`history.${key}`)} value={format.money(amount)} />;
+    !isZero(amount) && <FigureRow label={t(`history.${key}`)} value={format.money(amount)} />;
   const taxRows = sale.taxes.map(({ rate, tax }) => (
     <FigureRow
       key={rate}

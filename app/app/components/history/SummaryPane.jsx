@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, Text, View } from 'react-native';
-import { Decimal } from '../../../../rules/index.js';
+import { Decimal, isZero } from '../../../../rules/index.js';
 import { useFormat } from '../../hooks/useFormat';
 import FigureRow from '../FigureRow';
 import Section from '../Section';
@@ -34,7 +34,7 @@ const SummaryPane = ({ summary }) => {
           <FigureRow label={t('history.sold')} value={money(sold)} />
           <FigureRow label={t('history.refunded')} value={money(refunded)} />
           <FigureRow strong label={t('history.takings')} value={money(takings)} />
-          {!new Decimal(cashRounding).eq(0) && (
+          {!isZero(cashRounding) && (
             <FigureRow label={t('history.cashRounding')} value={money(cashRounding)} />
           )}
           {saleCount > 0 && (

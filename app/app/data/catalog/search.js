@@ -1,7 +1,7 @@
 import { LIMITS } from '../../../../rules/index.js';
 import { productOf } from './products.js';
 import { SKUS_OF_PRODUCTS, WORDS_OF_PRODUCTS } from './wordIndex.js';
-import { foldWords } from './words.js';
+import { foldWords, prefixRange } from './words.js';
 
 const RESULTS = 40;
 const MOST_WORDS = 8;
@@ -9,8 +9,6 @@ const MOST_WORDS = 8;
 const COUNTED_MATCHES = 3000;
 
 const WORD_SOURCES = [WORDS_OF_PRODUCTS, SKUS_OF_PRODUCTS];
-
-const prefixRange = (prefix) => [prefix, `${prefix}\u{10ffff}`];
 
 const rarestOf = async (db, words) => {
   if (words.length === 1) return words[0];

@@ -13,5 +13,8 @@ export const foldWords = (text) => {
   return (/[^ -~]/.test(lower) ? withoutAccents(lower) : lower).match(WORD) ?? [];
 };
 
+/** The bounds between which every text that starts with `prefix` sorts. */
+export const prefixRange = (prefix) => [prefix, `${prefix}\u{10ffff}`];
+
 /** Alphabetical order in the device's language. */
 export const compareText = new Intl.Collator().compare;

@@ -1,5 +1,5 @@
 import { LIMITS, minorPlaces, parseTyped, toMinor } from '../../../../rules/index.js';
-import { findByCodes, foldWords } from '../catalog/index.js';
+import { findByCodes, foldWords, prefixRange } from '../catalog/index.js';
 import { IN_LIST, joinParts } from '../db/bulk.js';
 
 const MOST_WORDS = 8;
@@ -47,8 +47,7 @@ const isWhole = (word) => /^\d{1,3}$/.test(word);
 
 const entriesWith = (word) => [
   'SELECT position FROM history_words CROSS JOIN history_lines USING (product_id) WHERE word BETWEEN ? AND ?',
-  word,
-  isWhole(word) ? word : `${word}\u{10ffff}`,
+  ...(isWhole(word) ? [word, word] : prefixRange(word)),
 ];
 
 const wrap = (before, [sql, ...params], after) => [`${before}${sql}${after}`, ...params];
