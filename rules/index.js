@@ -8,6 +8,7 @@ export * from './invoices/index.js';
 export * from './ledger.js';
 export * from './limits.js';
 export * from './money/index.js';
+export * from './plausible.js';
 export * from './receipt/index.js';
 export * from './refunds/index.js';
 export * from './Refusal.js';

@@ -7,10 +7,14 @@ import Dialog from '../components/Dialog';
 import Notice from '../components/Notice';
 import NumberPad from '../components/NumberPad';
 import { useAction } from '../hooks/useAction';
+import { useFigureCheck } from '../hooks/useFigureCheck';
 import { useFormat } from '../hooks/useFormat';
 import { useLargeText } from '../hooks/useLargeText';
 
-/** Asks for one number. `validate` returns a sentence or null; `onSubmit` gets a decimal string. */
+/**
+ * Asks for one number. `validate` returns a sentence or null; `onSubmit` gets a decimal string.
+ * With `figure`, `{ kind, expected?, unit? }` as for `useFigureCheck`, an implausible number is asked about first.
+ */
 const NumberEntry = ({
   title,
   subtitle,
@@ -19,6 +23,7 @@ const NumberEntry = ({
   unit,
   confirmLabel,
   validate,
+  figure,
   onSubmit,
   onCancel,
   children,
@@ -28,6 +33,7 @@ const NumberEntry = ({
   const largeText = useLargeText();
   const [typed, setTyped] = useState(null);
   const [problem, setProblem] = useState(null);
+  const [isMeant, figureCheck] = useFigureCheck();
   const text = typed ?? String(initial);
 
   const submit = useAction(
@@ -35,7 +41,8 @@ const NumberEntry = ({
       const value = parseTyped(entered, places);
       const refusal = value === null ? t('common.enterNumber') : validate?.(value);
       setProblem(refusal);
-      if (!refusal) await onSubmit(value);
+      if (refusal || (figure && !(await isMeant({ ...figure, value })))) return;
+      await onSubmit(value);
     },
     { onError: (_error, message) => setProblem(message) },
   );
@@ -90,6 +97,7 @@ const NumberEntry = ({
       footer={footer}
     >
       {children}
+      {figureCheck}
     </Dialog>
   );
 };

@@ -34,3 +34,22 @@ test('the back button closes the dialog in front, and only that one', async () =
   expect(newestFirst.some((listener) => listener())).toBe(true);
   expect([behind.mock.calls.length, front.mock.calls.length]).toEqual([0, 1]);
 });
+
+test('an implausible figure is taken only once it is confirmed', async () => {
+  const onSubmit = jest.fn();
+  await renderAlone(
+    <NumberEntry title="Weight" figure={{ kind: 'weight', unit: 'kg' }} onSubmit={onSubmit} />,
+  );
+
+  tap('1', '5', '0', '0', 'Confirm');
+  await screen.findByText('Is that right?');
+  tap('Correct it');
+  await act(async () => {});
+  expect(onSubmit).not.toHaveBeenCalled();
+
+  tap('Confirm');
+  await screen.findByText('Is that right?');
+  tap('Yes, keep it');
+  await act(async () => {});
+  expect(onSubmit.mock.calls).toEqual([['1500']]);
+});

@@ -132,3 +132,23 @@ test('pallets, receipts and locations are told from products', async () => {
   await gives(receiptCode('V1StGXR8_Z5jdHi6B-myT'), { kind: 'receipt', saleId: 'V1StGXR8_Z5jdHi6B-myT' });
   await gives('a-01', { kind: 'location', location: 'bin' });
 });
+
+test('a weight never sets the quantity of goods that are sold by the piece', async () => {
+  const chicken = {
+    id: 'chicken',
+    barcodes: ['3017620422003', '2100001000004', '0212345000007'],
+    price: '9.90',
+  };
+  const device = await openScanCatalog({ products: [chicken], scaleRules });
+  await gives('01030176204220033103001350', { qty: '1', price: undefined, measured: false }, device);
+  await gives('2100001027506', { qty: '1', price: undefined }, device);
+  await gives('010301762042200331030013503922890', { qty: '1', price: '8.9', stockQty: '1' }, device);
+  await gives(withCheckDigit('021234501337'), { price: '13.37', stockQty: '1' }, device);
+  await gives(withCheckDigit('021234501980'), { qty: '1', stockQty: '2' }, device);
+});
+
+test('a price label invents no weight for a product that has no price', async () => {
+  const cheese = { id: 'cheese', barcodes: ['0212345000007'], unit: 'kg', price: '0' };
+  const device = await openScanCatalog({ products: [cheese], scaleRules });
+  await gives('0212345005989', { qty: '1', price: '5.98', stockQty: '0', measured: false }, device);
+});

@@ -36,6 +36,20 @@ export default {
     exactCash: 'Exact cash',
     enterAmount: 'Enter an amount, such as 12.50.',
     unsaved: 'This cart could not be saved. Free some space on the device and keep the app open.',
+    figureCheck: {
+      title: 'Is that right?',
+      keep: 'Yes, keep it',
+      correct: 'Correct it',
+      reasons: {
+        stock: 'That is far more than expected. Was a barcode typed as the quantity?',
+        pieces: 'That is a very large quantity for one sale.',
+        weight: 'The weight is in kilograms: 250 g is 0.250.',
+        price: 'That is a very high price.',
+        tender: 'That is far more than what remains to pay.',
+        drawer: 'That is a very large sum for a cash drawer.',
+        cashOut: 'That is more than the drawer should hold.',
+      },
+    },
     search: {
       none: 'No item matches',
       hint: 'Try fewer letters, the SKU or the barcode.',

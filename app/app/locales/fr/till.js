@@ -36,6 +36,20 @@ export default {
     exactCash: 'Appoint espèces',
     enterAmount: 'Saisissez un montant, par exemple 12,50.',
     unsaved: 'Ce panier n’a pas pu être enregistré. Libérez de l’espace et laissez l’application ouverte.',
+    figureCheck: {
+      title: 'Est-ce bien cela ?',
+      keep: 'Oui, garder',
+      correct: 'Corriger',
+      reasons: {
+        stock: 'C’est bien plus que prévu. Un code-barres a-t-il été saisi comme quantité ?',
+        pieces: 'C’est une très grande quantité pour une seule vente.',
+        weight: 'Le poids est en kilogrammes : 250 g s’écrit 0,250.',
+        price: 'C’est un prix très élevé.',
+        tender: 'C’est bien plus que le reste à payer.',
+        drawer: 'C’est une très grosse somme pour un tiroir-caisse.',
+        cashOut: 'C’est plus que ce que le tiroir devrait contenir.',
+      },
+    },
     search: {
       none: 'Aucun article trouvé',
       hint: 'Essayez avec moins de lettres, la référence ou le code-barres.',
