@@ -6,8 +6,8 @@ import ActionButton from '../components/ActionButton';
 import Dialog from '../components/Dialog';
 import Notice from '../components/Notice';
 import NumberPad from '../components/NumberPad';
+import { useFigureCheck } from '../components/useFigureCheck';
 import { useAction } from '../hooks/useAction';
-import { useFigureCheck } from '../hooks/useFigureCheck';
 import { useFormat } from '../hooks/useFormat';
 import { useLargeText } from '../hooks/useLargeText';
 

@@ -1,16 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { Mutex } from 'async-mutex';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, View } from 'react-native';
-import { Decimal, QUANTITY_PLACES } from '../../../../rules/index.js';
-import { needsWeight } from '../../data/scanning/measure.js';
-import { scanFeedback } from '../../devices/scanFeedback';
 import { useAction } from '../../hooks/useAction';
-import { useFormat } from '../../hooks/useFormat';
 import { useTypedKeys } from '../../hooks/useTypedKeys';
-import Confirm from '../../modals/Confirm';
-import NumberEntry from '../../modals/NumberEntry';
 import IconButton from '../IconButton';
 import CameraPane from '../scan/CameraPane';
 import ReaderStatus from '../scan/ReaderStatus';
@@ -19,34 +12,18 @@ import { useProductScan } from '../scan/useProductScan';
 import FullCountWarning from '../warehouse/FullCountWarning';
 import QuickKeys from './QuickKeys';
 import SearchResults from './SearchResults';
+import { useSelling } from './useSelling';
 
 /** Every way to get an item into the cart. On a phone, `children` is the cart, which a search covers. */
 const ItemFinder = ({ cart, wide, pane, onPane, children }) => {
   const { t } = useTranslation();
-  const format = useFormat();
   const navigation = useNavigation();
   const field = useRef(null);
   const [query, setQuery] = useState('');
-  const [question, setQuestion] = useState(null);
-  const [turns] = useState(() => new Mutex());
-  const asked = useRef(0);
-
-  // A scan and a tap may each have a question, and neither must replace the other's.
-  const ask = (about, hit) =>
-    turns.runExclusive(async () => {
-      const number = (asked.current += 1);
-      const answer = await new Promise((resolve) => setQuestion({ number, about, hit, resolve }));
-      setQuestion(null);
-      return answer;
-    });
+  const [putInCart, question] = useSelling(cart);
 
   const sell = async (hit) => {
-    const { product, price, stockQty, lot, expiry } = hit;
-    if (hit.expired) scanFeedback('refused');
-    if (hit.expired && !(await ask('expiry', hit))) return false;
-    const qty = product.active && needsWeight(hit) ? await ask('weight', hit) : hit.qty;
-    if (qty === null) return false;
-    await cart.add({ product, qty, unitPrice: price, stockQty, lot, expiry });
+    if (!(await putInCart(hit))) return false;
     setQuery('');
     return true;
   };
@@ -111,33 +88,7 @@ const ItemFinder = ({ cart, wide, pane, onPane, children }) => {
       {showsKeys && <QuickKeys onPick={pick.run} />}
       {!searching && !showsKeys && children}
       {outcome}
-      {question?.about === 'weight' && (
-        <NumberEntry
-          title={t('till.weight')}
-          subtitle={question.hit.product.name}
-          key={question.number}
-          places={QUANTITY_PLACES}
-          unit={t('till.kg')}
-          confirmLabel={t('till.add')}
-          validate={(qty) => (new Decimal(qty).gt(0) ? null : t('errors.quantity_empty'))}
-          onSubmit={question.resolve}
-          onCancel={() => question.resolve(null)}
-        />
-      )}
-      {question?.about === 'expiry' && (
-        <Confirm
-          danger
-          title={t('till.expired.title')}
-          message={t('till.expired.message', {
-            name: question.hit.product.name,
-            date: format.date(question.hit.expiry),
-          })}
-          confirmLabel={t('till.expired.sell')}
-          cancelLabel={t('till.expired.refuse')}
-          onConfirm={() => question.resolve(true)}
-          onCancel={() => question.resolve(false)}
-        />
-      )}
+      {question}
     </View>
   );
 };

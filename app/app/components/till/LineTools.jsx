@@ -94,6 +94,7 @@ const LineTools = ({ cart }) => {
           initial={editing.line.qty}
           places={weighed ? QUANTITY_PLACES : 0}
           unit={weighed ? t('till.kg') : null}
+          figure={{ kind: weighed ? 'weight' : 'pieces', unit }}
           onSubmit={handleQuantity}
           onCancel={handleClose}
         />

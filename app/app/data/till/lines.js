@@ -1,6 +1,7 @@
 import {
   Decimal,
   isPriceLabel,
+  isZero,
   lineDiscountAmount,
   QUANTITY_PLACES,
   Refusal,
@@ -9,6 +10,9 @@ import {
 import { checkFits } from './figures.js';
 
 // A line that did not change keeps its identity, so the screen redraws only the rows that did.
+
+/** A catalog price of 0 means that nobody has set one. */
+export const hasPrice = (product) => !isZero(product.price);
 
 export const findLine = (cart, lineId) => {
   const line = cart.lines.find(({ id }) => id === lineId);

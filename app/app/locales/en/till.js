@@ -11,6 +11,8 @@ export default {
     add: 'Add',
     kg: 'kg',
     perKg: '{{price}}/kg',
+    price: 'Price',
+    noPrice: 'The catalog has no price for this item. A price of 0 gives it away.',
     weight: 'Weight',
     quantity: 'Quantity',
     quantityIs: 'Quantity: {{qty}}',

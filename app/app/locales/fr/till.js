@@ -11,6 +11,8 @@ export default {
     add: 'Ajouter',
     kg: 'kg',
     perKg: '{{price}}/kg',
+    price: 'Prix',
+    noPrice: 'Cet article n’a pas de prix au catalogue. À 0, il est offert.',
     weight: 'Poids',
     quantity: 'Quantité',
     quantityIs: 'Quantité : {{qty}}',

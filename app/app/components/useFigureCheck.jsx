@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { isImplausible } from '../../../rules/index.js';
+import { useSession } from '../hooks/useSession';
 import FigureCheck from '../modals/FigureCheck';
-import { useSession } from './useSession';
 
 /**
  * `[isMeant, dialog]`: render the dialog. `await isMeant({ kind, value, expected?, unit? })` is true at once for a
