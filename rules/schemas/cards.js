@@ -12,6 +12,8 @@ export const CardCharge = Type.Object({
   terminalId: maybe(Id),
   // Set when the device has asked before: the feed cursor that it held the first time.
   askedAtCursor: maybe(Code),
+  // The customer may have left: no terminal is woken, and the answer is the terminal's own, whatever a slip said.
+  askOnly: maybe(Type.Boolean()),
 });
 
 /** Without `attempt` this only asks for the refund. With it, the customer is at the terminal with their card. */

@@ -1,6 +1,7 @@
 import { ACCESS } from '../../rules/index.js';
 import { tableSource } from '../feed/tableSource.js';
 import { reviewTransactions } from './claims.js';
+import { refundLateCharges } from './lateCharges.js';
 import { cardSlip } from './payments.js';
 import { refundAttempt, refundSettlement } from './refunding.js';
 import { cartRefund } from './refundRequests.js';
@@ -9,6 +10,11 @@ import { holdOpenRequests, noteBeginning } from './restores.js';
 import { routes } from './routes.js';
 import { linkTerminal } from './terminals.js';
 import { endConversations, startConversations } from './transactions.js';
+
+const reviewCards = async (services) => {
+  await refundLateCharges(services);
+  await reviewTransactions(services);
+};
 
 export default {
   routes,
@@ -20,7 +26,7 @@ export default {
   },
   feed: { refundRequests: tableSource('refund_requests', toWireRequest) },
   feedRoles: { refundRequests: ACCESS.till },
-  jobs: [{ name: 'card-review', everyMs: 30_000, run: reviewTransactions }],
+  jobs: [{ name: 'card-review', everyMs: 30_000, run: reviewCards }],
   restored: holdOpenRequests,
   start: async (services) => {
     startConversations(services);

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { fromMinor } from '../../rules/index.js';
 import { flag, recordAudit } from '../audit/record.js';
-import { findRequest, updateRequest } from './requestRows.js';
+import { findRequest, requestsOfSale, updateRequest } from './requestRows.js';
 import { predatesRestore } from './restores.js';
 
 /** How long a customer may take at a terminal. */
@@ -51,6 +51,14 @@ const settleRequest = async (write, transaction, { status, reason = null, termin
   });
 };
 
+// The slip vouched for these refunds, and the terminal now says that the card never paid.
+const holdRefundsOf = async (write, { id, sale_id: saleId }) => {
+  for (const request of await requestsOfSale(write.trx, write.store.id, saleId)) {
+    if (request.payment_id === id && request.status === 'open')
+      await updateRequest(write, request.id, { status: 'held' });
+  }
+};
+
 /** Keeps what became of a transaction. A terminal's late answer may still replace "unknown". */
 export const recordOutcome = async (write, id, outcome) => {
   const transaction = await findTransaction(write.trx, id);
@@ -74,6 +82,7 @@ export const recordOutcome = async (write, id, outcome) => {
   if (isRefund) await settleRequest(write, transaction, outcome);
   if (isAnswered(outcome) && transaction.slip_status && transaction.slip_status !== status) {
     await flagTransaction(write, 'card_slip_differs', transaction);
+    if (status === 'declined') await holdRefundsOf(write, transaction);
   }
 };
 

@@ -33,7 +33,7 @@ export const chargeCard = async (services, storeId, charge, asker) => {
     if (!(await findRepeat(write.trx, debit))) await beginTransaction(write, debit, charge);
   });
   const transaction = await awaitOutcome(services, charge.id);
-  const status = paymentStatus(transaction);
+  const status = charge.askOnly && !isAnswered(transaction) ? 'pending' : paymentStatus(transaction);
   return {
     id: charge.id,
     status,

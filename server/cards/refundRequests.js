@@ -70,19 +70,26 @@ export const openRefundRequest = async (write, { kind, sale, record, at, held })
   }
 };
 
+/** Opens the refunds of card payments that no sale will ever hold, each once. */
+export const openCartRefunds = async (write, cart, { held, saleNumber, createdAt }) => {
+  for (const request of cartRefundsOf(cart)) {
+    if (!(await isNew(write, request))) continue;
+    await open(write, request, {
+      paidMinor: toMinor(request.amount, write.store.currency),
+      // No PIN stands behind this request, so it must be for a charge that no sale holds.
+      vouched: await claimCharge(write, request, request.id),
+      held,
+      saleNumber,
+      createdAt,
+    });
+  }
+};
+
 export const cartRefund = {
   roles: ACCESS.till,
-  async apply(write, item) {
-    const { payload, replay } = item;
-    for (const request of cartRefundsOf(payload)) {
-      if (!(await isNew(write, request))) continue;
-      await open(write, request, {
-        paidMinor: toMinor(request.amount, write.store.currency),
-        // No PIN stands behind this request, so it must be for a charge that no sale holds.
-        vouched: await claimCharge(write, request, request.id),
-        held: replay,
-        createdAt: correctedTime(write, item, payload.createdAt),
-      });
-    }
-  },
+  apply: (write, item) =>
+    openCartRefunds(write, item.payload, {
+      held: item.replay,
+      createdAt: correctedTime(write, item, item.payload.createdAt),
+    }),
 };

@@ -68,11 +68,11 @@ export const insertTransaction = (write, transaction) =>
 
 /**
  * Stores a new transaction, and sends it to its terminal only once that has committed: whatever happens next,
- * its id is spent. One that this database may have forgotten goes to no terminal.
+ * its id is spent. One that is only asked about, or that this database may have forgotten, goes to no terminal.
  */
-export const beginTransaction = async (write, transaction, { terminalId, askedAtCursor }) => {
+export const beginTransaction = async (write, transaction, { terminalId, askedAtCursor, askOnly }) => {
   await giveUpLost(write);
-  const isDoubtful = await mayBeForgotten(write, askedAtCursor);
+  const isDoubtful = askOnly || (await mayBeForgotten(write, askedAtCursor));
   const { terminal, reason } = isDoubtful ? {} : await pickTerminal(write, terminalId);
   await insertTransaction(write, { ...transaction, terminal_id: terminal?.id, status: 'running' });
   if (terminal)

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { useStore } from 'zustand';
 import { minorPlaces, parseTyped, settle } from '../../../rules/index.js';
+import ActionButton from '../components/ActionButton';
 import CardProgress from '../components/cards/CardProgress';
+import { useLateAnswerText } from '../components/cards/useCardFollowing';
 import Dialog from '../components/Dialog';
 import Notice from '../components/Notice';
 import NumberPad from '../components/NumberPad';
@@ -13,6 +15,8 @@ import StandaloneSlip from '../components/till/StandaloneSlip';
 import TakenTenders from '../components/till/TakenTenders';
 import TenderButtons from '../components/till/TenderButtons';
 import TypedAmount from '../components/till/TypedAmount';
+import { toast } from '../components/toast';
+import { pendingCard } from '../data/till/cardFollowing.js';
 import { cardObstacle } from '../data/till/tenders.js';
 import { useAction } from '../hooks/useAction';
 import { useFormat } from '../hooks/useFormat';
@@ -28,6 +32,7 @@ import VoucherEntry from './VoucherEntry';
 const Payment = ({ cart, onPaid, onScan, onClose }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const lateText = useLateAnswerText();
   const largeText = useLargeText();
   const sideways = useSideways();
   const wide = useWide() && !sideways;
@@ -42,7 +47,7 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
 
   const { currency, cashRounding: cashStep } = store;
   const { payments } = contents;
-  const pending = payments.find(({ status }) => status === 'pending');
+  const pending = pendingCard(contents);
   const isPartlyPaid = payments.some(({ status }) => status === 'approved');
   const amount = parseTyped(typed);
   const { change } = settle({
@@ -56,7 +61,8 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
     async (take) => {
       setProblem(null);
       setVoucher(false);
-      const { sale } = await take();
+      const { sale, late } = await take();
+      if (late) toast(lateText(late), { tone: 'bad' });
       if (sale) return onPaid(sale);
       setTyped('');
       return rest();
@@ -74,6 +80,11 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
         setProblem(t([`cards.reasons.${state.reason}`, 'till.payment.declined']));
       return settled;
     });
+
+  const setAside = useAction(async () => {
+    await cart.park();
+    onClose();
+  });
 
   // The terminal's answer could not be saved. Asking for it again charges nothing.
   const handleAskAgain = () => {
@@ -100,7 +111,16 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
   const outcome = pending && (
     <CardOutcome key={`${pending.id}/${attempt}`} payment={pending} onSettled={handleSettled} />
   );
-  const footer = !pending && (
+  const footer = pending ? (
+    <View style={guard}>
+      <ActionButton
+        variant="secondary"
+        icon="pause"
+        label={t('cards.setAside.action')}
+        onPress={unlessResting(setAside.run)}
+      />
+    </View>
+  ) : (
     <View style={guard}>
       <TenderButtons
         onCash={unlessResting(() => handleCash(amount))}

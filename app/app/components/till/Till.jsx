@@ -13,6 +13,7 @@ import DiscountEntry from '../../modals/DiscountEntry';
 import ParkedCarts from '../../modals/ParkedCarts';
 import Payment from '../../modals/Payment';
 import Receipt from '../../modals/Receipt';
+import UnsettledCards from '../cards/UnsettledCards';
 import IconButton from '../IconButton';
 import Screen from '../Screen';
 import CartFooter from './CartFooter';
@@ -73,6 +74,12 @@ const Counter = memo(({ cart, onSold }) => {
       footer={wide ? null : footer}
       toastClassName={wide ? CLEAR_OF_PAY : ''}
     >
+      <UnsettledCards
+        cart={cart}
+        isSheetOpen={dialog === 'payment'}
+        onPaid={handlePaid}
+        onResumed={() => setDialog('payment')}
+      />
       <View className="flex-1 flex-row">
         <ItemFinder cart={cart} wide={wide} pane={pane} onPane={setPane}>
           {wide ? null : lines}

@@ -6,9 +6,14 @@ import { saveParkedCart, takeParkedCart } from './savedCarts.js';
 
 /** The cart's actions that put it aside, bring it back or give it up. */
 export const parkingActions = ({ inTurn, commit, newId }) => {
-  const park = async (op, { cart, priced }, label) => {
-    if (hasTenders(cart)) throw new Refusal('cart_has_tenders', 'A cart that holds tenders cannot be parked');
-    await saveParkedCart(op, cart, fitText(label?.trim(), LIMITS.nameLength) || null);
+  const park = async (op, { cart, priced, settlement }, typed) => {
+    // An unsettled card can be neither finished nor given back, and must not hold up the queue.
+    if (hasTenders(cart) && !settlement.isPending) {
+      throw new Refusal('cart_has_tenders', 'A cart that holds tenders cannot be parked');
+    }
+    // The cart carries its note, so that it still has it when it is parked again in an exchange.
+    const label = fitText(typed?.trim(), LIMITS.nameLength) || cart.label;
+    await saveParkedCart(op, { ...cart, label }, label ?? null);
     op.audit('cart.parked', 'sale', cart.id, { total: priced.total });
   };
 

@@ -1,6 +1,8 @@
 import { acceptTender, checkNonePending, LIMITS, Refusal } from '../../../../rules/index.js';
+import { openSlips } from '../cards/payments.js';
 import { requestCartRefund } from '../cards/refunds.js';
 import { bookSale } from './bookSale.js';
+import { cardFollowing } from './cardFollowing.js';
 import { checkApproved, checkFits, emptyCart } from './figures.js';
 
 /** Why a card can't be taken now, as a refusal code; null when it can. */
@@ -23,27 +25,28 @@ const checkPayable = (now) => {
 };
 
 /** The cart's actions on money. Each answers `{ payment?, sale? }`, with the sale once it is paid in full. */
-export const tenderActions = (data, { state, inTurn, commit, price, store, newId }) => {
+export const tenderActions = (data, core) => {
+  const { state, inTurn, commit, price, store, newId } = core;
+
   // A second tap was aimed at a cart or a balance that the first one has since changed, so it does nothing.
-  const once = (action) => {
-    const seen = state.getState().cart;
-    return inTurn((now) =>
-      now.cart.id === seen.id && now.cart.payments === seen.payments ? action(now) : {},
-    );
+  const once = (action, seen = state.getState().cart) =>
+    inTurn((now) => (now.cart.id === seen.id && now.cart.payments === seen.payments ? action(now) : {}));
+
+  const putPayment = async (op, cart, payment) => {
+    const figures = price(cart);
+    if (payment && (payment.method === 'card' || !figures.settlement.isPaid)) {
+      op.audit(`payment.${payment.status}`, 'sale', cart.id, describePayment(payment));
+    }
+    if (!figures.settlement.isPaid) return { cart, result: { payment } };
+    const sale = await bookSale(op, cart, figures);
+    return { cart: emptyCart(newId()), result: { payment, sale } };
   };
 
-  const commitPayment = (cart, payment) =>
-    commit(async (op) => {
-      const figures = price(cart);
-      if (payment && (payment.method === 'card' || !figures.settlement.isPaid)) {
-        op.audit(`payment.${payment.status}`, 'sale', cart.id, describePayment(payment));
-      }
-      if (!figures.settlement.isPaid) return { cart, result: { payment } };
-      const sale = await bookSale(op, cart, figures);
-      return { cart: emptyCart(newId()), result: { payment, sale } };
-    });
+  const commitPayment = (cart, payment) => commit((op) => putPayment(op, cart, payment));
 
-  const take = (tender, fields) =>
+  const { followSlips, followCards } = cardFollowing(data, core, putPayment);
+
+  const take = (tender, fields, seen) =>
     once((now) => {
       checkPayable(now);
       const { cart, settlement } = now;
@@ -56,7 +59,7 @@ export const tenderActions = (data, { state, inTurn, commit, price, store, newId
         throw new Refusal('too_many_tenders', 'Pay all that remains with one tender');
       }
       return commitPayment(next, payment);
-    });
+    }, seen);
 
   const requireCard = () => {
     const obstacle = cardObstacle(store(), data.sync.state.getState().online);
@@ -70,11 +73,23 @@ export const tenderActions = (data, { state, inTurn, commit, price, store, newId
     payVoucher: (amount, reference) =>
       take({ method: 'voucher', amount, reference }, { status: 'approved', reference: reference?.trim() }),
 
-    /** Saves a pending card payment. Only then may its id go to the terminal; `settleCard` takes the outcome. */
+    /**
+     * Saves a pending card payment. Only then may its id go to the terminal; `settleCard` takes the outcome.
+     * The terminal must first have had its say on this cart's slips. If it overrules one, that is the answer instead.
+     */
     startCard: async (amount) => {
       requireCard();
-      return take({ method: 'card', amount }, { status: 'pending', cardMode: store().cardMode });
+      const seen = state.getState().cart;
+      const isOfCart = ({ saleId }) => saleId === seen.id;
+      if (seen.payments.some(({ approval }) => approval)) {
+        const followed = await followSlips(isOfCart);
+        if (followed.late) return followed;
+        if ((await openSlips(data.db, store().id)).some(isOfCart)) throw new Refusal('card_slip_open');
+      }
+      return take({ method: 'card', amount }, { status: 'pending', cardMode: store().cardMode }, seen);
     },
+
+    followCards,
 
     /** Takes a card's final state from the terminal, or from a slip. A state that is known already does nothing. */
     settleCard: ({ id, status, terminalRef, approval }) =>

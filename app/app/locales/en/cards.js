@@ -34,6 +34,21 @@ export default {
         declined: 'The terminal shows that {{amount}} was not paid.',
       },
     },
+    late: {
+      approved: 'The terminal approved {{amount}} after all. Do not charge it again.',
+      declined: 'The terminal did not approve {{amount}} after all. It is still to pay.',
+      refund: 'The terminal approved an earlier {{amount}} after all. It waits under Card refunds.',
+      unpaid: 'The terminal did not approve an earlier {{amount}} after all. Tell a manager.',
+    },
+    setAside: {
+      action: 'Set this cart aside',
+      resume: 'Resume',
+      pending: 'Cart set aside: its card payment of {{amount}} is unsettled.',
+      approved: 'Cart set aside: its card paid {{amount}}. Finish the sale.',
+      declined: 'Cart set aside: its card did not pay {{amount}}.',
+      others_one: '{{count}} more waits.',
+      others_other: '{{count}} more wait.',
+    },
     settings: {
       title: 'Card terminal',
       terminalId: 'Terminal ID',
@@ -93,6 +108,7 @@ export default {
     },
   },
   errors: {
+    card_slip_open: 'The terminal may still approve the last card. Stop it with the red key, then try again.',
     refund_not_open: 'This refund has changed in the meantime. Check its status.',
     refund_not_found: 'The server does not have this refund request yet.',
     nothing_to_refund: 'This sale has no card refund to make.',
@@ -102,6 +118,7 @@ export default {
     card_declined: 'Card not charged',
     card_unknown: 'No answer from the terminal',
     card_slip_recorded: 'Card slip recorded by a manager',
+    card_slip_overruled: 'Card slip overruled by the terminal',
     refund_requested: 'Card refund requested',
     refund_tried: 'Card refund sent to the terminal',
     refund_approved: 'Card refunded by the terminal',

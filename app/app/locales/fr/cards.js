@@ -35,6 +35,23 @@ export default {
         declined: 'Le TPE indique que le paiement de {{amount}} n’a pas abouti.',
       },
     },
+    late: {
+      approved: 'Le TPE a finalement accepté {{amount}}. Ne l’encaissez pas de nouveau.',
+      declined: 'Le TPE n’a finalement pas accepté {{amount}}. Ce montant reste à régler.',
+      refund:
+        'Le TPE a finalement accepté un paiement antérieur de {{amount}}. Il attend dans Cartes à rembourser.',
+      unpaid:
+        'Le TPE n’a finalement pas accepté un paiement antérieur de {{amount}}. Prévenez un responsable.',
+    },
+    setAside: {
+      action: 'Mettre ce panier de côté',
+      resume: 'Reprendre',
+      pending: 'Panier de côté : son paiement carte de {{amount}} est en suspens.',
+      approved: 'Panier de côté : sa carte a réglé {{amount}}. Terminez la vente.',
+      declined: 'Panier de côté : sa carte n’a pas réglé {{amount}}.',
+      others_one: '{{count}} autre attend.',
+      others_other: '{{count}} autres attendent.',
+    },
     settings: {
       title: 'Terminal de paiement (TPE)',
       terminalId: 'Identifiant du TPE',
@@ -94,6 +111,8 @@ export default {
     },
   },
   errors: {
+    card_slip_open:
+      'Le TPE peut encore accepter la dernière carte. Arrêtez-le avec la touche rouge, puis réessayez.',
     refund_not_open: 'Ce remboursement a changé entre-temps. Vérifiez son état.',
     refund_not_found: 'Le serveur n’a pas encore cette demande de remboursement.',
     nothing_to_refund: 'Cette vente n’a aucun remboursement carte à faire.',
@@ -103,6 +122,7 @@ export default {
     card_declined: 'Carte non débitée',
     card_unknown: 'Pas de réponse du TPE',
     card_slip_recorded: 'Ticket du TPE saisi par un responsable',
+    card_slip_overruled: 'Ticket saisi contredit par le TPE',
     refund_requested: 'Remboursement carte demandé',
     refund_tried: 'Remboursement carte envoyé au TPE',
     refund_approved: 'Carte recréditée par le TPE',
