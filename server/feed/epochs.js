@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { Refusal } from '../../rules/index.js';
 import { writeStore } from '../stores/writeStore.js';
 
-export const CURSOR_PATTERN = '^([0-9a-z]{1,32}(\\.[a-zA-Z]{1,32}:\\d{1,15}){0,8}\\.\\d{1,15})?$';
+export const CURSOR_PATTERN = '^([0-9a-z]{1,32}(\\.[a-zA-Z]{1,32}:\\d{1,15}){0,64}\\.\\d{1,15})?$';
 
 // Random even where a test passes its own ids in: a restored server must never repeat an epoch.
 export const newEpoch = () => randomBytes(6).toString('hex');

@@ -27,6 +27,12 @@ const routes = (api, services) => {
         params: Type.Object({ id: Id }),
         querystring: Type.Object({
           since: Cursor,
+          newKeys: Type.Optional(
+            Type.String({
+              pattern: '^[a-zA-Z]{1,32}(,[a-zA-Z]{1,32}){0,63}$',
+              description: 'keys of the feed to read from their start, with commas between',
+            }),
+          ),
           wait: Type.Optional(Type.Number({ minimum: 0 })),
           limit: Type.Optional(
             Type.Integer({ minimum: 1, description: 'the most rows of each kind in a page' }),
@@ -48,10 +54,12 @@ const routes = (api, services) => {
       },
       config: inStore(ROLES),
     },
-    async ({ params: { id: storeId }, query: { since, wait, limit }, headers, user, deviceId }, reply) => {
+    async ({ params: { id: storeId }, query, headers, user, deviceId }, reply) => {
+      const { since, newKeys, wait, limit } = query;
       await checkCursor(services, user, headers['x-acknowledged']);
       await checkCursor(services, user, since, storeId);
       const { seq: after, behind } = since ? parseCursor(since) : { seq: 0, behind: new Map() };
+      for (const key of newKeys?.split(',') ?? []) behind.set(key, 0);
       const withheld = await withheldKeys(services, { user, deviceId, storeId });
       const isLevel = [...behind.keys()].every((key) => withheld.includes(key));
       if (wait && isLevel && (await counterOf(services.db, storeId)).seq === after) {

@@ -1,5 +1,5 @@
 import { dropAcknowledgedMovements } from '../stock/movements.js';
-import { acknowledgedHeader, readCursors, seqOf, updateCursors } from './cursors.js';
+import { acknowledgedHeader, readCursors, seqOf, skippedKeys, updateCursors } from './cursors.js';
 import { FEEDS } from './feeds.js';
 import { recoverFromRestore } from './restore.js';
 
@@ -9,6 +9,8 @@ const ROWS_WHILE_SELLING = 300;
 // A product is far the costliest row to write, and writing one twice does no harm. So a selling till writes them
 // in small transactions ahead of the page's cursor.
 const PRODUCTS_WHILE_SELLING = 50;
+
+const feedKeys = () => FEEDS.map(([key]) => key);
 
 const applyRows = async (tx, storeId, page) => {
   for (const [key, { apply }] of FEEDS) {
@@ -31,16 +33,14 @@ const applyPage = async (data, storeId, { since, isSelling }, page) => {
   return data.db.transaction(async (tx) => {
     if (!(await isNext(tx))) return false;
     await applyRows(tx, storeId, { ...page, products });
-    if (page.hasMore) {
-      await updateCursors(tx, storeId, { since: page.cursor });
-      return true;
-    }
+    await updateCursors(tx, storeId, { since: page.cursor, keys: feedKeys() });
+    if (page.hasMore) return true;
     if ((await readCursors(tx, storeId)).sweeping) {
       for (const [, { sweep }] of FEEDS) await sweep?.(tx, storeId);
     }
     await dropAcknowledgedMovements(tx, storeId, seqOf(page.cursor));
     const lastSyncAt = new Date(data.clock.now()).toISOString();
-    await updateCursors(tx, storeId, { since: page.cursor, catalogReady: true, sweeping: false, lastSyncAt });
+    await updateCursors(tx, storeId, { catalogReady: true, sweeping: false, lastSyncAt });
     return true;
   });
 };
@@ -51,13 +51,15 @@ const applyPage = async (data, storeId, { since, isSelling }, page) => {
  */
 export const pullFeed = async (data, storeId, { waitSeconds, signal, onProgress }) => {
   const cursors = await readCursors(data.db, storeId);
-  const ask = (since, wait) =>
+  // Named in the first request only: the cursor that comes back remembers how far each of them has got.
+  const newKeys = skippedKeys(cursors, feedKeys()).join() || undefined;
+  const ask = (since, params) =>
     data
       .api({
         url: `/stores/${encodeURIComponent(storeId)}/catalog`,
         params: {
           since: since ?? undefined,
-          wait,
+          ...params,
           limit: cursors.catalogReady ? ROWS_WHILE_SELLING : undefined,
         },
         headers: acknowledgedHeader(cursors),
@@ -69,7 +71,7 @@ export const pullFeed = async (data, storeId, { waitSeconds, signal, onProgress 
       );
 
   let { since } = cursors;
-  let answer = ask(since, waitSeconds);
+  let answer = ask(since, { wait: waitSeconds, newKeys });
   for (;;) {
     const { page, error } = await answer;
     if (error?.code === 'server_restored') {
@@ -77,7 +79,7 @@ export const pullFeed = async (data, storeId, { waitSeconds, signal, onProgress 
       break;
     }
     if (error) throw error;
-    if (page.cursor === since) return;
+    if (page.cursor === since && !newKeys) return;
     if (page.hasMore) {
       // The next page travels while this one is written. The pause lets its request leave first.
       answer = ask(page.cursor);
