@@ -3,8 +3,8 @@ import { createTransport } from '../app/app/data/sync/transport.js';
 import { Refusal } from '../rules/index.js';
 import { openSqliteDriver } from './sqliteDriver.js';
 
-const createVault = () => {
-  const values = new Map();
+export const createVault = (entries) => {
+  const values = new Map(entries);
   return {
     values,
     get: async (key) => values.get(key) ?? null,
@@ -52,6 +52,7 @@ export const startDevice = async ({
   timeoutMs,
   file,
   driver = openSqliteDriver(file),
+  vault = createVault(),
   clock = createDeviceClock(() => server.clock?.now() ?? Date.now()),
   newId,
   random,
@@ -65,7 +66,6 @@ export const startDevice = async ({
     if (network.offline) throw new Refusal('offline', 'The network went off');
     return answer;
   };
-  const vault = createVault();
   const open = () =>
     openData({
       driver,
