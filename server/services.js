@@ -1,7 +1,7 @@
 import { nanoid } from 'nanoid';
 import { checkAccount } from './auth/accounts.js';
 import { migrate } from './db/migrate.js';
-import { openDatabase } from './db/open.js';
+import { openDatabase, patiently, SERVING_TIMEOUTS } from './db/open.js';
 import { prepareDemo } from './demo/index.js';
 import { openEpochs } from './feed/epochs.js';
 import { createFeedWatch } from './feed/watch.js';
@@ -17,10 +17,11 @@ export const openServices = async (
   config,
   { clock = Date, newId = nanoid, log = createLog(config.logLevel) } = {},
 ) => {
-  const db = openDatabase(config, log);
+  const { timeouts = SERVING_TIMEOUTS } = config;
+  const db = openDatabase(config, log, timeouts);
   const stopping = new AbortController();
   const services = {
-    config: { ...config },
+    config: { ...config, timeouts },
     db,
     clock,
     newId,
@@ -39,7 +40,7 @@ export const openServices = async (
   services.feedWatch = createFeedWatch(services);
   services.jobs = createJobs(services);
   try {
-    await migrate(db);
+    await patiently(services, migrate);
     await prepareDemo(services);
     await openEpochs(services);
     for (const { start } of registry.features) await start?.(services);

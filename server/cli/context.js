@@ -1,3 +1,4 @@
+import { PATIENT_TIMEOUTS } from '../db/open.js';
 import { createLog } from '../log.js';
 import { openServices } from '../services.js';
 import { setting } from './setting.js';
@@ -11,7 +12,10 @@ export const commandLog = () => createLog('warn', process.stderr);
 
 /** Runs a command's work on the database that `storageOptions` named. */
 export const withServices = async ({ data, databaseUrl }, work) => {
-  const services = await openServices({ data, databaseUrl }, { log: commandLog() });
+  const services = await openServices(
+    { data, databaseUrl, timeouts: PATIENT_TIMEOUTS },
+    { log: commandLog() },
+  );
   try {
     return await work(services);
   } finally {

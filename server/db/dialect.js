@@ -5,9 +5,9 @@ export const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAd
 /** Ends a `create table` of small rows, so that SQLite keeps them in the primary key's own tree. */
 export const inKeyOrder = (db) => (isPostgres(db) ? '' : 'without rowid');
 
-/** Runs reads that all see the same moment. On SQLite every transaction does. */
+/** Runs reads that all see the same moment. Unlike any other transaction on SQLite, it takes no write lock. */
 export const readSnapshot = (db, read) =>
-  (isPostgres(db) ? db.transaction().setIsolationLevel('repeatable read') : db.transaction()).execute(read);
+  db.transaction().setAccessMode('read only').setIsolationLevel('repeatable read').execute(read);
 
 /** Makes the database itself refuse to change or delete the rows of a table. */
 export const makeAppendOnly = async (db, table) => {

@@ -1,10 +1,18 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
-import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
+import { Kysely, PostgresDialect } from 'kysely';
+import { databaseBusy } from './outages.js';
+import { yieldingDialect } from './sqliteDriver.js';
 
 const CACHED_STATEMENTS = 500;
-const SQLITE_BUSY_MS = 30_000;
+// How long SQLite itself may hold up the thread for a lock. The driver does the rest of the waiting.
+export const SQLITE_BUSY_MS = 5;
+
+/** A till gives up after 15 s, and should hear the reason before then. */
+export const SERVING_TIMEOUTS = { connectMs: 5000, lockMs: 8000, statementMs: 30_000 };
+/** For commands and migrations, which may go through years of sales in one statement. */
+export const PATIENT_TIMEOUTS = { connectMs: 15_000, lockMs: 60_000, statementMs: 3_600_000 };
 
 export const sqliteFile = (directory) => join(directory, 'warehouse-pos.sqlite');
 
@@ -13,6 +21,7 @@ const withStatementCache = (sqlite) => {
   const statements = new Map();
   return {
     close: () => sqlite.close(),
+    isInTransaction: () => sqlite.inTransaction,
     prepare(text) {
       if (!statements.has(text)) {
         if (statements.size === CACHED_STATEMENTS) statements.delete(statements.keys().next().value);
@@ -23,9 +32,9 @@ const withStatementCache = (sqlite) => {
   };
 };
 
-const sqliteDialect = (directory) => {
+const sqliteDialect = (directory, { lockMs }) => {
   if (directory) mkdirSync(directory, { recursive: true, mode: 0o700 });
-  const sqlite = new Database(directory ? sqliteFile(directory) : ':memory:', { timeout: SQLITE_BUSY_MS });
+  const sqlite = new Database(directory ? sqliteFile(directory) : ':memory:', { timeout: lockMs });
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('secure_delete = ON');
@@ -34,16 +43,45 @@ const sqliteDialect = (directory) => {
   sqlite.pragma('temp_store = MEMORY');
   // `writeAheadLog.js` copies the log aside. Under writes that never pause, this copies the rest and lets it restart.
   sqlite.pragma('wal_autocheckpoint = 8000');
-  return new SqliteDialect({ database: withStatementCache(sqlite) });
+  sqlite.pragma(`busy_timeout = ${SQLITE_BUSY_MS}`);
+  return yieldingDialect({ database: withStatementCache(sqlite), lockMs });
 };
 
-const openPool = async (connectionString, log) => {
+// A connection that went silent is closed. Back in the pool, it would keep every later query waiting.
+const givingUpAfter = (Client, silenceMs) =>
+  class extends Client {
+    query(...args) {
+      return new Promise((resolve, reject) => {
+        const timer = setTimeout(() => {
+          reject(databaseBusy());
+          this.end();
+        }, silenceMs);
+        super
+          .query(...args)
+          .then(resolve, reject)
+          .finally(() => clearTimeout(timer));
+      });
+    }
+  };
+
+const openPool = async (connectionString, log, { connectMs, lockMs, statementMs }) => {
   const { default: pg } = await import('pg');
   // Counters, minor units and their sums are whole numbers far below 2^53, and read as SQLite gives them.
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-  const pool = new pg.Pool({ connectionString, types });
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    connectionTimeoutMillis: connectMs,
+    Client: givingUpAfter(pg.Client, statementMs + connectMs),
+    // The last of these frees a store whose lock is held by a process that froze.
+    onConnect: (client) =>
+      client.query(
+        `set lock_timeout = ${lockMs}; set statement_timeout = ${statementMs};
+         set idle_in_transaction_session_timeout = ${2 * statementMs}`,
+      ),
+  });
   // Unheard, a lost connection would end the process. Its query fails, and the pool opens another.
   pool.on('connect', (client) => client.on('error', () => {}));
   pool.on('error', (err) => log.warn({ err }, 'An idle database connection was lost'));
@@ -51,9 +89,16 @@ const openPool = async (connectionString, log) => {
 };
 
 /** PostgreSQL at `databaseUrl`, else SQLite in the folder `data`, else SQLite in memory. */
-export const openDatabase = ({ databaseUrl, data }, log) =>
+export const openDatabase = ({ databaseUrl, data }, log, timeouts = PATIENT_TIMEOUTS) =>
   new Kysely({
     dialect: databaseUrl
-      ? new PostgresDialect({ pool: () => openPool(databaseUrl, log) })
-      : sqliteDialect(data),
+      ? new PostgresDialect({ pool: () => openPool(databaseUrl, log, timeouts) })
+      : sqliteDialect(data, timeouts),
   });
+
+/** Runs `work(db)` with the patient time-outs. SQLite times no statement, so there `db` itself serves. */
+export const patiently = async ({ config, db, log }, work) => {
+  if (!config.databaseUrl) return work(db);
+  const patient = openDatabase(config, log);
+  return work(patient).finally(() => patient.destroy());
+};

@@ -1,9 +1,10 @@
 import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
 import Fastify, { LogController } from 'fastify';
-import { sql } from 'kysely';
+import { noteFailure } from '../db/outages.js';
 import { guardRoutes } from './access.js';
 import { handleError } from './errors.js';
+import { serveHealth } from './health.js';
 import { serveOpenApi } from './openApi.js';
 import { validatorCompiler } from './validation.js';
 import { securityHeaders, serveWebApp } from './webApp.js';
@@ -38,14 +39,7 @@ const apiRoutes = async (api, services) => {
     done();
   });
 
-  api.get(
-    '/health',
-    { schema: { summary: 'Whether the server and its database answer' }, config: { access: 'public' } },
-    async () => {
-      await sql`select 1`.execute(services.db);
-      return { status: 'ok', demo: Boolean(services.config.demo) };
-    },
-  );
+  serveHealth(api, services);
   for (const { routes } of services.registry.features) await routes?.(api, services);
 };
 
@@ -65,6 +59,7 @@ export const buildApp = async (services, { extend } = {}) => {
   });
   extend?.(app);
   app.setErrorHandler(handleError);
+  app.addHook('onError', async (request, reply, error) => noteFailure(services, error));
   app.setNotFoundHandler((request, reply) =>
     reply.code(404).send({ code: 'not_found', message: 'There is no such route' }),
   );

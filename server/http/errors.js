@@ -1,5 +1,6 @@
 import { Type } from '@sinclair/typebox';
 import { Refusal } from '../../rules/index.js';
+import { outageOf } from '../db/outages.js';
 
 export const ErrorBody = Type.Object({
   code: Type.String(),
@@ -43,5 +44,7 @@ export const handleError = (error, request, reply) => {
       .send({ code: CODE_BY_STATUS[error.statusCode] ?? 'invalid', message: error.message });
   }
   request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
+  const outage = outageOf(error);
+  if (outage) return handleError(outage, request, reply);
   return reply.code(500).send({ code: 'server_error', message: 'The server could not do this' });
 };

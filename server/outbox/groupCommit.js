@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LIMITS } from '../../rules/index.js';
+import { outageOf } from '../db/outages.js';
 import { writeStore } from '../stores/writeStore.js';
 import { storeItems } from './storeItems.js';
 
@@ -43,7 +44,9 @@ export const createGroupCommit = (services) => {
         );
         for (const { resolve } of group) resolve();
       } catch (error) {
-        for (const { reject } of group) reject(error);
+        // Those behind would wait as long again, and pile up as their tills try anew.
+        const isBusy = (outageOf(error) ?? error).code === 'database_busy';
+        for (const { reject } of isBusy ? [...group, ...queue.splice(0)] : group) reject(error);
       }
     } while (queue.length > 0);
     queues.delete(storeId);

@@ -14,7 +14,7 @@ import { openShop, sellForCash } from '../../testing/shop.js';
 import { POSTGRES_URL } from '../../testing/storage.js';
 import { backUp } from '../db/backup.js';
 import { isPostgres } from '../db/dialect.js';
-import { sqliteFile } from '../db/open.js';
+import { SQLITE_BUSY_MS, sqliteFile } from '../db/open.js';
 import { createLog } from '../log.js';
 
 const EMAIL = 'client.to.forget@example.com';
@@ -152,7 +152,7 @@ test('an erasure that a long reader held up is finished by the next run', SQLITE
 
   await server.services.jobs.run('receipt-erasure');
   assert.deepEqual(await whoHolds(EMAIL), []);
-  assert.deepEqual((await sql`pragma busy_timeout`.execute(server.db)).rows, [{ timeout: 30_000 }]);
+  assert.deepEqual((await sql`pragma busy_timeout`.execute(server.db)).rows, [{ timeout: SQLITE_BUSY_MS }]);
 });
 
 test(

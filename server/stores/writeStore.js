@@ -1,5 +1,7 @@
+import { Mutex, withTimeout } from 'async-mutex';
 import { sql } from 'kysely';
 import { Refusal } from '../../rules/index.js';
+import { databaseBusy, isStorageFailure, noteFailure } from '../db/outages.js';
 
 const openAttempts = (trx, afterCommit) => {
   // On a full disk SQLite may undo the whole transaction. What came next would then commit on its own.
@@ -16,7 +18,8 @@ const openAttempts = (trx, afterCommit) => {
       return await part();
     } catch (error) {
       afterCommit.length = callbackCount;
-      await sql`rollback to savepoint part`.execute(trx).catch(() => (lostBy = error));
+      if (isStorageFailure(error)) lostBy = error;
+      else await sql`rollback to savepoint part`.execute(trx).catch(() => (lostBy = error));
       throw error;
     } finally {
       if (!lostBy) await sql`release savepoint part`.execute(trx);
@@ -36,13 +39,26 @@ const lockStore = async (trx, storeId) => {
   return { ...rows[0], lastSeq: rows[0].seq };
 };
 
+const turnsByDatabase = new WeakMap();
+
+// A store's writers queue here and not in the database, where those of one locked store would use up the connections.
+const inTurn = ({ db, config }, [storeId, ...others], work) => {
+  if (storeId === undefined) return work();
+  if (!turnsByDatabase.has(db)) turnsByDatabase.set(db, new Map());
+  const turns = turnsByDatabase.get(db);
+  if (!turns.has(storeId))
+    turns.set(storeId, withTimeout(new Mutex(), config.timeouts.lockMs, databaseBusy()));
+  return turns.get(storeId).runExclusive(() => inTurn({ db, config }, others, work));
+};
+
 /** `writeStore` for any number of stores at once. `change(writes, trx)` gets a `write` for each. */
 export const writeStores = async (services, storeIds, change) => {
+  // Always in one order, or two writers could each hold a lock that the other waits for.
+  const ids = [...new Set(storeIds)].sort();
   const afterCommit = [];
   const rows = [];
-  const result = await services.db.transaction().execute(async (trx) => {
-    // Always in one order, or two processes could each hold a lock that the other waits for.
-    for (const id of storeIds.toSorted()) rows.push(await lockStore(trx, id));
+  const transact = async (trx) => {
+    for (const id of ids) rows.push(await lockStore(trx, id));
     const { attempt, refuseIfLost } = openAttempts(trx, afterCommit);
     const writes = rows.map((row) => ({
       services,
@@ -60,7 +76,13 @@ export const writeStores = async (services, storeIds, change) => {
       if (lastSeq !== seq) await sql`update stores set seq = ${lastSeq} where id = ${id}`.execute(trx);
     }
     return value;
-  });
+  };
+  const result = await inTurn(services, ids, () => services.db.transaction().execute(transact)).catch(
+    (error) => {
+      noteFailure(services, error);
+      throw error;
+    },
+  );
   for (const { id, lastSeq } of rows) services.feedWatch.announce(id, lastSeq);
   for (const callback of afterCommit) callback();
   return result;

@@ -7,6 +7,7 @@ import Notice from '../components/Notice';
 import Screen from '../components/Screen';
 import LeadTile from '../components/shell/LeadTile';
 import ModuleTile from '../components/shell/ModuleTile';
+import ServerWarning from '../components/shell/ServerWarning';
 import SignOutButton from '../components/shell/SignOutButton';
 import { useLargeText } from '../hooks/useLargeText';
 import { useOpenRefunds } from '../hooks/useOpenRefunds';
@@ -62,6 +63,7 @@ const HomeScreen = ({ navigation }) => {
 
   return (
     <Screen title={store.name} subtitle={subtitle} footer={!cramped && footer} scroll>
+      {hasRole(user, ACCESS.management) && <ServerWarning />}
       {hasRole(user, ACCESS.management) && <ErpWarning />}
       {lead && <LeadTile {...tile(lead)} hint={t(`home.hints.${lead.route}`)} />}
       <View className="-m-1 flex-row flex-wrap">

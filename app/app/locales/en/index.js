@@ -2,6 +2,7 @@ import cards from './cards.js';
 import cashUp from './cashUp.js';
 import core from './core.js';
 import erp from './erp.js';
+import health from './health.js';
 import history from './history.js';
 import invoices from './invoices.js';
 import receipts from './receipts.js';
@@ -11,4 +12,18 @@ import shell from './shell.js';
 import till from './till.js';
 import warehouse from './warehouse.js';
 
-export default [shell, core, server, scan, till, cashUp, cards, receipts, history, warehouse, erp, invoices];
+export default [
+  shell,
+  core,
+  server,
+  health,
+  scan,
+  till,
+  cashUp,
+  cards,
+  receipts,
+  history,
+  warehouse,
+  erp,
+  invoices,
+];
