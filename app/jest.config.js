@@ -7,6 +7,7 @@ const TRANSFORMED = [
   'nativewind',
   '@noble',
   '@point-of-sale',
+  'latinize',
   'nanoid',
   'react-error-boundary',
 ];

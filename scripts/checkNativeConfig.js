@@ -46,6 +46,20 @@ for (const change of ['keyboard', 'navigation']) {
   assert.ok(handled.includes(change), `A reader that connects would restart the activity (${change})`);
 }
 
+// Built with the iOS 27 SDK, an app that declares no scene is ended at launch.
+const scenes = ios.infoPlist.UIApplicationSceneManifest?.UISceneConfigurations;
+assert.equal(
+  scenes?.UIWindowSceneSessionRoleApplication[0].UISceneDelegateClassName,
+  'EXExpoAppSceneDelegate',
+  'The scene life cycle is not adopted',
+);
+
+// Android takes the style from expo-system-ui alone. Without it, a dark phone draws dark system dialogs and bars.
+const style = android.strings.resources.string.find(
+  ({ $ }) => $.name === 'expo_system_ui_user_interface_style',
+);
+assert.equal(style?._, 'light', 'Android would ignore userInterfaceStyle');
+
 // The development client strips its own wording from a release build.
 assert.doesNotMatch(ios.infoPlist.NSLocalNetworkUsageDescription, /Expo/);
 for (const name of Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'))) {
