@@ -7,12 +7,17 @@ import { canonical, sha256Hex } from './digest.js';
 // About 0.4 s on Hermes: the longest that a queue can be asked to wait for a manager's PIN.
 export const STRETCH_ROUNDS = 10_000;
 
+// React Native delivers a timer on the next frame, so the library's pause every 10 ms would double the wait.
+const WORK_BETWEEN_PAUSES_MS = 250;
+
 export const PIN_DIGITS = Object.freeze({ fewest: 6, most: 12 });
 export const PIN_PATTERN = new RegExp(`^\\d{${PIN_DIGITS.fewest},${PIN_DIGITS.most}}$`);
 
 /** The key behind a PIN or a password. Devices keep only its verifier, which can check a secret but not sign. */
 export const stretch = async (secret, { salt, rounds }) =>
-  bytesToHex(await pbkdf2Async(sha256, secret, salt, { c: rounds, dkLen: 32 }));
+  bytesToHex(
+    await pbkdf2Async(sha256, secret, salt, { c: rounds, dkLen: 32, asyncTick: WORK_BETWEEN_PAUSES_MS }),
+  );
 
 /** A device passes its platform's SHA-256 as `digest`, and awaits the answer. */
 export const verifierOf = (key, digest = sha256Hex) => digest(key);
