@@ -3,7 +3,7 @@
 import '../testing/fakeBluetooth';
 import { phone } from '../testing/fakeNative';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
+import { AppState, StyleSheet } from 'react-native';
 import { applyNativeStyles } from '../testing/nativeStyles';
 import { fillIn } from '../testing/renderApp';
 import App from './App';
@@ -162,6 +162,12 @@ test('a first launch signs in, works through every module offline, and outlives 
   await visit('CountSetup', count);
   await visit('StockLookup', lookUp);
   for (const route of ['CashUp', 'Refunds', 'ActivityLog', 'SyncCenter', 'Settings']) await visit(route);
+
+  const push = jest.spyOn((await startUp()).sync, 'push');
+  for (const state of ['inactive', 'background']) {
+    await act(async () => AppState.addEventListener.mock.calls.forEach(([, onChange]) => onChange(state)));
+  }
+  expect(push).toHaveBeenCalledTimes(1);
 
   first.unmount();
   render(<App />);

@@ -44,7 +44,11 @@ const open = async () => {
   usePreferences.subscribe((next, before) => logSettings(data, before, next).catch(console.error));
 
   watchNetwork((online) => data.sync.setPlatformOnline(online));
-  AppState.addEventListener('change', (state) => state === 'active' && data.sync.wake());
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active') data.sync.wake();
+    // Timers stop in the background, so an item that is waiting for its next try would stay until the app returns.
+    if (state === 'background') data.sync.push().catch(console.error);
+  });
   data.sync.start();
   return data;
 };

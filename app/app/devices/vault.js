@@ -1,6 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 
-// Sync goes on while the screen is locked, and no secret follows a backup to another device.
+// The last push may still need its token once the screen is locked. No secret follows a backup to another device.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 // Android's keystore can lose the key to a value. The app would then never start again, where a sign-in mends it.
