@@ -18,6 +18,9 @@ const CHUNK_BYTES = 128;
 const CHUNK_PAUSE_MS = 20;
 const READ_MS = 40;
 
+// A printer takes one link at a time. This long lets its last bytes leave, and a drawer's kick share a receipt's link.
+const IDLE_MS = 3000;
+
 // iOS answers before the link's two streams are open, and then sleeps for half a second on each.
 const IOS_OPENING_MS = 1200;
 
@@ -71,6 +74,24 @@ const open = async (address) => {
 // Both platforms reject when there is no link, which is the state that was asked for.
 const close = (address) => Classic.disconnectFromDevice(address).catch(() => false);
 
+const listeners = new Set();
+const idleTimers = new Map();
+
+const closeUnlessListened = (address) =>
+  [...listeners].some((listener) => listener.address === address) || close(address);
+
+/** Does `work` over an open link, and then lets the device go for another till, unless someone listens to it. */
+const overLink = (address, work) =>
+  inTurn(address, async () => {
+    clearTimeout(idleTimers.get(address));
+    try {
+      await whenReady(() => open(address).then(work));
+    } finally {
+      const release = () => inTurn(address, () => closeUnlessListened(address));
+      idleTimers.set(address, setTimeout(release, IDLE_MS));
+    }
+  });
+
 const writeChunks = async (address, bytes) => {
   for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
     const chunk = bytes.slice(start, start + CHUNK_BYTES);
@@ -88,8 +109,12 @@ const readWaiting = async (address, onText) => {
 // The library's read listener makes iOS loop for ever with no delimiter, and ends the app on Android if the link
 // has dropped since it connected. Asking for what has arrived is safe on both.
 const listen = (address, onText) => {
-  const timer = setInterval(() => readWaiting(address, onText), READ_MS);
-  return () => clearInterval(timer);
+  const listener = { address, timer: setInterval(() => readWaiting(address, onText), READ_MS) };
+  listeners.add(listener);
+  return () => {
+    listeners.delete(listener);
+    clearInterval(listener.timer);
+  };
 };
 
 /** Failures are the refusals `bluetooth_denied`, `bluetooth_off` and `bluetooth_unreachable`. */
@@ -115,7 +140,7 @@ export const bluetooth = {
       (await Classic.getBondedDevices()).map(({ address, name }) => ({ address, name: name || address })),
     ),
 
-  connect: (address) => inTurn(address, () => whenReady(() => open(address))),
+  connect: (address) => overLink(address),
 
   disconnect: (address) => inTurn(address, () => close(address)),
 
@@ -126,15 +151,12 @@ export const bluetooth = {
 
   /** Connects if need be. A failed write closes the link, so that the next one starts afresh. */
   write: (address, bytes) =>
-    inTurn(address, () =>
-      whenReady(async () => {
-        await open(address);
-        try {
-          await writeChunks(address, bytes);
-        } catch (error) {
-          await close(address);
-          throw error;
-        }
-      }),
-    ),
+    overLink(address, async () => {
+      try {
+        await writeChunks(address, bytes);
+      } catch (error) {
+        await close(address);
+        throw error;
+      }
+    }),
 };

@@ -70,6 +70,14 @@ describe('a serial reader', () => {
     expect([status(), ...scans]).toEqual(['connected', PEN]);
   });
 
+  test('keeps its link however long it is idle', async () => {
+    await start();
+    for (let waitedMs = 0; waitedMs < 10_000; waitedMs += 100) {
+      await pass(100);
+      expect(radio.isLinked()).toBe(true);
+    }
+  });
+
   test('is let go at sign-out, even in the middle of connecting', async () => {
     keepReaderConnected(address)();
     await pass(5000);
@@ -87,6 +95,23 @@ describe('a serial reader', () => {
     radio.permitted = false;
     await start();
     expect(status()).toBe(Platform.select({ android: 'bluetooth_denied', ios: 'connected' }));
+  });
+});
+
+describe('a printer', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test.each([
+    ['a print', () => bluetooth.write(address, Uint8Array.of(1))],
+    ['being chosen in the settings', () => bluetooth.connect(address)],
+  ])('is free for another till a few seconds after %s', async (_, use) => {
+    await Promise.all([use(), pass(CONNECTING_MS)]);
+    await pass(1000);
+    await Promise.all([use(), pass(2000)]);
+    expect(radio.isLinked()).toBe(true);
+    await pass(1500);
+    expect(radio.isLinked()).toBe(false);
   });
 });
 
