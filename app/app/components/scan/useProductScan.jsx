@@ -1,6 +1,7 @@
 import { useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Refusal } from '../../../../rules/index.js';
+import { searchProducts } from '../../data/catalog/index.js';
 import { resolveScan } from '../../data/scanning/resolveScan.js';
 import { scanFeedback } from '../../devices/scanFeedback';
 import { useData } from '../../hooks/useData';
@@ -12,7 +13,6 @@ import { toast } from '../toast';
 
 // A problem that the next scan takes off the screen sooner than this was not read.
 const READING_MS = 1000;
-// Typed text with no digit, or with a space, is a search and not a code.
 const WORDS = /^\D*$|\s/;
 
 /**
@@ -66,6 +66,12 @@ export const useProductScan = ({
 
   const take = async (hit) => (await latest.current.onProduct(hit)) !== false;
 
+  // Typed text that names nothing is a search if it has no digit, has a space, or finds something.
+  const isSearch = async ({ kind, code }) =>
+    ['notFound', 'misread'].includes(kind) &&
+    ((kind === 'notFound' && WORDS.test(code)) ||
+      (await searchProducts(data, code, { includeInactive: allowInactive })).length > 0);
+
   /** Whether the scan was accepted, or undefined when that calls for no sound. */
   const settle = async (result, typed) => {
     if (result.kind === 'product' || (result.kind === 'inactive' && allowInactive)) return take(result);
@@ -75,7 +81,7 @@ export const useProductScan = ({
       const choice = await ask(result);
       return choice ? take(choice) : undefined;
     }
-    if (typed && result.kind === 'notFound' && WORDS.test(result.code) && latest.current.onSearch) {
+    if (typed && latest.current.onSearch && (await isSearch(result))) {
       return void latest.current.onSearch(result.code);
     }
     show({ ...result, typed });

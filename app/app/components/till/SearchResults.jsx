@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { searchProducts } from '../../data/catalog/index.js';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import EmptyState from '../EmptyState';
+import FoundProduct from '../FoundProduct';
 import GrowingList from '../GrowingList';
-import SearchRow from './SearchRow';
 import { usePriceText } from './usePriceText';
 
 const SearchResults = ({ query, onPick, onClear }) => {
@@ -19,7 +19,12 @@ const SearchResults = ({ query, onPick, onClear }) => {
 
   // Keyed by place: giving a row new text costs less than making a row.
   const renderProduct = (product, place) => (
-    <SearchRow key={place} product={product} price={priceText(product.price, product.unit)} onPick={onPick} />
+    <FoundProduct
+      key={place}
+      found={product}
+      price={priceText(product.price, product.unit)}
+      onPick={onPick}
+    />
   );
 
   return (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { searchProducts } from '../../data/catalog/index.js';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import EmptyState from '../EmptyState';
-import ListRow from '../ListRow';
+import FoundProduct from '../FoundProduct';
 import LongList from '../LongList';
 
 const ItemResults = ({ text, onChoose }) => {
@@ -24,9 +24,7 @@ const ItemResults = ({ text, onChoose }) => {
       data={found.data}
       loading={found.isPending}
       empty={text.trim() && !found.isPlaceholderData ? noMatch : null}
-      renderItem={({ item }) => (
-        <ListRow title={item.name} subtitle={item.sku} onPress={() => onChoose(item)} />
-      )}
+      renderItem={({ item }) => <FoundProduct found={item} onPick={onChoose} />}
     />
   );
 };

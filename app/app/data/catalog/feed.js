@@ -47,8 +47,7 @@ const insertProducts = async (tx, storeId, products) => {
   await insertRows(tx, 'product_codes', ['code', 'product_key', 'qty'], codes, { replace: true });
   await addWords(
     tx,
-    firstKey,
-    wordLists.map((words, index) => wordsToIndex(words, products[index].sku)),
+    wordLists.map((words, index) => [firstKey + index, wordsToIndex(words, products[index].sku)]),
   );
 };
 

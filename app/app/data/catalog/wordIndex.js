@@ -4,7 +4,9 @@ import { IN_LIST } from '../db/bulk.js';
 export const WORDS_OF_PRODUCTS = 'product_words CROSS JOIN json_each(product_keys) AS listed';
 
 /** The same for SKUs. One that is a single word is left out of the index of words, where it would be half of the rows. */
-export const SKUS_OF_PRODUCTS = '(SELECT sku AS word, key AS value FROM products) AS listed';
+const SKUS_OF_PRODUCTS = '(SELECT sku AS word, key AS value FROM products) AS listed';
+
+export const WORD_SOURCES = [WORDS_OF_PRODUCTS, SKUS_OF_PRODUCTS];
 
 /** Which of a product's words the index of words must hold. */
 export const wordsToIndex = (words, sku) => {
@@ -13,19 +15,21 @@ export const wordsToIndex = (words, sku) => {
   return words.filter((word) => word !== skuWord);
 };
 
-/** Indexes new products, given as the list of each one's words, whose keys run from `firstKey` up. */
-export const addWords = (tx, firstKey, wordLists) => {
+/** Indexes products, given as `[key, words]` in rising order of keys that are above all those indexed. */
+export const addWords = async (tx, products) => {
+  if (products.length === 0) return;
+  const [[firstKey]] = products;
   const keysByWord = new Map();
-  wordLists.forEach((words, index) => {
+  for (const [key, words] of products) {
     for (const word of words) {
       const keys = keysByWord.get(word);
-      if (keys) keys.push(firstKey + index);
-      else keysByWord.set(word, [firstKey + index]);
+      if (keys) keys.push(key);
+      else keysByWord.set(word, [key]);
     }
-  });
+  }
   // Written as text, since an object with this many keys is slow to build.
   const members = [...keysByWord].map(([word, keys]) => `${JSON.stringify(word)}:[${keys}]`);
-  return tx.run('INSERT OR REPLACE INTO product_words SELECT key, ?, value FROM json_each(?)', [
+  await tx.run('INSERT OR REPLACE INTO product_words SELECT key, ?, value FROM json_each(?)', [
     firstKey,
     `{${members}}`,
   ]);

@@ -1,12 +1,11 @@
+import { toLatin } from '../../data/catalog/words.js';
+
 export const PAPER_COLUMNS = Object.freeze({ 58: 32, 80: 48 });
 
 const DETAIL_INDENT = 2;
 
 // Code page 858 has the French accents and the euro sign, and is the one that cheap printers share. It lacks these.
 const SPELLINGS = {
-  œ: 'oe',
-  Œ: 'OE',
-  Ÿ: 'Y',
   '’': "'",
   '‘': "'",
   '“': '"',
@@ -16,9 +15,10 @@ const SPELLINGS = {
   '…': '...',
 };
 
-// Anything else becomes a question mark: the code page keeps arrows and symbols on bytes that are also commands.
-const printable = (text) =>
-  text.normalize('NFC').replace(/[^ -~¡-¦¨-µ·-ÿ€]/gu, (character) => SPELLINGS[character] ?? '?');
+// What has no Latin spelling becomes a question mark: the code page keeps symbols on bytes that are also commands.
+const respell = (character) => SPELLINGS[character] ?? toLatin(character).replace(/[^ -~]+/g, '?');
+
+const printable = (text) => text.normalize('NFC').replace(/[^ -~¡-¦¨-µ·-ÿ€]/gu, respell);
 
 const drawRow = (encoder, { label, value, detail }, columns) => {
   const figure = printable(value);

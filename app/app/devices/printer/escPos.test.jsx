@@ -32,6 +32,15 @@ test('what the code page lacks is spelt out', () => {
 });
 
 test.each([
+  ['Żubrówka Biała', 'Zubr\xa2wka Biala'],
+  ['Çikolatalı ş ğ İ', '\x80ikolatali s g I'],
+  ['Phở Đà Țară Ÿ', 'Pho D\x85 Tara Y'],
+  ['Квас 茶', 'Kvas ?'],
+])('%s prints in the nearest letters of the code page', (name, printed) => {
+  expect(linesOf(encode([block.text(name)]))[0].trim()).toBe(printed);
+});
+
+test.each([
   [58, 32],
   [80, 48],
 ])('on %i mm paper a long name wraps in %i columns, beside its whole price', (paper, columns) => {

@@ -6,6 +6,11 @@ export default {
     understood: 'OK',
     openSettings: 'Open settings',
     missed: '{{problem}}: {{code}}',
+    nearMatch: 'Near match',
+    notTaken: {
+      dialog: 'Scan not taken. Finish this step, then scan again.',
+      screen: 'Scan not taken. This screen doesn’t use scans.',
+    },
     notFound: { title: 'Item not found', message: 'No item in this store has this code.' },
     misread: {
       title: 'Barcode misread',

@@ -6,6 +6,11 @@ export default {
     understood: 'OK',
     openSettings: 'Ouvrir les réglages',
     missed: '{{problem}} : {{code}}',
+    nearMatch: 'Résultat approchant',
+    notTaken: {
+      dialog: 'Scan non pris en compte. Terminez cette étape, puis scannez à nouveau.',
+      screen: 'Scan non pris en compte. Cet écran n’utilise pas les scans.',
+    },
     notFound: { title: 'Article introuvable', message: 'Aucun article de ce magasin ne porte ce code.' },
     misread: {
       title: 'Code-barres mal lu',
