@@ -63,8 +63,11 @@ const cellsOf = (row, { store, point, word, nameOf }) => {
   ];
 };
 
+// With no dates chosen the list fetches the last weeks only, but a file must hold every row.
+const FIRST_DAY = '1000-01-01';
+
 const isMerged = (data, filter) =>
-  mergeOtherTills(data, filter).then(
+  mergeOtherTills(data, { ...filter, from: filter.from ?? FIRST_DAY }).then(
     () => true,
     (error) => (error instanceof Refusal ? false : Promise.reject(error)),
   );

@@ -46,6 +46,28 @@ test('a sale is found by its number, its amount, a word of an item or a barcode'
   assert.equal((await summarize(data, { search: 'surligneur' })).takings, '7.50');
 });
 
+test('an amount is found as either language shows it, and a SKU by its start', async (t) => {
+  const { data } = (await open(t)).device;
+  const sale = (id, total, sku) =>
+    foreignSale(id, { total, lines: [{ productId: sku, name: 'Biała', sku, qty: '1', unitPrice: total }] })
+      .payload;
+  await storeSales(data, [
+    sale('a', '65.00', 'MAI-013'),
+    sale('b', '16.25', 'MAI-101'),
+    sale('c', '1234.50', 'X'),
+  ]);
+  const expected = {
+    a: ['€65.00', '65,00 €', '65,00\u00a0€', '65 eur', 'mai-01', 'MAI-013'],
+    b: ['-16.25', '−16,25 €', '-€16.25', 'mai-1', 'biala mai-10'],
+    c: ['€1,234.50', '1\u202f234,50 €'],
+  };
+  for (const [id, texts] of Object.entries(expected)) {
+    for (const search of texts) assert.deepEqual(await idsOf(data, { search }), [id], search);
+  }
+  for (const search of ['€65.01', '6-5', 'mai-02'])
+    assert.deepEqual(await idsOf(data, { search }), [], search);
+});
+
 test('a receipt number is found as it is spoken', async (t) => {
   const { data } = (await open(t)).device;
   await storeSales(
@@ -235,6 +257,15 @@ test('CSV has the separators of its language, and text that Excel would convert 
       [total, '12:00', 'manager'],
     );
   }
+});
+
+test('an export of all dates holds the old sales of other tills', async (t) => {
+  const { server, device } = await open(t, 'manager');
+  const aged = (days) => foreignSale(`aged-${days}`, { createdAt: `${addDays(DAY.from, -days)}T10:00:00Z` });
+  await (await server.signIn('cashier')).send([0, 40, 60].map(aged));
+  assert.deepEqual(await exportCsv(device.data, {}, { language: 'en', ...WORDS, write: () => {} }), {
+    count: 3,
+  });
 });
 
 test('only a manager exports, and offline only knowingly', async (t) => {

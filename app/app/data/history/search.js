@@ -23,10 +23,22 @@ const byNumber = (text) => {
   );
 };
 
+// An amount as the list shows it: perhaps a sign, the currency on either side, and groups of thousands.
+const AROUND_AMOUNT = /[-−+\s€$£¥]/g;
+const THOUSANDS = /[,.](?=\d{3}(?:[,.]|$))/g;
+
+const amountOf = (text, currency) => {
+  // A hyphen between digits belongs to a receipt number or a date.
+  if (/\d-\d/.test(text)) return null;
+  const figure = text.toUpperCase().replace(currency, '').replace(AROUND_AMOUNT, '');
+  const places = minorPlaces(currency);
+  return parseTyped(figure, places) ?? parseTyped(figure.replace(THOUSANDS, ''), places);
+};
+
 /** The positions of the entries that the text names outright: by their number, their total or a barcode. */
 const namedEntries = async (data, text) => {
   const { currency } = data.store();
-  const amount = parseTyped(text, minorPlaces(currency));
+  const amount = amountOf(text, currency);
   const productIds = (await findByCodes(data, [text])).map(({ product }) => product.id);
   return joinParts(
     [
@@ -42,12 +54,16 @@ const namedEntries = async (data, text) => {
   );
 };
 
-// A short number is a whole word, as in "Pastis 51": it must not find every SKU that begins with it.
-const isWhole = (word) => /^\d{1,3}$/.test(word);
+// A short number on its own is a whole word, as in "Pastis 51": it must not find every SKU that begins with it.
+const typedWords = (text) =>
+  text
+    .split(/\s+/)
+    .flatMap((part) => foldWords(part).map((word) => ({ word, isWhole: /^\d{1,3}$/.test(part) })))
+    .slice(0, MOST_WORDS);
 
-const entriesWith = (word) => [
+const entriesWith = ({ word, isWhole }) => [
   'SELECT position FROM history_words CROSS JOIN history_lines USING (product_id) WHERE word BETWEEN ? AND ?',
-  ...(isWhole(word) ? [word, word] : prefixRange(word)),
+  ...(isWhole ? [word, word] : prefixRange(word)),
 ];
 
 const wrap = (before, [sql, ...params], after) => [`${before}${sql}${after}`, ...params];
@@ -55,7 +71,7 @@ const wrap = (before, [sql, ...params], after) => [`${before}${sql}${after}`, ..
 const hasWords = (words) => {
   const holdsAll = (column) =>
     joinParts(
-      words.map((word) => [`instr(${column}, ?)`, isWhole(word) ? ` ${word} ` : ` ${word}`]),
+      words.map(({ word, isWhole }) => [`instr(${column}, ?)`, isWhole ? ` ${word} ` : ` ${word}`]),
       ' AND ',
     );
   const inOneLine = wrap('EXISTS (SELECT 1 FROM json_each(h.words) WHERE ', holdsAll('value'), ')');
@@ -81,7 +97,8 @@ export const planSearch = async (data, typed = '') => {
   const text = typed.trim().slice(0, LIMITS.nameLength);
   if (!text) return null;
   // An amount or a single digit is no product's name.
-  const words = /^(\d|\d*[.,]\d*)$/.test(text) ? [] : foldWords(text).slice(0, MOST_WORDS);
+  const isFigure = /^(\d|[-−+\s€$£¥\d]*[.,][\d.,\s€$£¥]*)$/.test(text);
+  const words = isFigure ? [] : typedWords(text);
   const named = await namedEntries(data, text);
   const sources = words.map((word) => joinParts([named, entriesWith(word)], ' UNION ALL '));
   const few = await smallestOf(data.db, words.length > 0 ? sources : [named]);
