@@ -17,6 +17,11 @@ const UNMARKED_GS1 = /^(1[1357]\d{6})*(00\d{18}|0[12]\d{14})/;
 // Under its bars, a label prints a key in groups, and that is how a person types it.
 const PRINTED_KEY = /^(\(0[012]\)|\d)\d*( \d+)+$/;
 
+// An EAN-13 or a UPC-A, then the add-on of a magazine or a book: 2 or 5 digits. The symbology ]E3 announces one.
+const WITH_ADD_ON = /^(\d{13}|\d{12})[ -]?(?:\d{2}|\d{5})$/;
+// ISSN, ISBN and ISMN, and the French press.
+const PUBLICATION = /^(97[789]|37[89])\d{10}\D?\d{2}/;
+
 const MISREAD = { misread: true };
 
 const readKey = (code, symbology) => {
@@ -26,9 +31,12 @@ const readKey = (code, symbology) => {
 };
 
 const readContent = (code, symbology) => {
-  // ]E3 is an EAN-13 followed by the add-on of a book or a magazine.
-  if (/E3/i.test(symbology) && /^\d{13}(\d{2}|\d{5})$/.test(code))
-    return readKey(code.slice(0, 13), symbology);
+  const [, beforeAddOn] = WITH_ADD_ON.exec(code) ?? [];
+  if (beforeAddOn && /E3/i.test(symbology)) return readKey(beforeAddOn, symbology);
+  if (beforeAddOn && PUBLICATION.test(code) && hasCheckDigit(beforeAddOn)) {
+    // One in ten of those with 18 digits is a sound SSCC too, and then the catalog decides.
+    if (code.length !== 18 || !hasCheckDigit(code)) return readKey(beforeAddOn, symbology);
+  }
   if (symbology === ']E0' && !/^(\d{13}|0\d{7})$/.test(code)) return MISREAD;
   if (/^\(\d{2,4}\)/.test(code)) return readGs1Fields(fromBrackets(code));
   if (GS1_SYMBOLOGY.test(symbology)) return code ? readGs1Fields(fromElementString(code)) : MISREAD;
@@ -41,6 +49,12 @@ const readContent = (code, symbology) => {
     return readGs1Fields(fromElementString(code));
   }
   return readReceiptCode(code) ?? readGs1Fields(fromDigitalLink(code) ?? []);
+};
+
+/** The GTIN that a code would be if its last digits were an add-on. Only a catalog that has it can confirm that. */
+export const gtinBeforeAddOn = (code) => {
+  const [, digits] = WITH_ADD_ON.exec(code) ?? [];
+  return digits && toGtin(digits);
 };
 
 const readLiterally = (text) => {

@@ -21,6 +21,11 @@ test('every spelling of one number gives one GTIN', () => {
   reads({ gtin: '09780201310054' }, ']E3978020131005451995');
 });
 
+test('a book or a magazine is read without its add-on', () => {
+  reads({ gtin: '09780201379624' }, '978020137962451299', '978020137962403', '9780201379624 51299');
+  reads({ misread: true }, '978020137962551299');
+});
+
 test('UPC-E expands to its UPC-A, and back', () => {
   const pairs = {
     '04963406': '049000006346',
