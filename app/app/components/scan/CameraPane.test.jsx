@@ -53,6 +53,33 @@ test('a label in view counts once, half a symbol never, and the torch follows it
   expect(screen.getByText('No camera available')).toBeOnTheScreen();
 });
 
+test('a label counts only once its middle is inside the viewfinder', async () => {
+  await open({ granted: true });
+  const layout = { x: 64, y: 16, width: 260, height: 190 };
+  fireEvent(screen.getByTestId('viewfinder', { includeHiddenElements: true }), 'layout', {
+    nativeEvent: { layout },
+  });
+  const seeAt = (x, y) => {
+    const cornerPoints = [
+      [-60, -20],
+      [60, -20],
+      [60, 20],
+      [-60, 20],
+    ].map(([dx, dy]) => ({ x: x + dx, y: y + dy }));
+    return see({ type: 'ean13', data: PEN, cornerPoints });
+  };
+  for (const [x, y] of [
+    [190, -90],
+    [190, 300],
+    [30, 110],
+    [350, 110],
+  ])
+    await seeAt(x, y);
+  expect(hits).toEqual([]);
+  for (const y of [200, 210, 200]) await seeAt(190, y);
+  expect(hits).toHaveLength(1);
+});
+
 test('denied, the reader goes on; denied for good, the settings bring the camera back', async () => {
   await open({ granted: false, canAskAgain: true });
   expect(screen.getByText('Camera access denied')).toBeOnTheScreen();

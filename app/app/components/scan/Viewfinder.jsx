@@ -1,6 +1,6 @@
 import { CameraView } from 'expo-camera';
 import { useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { createRepeatFilter } from '../../data/scanning/repeatFilter.js';
 import { scanStream } from '../../devices/scanStream';
 
@@ -17,11 +17,22 @@ const FILL = { flex: 1 };
 // Dims all but the frame, which would otherwise vanish against a white label.
 const DIMMED_AROUND = { boxShadow: '0 0 0 1000px rgba(28, 25, 23, 0.45)' };
 
+const middleOf = (points, axis) => points.reduce((total, point) => total + point[axis], 0) / points.length;
+
+// The camera reads its whole picture, which is larger than the pane. A phone gives a label's corners in the pane's
+// own points. A browser's are scaled wrongly by expo-camera, and some of iOS's decoders give none.
+const isOutside = (frame, corners) => {
+  if (Platform.OS === 'web' || !frame || !corners?.length) return false;
+  const [x, y] = [middleOf(corners, 'x') - frame.x, middleOf(corners, 'y') - frame.y];
+  return x < 0 || y < 0 || x > frame.width || y > frame.height;
+};
+
 const Viewfinder = ({ torch, onFail }) => {
+  const frame = useRef(null);
   const repeats = useRef(null);
 
   useEffect(() => {
-    const filter = createRepeatFilter();
+    const filter = createRepeatFilter({ onePerPicture: Platform.OS === 'android' });
     repeats.current = filter;
     return () => {
       repeats.current = null;
@@ -30,11 +41,12 @@ const Viewfinder = ({ torch, onFail }) => {
   }, []);
 
   // On the web the camera keeps the first handler that it is given, so this one closes over no state.
-  const handleBarcode = ({ type, data, raw }) => {
+  const handleBarcode = ({ type, data, raw, cornerPoints }) => {
     // Android's `data` is made for display, and only `raw` keeps GS1's separators.
     const text = raw || data;
     if (!text || FRAGMENTS[type]?.(text)) return;
-    if (repeats.current?.isNew(text)) scanStream.scan(text, 'camera');
+    if (isOutside(frame.current, cornerPoints)) repeats.current?.sawOutside(text);
+    else if (repeats.current?.isNew(text)) scanStream.scan(text, 'camera');
   };
 
   return (
@@ -50,6 +62,8 @@ const Viewfinder = ({ torch, onFail }) => {
       />
       <View className="absolute inset-0 items-center justify-center px-16 py-4">
         <View
+          testID="viewfinder"
+          onLayout={({ nativeEvent }) => (frame.current = nativeEvent.layout)}
           style={DIMMED_AROUND}
           className="h-full w-full max-w-xs justify-center rounded-dialog border-2 border-surface px-3"
         >

@@ -11,7 +11,12 @@ export const createScanStream = ({ onRefused, onError }) => {
   const layers = new Set([SCREENS]);
   const scanListeners = new Map();
   const keyListeners = new Set();
+  const refusalListeners = new Set();
 
+  const refuse = (layer) => {
+    refusalListeners.forEach((listener) => listener({ inDialog: layer !== SCREENS }));
+    onRefused();
+  };
   const frontOf = (candidates) =>
     candidates.reduce((front, layer) => (layer.order > front.order ? layer : front));
   const activeIn = (layer, listeners) =>
@@ -34,16 +39,22 @@ export const createScanStream = ({ onRefused, onError }) => {
       return () => keyListeners.delete(listener);
     },
 
+    /** Tells of each scan that nobody was there to take. */
+    onNotTaken(listener) {
+      refusalListeners.add(listener);
+      return () => refusalListeners.delete(listener);
+    },
+
     /**
      * A scan belongs to whoever was in front when it was made, however long it then waits for its turn.
      * A dialog that closes on a scan names the `layer` that it hands that scan on to.
      */
     async scan(text, source, layer = frontOf([...layers].filter((each) => !each.passesScans))) {
       const listener = activeIn(layer, scanListeners.keys()).pop();
-      if (!listener) return onRefused();
+      if (!listener) return refuse(layer);
       return scanListeners
         .get(listener)
-        .runExclusive(() => (scanListeners.has(listener) ? listener.handle(text, source) : onRefused()))
+        .runExclusive(() => (scanListeners.has(listener) ? listener.handle(text, source) : refuse(layer)))
         .catch(onError);
     },
 

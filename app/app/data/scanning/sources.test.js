@@ -117,9 +117,9 @@ describe('a serial line', () => {
 });
 
 describe('a camera', () => {
-  const open = (t) => {
+  const open = (t, options) => {
     const pass = fakeTime(t);
-    const filter = createRepeatFilter();
+    const filter = createRepeatFilter(options);
     const hold = (texts, frames) =>
       Array.from({ length: frames }, () => pass(33) && texts.filter(filter.isNew)).flat();
     return { hold, pass };
@@ -133,6 +133,19 @@ describe('a camera', () => {
     assert.deepEqual(hold([PEN, SPREAD], 91), [SPREAD]);
     pass(1000);
     assert.deepEqual(hold([PEN], 1), []);
+  });
+
+  test('that reports one symbol of each picture counts two labels once each, however they take turns', (t) => {
+    const { hold, pass } = open(t, { onePerPicture: true });
+    assert.deepEqual(
+      [PEN, SPREAD, PEN, SPREAD].flatMap((text) => hold([text], 120)),
+      [PEN, SPREAD],
+    );
+    // Held quite still, a label is reported twice a second.
+    for (let report = 0; report < 20; report += 1) assert.deepEqual(pass(500) && hold([SPREAD], 1), []);
+    assert.deepEqual(hold([PEN], 1), []);
+    pass(2500);
+    assert.deepEqual(hold([SPREAD, PEN], 1), [SPREAD, PEN]);
   });
 
   test('counts a pack with two symbols once, and two serial numbers twice', (t) => {
