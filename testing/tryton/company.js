@@ -158,7 +158,7 @@ const createUsers = async (rpc, company, warehouse) => {
       groups: [['add', await rpc.search('res.group', [['name', 'in', groups]])]],
       ...values,
     });
-  await user('cashier', ['POS Cashier'], { warehouse });
+  await user('cashier', ['POS Cashier', 'POS Store WH'], { warehouse });
   await user('manager', [...roles, ...stores]);
   await user('accountant', ['Account'], { warehouse });
   await user('pos', ['Sales', 'Sales Administrator', 'Stock', 'Stock Force Assignment', 'Account']);

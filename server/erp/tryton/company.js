@@ -52,16 +52,14 @@ export const readUsers = async (rpc, domain, options) => {
   const users = await rpc.find(
     'res.user',
     [...domain, ['companies', '=', await rpc.companyId(options)]],
-    ['name', 'login', 'warehouse', 'language.code', 'groups.name'],
+    ['name', 'login', 'language.code', 'groups.name'],
     {},
     options,
   );
   return users.map((user) => {
     const groups = user['groups.'].map(({ name }) => name.toLowerCase());
-    // People can change their own current warehouse, so it counts only where no group names their stores.
-    const worksAt = groups.some((name) => name.startsWith(STORE_GROUP))
-      ? ({ code, name }) => groups.includes(STORE_GROUP + (code || name).toLowerCase())
-      : ({ id }) => id === user.warehouse;
+    // Only a group gives a store: people can change their own current warehouse.
+    const worksAt = ({ code, name }) => groups.includes(STORE_GROUP + (code || name).toLowerCase());
     return {
       id: idOf('user', user.id),
       erpUserId: String(user.id),

@@ -1,4 +1,5 @@
 import { LEDGER_KINDS } from '../../../rules/index.js';
+import { refused } from '../errors.js';
 import { mirror } from './changes.js';
 import { mapPlaces, readStores, readUsers, readWarehouses } from './company.js';
 import { createOrderReader } from './orders.js';
@@ -15,9 +16,24 @@ import { pullStock } from './stock.js';
 // The device gives up after 15 s, and must hear before then that it may use its offline sign-in.
 const SIGN_IN_TIMEOUT_MS = 10_000;
 
-const GOODS = { receipt: postReceipt, pick: postPick, count: postCount };
+const alone =
+  (post) =>
+  (rpc, [posting]) =>
+    post(rpc, posting);
 
-const areEntries = ([{ kind }]) => LEDGER_KINDS.includes(kind);
+// Only ledger entries come several at a time.
+const STEPS = new Map([
+  ...LEDGER_KINDS.map((kind) => [kind, { goods: postSales, money: postMoney }]),
+  ['receipt', { goods: alone(postReceipt) }],
+  ['pick', { goods: alone(postPick) }],
+  ['count', { goods: alone(postCount) }],
+  ['invoice', { money: alone(postBuyer) }],
+]);
+
+const stepsOf = ([{ kind }]) => {
+  if (STEPS.has(kind)) return STEPS.get(kind);
+  throw refused(`The Tryton connector cannot post a ${kind}.`, { code: 'unknown_kind', name: kind });
+};
 
 /** The connector for Tryton 6.0. docs/erp-connectors.md describes each function. */
 export const connectTryton = (settings) => {
@@ -48,13 +64,7 @@ export const connectTryton = (settings) => {
     readOrders: async () => readOrders(await readPlaces()),
     pullProducts: (request) => pullProducts(rpc, request),
     pullStock: async (request) => pullStock(rpc, await readPlaces(), request),
-    postGoods: async (postings) => {
-      const [first] = postings;
-      await (areEntries(postings) ? postSales(rpc, postings) : GOODS[first.kind]?.(rpc, first));
-    },
-    postMoney: async (postings) => {
-      if (areEntries(postings)) await postMoney(rpc, postings);
-      if (postings[0].kind === 'invoice') await postBuyer(rpc, postings[0]);
-    },
+    postGoods: async (postings) => stepsOf(postings).goods?.(rpc, postings),
+    postMoney: async (postings) => stepsOf(postings).money?.(rpc, postings),
   };
 };

@@ -33,6 +33,7 @@ export default {
       order_reduced: 'In the ERP, “{{name}}” now asks for less than was picked.',
       other_currency: 'The ERP keeps its books in {{name}}, and the till took another currency.',
       own_words: 'The ERP refused this for a reason of its own. Its administrator will need its message.',
+      unknown_kind: 'The link to the ERP can’t send this kind of operation ({{name}}).',
       wrong_state: 'The state of “{{name}}” in the ERP does not allow this.',
     },
     kinds: {

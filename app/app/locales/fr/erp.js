@@ -35,6 +35,7 @@ export default {
       other_currency: 'L’ERP tient ses comptes en {{name}}, et la caisse a encaissé une autre devise.',
       own_words:
         'L’ERP a refusé pour un motif qui lui est propre. Transmettez son message à l’administrateur.',
+      unknown_kind: 'La liaison avec l’ERP ne sait pas envoyer ce type d’opération ({{name}}).',
       wrong_state: 'L’état de « {{name}} » dans l’ERP ne permet pas cette opération.',
     },
     kinds: {
