@@ -28,6 +28,9 @@ export const isFrenchVatNumber = (text) => {
   return Boolean(key) && (/[A-Z]/.test(key) || Number(key) === (12 + 3 * (siren % 97)) % 97);
 };
 
+/** A French VAT number ends in its company's SIREN. */
+export const isVatNumberOf = (vatNumber, siren) => vatNumber.slice(-9) === siren;
+
 const refuse = (field, expectation) => {
   throw new Refusal('invalid', `buyer.${field} must be ${expectation}`, { field: `buyer.${field}` });
 };
@@ -47,6 +50,8 @@ export const toBuyer = (given) => {
   if (!isSiren(buyer.siren)) refuse('siren', '9 digits with a right check digit');
   if (buyer.vatNumber && !isFrenchVatNumber(buyer.vatNumber))
     refuse('vatNumber', 'a French VAT number with a right key');
+  if (buyer.vatNumber && !isVatNumberOf(buyer.vatNumber, buyer.siren))
+    refuse('vatNumber', `the VAT number of SIREN ${buyer.siren}, and not another company's`);
   return buyer;
 };
 
@@ -63,12 +68,25 @@ export const toSeller = (store) => {
   if (!street) throw missing(store, '--address', '<street>, <postcode> <city>');
   const vatNumber = compactId(store.taxId);
   if (!FRENCH_VAT.test(vatNumber)) throw missing(store, '--tax-id', 'FR<key><SIREN>');
+  const siren = store.siret?.slice(0, 9) ?? vatNumber.slice(-9);
+  if (!isVatNumberOf(vatNumber, siren)) {
+    throw new Refusal(
+      'invoice_seller_mismatch',
+      `The --siret and the --tax-id of store ${store.id} name two companies`,
+    );
+  }
   return {
     name: plainText(store.name) || store.id,
     street,
     postcode,
     city,
-    siren: store.siret?.slice(0, 9) ?? vatNumber.slice(-9),
+    siren,
     vatNumber,
   };
 };
+
+const ZERO_RATED = 'zero-rated';
+
+/** Why the store's goods at a rate of 0 bear no VAT, or null where they are really zero-rated, which is rare in France. */
+export const vatExemptionOf = ({ vatExemption }) =>
+  vatExemption === ZERO_RATED ? null : plainText(vatExemption) || 'Exonération de TVA';

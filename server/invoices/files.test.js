@@ -4,7 +4,8 @@ import { test } from 'node:test';
 import { inflateSync } from 'node:zlib';
 import { SaxesParser } from 'saxes';
 import { openApi } from '../../testing/api.js';
-import { askInvoice, BUYER, sendSale } from '../../testing/invoices.js';
+import { askInvoice, BUYER, cancellationOf, invoiceUrl, sendSale } from '../../testing/invoices.js';
+import { toItem } from '../../testing/sales.js';
 import { saveStore } from '../stores/stores.js';
 import { writeStore } from '../stores/writeStore.js';
 
@@ -77,4 +78,32 @@ test('both files hold the figures of the receipt, keep odd names as text, and ne
     [],
     'the server itself stays small',
   );
+});
+
+test('goods with no VAT are exempt, with the reason, unless the store says that they are zero-rated', async (t) => {
+  const { server, cashier } = await openApi(t);
+  const setExemption = (vatExemption) =>
+    writeStore(server.services, 'store-1', (write) => saveStore(write, { vatExemption }));
+  const download = async ({ number }, format) =>
+    Buffer.from((await cashier.get(`/stores/store-1/invoices/${number}/${format}`)).data.base64, 'base64');
+  const inUbl = async (document) => {
+    const { ID, TaxExemptionReason } = textsIn((await download(document, 'ubl')).toString());
+    return [ID.filter((id) => /^[A-Z]$/.test(id)).join(''), TaxExemptionReason];
+  };
+  const sell = () => sendSale(cashier, { lines: [{ productId: 'stamp', taxRate: '0' }] });
+
+  const sale = await sell();
+  const [invoice] = await askInvoice(cashier, sale);
+  assert.deepEqual(await inUbl(invoice), ['EE', ['Exonération de TVA']]);
+
+  await setExemption('Article 261 C du CGI');
+  const [named] = await askInvoice(cashier, await sell());
+  const inCii = textsIn(embeddedXml(await download(named, 'factur-x')));
+  assert.deepEqual([inCii.CategoryCode, inCii.ExemptionReason], [['E', 'E'], ['Article 261 C du CGI']]);
+
+  await setExemption('zero-rated');
+  assert.deepEqual(await inUbl((await askInvoice(cashier, await sell()))[0]), ['ZZ', undefined]);
+  await cashier.send(toItem('cancellation', cancellationOf(sale)));
+  const [, creditNote] = (await cashier.get(invoiceUrl(sale))).data.documents;
+  assert.deepEqual(await inUbl(creditNote), ['EE', ['Exonération de TVA']]);
 });

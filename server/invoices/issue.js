@@ -9,9 +9,11 @@ import {
   plainText,
   priceSale,
   Refusal,
+  saleStanding,
   storeTime,
   toAmount,
   toSeller,
+  vatExemptionOf,
 } from '../../rules/index.js';
 import { flag, recordAudit } from '../audit/record.js';
 import { queuePosting } from '../erp/queue.js';
@@ -96,6 +98,7 @@ const issueCredits = async (write, invoice, { sale, linked }, from) => {
       // Copied, so that a store setting that was cleared since can't hold up a refund.
       seller: invoice.seller,
       buyer: invoice.buyer,
+      vatExemption: invoice.vatExemption,
       deliveryDate: invoice.deliveryDate,
       cashRounding: cashRoundingOf(isWhatWasPaidOut ? record : {}),
       ...creditAmounts(credit),
@@ -142,6 +145,8 @@ export const issueInvoice = async (write, { saleId, buyer, neverInvoiced, author
   if (!sold)
     throw new Refusal('sale_not_received', 'The sale has not reached the server yet', { retry: true });
   const sale = sold.record;
+  if (saleStanding(sale, linked) === 'cancelled')
+    throw new Refusal('invoice_sale_cancelled', 'A cancelled sale cannot be invoiced');
   checkFigures(sale);
   const seller = toSeller(store);
   if (!neverInvoiced) await checkNotForgotten(write, sale);
@@ -151,6 +156,7 @@ export const issueInvoice = async (write, { saleId, buyer, neverInvoiced, author
     saleId,
     seller,
     buyer,
+    vatExemption: vatExemptionOf(store),
     deliveryDate: dateOf(store, sale.createdAt),
     cashRounding: cashRoundingOf(sale),
   };

@@ -130,3 +130,19 @@ test('a restore opens a new series, and an earlier sale then needs a manager', a
   const later = await sendSale(cashier, { createdAt: new Date(Date.now() + 1000).toISOString() });
   assert.equal((await askInvoice(cashier, later))[0].number, second.number.replace(/1$/, '2'));
 });
+
+test("neither a cancelled sale nor a party with another company's VAT number gets an invoice", async (t) => {
+  const { server, cashier } = await openApi(t);
+  const [sale, cancelled] = [await sendSale(cashier), await sendSale(cashier)];
+  await cashier.send(toItem('cancellation', cancellationOf(cancelled)));
+  assert.equal((await askInvoice(cashier, cancelled)).code, 'invoice_sale_cancelled');
+
+  const vatNumber = 'FR40303265045';
+  assert.equal(
+    (await askInvoice(cashier, sale, { buyer: { ...BUYER, vatNumber } })).field,
+    'buyer.vatNumber',
+  );
+  await setStore(server, { siret: '12345678200010', taxId: vatNumber });
+  assert.equal((await askInvoice(cashier, sale)).code, 'invoice_seller_mismatch');
+  assert.deepEqual([await documentsOf(cashier, sale), await documentsOf(cashier, cancelled)], [[], []]);
+});

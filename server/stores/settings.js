@@ -16,6 +16,7 @@ const Settings = Type.Object({
   address: maybe(Name),
   taxId: maybe(Code),
   siret: maybe(Type.String({ pattern: '^\\d{14}$', description: '14 digits' })),
+  vatExemption: maybe(Name),
   receiptFooter: maybe(Name),
 });
 

@@ -19,6 +19,7 @@ export const STORE_DEFAULTS = Object.freeze({
   address: null,
   taxId: null,
   siret: null,
+  vatExemption: null,
   receiptFooter: null,
 });
 

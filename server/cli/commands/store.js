@@ -36,9 +36,10 @@ const settingOptions = (command) =>
     .option('--address <text>', 'for receipts and invoices')
     .option('--tax-id <number>', 'VAT number')
     .option('--siret <number>', 'French establishment number')
+    .option('--vat-exemption <reason>', 'why goods at 0% bear no VAT, for invoices; or zero-rated')
     .option('--receipt-footer <text>', 'last line of a receipt');
 
-const CLEARABLE = ['cashRounding', 'address', 'taxId', 'siret', 'receiptFooter'];
+const CLEARABLE = ['cashRounding', 'address', 'taxId', 'siret', 'vatExemption', 'receiptFooter'];
 
 const settingsIn = (options) =>
   Object.fromEntries(

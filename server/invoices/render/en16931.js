@@ -12,8 +12,6 @@ const KINDS = {
   credit_note: { 'cbc:InvoiceTypeCode': '381', 'cbc:ProfileID': 'B1' },
 };
 
-const toCategory = (rate) => ({ 'cbc:ID': rate === '0' ? 'Z' : 'S', 'cbc:Percent': rate, ...VAT });
-
 const toParty = ({ name, street, postcode, city, siren }, taxScheme) => ({
   'cac:Party': {
     'cbc:EndpointID': siren,
@@ -43,7 +41,14 @@ const toNotes = (notes, format) =>
 
 /** A stored document in the library's model of EN 16931, which it writes as UBL or as CII. */
 export const toEn16931 = (document, format) => {
-  const { kind, currency, seller, buyer, invoice, adjustments, total } = document;
+  const { kind, currency, seller, buyer, invoice, adjustments, total, vatExemption } = document;
+  const withoutVat = vatExemption ? 'E' : 'Z';
+  const toCategory = (rate, reason) => ({
+    'cbc:ID': rate === '0' ? withoutVat : 'S',
+    'cbc:Percent': rate,
+    ...(rate === '0' && reason && { 'cbc:TaxExemptionReason': reason }),
+    ...VAT,
+  });
   const priced = (name, value) => ({ [`cbc:${name}`]: value, [`cbc:${name}@currencyID`]: currency });
   const money = (name, value) => priced(name, toAmount(value, currency));
 
@@ -102,7 +107,7 @@ export const toEn16931 = (document, format) => {
           'cac:TaxSubtotal': document.taxes.map(({ rate, net, tax }) => ({
             ...money('TaxableAmount', net),
             ...money('TaxAmount', tax),
-            'cac:TaxCategory': toCategory(rate),
+            'cac:TaxCategory': toCategory(rate, vatExemption),
           })),
         },
       ],

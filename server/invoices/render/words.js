@@ -18,7 +18,7 @@ export const termsOf = ({ kind, receiptDate, receiptNumber }) =>
     : `Remboursement sur les moyens de paiement d’origine (ticket ${receiptNumber} du ${day(receiptDate)}).`;
 
 /** `[code, text]` pairs, by the subject codes of UNTDID 4451. The French rules ask for the last three. */
-export const notesOf = ({ demo, cashRounding, currency, footer }) =>
+export const notesOf = ({ demo, cashRounding, currency, footer, taxes, vatExemption }) =>
   [
     ['AAI', demo && DEMO_MARK],
     [
@@ -26,6 +26,7 @@ export const notesOf = ({ demo, cashRounding, currency, footer }) =>
       Number(cashRounding) !== 0 &&
         `Arrondi des espèces, hors TVA et hors total : ${formatMoney(cashRounding, currency, 'fr')}.`,
     ],
+    ['REG', vatExemption && taxes.some(({ rate }) => rate === '0') && `Articles à 0 % : ${vatExemption}`],
     ['ABL', footer],
     ['AAB', 'Pas d’escompte pour paiement anticipé.'],
     ['PMD', 'Pénalités de retard : trois fois le taux d’intérêt légal.'],

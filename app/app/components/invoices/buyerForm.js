@@ -1,13 +1,26 @@
 import { joiResolver } from '@hookform/resolvers/joi';
 import Joi from 'joi';
-import { compactId, isFrenchVatNumber, isSiren, LIMITS, POSTCODE } from '../../../../rules/index.js';
+import {
+  compactId,
+  isFrenchVatNumber,
+  isSiren,
+  isVatNumberOf,
+  LIMITS,
+  POSTCODE,
+} from '../../../../rules/index.js';
 
 const text = Joi.string().trim().required();
 
 const identifier = (isRight) =>
   Joi.string()
     .trim()
-    .custom((value, helpers) => (isRight(compactId(value)) ? value : helpers.error('any.invalid')));
+    .custom((value, helpers) =>
+      isRight(compactId(value), helpers.state.ancestors[0]) ? value : helpers.error('any.invalid'),
+    );
+
+// A wrong SIREN has an error of its own.
+const isOwnVatNumber = (value, { siren }) =>
+  isFrenchVatNumber(value) && (!isSiren(compactId(siren)) || isVatNumberOf(value, compactId(siren)));
 
 const CODE = { autoCorrect: false, maxLength: LIMITS.codeLength };
 
@@ -18,7 +31,7 @@ const FIELDS = {
   postcode: { rule: identifier((value) => POSTCODE.test(value)).required(), inputMode: 'numeric', ...CODE },
   city: { rule: text, autoCapitalize: 'words' },
   siren: { rule: identifier(isSiren).required(), inputMode: 'numeric', ...CODE },
-  vatNumber: { rule: identifier(isFrenchVatNumber).allow(''), autoCapitalize: 'characters', ...CODE },
+  vatNumber: { rule: identifier(isOwnVatNumber).allow(''), autoCapitalize: 'characters', ...CODE },
 };
 
 const mapFields = (toValue) =>

@@ -16,7 +16,7 @@ export default {
       postcode: 'A postcode has 5 digits.',
       city: 'Enter the town.',
       siren: 'Check the 9 digits. They are the first 9 of the SIRET.',
-      vatNumber: 'Check the number: FR, then 11 characters.',
+      vatNumber: 'Check the number: FR, a key of 2 characters, then this company’s SIREN.',
     },
     issue: 'Issue the invoice',
     issueAnyway: 'Never invoiced: issue it',
@@ -29,6 +29,9 @@ export default {
     invoice_seller_incomplete:
       'An invoice needs the store’s full address and VAT number, and one is missing. Tell a manager: this sale can be invoiced later.',
     invoice_issued: 'This sale was already invoiced to another customer ({{number}}).',
+    invoice_sale_cancelled: 'This sale was cancelled, so it can’t be invoiced.',
+    invoice_seller_mismatch:
+      'The store’s SIRET and VAT number belong to two companies. Tell a manager: this sale can be invoiced later.',
     invoice_currency: 'Only sales in euros can be invoiced.',
     invoice_figures_wrong: 'This sale’s amounts don’t add up, so it can’t be invoiced. Tell a manager.',
     invoice_maybe_lost:

@@ -16,7 +16,7 @@ export default {
       postcode: 'Un code postal a 5 chiffres.',
       city: 'Saisissez la ville.',
       siren: 'Vérifiez les 9 chiffres. Ce sont les 9 premiers du SIRET.',
-      vatNumber: 'Vérifiez le numéro : FR, puis 11 caractères.',
+      vatNumber: 'Vérifiez le numéro : FR, une clé de 2 caractères, puis le SIREN de cette entreprise.',
     },
     issue: 'Émettre la facture',
     issueAnyway: 'Jamais facturée : émettre',
@@ -29,6 +29,9 @@ export default {
     invoice_seller_incomplete:
       'Il manque l’adresse complète ou le n° de TVA du magasin. Prévenez un responsable : la facture pourra être émise plus tard.',
     invoice_issued: 'Cette vente a déjà été facturée à un autre client ({{number}}).',
+    invoice_sale_cancelled: 'Cette vente a été annulée : elle ne peut pas être facturée.',
+    invoice_seller_mismatch:
+      'Le SIRET et le numéro de TVA du magasin désignent deux entreprises. Prévenez un responsable : cette vente pourra être facturée plus tard.',
     invoice_currency: 'Seules les ventes en euros peuvent être facturées.',
     invoice_figures_wrong:
       'Les montants de cette vente ne concordent pas : impossible de la facturer. Prévenez un responsable.',
