@@ -1,10 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { sql } from 'kysely';
+import { readSaleDetail } from '../../app/app/data/history/saleDetail.js';
 import { emailReceipt } from '../../app/app/data/receipts/receipts.js';
+import { countRows } from '../../testing/api.js';
 import { flagsStarting } from '../../testing/cardShop.js';
 import { startMailServer } from '../../testing/mailServer.js';
 import { startServer } from '../../testing/server.js';
 import { openShop, PEN, productByCode, sellForCash } from '../../testing/shop.js';
+import { POSTGRES_URL } from '../../testing/storage.js';
 import { saveProducts } from '../catalog/products.js';
 import { createLog } from '../log.js';
 import { createStore, getStore } from '../stores/stores.js';
@@ -136,3 +140,46 @@ test('outside the demo, tills offer email only once there is a mail server', asy
   Object.assign(server.services.config, { smtpUrl: 'smtp://127.0.0.1', mailFrom: 'shop@example.com' });
   assert.equal(await offersMail(), true);
 });
+
+test('the log holds an emailed receipt once, and one that fails shows on its sale', async (t) => {
+  const { server, device, mail, send, sellAndEmail } = await openMailShop(t);
+  mail.refuseWith = 550;
+  const sale = await sellAndEmail();
+  const { entries } = (await (await server.signIn('manager')).get('/audit', { action: 'receipt.emailed' }))
+    .data;
+  assert.deepEqual(
+    entries.map(({ entityId }) => entityId),
+    [sale.id],
+  );
+
+  await send();
+  await device.data.sync.once();
+  const { timeline } = await readSaleDetail(device.data, sale.id);
+  assert.deepEqual(
+    timeline.map(({ type, action }) => action ?? type),
+    ['sale', 'receipt.emailed', 'receipt.failed'],
+  );
+});
+
+test(
+  'an email that waited through a crash of PostgreSQL is sent, unless its address was erased meanwhile',
+  { skip: !POSTGRES_URL && 'it needs PostgreSQL' },
+  async (t) => {
+    const { server, device, mail, send, sellAndEmail } = await openMailShop(t);
+    const record = await sellAndEmail();
+    await emailReceipt(device.data, { kind: 'sale', record, email: 'gone@example.com', language: 'fr' });
+    await device.data.sync.once();
+    // This is what recovery from a crash does to every unlogged table.
+    const { rows } =
+      await sql`select relname from pg_class where relpersistence = 'u' and relkind = 'r'`.execute(server.db);
+    for (const { relname } of rows) await sql`truncate ${sql.table(relname)}`.execute(server.db);
+
+    await (await server.signIn('manager')).post('/receipts/erase', { email: 'gone@example.com' });
+    await send();
+    assert.deepEqual(
+      mail.messages.map(({ recipients }) => recipients),
+      [[EMAIL]],
+    );
+    assert.equal(await countRows(server, 'unsent_addresses'), 0);
+  },
+);

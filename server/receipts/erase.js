@@ -5,15 +5,18 @@ import { recordAudit } from '../audit/record.js';
 import { isPostgres } from '../db/dialect.js';
 import { emptySqliteLog } from '../db/writeAheadLog.js';
 import { writeStore } from '../stores/writeStore.js';
+import { dropCopies } from './unsent.js';
 
 const READER_WAIT_MS = 250;
 
 const removeAddresses = async (trx, narrow) => {
+  const receiptIds = narrow(trx.selectFrom('receipt_addresses').select('receipt_id'));
+  await dropCopies(trx, receiptIds);
   await trx
     .updateTable('receipts')
     .set({ status: 'dropped' })
     .where('status', '=', sql.lit('queued'))
-    .where('id', 'in', narrow(trx.selectFrom('receipt_addresses').select('receipt_id')))
+    .where('id', 'in', receiptIds)
     .execute();
   return Number((await narrow(trx.deleteFrom('receipt_addresses')).executeTakeFirst()).numDeletedRows);
 };
@@ -42,6 +45,8 @@ export const eraseExpired = async ({ db, clock }) => {
   const before = new Date(clock.now() - KEEP_EMAIL_MS).toISOString();
   await db.transaction().execute(async (trx) => {
     await removeAddresses(trx, (query) => query.where('created_at', '<=', before));
+    const waiting = trx.selectFrom('receipts').select('id').where('status', '=', sql.lit('queued'));
+    await dropCopies(trx, waiting.where('created_at', '<=', before));
     // By now every address that these covered has expired by itself.
     await trx.deleteFrom('erasures').where('at', '<=', before).execute();
   });

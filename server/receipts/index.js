@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { tableSource } from '../feed/tableSource.js';
 import { checkMailConfig, mailOptions } from '../mail/index.js';
 import { eraseExpired } from './erase.js';
@@ -10,7 +11,13 @@ export default {
   options: mailOptions,
   start: ({ config }) => checkMailConfig(config),
   outbox: { receipt: receiptItem },
-  feed: { erasures: tableSource('erasures', ({ salt, digest, at }) => ({ salt, digest, at })) },
+  feed: {
+    erasures: tableSource('erasures', ({ salt, digest, at }) => ({ salt, digest, at })),
+    failedEmails: tableSource('flags', ({ entity_id: saleId, at }) => ({ saleId, at }), {
+      // A literal, so that the partial index serves the query.
+      filter: (query) => query.where('code', '=', sql.lit('email_failed')),
+    }),
+  },
   jobs: [
     { name: 'receipt-mail', everyMs: 30_000, run: sendReceipts },
     { name: 'receipt-erasure', everyMs: 3_600_000, run: eraseExpired },

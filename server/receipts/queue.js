@@ -2,14 +2,12 @@ import { ACCESS, isErasedBy, KEEP_EMAIL_MS, Refusal } from '../../rules/index.js
 import { nativeSha256 } from '../digest.js';
 import { findEntry } from '../ledger/entries.js';
 import { correctedTime } from '../stock/moveStock.js';
+import { keepUnsent } from './unsent.js';
 
-const mayKeep = async (write, address) => {
-  if (!address.email || Date.parse(write.now) - Date.parse(address.createdAt) >= KEEP_EMAIL_MS) return false;
-  const erasures = await write.trx
-    .selectFrom('erasures')
-    .selectAll()
-    .where('store_id', '=', write.store.id)
-    .execute();
+/** Whether an address that was given at `createdAt` has neither expired nor been erased on request. */
+export const mayKeep = async (db, { storeId, nowMs }, address) => {
+  if (!address.email || nowMs - Date.parse(address.createdAt) >= KEEP_EMAIL_MS) return false;
+  const erasures = await db.selectFrom('erasures').selectAll().where('store_id', '=', storeId).execute();
   return !erasures.some((erasure) => isErasedBy(erasure, address, nativeSha256));
 };
 
@@ -23,7 +21,7 @@ export const queueReceipt = async (write, { id, saleId, entryId, email, language
   ) {
     throw new Refusal('receipt_sale_not_found', 'The server does not have this sale', { retry: true });
   }
-  const isKept = await mayKeep(write, { email, createdAt });
+  const isKept = await mayKeep(trx, { storeId: store.id, nowMs: Date.parse(now) }, { email, createdAt });
   const added = await trx
     .insertInto('receipts')
     .values({
@@ -46,6 +44,7 @@ export const queueReceipt = async (write, { id, saleId, entryId, email, language
       .insertInto('receipt_addresses')
       .values({ receipt_id: id, store_id: store.id, email, created_at: createdAt })
       .execute();
+    await keepUnsent(write, id, email);
     write.afterCommit(() => services.jobs.wake('receipt-mail'));
   }
   return Boolean(added);

@@ -5,6 +5,8 @@ import { findEntry } from '../ledger/entries.js';
 import { isUndeliverable, mailMode, sendMail } from '../mail/index.js';
 import { getStore, listStores, saveStore } from '../stores/stores.js';
 import { writeStore } from '../stores/writeStore.js';
+import { mayKeep } from './queue.js';
+import { dropCopies, readUnsent } from './unsent.js';
 
 const MINUTE_MS = 60_000;
 // From one minute to six hours apart, for about two days.
@@ -58,9 +60,14 @@ const trySending = async (services, receipt) => {
     .select('email')
     .where('receipt_id', '=', receipt.id)
     .executeTakeFirst();
-  if (!address) return { status: 'failed' };
+  const email = address?.email ?? (await readUnsent(services, receipt.id));
+  if (!email) return { status: 'failed' };
+  // An erasure finds receipts by their address, and so misses one whose address a crash had taken.
+  const where = { storeId: receipt.store_id, nowMs: services.clock.now() };
+  if (!address && !(await mayKeep(db, where, { email, createdAt: receipt.created_at })))
+    return { status: 'dropped' };
   try {
-    await sendMail(config, await messageOf(db, receipt, address.email));
+    await sendMail(config, await messageOf(db, receipt, email));
     return { status: 'sent', sent_at: inMs(services, 0) };
   } catch (error) {
     // A mail server's words often quote the address, so only codes are logged.
@@ -83,6 +90,7 @@ const sendOne = async (services, receipt) => {
   const changes = await trySending(services, receipt);
   await writeStore(services, receipt.store_id, async (write) => {
     await update(write.trx, receipt, changes).execute();
+    if (changes.status) await dropCopies(write.trx, [receipt.id]);
     if (changes.status !== 'failed') return;
     await flag(write, { code: 'email_failed', entityType: 'sale', entityId: receipt.sale_id });
   });

@@ -75,7 +75,9 @@ export const runOperation = (data, { user, store }, work) => {
         items.push({ id, keep: true, entityType: 'audit', entityId: id, payload: {} });
       }
       const carrier = items.find(({ keep }) => keep);
-      carrier.audit = [...(carrier.audit ?? []), ...audit];
+      // The server writes an entry of its own for an item that brings none, and stores each entry once.
+      for (const item of [carrier, ...items.filter(({ keep }) => !keep)])
+        item.audit = [...(item.audit ?? []), ...audit];
     }
     for (const item of items) await enqueue(tx, { ...item, storeId: store.id, authorId: user.id, madeMs });
     if (items.length > 0) await clock.save(tx);

@@ -5,5 +5,7 @@ import { useSession } from './useSession';
 export const useNameOf = () => {
   const { t } = useTranslation();
   const staff = useSession((session) => session.staff);
-  return (userId) => staff.find(({ id }) => id === userId)?.displayName ?? t('common.unknownUser');
+  return (userId) =>
+    staff.find(({ id }) => id === userId)?.displayName ??
+    t(userId === 'server' ? 'activity.server' : 'common.unknownUser');
 };

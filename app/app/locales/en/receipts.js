@@ -59,6 +59,7 @@ export default {
     receipt_printed: 'Receipt printed',
     receipt_reprinted: 'Duplicate receipt printed',
     receipt_emailed: 'Receipt requested by email',
+    receipt_failed: 'The receipt could not be emailed',
     receipt_declined: 'No receipt wanted',
     receipt_erased: 'Customer’s address erased',
   },

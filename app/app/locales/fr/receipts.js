@@ -61,6 +61,7 @@ export default {
     receipt_printed: 'Ticket imprimé',
     receipt_reprinted: 'Duplicata imprimé',
     receipt_emailed: 'Ticket demandé par e-mail',
+    receipt_failed: 'Le ticket n’a pas pu être envoyé par e-mail',
     receipt_declined: 'Ticket non souhaité',
     receipt_erased: 'Adresse d’un client effacée',
   },
