@@ -1,5 +1,6 @@
 import {
   codeVariants,
+  gtinBeforeAddOn,
   gtinSpellings,
   readBarcode,
   readScaleLabel,
@@ -9,10 +10,10 @@ import { findByCodes, findBySku, listLocations } from '../catalog/index.js';
 import { measure } from './measure.js';
 
 // Eight digits may be an EAN-8 as well as a UPC-E, and some readers give a UPC-A the prefix of an EAN-13.
-const spellingsOf = ({ code, gtin }) => [
-  ...(gtin ? gtinSpellings(gtin) : []),
-  ...(/^(\d{8}|\d{12})$/.test(code) ? gtinSpellings(code.padStart(14, '0')) : []),
-];
+const spellingsOf = ({ code, gtin }) =>
+  [gtin ?? gtinBeforeAddOn(code), /^(\d{8}|\d{12})$/.test(code) && code.padStart(14, '0')]
+    .filter(Boolean)
+    .flatMap(gtinSpellings);
 
 const holding = (matches, codes) => matches.filter(({ code }) => codes.includes(code));
 

@@ -152,3 +152,15 @@ test('a price label invents no weight for a product that has no price', async ()
   const device = await openScanCatalog({ products: [cheese], scaleRules });
   await gives('0212345005989', { qty: '1', price: '5.98', stockQty: '0', measured: false }, device);
 });
+
+test('a product is found whatever add-on follows its barcode, even one that makes a sound SSCC', async () => {
+  const barcodes = ['9780201379624', '4006381333931', '042563008123'];
+  const shop = await openScanCatalog({ products: barcodes.map((id) => ({ id, barcodes: [id] })) });
+  for (const barcode of barcodes) {
+    for (const addOn of ['03', ...[...'0123456789'].map((digit) => `5129${digit}`)]) {
+      assert.equal((await resolveScan(shop, barcode + addOn)).product?.id, barcode, barcode + addOn);
+    }
+  }
+  assert.equal((await resolveScan(shop, withCheckDigit('30176204220031234'))).kind, 'sscc');
+  assert.equal((await resolveScan(shop, '978207036822851299')).kind, 'notFound');
+});
