@@ -17,6 +17,10 @@ const cutsOf = (word) =>
     word.slice(index + 1),
   ]);
 
+// A large catalog has nearly every letter as a word, and a word that it knows is seldom meant as "s auce".
+const isLikelyCut = (pieces) =>
+  pieces.every((piece) => piece.length >= 3) || /\d \D|\D \d/.test(pieces.join(' '));
+
 // Up to three words, for "m & m s".
 const joinsOf = (words) =>
   [2, 3]
@@ -46,7 +50,9 @@ export const respacings = async (db, words) => {
   const { isWord, beginsWord } = await lookUp(db, pieces);
   const read = (rest) => {
     if (rest.length === 0) return [[]];
-    const cuts = cutsOf(rest[0]).filter(([head, tail]) => isWord(head) && beginsWord(tail));
+    const cuts = cutsOf(rest[0])
+      .filter(([head, tail]) => isWord(head) && beginsWord(tail))
+      .filter((cut) => !beginsWord(rest[0]) || isLikelyCut(cut));
     const term = [...[rest[0]].filter(beginsWord), ...cuts.map((cut) => cut.join(' '))];
     const joins = joinsOf(rest).filter(({ phrase }) => beginsWord(phrase));
     return [
