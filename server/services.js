@@ -5,6 +5,7 @@ import { openDatabase, patiently, SERVING_TIMEOUTS } from './db/open.js';
 import { prepareDemo } from './demo/index.js';
 import { openEpochs } from './feed/epochs.js';
 import { createFeedWatch } from './feed/watch.js';
+import { openIdentity } from './identity.js';
 import { createJobs } from './jobs.js';
 import { createLog } from './log.js';
 import { registry } from './registry.js';
@@ -41,6 +42,7 @@ export const openServices = async (
   services.jobs = createJobs(services);
   try {
     await patiently(services, migrate);
+    services.identity = await openIdentity(db);
     await prepareDemo(services);
     await openEpochs(services);
     for (const { start } of registry.features) await start?.(services);

@@ -5,18 +5,25 @@ import { writeStore } from '../stores/writeStore.js';
 
 export const CURSOR_PATTERN = '^([0-9a-z]{1,32}(\\.[a-zA-Z]{1,32}:\\d{1,15}){0,64}\\.\\d{1,15})?$';
 
+export const EPOCH_LENGTH = 12;
+
 // Random even where a test passes its own ids in: a restored server must never repeat an epoch.
-export const newEpoch = () => randomBytes(6).toString('hex');
+export const newEpoch = () => randomBytes(EPOCH_LENGTH / 2).toString('hex');
 
 /** `behind` lists, as `[key, seq]`, the keys of the feed that have not been read as far as the others. */
 export const toCursor = (epoch, seq, behind = []) =>
   `${epoch}${behind.map(([key, position]) => `.${key}:${position}`).join('')}.${seq}`;
 
 export const parseCursor = (cursor) => {
-  const [epoch, ...parts] = cursor.split('.');
+  const [head, ...parts] = cursor.split('.');
   const seq = Number(parts.pop());
   const behind = parts.map((part) => part.split(':')).map(([key, position]) => [key, Number(position)]);
-  return { epoch, seq, behind: new Map(behind) };
+  return {
+    epoch: head.slice(0, EPOCH_LENGTH),
+    proof: head.slice(EPOCH_LENGTH),
+    seq,
+    behind: new Map(behind),
+  };
 };
 
 /** Closes each store's epoch at its counter's value and opens a new one. */

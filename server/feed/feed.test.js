@@ -168,8 +168,9 @@ test('a cursor outlives a restart; one from a lost history, another store or a c
   assert.equal((await read(cashier, cursor)).applied.length, 2);
 
   assert.equal(await restoredAt(server.db, 'store-1'), null);
-  const { epoch, seq } = parseCursor(cursor);
-  for (const lost of [`${epoch}.${seq + 1}`, 'abcdef.1']) {
+  const { epoch, proof, seq } = parseCursor(cursor);
+  assert.equal((await read(cashier, `${epoch}.${seq}`)).applied.length, 2, 'an unsigned cursor still reads');
+  for (const lost of [`${epoch}.${seq + 1}`, `${epoch}${proof}.${seq + 1}`, 'abcdef.1']) {
     assert.equal((await read(cashier, lost)).code, 'server_restored');
     const headers = { 'x-acknowledged': lost };
     const pushed = await server.request({
@@ -181,8 +182,8 @@ test('a cursor outlives a restart; one from a lost history, another store or a c
     });
     assert.deepEqual([pushed.status, pushed.data.code], [409, 'server_restored']);
   }
-  assert.ok(await restoredAt(server.db, 'store-1'));
-  assert.equal((await manager.get('/audit', { action: 'store.restored' })).data.entries.length, 1);
+  assert.equal(await restoredAt(server.db, 'store-1'), null, 'anyone can make these up');
+  assert.equal((await manager.get('/audit', { action: 'store.restored' })).data.entries.length, 0);
   assert.equal((await manager.get('/stores/store-2/catalog', { since: cursor })).data.field, 'since');
   assert.equal((await read(cashier, '2026-07-14T21:50:00Z')).field, 'since');
 });

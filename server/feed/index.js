@@ -56,8 +56,8 @@ const routes = (api, services) => {
     },
     async ({ params: { id: storeId }, query, headers, user, deviceId }, reply) => {
       const { since, newKeys, wait, limit } = query;
-      await checkCursor(services, user, headers['x-acknowledged']);
-      await checkCursor(services, user, since, storeId);
+      await checkCursor(services, headers['x-acknowledged']);
+      await checkCursor(services, since, storeId);
       const { seq: after, behind } = since ? parseCursor(since) : { seq: 0, behind: new Map() };
       for (const key of newKeys?.split(',') ?? []) behind.set(key, 0);
       const withheld = await withheldKeys(services, { user, deviceId, storeId });

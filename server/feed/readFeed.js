@@ -1,6 +1,7 @@
 import { Refusal } from '../../rules/index.js';
 import { readSnapshot } from '../db/dialect.js';
 import { toCursor } from './epochs.js';
+import { signCursor } from './proofs.js';
 import { PAGE_ROWS } from './tableSource.js';
 
 export const counterOf = async (db, storeId) => {
@@ -17,16 +18,13 @@ export const counterOf = async (db, storeId) => {
  * One page of a store's changes after position `after`, as JSON text. It ends where the first source fills its share.
  * A `withheld` key stays `behind` in the cursor, and catches up from there once the device may read it.
  */
-export const readFeed = (
-  { db, registry },
-  { storeId, deviceId, after, behind, withheld, limit = PAGE_ROWS },
-) =>
-  readSnapshot(db, async (trx) => {
+export const readFeed = (services, { storeId, deviceId, after, behind, withheld, limit = PAGE_ROWS }) =>
+  readSnapshot(services.db, async (trx) => {
     const { epoch, seq } = await counterOf(trx, storeId);
     let upTo = seq;
     const read = [];
     const stillBehind = [];
-    for (const [key, source] of Object.entries(registry.feed)) {
+    for (const [key, source] of Object.entries(services.registry.feed)) {
       const from = Math.min(behind.get(key) ?? after, after);
       if (withheld.includes(key)) {
         stillBehind.push([key, from]);
@@ -46,5 +44,6 @@ export const readFeed = (
       return `"${key}":[${rows.join()}]`;
     });
     const hasMore = upTo < seq || stillBehind.length > withheld.length;
-    return `{${lists.join()},"cursor":"${toCursor(epoch, upTo, stillBehind)}","hasMore":${hasMore},"remaining":${seq - upTo}}`;
+    const cursor = signCursor(services, toCursor(epoch, upTo, stillBehind));
+    return `{${lists.join()},"cursor":"${cursor}","hasMore":${hasMore},"remaining":${seq - upTo}}`;
   });

@@ -1,8 +1,9 @@
 import { recordAudit } from '../audit/record.js';
 import { getSetting, saveSetting } from '../db/settings.js';
-import { getStores, listStores } from '../stores/stores.js';
+import { listStores } from '../stores/stores.js';
 import { writeStore } from '../stores/writeStore.js';
-import { refuseLostCursor } from './epochs.js';
+import { parseCursor, refuseLostCursor } from './epochs.js';
+import { isSigned } from './proofs.js';
 
 const keyOf = (storeId) => `restore.${storeId}`;
 
@@ -11,11 +12,11 @@ export const restoredAt = async (db, storeId) => (await getSetting(db, keyOf(sto
 
 /**
  * Tells each feature's `restored(write)` that what happened after the backup may be missing, until devices
- * have sent it again. Acts once in each epoch of a store, and on all stores unless `storeIds` names some.
+ * have sent it again. Acts once in each epoch of a store.
  */
-export const noteRestore = async (services, storeIds) => {
+export const noteRestore = async (services) => {
   const { db, registry } = services;
-  for (const { id } of await (storeIds ? getStores(db, storeIds) : listStores(db))) {
+  for (const { id } of await listStores(db)) {
     await writeStore(services, id, async (write) => {
       if ((await getSetting(write.trx, keyOf(id)))?.epoch === write.epoch) return;
       await saveSetting(write.trx, keyOf(id), { epoch: write.epoch, at: write.now });
@@ -25,9 +26,27 @@ export const noteRestore = async (services, storeIds) => {
   }
 };
 
-/** `refuseLostCursor` for a request. A lost cursor is also how a restore made by hand comes to light. */
-export const checkCursor = (services, user, cursor, storeId) =>
+const lostKeyOf = (epoch) => `lost-epoch.${epoch}`;
+
+/** Whether a restore that is already noted has cut this epoch short, or wiped it out. */
+export const isLostEpoch = async (db, epoch) => Boolean(await getSetting(db, lostKeyOf(epoch)));
+
+export const noteLostEpoch = (db, epoch) => saveSetting(db, lostKeyOf(epoch), true);
+
+/**
+ * `refuseLostCursor` for a request. A lost cursor that the server itself signed is also how a restore made by hand
+ * comes to light. It counts once, however often it is shown.
+ */
+export const checkCursor = (services, cursor, storeId) =>
   refuseLostCursor(services.db, cursor, storeId).catch(async (error) => {
-    if (error.code === 'server_restored') await noteRestore(services, user.storeIds);
+    const { epoch } = parseCursor(cursor);
+    if (
+      error.code === 'server_restored' &&
+      isSigned(services, cursor) &&
+      !(await isLostEpoch(services.db, epoch))
+    ) {
+      await noteRestore(services);
+      await noteLostEpoch(services.db, epoch);
+    }
     throw error;
   });

@@ -2,6 +2,7 @@ import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
 import Fastify, { LogController } from 'fastify';
 import { noteFailure } from '../db/outages.js';
+import { guardIdentity } from '../identity.js';
 import { guardRoutes } from './access.js';
 import { handleError } from './errors.js';
 import { serveHealth } from './health.js';
@@ -30,6 +31,7 @@ const apiRoutes = async (api, services) => {
     brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 5, [constants.BROTLI_PARAM_LGWIN]: 18 } },
     zlibOptions: { level: 4 },
   });
+  guardIdentity(api, services);
   guardRoutes(api, services);
   api.setValidatorCompiler(validatorCompiler);
   // Response schemas describe the API. They don't strip the fields that features add.

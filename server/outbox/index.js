@@ -51,7 +51,7 @@ const routes = (api, services) => {
           limit,
         });
       }
-      await checkCursor(services, request.user, request.headers['x-acknowledged']);
+      await checkCursor(services, request.headers['x-acknowledged']);
       return receive(services, commit, request);
     },
   );

@@ -2,6 +2,7 @@ import { Refusal } from '../../rules/index.js';
 import { flag, recordAudit } from '../audit/record.js';
 import { insertRows, selectByKeys } from '../db/bulk.js';
 import { toCursor } from '../feed/epochs.js';
+import { signCursor } from '../feed/proofs.js';
 
 // An item from another system brings no audit entry, and every change must leave one.
 const auditOf = ({ item, handler }) => {
@@ -72,7 +73,8 @@ export const storeItems = async (write, jobs) => {
 
   const settleKnown = (job) => {
     const { digest, store_id: storeId, seq } = known.get(job.item.id);
-    if (digest === job.digest && storeId === store.id) job.batch.accept(job, toCursor(write.epoch, seq));
+    if (digest === job.digest && storeId === store.id)
+      job.batch.accept(job, signCursor(write.services, toCursor(write.epoch, seq)));
     else
       job.batch.fail(
         job,

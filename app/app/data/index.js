@@ -9,6 +9,7 @@ import { forgetOldAcknowledgements } from './outbox/queue.js';
 import { upkeep } from './receipts/upkeep.js';
 import { openSession } from './session/session.js';
 import { createApi } from './sync/api.js';
+import { openOwnServer } from './sync/ownServer.js';
 import { openSync } from './sync/sync.js';
 import { tillCodeOf } from './tillCode.js';
 
@@ -41,6 +42,7 @@ export const openData = async ({
   const db = createDatabase(driver);
   await migrate(db);
   const deviceId = await identify(db, newId);
+  const ownServer = await openOwnServer(db, deviceId);
   const clock = await openClock(db, { wallClock, monotonicClock });
 
   const data = {
@@ -50,6 +52,7 @@ export const openData = async ({
     clock,
     newId,
     deviceId,
+    ownServer,
     tillCode: tillCodeOf(deviceId),
     storeId: () => data.session.state.getState().store?.id ?? null,
     /** A session can end during any `await`, so whatever needs the store asks for it here. */
@@ -65,10 +68,10 @@ export const openData = async ({
     api: createApi({
       transport,
       clock,
+      ownServer,
       getToken: () => data.session.token(),
       onRejectedToken: (token) => data.session.rejectToken(token),
-      onReach: (online) =>
-        online === data.sync.state.getState().online || data.sync.state.setState({ online }),
+      onReach: (reach) => data.sync.showReach(reach),
     }),
     close: async () => {
       await data.sync.stop();

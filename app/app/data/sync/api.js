@@ -15,32 +15,68 @@ const refusalOf = ({ status, data: body }, fromServer) => {
   return new Refusal('offline', `HTTP ${status} from something other than the server`);
 };
 
-/** One call to the server, which also tells the device whether it is online, the time, and if its token holds. */
-export const createApi =
-  ({ transport, clock, onReach, getToken, onRejectedToken }) =>
-  async ({ method = 'GET', url, params, data, body = JSON.stringify(data), headers, signal, anonymous }) => {
-    const token = anonymous ? null : getToken();
+const SERVER_ID = 'x-server-id';
+
+/**
+ * One call to the server, which also tells the device whether it is online, the time, and if its token holds.
+ * Another server at the address counts as being offline. Only `serverId` lets a call go to one.
+ */
+export const createApi = ({ transport, clock, ownServer, onReach, getToken, onRejectedToken }) => {
+  let isGreeted = false;
+
+  const exchange = async ({ headers, serverId = ownServer.claim(), ...request }) => {
     const checkClock = clock.startCheck();
     const answer = await transport({
-      method,
-      url,
-      params,
-      body,
-      signal,
-      headers: {
-        ...headers,
-        ...(body && { 'content-type': 'application/json' }),
-        ...(token && { authorization: `Bearer ${token}` }),
-      },
+      ...request,
+      headers: { ...headers, ...(serverId && { [SERVER_ID]: serverId }) },
     }).catch((error) => {
-      if (!signal?.aborted) onReach(false);
+      if (request.signal?.aborted) throw error;
+      isGreeted &&= error.code === 'timeout';
+      onReach({ online: false, otherServerId: null });
       throw error;
     });
 
     const serverMs = Number(answer.headers['x-server-time']);
     const fromServer = serverMs > 0;
-    onReach(fromServer);
-    if (fromServer) await checkClock(serverMs);
+    const answeredId = answer.headers[SERVER_ID];
+    // A server from before identities has no name, and so is not the one that gave this device its own.
+    const isNameless =
+      request.url === '/health' && answer.status === 200 && !answeredId && ownServer.isNamed();
+    const isOther = fromServer && (answer.data?.code === 'other_server' || isNameless);
+    const isOwn = fromServer && !isOther && serverId === ownServer.claim();
+    // A gateway's own error says nothing about who is behind it.
+    if (fromServer) isGreeted = isOwn;
+    if (isOwn || isOther || !fromServer) {
+      onReach({ online: isOwn, otherServerId: (isOther && answeredId) || null });
+    }
+    if (isOther) throw new Refusal('offline', 'Another server answers at this address');
+    if (isOwn) await checkClock(serverMs);
+    // Only a sign-in ties a new device to a server.
+    if (isOwn && answer.status < 300 && request.url !== '/health') await ownServer.keep(answeredId);
+    return { answer, fromServer };
+  };
+
+  // Before a token, a password or a sale leaves, a call that carries nothing finds out who is there.
+  const greet = async (signal) => {
+    const { answer, fromServer } = await exchange({ method: 'GET', url: '/health', signal });
+    if (!fromServer) throw refusalOf(answer, fromServer);
+  };
+
+  return async ({ method = 'GET', data, body = JSON.stringify(data), headers, anonymous, ...request }) => {
+    const isSignIn = anonymous && body;
+    const isSecret = (isSignIn || !anonymous) && !request.serverId;
+    const token = anonymous ? null : getToken();
+    if (isSecret && ownServer.claim() && (isSignIn || !isGreeted)) await greet(request.signal);
+    const { answer, fromServer } = await exchange({
+      ...request,
+      method,
+      body,
+      headers: {
+        ...headers,
+        ...(body && { 'content-type': 'application/json' }),
+        ...(token && { authorization: `Bearer ${token}` }),
+      },
+    });
     if (fromServer && answer.status < 300) return answer.data;
 
     const refusal = refusalOf(answer, fromServer);
@@ -49,3 +85,4 @@ export const createApi =
     }
     throw refusal;
   };
+};

@@ -16,6 +16,7 @@ export const openSync = async (data, { random, onError }) => {
   const { db, session, clock } = data;
   const state = createStore(() => ({
     online: false,
+    otherServerId: null,
     pending: 0,
     failed: 0,
     lastSyncAt: null,
@@ -124,6 +125,11 @@ export const openSync = async (data, { random, onError }) => {
     push,
     pull,
     wake,
+
+    showReach: (reach) => {
+      const { online, otherServerId } = state.getState();
+      if (online !== reach.online || otherServerId !== reach.otherServerId) state.setState(reach);
+    },
 
     /** One round of both, for callers that drive the sync themselves. Resolves with whether all went through. */
     once: async () => {
