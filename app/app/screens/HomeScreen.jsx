@@ -8,11 +8,13 @@ import Screen from '../components/Screen';
 import LeadTile from '../components/shell/LeadTile';
 import ModuleTile from '../components/shell/ModuleTile';
 import ServerWarning from '../components/shell/ServerWarning';
+import OtherServerNotice from '../components/shell/OtherServerNotice';
 import SignOutButton from '../components/shell/SignOutButton';
 import { useLargeText } from '../hooks/useLargeText';
 import { useOpenRefunds } from '../hooks/useOpenRefunds';
 import { useSession } from '../hooks/useSession';
 import { useSideways } from '../hooks/useSideways';
+import { useSync } from '../hooks/useSync';
 import { useWide } from '../hooks/useWide';
 
 // The first one that a user may open leads their Home.
@@ -38,6 +40,7 @@ const HomeScreen = ({ navigation }) => {
   const user = useSession((session) => session.user);
   const store = useSession((session) => session.store);
   const severalStores = useSession((session) => session.stores.length > 1);
+  const otherServerId = useSync((sync) => sync.otherServerId);
   const openRefunds = useOpenRefunds();
   const columns = (useWide() ? 3 : 2) - (largeText ? 1 : 0);
   const refundsCards = store.cardMode !== 'none' || openRefunds > 0;
@@ -64,6 +67,7 @@ const HomeScreen = ({ navigation }) => {
   return (
     <Screen title={store.name} subtitle={subtitle} footer={!cramped && footer} scroll>
       {hasRole(user, ACCESS.management) && <ServerWarning />}
+      {otherServerId && <OtherServerNotice />}
       {hasRole(user, ACCESS.management) && <ErpWarning />}
       {lead && <LeadTile {...tile(lead)} hint={t(`home.hints.${lead.route}`)} />}
       <View className="-m-1 flex-row flex-wrap">

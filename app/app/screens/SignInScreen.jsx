@@ -9,6 +9,7 @@ import IconButton from '../components/IconButton';
 import LanguageSwitch from '../components/LanguageSwitch';
 import Notice from '../components/Notice';
 import Logo from '../components/shell/Logo';
+import OtherServerNotice from '../components/shell/OtherServerNotice';
 import { signInAt } from '../components/shell/signInAt';
 import { signInSchema } from '../components/shell/signInSchema';
 import { ASKS_FOR_SERVER, getServerUrl } from '../devices/server';
@@ -16,7 +17,6 @@ import { useAction } from '../hooks/useAction';
 import { useData } from '../hooks/useData';
 import { useErrorText } from '../hooks/useErrorText';
 import { useSession } from '../hooks/useSession';
-import Confirm from '../modals/Confirm';
 
 const resolver = joiResolver(signInSchema({ asksForServer: ASKS_FOR_SERVER, allowPlainHttp: __DEV__ }));
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false, submitBehavior: 'submit' };
@@ -27,7 +27,6 @@ const SignInScreen = ({ navigation }) => {
   const errorText = useErrorText();
   const endedBy = useSession((session) => session.endedBy);
   const [failure, setFailure] = useState(null);
-  const [moving, setMoving] = useState(null);
   const [revealed, setRevealed] = useState(false);
   const { control, handleSubmit, setFocus } = useForm({
     resolver,
@@ -38,16 +37,13 @@ const SignInScreen = ({ navigation }) => {
 
   const signIn = useAction(
     (fields) => {
-      setMoving(null);
       setFailure(null);
-      return signInAt(data.session, fields);
+      return signInAt(data, fields);
     },
     { onError: setFailure },
   );
-  // Another server would take this device's last 35 days for its own lost history, and be sent them.
-  const handleSignIn = handleSubmit((fields) =>
-    ['', fields.serverUrl].includes(getServerUrl()) ? signIn.run(fields) : setMoving(fields),
-  );
+  const handleSignIn = handleSubmit((fields) => signIn.run(fields));
+  const isOtherServer = failure?.code === 'other_server';
 
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow justify-center p-4">
@@ -59,7 +55,8 @@ const SignInScreen = ({ navigation }) => {
           </Text>
           <Text className="text-center text-base text-muted">{t('signIn.intro')}</Text>
         </View>
-        {failure && (
+        {isOtherServer && <OtherServerNotice serverUrl={failure.details.serverUrl} />}
+        {failure && !isOtherServer && (
           <Notice tone="bad" title={errorText(failure)} message={t(`signIn.advice.${failure.code}`, '')} />
         )}
         {!failure && endedBy && <Notice tone="warn" message={t(`signIn.endedBy.${endedBy}`)} />}
@@ -105,16 +102,6 @@ const SignInScreen = ({ navigation }) => {
         <ActionButton large label={t('signIn.submit')} busy={signIn.busy} onPress={handleSignIn} />
         <LanguageSwitch className="justify-center" />
       </View>
-      {moving && (
-        <Confirm
-          danger
-          title={t('signIn.moved.title')}
-          message={t('signIn.moved.message', { known: getServerUrl() })}
-          confirmLabel={t('signIn.moved.confirm')}
-          onConfirm={() => signIn.run(moving)}
-          onCancel={() => setMoving(null)}
-        />
-      )}
     </ScrollView>
   );
 };

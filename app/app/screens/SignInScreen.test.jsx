@@ -29,7 +29,7 @@ test('a phone signs in at the address typed, and Home shows the tiles of that ro
   expect(screen.queryByRole('button', { name: 'Activity log' })).toBeNull();
 });
 
-test('another address is asked about, signs nobody in offline, and is kept only once it has answered', async () => {
+test('another address signs nobody in offline, and is kept only once it has answered', async () => {
   const serverUrl = process.env.DEMO_SERVER_URL;
   usePreferences.setState({ serverUrl });
   const device = await openDevice({ getServerUrl });
@@ -38,17 +38,35 @@ test('another address is asked about, signs nobody in offline, and is kept only 
 
   const movedUrl = serverUrl.replace('http', 'HTTP');
   await submit({ 'Server address': movedUrl, Username: 'cashier', Password: 'demo' });
-  await screen.findByText('Has the server moved?');
-  press('Same server');
   await screen.findByText('Connection needed');
   expect(getServerUrl()).toBe(serverUrl);
 
   device.network.offline = false;
   await submit({});
-  await screen.findByText('Has the server moved?');
-  press('Same server');
   await screen.findByRole('button', { name: 'Till' });
   expect(getServerUrl()).toBe(movedUrl);
+});
+
+test('another server signs nobody in, until a manager adopts it', async () => {
+  const serverUrl = process.env.DEMO_SERVER_URL;
+  usePreferences.setState({ serverUrl });
+  const device = await openDevice({ getServerUrl });
+  await device.data.session.signOut();
+  await device.data.ownServer.keep('gone');
+  device.network.offline = false;
+  await renderApp({ device });
+
+  const newUrl = serverUrl.replace('http', 'HTTP');
+  await submit({ 'Server address': newUrl, Username: 'cashier', Password: 'demo' });
+  await screen.findByText('This is another server');
+  expect(getServerUrl()).toBe(serverUrl);
+
+  press('It is a replacement');
+  await fillIn('Manager’s username', 'manager');
+  await fillIn('Manager’s password', 'demo');
+  press('Adopt');
+  await screen.findByText('Server adopted. This device is sending its work.');
+  expect(getServerUrl()).toBe(newUrl);
 });
 
 test.each([

@@ -9,6 +9,7 @@ import FigureRow from '../components/FigureRow';
 import LongList from '../components/LongList';
 import Notice from '../components/Notice';
 import Screen from '../components/Screen';
+import OtherServerNotice from '../components/shell/OtherServerNotice';
 import QueueRow from '../components/shell/QueueRow';
 import { toast } from '../components/toast';
 import { listQueue, retryItems } from '../data/outbox/queue.js';
@@ -30,7 +31,7 @@ const SyncCenterScreen = () => {
     useSession((session) => session.user),
     ACCESS.management,
   );
-  const { online, pending, failed, lastSyncAt, error } = useSync((sync) => sync);
+  const { online, otherServerId, pending, failed, lastSyncAt, error } = useSync((sync) => sync);
   const queue = useLocalQuery(['queue'], listQueue, ['outbox']);
   const [resolvingId, setResolvingId] = useState(null);
 
@@ -42,7 +43,10 @@ const SyncCenterScreen = () => {
 
   const header = (
     <View className="gap-2 border-b border-line p-4">
-      {!online && <Notice tone="warn" title={t('sync.offline')} message={t('sync.offlineMessage')} />}
+      {otherServerId && <OtherServerNotice />}
+      {!online && !otherServerId && (
+        <Notice tone="warn" title={t('sync.offline')} message={t('sync.offlineMessage')} />
+      )}
       {online && error && <Notice tone="bad" message={errorText({ code: error })} />}
       <FigureRow label={t('sync.last')} value={lastSyncAt ? format.dateTime(lastSyncAt) : t('sync.never')} />
       <FigureRow label={t('sync.waiting')} value={format.qty(pending)} />

@@ -1,18 +1,25 @@
+import { Refusal } from '../../../../rules/index.js';
 import { getServerUrl } from '../../devices/server';
 import { usePreferences } from '../../preferences';
 
-/**
- * Signs in at an address, which the device keeps only once the server there has accepted the credentials.
- * An offline sign-in at a mistyped one would never sync, and would send its token to whoever answers there.
- */
-export const signInAt = async (session, { serverUrl, username, password }) => {
+/** Does `work` at an address, which the device keeps only if that passes. */
+export const tryAt = async (serverUrl, work) => {
   const knownUrl = getServerUrl();
-  if (serverUrl === knownUrl) return session.signIn({ username, password });
+  if (serverUrl === knownUrl) return work();
   usePreferences.setState({ serverUrl });
   try {
-    return await session.signIn({ username, password, onlineOnly: true });
+    return await work();
   } catch (error) {
     usePreferences.setState({ serverUrl: knownUrl });
     throw error;
   }
+};
+
+/** Nobody signs in offline at a new address: if it were mistyped, the device would never sync. */
+export const signInAt = ({ session, sync }, { serverUrl, username, password }) => {
+  const onlineOnly = serverUrl !== getServerUrl();
+  return tryAt(serverUrl, () => session.signIn({ username, password, onlineOnly })).catch((error) => {
+    const isOtherServer = error.code === 'connection_needed' && sync.state.getState().otherServerId;
+    throw isOtherServer ? new Refusal('other_server', error.message, { serverUrl }) : error;
+  });
 };

@@ -7,6 +7,7 @@ import { queueReplays } from './restore.js';
  */
 export const adoptServer = async (data, { username, password }) => {
   const { db, session, sync } = data;
+  await data.api({ url: '/health', anonymous: true }).catch(() => {});
   const serverId = sync.state.getState().otherServerId;
   if (!serverId) throw new Refusal('connection_needed');
   const { user } = await data.api({

@@ -114,13 +114,16 @@ test('a first download that is cut resumes where it stopped', async (t) => {
   );
   await device.data.session.signIn({ username: 'cashier', password: 'demo' });
   device.network.intercept = (request, send) =>
-    request.params.since ? Promise.reject(new Refusal('offline')) : send(request);
+    request.params?.since ? Promise.reject(new Refusal('offline')) : send(request);
   await device.data.sync.pull();
   const { catalogReady, progress } = device.data.sync.state.getState();
   assert.ok(!catalogReady && progress > 0 && progress < 1);
 
   const asked = [];
-  device.network.intercept = (request, send) => asked.push(request.params.since) && send(request);
+  device.network.intercept = (request, send) => {
+    if (request.url !== '/health') asked.push(request.params.since);
+    return send(request);
+  };
   await (await device.restart()).sync.pull();
   assert.ok(asked.every(Boolean));
   assert.equal((await findBySku(device.data, 'N11999')).length, 1);

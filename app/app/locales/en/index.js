@@ -6,6 +6,7 @@ import health from './health.js';
 import history from './history.js';
 import invoices from './invoices.js';
 import receipts from './receipts.js';
+import recovery from './recovery.js';
 import scan from './scan.js';
 import server from './server.js';
 import shell from './shell.js';
@@ -22,6 +23,7 @@ export default [
   cashUp,
   cards,
   receipts,
+  recovery,
   history,
   warehouse,
   erp,
