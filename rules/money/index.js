@@ -4,3 +4,4 @@ export * from './largestRemainder.js';
 export * from './priceSale.js';
 export * from './settlement.js';
 export * from './tillFigures.js';
+export * from './vouchers.js';

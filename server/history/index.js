@@ -1,9 +1,10 @@
 import { Type } from '@sinclair/typebox';
-import { ACCESS, LEDGER_KINDS } from '../../rules/index.js';
+import { ACCESS, LEDGER_KINDS, voucherKey } from '../../rules/index.js';
 import { Code, Day, Id, oneOf } from '../../rules/schemas/common.js';
 import { inStore, storesOf } from '../http/access.js';
 import { pageOf, pageQuery } from '../http/paging.js';
 import { entriesOfSale } from '../ledger/entries.js';
+import { saleHoldingVoucher } from '../sales/vouchers.js';
 import { listDays, readDay } from './days.js';
 import { listSales } from './listSales.js';
 
@@ -68,15 +69,19 @@ const routes = (api, { db }) => {
     '/stores/:id/ledger/sale',
     {
       schema: {
-        summary: 'Read one sale, by id or by receipt number, with its cancellations and returns',
+        summary:
+          'Read one sale, by id, by receipt number or by a voucher that paid it, with its cancellations and returns',
         params: Type.Object({ id: Id }),
-        querystring: filters({ saleId: Id, number: Code }),
+        querystring: filters({ saleId: Id, number: Code, voucher: Code }),
         response: { 200: Type.Object({ entries: Entries }) },
       },
       config,
     },
-    async ({ params, query: { saleId, number } }) => {
-      const id = saleId ?? (number && (await saleIdOfNumber(db, params.id, number)));
+    async ({ params, query: { saleId, number, voucher } }) => {
+      const id =
+        saleId ??
+        (number && (await saleIdOfNumber(db, params.id, number))) ??
+        (voucher && (await saleHoldingVoucher(db, voucherKey(voucher), params.id))?.id);
       return { entries: id ? await entriesOfSale(db, params.id, id) : [] };
     },
   );

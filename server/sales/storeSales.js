@@ -9,6 +9,7 @@ import { correctedTime, moveStock } from '../stock/moveStock.js';
 import { readSale } from './complete.js';
 import { isSameSale } from './isSameSale.js';
 import { amountDue, amountPaid, reviewSale } from './review.js';
+import { spendVouchers } from './vouchers.js';
 
 /** Leaves out the sales that came before under another outbox id. */
 const withoutStored = async (write, items) => {
@@ -74,10 +75,9 @@ export const storeSales = async (write, sent) => {
   const flags = negativeStockFlags(belowZero, products);
   for (const entry of entries) flags.push(...(await reviewSale(write, entry, products)));
   await flag(write, flags);
-  await claimCardPayments(
-    write,
-    entries.map(({ record }) => record),
-  );
+  const sales = entries.map(({ record }) => record);
+  await claimCardPayments(write, sales);
+  await spendVouchers(write, sales);
   await queuePosting(
     write,
     documents.map((document) => ({ kind: 'sale', id: document.record.id, document, replay: write.replay })),

@@ -38,7 +38,7 @@ export const mergeOtherTills = async (data, { from, to }, signal) => {
 // A customer is waiting: past this, the till goes by what it knows, as it does offline.
 const PATIENCE_MS = 3000;
 
-/** Brings in one sale, by `saleId` or receipt `number`, with all that any till did to it. False if the server is out of reach. */
+/** Brings in one sale, by `saleId`, receipt `number` or `voucher`, with all that any till did to it. False if the server is out of reach. */
 export const refreshSale = async (data, params) => {
   if (!data.sync.state.getState().online) return false;
   const patience = new AbortController();

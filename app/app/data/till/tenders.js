@@ -4,6 +4,7 @@ import { requestCartRefund } from '../cards/refunds.js';
 import { bookSale } from './bookSale.js';
 import { cardFollowing } from './cardFollowing.js';
 import { checkApproved, checkFits, emptyCart } from './figures.js';
+import { checkVoucherIsNew } from './vouchers.js';
 
 /** Why a card can't be taken now, as a refusal code; null when it can. */
 export const cardObstacle = (store, online) => {
@@ -52,6 +53,7 @@ export const tenderActions = (data, core) => {
       const { cart, settlement } = now;
       const { amount } = acceptTender(settlement, tender, store().currency);
       checkFits(amount);
+      if (tender.method === 'voucher') checkVoucherIsNew(cart, tender.reference);
       const payment = { id: newId(), saleId: cart.id, method: tender.method, amount, ...fields };
       const next = { ...cart, payments: [...cart.payments, payment] };
       // The last place is kept for the tender that finishes the sale.

@@ -76,6 +76,15 @@ export default {
     settledBy: 'Decided by',
     refund: 'Refund on the terminal',
     lastTry: 'The last try failed',
+    nth: '({{place}} of {{ofSale}})',
+    stillDue: 'Not given back yet: {{list}}',
+    correction: {
+      title: 'Card takings corrected',
+      waived: '{{amount}} of {{number}} is not refunded: nothing was due.',
+      doubled: '{{amount}} of {{number}} is not refunded: it had been asked back already.',
+      total: 'Card refunds not made',
+      included: 'Includes {{amount}} of card refunds not made.',
+    },
     causes: { cancellation: 'Cancellation', return: 'Return', cart: 'Unfinished sale' },
     statuses: {
       queued: 'Queued',
@@ -107,7 +116,15 @@ export default {
       approve: 'Card refund of {{amount}}: {{outcome}}.',
     },
   },
+  vouchers: {
+    spent: {
+      title: 'This voucher has already paid',
+      message: '{{reference}} paid sale {{number}} ({{when}}). If you take it again, the manager is told.',
+      take: 'Take it anyway',
+    },
+  },
   errors: {
+    voucher_repeated: 'That voucher is already in this sale.',
     card_slip_open: 'The terminal may still approve the last card. Stop it with the red key, then try again.',
     refund_not_open: 'This refund has changed in the meantime. Check its status.',
     refund_not_found: 'The server does not have this refund request yet.',
@@ -132,6 +149,7 @@ export default {
     card_unclaimed: 'A card was charged, and no sale holds that payment',
     card_outcome_unknown: 'A card may have been charged, and nobody recorded the slip',
     card_slip_differs: 'The recorded slip differs from the terminal’s answer',
+    voucher_reused: 'A voucher that had already paid was taken again',
     refund_capped: 'More was asked back than the card paid',
     refund_settled_late: 'A manager settled a refund that had changed in the meantime',
   },

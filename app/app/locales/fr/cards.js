@@ -79,6 +79,15 @@ export default {
     settledBy: 'Décidé par',
     refund: 'Rembourser sur le TPE',
     lastTry: 'Le dernier essai a échoué',
+    nth: '({{place}} sur {{ofSale}})',
+    stillDue: 'Pas encore remboursé : {{list}}',
+    correction: {
+      title: 'Recette carte corrigée',
+      waived: '{{amount}} de {{number}} sans remboursement : rien n’était dû.',
+      doubled: '{{amount}} de {{number}} sans remboursement : la demande existait déjà.',
+      total: 'Remboursements carte non effectués',
+      included: 'Dont {{amount}} de remboursements carte non effectués.',
+    },
     causes: { cancellation: 'Annulation', return: 'Retour', cart: 'Vente non conclue' },
     statuses: {
       queued: 'En file d’attente',
@@ -110,7 +119,16 @@ export default {
       approve: 'Remboursement carte de {{amount}} : {{outcome}}.',
     },
   },
+  vouchers: {
+    spent: {
+      title: 'Ce bon a déjà servi',
+      message:
+        '{{reference}} a réglé la vente {{number}} ({{when}}). Si vous l’acceptez de nouveau, le responsable en sera averti.',
+      take: 'L’accepter quand même',
+    },
+  },
   errors: {
+    voucher_repeated: 'Ce bon figure déjà dans cette vente.',
     card_slip_open:
       'Le TPE peut encore accepter la dernière carte. Arrêtez-le avec la touche rouge, puis réessayez.',
     refund_not_open: 'Ce remboursement a changé entre-temps. Vérifiez son état.',
@@ -136,6 +154,7 @@ export default {
     card_unclaimed: 'Une carte a été débitée sans vente correspondante',
     card_outcome_unknown: 'Une carte a peut-être été débitée, et personne n’a saisi le ticket du TPE',
     card_slip_differs: 'Le ticket saisi diffère de la réponse du TPE',
+    voucher_reused: 'Un bon qui avait déjà servi a été accepté de nouveau',
     refund_capped: 'Le remboursement demandé dépasse ce que la carte a payé',
     refund_settled_late: 'Un responsable a soldé un remboursement qui avait changé entre-temps',
   },
