@@ -1,6 +1,5 @@
 import { Decimal, Refusal, toAmount } from '../../../../rules/index.js';
-import { hasTenders } from '../till/figures.js';
-import { loadOpenCart } from '../till/savedCarts.js';
+import { anyCartHasTenders } from '../till/savedCarts.js';
 import { cashMovesOf, reportOpenTill } from './reports.js';
 import { ensureOpenTill } from './tillSession.js';
 
@@ -52,8 +51,7 @@ export const closeTill = (data, { tillSessionId, counted, note }) =>
     const { report } = await reportOpenTill(op.db, op.store);
     if (report?.id !== tillSessionId) throw new Refusal('till_already_closed');
     // Such a tender is in the drawer but in no ledger entry, so the count would be wrong.
-    const cart = await loadOpenCart(op.db, op.store.id);
-    if (cart && hasTenders(cart)) throw new Refusal('till_has_tenders');
+    if (await anyCartHasTenders(op.db, op.store.id)) throw new Refusal('till_has_tenders');
 
     const countedCash = toAmount(counted, report.currency);
     const difference = toAmount(new Decimal(countedCash).minus(report.expectedCash), report.currency);

@@ -6,6 +6,8 @@ import { approveAsManager, FAST, openCardShop, startCardPayment } from '../../..
 import { productByCode } from '../../../../testing/shop.js';
 import { askCard, chargeCard, recordSlip } from '../cards/payments.js';
 import { listRefunds } from '../cards/refundList.js';
+import { closeTill } from '../cashUp/operations.js';
+import { readOpenTill } from '../cashUp/reports.js';
 import { openCart } from './cart.js';
 import { awaitsTerminal, setAsideCards } from './cardFollowing.js';
 import { listParkedCarts } from './savedCarts.js';
@@ -122,6 +124,8 @@ test('a cart whose card is unsettled is set aside, stays in sight, and is finish
   const inSight = async () => (await setAsideCards(data)).map(({ amount, status }) => [amount, status]);
   await cart.followCards();
   assert.deepEqual(await inSight(), [['30.00', 'pending']]);
+  const closing = { tillSessionId: (await readOpenTill(data)).id, counted: '2.00' };
+  await assert.rejects(closeTill(data, closing), { code: 'till_has_tenders' });
   await answer('approve');
   await cart.followCards();
   assert.deepEqual(await inSight(), [['30.00', 'approved']]);

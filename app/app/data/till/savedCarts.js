@@ -1,8 +1,14 @@
-import { priceCart } from './figures.js';
+import { hasTenders, priceCart } from './figures.js';
 
 export const loadOpenCart = async (db, storeId) => {
   const row = await db.get('SELECT cart FROM carts WHERE store_id = ? AND parked_at IS NULL', [storeId]);
   return row ? JSON.parse(row.cart) : null;
+};
+
+/** Whether any of the store's carts holds a tender, be it open or set aside. */
+export const anyCartHasTenders = async (db, storeId) => {
+  const rows = await db.all('SELECT cart FROM carts WHERE store_id = ?', [storeId]);
+  return rows.some(({ cart }) => hasTenders(JSON.parse(cart)));
 };
 
 export const saveOpenCart = (tx, storeId, cart) =>

@@ -48,7 +48,7 @@ export default {
     cash_reason_missing: 'Give a reason.',
     float_already_set: 'The float is already entered. Correct it with Cash in or Cash out.',
     till_already_closed: 'This till is already closed.',
-    till_has_tenders: 'The open cart is partly paid. Finish it or abandon it before closing.',
+    till_has_tenders: 'A cart, open or set aside, is partly paid. Finish it or abandon it before closing.',
   },
   audit: {
     till_cash_in: 'Cash put in',

@@ -49,7 +49,7 @@ export default {
     float_already_set: 'Le fond de caisse est déjà saisi. Corrigez-le par un apport ou un prélèvement.',
     till_already_closed: 'Cette caisse est déjà clôturée.',
     till_has_tenders:
-      'Le panier en cours est en partie réglé. Terminez-le ou abandonnez-le avant de clôturer.',
+      'Un panier, en cours ou mis de côté, est en partie réglé. Terminez-le ou abandonnez-le avant de clôturer.',
   },
   audit: {
     till_cash_in: 'Apport d’espèces',
