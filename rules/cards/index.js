@@ -1,5 +1,5 @@
 import { canonical, sha256Hex } from '../digest.js';
-import { Decimal } from '../decimal.js';
+import { Decimal, toAmount } from '../decimal.js';
 
 /** What a manager signs when they record the slip of a card payment. */
 export const cardSlipSubject = ({ id, amount, status }) => ({
@@ -38,6 +38,39 @@ export const cartRefundsOf = ({ saleId, payments }) =>
     saleId,
     refunds: payments.map(({ id, amount }) => ({ paymentId: id, method: 'card', amount })),
   });
+
+const inOrderMade = (a, b) =>
+  Date.parse(a.record.createdAt) - Date.parse(b.record.createdAt) || (a.record.id < b.record.id ? -1 : 1);
+
+/**
+ * What became of each card refund that a sale's cancellations and returns (`linked`) booked, going by the sale's
+ * refund `requests`: `{ record, request, due, correction, reason }`. `due` goes back to the card, or has gone.
+ * `correction` never will, so it returns to the takings: it was `waived`, or another entry had asked for it (`doubled`).
+ */
+export const cardRefundOutcomes = (linked, requests) => {
+  const taken = new Set();
+  return [...linked].sort(inOrderMade).flatMap(({ kind, record }) =>
+    cardRefundsOf(kind, record).map((asked) => {
+      const request = requests.find(({ id }) => id === asked.id) ?? { ...asked, status: 'queued' };
+      const booked = new Decimal(asked.amount);
+      const allowed = new Decimal(taken.has(asked.id) ? 0 : request.amount);
+      taken.add(asked.id);
+      const isWaived = request.status === 'waived' && allowed.gt(0);
+      const due = isWaived ? 0 : allowed.lt(booked) ? allowed : booked;
+      return {
+        record,
+        request,
+        due: toAmount(due, record.currency),
+        correction: toAmount(booked.minus(due), record.currency),
+        reason: isWaived ? 'waived' : 'doubled',
+      };
+    }),
+  );
+};
+
+/** Those of `cardRefundOutcomes` that correct the takings. */
+export const cardCorrections = (linked, requests) =>
+  cardRefundOutcomes(linked, requests).filter(({ correction }) => new Decimal(correction).gt(0));
 
 /** Statuses in which a refund request still needs someone. `queued` exists on devices only. */
 export const UNSETTLED_REFUNDS = Object.freeze(['queued', 'open', 'held', 'running', 'unknown']);

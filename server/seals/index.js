@@ -9,7 +9,7 @@ import { verifySeals } from './verify.js';
 const Period = Type.Object({
   period: Type.String(),
   ...fieldsOf('sales cancellations returns', Type.Integer()),
-  ...fieldsOf('total tax cash card voucher cashRounding perpetualTotal', Type.String()),
+  ...fieldsOf('total tax cash card voucher cashRounding perpetualTotal cardCorrections', Type.String()),
 });
 
 const routes = (api, { db }) => {

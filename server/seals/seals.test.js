@@ -168,7 +168,7 @@ test('an archive holds its period, can be checked without the database, and is n
     ['sale', 'sale', 'till_closing', 'sale'],
   );
   for (const { type, record } of records) assert.equal(sealHash(type, record), record.seal.hash);
-  assert.match(linesOf('totals.csv')[1], /^2026-07-14,3,0,0,6\.00,.*,8\.00$/);
+  assert.match(linesOf('totals.csv')[1], /^2026-07-14,3,0,0,6\.00,.*,8\.00,0\.00$/);
   assert.deepEqual(
     linesOf('SHA256SUMS'),
     ['records.jsonl', 'totals.csv', 'manifest.json'].map((name) => `${nativeSha256(read(name))}  ${name}`),

@@ -1,4 +1,5 @@
 import { fromMinor, minorInStore, sum, TENDERS } from '../../rules/index.js';
+import { correctionsByDay } from '../cards/corrections.js';
 import { insertRows, selectByKeys } from '../db/bulk.js';
 
 const COUNTS = { sale: 'sales', cancellation: 'cancellations', return: 'returns' };
@@ -40,21 +41,26 @@ export const SPANS = Object.freeze({ day: 10, month: 7, year: 4 });
 
 /**
  * A store's totals by `day`, `month` or `year` over the days `from` to `to`, oldest first. `perpetualTotal` is all
- * that the store ever took up to the last of each period's days.
+ * that the store ever took up to the last of each period's days. `card` holds the `cardCorrections`: refunds
+ * that the sealed `total` takes off, and that are never made.
  */
 export const readTotals = async (db, store, { by = 'day', from = '0000', to = '9999' }) => {
   const days = await storedDays(db, store.id)
     .where('business_day', '<=', to)
     .orderBy('business_day')
     .execute();
+  const corrections = await correctionsByDay(db, store);
   const periods = new Map();
   let perpetual = 0;
   for (const day of days) {
     perpetual += day.total_minor;
     if (day.business_day < from) continue;
     const period = day.business_day.slice(0, SPANS[by]);
-    const figures = periods.get(period) ?? noFigures();
+    const figures = periods.get(period) ?? { ...noFigures(), corrected: 0 };
     for (const figure of DAY_FIGURES) figures[figure] += day[figure];
+    const corrected = corrections.get(day.business_day) ?? 0;
+    figures.corrected += corrected;
+    figures.card_minor += corrected;
     periods.set(period, { ...figures, perpetual });
   }
   const amount = (minor) => fromMinor(minor, store.currency);
@@ -68,5 +74,6 @@ export const readTotals = async (db, store, { by = 'day', from = '0000', to = '9
     ...Object.fromEntries(TENDERS.map((method) => [method, amount(figures[`${method}_minor`])])),
     cashRounding: amount(figures.rounding_minor),
     perpetualTotal: amount(figures.perpetual),
+    cardCorrections: amount(figures.corrected),
   }));
 };

@@ -8,9 +8,11 @@ const TONES = { refunded: 'ok', waived: 'neutral', held: 'bad', unknown: 'bad' }
 const RefundRow = ({ request, onPress }) => {
   const { t } = useTranslation();
   const { money, dateTime } = useFormat();
+  const { cause, saleNumber, place, ofSale } = request;
+  const title = [t(`refunds.causes.${cause}`), saleNumber, ofSale > 1 && t('refunds.nth', { place, ofSale })];
   return (
     <ListRow
-      title={[t(`refunds.causes.${request.cause}`), request.saleNumber].filter(Boolean).join(' ')}
+      title={title.filter(Boolean).join(' ')}
       subtitle={dateTime(request.createdAt)}
       value={money(request.amount)}
       onPress={onPress}

@@ -11,7 +11,7 @@ import HourChart from './HourChart';
 const SummaryPane = ({ summary }) => {
   const { t } = useTranslation();
   const { money } = useFormat();
-  const { saleCount, sold, refunded, takings, cashRounding, hours } = summary;
+  const { saleCount, sold, refunded, corrected, takings, cashRounding, hours } = summary;
   const [best] = [...hours].sort((a, b) => new Decimal(b.takings).cmp(a.takings));
 
   return (
@@ -33,6 +33,7 @@ const SummaryPane = ({ summary }) => {
         <View className="gap-2">
           <FigureRow label={t('history.sold')} value={money(sold)} />
           <FigureRow label={t('history.refunded')} value={money(refunded)} />
+          {!isZero(corrected) && <FigureRow label={t('refunds.correction.total')} value={money(corrected)} />}
           <FigureRow strong label={t('history.takings')} value={money(takings)} />
           {!isZero(cashRounding) && (
             <FigureRow label={t('history.cashRounding')} value={money(cashRounding)} />

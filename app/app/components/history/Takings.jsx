@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { TENDERS } from '../../../../rules/index.js';
+import { isZero, TENDERS } from '../../../../rules/index.js';
 import { useFormat } from '../../hooks/useFormat';
 import BigFigure from '../BigFigure';
 
@@ -12,7 +12,7 @@ import BigFigure from '../BigFigure';
 const Takings = ({ summary, isAdding }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { saleCount, refundCount, takings, tenders } = summary;
+  const { saleCount, refundCount, takings, tenders, corrected } = summary;
   const figure = `tabular-nums ${isAdding ? 'text-muted' : 'text-ink'}`;
 
   return (
@@ -38,6 +38,11 @@ const Takings = ({ summary, isAdding }) => {
           </View>
         ))}
       </View>
+      {!isZero(corrected) && (
+        <Text className="text-sm text-muted">
+          {t('refunds.correction.included', { amount: format.money(corrected) })}
+        </Text>
+      )}
     </View>
   );
 };

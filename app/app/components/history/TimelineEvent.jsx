@@ -6,28 +6,34 @@ import { usePersonName } from './usePersonName';
 
 const DOTS = { sale: 'bg-ok', cancellation: 'bg-bad', return: 'bg-warn' };
 
-/** Who did what and when. A cancellation or a return also says why and what went back, and offers its slip. */
+/** Who did what and when. A cancellation or a return also says why and what really went back, and offers its slip. */
 const TimelineEvent = ({ event, onSlip }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const nameOf = usePersonName();
-  const { type, action, record, reason, approverId } = event;
+  const { type, action, record, reason, approverId, givenBack, stillDue, correction } = event;
   const tookBack = type === 'cancellation' || type === 'return';
 
   const title = action
     ? t([`audit.${action.replaceAll('.', '_')}`, 'history.events.other'])
-    : t(`history.events.${type}`);
+    : t(correction ? 'refunds.correction.title' : `history.events.${type}`);
   const describeLine = ({ name, productId, qty, unit, restock }) =>
     `${format.qty(qty, unit)} × ${name ?? productId}${restock ? '' : ` (${t('history.return.damaged')})`}`;
   const describeRefund = ({ method, amount }) => `${t(`history.tenders.${method}`)} ${format.money(amount)}`;
   const details = [
-    `${format.dateTime(event.at)} · ${nameOf(event.userId, event.userName)}`,
+    correction
+      ? t(`refunds.correction.${correction.reason}`, {
+          amount: format.money(correction.amount),
+          number: correction.number ?? t('refunds.one'),
+        })
+      : [format.dateTime(event.at), nameOf(event.userId, event.userName), tookBack && record.number]
+          .filter(Boolean)
+          .join(' · '),
     approverId && t('history.approvedBy', { name: nameOf(approverId) }),
     reason && t('history.because', { reason }),
     type === 'return' && record.lines.map(describeLine).join(', '),
-    tookBack &&
-      record.refunds.length > 0 &&
-      t('history.givenBack', { list: record.refunds.map(describeRefund).join(', ') }),
+    givenBack?.length > 0 && t('history.givenBack', { list: givenBack.map(describeRefund).join(', ') }),
+    stillDue?.length > 0 && t('refunds.stillDue', { list: stillDue.map(describeRefund).join(', ') }),
   ].filter(Boolean);
 
   return (

@@ -1,17 +1,25 @@
-import { useEffect } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import { refreshSale } from '../../data/history/merge.js';
 import { readSaleDetail } from '../../data/history/saleDetail.js';
 import { useData } from '../../hooks/useData';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSync } from '../../hooks/useSync';
 
-/** A sale as the device has it at once, then with what other tills did to it. Undefined while it loads, null if unknown. */
+const REFRESH_MS = 5000;
+const TOPICS = ['ledger', 'outbox', 'audit', 'refunds'];
+
+/** A sale as the device has it at once, then with what other tills do to it. Undefined while it loads, null if unknown. */
 export const useSaleDetail = (saleId) => {
   const data = useData();
   const online = useSync((sync) => sync.online);
-  useEffect(() => {
-    if (online) refreshSale(data, { saleId });
-  }, [data, online, saleId]);
-  return useLocalQuery(['sale', saleId], () => readSaleDetail(data, saleId), ['ledger', 'outbox', 'audit'])
-    .data;
+  const focused = useIsFocused();
+  useQuery({
+    queryKey: ['otherTills', 'sale', saleId],
+    queryFn: () => refreshSale(data, { saleId }),
+    enabled: online && focused,
+    refetchInterval: REFRESH_MS,
+    gcTime: 0,
+  });
+  return useLocalQuery(['sale', saleId], () => readSaleDetail(data, saleId), TOPICS).data;
 };

@@ -10,12 +10,18 @@ const LISTED_SETTLED = 500;
 const OF_STORE = `store_id = ? AND (status <> 'queued' OR ${syncStateSql('refund_requests.sale_id')} <> 'resolved')`;
 const UNSETTLED = JSON.stringify(UNSETTLED_REFUNDS);
 
+// Tells apart the requests of one sale: each is number `place` of `ofSale`.
+const SIBLINGS =
+  'SELECT count(*) FROM refund_requests AS other WHERE other.sale_id = refund_requests.sale_id';
+const COLUMNS = `request, (${SIBLINGS}) AS ofSale,
+  (${SIBLINGS} AND (other.created_at, other.id) <= (refund_requests.created_at, refund_requests.id)) AS place`;
+
 const select = async (db, storeId, rest, params) => {
-  const rows = await db.all(`SELECT request FROM refund_requests WHERE ${OF_STORE} AND ${rest}`, [
+  const rows = await db.all(`SELECT ${COLUMNS} FROM refund_requests WHERE ${OF_STORE} AND ${rest}`, [
     storeId,
     ...params,
   ]);
-  return rows.map(({ request }) => JSON.parse(request));
+  return rows.map(({ request, place, ofSale }) => ({ ...JSON.parse(request), place, ofSale }));
 };
 
 export const readRefund = async (db, storeId, id) => (await select(db, storeId, 'id = ?', [id]))[0] ?? null;
@@ -23,7 +29,7 @@ export const readRefund = async (db, storeId, id) => (await select(db, storeId, 
 export const findRefund = (data, id) => readRefund(data.db, data.storeId(), id);
 
 export const refundsOfSale = (data, saleId) =>
-  select(data.db, data.storeId(), 'sale_id = ? ORDER BY created_at', [saleId]);
+  select(data.db, data.storeId(), 'sale_id = ? ORDER BY created_at, id', [saleId]);
 
 /** Every request that still needs someone, longest waiting first; or the latest settled ones. */
 export const listRefunds = (data, { settled = false } = {}) =>

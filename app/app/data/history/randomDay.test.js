@@ -128,6 +128,7 @@ for (const [seed, storeId, cashRounding] of [
         ...tenders,
         cashRounding: rounding,
         perpetualTotal: total,
+        cardCorrections: '0.00',
       },
     ]);
     for (const { data } of tills) {

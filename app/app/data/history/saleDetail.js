@@ -1,4 +1,12 @@
-import { heldQuantities, saleStanding, whyNotCancel, whyNotReturn } from '../../../../rules/index.js';
+import {
+  cardRefundOutcomes,
+  heldQuantities,
+  isZero,
+  saleStanding,
+  whyNotCancel,
+  whyNotReturn,
+} from '../../../../rules/index.js';
+import { refundsOfSale } from '../cards/refundList.js';
 import { readSale } from '../ledger/readSale.js';
 import { syncStateOf } from '../outbox/queue.js';
 import { refreshSale } from './merge.js';
@@ -17,8 +25,30 @@ const entryEvent = ({ kind, record }) => ({
   record,
 });
 
-const readTimeline = async (db, sale, linked) => {
-  const logged = await db.all('SELECT id, action, user_id, at FROM audit_entries WHERE entity_id = ?', [
+/** A cancellation or a return with what it has `givenBack` and what is `stillDue` to a card, then its corrections. */
+const takeBackEvents = (entry, allOutcomes) => {
+  const event = entryEvent(entry);
+  const outcomes = allOutcomes.filter(({ record }) => record === entry.record);
+  const cards = (isRefunded) =>
+    outcomes
+      .filter(({ request, due }) => !isZero(due) && (request.status === 'refunded') === isRefunded)
+      .map(({ due }) => ({ method: 'card', amount: due }));
+  const handedOver = entry.record.refunds.filter(({ method }) => method !== 'card');
+  const corrections = outcomes
+    .filter(({ correction }) => !isZero(correction))
+    .map(({ request, correction, reason }) => ({
+      key: `${event.key}/${request.id}`,
+      type: 'correction',
+      at: event.at,
+      correction: { amount: correction, reason, number: entry.record.number },
+      ...(reason === 'waived' && { approverId: request.settledBy, reason: request.note }),
+    }));
+  return [{ ...event, givenBack: [...cards(true), ...handedOver], stillDue: cards(false) }, ...corrections];
+};
+
+const readTimeline = async (data, sale, linked) => {
+  const outcomes = cardRefundOutcomes(linked, await refundsOfSale(data, sale.id));
+  const logged = await data.db.all('SELECT id, action, user_id, at FROM audit_entries WHERE entity_id = ?', [
     sale.id,
   ]);
   const { approval } = sale;
@@ -29,7 +59,8 @@ const readTimeline = async (db, sale, linked) => {
     ...(approval
       ? [{ key: 'discount', type: 'discount', at: approval.at, userId: approval.approverId }]
       : []),
-    ...[{ kind: 'sale', record: sale }, ...linked].map(entryEvent),
+    entryEvent({ kind: 'sale', record: sale }),
+    ...linked.flatMap((entry) => takeBackEvents(entry, outcomes)),
     ...logged
       .filter(
         ({ action, at }) => !TOLD_BY_LEDGER.includes(action) && Date.parse(at) >= Date.parse(sale.createdAt),
@@ -38,7 +69,7 @@ const readTimeline = async (db, sale, linked) => {
   ].sort((a, b) => orderOf(a) - orderOf(b));
 };
 
-/** All that the device knows of a sale, or null. Topics: `ledger`, `outbox` and `audit`. */
+/** All that the device knows of a sale, or null. Topics: `ledger`, `outbox`, `audit` and `refunds`. */
 export const readSaleDetail = async (data, saleId) => {
   const store = data.store();
   const found = await readSale(data.db, store.id, saleId);
@@ -52,7 +83,7 @@ export const readSaleDetail = async (data, saleId) => {
     whyNotCancel: whyNotCancel({ store, sale, linked, at: data.clock.now() }),
     whyNotReturn: whyNotReturn({ sale, linked }),
     syncState: await syncStateOf(data, saleId),
-    timeline: await readTimeline(data.db, sale, linked),
+    timeline: await readTimeline(data, sale, linked),
   };
 };
 

@@ -1,5 +1,6 @@
-import { fromMinor, TENDERS } from '../../../../rules/index.js';
-import { joinParts } from '../db/bulk.js';
+import { fromMinor, minorInStore, TENDERS } from '../../../../rules/index.js';
+import { readCardCorrections } from '../cards/corrections.js';
+import { IN_LIST, joinParts } from '../db/bulk.js';
 import { conditionsOf, matchingRows, rangeOf } from './filter.js';
 import { planSearch, stopIfAborted } from './search.js';
 
@@ -46,8 +47,7 @@ const splitDays = (db, storeId, filter) =>
     [storeId, ...rangeOf(filter)],
   );
 
-const readSums = async (data, storeId, filter, signal) => {
-  const search = await planSearch(data, filter.search);
+const readSums = async (data, storeId, { filter, search }, signal) => {
   if (!search) return sumByHour(data.db, matchingTotals(storeId, filter), 'entries');
   const sums = [];
   for (const days of search.candidates ? [{}] : await splitDays(data.db, storeId, filter)) {
@@ -57,16 +57,41 @@ const readSums = async (data, storeId, filter, signal) => {
   return sums;
 };
 
-const addUp = (rows, column) => rows.reduce((sum, row) => sum + row[column], 0);
+/** A correction counts wherever the entry that it corrects does: one more sum for each that the filter keeps. */
+const readCorrections = async (data, store, { filter, search }) => {
+  const corrections = await readCardCorrections(data);
+  if (corrections.length === 0) return [];
+  const ids = JSON.stringify(corrections.map(({ record }) => record.id));
+  const named = [`h.position IN (SELECT position FROM ledger WHERE id ${IN_LIST})`, ids];
+  const candidates = joinParts([named, search?.candidates], ' AND ');
+  const [source, ...params] = matchingRows(store.id, filter, { ...search, candidates });
+  const kept = await data.db.all(
+    `SELECT hour, (SELECT id FROM ledger WHERE ledger.position = h.position) AS id FROM ${source}`,
+    params,
+  );
+  return corrections.flatMap(({ record, correction }) => {
+    const minor = minorInStore(store, record, correction);
+    const entry = kept.find(({ id }) => id === record.id);
+    return entry ? [{ hour: entry.hour, takings: minor, card: minor, corrected: minor }] : [];
+  });
+};
+
+const addUp = (rows, column) => rows.reduce((sum, row) => sum + (row[column] ?? 0), 0);
 
 /**
- * What the entries of a filter add up to. `sold` and `refunded` make up the `takings`; cash rounding is in the
- * `tenders` only. `hours` has the takings of each hour of the store's clock in which something happened.
+ * What the entries of a filter add up to. `sold`, `refunded` and the card refunds that are never made (`corrected`)
+ * make up the `takings`; cash rounding is in the `tenders` only.
+ * `hours` has the takings of each hour of the store's clock in which something happened.
  * `signal` gives up a long search.
  */
 export const summarize = async (data, filter, signal) => {
-  const { id, currency } = data.store();
-  const sums = await readSums(data, id, filter, signal);
+  const store = data.store();
+  const { id, currency } = store;
+  const wanted = { filter, search: await planSearch(data, filter.search) };
+  const sums = [
+    ...(await readSums(data, id, wanted, signal)),
+    ...(await readCorrections(data, store, wanted)),
+  ];
   const hours = [...new Set(sums.map(({ hour }) => hour))].sort((a, b) => a - b);
   const sumsOf = (hour) => sums.filter((row) => row.hour === hour);
   const total = (column) => addUp(sums, column);
@@ -75,7 +100,8 @@ export const summarize = async (data, filter, signal) => {
     saleCount: total('sale_count'),
     refundCount: total('entry_count') - total('sale_count'),
     sold: amount(total('sold')),
-    refunded: amount(total('takings') - total('sold')),
+    refunded: amount(total('takings') - total('sold') - total('corrected')),
+    corrected: amount(total('corrected')),
     takings: amount(total('takings')),
     tenders: Object.fromEntries(TENDERS.map((method) => [method, amount(total(method))])),
     cashRounding: amount(TENDERS.reduce((sum, method) => sum + total(method), 0) - total('takings')),
