@@ -16,6 +16,7 @@ import TakenTenders from '../components/till/TakenTenders';
 import TenderButtons from '../components/till/TenderButtons';
 import TypedAmount from '../components/till/TypedAmount';
 import { toast } from '../components/toast';
+import { useFigureCheck } from '../components/useFigureCheck';
 import { pendingCard } from '../data/till/cardFollowing.js';
 import { cardObstacle } from '../data/till/tenders.js';
 import { useAction } from '../hooks/useAction';
@@ -43,6 +44,7 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
   const [problem, setProblem] = useState(null);
   const [voucher, setVoucher] = useState(false);
   const [attempt, setAttempt] = useState(0);
+  const [isMeant, figureCheck] = useFigureCheck();
   const [guard, rest, unlessResting] = useTapGuard(true);
 
   const { currency, cashRounding: cashStep } = store;
@@ -70,9 +72,15 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
     { onError: (_error, message) => setProblem(message) },
   );
 
-  const handleCash = (given) => tender.run(() => cart.payCash(given ?? settlement.cashDue));
+  const takeIfMeant = async (value, take) => {
+    if (await isMeant({ kind: 'tender', value, expected: settlement.cashDue })) tender.run(take);
+  };
+  const handleCash = (given) => {
+    const value = given ?? settlement.cashDue;
+    return takeIfMeant(value, () => cart.payCash(value));
+  };
   const handleCard = () => tender.run(() => cart.startCard(amount ?? settlement.remaining));
-  const handleVoucher = (value, reference) => tender.run(() => cart.payVoucher(value, reference));
+  const handleVoucher = (value, reference) => takeIfMeant(value, () => cart.payVoucher(value, reference));
   const handleSettled = (state) =>
     tender.run(async () => {
       const settled = await cart.settleCard(state);
@@ -189,6 +197,7 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
           onCancel={() => setVoucher(false)}
         />
       )}
+      {figureCheck}
     </Dialog>
   );
 };
