@@ -1,4 +1,5 @@
 import { listQueue } from '../app/app/data/outbox/queue.js';
+import { checkBank } from './cardChecks.js';
 import { cents, expectedStock, levelKey } from './model.js';
 import { CONFLICTS } from './steps/mishaps.js';
 import { STORE_ID } from './till.js';
@@ -139,7 +140,8 @@ export async function* checkWorld(world) {
     levels: await serverLevels(server),
     movements: await rowsOf(server, 'stock_movements'),
   };
-  for (const check of [checkLedger, checkCards, checkStock, checkAudit]) yield* check(world, facts);
+  for (const check of [checkLedger, checkCards, checkBank, checkStock, checkAudit])
+    yield* check(world, facts);
   for (const { verify } of server.services.registry.features) {
     for (const problem of (await verify?.(server.services)) ?? []) yield `verify: ${problem}`;
   }

@@ -26,11 +26,11 @@ export const createNetwork = ({ server, dice, bank, tamper, count }) => {
   const deliver = (request) => {
     const about = cardTransactionOf(request);
     if (!about) return send(request);
-    return bank.during(about, async () => {
-      const answer = await send(request);
-      await endConversations(server.services);
-      return answer;
-    });
+    return bank.during(
+      about,
+      () => send(request),
+      () => endConversations(server.services),
+    );
   };
 
   return {

@@ -11,6 +11,7 @@ for (const seed of [1, 2, 3]) {
       'done.cancellation',
       'done.return',
       'done.count',
+      'card.lateAnswer',
       'mishap.killed',
       'request.replyLost',
     ];

@@ -10,6 +10,7 @@ const deliverLate = ({ network }) => network.deliverOneLate();
 /** What can happen next, by weight. Each step is `(world, till)`. */
 export const STEPS = [
   [3000, selling.sell],
+  [150, selling.outwaitTerminal],
   [150, selling.parkOrResume],
   [80, selling.moveSomeCash],
   [40, selling.closeCashUp],

@@ -4,6 +4,7 @@ import { readOpenTill } from '../../app/app/data/cashUp/reports.js';
 import { getProducts } from '../../app/app/data/catalog/index.js';
 import { emailReceipt } from '../../app/app/data/receipts/receipts.js';
 import { openCart } from '../../app/app/data/till/cart.js';
+import { setAsideCards } from '../../app/app/data/till/cardFollowing.js';
 import { listParkedCarts } from '../../app/app/data/till/savedCarts.js';
 import { cardSlipSubject } from '../../rules/index.js';
 import { totalOf } from '../model.js';
@@ -33,6 +34,11 @@ const tender = async ({ model, server, count }, till, cart, pay) => {
   return outcome;
 };
 
+const readSlip = (till, payment, status) => {
+  const slip = { ...payment, status };
+  return recordSlip(till.data, { ...slip, approval: till.approve(cardSlipSubject(slip)) });
+};
+
 const finishCard = async (world, till, cart, payment) => {
   const { bank, dice } = world;
   let state = { status: 'pending' };
@@ -43,8 +49,7 @@ const finishCard = async (world, till, cart, payment) => {
   if (state.status === 'pending' && !state.unknown && !dice.oneIn(3)) return {};
   bank.waiting.delete(payment.id);
   if (state.status === 'pending') {
-    const slip = { ...payment, status: bank.hasMoved(payment.id) ? 'approved' : 'declined' };
-    state = await recordSlip(till.data, { ...slip, approval: till.approve(cardSlipSubject(slip)) });
+    state = await readSlip(till, payment, bank.hasMoved(payment.id) ? 'approved' : 'declined');
   }
   return tender(world, till, cart, () => cart.settleCard(state));
 };
@@ -59,7 +64,8 @@ const payOnce = async (world, till, cart) => {
   const amount = dice.oneIn(4) && Number(settlement.remaining) > 1 ? '1.00' : settlement.remaining;
   const method = dice.pick(['cash', 'cash', 'card', 'voucher']);
   if (method === 'card' && till.data.sync.state.getState().online) {
-    return finishCard(world, till, cart, (await cart.startCard(amount)).payment);
+    const started = await tender(world, till, cart, () => cart.startCard(amount));
+    return started.late ? started : finishCard(world, till, cart, started.payment);
   }
   if (method === 'voucher') return tender(world, till, cart, () => cart.payVoucher(amount, dice.newId()));
   const cash = amount === '1.00' ? amount : dice.pick([settlement.cashDue, '500.00']);
@@ -75,6 +81,10 @@ const payOnce = async (world, till, cart) => {
 
 export const finishCart = async (world, till) => {
   const cart = await openCart(till.data);
+  // The till's screen asks every second, which a quick cashier can beat.
+  if (!world.dice.oneIn(4)) await tender(world, till, cart, cart.followCards);
+  const [setAside] = await setAsideCards(till.data);
+  if (setAside && cart.state.getState().cart.lines.length === 0) await cart.resume(setAside.saleId);
   for (let tenders = 0; tenders < 3 && cart.state.getState().cart.lines.length > 0; tenders += 1) {
     const { sale } = await payOnce(world, till, cart);
     if (sale) return sale;
@@ -91,6 +101,27 @@ export const sell = (world, till) =>
     if (!record || !world.dice.oneIn(20)) return;
     await emailReceipt(till.data, { kind: 'sale', record, email: 'customer@example.test', language: 'fr' });
   });
+
+/** The customer is slow, and the cashier gives up waiting: by a slip that says "not paid", or by setting the cart aside. */
+export const outwaitTerminal = async (world, till) => {
+  const { bank, dice, count } = world;
+  await till.survive(async () => {
+    const cart = await openCart(till.data);
+    if (cart.state.getState().cart.lines.length > 0) return;
+    await ringUp(world, till, cart);
+    const { payment } = await cart.startCard(cart.state.getState().settlement.remaining);
+    bank.slow.add(payment.id);
+    await askCard(till.data, payment);
+    if (dice.oneIn(3)) {
+      await cart.park();
+      return;
+    }
+    await cart.settleCard(await readSlip(till, payment, 'declined'));
+    if (dice.oneIn(2)) await till.data.sync.push();
+    if (dice.oneIn(3)) await tender(world, till, cart, () => cart.payCash('500.00'));
+  });
+  if (await bank.answerLate(dice.pick(['approve', 'approve', 'decline']))) count('card.lateAnswer');
+};
 
 export const parkOrResume = (world, till) =>
   till.survive(async () => {
