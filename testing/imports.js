@@ -1,20 +1,22 @@
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import ExcelJS from 'exceljs';
+import { utils, write as writeWorkbook } from '@e965/xlsx';
 import { fromMilli } from '../rules/index.js';
 import { listLocations } from '../server/catalog/locations.js';
 import { listProducts } from '../server/catalog/products.js';
-import { importFile } from '../server/import/importFile.js';
+import { importFile, previewImport } from '../server/import/importFile.js';
 import { createStore } from '../server/stores/stores.js';
 import { startServer } from './server.js';
 
-/** The bytes of a workbook. `sheets` maps a name to its rows, and `style(workbook)` may format cells. */
-export const toXlsx = async (sheets, style) => {
-  const workbook = new ExcelJS.Workbook();
-  for (const [name, rows] of Object.entries(sheets)) workbook.addWorksheet(name).addRows(rows);
-  style?.(workbook);
-  return Buffer.from(await workbook.xlsx.writeBuffer());
+/** The bytes of a workbook. `sheets` maps a name to its rows, and `change(workbook)` may merge or hide. */
+export const toWorkbook = (sheets, { bookType = 'xlsx', change } = {}) => {
+  const workbook = utils.book_new();
+  for (const [name, rows] of Object.entries(sheets)) {
+    utils.book_append_sheet(workbook, utils.aoa_to_sheet(structuredClone(rows), { UTC: true }), name);
+  }
+  change?.(workbook);
+  return writeWorkbook(workbook, { type: 'buffer', bookType, compression: true });
 };
 
 /** An empty server, whose `openShop(settings)` makes a store to import into. */
@@ -40,6 +42,8 @@ export const startImports = async (options) => {
     return {
       id,
       load,
+      preview: (kind, content, flags) =>
+        previewImport(server.services, kind, write(content), { store: id, ...flags }),
       /** The lines of the refusal. */
       refusal: (...args) =>
         load(...args).then(

@@ -7,6 +7,8 @@ const GTIN = /^(\d{8}|\d{12,14})$/;
 const SHORT_OF_ZEROS = /^(\d{7}|\d{9,11})$/;
 // As a label prints it: 3 017620 422003.
 const PRINTED = /^\d{1,7}([ -]\d{1,7}){1,4}$/;
+// As a spreadsheet shows a number: 3,017,620,422,003.
+const GROUPED = /^(\d{1,3}([,.'’ ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,]0+)?$/;
 
 const withZeros = (code) => code.padStart({ 7: 8, 11: 12 }[code.length] ?? 13, '0');
 
@@ -14,6 +16,17 @@ const withZeros = (code) => code.padStart({ 7: 8, 11: 12 }[code.length] ?? 13, '
 export const barcodeKey = (code) => {
   if (/^\d{9,14}$/.test(code)) return code.padStart(14, '0');
   return (/^\d{7,8}$/.test(code) && toGtin(code.padStart(8, '0'))) || code;
+};
+
+const withoutGrouping = (text) => {
+  const [, grouped, mark] = GROUPED.exec(text) ?? [];
+  if (!grouped) return text;
+  const digits = grouped.replaceAll(mark, '');
+  const isBarcode = digits.length >= 7 && toGtin(GTIN.test(digits) ? digits : withZeros(digits));
+  const mayBeList = /^\d{3},/.test(grouped);
+  if (isBarcode && !mayBeList) return digits;
+  if (mark !== ',') return text;
+  throw new BadCell('is one code or several. Write one without its commas, or part several with |.');
 };
 
 const splitCodes = (part) => {
@@ -25,9 +38,13 @@ const splitCodes = (part) => {
 /** The codes of a cell, which may hold several. */
 export const readCodes = (cell) =>
   readCode(cell, Infinity)
+    .split(/[|;]| \/ |(?<=\d{7})\/(?=\d{7})/)
     // A data tool that took the column for numbers adds a decimal zero.
-    .replace(/^(\d+)[.,]0+$/, '$1')
-    .split(/[|;,]| \/ |(?<=\d{7})\/(?=\d{7})/)
+    .flatMap((part) =>
+      withoutGrouping(part.trim())
+        .replace(/^(\d+)[.,]0+$/, '$1')
+        .split(','),
+    )
     .flatMap((part) => splitCodes(part.trim()))
     .filter((code) => !/^(0*|-|n\/a)$/i.test(code))
     .map((code) => readCode(code, LIMITS.codeLength));

@@ -1,3 +1,5 @@
+import { canonical, Decimal } from '../../rules/index.js';
+import { recordAudit } from '../audit/record.js';
 import { labelLocation, listLocations, saveLocations } from '../catalog/locations.js';
 import { getProducts, listProducts, saveProducts } from '../catalog/products.js';
 import { selectByKeys } from '../db/bulk.js';
@@ -7,6 +9,8 @@ import { caseBarcodesOf, codeKey, indexBy, indexLocations, stableId } from './lo
 import { readCatalog } from './readCatalog.js';
 
 const SHOWN = 10;
+// A slipped decimal mark is tenfold, and a price rarely triples or falls by two thirds.
+const JUMP_FACTOR = 3;
 
 const someOf = (codes) =>
   codes.slice(0, SHOWN).join(', ') + (codes.length > SHOWN ? ` and ${codes.length - SHOWN} more` : '');
@@ -40,15 +44,25 @@ const placeStock = (store, stored, items) => {
 };
 
 // Stock that was ever sold, received, counted or imported has a level. From then on only a count may set it.
-const bookOpeningStock = async (write, items, count) => {
+const sortOutStock = async (db, storeId, items) => {
   const stocked = items.filter(({ stock }) => stock.length > 0);
   const levels = await selectByKeys(
-    write.trx.selectFrom('stock_levels').select('product_id').where('store_id', '=', write.store.id),
+    db.selectFrom('stock_levels').select('product_id').where('store_id', '=', storeId),
     'product_id',
     stocked.map(({ changes }) => changes.id),
   );
   const opened = new Set(levels.map((level) => level.product_id));
   const opening = stocked.filter(({ changes }) => !opened.has(changes.id));
+  return { opening, keptCount: stocked.length - opening.length };
+};
+
+const countStock = ({ opening, keptCount }, count) => {
+  count('with opening stock booked', opening.length);
+  count('whose stock is already kept, and changes by a count only', keptCount);
+};
+
+const bookOpeningStock = async (write, items, count) => {
+  const { opening, keptCount } = await sortOutStock(write.trx, write.store.id, items);
   const movements = opening.flatMap(({ changes, stock }) =>
     stock.map(({ locationId, qty }) => ({
       productId: changes.id,
@@ -59,10 +73,40 @@ const bookOpeningStock = async (write, items, count) => {
     })),
   );
   await moveStock(write, movements);
-  count('with opening stock booked', opening.length);
-  count('whose stock is already kept, and changes by a count only', stocked.length - opening.length);
+  countStock({ opening, keptCount }, count);
   return opening.length;
 };
+
+// A stored product leaves out an empty list, a piece's unit and a quick key that is off.
+const isSame = (a, b) => {
+  const spell = (value) => canonical(!value || value.length === 0 ? null : value);
+  return spell(a) === spell(b);
+};
+
+const toRecord = ({ stored, changes }) => {
+  const differences = Object.entries(changes)
+    .filter(([field, to]) => !['id', 'sku'].includes(field) && !isSame(stored?.[field], to))
+    .map(([field, to]) => ({ field, from: stored?.[field] ?? null, to: to ?? null }));
+  const outcome = differences.length > 0 ? 'changed' : 'unchanged';
+  return { outcome: stored ? outcome : 'added', key: changes.sku, changes: differences };
+};
+
+const isPriceJump = ({ stored, changes }) => {
+  if (!stored || !changes.price) return false;
+  const [from, to] = [new Decimal(stored.price), new Decimal(changes.price)];
+  return from.gt(0) && (to.gt(from.times(JUMP_FACTOR)) || from.gt(to.times(JUMP_FACTOR)));
+};
+
+const logPriceChanges = (write, items, stored) =>
+  recordAudit(
+    write,
+    items.flatMap(({ changes: { id, price } }) => {
+      const before = stored.get(id);
+      if (!before || !price || new Decimal(price).eq(before.price)) return [];
+      const details = { name: before.name, reference: before.sku, oldPrice: before.price, newPrice: price };
+      return { action: 'product.price_changed', entityType: 'product', entityId: id, details };
+    }),
+  );
 
 export const catalog = {
   noun: 'Products',
@@ -77,6 +121,22 @@ export const catalog = {
       table.notes.push(`New locations: ${someOf(locations.map(({ code }) => code))}.`);
     // All in one step: a rerun that found only "01" stored would take "1" for the same place.
     return [{ locations, stock: [] }, ...items];
+  },
+
+  priceJumps: (items) =>
+    items.filter(isPriceJump).map(({ line, stored, changes }) => ({
+      line,
+      key: stored.sku,
+      name: stored.name,
+      from: stored.price,
+      to: changes.price,
+    })),
+
+  async preview({ db }, store, items, count) {
+    const records = items.filter(({ changes }) => changes).map(toRecord);
+    for (const { outcome } of records) count(outcome);
+    countStock(await sortOutStock(db, store.id, items), count);
+    return records;
   },
 
   weigh: ({ stock }) => 1 + stock.length,
@@ -94,6 +154,7 @@ export const catalog = {
       write,
       items.map(({ changes }) => ({ ...stored.get(changes.id), ...changes })),
     );
+    await logPriceChanges(write, items, stored);
     const added = items.length - stored.size;
     count('added', added);
     count('changed', saved - added);

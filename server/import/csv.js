@@ -27,14 +27,17 @@ const refuseUnreadable = (text, encoding) => {
   );
 };
 
-/** The rows of a text file, parted by whichever separator gives it the most known headings. */
-export const readCsv = (bytes, kind, { encoding }) => {
+/** The rows of a text file, parted by whichever separator gives it the most known headings, or else the most columns. */
+export const readCsv = (bytes, kind, { encoding, columns }) => {
   const text = legacyHookDecode(bytes, encoding).replace(/\r\n?/g, '\n');
   refuseUnreadable(text, encoding);
   const top = text.slice(0, TOP_CHARACTERS);
-  const fieldCount = (delimiter) =>
-    findHeadings(kind, parse(top, delimiter, HEADING_ROWS).rows)?.fieldCount ?? 0;
-  const [delimiter] = DELIMITERS.toSorted((a, b) => fieldCount(b) - fieldCount(a));
+  const tries = DELIMITERS.map((delimiter) => {
+    const { rows } = parse(top, delimiter, HEADING_ROWS);
+    const fieldCount = findHeadings(kind, rows, columns)?.fieldCount ?? 0;
+    return { delimiter, fieldCount, width: rows[0]?.cells.length ?? 0 };
+  });
+  const [{ delimiter }] = tries.toSorted((a, b) => b.fieldCount - a.fieldCount || b.width - a.width);
   // The parser sees a quoted value only right behind its separator.
   const closedUp = text.replace(new RegExp(`([${delimiter}]) +(?="[^"])`, 'g'), '$1');
   const { rows, errors } = parse(closedUp, delimiter, MOST_LINES + 2);

@@ -1,6 +1,7 @@
 // What deliveries and pick orders share: one row for each line, gathered under a reference.
 import { Decimal, LIMITS, sum } from '../../rules/index.js';
 import { listProducts } from '../catalog/products.js';
+import { writeStore } from '../stores/writeStore.js';
 import { findDocument } from '../warehouse/documents.js';
 import { readCodes } from './barcodes.js';
 import { BadCell, quote, readCode, withoutZeros } from './cells.js';
@@ -83,22 +84,44 @@ export const gather = async ({ db }, store, table, options, { readers, keyOf = (
   return [...entries.values()];
 };
 
-export const saving = (name, saveAll, untouched) => ({
-  weigh: ({ lines }) => 5 + lines.length / 10,
+const UNDO = new Error('A preview saves nothing');
 
-  async save(write, documents, count) {
-    let hasChanged = false;
-    for (const document of documents) {
-      const stored = await findDocument(write, name, document.id);
-      const removed = document.lines.length === 0;
-      const isSaved = (await saveAll(write, [{ ...document, removed }])) > 0;
-      hasChanged ||= isSaved;
-      if (isSaved && removed) count('withdrawn');
-      else if (isSaved) count(stored ? 'changed' : 'added');
-      else if (stored && stored.document.status !== untouched)
-        count('already worked on, and left as they are');
-      else count('unchanged');
-    }
-    return hasChanged;
-  },
-});
+export const saving = (name, saveAll, untouched) => {
+  const saveOne = async (write, document) => {
+    const stored = await findDocument(write, name, document.id);
+    const removed = document.lines.length === 0;
+    const isSaved = (await saveAll(write, [{ ...document, removed }])) > 0;
+    if (isSaved && removed) return { isSaved, outcome: 'withdrawn' };
+    if (isSaved) return { isSaved, outcome: stored ? 'changed' : 'added' };
+    const isWorkedOn = stored && stored.document.status !== untouched;
+    return { isSaved, outcome: isWorkedOn ? 'already worked on, and left as they are' : 'unchanged' };
+  };
+
+  return {
+    weigh: ({ lines }) => 5 + lines.length / 10,
+
+    // Only `saveAll` knows what may still change in a document, so each is saved and undone.
+    async preview(services, store, documents, count) {
+      const records = [];
+      for (const document of documents) {
+        await writeStore(services, store.id, async (write) => {
+          const { outcome } = await saveOne(write, document);
+          count(outcome);
+          records.push({ outcome, key: document.noteRef ?? document.reference, changes: [] });
+          throw UNDO;
+        }).catch((error) => error === UNDO || Promise.reject(error));
+      }
+      return records;
+    },
+
+    async save(write, documents, count) {
+      let hasChanged = false;
+      for (const document of documents) {
+        const { isSaved, outcome } = await saveOne(write, document);
+        hasChanged ||= isSaved;
+        count(outcome);
+      }
+      return hasChanged;
+    },
+  };
+};

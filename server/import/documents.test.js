@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { startImports, toXlsx } from '../../testing/imports.js';
+import { startImports, toWorkbook } from '../../testing/imports.js';
 import { listLocations } from '../catalog/locations.js';
 import { writeStore } from '../stores/writeStore.js';
 import { putDocument } from '../warehouse/documents.js';
@@ -89,7 +89,7 @@ test('dates are read in any spelling, and an ambiguous one needs --dates', async
     '2027-02-12T23:30:00Z',
   ];
   for (const date of spellings) assert.equal(await dayOf(withDate(date)), '2027-02-13', date);
-  const workbook = await toXlsx({
+  const workbook = toWorkbook({
     A: [
       ['bl', 'date', 'sku', 'qty'],
       ['A', new Date('2027-02-01'), 'TOM', 1],

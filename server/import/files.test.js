@@ -3,7 +3,7 @@ import { truncateSync } from 'node:fs';
 import { after, test } from 'node:test';
 import { zipSync } from 'fflate';
 import { LIMITS } from '../../rules/index.js';
-import { startImports, toXlsx } from '../../testing/imports.js';
+import { startImports, toWorkbook } from '../../testing/imports.js';
 import { importFile } from './importFile.js';
 
 const { server, write, openShop, stop } = await startImports();
@@ -20,6 +20,7 @@ A-1;3 017620 422003;Œufs, gros;3,31 €;3,49 €;5,50 %
 0012;8077102146;Écran 24";1 028,75 €;1\u00a0234,50 €;20%
 `;
 const toWindows = (text) => Buffer.from(text.replaceAll('Œ', '\x8c').replaceAll('€', '\x80'), 'latin1');
+const EUROS = '#,##0.00\\ "€"';
 const WORKBOOK = {
   Notes: [['Prices for the winter']],
   Catalog: [
@@ -29,21 +30,20 @@ const WORKBOOK = {
     [
       'A-1',
       3017620422003,
-      { richText: [{ text: 'Œufs, ' }, { text: 'gros' }] },
-      { formula: '3.31*1.055', result: 3.49205 },
-      0.055,
+      'Œufs, gros',
+      { t: 'n', f: '3.31*1.055', v: 3.49205, z: EUROS },
+      { t: 'n', v: 0.055, z: '0.0%' },
     ],
-    [12, 8077102146, 'Écran 24"', 1234.5, 0.2],
-    [{ formula: 'IF(B6="","",B6)' }],
+    [{ t: 'n', v: 12, z: '0000' }, 8077102146, 'Écran 24"', 1234.5, { t: 'n', v: 0.2, z: '0%' }],
+    [{ t: 's', f: 'IF(B6="","",B6)', v: '' }],
     ['Prices may change without notice'],
   ],
 };
-const formatCells = (workbook) => {
-  const sheet = workbook.getWorksheet('Catalog');
-  for (const [column, format] of Object.entries({ A: '0000', D: '#,##0.00\\ "€"', E: '0.0%' }))
-    sheet.getColumn(column).numFmt = format;
-  sheet.mergeCells('A7:E7');
-};
+const mergeRemark = ({ Sheets }) => (Sheets.Catalog['!merges'] = [{ s: { r: 6, c: 0 }, e: { r: 6, c: 4 } }]);
+const workbookAs = (bookType) => [
+  toWorkbook(WORKBOOK, { bookType, change: mergeRemark }),
+  { extension: bookType.toUpperCase() },
+];
 
 const FORMS = {
   'plain English': [CLEAN],
@@ -62,7 +62,9 @@ const FORMS = {
   'other columns, spaces and guarded codes': [
     `Tax Rate, Description, Cost, Name, Price, SKU, Barcode,\n5.5, Free range, 2, "Œufs, gros", €3.49, A-1, '3017620422003,\n20.0, , 9, Écran 24", "1,234.50", ="0012", 8077102146.0,`,
   ],
-  'xlsx with formulas and formats': [await toXlsx(WORKBOOK, formatCells), { extension: 'XLSX' }],
+  'xlsx with formulas and formats': workbookAs('xlsx'),
+  xls: workbookAs('xls'),
+  ods: workbookAs('ods'),
 };
 
 for (const [name, [content, flags]] of Object.entries(FORMS)) {
@@ -143,16 +145,21 @@ const UNREADABLE = {
     'sku,name,prix ht,tva\nA,x,1,20',
     /tax-inclusive prices, and "prix ht" is the other kind/,
   ],
-  'an old workbook': ['', /\.xls files are not read/, { extension: 'xls' }],
-  'text named xlsx': [CLEAN, /can't be read as an xlsx workbook/, xlsx],
-  'two tables': [toXlsx({ Old: TABLE, New: TABLE }), /"Old", "New" each have headings.*--sheet/, xlsx],
+  'another format': ['', /\.numbers files are not read/, { extension: 'numbers' }],
+  'text named xlsx': [CLEAN, /can't be read as a workbook/, xlsx],
+  'two tables': [toWorkbook({ Old: TABLE, New: TABLE }), /"Old", "New" each have headings.*--sheet/, xlsx],
+  'a formula never worked out': [
+    toWorkbook({ A: [TABLE[0], ['A', null, 'x', { t: 'n', f: '1+1' }, 20]] }),
+    /Row 2: .*without a result/,
+    xlsx,
+  ],
   'a tax cell with no format': [
-    toXlsx({ A: [TABLE[0], ['A', null, 'x', 1, 0.2]] }),
+    toWorkbook({ A: [TABLE[0], ['A', null, 'x', 1, 0.2]] }),
     /Row 2: .*ambiguous/,
     xlsx,
   ],
   'a sku turned into a date': [
-    toXlsx({ A: [TABLE[0], [new Date(0), null, 'x', 1, 20]] }),
+    toWorkbook({ A: [TABLE[0], [new Date(0), null, 'x', 1, 20]] }),
     /Row 2: .*into a date/,
     xlsx,
   ],
@@ -166,13 +173,13 @@ const UNREADABLE = {
 
 for (const [name, [content, cause, flags]] of Object.entries(UNREADABLE)) {
   test(`a file with ${name} is refused with its cause`, async () => {
-    assert.match((await (await openShop()).refusal('catalog', await content, flags))[0], cause);
+    assert.match((await (await openShop()).refusal('catalog', content, flags))[0], cause);
   });
 }
 
 test('--sheet chooses a table, and --check saves nothing', async () => {
   const shop = await openShop();
-  const workbook = await toXlsx({ Old: TABLE, New: [TABLE[0], ['B', null, 'y', 1, 20]] });
+  const workbook = toWorkbook({ Old: TABLE, New: [TABLE[0], ['B', null, 'y', 1, 20]] });
   assert.match(await shop.load('catalog', workbook, { ...xlsx, sheet: 'old', check: true }), /is good/);
   await shop.load('catalog', workbook, { ...xlsx, sheet: 'new' });
   assert.deepEqual(Object.keys(await shop.products()), ['B']);

@@ -1,5 +1,4 @@
-import { Refusal } from '../../rules/index.js';
-import { fold, quote, textOf } from './cells.js';
+import { fold, quote, textOf, tidy } from './cells.js';
 
 export const HEADING_ROWS = 50;
 
@@ -8,6 +7,7 @@ const SKU =
 const BARCODE =
   'barcode, barcodes, ean, gtin, upc, ean code, code-barres, code-barre, codes-barres, code à barres, code ean, gencod, gencode, barcode ean, code-barres ean, ean/upc, upc/ean, ean/gtin';
 const LOCATION = 'location, bin, emplacement, casier';
+const TAX = 'tax, vat, tva, taxe';
 const QUANTITY = 'quantity, qty, quantité, qté';
 
 // Each column lists its headings from the surest to the vaguest: "description" is a name only where nothing better is.
@@ -30,16 +30,18 @@ export const COLUMNS = {
       'description',
     ],
     price: [
-      'selling price, sale price, sales price, retail price, prix de vente, prix vente, pv',
-      'price, unit price, prix, prix unitaire, pu, tarif',
+      'selling price, regular price, prix de vente, prix vente, pv',
+      'price, sales price, retail price, unit price, prix, prix unitaire, pu, tarif',
+      // Beside another price, this is a promotion's.
+      'sale price',
     ],
     inclusivePrice: [
-      'price incl tax, price incl vat, price inc vat, price including tax, price with tax, gross price, prix ttc, prix de vente ttc, prix vente ttc, prix unitaire ttc, pv ttc, pu ttc, tarif ttc',
+      'price incl tax, price incl vat, price inc vat, price including tax, price with tax, price tax included, gross price, prix ttc, prix de vente ttc, prix vente ttc, prix unitaire ttc, pv ttc, pu ttc, tarif ttc',
     ],
     exclusivePrice: [
-      'price excl tax, price excl vat, price ex vat, price excluding tax, price before tax, net price, prix ht, prix hors taxes, prix de vente ht, prix vente ht, prix unitaire ht, pv ht, pu ht, tarif ht',
+      'price excl tax, price excl vat, price ex vat, price excluding tax, price before tax, price tax excluded, net price, prix ht, prix hors taxes, prix de vente ht, prix vente ht, prix unitaire ht, pv ht, pu ht, tarif ht',
     ],
-    taxRate: ['tax rate, vat rate, taux de tva, taux tva, taux de taxe', 'tax, vat, tva, taxe, taux'],
+    taxRate: ['tax rate, vat rate, taux de tva, taux tva, taux de taxe', 'taux', TAX],
     unit: ['unit, sold by, unit of measure, uom, unité, unité de vente, unité de mesure'],
     quickKey: ['quick key, favorite, favourite, touche rapide, raccourci, favori'],
     active: ['active, enabled, actif, en vente'],
@@ -95,17 +97,33 @@ const UNIT =
 
 const headingKey = (cell) => fold(textOf(cell).slice(0, 100).replace(UNIT, ''));
 
-/** For each field that `cells` name, the places of its best headings. A column serves one field only. */
-const matchRow = (kind, cells) => {
+// These often head something else: a web page's text, or an amount of tax.
+const VAGUE = new Set(`description, ${TAX}`.split(', '));
+
+const namesColumn = (name, cell, place) =>
+  Boolean(cell) && (name === String(place + 1) || tidy(name).toLowerCase() === textOf(cell).toLowerCase());
+
+/** What the user's `columns` make of a column, named by its heading or its number: a field, null or undefined. */
+const chosenField = (columns, cell, place) =>
+  Object.entries(columns).find(([name]) => namesColumn(name, cell, place))?.[1];
+
+export const isVagueHeading = (cell, place, columns) =>
+  VAGUE.has(headingKey(cell)) && !textOf(cell).includes('%') && !chosenField(columns, cell, place);
+
+/** For each field that `cells` name, the places that the user chose, or else those of its best headings. */
+const matchRow = (kind, cells, columns) => {
   const keys = cells.map(headingKey);
-  const taken = new Set();
+  const chosen = cells.map((cell, place) => chosenField(columns, cell, place));
+  const placesWhere = (test) => [...keys.keys()].filter(test);
+  // A column serves one field only.
+  const taken = new Set(placesWhere((place) => chosen[place] !== undefined));
   const places = {};
   for (const [field, ranks] of Object.entries(COLUMNS[kind])) {
     const keyAt = (place) => (REPEATABLE.includes(field) ? keys[place].replace(/\d+$/, '') : keys[place]);
-    const found = ranks
+    const known = ranks
       .map((headings) => new Set(headings.split(', ').map(fold)))
-      .map((headings) => [...keys.keys()].filter((place) => headings.has(keyAt(place)) && !taken.has(place)))
-      .find((list) => list.length > 0);
+      .map((headings) => placesWhere((place) => headings.has(keyAt(place)) && !taken.has(place)));
+    const found = [placesWhere((place) => chosen[place] === field), ...known].find((list) => list.length > 0);
     if (!found) continue;
     places[field] = found;
     for (const place of found) taken.add(place);
@@ -114,23 +132,28 @@ const matchRow = (kind, cells) => {
 };
 
 /** The row near the top that names the most columns, as `{ index, places, fieldCount }`; undefined without one. */
-export const findHeadings = (kind, rows) =>
+export const findHeadings = (kind, rows, columns) =>
   rows
     .slice(0, HEADING_ROWS)
     .map(({ cells }, index) => {
-      const places = matchRow(kind, cells);
+      const places = matchRow(kind, cells, columns);
       return { index, places, fieldCount: Object.keys(places).length };
     })
     .filter(({ fieldCount }) => fieldCount > 1)
     .sort((a, b) => b.fieldCount - a.fieldCount)[0];
 
-export const refuseRivalHeadings = (kind, { line, cells }, places) => {
-  for (const [field, found] of Object.entries(places)) {
-    if (found.length === 1 || REPEATABLE.includes(field)) continue;
-    const rivals = found.map((place) => quote(textOf(cells[place]))).join(' and ');
-    throw new Refusal(
-      'invalid',
-      `Row ${line}: ${rivals} could each be the ${headingOf(kind, field)}. Rename the column that is not.`,
-    );
-  }
+/** Why the columns can't be read as they are matched, as `{ field, text }`; undefined if they can. */
+export const findDoubt = (kind, { line, cells }, places, columns) => {
+  const absent = Object.keys(columns).find(
+    (name) => !cells.some((cell, place) => namesColumn(name, cell, place)),
+  );
+  if (absent) return { field: columns[absent], text: `Row ${line}: there is no column ${quote(absent)}.` };
+  const field = Object.keys(places).find((each) => places[each].length > 1 && !REPEATABLE.includes(each));
+  if (!field) return undefined;
+  const rivals = places[field].map((place) => quote(textOf(cells[place]))).join(' and ');
+  const [name, first] = [headingOf(kind, field), places[field][0] + 1];
+  return {
+    field,
+    text: `Row ${line}: ${rivals} could each be the ${name}. Say which, such as --column "${first}=${name}" for column ${first}.`,
+  };
 };

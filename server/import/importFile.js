@@ -8,11 +8,14 @@ import { getStore, listStores } from '../stores/stores.js';
 import { writeStore } from '../stores/writeStore.js';
 import { catalog } from './catalog.js';
 import { deliveries } from './deliveries.js';
+import { headingOf } from './headings.js';
 import { pickOrders } from './pickOrders.js';
+import { describeCounts, describeJumps, describePreview, describeUnread } from './report.js';
 import { readTable } from './table.js';
 
 /**
  * Each kind has `plan(services, store, table, options)`, which checks every row and gives the items to save,
+ * `preview(services, store, items, count)`, which says what saving would do to each, maybe `priceJumps(items)`,
  * `weigh(item)`, about the rows that one writes, and `save(write, items, count)`, which tells whether any changed.
  */
 const KINDS = { catalog, deliveries, 'pick-orders': pickOrders };
@@ -63,11 +66,64 @@ const markUnfinished = async (write, details, isUnfinished) => {
   if (isUnfinished) await flag(write, { code: UNFINISHED, entityType: 'store', entityId: id, details });
 };
 
-const refuseProblems = ({ problems }) => {
+const refuseProblems = (problems) => {
   if (problems.length === 0) return;
   const rowCount = new Set(problems.map(({ line }) => line)).size;
-  const lines = problems.toSorted((a, b) => a.line - b.line).map(({ line, text }) => `Row ${line}: ${text}`);
+  const lines = problems.map(({ line, text }) => `Row ${line}: ${text}`);
   throw new Refusal('invalid', `${lines.join('\n')}\nNothing was imported. Rows to mend: ${rowCount}.`);
+};
+
+const createCounts = () => {
+  const counts = {};
+  return {
+    counts,
+    count: (outcome, more = 1) => more > 0 && (counts[outcome] = (counts[outcome] ?? 0) + more),
+  };
+};
+
+const checkFile = async (services, kind, file, given, onProgress = () => {}) => {
+  const { plan, priceJumps } = KINDS[kind];
+  const options = { encoding: 'utf-8', columns: {}, ...given };
+  const store = await findStore(services.db, options.store);
+  onProgress(`Reading ${file}`);
+  const table = await readTable(file, kind, options);
+  onProgress(`Checking ${table.rows.length} rows`);
+  const items = await plan(services, store, table, options);
+  return {
+    store,
+    items,
+    lineCount: table.rows.length,
+    columns: table.columns(),
+    notes: table.notes,
+    problems: table.problems.toSorted((a, b) => a.line - b.line),
+    priceJumps: priceJumps?.(items) ?? [],
+  };
+};
+
+const previewOf = async (services, kind, { store, items, ...checked }) => {
+  const { counts, count } = createCounts();
+  const records = checked.problems.length > 0 ? [] : await KINDS[kind].preview(services, store, items, count);
+  return { ...checked, counts, records: records.filter(({ outcome }) => outcome !== 'unchanged') };
+};
+
+/**
+ * What `importFile` would do with the same options, as data. Nothing is saved.
+ *
+ * - `columns`: `[{ number, heading, field, samples }]`. `options.columns` overrules them: it maps a heading or a
+ *   number to a field of `COLUMNS[kind]`, or to null for a column to leave out.
+ * - `question`: `{ field, text }` where a column is missing or could mean two things. Then only `columns` comes with it.
+ * - `problems`: `[{ line, text }]`, the bad rows. While there are any, `counts` and `records` are empty.
+ * - `records`: `[{ outcome, key, changes: [{ field, from, to }] }]`; `counts` has the number of each outcome.
+ * - `priceJumps`: `[{ line, key, name, from, to }]`, which only `options.acceptPriceJumps` lets through.
+ */
+export const previewImport = async (services, kind, file, options) => {
+  try {
+    return await previewOf(services, kind, await checkFile(services, kind, file, options));
+  } catch (error) {
+    const { columns, field = null } = error.details ?? {};
+    if (!columns) throw error;
+    return { columns, question: { field, text: error.message } };
+  }
 };
 
 /**
@@ -77,17 +133,21 @@ const refuseProblems = ({ problems }) => {
  * repeat: an import that was cut short is finished by running it again.
  */
 export const importFile = async (services, kind, file, options, onProgress = () => {}) => {
-  const { noun, action, plan, weigh, save } = KINDS[kind];
-  const store = await findStore(services.db, options.store);
-  onProgress(`Reading ${file}`);
-  const table = await readTable(file, kind, { encoding: 'utf-8', ...options });
-  onProgress(`Checking ${table.rows.length} rows`);
-  const items = await plan(services, store, table, options);
-  refuseProblems(table);
-  if (options.check) return [...table.notes, 'The file is good. Nothing was saved.'];
+  const { noun, action, weigh, save } = KINDS[kind];
+  const checked = await checkFile(services, kind, file, options, onProgress);
+  const { store, items, lineCount, priceJumps } = checked;
+  refuseProblems(checked.problems);
+  const preview = options.check
+    ? describePreview(noun, await previewOf(services, kind, checked), (field) => headingOf(kind, field))
+    : [];
+  if (priceJumps.length > 0 && !options.acceptPriceJumps) {
+    const advice =
+      'Nothing was imported. Correct these prices, or add --accept-price-jumps if they are meant.';
+    throw new Refusal('invalid', [...preview, ...describeJumps(priceJumps), advice].join('\n'));
+  }
+  if (options.check) return [...preview, 'The file is good. Nothing was saved.'];
 
-  const counts = new Map();
-  const count = (outcome, more = 1) => more > 0 && counts.set(outcome, (counts.get(outcome) ?? 0) + more);
+  const { counts, count } = createCounts();
   const name = basename(file);
   const steps = [...inSteps(items, weigh)];
   let isLogged = false;
@@ -97,7 +157,7 @@ export const importFile = async (services, kind, file, options, onProgress = () 
     const isLast = step === steps.at(-1);
     if (isLast || (hasChanged && !isLogged)) await markUnfinished(write, { name }, !isLast);
     if (!hasChanged || isLogged) return;
-    const details = { name, lineCount: table.rows.length };
+    const details = { name, lineCount };
     await recordAudit(write, { action, entityType: 'store', entityId: store.id, details });
     isLogged = true;
   };
@@ -112,8 +172,5 @@ export const importFile = async (services, kind, file, options, onProgress = () 
     // SQLite keeps no queue for its lock: a server tries again, the more rarely the longer it has waited.
     if (done < items.length) await sleep(performance.now() - started);
   }
-  return [
-    ...table.notes,
-    `${noun}: ${[...counts].map(([outcome, total]) => `${total} ${outcome}`).join(', ')}.`,
-  ];
+  return [...describeUnread(checked.columns), ...checked.notes, describeCounts(noun, counts)];
 };

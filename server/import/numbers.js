@@ -87,6 +87,8 @@ export const numberReaders = (cells, { currency, taxMode }, decimal) => {
   };
 
   return {
+    figure: (cell) => readFigure(cell, () => true, 'a number').value,
+
     price(cell) {
       const places = minorPlaces(currency);
       const { value } = readFigure(cell, (unit) => moneyUnits.has(unit), `a price in ${currency}`);

@@ -1,9 +1,12 @@
-import { LIMITS, Refusal } from '../../rules/index.js';
+import { LIMITS } from '../../rules/index.js';
 import { barcodeKey, readBarcodes } from './barcodes.js';
-import { BadCell, choice, quote, readCode, readName, readYesNo } from './cells.js';
+import { BadCell, choice, quote, readCode, readName, readYesNo, textOf } from './cells.js';
 import { codeKey, indexProducts } from './lookups.js';
 import { numberReaders } from './numbers.js';
 import { agree } from './table.js';
+import { askIfNotRates } from './taxRates.js';
+
+const PRICES = ['price', 'inclusivePrice', 'exclusivePrice'];
 
 const readUnit = choice([
   ['kg', 'kg, kgs, kilo, kilos, kilogram, kilogramme, weight, poids, au poids'],
@@ -16,11 +19,17 @@ const priceField = (table, { id, taxMode }) => {
     taxMode === 'inclusive' ? ['inclusivePrice', 'exclusivePrice'] : ['exclusivePrice', 'inclusivePrice'];
   if (table.has(own)) return own;
   if (table.has('price') || !table.has(other)) return 'price';
-  throw new Refusal(
-    'invalid',
+  throw table.question(
+    own,
     `Row ${table.heading.line}: store ${id} has tax-${taxMode} prices, and ${quote(table.headingOf(other))} ` +
       `is the other kind. Add a column ${quote(table.headingOf(own))}.`,
   );
+};
+
+const readDescription = (cell) => {
+  if (/<\/?[a-z][^<>]*>/i.test(textOf(cell)))
+    throw new BadCell('is the text of a web page. Add a column "name".');
+  return readName(cell);
 };
 
 const readPacks = (table, row, numbers, options) => {
@@ -47,15 +56,9 @@ const addStock = (table, row, entry, qty) => {
 };
 
 /** Gathers the rows by product. Further rows of a product add barcodes, cases and stock. */
-const gather = (table, store, known, options) => {
-  const price = priceField(table, store);
-  const numbers = numberReaders(
-    table.cellsOf(price, 'taxRate', 'stock', 'caseQuantity'),
-    store,
-    options.decimal,
-  );
+const gather = (table, store, known, { price, numbers }, options) => {
   const readers = Object.entries({
-    name: readName,
+    ...(!table.isVague('name') && { name: readName }),
     [price]: numbers.price,
     taxRate: numbers.taxRate,
     unit: readUnit,
@@ -112,7 +115,7 @@ const gather = (table, store, known, options) => {
       table.read(row, 'stock', (cell) => numbers.quantity(cell, { unit })),
     );
   }
-  return { entries, price };
+  return entries;
 };
 
 const findStored = (table, { label: sku, row, values, barcodes }, entries, known) => {
@@ -122,7 +125,8 @@ const findStored = (table, { label: sku, row, values, barcodes }, entries, known
   if (longer.length === 0) return undefined;
   const [product] = longer;
   const sharesBarcode = barcodes.some((code) => known.withBarcode(code).includes(product));
-  if (longer.length > 1 || !(sharesBarcode || (values.name ?? product.name) === product.name)) {
+  const name = values.name ?? (table.isFilled(row, 'name') ? table.peek(row, 'name') : product.name);
+  if (longer.length > 1 || !(sharesBarcode || name === product.name)) {
     table.complain(
       row,
       `${table.headingOf('sku')} ${quote(sku)} is a new product, or ${quote(product.sku)} without its leading zeros. ` +
@@ -153,25 +157,51 @@ const packsOf = (table, entry, stored, options) => {
   return [...packs.values()];
 };
 
-/** What a catalog file says of each product: `{ changes, stock }`, where `changes` holds only what the file gives. */
+/** Settles which columns hold the price and the tax rate, and how their figures are spelled. */
+const settleFigures = (table, store, products, options) => {
+  const price = priceField(table, store);
+  const cells = table.cellsOf(price, 'taxRate', 'stock', 'caseQuantity');
+  const numbers = numberReaders(cells, store, options.decimal);
+  askIfNotRates(table, numbers, products);
+  for (const field of PRICES.filter((each) => each !== price)) table.leaveOut(field);
+  return { price, numbers };
+};
+
+/** Gives a new product what the file has only as a fallback, and complains of what it still lacks. */
+const completeNew = (table, { label, row, values, filled }, price, { taxRate }) => {
+  if (table.isVague('name') && table.isFilled(row, 'name')) {
+    values.name = table.read(row, 'name', readDescription);
+    filled.add('name');
+  }
+  values.taxRate ??= taxRate;
+  const missing = ['name', price, 'taxRate'].filter((field) => !filled.has(field) && !values[field]);
+  if (missing.length === 0) return;
+  for (const field of missing) table.need(field);
+  const headings = missing.map(table.headingOf).join(', ');
+  table.complain(
+    row,
+    `the new product ${quote(label)} has no ${headings}. Fill that in, or delete a row that is no product.`,
+  );
+};
+
+/** Each product of a catalog file as `{ line, stored, changes, stock }`. `changes` holds only what the file gives. */
 export const readCatalog = (table, store, products, options) => {
   table.need('sku', 'barcode');
   const known = indexProducts(products);
   const takenIds = new Set(products.map(({ id }) => id));
-  const { entries, price } = gather(table, store, known, options);
+  const { price, numbers } = settleFigures(table, store, products, options);
+  const entries = gather(table, store, known, { price, numbers }, options);
+  if (table.isVague('name')) {
+    const heading = table.headingOf('name');
+    table.notes.push(
+      `${quote(heading)} names new products only. To rename the others, add --column "${heading}=name".`,
+    );
+  }
 
   return [...entries.values()].map((entry) => {
     const { label: sku, row, values } = entry;
     const stored = findStored(table, entry, entries, known);
-    const missing = stored ? [] : ['name', price, 'taxRate'].filter((field) => !entry.filled.has(field));
-    for (const field of missing) table.need(field);
-    if (missing.length > 0) {
-      const headings = missing.map(table.headingOf).join(', ');
-      table.complain(
-        row,
-        `the new product ${quote(sku)} has no ${headings}. Fill that in, or delete a row that is no product.`,
-      );
-    }
+    if (!stored) completeNew(table, entry, price, options);
     if (!stored && takenIds.has(sku))
       table.complain(row, `${quote(sku)} is another product's id. Choose another sku.`);
 
@@ -189,6 +219,11 @@ export const readCatalog = (table, store, products, options) => {
       ...(table.has('barcode') && { barcodes: asStored(barcodes, stored?.barcodes ?? [], options) }),
       ...(table.has('caseBarcode') && { packs: packsOf(table, entry, stored, options) }),
     };
-    return { changes, stock: [...entry.stock.values()].filter(({ qty }) => qty !== '0') };
+    return {
+      line: row.line,
+      stored,
+      changes,
+      stock: [...entry.stock.values()].filter(({ qty }) => qty !== '0'),
+    };
   });
 };

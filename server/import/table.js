@@ -3,10 +3,12 @@ import { extname } from 'node:path';
 import { LIMITS, Refusal } from '../../rules/index.js';
 import { BadCell, quote, textOf } from './cells.js';
 import { readCsv } from './csv.js';
-import { COLUMNS, findHeadings, HEADING_ROWS, headingOf, refuseRivalHeadings } from './headings.js';
+import { COLUMNS, findDoubt, findHeadings, HEADING_ROWS, headingOf, isVagueHeading } from './headings.js';
 import { refuseSize, tooManyRows } from './sizes.js';
+import { readWorkbook } from './workbook.js';
 
-const OTHER_FORMATS = ['.xls', '.xlsb', '.ods', '.numbers', '.pdf'];
+const WORKBOOKS = ['.xlsx', '.xlsm', '.xls', '.ods'];
+const OTHER_FORMATS = ['.xlsb', '.numbers', '.pdf'];
 const SPREADSHEET_ERROR = /^#(N\/A|UNCALCULATED|[A-Z/0]+[!?]|#+)$/;
 const TOTAL = /^((sous|sub|grand)[ -]?)?(total|totals|totaux|somme|sum)( (g[ée]n[ée]ral|ht|ttc))? ?:?$/i;
 const WORDS_OF_A_ROW = ['sku', 'barcode', 'name', 'reference'];
@@ -20,21 +22,33 @@ const readRows = async (file, kind, options) => {
   if (!found || found.isDirectory()) throw new Refusal('invalid', `There is no file ${file}`);
   refuseSize('The file has', found.size, LIMITS.importBytes);
   const bytes = await readFile(file);
-  if (!['.xlsx', '.xlsm'].includes(extension)) return readCsv(bytes, kind, options);
-  // Loaded here, or every start of the server would pay for it.
-  const { readXlsx } = await import('./xlsx.js');
-  return readXlsx(bytes, kind, options);
+  return (WORKBOOKS.includes(extension) ? readWorkbook : readCsv)(bytes, kind, options);
 };
 
 const filled = (cells) => cells.filter(Boolean).map(textOf);
 
-const noHeadings = (kind, [first]) => {
+const SAMPLE_ROWS = 3;
+
+/** Each headed column as `{ number, heading, field, samples }`. `field` is null for one that is not read. */
+const listColumns = (heading, places, body) =>
+  heading.cells
+    .map((cell, place) => ({
+      number: place + 1,
+      heading: textOf(cell),
+      field: Object.keys(places).find((field) => places[field].includes(place)) ?? null,
+      samples: body.slice(0, SAMPLE_ROWS).map(({ cells }) => textOf(cells[place])),
+    }))
+    .filter((column) => column.heading);
+
+const noHeadings = (kind, [first, ...body]) => {
   if (!first) return new Refusal('invalid', 'The file is empty.');
   const known = Object.keys(COLUMNS[kind]).map((field) => headingOf(kind, field));
   return new Refusal(
     'invalid',
     `None of the first ${HEADING_ROWS} rows has two known headings. Row ${first.line} reads ` +
-      `${quote(filled(first.cells).join(', '))}. Add a row of headings from these: ${known.join(', ')}.`,
+      `${quote(filled(first.cells).join(', '))}. Add a row of headings from these: ${known.join(', ')}. ` +
+      'Or say what your own headings mean, with --column.',
+    { columns: listColumns(first, {}, body) },
   );
 };
 
@@ -54,26 +68,25 @@ const asideTest = (heading, places, body) => {
 };
 
 /**
- * The table in a CSV or xlsx file. Reading it gathers `problems`, which name rows and stop the import,
- * and `notes`, which say what was left out.
+ * The table in a CSV file or a workbook. Reading it gathers `problems`, which name rows and stop the import,
+ * and `notes`, which say what was left out. A refusal that has `details.columns` is a question about them.
  */
 export const readTable = async (file, kind, options) => {
   const all = (await readRows(file, kind, options)).filter(({ cells }) => cells.some(Boolean));
-  const { index, places } = findHeadings(kind, all) ?? {};
+  const { index, places } = findHeadings(kind, all, options.columns) ?? {};
   if (!places) throw noHeadings(kind, all);
   const heading = all[index];
-  refuseRivalHeadings(kind, heading, places);
   const body = all.slice(index + 1);
   if (body.length > LIMITS.importRows) throw tooManyRows();
+  const columns = () => listColumns(heading, places, body);
+  const question = (field, text) => new Refusal('invalid', text, { field, columns: columns() });
+  const doubt = findDoubt(kind, heading, places, options.columns);
+  if (doubt) throw question(doubt.field, doubt.text);
 
   const problems = [];
   const notes = [];
   const complain = ({ line }, text) => void problems.push({ line, text });
   const headingAt = (place) => textOf(heading.cells[place]);
-
-  const used = new Set(Object.values(places).flat());
-  const unused = filled(heading.cells.filter((_, place) => !used.has(place)));
-  if (unused.length > 0) notes.push(`Columns not read: ${unused.map(quote).join(', ')}.`);
 
   // An unquoted comma in 3,49 pushes every later value one column along.
   const width = heading.cells.findLastIndex(Boolean) + 1;
@@ -119,6 +132,14 @@ export const readTable = async (file, kind, options) => {
     problems,
     notes,
     complain,
+    columns,
+    question,
+    /** Stops reading a field's column, because another has the better claim. */
+    leaveOut: (field) => delete places[field],
+    /** Whether only a heading that often means something else stands for this field. */
+    isVague: (field) =>
+      places[field]?.some((place) => isVagueHeading(heading.cells[place], place, options.columns)),
+    cellOf: (row, field) => row.cells[places[field]?.[0]],
     has: (field) => field in places,
     /** As the file spells it, where it has the column. */
     headingOf: (field) => (places[field] ? headingAt(places[field][0]) : headingOf(kind, field)),
@@ -139,9 +160,9 @@ export const readTable = async (file, kind, options) => {
       if (fields.some((field) => field in places)) return;
       const wanted = fields.map((field) => quote(headingOf(kind, field))).join(' or ');
       const found = filled(heading.cells).map(quote).join(', ');
-      throw new Refusal(
-        'invalid',
-        `Row ${heading.line}: a column ${wanted} is needed. The headings are ${found}.`,
+      throw question(
+        fields[0],
+        `Row ${heading.line}: a column ${wanted} is needed. The headings are ${found}. If it is one of them, say which with --column.`,
       );
     },
   };

@@ -1,5 +1,6 @@
 import { labelToName } from '@exodus/bytes/encoding.js';
 import { InvalidArgumentError, Option } from 'commander';
+import { fold } from '../../import/cells.js';
 import { DATE_ORDERS } from '../../import/dates.js';
 import { COLUMNS, headingOf } from '../../import/headings.js';
 import { importFile } from '../../import/importFile.js';
@@ -11,15 +12,37 @@ const parseEncoding = (label) => {
   return label;
 };
 
+const parseTaxRate = (text) => {
+  const rate = text.replace(',', '.').replace(/ ?%$/, '');
+  if (!/^(0|[1-9]\d?(\.\d{1,4})?)$/.test(rate) && !/^0[.,]\d{1,4} ?%$/.test(text)) {
+    throw new InvalidArgumentError('Write a percentage, such as 20, 5.5 or 0.9%.');
+  }
+  return rate;
+};
+
+const columnParser = (kind) => (text, earlier) => {
+  const [, heading, meaning = ''] = /^(.+)=([^=]+)$/.exec(text) ?? [];
+  const fields = Object.keys(COLUMNS[kind]);
+  const field = fields.find((each) => fold(headingOf(kind, each)) === fold(meaning));
+  if (field || fold(meaning) === 'ignore') return { ...earlier, [heading]: field ?? null };
+  const meanings = fields.map((each) => headingOf(kind, each)).join(', ');
+  throw new InvalidArgumentError(`Write "HEADING=MEANING", with one of these: ${meanings}, ignore.`);
+};
+
 export default (program) => {
   const group = program
     .command('import')
-    .description('read a catalog, deliveries or pick orders from CSV or xlsx');
+    .description('read a catalog, deliveries or pick orders from CSV, xlsx, xls or ods');
   const command = (kind, description) =>
     storageOptions(
       group.command(`${kind} <file>`).description(description).requiredOption('--store <id>', 'the store'),
     )
-      .option('--check', 'name the bad rows, and save nothing')
+      .option('--check', 'show what would change, and save nothing')
+      .option(
+        '--column <heading=meaning>',
+        'say what a column holds, or "ignore"; may be repeated',
+        columnParser(kind),
+      )
       .option('--encoding <name>', 'of a CSV file that is not UTF-8, such as windows-1252', parseEncoding)
       .option('--sheet <name>', 'of a workbook that has several tables')
       .addOption(
@@ -31,16 +54,18 @@ export default (program) => {
           .map((field) => `  ${headingOf(kind, field)}`)
           .join('\n')}`,
       )
-      .action((file, options) =>
+      .action((file, { column: columns = {}, ...options }) =>
         withServices(options, async (services) => {
-          console.log((await importFile(services, kind, file, options, console.error)).join('\n'));
+          console.log(
+            (await importFile(services, kind, file, { ...options, columns }, console.error)).join('\n'),
+          );
         }),
       );
 
-  command('catalog', 'add and change products, with their opening stock').option(
-    '--own-barcodes',
-    'accept numbers that have no GS1 check digit',
-  );
+  command('catalog', 'add and change products, with their opening stock')
+    .option('--own-barcodes', 'accept numbers that have no GS1 check digit')
+    .option('--tax-rate <percent>', 'for new products to which the file gives none', parseTaxRate)
+    .option('--accept-price-jumps', 'save prices that more than triple, or fall by more than two thirds');
   command('deliveries', 'announce deliveries, one row for each line').addOption(
     new Option('--dates <order>', 'settles what 01/02/2027 means').choices(DATE_ORDERS),
   );
