@@ -1,7 +1,10 @@
 import { linkTestTerminal } from '../testing/cardShop.js';
 import { expect, goOffline, goOnline, test } from './fixtures.js';
+import { giveReason, openHistory, openSale, takings } from './pages/history.js';
+import { goBack } from './pages/home.js';
 import { approveWithPin, frontDialog } from './pages/keypad.js';
 import { openPayment, payBy } from './pages/payment.js';
+import { refundRow, settleRefund } from './pages/refunds.js';
 import { signIn } from './pages/signIn.js';
 import { addItems, openTill, receipt, sellForCash, skipReceipt, tap } from './pages/till.js';
 
@@ -79,4 +82,29 @@ test('the till asks before it takes a voucher that has paid before', async ({ pa
   await expect(frontDialog(page)).toContainText('GIFT-001 paid sale');
   await tap(page, 'vouchers.spent.take');
   await expect(await receipt(page)).toBeVisible();
+});
+
+test('a card refund that is waived is never shown as given back', async ({ page }) => {
+  await signIn(page);
+  await openTill(page);
+  await addItems(page, 'CAV-009');
+  await openPayment(page);
+  await payBy(page, 'card');
+  await skipReceipt(page);
+  await openHistory(page);
+  await openSale(page);
+  await tap(page, 'history.cancellation.start');
+  await giveReason(page, 'Mistake');
+  await approveWithPin(page);
+  await skipReceipt(page);
+  await expect(page.getByText('Not given back yet: Card €50.00')).toBeVisible();
+
+  await (await refundRow(page, 'open')).click();
+  await settleRefund(page, 'waived', 'Exchanged');
+  await expect(frontDialog(page)).toContainText('No refund is to be made');
+  await tap(page, 'common.close');
+  await expect(page.getByText('Card takings corrected')).toBeVisible();
+  await expect(page.getByText(/given back/i)).toHaveCount(0);
+  await goBack(page);
+  await expect(takings(page)).toContainText('Card€50.00');
 });

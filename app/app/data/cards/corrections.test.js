@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import Papa from 'papaparse';
 import { settlementSubject } from '../../../../rules/index.js';
 import { approveAsManager, FAST, openCardShop, sellByCard } from '../../../../testing/cardShop.js';
 import { startDevice } from '../../../../testing/device.js';
+import { exportCsv } from '../history/exportCsv.js';
 import { mergeOtherTills } from '../history/merge.js';
 import { readSaleDetail } from '../history/saleDetail.js';
 import { summarize } from '../history/summary.js';
@@ -126,6 +128,30 @@ test('two tills that cancel one card sale leave card takings of nothing', async 
     });
   }
   assert.deepEqual(await reported(server), [{ card: '0.00', cardCorrections: '30.00' }]);
+});
+
+test('an export has a line for each correction', async (t) => {
+  const { server, saleId, here, there, reconnect } = await sellThenGoOffline(t);
+  await cancel(here, saleId);
+  server.clock.advance(60_000);
+  await cancel(there, saleId);
+  await reconnect();
+  const manager = await startDevice({ server, username: 'manager' });
+  t.after(() => manager.stop());
+  await manager.data.sync.once();
+
+  let text = '';
+  const write = (part) => (text += part);
+  await exportCsv(manager.data, {}, { language: 'en', word: (key) => key, nameOf: (id) => id, write });
+  assert.deepEqual(
+    Papa.parse(text.trim(), { header: true }).data.map((row) => [row['csv.kind'], row['csv.card']]),
+    [
+      ['kinds.cancellation', '-30.00'],
+      ['kinds.correction', '30.00'],
+      ['kinds.cancellation', '-30.00'],
+      ['kinds.sale', '30.00'],
+    ],
+  );
 });
 
 test('a return and a cancellation that overlap are corrected by the overlap, and listed apart', async (t) => {

@@ -9,6 +9,7 @@ import {
   TENDERS,
   toAmount,
 } from '../../../../rules/index.js';
+import { readCardCorrections } from '../cards/corrections.js';
 import { readPage, standingOfRow } from './list.js';
 import { mergeOtherTills } from './merge.js';
 
@@ -36,7 +37,8 @@ const asText = (value) => {
     .join('&')}`;
 };
 
-const cellsOf = (row, { store, point, word, nameOf }) => {
+/** An entry's line, then one for each correction of it, so that the columns add up to the takings. */
+const linesOf = (row, { store, point, word, nameOf, corrections }) => {
   const record = JSON.parse(row.record);
   const { total, taxes, tenders, cashRounding } = ledgerFigures(row.kind, record);
   const figure = (value) => toAmount(value, record.currency).replace('.', point);
@@ -45,7 +47,7 @@ const cellsOf = (row, { store, point, word, nameOf }) => {
   const items = record.lines.map(({ name, productId, qty }) =>
     `${name ?? productId} × ${qty}`.replace(/\.(?=\d+$)/, point),
   );
-  return [
+  const cells = [
     date,
     time,
     asText(record.number),
@@ -61,6 +63,21 @@ const cellsOf = (row, { store, point, word, nameOf }) => {
     asText(record.cancelReason ?? record.reason),
     asText(record.approval && nameOf(record.approval.approverId)),
   ];
+  const correctionCells = ({ correction, request, reason }) => {
+    const filled = {
+      date,
+      time,
+      number: asText(record.number),
+      kind: word('kinds.correction'),
+      saleNumber: asText(record.saleNumber),
+      total: figure(correction),
+      card: figure(correction),
+      currency: record.currency,
+      reason: reason === 'waived' ? asText(request.note) : '',
+    };
+    return COLUMNS.map((column) => filled[column] ?? '');
+  };
+  return [cells, ...corrections.filter((each) => each.record.id === record.id).map(correctionCells)];
 };
 
 // With no dates chosen the list fetches the last weeks only, but a file must hold every row.
@@ -84,6 +101,7 @@ export const exportCsv = async (data, filter, { language, word, nameOf, write, a
   if (!hasRole(user, ACCESS.management)) throw new Refusal('forbidden');
   if (!allowPartial && !(await isMerged(data, filter))) return null;
   const { delimiter, point } = DIALECTS[language];
+  const corrections = await readCardCorrections(data);
   const toLines = (rows) => (rows.length > 0 ? `${Papa.unparse(rows, { delimiter })}\r\n` : '');
 
   write(BYTE_ORDER_MARK + toLines([COLUMNS.map((column) => word(`csv.${column}`))]));
@@ -91,7 +109,7 @@ export const exportCsv = async (data, filter, { language, word, nameOf, write, a
   let after = null;
   do {
     const { rows, next } = await readPage(data, filter, { columns: 'kind, record', after, limit: PAGE_ROWS });
-    write(toLines(rows.map((row) => cellsOf(row, { store, point, word, nameOf }))));
+    write(toLines(rows.flatMap((row) => linesOf(row, { store, point, word, nameOf, corrections }))));
     count += rows.length;
     after = next;
   } while (after);

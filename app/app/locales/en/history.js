@@ -17,7 +17,7 @@ export default {
       partly_returned: 'Part returned',
       returned: 'Returned',
     },
-    kinds: { sale: 'Sale', cancellation: 'Cancellation', return: 'Return' },
+    kinds: { sale: 'Sale', cancellation: 'Cancellation', return: 'Return', correction: 'Correction' },
     tenders: { cash: 'Cash', card: 'Card', voucher: 'Voucher' },
     payments: { declined: 'declined', pending: 'pending' },
     sync: { synced: 'Synced', pending: 'Not sent yet', error: 'Sync error', resolved: 'Never sent' },

@@ -17,7 +17,7 @@ export default {
       partly_returned: 'Retour partiel',
       returned: 'Retournée',
     },
-    kinds: { sale: 'Vente', cancellation: 'Annulation', return: 'Retour' },
+    kinds: { sale: 'Vente', cancellation: 'Annulation', return: 'Retour', correction: 'Correction' },
     tenders: { cash: 'Espèces', card: 'Carte', voucher: 'Bon d’achat' },
     payments: { declined: 'refusée', pending: 'en attente' },
     sync: {
