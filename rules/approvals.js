@@ -13,6 +13,11 @@ const WORK_BETWEEN_PAUSES_MS = 250;
 export const PIN_DIGITS = Object.freeze({ fewest: 6, most: 12 });
 export const PIN_PATTERN = new RegExp(`^\\d{${PIN_DIGITS.fewest},${PIN_DIGITS.most}}$`);
 
+const RUNS = ['0123456789', '9876543210'].map((digits) => digits.repeat(3));
+
+/** A run up or down, or a few digits over and over: what a guesser tries first. */
+export const isWeakPin = (pin) => RUNS.some((run) => run.includes(pin)) || /^(\d{1,3})\1+$/.test(pin);
+
 /** The key behind a PIN or a password. Devices keep only its verifier, which can check a secret but not sign. */
 export const stretch = async (secret, { salt, rounds }) =>
   bytesToHex(

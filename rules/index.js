@@ -7,6 +7,7 @@ export * from './digest.js';
 export * from './invoices/index.js';
 export * from './ledger.js';
 export * from './limits.js';
+export * from './lockout.js';
 export * from './money/index.js';
 export * from './plausible.js';
 export * from './receipt/index.js';

@@ -1,28 +1,31 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 import { PAYLOADS, ROLES, SESSION_MS } from '../rules/index.js';
-import { OUTBOX_TYPES, ROUTES, STATIC_ROUTES } from '../testing/accessTable.js';
-import { bareSale, toItem } from '../testing/sales.js';
+import { FLAGGED_UNDER_ANOTHER_NAME, OUTBOX_TYPES, ROUTES, STATIC_ROUTES } from '../testing/accessTable.js';
+import { flagsOf } from '../testing/api.js';
+import { bareSale, nextId, toItem } from '../testing/sales.js';
 import { startServer } from '../testing/server.js';
 import { saveUser } from './auth/users.js';
 
 let server;
 let outsider;
+let elsewhere;
 const staff = {};
 const deadTokens = { missing: undefined, 'made-up': 'made-up' };
 
 // The demo's manager holds every role, so each role gets an account that holds it alone.
-const signInAs = async (id, roles, storeId) => {
+const signInAs = async (id, roles, storeId, deviceId) => {
   await saveUser(server.services, { id, password: 'demo', roles, storeIds: [storeId] });
-  return server.signIn(id);
+  return server.signIn(id, { deviceId });
 };
 
 before(async () => {
   server = await startServer({ listen: false, jobs: false });
   deadTokens.expired = (await server.signIn('manager', { deviceId: 'old' })).token;
   server.clock.advance(SESSION_MS);
-  for (const role of ROLES) staff[role] = await signInAs(`only-${role}`, [role], 'store-1');
+  for (const role of ROLES) staff[role] = await signInAs(`only-${role}`, [role], 'store-1', 'shared');
   outsider = await signInAs('outsider', ROLES, 'store-2');
+  elsewhere = await signInAs('elsewhere', ['picker'], 'store-1');
 
   deadTokens.revoked = (await server.signIn('manager', { deviceId: 'lost' })).token;
   await staff.manager.post('/devices/lost/revoke');
@@ -81,7 +84,7 @@ describe('outbox types', () => {
 
     test(entityType, async () => {
       for (const role of ROLES) {
-        // The author's role decides, whoever of the store sends it.
+        // The author's role decides, whoever on their device sends it.
         for (const sender of [staff[role], staff.manager]) {
           const { code, message } = await send(sender, staff[role]);
           if (!roles.includes(role)) assert.equal(code, 'forbidden', role);
@@ -90,6 +93,28 @@ describe('outbox types', () => {
       }
       assert.equal((await send(outsider, staff.manager)).code, 'forbidden', 'a sender from another store');
       assert.equal((await send(staff.manager, outsider)).code, 'forbidden', 'an author from another store');
+    });
+
+    test(`${entityType}, under another author or device`, async () => {
+      const manager = staff.manager.user.id;
+      const entry = { userId: manager, action: 'cart.parked', entityType, at: new Date().toISOString() };
+      const audit = [{ ...entry, id: nextId('entry'), entityId: 'a-cart', deviceId: elsewhere.deviceId }];
+      const tries = [
+        [elsewhere, {}, 'author_unproven'],
+        [staff.manager, { audit }, 'audit_unproven'],
+      ];
+      for (const [sender, envelope, code] of tries) {
+        const item = toItem(entityType, payload(manager), {
+          storeId: 'store-1',
+          authorId: manager,
+          ...envelope,
+        });
+        const [{ error }] = await sender.send(item);
+        if (!FLAGGED_UNDER_ANOTHER_NAME.includes(entityType)) assert.equal(error?.code, code);
+        // The table's records are well formed, but not all of them can be booked.
+        else if (error) assert.match(error.code, /_not_found$|^cancel_too_late$/);
+        else assert.ok((await flagsOf(server, item.entityId)).includes(code));
+      }
     });
   }
 });

@@ -31,6 +31,8 @@ export const ROUTES = {
   'GET /health': { roles: 'public' },
   'POST /auth/login': { roles: 'public', body: { username: 'cashier', password: 'demo' } },
   'POST /auth/pin': { roles: MANAGER, body: { password: 'demo', pin: '135790' }, outsider: 200 },
+  'POST /auth/renew': { roles: EVERYONE, body: {}, outsider: 200 },
+  'POST /stores/:id/pin-check': { roles: EVERYONE, body: { approverId: 'manager', pin: '246810' } },
   'GET /stores/:id/catalog': { roles: EVERYONE },
   'POST /sync/outbox': { roles: EVERYONE, body: [], outsider: 200 },
   'GET /audit': { roles: MANAGER, url: '/audit?storeId=store-1' },
@@ -38,6 +40,8 @@ export const ROUTES = {
   'GET /devices': { roles: MANAGER, url: '/devices?storeId=store-1' },
   'POST /devices/:id/revoke': { roles: MANAGER, url: '/devices/a-device/revoke', outsider: 404 },
   'POST /devices/:id/reinstate': { roles: MANAGER, url: '/devices/a-device/reinstate', outsider: 404 },
+  'POST /devices/:id/trust': { roles: MANAGER, url: '/devices/a-device/trust', outsider: 404 },
+  'POST /devices/:id/distrust': { roles: MANAGER, url: '/devices/a-device/distrust', outsider: 404 },
   'GET /sales': { roles: TILL, url: '/sales?storeId=store-1' },
   'GET /stores/:id/ledger/days': { roles: TILL },
   'GET /stores/:id/ledger/days/:day': { roles: TILL, url: '/stores/store-1/ledger/days/2026-07-14' },
@@ -100,6 +104,21 @@ const tillRecord = (cashierId, fields) =>
   });
 
 const each = (keys, value) => Object.fromEntries(keys.split(' ').map((key) => [key, value]));
+
+/**
+ * The types that moved money. Under an author who never signed in on the sender's device, or with an audit entry that
+ * names another device, these are stored and flagged. Any other is refused.
+ */
+export const FLAGGED_UNDER_ANOTHER_NAME = [
+  'sale',
+  'cancellation',
+  'return',
+  'cash_move',
+  'till_closing',
+  'card_slip',
+  'cart_refund',
+  'refund_settlement',
+];
 
 /** `payload(authorId)` is well formed and concerns store-1. */
 export const OUTBOX_TYPES = {

@@ -120,9 +120,19 @@ export const startServer = async ({
       });
     },
 
-    /** A signed-in client: the answer of `/auth/login`, with `get`, `post` and `send` (the outbox's results). */
-    async signIn(username, { password = DEMO_PASSWORD, deviceId = `${username}-device` } = {}) {
-      const body = { username, password, deviceId };
+    /**
+     * A signed-in client: the answer of `/auth/login`, with `get`, `post` and `send` (the outbox's results).
+     * With `deviceSecret: null` it proves nothing, like another system.
+     */
+    async signIn(
+      username,
+      {
+        password = DEMO_PASSWORD,
+        deviceId = `${username}-device`,
+        deviceSecret = `the secret of device ${deviceId}`,
+      } = {},
+    ) {
+      const body = { username, password, deviceId, deviceSecret: deviceSecret ?? undefined };
       const { status, data: session } = await server.request({ method: 'POST', url: '/auth/login', body });
       if (status !== 200) throw new Refusal(session.code, session.message);
       const { token } = session;

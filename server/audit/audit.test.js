@@ -14,6 +14,8 @@ const entry = (id, changes) => ({
   ...changes,
 });
 
+const ON_THE_TILL = { deviceId: 'a-till' };
+
 const readAll = async (client, url, key, filters) => {
   const rows = [];
   for (let page = { hasMore: true }; page.hasMore; rows.push(...page[key])) {
@@ -23,7 +25,9 @@ const readAll = async (client, url, key, filters) => {
 };
 
 test('the log pages through all devices, newest first, by user, action and business day', async (t) => {
-  const { cashier, manager } = await openApi(t);
+  const { server, manager } = await openApi(t);
+  await server.signIn('picker', ON_THE_TILL);
+  const cashier = await server.signIn('cashier', ON_THE_TILL);
   const audit = [
     ...['a', 'b', 'c'].map((id) => entry(id)),
     entry('d', { userId: 'picker', at: '2026-07-14T11:00:00+00:00', details: { note: '<b>"=1+1"\n\0' } }),
@@ -40,18 +44,22 @@ test('the log pages through all devices, newest first, by user, action and busin
   assert.equal(await ids({ date: '2026-07-14', user: 'cashier' }), 'cba');
   assert.equal(await ids({ date: '2026-07-15' }), 'e');
   assert.equal(await ids({ entityId: 'a-till', user: 'cashier' }), 'ecba');
-  const [picked] = await list({ user: 'picker' });
+  const [picked] = await list({ user: 'picker', action: 'drawer.opened' });
   assert.deepEqual([picked.userName, picked.details], ['Préparation', audit[3].details]);
   assert.deepEqual((await list({ action: 'token.issued' })).map(({ userId }) => userId).sort(), [
     'cashier',
+    'cashier',
     'manager',
+    'picker',
   ]);
   assert.equal((await manager.get('/audit', { cursor: 'made-up' })).data.field, 'cursor');
   assert.equal((await manager.get('/audit', { date: '14/07/2026' })).data.field, 'date');
 });
 
 test('the log of several stores pages as one', async (t) => {
-  const { manager } = await openApi(t);
+  const { server } = await openApi(t);
+  await server.signIn('cashier', ON_THE_TILL);
+  const manager = await server.signIn('manager', ON_THE_TILL);
   const inStore = (storeId, ids) =>
     toItem(
       'audit',

@@ -2,6 +2,12 @@ import { canonical, isSignedBy } from '../../rules/index.js';
 
 const doubt = (reason) => ({ valid: false, reason });
 
+/** The key behind the PIN, present or past, that `salt` names. */
+export const findPinKey = async (db, userId, salt) => {
+  const keys = db.selectFrom('pin_keys').select('key').where('user_id', '=', userId);
+  return (await keys.where('salt', '=', salt).executeTakeFirst())?.key;
+};
+
 /**
  * Whether a manager of this store signed `approval` for `expected`: `{ action, entityId }` and any further terms.
  * Gives `{ valid, reason }`, where `reason` is a flag code.
@@ -11,13 +17,8 @@ export const checkApproval = async (write, approval, expected) => {
   const covers = Object.entries(expected).every(
     ([term, value]) => canonical(approval.subject[term]) === canonical(value),
   );
-  const pin = await write.trx
-    .selectFrom('pin_keys')
-    .select('key')
-    .where('user_id', '=', approval.approverId)
-    .where('salt', '=', approval.salt)
-    .executeTakeFirst();
-  if (!covers || !pin || !isSignedBy(pin.key, approval)) return doubt('approval_invalid');
+  const key = await findPinKey(write.trx, approval.approverId, approval.salt);
+  if (!covers || !key || !isSignedBy(key, approval)) return doubt('approval_invalid');
   const grant = await write.trx
     .selectFrom('grants')
     .select('held')

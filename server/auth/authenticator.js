@@ -1,6 +1,7 @@
 import { Semaphore } from 'async-mutex';
 import { Refusal } from '../../rules/index.js';
 import { insertRows } from '../db/bulk.js';
+import { findIdentity, isBorrowedId } from '../devices/identity.js';
 import { nativeSha256 } from '../digest.js';
 import { foldUsername } from './users.js';
 
@@ -13,19 +14,21 @@ const allowance = (limit, ...parts) => ({ limit, key: nativeSha256(JSON.stringif
 
 // A device that the user has signed in on has an allowance of its own, which nobody can spend from elsewhere.
 // All other devices share their address's, so that inventing device ids or names gains nothing.
-const allowancesOf = async (db, { username, deviceId, address }) => {
+const allowancesOf = async (db, { username, deviceId, address }, { identity, isBorrowed }) => {
   const isKnown = await db
     .selectFrom('known_devices')
     .select('device_id')
     .where('username', '=', username)
     .where('device_id', '=', deviceId)
     .executeTakeFirst();
-  return isKnown
-    ? [allowance(FAILURES_PER_NAME, 'device', deviceId, username)]
-    : [
-        allowance(FAILURES_PER_NAME, 'address', address, username),
-        allowance(FAILURES_PER_ADDRESS, 'address', address),
-      ];
+  if (!isKnown || isBorrowed) {
+    return [
+      allowance(FAILURES_PER_NAME, 'address', address, username),
+      allowance(FAILURES_PER_ADDRESS, 'address', address),
+    ];
+  }
+  // With no secret, only its address tells a device from someone who names it.
+  return [allowance(FAILURES_PER_NAME, 'device', deviceId, username, identity?.hash ?? address)];
 };
 
 const refuseSpent = async (db, { key, limit }, now) => {
@@ -57,19 +60,23 @@ const countFailure = async (db, allowances, now) => {
 
 const check = async ({ db, clock, erp }, { password, ...asker }) => {
   const username = foldUsername(asker.username);
-  const allowances = await allowancesOf(db, { ...asker, username });
+  const identity = await findIdentity(db, asker.deviceId);
+  const isBorrowed = !asker.hasSession && isBorrowedId(identity, asker.deviceSecret);
+  const allowances = await allowancesOf(db, { ...asker, username }, { identity, isBorrowed });
   for (const each of allowances) await refuseSpent(db, each, clock.now());
   const profile = await erp.authenticate({ username: asker.username, password });
-  if (profile)
+  if (!profile) await countFailure(db, allowances, clock.now());
+  else if (!isBorrowed) {
     await insertRows(db, 'known_devices', [{ username, device_id: asker.deviceId }], {
       skipDuplicates: true,
     });
-  else await countFailure(db, allowances, clock.now());
+  }
   return profile;
 };
 
 /**
- * Gives `authenticate({ username, password, deviceId, address })`: the ERP's profile of the user, or null.
+ * Gives `authenticate({ username, password, deviceId, deviceSecret?, hasSession?, address })`: the ERP's profile of
+ * the user, or null. With `hasSession`, a token has proved the device already.
  * It stops the guessing of passwords without letting one person lock the others out.
  */
 export const createAuthenticator = (services) => {

@@ -1,6 +1,15 @@
 import { randomBytes } from 'node:crypto';
 import { Type } from '@sinclair/typebox';
-import { canonical, fitText, LIMITS, PIN_PATTERN, stretch, STRETCH_ROUNDS } from '../../rules/index.js';
+import {
+  canonical,
+  fitText,
+  isWeakPin,
+  LIMITS,
+  PIN_PATTERN,
+  Refusal,
+  stretch,
+  STRETCH_ROUNDS,
+} from '../../rules/index.js';
 import { recordAudit } from '../audit/record.js';
 import { insertRows } from '../db/bulk.js';
 import { announceStore, getStores } from '../stores/stores.js';
@@ -35,6 +44,10 @@ export const listUsers = async (db) =>
   (await db.selectFrom('users').selectAll().orderBy('username').execute()).map(toAccount);
 
 const newPinKey = async (userId, pin) => {
+  if (isWeakPin(pin)) {
+    const message = 'A PIN must not be a run or a repeat, such as 123456 or 000000';
+    throw new Refusal('pin_weak', message, { status: 400, field: 'pin' });
+  }
   const stretching = { salt: randomBytes(16).toString('hex'), rounds: STRETCH_ROUNDS };
   return { user_id: userId, ...stretching, key: await stretch(pin, stretching) };
 };
@@ -87,7 +100,10 @@ const storeUser = async (trx, user, { passwordHash, pinKey }) => {
   await saveGrants(trx, user);
   // Earlier keys stay, so that an approval signed offline with the old PIN still verifies.
   if (pinKey) await insertRows(trx, 'pin_keys', [pinKey]);
-  if (passwordHash || !user.active) await trx.deleteFrom('tokens').where('user_id', '=', id).execute();
+  if (passwordHash || !user.active) {
+    // A revoked token opens nothing, and is how its device will learn of the revocation.
+    await trx.deleteFrom('tokens').where('user_id', '=', id).where('revoked', '=', 0).execute();
+  }
 };
 
 /**

@@ -69,7 +69,7 @@ test('a shop with no ERP goes from nothing to its first sale', async (t) => {
   assert.deepEqual(locations.map(({ code }) => code).sort(), ['B-04', 'SHOP']);
   assert.equal(locations.find(({ id }) => id === receivingLocationId).barcode, 'LOC-B-04');
   assert.deepEqual(
-    staff.map(({ displayName, pin }) => [displayName, Boolean(pin)]),
+    staff.map(({ displayName, hasPin }) => [displayName, hasPin]),
     [
       ['boss', true],
       ['till', false],

@@ -8,7 +8,7 @@ import { usersOnDevice } from '../auth/tokens.js';
 export const withheldKeys = async (services, { user, deviceId, storeId }) => {
   const closed = Object.entries(services.registry.feedRoles).filter(([, roles]) => !hasRole(user, roles));
   if (closed.length === 0) return [];
-  const staff = (await usersOnDevice(services, deviceId)).filter(({ storeIds }) =>
+  const staff = (await usersOnDevice(services, deviceId, user)).filter(({ storeIds }) =>
     storeIds.includes(storeId),
   );
   return closed.filter(([, roles]) => !staff.some((each) => hasRole(each, roles))).map(([key]) => key);

@@ -1,5 +1,5 @@
 import { hasRole, Refusal } from '../../rules/index.js';
-import { findSession } from '../auth/tokens.js';
+import { findSession, refusalOfToken } from '../auth/tokens.js';
 
 export const bearerToken = ({ headers }) => /^Bearer (\S+)$/i.exec(headers.authorization ?? '')?.[1];
 
@@ -33,7 +33,7 @@ export const guardRoutes = (api, services) => {
     if (access === 'public') return;
     const token = bearerToken(request);
     const session = token && (await findSession(services, token));
-    if (!session) throw new Refusal('unauthorized', 'Sign in again');
+    if (!session) throw await refusalOfToken(services, token);
     if (!hasRole(session.user, access.roles) || session.user.storeIds.length === 0) {
       throw new Refusal('forbidden', 'Your account may not do this');
     }

@@ -3,30 +3,18 @@ import { flag, recordAudit } from '../audit/record.js';
 import { insertRows, selectByKeys } from '../db/bulk.js';
 import { toCursor } from '../feed/epochs.js';
 import { signCursor } from '../feed/proofs.js';
+import { openAuthorCheck } from './authors.js';
 
 // An item from another system brings no audit entry, and every change must leave one.
-const auditOf = ({ item, handler }) => {
+const auditOf = ({ item, handler }, entries) => {
   const { entityType, entityId, authorId: userId, deviceId, senderId } = item;
-  if (item.audit?.length) return item.audit.map((entry) => Object.assign({}, entry, { senderId }));
+  if (entries.length > 0) return entries.map((entry) => Object.assign({}, entry, { senderId }));
   return [{ userId, deviceId, senderId, action: handler.action ?? 'item.received', entityType, entityId }];
 };
 
-const authorFlag = ({ item, handler }, grants) => {
-  const fitting = grants.filter(
-    ({ user_id: id, role }) => id === item.authorId && handler.roles.includes(role),
-  );
-  if (fitting.length === 0) {
-    const message = `Only a ${handler.roles.join(' or ')} of this store can be the author of a ${item.entityType}`;
-    throw new Refusal('forbidden', message);
-  }
-  if (fitting.some(({ held }) => held)) return [];
-  const { entityType, entityId, authorId } = item;
-  return [{ code: 'author_lost_role', entityType, entityId, details: { authorId } }];
-};
-
 /** Applies new items of one type, all or none, and gives each one's feed position. */
-const applyRun = async (write, run, grants) => {
-  const flags = run.flatMap((job) => authorFlag(job, grants));
+const applyRun = async (write, run, judge) => {
+  const verdicts = run.map(judge);
   const [{ handler, item: first }] = run;
   const itemWrite = { ...write, replay: first.replay };
   await (run.length > 1
@@ -35,8 +23,14 @@ const applyRun = async (write, run, grants) => {
         run.map(({ item }) => item),
       )
     : handler.apply(itemWrite, first));
-  await flag(write, flags);
-  await recordAudit(write, run.flatMap(auditOf));
+  await flag(
+    write,
+    verdicts.flatMap(({ flags }) => flags),
+  );
+  await recordAudit(
+    write,
+    run.flatMap((job, index) => auditOf(job, verdicts[index].entries)),
+  );
   const rows = run.map(({ item, digest }) => ({
     id: item.id,
     store_id: write.store.id,
@@ -65,11 +59,7 @@ export const storeItems = async (write, jobs) => {
     jobs.map(({ item }) => item.id),
   );
   const known = new Map(stored.map((row) => [row.id, row]));
-  const grants = await selectByKeys(
-    trx.selectFrom('grants').select(['user_id', 'role', 'held']).where('store_id', '=', store.id),
-    'user_id',
-    jobs.map(({ item }) => item.authorId),
-  );
+  const judge = await openAuthorCheck(write, jobs);
 
   const settleKnown = (job) => {
     const { digest, store_id: storeId, seq } = known.get(job.item.id);
@@ -84,7 +74,7 @@ export const storeItems = async (write, jobs) => {
 
   const storeRun = async (run) => {
     try {
-      for (const row of await write.attempt(() => applyRun(write, run, grants))) known.set(row.id, row);
+      for (const row of await write.attempt(() => applyRun(write, run, judge))) known.set(row.id, row);
       run.forEach(settleKnown);
     } catch (error) {
       if (run.length === 1) run[0].batch.fail(run[0], error);

@@ -1,7 +1,7 @@
 import { verifierOf } from '../../rules/index.js';
 
-/** Who works at a store, with the verifier of each manager's PIN. The key that signs never leaves the server. */
-export const listStaff = async (db, storeId) => {
+/** Who works at a store, and `withPins` the verifier of each manager's PIN. The key that signs never leaves the server. */
+export const listStaff = async (db, storeId, { withPins }) => {
   const members = db
     .selectFrom('grants')
     .select('user_id')
@@ -16,7 +16,8 @@ export const listStaff = async (db, storeId) => {
     .execute();
   return rows.map(({ id, display_name: displayName, salt, rounds, key, ...row }) => {
     const roles = JSON.parse(row.roles);
-    const pin = key && roles.includes('manager') ? { salt, rounds, verifier: verifierOf(key) } : undefined;
-    return { id, displayName, roles, pin };
+    const hasPin = Boolean(key) && roles.includes('manager');
+    const pin = hasPin && withPins ? { salt, rounds, verifier: verifierOf(key) } : undefined;
+    return { id, displayName, roles, hasPin, pin };
   });
 };

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, Text, View } from 'react-native';
 import IconButton from './IconButton';
+import SessionWarning from './shell/SessionWarning';
 import SyncBadge from './SyncBadge';
 import { leaveToastBehind } from './toast';
 import ToastHost from './ToastHost';
@@ -10,7 +11,10 @@ import ToastHost from './ToastHost';
 // Like the platforms' own bars, the header grows little with large text, to leave the room to the content.
 const HEADER_SCALE = 1.2;
 
-/** A header, a body and a footer that stays in view. `badge={false}` leaves the sync badge out. */
+/**
+ * A header, a body and a footer that stays in view. `badge={false}` leaves out the sync badge and the
+ * warning of a session's end.
+ */
 const Screen = ({
   title,
   subtitle,
@@ -59,6 +63,7 @@ const Screen = ({
         {badge && <SyncBadge maxScale={HEADER_SCALE} />}
         {actions}
       </View>
+      {badge && <SessionWarning maxScale={HEADER_SCALE} />}
       <View className="flex-1">
         {scroll ? (
           <ScrollView

@@ -70,8 +70,8 @@ export const openData = async ({
       clock,
       ownServer,
       getToken: () => data.session.token(),
-      onRejectedToken: (token) => data.session.rejectToken(token),
       onReach: (reach) => data.sync.showReach(reach),
+      onRejectedToken: (token, refusal) => data.session.rejectToken(token, refusal),
     }),
     close: async () => {
       await data.sync.stop();

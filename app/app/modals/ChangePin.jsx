@@ -3,7 +3,7 @@ import Joi from 'joi';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { PIN_PATTERN } from '../../../rules/index.js';
+import { isWeakPin, PIN_PATTERN } from '../../../rules/index.js';
 import ActionButton from '../components/ActionButton';
 import Dialog from '../components/Dialog';
 import FormField from '../components/FormField';
@@ -16,7 +16,10 @@ import { useData } from '../hooks/useData';
 const resolver = joiResolver(
   Joi.object({
     password: Joi.string().messages({ '*': 'common.required' }),
-    pin: Joi.string().pattern(PIN_PATTERN).messages({ '*': 'errors.pin_format' }),
+    pin: Joi.string()
+      .pattern(PIN_PATTERN)
+      .custom((pin, { error }) => (isWeakPin(pin) ? error('any.invalid') : pin))
+      .messages({ 'any.invalid': 'errors.pin_weak', '*': 'errors.pin_format' }),
     repeated: Joi.valid(Joi.ref('pin')).messages({ '*': 'settings.pin.differs' }),
   }),
 );

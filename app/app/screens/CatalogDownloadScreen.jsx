@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
+import ActionButton from '../components/ActionButton';
 import EmptyState from '../components/EmptyState';
 import Notice from '../components/Notice';
 import Screen from '../components/Screen';
 import SignOutButton from '../components/shell/SignOutButton';
+import { useAction } from '../hooks/useAction';
 import { useData } from '../hooks/useData';
 import { useErrorText } from '../hooks/useErrorText';
 import { useFormat } from '../hooks/useFormat';
@@ -14,13 +16,14 @@ const CatalogDownloadScreen = () => {
   const { t } = useTranslation();
   const data = useData();
   const format = useFormat();
-  const storeName = useSession((session) => session.store?.name);
+  const { store, stores } = useSession((session) => session);
+  const choose = useAction((id) => data.session.chooseStore(id));
   const errorText = useErrorText();
   const code = useSync((sync) => sync.error);
   const percent = useSync((sync) => Math.floor(sync.progress * 100));
 
   return (
-    <Screen title={storeName} badge={false} scroll footer={<SignOutButton />}>
+    <Screen title={store?.name} badge={false} scroll footer={<SignOutButton />}>
       <EmptyState icon="cloud-download" title={t('download.title')} message={t('download.message')}>
         <View
           role="progressbar"
@@ -43,6 +46,16 @@ const CatalogDownloadScreen = () => {
           onAction={() => data.sync.wake()}
         />
       )}
+      {stores
+        .filter(({ id }) => id !== store?.id)
+        .map(({ id, name }) => (
+          <ActionButton
+            key={id}
+            variant="secondary"
+            label={t('download.switchTo', { name })}
+            onPress={() => choose.run(id)}
+          />
+        ))}
     </Screen>
   );
 };

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import ActionButton from '../components/ActionButton';
 import ServerNotice from '../components/activity/ServerNotice';
 import ListRow from '../components/ListRow';
@@ -13,40 +14,60 @@ import { useFormat } from '../hooks/useFormat';
 import { useServerPages } from '../hooks/useServerPages';
 import Confirm from '../modals/Confirm';
 
+const STANDINGS = {
+  revoked: { tone: 'bad', label: 'devices.revoked', verbs: ['reinstate'] },
+  trusted: { tone: 'ok', label: 'devices.trusted', verbs: ['distrust', 'revoke'] },
+  untrusted: { tone: 'warn', label: 'devices.untrusted', verbs: ['trust', 'revoke'] },
+};
+const CONFIRMED = ['trust', 'revoke'];
+
+const standingOf = ({ revokedAt, trusted }) => {
+  if (revokedAt) return 'revoked';
+  return trusted ? 'trusted' : 'untrusted';
+};
+
 const DevicesScreen = () => {
   const { t } = useTranslation();
   const data = useData();
   const format = useFormat();
   const devices = useServerPages('/devices', 'devices');
-  const [revokingId, setRevokingId] = useState(null);
+  const [asking, setAsking] = useState(null);
 
   const change = useAction(async (id, verb) => {
     await data.api({ method: 'POST', url: `/devices/${encodeURIComponent(id)}/${verb}` });
     await devices.refetch();
-    setRevokingId(null);
+    setAsking(null);
   });
 
-  const actionFor = ({ id, revokedAt }) => {
-    if (id === data.deviceId) return <StatusBadge label={t('settings.device')} />;
+  const buttonFor = (id, verb) => (
+    <ActionButton
+      key={verb}
+      variant="secondary"
+      label={t(`devices.${verb}`)}
+      disabled={!devices.online}
+      onPress={() => (CONFIRMED.includes(verb) ? setAsking({ id, verb }) : change.run(id, verb))}
+    />
+  );
+
+  const renderDevice = ({ item }) => {
+    const isOwn = item.id === data.deviceId;
+    const { tone, label, verbs } = STANDINGS[standingOf(item)];
     return (
-      <ActionButton
-        variant="secondary"
-        label={revokedAt ? t('devices.reinstate') : t('devices.revoke')}
-        disabled={!devices.online}
-        onPress={() => (revokedAt ? change.run(id, 'reinstate') : setRevokingId(id))}
-      />
+      <ListRow
+        testID="device"
+        title={tillCodeOf(item.id)}
+        subtitle={t('devices.lastSignIn', { name: item.userName, when: format.dateTime(item.signedInAt) })}
+      >
+        <View className="flex-row flex-wrap gap-2 py-1">
+          <StatusBadge tone={tone} label={t(label)} />
+          {isOwn && <StatusBadge label={t('settings.device')} />}
+        </View>
+        <View className="flex-row flex-wrap gap-2 pb-1">
+          {verbs.filter((verb) => !isOwn || verb !== 'revoke').map((verb) => buttonFor(item.id, verb))}
+        </View>
+      </ListRow>
     );
   };
-
-  const renderDevice = ({ item }) => (
-    <ListRow
-      title={tillCodeOf(item.id)}
-      subtitle={t('devices.lastSignIn', { name: item.userName, when: format.dateTime(item.signedInAt) })}
-      trailing={actionFor(item)}
-    >
-      {item.revokedAt && <StatusBadge tone="bad" label={t('devices.revoked')} />}
-    </ListRow>
-  );
 
   return (
     <Screen title={t('devices.title')}>
@@ -57,14 +78,14 @@ const DevicesScreen = () => {
         ListHeaderComponent={<ServerNotice source={devices} offlineMessage={t('devices.offline')} />}
         empty={null}
       />
-      {revokingId && (
+      {asking && (
         <Confirm
-          danger
-          title={t('devices.revokeTitle', { code: tillCodeOf(revokingId) })}
-          message={t('devices.revokeMessage')}
-          confirmLabel={t('devices.revoke')}
-          onConfirm={() => change.run(revokingId, 'revoke')}
-          onCancel={() => setRevokingId(null)}
+          danger={asking.verb === 'revoke'}
+          title={t(`devices.${asking.verb}Title`, { code: tillCodeOf(asking.id) })}
+          message={t(`devices.${asking.verb}Message`)}
+          confirmLabel={t(`devices.${asking.verb}`)}
+          onConfirm={() => change.run(asking.id, asking.verb)}
+          onCancel={() => setAsking(null)}
         />
       )}
     </Screen>

@@ -34,7 +34,7 @@ const accountOptions = (command) =>
     .option('--stores <ids>', 'comma-separated', parseList)
     .addOption(new Option('--locale <locale>', 'language; fr at first').choices(['fr', 'en']))
     .addOption(setting('--password <password>', `at least ${MIN_PASSWORD_LENGTH} characters`))
-    .addOption(setting('--pin <pin>', "a manager's PIN: 6 to 12 digits"));
+    .addOption(setting('--pin <pin>', "a manager's PIN: 6 to 12 digits, and no run or repeat"));
 
 const changesIn = ({ name, roles, stores, locale, password, pin }) => ({
   displayName: name,

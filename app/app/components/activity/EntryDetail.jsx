@@ -6,7 +6,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import Dialog from '../Dialog';
 import FigureRow from '../FigureRow';
-import { useEntryWords } from './useEntryWords';
+import { detailsOf, useEntryWords } from './useEntryWords';
 
 const LINES_SHOWN = 200;
 
@@ -15,7 +15,7 @@ const EntryDetail = ({ entry, onClose }) => {
   const format = useFormat();
   const words = useEntryWords();
   // A resolved outbox item keeps its figures in `payload`.
-  const details = { ...entry.details?.payload, ...entry.details };
+  const details = { ...entry.details?.payload, ...detailsOf(entry) };
   const lines = Array.isArray(details.lines) ? details.lines.slice(0, LINES_SHOWN).filter(Boolean) : [];
   const productIds = [details, ...lines].map(({ productId }) => productId).filter(Boolean);
   const products = useLocalQuery(['entry', entry.id], (data) => getProducts(data, productIds)).data;
@@ -25,7 +25,7 @@ const EntryDetail = ({ entry, onClose }) => {
     <Dialog title={words.what(entry)} onClose={onClose}>
       <FigureRow label={t('activity.user')} value={words.who(entry)} />
       <FigureRow label={t('activity.date')} value={format.dateTime(entry.at)} />
-      {entry.deviceId !== 'server' && (
+      {entry.deviceId !== 'server' && !details.tillCode && (
         <FigureRow label={t('settings.tillCode')} value={tillCodeOf(entry.deviceId)} />
       )}
       {words.facts(named(details)).map(({ key, label, value }) => (

@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import ListRow from '../ListRow';
-import { useEntryWords } from './useEntryWords';
+import { detailsOf, useEntryWords } from './useEntryWords';
 
 const EntryRow = ({ entry, onPress }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useEntryWords();
   const summary = words
-    .facts(entry.details)
+    .facts(detailsOf(entry))
     .map(({ label, value }) => t('activity.fact', { label, value }))
     .join(' · ');
 

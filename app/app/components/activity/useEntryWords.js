@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { tillCodeOf } from '../../data/tillCode.js';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useFormat } from '../../hooks/useFormat';
 import { useNameOf } from '../../hooks/useNameOf';
@@ -9,6 +10,7 @@ const DECIMAL = /^-?\d+(\.\d+)?$/;
 
 // The details that mean something to a manager, in the order shown. The rest are ids, for machines.
 const DETAILS = {
+  tillCode: 'text',
   number: 'text',
   saleNumber: 'text',
   noteRef: 'text',
@@ -35,8 +37,16 @@ const DETAILS = {
   note: 'text',
   error: 'error',
   authorId: 'user',
+  senderId: 'user',
   approverId: 'user',
 };
+
+/** An entry's details, with the device that it is about and whoever sent it in its author's place. */
+export const detailsOf = ({ action, entityId, userId, senderId, details }) => ({
+  ...details,
+  tillCode: action.startsWith('device.') ? tillCodeOf(entityId) : undefined,
+  senderId: senderId === userId ? undefined : senderId,
+});
 
 /** Puts an audit entry into words. Another system may have written it, so no detail is trusted to be well formed. */
 export const useEntryWords = () => {

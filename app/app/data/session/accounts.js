@@ -20,12 +20,19 @@ export const createAccounts = ({ db, vault, newId, digest }) => {
     return secrets ? { user: JSON.parse(row.user), expiresMs: row.expires_ms, ...JSON.parse(secrets) } : null;
   };
 
+  const users = async () => (await db.all('SELECT user FROM accounts')).map(({ user }) => JSON.parse(user));
+
   return {
     forget,
+    users,
+    forgetAll: async () => {
+      for (const { id } of await users()) await forget(id);
+    },
     byUserId: (userId) => load('user_id', userId),
     byUsername: (username) => load('username', nameKey(username)),
-    users: async () => (await db.all('SELECT user FROM accounts')).map(({ user }) => JSON.parse(user)),
     hasPassword: async (account, password) => (await verifierFor(password, account)) === account.verifier,
+    extend: (userId, expiresMs) =>
+      db.run('UPDATE accounts SET expires_ms = ? WHERE user_id = ?', [expiresMs, userId]),
     updateUser: (user) =>
       db.run('UPDATE accounts SET user = ? WHERE user_id = ?', [JSON.stringify(user), user.id]),
 

@@ -1,6 +1,8 @@
 import { Refusal, SESSION_MS } from '../../../../rules/index.js';
 import { isPassing } from '../sync/api.js';
+import { deviceSecretOf } from './deviceSecret.js';
 import { tryWithLockout } from './lockout.js';
+import { keepOnlyPins } from './pins.js';
 import { rememberStores } from './stores.js';
 
 const checkOffline = async (data, accounts, { username, password }) => {
@@ -19,15 +21,26 @@ const forgetIfOutdated = async (accounts, { username, password }) => {
   if (account && (await accounts.hasPassword(account, password))) await accounts.forget(account.user.id);
 };
 
+/** Whoever holds a revoked device must not get in, or try PINs, by switching its network off. */
+export const forgetEveryone = async (data, accounts) => {
+  await accounts.forgetAll();
+  await keepOnlyPins(data, []);
+};
+
+/** When a session that the server has just vouched for ends on this device. */
+export const endOfSession = ({ clock }, { expiresAt }) =>
+  Math.min(Date.parse(expiresAt), clock.now() + SESSION_MS);
+
 /** The account that these credentials open: by the server's word, or else by this device's, unless `onlineOnly`. */
 export const checkCredentials = async (data, accounts, { username, password, onlineOnly }) => {
   const credentials = { username: username.trim(), password };
+  const deviceSecret = await deviceSecretOf(data.db);
   let answer;
   try {
     answer = await data.api({
       method: 'POST',
       url: '/auth/login',
-      data: { ...credentials, deviceId: data.deviceId },
+      data: { ...credentials, deviceId: data.deviceId, deviceSecret },
       anonymous: true,
     });
   } catch (error) {
@@ -36,12 +49,10 @@ export const checkCredentials = async (data, accounts, { username, password, onl
       return checkOffline(data, accounts, credentials);
     }
     if (error.code === 'wrong_credentials') await forgetIfOutdated(accounts, credentials);
-    // Whoever holds a revoked device must not get in by switching its network off.
-    if (error.code === 'device_revoked')
-      for (const { id } of await accounts.users()) await accounts.forget(id);
+    if (error.code === 'device_revoked') await forgetEveryone(data, accounts);
     throw error;
   }
   await rememberStores(data.db, answer.stores);
-  const expiresMs = Math.min(Date.parse(answer.expiresAt), data.clock.now() + SESSION_MS);
+  const expiresMs = endOfSession(data, answer);
   return accounts.remember({ ...credentials, token: answer.token, user: answer.user, expiresMs });
 };

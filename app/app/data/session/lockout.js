@@ -1,9 +1,5 @@
-import { Refusal } from '../../../../rules/index.js';
+import { lockedForMs, Refusal, triesAfterMiss } from '../../../../rules/index.js';
 import { readMeta, writeMeta } from '../db/meta.js';
-
-const FREE_TRIES = 5;
-const FIRST_DELAY_MS = 30_000;
-const LONGEST_DELAY_MS = 60 * 60_000;
 
 /**
  * Checks a secret, with a growing delay after five misses in a row. Resolves with what `check` found, or with
@@ -12,14 +8,10 @@ const LONGEST_DELAY_MS = 60 * 60_000;
 export const tryWithLockout = async ({ db, clock }, { name, lockedCode }, check) => {
   const key = `lockout.${name}`;
   await db.transaction(async (tx) => {
-    const { misses, untilMs } = await readMeta(tx, key, { misses: 0, untilMs: 0 });
-    const waitMs = untilMs - clock.now();
-    // A longer wait than any delay means that the lock was taken while the clock ran ahead.
-    if (misses >= FREE_TRIES && waitMs > 0 && waitMs <= LONGEST_DELAY_MS) {
-      throw new Refusal(lockedCode, 'Too many wrong tries', { seconds: Math.ceil(waitMs / 1000) });
-    }
-    const delayMs = Math.min(FIRST_DELAY_MS * 2 ** (misses + 1 - FREE_TRIES), LONGEST_DELAY_MS);
-    await writeMeta(tx, key, { misses: misses + 1, untilMs: clock.now() + delayMs });
+    const tries = await readMeta(tx, key);
+    const seconds = Math.ceil(lockedForMs(tries, clock.now()) / 1000);
+    if (seconds > 0) throw new Refusal(lockedCode, 'Too many wrong tries', { seconds });
+    await writeMeta(tx, key, triesAfterMiss(tries, clock.now()));
     await clock.save(tx);
   });
   const found = await check();

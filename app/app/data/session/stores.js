@@ -1,7 +1,5 @@
-import { sha256Hex } from '../../../../rules/index.js';
 import { IN_LIST } from '../db/bulk.js';
-
-export const pinVaultKey = (storeId, userId) => `pin.${sha256Hex(`${storeId}/${userId}`)}`;
+import { keepPin } from './pins.js';
 
 export const rememberStores = (db, stores) =>
   db.run(
@@ -21,14 +19,13 @@ export const readStaff = async (db, storeId) =>
 
 /** Keeps a store as the feed sent it. PIN verifiers go to secure storage, never to the database. */
 export const saveStoreAndStaff = async ({ db, vault }, { staff, ...store }) => {
-  const holders = staff.filter(({ pin }) => pin);
-  for (const { id, hasPin } of await readStaff(db, store.id)) {
-    if (hasPin && !holders.some((holder) => holder.id === id)) await vault.remove(pinVaultKey(store.id, id));
+  const withPin = [...(await readStaff(db, store.id)), ...staff].filter(({ hasPin }) => hasPin);
+  for (const id of new Set(withPin.map((person) => person.id))) {
+    await keepPin(vault, store.id, id, staff.find((person) => person.id === id)?.pin);
   }
-  for (const { id, pin } of holders) await vault.set(pinVaultKey(store.id, id), JSON.stringify(pin));
   await db.run('INSERT OR REPLACE INTO stores (id, store, staff) VALUES (?, ?, ?)', [
     store.id,
     JSON.stringify(store),
-    JSON.stringify(staff.map(({ pin, ...person }) => ({ ...person, hasPin: Boolean(pin) }))),
+    JSON.stringify(staff.map(({ id, displayName, roles, hasPin }) => ({ id, displayName, roles, hasPin }))),
   ]);
 };

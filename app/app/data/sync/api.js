@@ -81,7 +81,7 @@ export const createApi = ({ transport, clock, ownServer, onReach, getToken, onRe
 
     const refusal = refusalOf(answer, fromServer);
     if (token && refusal.details.status === 401) {
-      await onRejectedToken(token);
+      await onRejectedToken(token, refusal);
     }
     throw refusal;
   };

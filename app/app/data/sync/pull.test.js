@@ -121,7 +121,7 @@ test('a first download that is cut resumes where it stopped', async (t) => {
 
   const asked = [];
   device.network.intercept = (request, send) => {
-    if (request.url !== '/health') asked.push(request.params.since);
+    if (request.url.endsWith('/catalog')) asked.push(request.params.since);
     return send(request);
   };
   await (await device.restart()).sync.pull();

@@ -77,6 +77,7 @@ export const openSync = async (data, { random, onError }) => {
     const show = (changes) => storeId === currentStoreId() && state.setState(changes);
     try {
       await pullFeed(data, storeId, { ...options, onProgress: (progress) => show({ progress }) });
+      await session.renew();
       show({ catalogReady: true, progress: 1, error: null, lastSyncAt: new Date(clock.now()).toISOString() });
       return true;
     } catch (error) {

@@ -17,6 +17,8 @@ export default {
     pin_wrong: 'Wrong PIN',
     pin_locked: 'Too many wrong PINs. Try again in {{seconds}} s.',
     pin_format: 'A PIN has 6 to 12 digits.',
+    pin_weak: 'This PIN is too easy to guess. Avoid runs and repeats, such as 123456 or 000000.',
+    device_untrusted: 'This device is not trusted yet, so the PIN needs a connection to the server.',
     not_resolvable: 'This item can still be sent, so it cannot be set aside.',
     other_store: 'Switch to the store of this item first.',
   },

@@ -27,6 +27,7 @@ export default {
     appName: 'Warehouse Point Sale',
     languageName: 'English',
     signOut: 'Sign out',
+    sessionEnds: 'Session ends {{when}}. Sign in online before then.',
     cannotStart: 'The app cannot start',
   },
   sync: {
@@ -100,7 +101,7 @@ export default {
     advice: {
       wrong_credentials: 'Check your username and your password.',
       connection_needed:
-        'The server is out of reach. Offline, only someone who signed in on this device in the last 72 hours can sign in.',
+        'The server is out of reach. Offline, only someone who worked online on this device in the last 72 hours can sign in.',
     },
     moved: {
       title: 'Has the server moved?',
@@ -109,7 +110,7 @@ export default {
       confirm: 'Same server',
     },
     endedBy: {
-      expired: 'Your 72-hour session has ended. Sign in again: the cart and unsent work are kept.',
+      expired: 'Your session has ended. Sign in again: the cart and unsent work are kept.',
       revoked: 'The server ended your session. Sign in again: the cart and unsent work are kept.',
     },
   },
@@ -120,6 +121,7 @@ export default {
   download: {
     title: 'Downloading the catalog',
     message: 'This happens once. Afterwards, this device works without a network.',
+    switchTo: 'Switch to {{name}}',
     paused: 'The download will go on from where it stopped.',
   },
   home: {
@@ -162,7 +164,8 @@ export default {
     tillCode: 'Till code',
     pin: {
       title: 'Manager PIN',
-      isSet: 'Your PIN approves discounts and cancellations on every device of the store, even offline.',
+      isSet:
+        'Your PIN approves discounts and cancellations on every device of the store, and offline on trusted ones.',
       isMissing: 'You have no PIN yet, so you cannot approve a discount or a cancellation.',
       set: 'Set my PIN',
       change: 'Change my PIN',
@@ -175,6 +178,13 @@ export default {
   devices: {
     title: 'Store devices',
     lastSignIn: 'Last sign-in: {{name}}, {{when}}',
+    trusted: 'Trusted',
+    untrusted: 'Not trusted',
+    trust: 'Trust',
+    distrust: 'Withdraw trust',
+    trustTitle: 'Trust device {{code}}?',
+    trustMessage:
+      'It will check managers’ PINs with no network. Trust only a device of the store, and check its till code in its Settings.',
     revoke: 'Revoke',
     revoked: 'Revoked',
     reinstate: 'Allow again',
@@ -222,6 +232,8 @@ export default {
       reason: 'Reason',
       note: 'Note',
       error: 'Error',
+      tillCode: 'Device',
+      senderId: 'Sent by',
       authorId: 'Made by',
       approverId: 'Approved by',
       method: 'Tender',

@@ -17,6 +17,10 @@ export default {
     pin_wrong: 'Code PIN incorrect',
     pin_locked: 'Trop de codes erronés. Réessayez dans {{seconds}} s.',
     pin_format: 'Un code PIN compte 6 à 12 chiffres.',
+    pin_weak:
+      'Ce code PIN est trop facile à deviner. Évitez les suites et les répétitions, comme 123456 ou 000000.',
+    device_untrusted:
+      'Cet appareil n’est pas encore de confiance : le code PIN nécessite une connexion au serveur.',
     not_resolvable: 'Cet envoi peut encore aboutir : il ne peut pas être classé.',
     other_store: 'Passez d’abord sur le magasin de cet envoi.',
   },

@@ -27,6 +27,7 @@ export default {
     appName: 'Warehouse Point Sale',
     languageName: 'Français',
     signOut: 'Déconnexion',
+    sessionEnds: 'Fin de session : {{when}}. Reconnectez-vous en ligne d’ici là.',
     cannotStart: 'L’application ne peut pas démarrer',
   },
   sync: {
@@ -111,7 +112,7 @@ export default {
     },
     endedBy: {
       expired:
-        'Votre session de 72 heures a expiré. Reconnectez-vous : le panier et les envois en attente sont conservés.',
+        'Votre session a expiré. Reconnectez-vous : le panier et les envois en attente sont conservés.',
       revoked:
         'Le serveur a mis fin à votre session. Reconnectez-vous : le panier et les envois en attente sont conservés.',
     },
@@ -123,6 +124,7 @@ export default {
   download: {
     title: 'Téléchargement du catalogue',
     message: 'Une seule fois. Ensuite, cet appareil fonctionne sans réseau.',
+    switchTo: 'Passer à {{name}}',
     paused: 'Le téléchargement reprendra là où il s’est arrêté.',
   },
   home: {
@@ -166,7 +168,7 @@ export default {
     pin: {
       title: 'Code PIN du responsable',
       isSet:
-        'Votre code PIN autorise les remises et les annulations sur tous les appareils du magasin, même hors ligne.',
+        'Votre code PIN autorise les remises et les annulations sur tous les appareils du magasin, et hors ligne sur ceux de confiance.',
       isMissing: 'Sans code PIN, vous ne pouvez autoriser ni remise ni annulation.',
       set: 'Définir mon code PIN',
       change: 'Changer mon code PIN',
@@ -179,6 +181,13 @@ export default {
   devices: {
     title: 'Appareils du magasin',
     lastSignIn: 'Dernière connexion : {{name}}, {{when}}',
+    trusted: 'De confiance',
+    untrusted: 'Sans confiance',
+    trust: 'Faire confiance',
+    distrust: 'Retirer la confiance',
+    trustTitle: 'Faire confiance à l’appareil {{code}} ?',
+    trustMessage:
+      'Il vérifiera les codes PIN des responsables sans réseau. Réservez cela aux appareils du magasin, et vérifiez le code de caisse dans ses réglages.',
     revoke: 'Révoquer',
     revoked: 'Révoqué',
     reinstate: 'Réactiver',
@@ -226,6 +235,8 @@ export default {
       reason: 'Motif',
       note: 'Commentaire',
       error: 'Erreur',
+      tillCode: 'Appareil',
+      senderId: 'Envoyé par',
       authorId: 'Saisi par',
       approverId: 'Autorisé par',
       method: 'Règlement',
