@@ -29,8 +29,6 @@ export const fitText = (text, maxLength) =>
 export const DAY_MS = 24 * 60 * 60 * 1000;
 export const REQUEST_TIMEOUT_MS = 15_000;
 export const SESSION_MS = 3 * DAY_MS;
-export const SESSION_WARNING_MS = DAY_MS / 2;
-export const RENEWABLE_MS = 30 * DAY_MS;
 export const MAX_ATTEMPTS = 5;
 export const KEEP_ACKNOWLEDGED_MS = 35 * DAY_MS;
 export const KEEP_EMAIL_MS = 90 * DAY_MS;

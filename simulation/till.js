@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { pinVaultKey } from '../app/app/data/session/stores.js';
+import { readPin } from '../app/app/data/session/pins.js';
 import { Refusal, signApproval, stretch } from '../rules/index.js';
 import { DEMO_PASSWORD, DEMO_PIN } from '../server/demo/index.js';
 import { startDevice } from '../testing/device.js';
@@ -28,7 +28,7 @@ export const openTill = async (world, { name, username, hasWildClock = false }) 
   device.network.intercept = (request) =>
     disk.isKilled() ? Promise.reject(new Killed()) : network.carry(request);
 
-  const recipe = JSON.parse(await device.vault.get(pinVaultKey(STORE_ID, 'manager')));
+  const recipe = await readPin(device.vault, STORE_ID, 'manager');
   const pinKey = await stretch(DEMO_PIN, recipe);
 
   const till = {

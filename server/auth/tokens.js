@@ -1,9 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
-import { Refusal, RENEWABLE_MS, SESSION_MS } from '../../rules/index.js';
+import { DAY_MS, Refusal, SESSION_MS } from '../../rules/index.js';
 import { peopleOn } from '../devices/identity.js';
 import { nativeSha256 } from '../digest.js';
 import { toUser } from './users.js';
+
+const RENEWABLE_MS = 30 * DAY_MS;
 
 const isoNow = (clock, laterMs = 0) => new Date(clock.now() + laterMs).toISOString();
 

@@ -7,6 +7,7 @@ import { bareSale, nextId, toItem } from '../../testing/sales.js';
 import { createClock } from '../../testing/server.js';
 import { saveUser } from '../auth/users.js';
 import { up } from '../db/migrations/013-device-identity.js';
+import { noteRestore } from '../feed/restores.js';
 import { saveStore } from '../stores/stores.js';
 import { writeStore } from '../stores/writeStore.js';
 
@@ -172,6 +173,18 @@ test("a sale in another's name is stored, flagged, and logged under both people"
   assert.ok((await flagsOf(server, sale.id)).includes('author_unproven'));
   const [{ userId, senderId }] = (await manager.get('/audit', { entityId: sale.id })).data.entries;
   assert.deepEqual([userId, senderId], ['manager', 'cashier']);
+});
+
+test('only a restored server takes, and flags, the work of accounts and sign-ins that it may have lost', async (t) => {
+  const { server, cashier } = await openApi(t);
+  const items = [
+    toItem('sale', bareSale({ cashierId: 'hired-since' })),
+    { ...countBy('counter'), replay: true },
+  ];
+  assert.deepEqual(outcomes(await cashier.send(items)), ['forbidden', 'author_unproven']);
+  await noteRestore(server.services);
+  assert.deepEqual(outcomes(await cashier.send(items, countBy('counter'))), ['ok', 'ok', 'author_unproven']);
+  for (const { entityId } of items) assert.ok((await flagsOf(server, entityId)).includes('author_unproven'));
 });
 
 test('wrong passwords that name a till leave its staff untouched', async (t) => {

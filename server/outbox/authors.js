@@ -39,16 +39,18 @@ export const openAuthorCheck = async (write, jobs) => {
     'device_id',
     items.map(({ deviceId }) => deviceId),
   );
-  // A restored server has lost the sign-ins that came after its backup.
-  const hasLostSignIns = items.some(({ replay }) => replay) && (await wasRestoredLately(write));
+  const isUnknown = ({ authorId }) => !grants.some(({ user_id: id }) => id === authorId);
+  // A restored server may have lost the accounts and the sign-ins that came after its backup.
+  const mayHaveLost =
+    items.some((item) => item.replay || isUnknown(item)) && (await wasRestoredLately(write));
 
   return (job) => {
     const { entityType, entityId, authorId, senderId, deviceId, payload, replay, audit } = job.item;
-    const codes = roleFlags(job, grants);
     const wasThere = (id) => signIns.some((row) => row.device_id === deviceId && row.user_id === id);
     const speaksFor = (id) => id === senderId || (wasThere(senderId) && wasThere(id));
     const mayWrite = (entry) => entry.deviceId === deviceId && !isServerEntry(entry);
-    const keepsDoubt = MOVED_MONEY.has(entityType) || (replay && hasLostSignIns);
+    const keepsDoubt = MOVED_MONEY.has(entityType) || (replay && mayHaveLost);
+    const codes = mayHaveLost && keepsDoubt && isUnknown(job.item) ? [] : roleFlags(job, grants);
 
     const entries = (audit ?? []).filter(
       (entry) => mayWrite(entry) && (speaksFor(entry.userId) || entry.userId === authorId),

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { Refusal, SESSION_WARNING_MS } from '../../../../rules/index.js';
+import { DAY_MS, Refusal } from '../../../../rules/index.js';
 import { readMeta, writeMeta } from '../db/meta.js';
 import { runOperation } from '../operation.js';
 import { createAccounts } from './accounts.js';
@@ -9,6 +9,7 @@ import { readStaff, readStores, saveStoreAndStaff } from './stores.js';
 
 const SIGNED_OUT = { user: null, stores: [], store: null, staff: [], endedBy: null, endsAt: null };
 const RENEW_EVERY_MS = 60_000;
+const WARNING_MS = DAY_MS / 2;
 
 /** Who is signed in, and at which store. Ending a session never touches the cart or the outbox. */
 export const openSession = async (data) => {
@@ -28,7 +29,7 @@ export const openSession = async (data) => {
 
   // Set only through a session's last hours, when the screens warn of its end.
   const nearEnd = ({ expiresMs }) =>
-    expiresMs - clock.now() <= SESSION_WARNING_MS ? new Date(expiresMs).toISOString() : null;
+    expiresMs - clock.now() <= WARNING_MS ? new Date(expiresMs).toISOString() : null;
 
   const show = async (opened) => {
     const view = await viewOf(opened.user);
