@@ -32,13 +32,14 @@ export const openAuthorCheck = async (write, jobs) => {
   const grants = await selectByKeys(
     trx.selectFrom('grants').select(['user_id', 'role', 'held']).where('store_id', '=', store.id),
     'user_id',
-    items.map(({ authorId }) => authorId),
+    items.flatMap(({ authorId, senderId }) => [authorId, senderId]),
   );
   const signIns = await selectByKeys(
     trx.selectFrom('device_users').selectAll(),
     'device_id',
     items.map(({ deviceId }) => deviceId),
   );
+  const isManager = (id) => grants.some((row) => row.user_id === id && row.role === 'manager' && row.held);
   const isUnknown = ({ authorId }) => !grants.some(({ user_id: id }) => id === authorId);
   // A restored server may have lost the accounts and the sign-ins that came after its backup.
   const mayHaveLost =
@@ -49,7 +50,8 @@ export const openAuthorCheck = async (write, jobs) => {
     const wasThere = (id) => signIns.some((row) => row.device_id === deviceId && row.user_id === id);
     const speaksFor = (id) => id === senderId || (wasThere(senderId) && wasThere(id));
     const mayWrite = (entry) => entry.deviceId === deviceId && !isServerEntry(entry);
-    const keepsDoubt = MOVED_MONEY.has(entityType) || (replay && mayHaveLost);
+    // A replacement server knows no earlier sign-in either, and it takes a manager to adopt one.
+    const keepsDoubt = MOVED_MONEY.has(entityType) || (replay && (mayHaveLost || isManager(senderId)));
     const codes = mayHaveLost && keepsDoubt && isUnknown(job.item) ? [] : roleFlags(job, grants);
 
     const entries = (audit ?? []).filter(

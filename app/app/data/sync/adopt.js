@@ -28,6 +28,8 @@ export const adoptServer = async (data, { username, password }) => {
   await session.signOut();
   await db.transaction(async (tx) => {
     for (const { id } of await tx.all('SELECT id FROM stores')) await queueReplays(data, tx, id);
+    // The old server may have taken these too, and the new one never saw their authors sign in.
+    await tx.run("UPDATE outbox SET replay = 1 WHERE state = 'queued' AND keep");
     await data.ownServer.keep(serverId, tx);
   });
   await session.signIn({ username, password, onlineOnly: true });
