@@ -91,6 +91,12 @@ const REPEATABLE = ['barcode', 'sscc'];
 
 export const headingOf = (kind, field) => COLUMNS[kind][field][0].split(', ')[0];
 
+/** The field that has this among its headings, if any. */
+export const fieldHeaded = (kind, heading) =>
+  Object.keys(COLUMNS[kind]).find((field) =>
+    COLUMNS[kind][field].join(', ').split(', ').map(fold).includes(fold(heading)),
+  );
+
 // "Prix en €", "Price (EUR)" and "Stock (kg)" name the same columns as without their unit.
 const UNIT =
   /\b(?:(?:en|in) )?(?:euros?|eur|usd|chf|gbp)\b|\b(?:en|in) ?[€$£%]|\((?:kg|pcs|units|unités)\)/gi;

@@ -66,11 +66,19 @@ test("a promotion's price never replaces the price beside it", async () => {
     'sku,Price,Sale price\nBOL,65,',
     'sku,Sale price,Regular price\nBOL,55,65',
     'sku,Sale price\nBOL,65',
+    'sku,Prix TTC,Price\nBOL,,65',
   ]) {
     const shop = await stockedShop();
     await shop.load('catalog', content);
     assert.equal((await shop.products()).BOL.price, '65.00', content);
   }
+});
+
+test('an empty price column does not hide prices of the other tax mode', async () => {
+  const [cause] = await (
+    await stockedShop()
+  ).refusal('catalog', 'sku;Price tax excluded;Unit price\nBOL;55;');
+  assert.match(cause, /"Price tax excluded" is the other kind/);
 });
 
 test('a barcode shown as a number is one barcode, and what may be a list is asked about', async () => {
@@ -162,7 +170,7 @@ test('the command line answers a question, previews and accepts a jump', async (
   const file = write('Réf;Nom;Prix HT;TVA;Prix TTC\nA;Lampe;10,00;2,00;12,00\nTHE;Thé;20;1,10;21,10');
   const run = (...flags) =>
     runCommand(['import', 'catalog', file, '--store', shop.id, ...server.storage.flags, ...flags]);
-  const answer = ['--column', 'TVA=ignore', '--tax-rate', '20'];
+  const answer = ['--column', 'TVA=ignore', '--column', '5=price', '--tax-rate', '20'];
   const checked = await run(...answer, '--check');
   assert.equal(checked.code, 1);
   assert.match(

@@ -17,8 +17,10 @@ const readUnit = choice([
 const priceField = (table, { id, taxMode }) => {
   const [own, other] =
     taxMode === 'inclusive' ? ['inclusivePrice', 'exclusivePrice'] : ['exclusivePrice', 'inclusivePrice'];
-  if (table.has(own)) return own;
-  if (table.has('price') || !table.has(other)) return 'price';
+  // An export has every column of its program, so one that is wholly empty has no claim.
+  const claims = [own, 'price', other].filter(table.has);
+  const field = claims.find((each) => table.cellsOf(each).length > 0) ?? claims[0] ?? 'price';
+  if (field !== other) return field;
   throw table.question(
     own,
     `Row ${table.heading.line}: store ${id} has tax-${taxMode} prices, and ${quote(table.headingOf(other))} ` +

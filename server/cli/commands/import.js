@@ -2,7 +2,7 @@ import { labelToName } from '@exodus/bytes/encoding.js';
 import { InvalidArgumentError, Option } from 'commander';
 import { fold } from '../../import/cells.js';
 import { DATE_ORDERS } from '../../import/dates.js';
-import { COLUMNS, headingOf } from '../../import/headings.js';
+import { COLUMNS, fieldHeaded, headingOf } from '../../import/headings.js';
 import { importFile } from '../../import/importFile.js';
 import { DECIMAL_MARKS } from '../../import/numbers.js';
 import { storageOptions, withServices } from '../context.js';
@@ -22,10 +22,11 @@ const parseTaxRate = (text) => {
 
 const columnParser = (kind) => (text, earlier) => {
   const [, heading, meaning = ''] = /^(.+)=([^=]+)$/.exec(text) ?? [];
-  const fields = Object.keys(COLUMNS[kind]);
-  const field = fields.find((each) => fold(headingOf(kind, each)) === fold(meaning));
+  const field = fieldHeaded(kind, meaning);
   if (field || fold(meaning) === 'ignore') return { ...earlier, [heading]: field ?? null };
-  const meanings = fields.map((each) => headingOf(kind, each)).join(', ');
+  const meanings = Object.keys(COLUMNS[kind])
+    .map((each) => headingOf(kind, each))
+    .join(', ');
   throw new InvalidArgumentError(`Write "HEADING=MEANING", with one of these: ${meanings}, ignore.`);
 };
 
