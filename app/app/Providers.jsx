@@ -2,6 +2,8 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import colors from './colors.json';
+import { shieldLastTap } from './components/secondTap';
+import TapShield from './components/TapShield';
 import { DataContext } from './hooks/useData';
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.surface } };
@@ -28,9 +30,11 @@ const Providers = ({ data, initialState, children }) => {
   return (
     <DataContext value={data}>
       <QueryClientProvider client={client}>
-        <NavigationContainer theme={THEME} initialState={initialState}>
-          {children}
-        </NavigationContainer>
+        <TapShield>
+          <NavigationContainer theme={THEME} initialState={initialState} onStateChange={shieldLastTap}>
+            {children}
+          </NavigationContainer>
+        </TapShield>
       </QueryClientProvider>
     </DataContext>
   );

@@ -2,7 +2,7 @@ import { enterNumber } from './keypad.js';
 import { tap } from './till.js';
 import { wordsOf } from './words.js';
 
-export const expectedCash = (page) => page.getByTestId('expected-cash');
+export const takings = (page) => page.getByTestId('takings');
 
 export const enterFloat = async (page, amount) => {
   await tap(page, 'cashUp.enterFloat');

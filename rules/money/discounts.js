@@ -79,14 +79,35 @@ const measureSale = ({ currency, lines, cartDiscount }, limit) => {
     .filter(({ line }) => toMillionths(line.lineDiscount) > 0n)
     .map((entry) => ({ ...entry, ...measure(exactGross(entry.line), entry.line.lineDiscount, minor) }));
   const overLimit = discounted.filter(({ judged }) => isDeeperThan(both(judged, cart.judged), limit));
-  return { minor, cart, overLimit, needsApproval: overLimit.length > 0 || isDeeperThan(cart.judged, limit) };
+  return {
+    minor,
+    limit,
+    cart,
+    overLimit,
+    needsApproval: overLimit.length > 0 || isDeeperThan(cart.judged, limit),
+  };
 };
 
-const isCovered = ({ cart, overLimit }, sale, subject) => {
+const goodsOf = (lines) => {
+  const goods = new Map();
+  for (const { productId, qty } of lines)
+    goods.set(productId, (goods.get(productId) ?? 0n) + toMillionths(qty));
+  return goods;
+};
+
+// A cart discount over the limit falls on every line, so it holds for no goods but those shown. The first release signed none.
+const wereShown = (lines, shown) => {
+  if (!shown) return true;
+  const allowed = goodsOf(shown);
+  return [...goodsOf(lines)].every(([productId, qty]) => qty <= (allowed.get(productId) ?? 0n));
+};
+
+const isCovered = ({ cart, overLimit, limit }, sale, subject) => {
   if (subject?.action !== 'discount' || subject.entityId !== sale.id) return false;
   const terms = new Map((subject.lines ?? []).map((line) => [`${line.key} ${line.productId}`, line]));
   return (
     isWithin(cart, subject.cart) &&
+    (!isDeeperThan(cart.judged, limit) || wereShown(sale.lines, subject.goods)) &&
     overLimit.every((entry) => {
       const name = `${entry.key} ${entry.line.productId}`;
       return isWithin(entry, terms.get(name)) && terms.delete(name);
@@ -97,7 +118,7 @@ const isCovered = ({ cart, overLimit }, sale, subject) => {
 /**
  * Null when a sale's discounts are within the store's limit, or within the `approved` subject that a manager
  * signed. Otherwise the subject to show a manager. Line and cart discounts count together, and an approval covers
- * neither a larger amount nor a deeper percentage than it names.
+ * neither a larger amount, nor a deeper percentage, nor other goods than it names.
  *
  * `sale` is `{ id, currency, lines, cartDiscount }`; `limit` is a percentage.
  */
@@ -121,6 +142,10 @@ export const discountToApprove = (sale, limit, approved) => {
     entityId: sale.id,
     ...termsOf({ ...deepest, exact: cart.exact + addUp(overLimit.map(({ exact }) => exact)) }),
     cart: termsOf(cart),
+    goods: [...goodsOf(sale.lines)].map(([productId, qty]) => ({
+      productId,
+      qty: toPlain(spell(qty, LIMITS.decimalPlaces)),
+    })),
     lines: overLimit.map((entry) => ({ key: entry.key, productId: entry.line.productId, ...termsOf(entry) })),
   };
 };

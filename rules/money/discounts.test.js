@@ -74,3 +74,15 @@ test('any subject covers the sale that it was made for', () => {
     { seed: 3, numRuns: 1000 },
   );
 });
+
+test('a cart’s approval covers fewer of its goods, but no others and no more of them', () => {
+  const subject = discountToApprove(sale([line('a', '100.00'), line('b', '10.00')], '55.00'));
+  const isCovered = (lines, off, signed = subject) =>
+    discountToApprove(sale(lines, off), '20', signed) === null;
+
+  assert.ok(isCovered([line('a', '100.00')], '50.00'));
+  assert.ok(!isCovered([line('c', '60.00')], '30.00'));
+  assert.ok(!isCovered([line('b', '10.00', '0', '3')], '15.00'));
+  // A phone that has not been upgraded yet signs no goods.
+  assert.ok(isCovered([line('c', '60.00')], '30.00', { ...subject, goods: undefined }));
+});

@@ -26,7 +26,7 @@ const grossOf = (line, currency) => toAmount(new Decimal(line.qty).times(line.un
 const saleLine = (line, { currency, language, words, row, rowUnlessZero }) => {
   const detail = [
     `${formatQty(line.qty, language, unitOf(line))} x ${formatPrice(line.unitPrice, currency, language)}`,
-    isPriceLabel(line) && formatQty(line.stockQty, language, line.unit),
+    isPriceLabel(line) && !isZero(line.stockQty) && formatQty(line.stockQty, language, line.unit),
     `${words.vat} ${formatPercent(line.taxRate ?? 0, language)}`,
   ];
   return [

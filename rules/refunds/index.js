@@ -1,4 +1,6 @@
 export { heldQuantities, refundSubject, saleStanding, whyNotCancel, whyNotReturn } from './standing.js';
 export * from './priceRefund.js';
 export * from './restock.js';
+export * from './scannedLines.js';
+export { paidShares } from './shares.js';
 export { exceedsTenders } from './tenders.js';

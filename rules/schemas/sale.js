@@ -43,6 +43,9 @@ const DiscountApproval = Type.Object({
   subject: Type.Object({
     ...Approval.properties.subject.properties,
     cart: maybe(Type.Object(DiscountTerms)),
+    goods: maybe(
+      Type.Array(Type.Object({ productId: Id, qty: Unsigned }), { maxItems: LIMITS.linesPerSale }),
+    ),
     lines: maybe(
       Type.Array(Type.Object({ key: Id, productId: Id, ...DiscountTerms }), {
         maxItems: LIMITS.linesPerSale,

@@ -14,7 +14,7 @@ const routes = (api, { db }) =>
       schema: {
         summary: 'The Z reports of a store, newest first',
         params: Type.Object({ id: Id }),
-        querystring: Type.Object({ date: Type.Optional(Day), ...pageQuery }),
+        querystring: Type.Object({ date: Type.Optional(Day), closingId: Type.Optional(Id), ...pageQuery }),
         response: { 200: pageOf('closings', PAYLOADS.till_closing) },
       },
       config: inStore(ACCESS.management),
@@ -24,6 +24,7 @@ const routes = (api, { db }) =>
         store_id: params.id,
         entity_type: 'till_closing',
         business_day: query.date,
+        id: query.closingId,
       });
       const { rows, ...page } = await readPage(select, ['created_at', 'id'], query);
       return { closings: rows.map(({ record }) => JSON.parse(record)), ...page };

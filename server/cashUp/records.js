@@ -6,6 +6,7 @@ import {
   KEEP_ACKNOWLEDGED_MS,
   Refusal,
   tillFigures,
+  toAmount,
   toUtc,
 } from '../../rules/index.js';
 import { flag, recordAudit } from '../audit/record.js';
@@ -79,7 +80,7 @@ export const storeClosing = async (write, { payload: closing }) => {
       code,
       entityType: 'till_session',
       entityId: closing.id,
-      details: { number: closing.number, ...details },
+      details: { tillCode: closing.tillCode, number: closing.number, ...details },
     });
 
   const held = await figuresHeld(write, closing);
@@ -87,7 +88,9 @@ export const storeClosing = async (write, { payload: closing }) => {
     await raise('closing_mismatch', { total: closing.total, expected: held.total });
   }
   if (!new Decimal(closing.countedCash).eq(closing.expectedCash)) {
-    await raise('cash_difference', { expectedCash: closing.expectedCash, countedCash: closing.countedCash });
+    const { expectedCash, countedCash, currency } = closing;
+    const difference = toAmount(new Decimal(countedCash).minus(expectedCash), currency);
+    await raise('cash_difference', { expectedCash, countedCash, difference });
   }
 };
 

@@ -1,19 +1,45 @@
-import { DAY_MS, Decimal, discountToApprove, isPriceLabel, sum, toAmount } from '../../rules/index.js';
+import {
+  DAY_MS,
+  Decimal,
+  DEFAULT_DISCOUNT_LIMIT,
+  discountToApprove,
+  isPriceLabel,
+  isZero,
+  sum,
+  toAmount,
+} from '../../rules/index.js';
 import { MAX_NAMED_PRODUCTS } from '../audit/record.js';
 import { checkApproval } from '../auth/approvals.js';
 
 const isSame = (a, b) => a === b || new Decimal(a).eq(b);
 
+// A label has a price of its own, which may lie under the catalog's as far as a discount that needs no PIN.
+const isLabelTooCheap = (line, product, { discountLimit }) => {
+  const stock = new Decimal(line.stockQty);
+  // The weight behind a price is rounded to the gram, and a piece is never less than one.
+  const least =
+    product.unit === 'kg' ? stock.minus('0.001') : stock.gt(line.qty) ? stock : new Decimal(line.qty);
+  const share = new Decimal(100).minus(discountLimit ?? DEFAULT_DISCOUNT_LIMIT).div(100);
+  return new Decimal(line.qty).times(line.unitPrice).lt(least.times(product.price).times(share));
+};
+
+// Where the catalog has no price, the cashier types one.
+const priceDiffers = (line, product, store) =>
+  isPriceLabel(line)
+    ? isLabelTooCheap(line, product, store)
+    : !isSame(line.unitPrice, product.price) && !isZero(product.price);
+
 const LINE_DOUBTS = Object.entries({
   product_unknown: (line, product) => !product,
   product_retired: (line, product) => product?.active === false,
-  price_differs: (line, product) => product && !isPriceLabel(line) && !isSame(line.unitPrice, product.price),
+  price_differs: (line, product, store) => product && priceDiffers(line, product, store),
+  weight_unknown: (line) => isPriceLabel(line) && isZero(line.stockQty),
   tax_rate_differs: (line, product) => product && !isSame(line.taxRate, product.taxRate),
 });
 
-const catalogDoubts = (sale, products) =>
+const catalogDoubts = (sale, products, store) =>
   LINE_DOUBTS.flatMap(([code, applies]) => {
-    const lines = sale.lines.filter((line) => applies(line, products.get(line.productId)));
+    const lines = sale.lines.filter((line) => applies(line, products.get(line.productId), store));
     if (lines.length === 0) return [];
     return {
       code,
@@ -76,7 +102,7 @@ const discountDoubts = async (write, sale) => {
 /** The flags of a complete sale. None of them refuses it: money was taken. */
 export const reviewSale = async (write, { record: sale, priced }, products) =>
   [
-    ...catalogDoubts(sale, products),
+    ...catalogDoubts(sale, products, write.store),
     ...figureDoubts(sale, priced, write.store),
     ...timeDoubts(write, sale),
     ...(await discountDoubts(write, sale)),

@@ -156,3 +156,14 @@ test('seals may arrive in any order; a changed record, a fork and a broken link 
   assert.deepEqual(await flagsAfter(others[0]), ['seal_unlinked']);
   assert.deepEqual(await flagsAfter(others[2]), ['seal_unlinked']);
 });
+
+test('a label does not hide a price far under the catalog’s', async (t) => {
+  const { sell, flagsAfter } = await openSales(t);
+  const flagsFor = (productId, unitPrice, stockQty) =>
+    flagsAfter(sell({ lines: [{ productId, unitPrice, stockQty }] }));
+  assert.deepEqual(await flagsFor('cav-010', '0.01', '1'), ['price_differs']);
+  assert.deepEqual(await flagsFor('cav-010', '0.10', '0.001'), ['price_differs']);
+  assert.deepEqual(await flagsFor('fra-101', '0.01', '1'), ['price_differs']);
+  assert.deepEqual(await flagsFor('cav-010', '100.00', '1'), []);
+  assert.deepEqual(await flagsFor('fra-101', '0.02', '0.001'), []);
+});

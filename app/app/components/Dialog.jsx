@@ -4,6 +4,7 @@ import { LayerContext, useOpenLayers } from '../hooks/useIsFront';
 import DialogCard from './DialogCard';
 import Overlay from './Overlay';
 import ScanLayer from './scan/ScanLayer';
+import { shieldLastTap } from './secondTap';
 import { withdrawToast } from './toast';
 
 // Numbered as they render, so that a dialog inside another is in front of it even when both open at once.
@@ -26,6 +27,13 @@ const Dialog = ({ title, onClose, wide = false, scroll = true, onScan, onTypedKe
     return () =>
       useOpenLayers.setState(({ layers }) => ({ layers: layers.filter((open) => open !== layer) }));
   }, [focused, layer]);
+
+  // Another title, or a keypad that comes or goes, makes it another dialog under the thumb.
+  const hasKeypad = Boolean(card.keypad);
+  useLayoutEffect(() => {
+    shieldLastTap();
+    return shieldLastTap;
+  }, [title, hasKeypad]);
 
   if (!focused) return null;
   return (

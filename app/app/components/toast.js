@@ -20,6 +20,10 @@ export const withdrawToast = () => {
   if (useToast.getState().current?.tone !== 'bad') dismissToast();
 };
 
+export const dismissFailure = () => {
+  if (useToast.getState().current?.tone === 'bad') dismissToast();
+};
+
 /** A toast follows the user to another screen only when it tells why they were sent there. */
 export const leaveToastBehind = () => {
   if (performance.now() - raisedAt > JUST_RAISED_MS) dismissToast();

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { DOUBLE_TAP_MS } from '../components/secondTap';
 
-const DOUBLE_TAP_MS = 350;
 const RESTING = { pointerEvents: 'none' };
 
 /**

@@ -7,6 +7,7 @@ import ActionButton from '../components/ActionButton';
 import Dialog from '../components/Dialog';
 import FormField from '../components/FormField';
 import { amountRule } from '../components/till/amountRule';
+import { useFigureCheck } from '../components/useFigureCheck';
 import { useAction } from '../hooks/useAction';
 import { usePrinter } from '../hooks/usePrinter';
 import { useSession } from '../hooks/useSession';
@@ -21,7 +22,8 @@ const schemaFor = (currency) =>
       .messages({ '*': 'errors.cash_reason_missing' }),
   });
 
-const CashMove = ({ kind, onSubmit, onCancel }) => {
+/** `held` is the cash that the drawer should hold. */
+const CashMove = ({ kind, held, onSubmit, onCancel }) => {
   const { t } = useTranslation();
   const printer = usePrinter();
   const currency = useSession((session) => session.store.currency);
@@ -29,8 +31,11 @@ const CashMove = ({ kind, onSubmit, onCancel }) => {
     resolver: joiResolver(schemaFor(currency)),
     defaultValues: { amount: '', reason: '' },
   });
+  const [isMeant, figureCheck] = useFigureCheck();
   const save = useAction(
     handleSubmit(async (move) => {
+      const figure = kind === 'out' ? { kind: 'cashOut', expected: held } : { kind: 'drawer' };
+      if (!(await isMeant({ ...figure, value: move.amount }))) return;
       await onSubmit({ kind, ...move });
       printer.openDrawer();
     }),
@@ -51,6 +56,7 @@ const CashMove = ({ kind, onSubmit, onCancel }) => {
         maxLength={LIMITS.reasonLength}
         onSubmitEditing={() => save.run()}
       />
+      {figureCheck}
     </Dialog>
   );
 };

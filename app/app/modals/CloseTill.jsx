@@ -4,7 +4,8 @@ import { Decimal, LIMITS, minorPlaces } from '../../../rules/index.js';
 import Difference from '../components/cashUp/Difference';
 import FigureRow from '../components/FigureRow';
 import TextField from '../components/TextField';
-import { closeTill } from '../data/cashUp/operations.js';
+import { closeTill, noteRecount } from '../data/cashUp/operations.js';
+import { useAction } from '../hooks/useAction';
 import { useData } from '../hooks/useData';
 import { useFormat } from '../hooks/useFormat';
 import Confirm from './Confirm';
@@ -18,6 +19,11 @@ const CloseTill = ({ report, onClosed, onCancel }) => {
   const [counted, setCounted] = useState(null);
   const [note, setNote] = useState('');
 
+  const recount = useAction(async () => {
+    await noteRecount(data, { tillSessionId: report.id, counted, expectedCash: report.expectedCash });
+    setCounted(null);
+  });
+
   if (counted === null) {
     return (
       <NumberEntry
@@ -25,6 +31,7 @@ const CloseTill = ({ report, onClosed, onCancel }) => {
         subtitle={t('cashUp.countHint')}
         places={minorPlaces(report.currency)}
         unit={report.currency}
+        figure={{ kind: 'drawer', expected: report.expectedCash }}
         onSubmit={setCounted}
         onCancel={onCancel}
       />
@@ -41,7 +48,7 @@ const CloseTill = ({ report, onClosed, onCancel }) => {
       confirmLabel={t('cashUp.confirmClose')}
       cancelLabel={t('cashUp.recount')}
       onConfirm={handleConfirm}
-      onCancel={() => setCounted(null)}
+      onCancel={() => recount.run()}
     >
       <FigureRow label={t('cashUp.expected')} value={format.money(report.expectedCash)} />
       <FigureRow strong label={t('cashUp.counted')} value={format.money(counted)} />

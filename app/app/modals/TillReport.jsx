@@ -7,12 +7,12 @@ import { useData } from '../hooks/useData';
 import { usePrinter } from '../hooks/usePrinter';
 import { useSession } from '../hooks/useSession';
 
-const TillReport = ({ report, duplicate, onClose }) => {
+const TillReport = ({ report, duplicate, blind, onClose }) => {
   const { t, i18n } = useTranslation();
   const { tillCode } = useData();
   const store = useSession((session) => session.store);
   const printer = usePrinter();
-  const document = tillReport(report, { store, tillCode, language: i18n.language, t, duplicate });
+  const document = tillReport(report, { store, tillCode, language: i18n.language, t, duplicate, blind });
 
   const footer = (
     <ActionButton

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { minorPlaces } from '../../../rules/index.js';
+import { ACCESS, hasRole, minorPlaces } from '../../../rules/index.js';
 import ActionButton from '../components/ActionButton';
 import Difference from '../components/cashUp/Difference';
 import OpenTill from '../components/cashUp/OpenTill';
@@ -26,6 +26,7 @@ const CashUpScreen = () => {
   const data = useData();
   const format = useFormat();
   const currency = useSession((session) => session.store.currency);
+  const isManager = useSession((session) => hasRole(session.user, ACCESS.management));
   const { data: report, isPending } = useLocalQuery(['openTill'], readOpenTill, ['cashUp', 'ledger']);
   const { data: closings } = useLocalQuery(['closings'], listClosings, ['cashUp']);
   const [dialog, setDialog] = useState(null);
@@ -41,7 +42,10 @@ const CashUpScreen = () => {
     setShown({ report: closing });
   };
   const handleReading = () =>
-    setShown({ report: { ...report, createdAt: new Date(data.clock.now()).toISOString() } });
+    setShown({
+      report: { ...report, createdAt: new Date(data.clock.now()).toISOString() },
+      blind: !isManager,
+    });
 
   const footer = report && (
     <View className="flex-row flex-wrap gap-2">
@@ -90,12 +94,13 @@ const CashUpScreen = () => {
           subtitle={t('cashUp.floatHint')}
           places={minorPlaces(currency)}
           unit={currency}
+          figure={{ kind: 'drawer' }}
           onSubmit={(amount) => handleMove({ kind: 'float', amount })}
           onCancel={handleClose}
         />
       )}
       {(dialog === 'in' || dialog === 'out') && (
-        <CashMove kind={dialog} onSubmit={handleMove} onCancel={handleClose} />
+        <CashMove kind={dialog} held={report?.expectedCash} onSubmit={handleMove} onCancel={handleClose} />
       )}
       {dialog === 'close' && report && (
         <CloseTill report={report} onClosed={handleClosed} onCancel={handleClose} />

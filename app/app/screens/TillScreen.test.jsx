@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { Refusal } from '../../../rules/index.js';
 import { openDevice, renderAlone } from '../../testing/renderApp';
+import { toast } from '../components/toast';
 import { feed } from '../data/catalog/feed.js';
 import { findBySku } from '../data/catalog/index.js';
 import { openCart } from '../data/till/cart.js';
@@ -159,4 +160,15 @@ test('the demo’s receipt and its email say that they are a demo', async () => 
   await pressUntil('Email', () =>
     expect(screen.getByText('Demo: no email really leaves.')).toBeOnTheScreen(),
   );
+});
+
+test('an error does not outlive its cart', async () => {
+  const cart = await openCart(await openTill());
+  await scan(PEN);
+  await expectTotal('€2.00');
+  act(() => toast('That failed', { tone: 'bad' }));
+  await act(() => cart.setQuantity(cart.state.getState().markedId, '2'));
+  expect(screen.getByText('That failed')).toBeOnTheScreen();
+  await act(() => cart.park());
+  expect(screen.queryByText('That failed')).toBeNull();
 });

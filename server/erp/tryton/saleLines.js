@@ -8,6 +8,7 @@ import { day, decimal } from './rpc.js';
 
 const rateOf = (line) => toPlain(line.taxRate ?? 0);
 const stockQtyOf = (lines) => sum(lines.map((line) => line.stockQty ?? line.qty));
+const piecesOf = (lines) => sum(lines.map(({ qty }) => qty));
 
 /** One item for each product and tax rate, with its share of the receipt's net at that rate, discounts taken off. */
 const itemsOf = (kind, record) => {
@@ -58,7 +59,7 @@ export const saleLines = (
   { kind, store, document },
   { customer, currency, date },
 ) => {
-  const items = itemsOf(kind, document.record).filter(({ lines }) => stockQtyOf(lines).gt(0));
+  const items = itemsOf(kind, document.record).filter(({ lines }) => piecesOf(lines).gt(0));
   // Tryton would refuse this too, without saying which product it means.
   const retired = items
     .map(({ productId }) => products.get(productId))
@@ -82,7 +83,9 @@ export const saleLines = (
     ].filter(({ qty }) => qty.gt(0));
     unclaimed.delete(productId);
 
-    const quantity = goods.length > 0 ? sum(goods.map(({ qty }) => qty)) : stockQtyOf(lines);
+    const moved = goods.length > 0 ? sum(goods.map(({ qty }) => qty)) : stockQtyOf(lines);
+    // Labels of an unknown weight took money and no stock, so their line names no product.
+    const quantity = moved.gt(0) ? moved : piecesOf(lines);
     const price = decimal(new Decimal(net).div(quantity).toFixed(PRICE_PLACES));
     const line = {
       description: lines[0].name ?? productId,
@@ -90,7 +93,7 @@ export const saleLines = (
       unit_price: price,
       taxes: [['add', taxIdsFor(taxes, product?.account_category, rate)]],
     };
-    if (!product) return line;
+    if (!product || moved.eq(0)) return line;
     const moves = (product.type === 'service' ? [] : goods).map(({ location, qty }) => ({
       product: product.id,
       uom: product.default_uom,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { useServerPages } from '../../hooks/useServerPages';
+import ClosingFlag from '../cashUp/ClosingFlag';
 import EmptyState from '../EmptyState';
 import ListRow from '../ListRow';
 import LongList from '../LongList';
@@ -14,18 +15,26 @@ const FlagList = ({ date, onClear }) => {
   const format = useFormat();
   const flags = useServerPages('/flags', 'flags', { date });
 
-  const renderFlag = ({ item: { code, entityType, number, saleId, at, details } }) => (
-    <ListRow
-      title={[t([`sync.kinds.${entityType}`, 'sync.kinds.other']), number].filter(Boolean).join(' ')}
-      subtitle={format.dateTime(at)}
-      mark={saleId && 'chevron-right'}
-      onPress={saleId ? () => navigation.navigate('SaleDetail', { saleId }) : undefined}
-    >
+  const renderFlag = ({ item: flag }) => {
+    const { code, entityType, number, saleId, at, details } = flag;
+    const doubt = (
       <Text className="text-base text-warn">
         {t([`flags.${code}`, 'activity.otherFlag'], { replace: details })}
       </Text>
-    </ListRow>
-  );
+    );
+    if (['cash_difference', 'closing_mismatch'].includes(code))
+      return <ClosingFlag flag={flag}>{doubt}</ClosingFlag>;
+    return (
+      <ListRow
+        title={[t([`sync.kinds.${entityType}`, 'sync.kinds.other']), number].filter(Boolean).join(' ')}
+        subtitle={format.dateTime(at)}
+        mark={saleId && 'chevron-right'}
+        onPress={saleId ? () => navigation.navigate('SaleDetail', { saleId }) : undefined}
+      >
+        {doubt}
+      </ListRow>
+    );
+  };
 
   return (
     <LongList

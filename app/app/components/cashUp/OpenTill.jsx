@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { TENDERS } from '../../../../rules/index.js';
+import { isZero, LEDGER_KINDS, TENDERS } from '../../../../rules/index.js';
 import { useFormat } from '../../hooks/useFormat';
 import ActionButton from '../ActionButton';
 import BigFigure from '../BigFigure';
@@ -8,6 +8,7 @@ import FigureRow from '../FigureRow';
 import Notice from '../Notice';
 import Section from '../Section';
 
+/** It leaves out the expected cash: whoever counts the drawer must not know the figure to aim for. */
 const OpenTill = ({ report, onMove }) => {
   const { t } = useTranslation();
   const format = useFormat();
@@ -16,9 +17,9 @@ const OpenTill = ({ report, onMove }) => {
   return (
     <>
       <View>
-        <Text className="text-base text-muted">{t('cashUp.expected')}</Text>
-        <BigFigure testID="expected-cash" size="hero">
-          {format.money(report.expectedCash)}
+        <Text className="text-base text-muted">{t('cashUp.takings')}</Text>
+        <BigFigure testID="takings" size="hero">
+          {format.money(report.total)}
         </BigFigure>
         <Text className="text-sm text-muted">
           {t('cashUp.since', { time: format.dateTime(report.openedAt) })}
@@ -43,7 +44,19 @@ const OpenTill = ({ report, onMove }) => {
           />
         ))}
       </View>
-      <Section title={t('cashUp.salesCount', { count: report.kinds.sale.count })}>
+      <Section title={t('cashUp.trading')}>
+        {LEDGER_KINDS.filter((kind) => kind === 'sale' || report.kinds[kind].count > 0).map((kind) => (
+          <FigureRow
+            key={kind}
+            label={t(`cashUp.kinds.${kind}`, { number: report.kinds[kind].count })}
+            value={format.money(report.kinds[kind].total)}
+          />
+        ))}
+        {!isZero(report.cashRounding) && (
+          <FigureRow label={t('cashUp.cashRounding')} value={format.money(report.cashRounding)} />
+        )}
+      </Section>
+      <Section title={t('cashUp.byTender')}>
         {TENDERS.map((method) => (
           <FigureRow
             key={method}
@@ -51,7 +64,6 @@ const OpenTill = ({ report, onMove }) => {
             value={format.money(report.tenders[method])}
           />
         ))}
-        <FigureRow strong label={t('cashUp.takings')} value={format.money(report.total)} />
       </Section>
       {report.moves.length > 0 && (
         <Section title={t('cashUp.drawer')}>

@@ -9,8 +9,11 @@ import {
   TENDERS,
 } from '../../../../rules/index.js';
 
-/** The X report of an open till session, or the Z report of a closed one, as a printable document. */
-export const tillReport = (report, { store, tillCode, language, t, duplicate }) => {
+/**
+ * The X report of an open till session, or the Z report of a closed one, as a printable document.
+ * A `blind` one leaves out the expected cash.
+ */
+export const tillReport = (report, { store, tillCode, language, t, duplicate, blind }) => {
   const closed = Boolean(report.seal);
   const title = t(closed ? 'cashUp.zReport' : 'cashUp.xReport', { number: report.number });
   const money = (amount) => formatMoney(amount, report.currency, language);
@@ -20,7 +23,7 @@ export const tillReport = (report, { store, tillCode, language, t, duplicate }) 
   return makeDocument(title, language, [
     storeHeader(store, language, { duplicate }),
     block.text(title, { center: true, bold: true, large: true }),
-    block.row(t('till.title'), tillCode),
+    block.row(t('till.title'), report.tillCode ?? tillCode),
     time('cashUp.opened', report.openedAt),
     time(closed ? 'cashUp.closed' : 'cashUp.readAt', report.createdAt),
     report.cashierName && block.row(t('cashUp.by'), report.cashierName),
@@ -41,7 +44,7 @@ export const tillReport = (report, { store, tillCode, language, t, duplicate }) 
     row('cashUp.cashTaken', report.tenders.cash),
     row('cashUp.moves.in', report.cashIn),
     row('cashUp.moves.out', report.cashOut),
-    row('cashUp.expected', report.expectedCash, { bold: true }),
+    !blind && row('cashUp.expected', report.expectedCash, { bold: true }),
     closed && [
       row('cashUp.counted', report.countedCash),
       row('cashUp.difference', report.difference, { bold: true }),

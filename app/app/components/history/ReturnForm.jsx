@@ -6,7 +6,7 @@ import {
   Decimal,
   priceReturn,
   QUANTITY_PLACES,
-  Refusal,
+  scannedLines,
   toPlain,
   unitOf,
   whyNotReturn,
@@ -25,6 +25,8 @@ import Notice from '../Notice';
 import { useProductScan } from '../scan/useProductScan';
 import Screen from '../Screen';
 import ReturnLine from './ReturnLine';
+import TwinLines from './TwinLines';
+import { usePaidText } from './usePaidText';
 
 const NOTHING = { qty: '0', restock: true };
 
@@ -37,6 +39,8 @@ const ReturnForm = ({ detail: { sale, linked, held, whyNotReturn: closed } }) =>
   const [choices, setChoices] = useState({});
   const [typing, setTyping] = useState(null);
   const [quote, setQuote] = useState(null);
+  const [question, setQuestion] = useState(null);
+  const paidText = usePaidText(sale);
 
   const choiceAt = (place) => choices[place] ?? NOTHING;
   const choose = (place, changes) =>
@@ -51,14 +55,21 @@ const ReturnForm = ({ detail: { sale, linked, held, whyNotReturn: closed } }) =>
     setQuote({ lines, ...(await quoteReturn(data, { saleId: sale.id, lines })) }),
   );
 
+  const askWhich = async (name, twins) => {
+    const answer = await new Promise((onAnswer) => setQuestion({ name, twins, onAnswer }));
+    setQuestion(null);
+    return answer;
+  };
+
   const outcome = useProductScan({
     allowInactive: true,
-    onProduct: ({ product, qty }) => {
-      const after = (place) => new Decimal(choiceAt(place).qty).plus(qty);
-      const isSame = ({ productId }) => productId === product.id;
-      const place = sale.lines.findIndex((line, at) => isSame(line) && after(at).lte(held[at]));
-      if (place < 0) throw new Refusal(sale.lines.some(isSame) ? 'return_exceeds_sale' : 'not_in_sale');
-      choose(place, { qty: toPlain(after(place)) });
+    onProduct: async (scan) => {
+      const left = held.map((qty, place) => toPlain(new Decimal(qty).minus(choiceAt(place).qty)));
+      const twins = scannedLines(sale, left, scan);
+      const found = twins.length > 1 ? await askWhich(scan.product.name, twins) : twins[0];
+      if (!found) return false;
+      choose(found.saleLine, { qty: toPlain(new Decimal(choiceAt(found.saleLine).qty).plus(found.qty)) });
+      return true;
     },
   });
 
@@ -104,6 +115,7 @@ const ReturnForm = ({ detail: { sale, linked, held, whyNotReturn: closed } }) =>
         renderItem={({ item, index }) => (
           <ReturnLine
             line={item}
+            paid={paidText(index)}
             held={held[index]}
             choice={choiceAt(index)}
             onChange={(choice) => choose(index, choice)}
@@ -130,6 +142,7 @@ const ReturnForm = ({ detail: { sale, linked, held, whyNotReturn: closed } }) =>
           onClose={(booked) => (booked ? navigation.goBack() : setQuote(null))}
         />
       )}
+      {question && <TwinLines {...question} paidText={paidText} />}
       {outcome}
     </Screen>
   );

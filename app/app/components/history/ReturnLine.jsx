@@ -7,7 +7,7 @@ import Chips from '../Chips';
 import IconButton from '../IconButton';
 
 /** One line of the sale, with how much of it comes back (`choice`) out of what the customer still has (`held`). */
-const ReturnLine = ({ line, held, choice, onChange, onType }) => {
+const ReturnLine = ({ line, paid, held, choice, onChange, onType }) => {
   const { t } = useTranslation();
   const largeText = useLargeText();
   const format = useFormat();
@@ -26,6 +26,7 @@ const ReturnLine = ({ line, held, choice, onChange, onType }) => {
           <Text numberOfLines={3} className="text-row font-bold text-ink">
             {name}
           </Text>
+          <Text className="text-sm tabular-nums text-ink">{paid}</Text>
           <Text className="text-sm text-muted">
             {held === '0'
               ? t('history.return.allBack')

@@ -13,6 +13,7 @@ import FinalButton from '../FinalButton';
 import Notice from '../Notice';
 import { dismissToast } from '../toast';
 import CartTotals from './CartTotals';
+import CatalogNotice from './CatalogNotice';
 
 // Tab would have to pass every quick key and every line. No browser keeps this key for itself.
 const PAY_KEY = 'F2';
@@ -58,6 +59,7 @@ const CartFooter = ({ cart, onPay, onPaid, onDiscount }) => {
           message={t('till.discount.outgrown', { percent: format.percent(percentToApprove) })}
         />
       )}
+      <CatalogNotice cart={cart} />
       <CartTotals cart={cart} onDiscount={onDiscount} />
       <View className="flex-row flex-wrap gap-2">
         {/* Large text leaves the total no room for Discount, and the payment sheet has a key for exact cash. */}

@@ -6,15 +6,23 @@ import GrowingList from '../GrowingList';
 import CartRow from './CartRow';
 
 /** Newest first, so the last line scanned is in view without a scroll however long the cart is. */
-const CartLines = ({ cart, onCamera }) => {
+const CartLines = ({ cart, onShown, onCamera }) => {
   const { t } = useTranslation();
   const list = useRef(null);
   const lines = useStore(cart.state, (state) => state.cart.lines);
 
   const newest = lines.at(-1);
+  const isNewestMarked = useStore(cart.state, (state) => state.markedId === state.cart.lines.at(-1)?.id);
   useLayoutEffect(() => {
-    if (cart.state.getState().markedId === newest?.id) list.current.scrollToTop();
-  }, [cart, newest]);
+    if (isNewestMarked) list.current.scrollToTop();
+  }, [isNewestMarked, newest]);
+
+  // The list comes back at its top, so the mark goes there too.
+  useLayoutEffect(() => {
+    cart.mark(cart.state.getState().cart.lines.at(-1)?.id ?? null);
+    onShown(true);
+    return () => onShown(false);
+  }, [cart, onShown]);
 
   return (
     <GrowingList

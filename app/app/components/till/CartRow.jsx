@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, Text, View } from 'react-native';
 import { useStore } from 'zustand';
-import { isPriceLabel, priceSale } from '../../../../rules/index.js';
+import { isPriceLabel, isZero, priceSale } from '../../../../rules/index.js';
 import { useFormat } from '../../hooks/useFormat';
 import { useLargeText } from '../../hooks/useLargeText';
 import { useSession } from '../../hooks/useSession';
@@ -19,7 +19,9 @@ const CartRow = ({ cart, line }) => {
   const [{ lineTotal }] = priceSale({ taxMode, currency, lines: [line] }).lines;
 
   const detail = isPriceLabel(line)
-    ? format.qty(line.stockQty, line.unit)
+    ? isZero(line.stockQty)
+      ? t('till.weightUnknown')
+      : format.qty(line.stockQty, line.unit)
     : `${format.qty(line.qty, line.unit)} × ${priceText(line.unitPrice, line.unit)}`;
   const share = line.discount?.kind === 'percent' ? ` ${format.percent(line.discount.value)}` : '';
 
@@ -46,6 +48,14 @@ const CartRow = ({ cart, line }) => {
           </View>
         ) : (
           figures
+        )}
+        {line.formerPrice && (
+          <Text className="text-sm font-semibold tabular-nums text-warn">
+            {t('till.catalog.was', { price: priceText(line.formerPrice, line.unit) })}
+          </Text>
+        )}
+        {line.isRetired && (
+          <Text className="text-sm font-semibold text-bad">{t('till.catalog.notSold')}</Text>
         )}
         {line.discount && (
           <Text className="text-sm font-semibold tabular-nums text-brand-dark">

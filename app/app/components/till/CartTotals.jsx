@@ -34,6 +34,7 @@ const CartTotals = ({ cart, onDiscount }) => {
           value={format.money(new Decimal(priced.cartDiscount).neg())}
         />
       )}
+      {exclusive && <FigureRow label={t('till.beforeTax')} value={format.money(priced.net)} />}
       {exclusive && <FigureRow label={t('till.tax')} value={format.money(priced.tax)} />}
       {!isZero(settlement.tendered) && (
         <FigureRow label={t('till.payment.paid')} value={format.money(settlement.tendered)} />

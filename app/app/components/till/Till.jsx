@@ -1,10 +1,13 @@
-import { memo, useCallback, useState } from 'react';
+import { memo, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createStore, useStore } from 'zustand';
 import { SCREENS } from '../../data/scanning/scanStream.js';
+import { noteChangeGiven, readChangeDue } from '../../data/till/changeDue.js';
 import { hasTenders } from '../../data/till/figures.js';
 import { scanStream } from '../../devices/scanStream';
+import { useAction } from '../../hooks/useAction';
+import { useData } from '../../hooks/useData';
 import { useSideways } from '../../hooks/useSideways';
 import { useSoftKeyboard } from '../../hooks/useSoftKeyboard';
 import { useWide } from '../../hooks/useWide';
@@ -16,6 +19,7 @@ import Receipt from '../../modals/Receipt';
 import UnsettledCards from '../cards/UnsettledCards';
 import IconButton from '../IconButton';
 import Screen from '../Screen';
+import { dismissFailure } from '../toast';
 import CartFooter from './CartFooter';
 import CartLines from './CartLines';
 import ItemFinder from './ItemFinder';
@@ -34,6 +38,7 @@ const Counter = memo(({ cart, onSold }) => {
   const wide = useWide() || sideways;
   const typing = useSoftKeyboard();
   const [pane, setPane] = useState(null);
+  const [linesShown, setLinesShown] = useState(true);
   const [dialog, setDialog] = useState(() => (hasTenders(cart.state.getState().cart) ? 'payment' : null));
 
   const handleClose = () => setDialog(null);
@@ -52,11 +57,17 @@ const Counter = memo(({ cart, onSold }) => {
       <IconButton icon="more-vert" label={t('till.menu')} onPress={() => setDialog('menu')} />
     </>
   );
-  const lines = <CartLines cart={cart} onCamera={pane === 'camera' ? undefined : () => setPane('camera')} />;
+  const lines = (
+    <CartLines
+      cart={cart}
+      onShown={setLinesShown}
+      onCamera={pane === 'camera' ? undefined : () => setPane('camera')}
+    />
+  );
   // On a phone, the keyboard would otherwise leave no room for what a search finds.
   const footer = (
     <View className={typing && !wide ? 'hidden' : 'gap-2'}>
-      <LineTools cart={cart} />
+      {linesShown && <LineTools cart={cart} />}
       <CartFooter
         cart={cart}
         onPay={() => setDialog('payment')}
@@ -107,10 +118,29 @@ const Till = ({ cart }) => {
   const [sold] = useState(() => createStore(() => ({ sale: null })));
   const { sale } = useStore(sold);
   const setSale = useCallback((record) => sold.setState({ sale: record }), [sold]);
+  const data = useData();
+
+  const { run: showChangeDue } = useAction(async () => {
+    const unfinished = await readChangeDue(data);
+    if (unfinished) setSale(unfinished);
+  });
+  useEffect(() => void showChangeDue(), [showChangeDue]);
+
+  const { run: handleDone } = useAction(() => {
+    setSale(null);
+    return noteChangeGiven(data, sale);
+  });
+
+  // What went wrong with one customer's cart is not for the next one to read.
+  useEffect(
+    () => cart.state.subscribe((now, before) => now.cart.id !== before.cart.id && dismissFailure()),
+    [cart],
+  );
+
   return (
     <>
       <Counter cart={cart} onSold={setSale} />
-      {sale && <Receipt kind="sale" record={sale} onScan={scanBehind} onDone={() => setSale(null)} />}
+      {sale && <Receipt kind="sale" record={sale} onScan={scanBehind} onDone={handleDone} />}
     </>
   );
 };

@@ -45,6 +45,13 @@ export const moveCash = (data, { kind, amount, reason }) =>
     return record;
   });
 
+/** Whoever counts again has seen the expected cash, so the log keeps the count that they made without it. */
+export const noteRecount = (data, { tillSessionId, counted, expectedCash }) =>
+  data.operate((op) => {
+    const countedCash = toAmount(counted, op.store.currency);
+    op.audit('till.recounted', 'till_session', tillSessionId, { countedCash, expectedCash });
+  });
+
 /** Closes the till session for good with the cash that was `counted`, and answers its sealed Z report. */
 export const closeTill = (data, { tillSessionId, counted, note }) =>
   data.operate(async (op) => {

@@ -1,7 +1,9 @@
 import { Decimal, toAmount, toPlain } from '../../../../rules/index.js';
 import { bookEntry } from '../ledger/bookEntry.js';
+import { noteChangeDue } from './changeDue.js';
 
-const saleLine = ({ discount, ...line }, { lineTotal }, currency) => ({
+// What only the open cart needs to know of a line stays out of the record.
+const saleLine = ({ discount, hasOwnPrice, formerPrice, isRetired, ...line }, { lineTotal }, currency) => ({
   ...line,
   lineDiscount: toAmount(line.lineDiscount, currency),
   lineTotal,
@@ -9,7 +11,7 @@ const saleLine = ({ discount, ...line }, { lineTotal }, currency) => ({
 });
 
 /** Turns a paid cart into its sealed ledger entry, with its stock movements and its outbox item. */
-export const bookSale = (op, cart, { priced, settlement }) => {
+export const bookSale = async (op, cart, { priced, settlement }) => {
   const { store } = op;
   const sale = {
     id: cart.id,
@@ -33,5 +35,6 @@ export const bookSale = (op, cart, { priced, settlement }) => {
     locationId: store.salesLocationId,
     qty: toPlain(new Decimal(line.stockQty ?? line.qty).neg()),
   }));
+  await noteChangeDue(op, sale);
   return bookEntry(op, 'sale', sale, { movements, audit: { approverId: cart.approval?.approverId } });
 };

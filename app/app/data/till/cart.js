@@ -2,19 +2,30 @@ import { openCartState } from './cartState.js';
 import { discountActions } from './discounts.js';
 import { goodsActions } from './goods.js';
 import { parkingActions } from './parking.js';
+import { repricing } from './repricing.js';
 import { tenderActions } from './tenders.js';
 
 const opened = new WeakMap();
 
 const createCart = async (data, store) => {
   const core = await openCartState(data, store);
+  const parking = parkingActions(core);
+  const reprice = repricing(data, core);
+  await reprice({ isTakenUp: true });
+  // A read that fails leaves the prices as they are, and the next change or scan tries again.
+  data.db.subscribe(['catalog'], () => reprice({ isTakenUp: false }).catch(() => {}));
   return {
     state: core.state,
     saved: core.saved,
     ...goodsActions(core),
     ...discountActions(core),
     ...tenderActions(data, core),
-    ...parkingActions(core),
+    ...parking,
+    resume: async (cartId) => {
+      const outcome = await parking.resume(cartId);
+      await reprice({ isTakenUp: true });
+      return outcome;
+    },
   };
 };
 

@@ -258,9 +258,30 @@ test('a line keeps the name, price and tax rate that it was rung up at', async (
   await writeStore(till.server.services, 'store-1', (write) => saveProducts(write, [changed]));
   await till.device.data.sync.once();
   await till.add('mai-101');
-  await till.cart.payCash('11.00');
+  await till.cart.payCash('4.00');
 
   const [{ record }] = await till.synced('ledger');
   const termsOf = ({ name, price, unitPrice = price, taxRate }) => [name, unitPrice, taxRate];
-  assert.deepEqual(JSON.parse(record).lines.map(termsOf), [pen, changed].map(termsOf));
+  assert.deepEqual(
+    JSON.parse(record).lines.map(termsOf),
+    [pen, { ...changed, price: pen.price }].map(termsOf),
+  );
+});
+
+test('an approval of a cart discount holds for no goods but those that were shown', async (t) => {
+  const till = await startTill(t);
+  await till.add(HUNDRED);
+  const [first] = till.now().cart.lines;
+  const change = { discount: percent('50') };
+  await till.cart.setDiscount({
+    ...change,
+    approval: await sign(till, till.cart.previewDiscount(change).toApprove),
+  });
+  await till.add(SIXTY);
+  await till.cart.removeLine(first.id);
+  await assert.rejects(till.cart.payCash('30'), { code: 'discount_needs_pin' });
+
+  await till.cart.approveDiscounts(await sign(till, till.now().toApprove));
+  assert.equal((await till.cart.payCash('30')).sale.total, '30.00');
+  assert.deepEqual(await till.synced('flags'), []);
 });

@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
+import { businessDay } from '../../../../rules/index.js';
 import { emptyCart, priceCart } from './figures.js';
 import { loadOpenCart, saveOpenCart } from './savedCarts.js';
 
@@ -46,6 +47,7 @@ export const openCartState = async (data, openedStore) => {
     state,
     newId: data.newId,
     store: () => store,
+    today: () => businessDay(store, data.clock.now()),
     price: (cart) => priceCart(cart, store),
     saved: () => saving,
 

@@ -3,7 +3,7 @@ import { checkGoods, emptyCart } from './figures.js';
 import { describeLine, findLine, replaceLine, withItem, withQuantity } from './lines.js';
 
 /** The cart's actions on what is being bought. */
-export const goodsActions = ({ state, inTurn, show, commit, price, store, newId }) => {
+export const goodsActions = ({ state, inTurn, show, commit, price, store, today, newId }) => {
   const showGoods = (cart, markedId) => {
     const figures = price(cart);
     checkGoods(cart, figures);
@@ -38,7 +38,7 @@ export const goodsActions = ({ state, inTurn, show, commit, price, store, newId 
     add: (item) =>
       inTurn(({ cart }) => {
         const next = withItem(cart, item, newId(), store().currency);
-        showGoods(next, next.lines.at(-1).id);
+        showGoods({ ...next, pricedOn: cart.pricedOn ?? today() }, next.lines.at(-1).id);
       }),
 
     mark: (lineId) => state.setState({ markedId: lineId }),

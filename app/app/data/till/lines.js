@@ -38,6 +38,16 @@ export const withQuantity = (line, qty, currency) => {
   return withDiscount({ ...line, qty: toPlain(quantity) }, line.discount, currency);
 };
 
+/** The line at another catalog price. It remembers the first one, so that the till can say what changed. */
+export const withPrice = (line, unitPrice, currency) => {
+  if (new Decimal(unitPrice).eq(line.unitPrice)) return line;
+  const first = line.formerPrice ?? line.unitPrice;
+  const formerPrice = new Decimal(first).eq(unitPrice) ? undefined : first;
+  // A price that was typed lower is no discount once the catalog's is lower still.
+  const isOvertaken = line.discount?.kind === 'price' && new Decimal(line.discount.value).gte(unitPrice);
+  return withDiscount({ ...line, unitPrice, formerPrice }, isOvertaken ? null : line.discount, currency);
+};
+
 const newLine = (id, { product, unitPrice, stockQty, lot, expiry }) => ({
   id,
   productId: product.id,
@@ -45,6 +55,7 @@ const newLine = (id, { product, unitPrice, stockQty, lot, expiry }) => ({
   sku: product.sku,
   unit: product.unit ?? undefined,
   unitPrice: unitPrice ?? product.price,
+  hasOwnPrice: unitPrice ? true : undefined,
   taxRate: product.taxRate,
   stockQty: stockQty ?? undefined,
   lot: lot ?? undefined,
@@ -56,6 +67,7 @@ const newLine = (id, { product, unitPrice, stockQty, lot, expiry }) => ({
 const canJoin = (line, added) =>
   line.productId === added.productId &&
   line.unitPrice === added.unitPrice &&
+  line.hasOwnPrice === added.hasOwnPrice &&
   line.taxRate === added.taxRate &&
   line.lot === added.lot &&
   line.expiry === added.expiry &&
@@ -64,15 +76,32 @@ const canJoin = (line, added) =>
   !isPriceLabel(line) &&
   !isPriceLabel(added);
 
+export const isAtCatalogPrice = (line) => !line.hasOwnPrice && !isPriceLabel(line);
+
+// All units of a product cost the same in one cart: the lowest price that the catalog gave while it was open.
+const atOnePrice = (lines, added, currency) => {
+  const isSame = (line) => line.productId === added.productId && isAtCatalogPrice(line);
+  const earlier = isAtCatalogPrice(added) && lines.find(isSame);
+  if (!earlier) return { lines, added };
+  if (new Decimal(added.unitPrice).gte(earlier.unitPrice)) {
+    return { lines, added: { ...added, unitPrice: earlier.unitPrice } };
+  }
+  return {
+    lines: lines.map((line) => (isSame(line) ? withPrice(line, added.unitPrice, currency) : line)),
+    added,
+  };
+};
+
 /** The cart with an item as its last line: a new one, or the same goods' line with a larger quantity. */
 export const withItem = (cart, item, id, currency) => {
   if (!item.product.active) {
     throw new Refusal('not_for_sale', 'This product is no longer sold', { name: item.product.name });
   }
-  const added = withQuantity(newLine(id, item), item.qty ?? '1', currency);
-  const same = cart.lines.find((line) => canJoin(line, added));
+  const scanned = withQuantity(newLine(id, item), item.qty ?? '1', currency);
+  const { lines, added } = atOnePrice(cart.lines, scanned, currency);
+  const same = lines.find((line) => canJoin(line, added));
   const last = same ? withQuantity(same, new Decimal(same.qty).plus(added.qty), currency) : added;
-  return { ...cart, lines: [...cart.lines.filter((line) => line !== same), last] };
+  return { ...cart, lines: [...lines.filter((line) => line !== same), last] };
 };
 
 /** What the activity log keeps of a line. */

@@ -14,6 +14,7 @@ export default {
     price: 'Price',
     noPrice: 'The catalog has no price for this item. A price of 0 gives it away.',
     weight: 'Weight',
+    weightUnknown: 'Weight unknown',
     quantity: 'Quantity',
     quantityIs: 'Quantity: {{qty}}',
     less: 'One fewer',
@@ -32,6 +33,7 @@ export default {
     lines_other: '{{count}} lines',
     subtotal: 'Subtotal',
     rounding: 'Rounding',
+    beforeTax: 'Total before tax',
     tax: 'VAT',
     total: 'Total',
     pay: 'Pay',
@@ -56,6 +58,17 @@ export default {
       none: 'No item matches',
       hint: 'Try fewer letters, the SKU or the barcode.',
       clear: 'Clear the search',
+    },
+    catalog: {
+      retired: 'No longer sold: {{names}}.',
+      repriced: 'Price changed: {{names}}.',
+      was: 'Was {{price}}',
+      notSold: 'No longer sold',
+    },
+    return: {
+      paid: '{{amount}} paid for {{qty}}',
+      paidDiscounted: '{{amount}} paid for {{qty}}, discounted',
+      which: 'Which one came back?',
     },
     expired: {
       title: 'Past its date',
@@ -138,6 +151,7 @@ export default {
     discount_needs_pin: 'This discount needs a manager’s PIN.',
     discount_too_large: 'A discount cannot be more than the price.',
     figure_too_large: 'That figure is too large for one sale.',
+    label_not_in_sale: 'No item with this label’s price or weight was in this sale.',
     line_gone: 'That line is no longer in the cart.',
     not_for_sale: '{{name}} is no longer sold.',
     parked_cart_gone: 'That cart is no longer parked.',
@@ -150,6 +164,10 @@ export default {
     tender_pending: 'A card payment is pending. Tap Pay to see its outcome.',
     too_many_tenders: 'This sale has too many tenders. Pay all that remains in cash or with one voucher.',
     voucher_reference_missing: 'Enter the voucher’s reference.',
+  },
+  flags: {
+    weight_unknown:
+      'Sold by a price label, with no price per kilo to tell the weight. Its stock did not move: {{products}}',
   },
   audit: {
     cart_abandoned: 'Cart abandoned',

@@ -14,6 +14,7 @@ export default {
     price: 'Prix',
     noPrice: 'Cet article n’a pas de prix au catalogue. À 0, il est offert.',
     weight: 'Poids',
+    weightUnknown: 'Poids inconnu',
     quantity: 'Quantité',
     quantityIs: 'Quantité : {{qty}}',
     less: 'Un de moins',
@@ -32,6 +33,7 @@ export default {
     lines_other: '{{count}} lignes',
     subtotal: 'Sous-total',
     rounding: 'Arrondi',
+    beforeTax: 'Total HT',
     tax: 'TVA',
     total: 'Total',
     pay: 'Encaisser',
@@ -56,6 +58,17 @@ export default {
       none: 'Aucun article trouvé',
       hint: 'Essayez avec moins de lettres, la référence ou le code-barres.',
       clear: 'Effacer la recherche',
+    },
+    catalog: {
+      retired: 'Retiré de la vente : {{names}}.',
+      repriced: 'Prix modifié : {{names}}.',
+      was: 'Avant : {{price}}',
+      notSold: 'Retiré de la vente',
+    },
+    return: {
+      paid: '{{amount}} payés pour {{qty}}',
+      paidDiscounted: '{{amount}} payés pour {{qty}}, avec remise',
+      which: 'Lequel est rapporté ?',
     },
     expired: {
       title: 'Date dépassée',
@@ -138,6 +151,7 @@ export default {
     discount_needs_pin: 'Cette remise demande l’accord d’un responsable.',
     discount_too_large: 'Une remise ne peut pas dépasser le prix.',
     figure_too_large: 'Ce nombre est trop grand pour une vente.',
+    label_not_in_sale: 'Aucun article de cette vente n’a le prix ou le poids de cette étiquette.',
     line_gone: 'Cette ligne n’est plus dans le panier.',
     not_for_sale: '{{name}} : article retiré de la vente.',
     parked_cart_gone: 'Ce panier n’est plus en attente.',
@@ -150,6 +164,10 @@ export default {
     tender_pending: 'Un paiement par carte est en cours. Touchez Encaisser pour voir son résultat.',
     too_many_tenders: 'Cette vente a trop de règlements. Soldez-la en espèces ou avec un seul bon.',
     voucher_reference_missing: 'Saisissez la référence du bon.',
+  },
+  flags: {
+    weight_unknown:
+      'Vendu sur étiquette-prix, sans prix au kilo pour en déduire le poids. Son stock n’a pas bougé : {{products}}',
   },
   audit: {
     cart_abandoned: 'Panier abandonné',

@@ -1,0 +1,36 @@
+import { Decimal } from '../../../../rules/index.js';
+import { readProducts } from '../catalog/products.js';
+import { hasTenders } from './figures.js';
+import { hasPrice, isAtCatalogPrice, withPrice } from './lines.js';
+
+const follow = (line, product, { isNewDay, currency }) => {
+  if (!product) return line;
+  const moves =
+    isAtCatalogPrice(line) &&
+    hasPrice(product) &&
+    (isNewDay || new Decimal(product.price).lt(line.unitPrice));
+  const priced = moves ? withPrice(line, product.price, currency) : line;
+  return Boolean(line.isRetired) === !product.active ? priced : { ...priced, isRetired: !product.active };
+};
+
+/**
+ * Gives `reprice({ isTakenUp })`, which brings the open cart up to date with the catalog. A price that fell applies; one that rose
+ * waits until the cart is taken up on a later business day. A label's price and a typed one never move, and nothing
+ * does once the customer has begun to pay.
+ */
+export const repricing =
+  (data, { inTurn, show, price, store, today }) =>
+  ({ isTakenUp }) =>
+    inTurn(async ({ cart }) => {
+      if (cart.lines.length === 0 || hasTenders(cart)) return;
+      const { id: storeId, currency } = store();
+      const isNewDay = isTakenUp && cart.pricedOn < today();
+      const ids = cart.lines.map(({ productId }) => productId);
+      const products = await readProducts(data.db, storeId, ids);
+      const lines = cart.lines.map((line) =>
+        follow(line, products.get(line.productId), { isNewDay, currency }),
+      );
+      if (!isNewDay && lines.every((line, place) => line === cart.lines[place])) return;
+      const next = { ...cart, lines, pricedOn: isNewDay ? today() : cart.pricedOn };
+      show({ cart: next, ...price(next) });
+    });
