@@ -104,7 +104,7 @@ const logPriceChanges = (write, items, stored) =>
       const before = stored.get(id);
       if (!before || !price || new Decimal(price).eq(before.price)) return [];
       const details = { name: before.name, reference: before.sku, oldPrice: before.price, newPrice: price };
-      return { action: 'product.price_changed', entityType: 'product', entityId: id, details };
+      return { action: 'catalog.price_changed', entityType: 'product', entityId: id, details };
     }),
   );
 

@@ -117,7 +117,7 @@ test('a wild price stops the import until it is accepted, and the log keeps ever
   const account = { id: 'boss', displayName: 'Boss', password: 'a long password', storeIds: [shop.id] };
   await saveUser(server.services, { ...account, roles: ['manager'] });
   const manager = await server.signIn('boss', account);
-  const { entries } = (await manager.get('/audit', { action: 'product.price_changed' })).data;
+  const { entries } = (await manager.get('/audit', { action: 'catalog.price_changed' })).data;
   assert.deepEqual(
     entries.map(({ entityId, details }) => [entityId, details.oldPrice, details.newPrice]).sort(),
     [

@@ -4,6 +4,7 @@ import core from './core.js';
 import erp from './erp.js';
 import health from './health.js';
 import history from './history.js';
+import imports from './imports.js';
 import invoices from './invoices.js';
 import receipts from './receipts.js';
 import recovery from './recovery.js';
@@ -28,4 +29,5 @@ export default [
   warehouse,
   erp,
   invoices,
+  imports,
 ];
