@@ -1,4 +1,5 @@
-import { setCountedQty, startCount, submitCount } from '../app/app/data/warehouse/counting.js';
+import { startCount, submitCount } from '../app/app/data/warehouse/counting.js';
+import { setCountedQty } from '../app/app/data/warehouse/countLines.js';
 import { writeStore } from '../server/stores/writeStore.js';
 import { saveDeliveries } from '../server/warehouse/documents.js';
 import { startDevice } from '../testing/device.js';

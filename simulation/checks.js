@@ -9,7 +9,7 @@ const total = (values) => values.reduce((sum, value) => sum + value, 0);
 const rowsOf = ({ db }, table) =>
   db.selectFrom(table).selectAll().where('store_id', '=', STORE_ID).orderBy('seq').execute();
 
-export const serverLevels = async (server) =>
+const serverLevels = async (server) =>
   new Map(
     (await rowsOf(server, 'stock_levels')).map((row) => [
       levelKey(row.product_id, row.location_id),
@@ -73,15 +73,14 @@ function* checkCards({ bank }, { ledger, refundRequests }) {
   }
 }
 
-function* checkStock({ model, tills, floorId }, { ledger, saleIds, itemIds, levels, movements }) {
+function* checkStock({ model, tills, floorId }, { ledger, saleIds, itemIds, levels }) {
   const winners = model.entries.filter(({ itemId }) => itemIds.has(itemId));
   for (const contest of new Set(model.entries.map((entry) => entry.contest))) {
     const wins = winners.filter((entry) => entry.contest === contest).length;
     if (wins > 1) yield `stock: ${contest} was booked ${wins} times`;
   }
   const takeBackIds = ledger.map(({ id }) => id).filter((id) => model.takeBacks.has(id));
-  const countedIds = movements.filter(({ kind }) => kind === 'count_overlap').map((row) => row.source_id);
-  const facts = { floorId, saleIds, takeBackIds, winners, countedIds };
+  const facts = { floorId, saleIds, takeBackIds, winners };
   for (const [key, qty] of expectedStock(model, facts)) {
     if ((levels.get(key) ?? 0) !== qty) yield `stock: ${key} is ${levels.get(key)} on the server, not ${qty}`;
   }
@@ -138,7 +137,6 @@ export async function* checkWorld(world) {
     refundRequests: await rowsOf(server, 'refund_requests'),
     itemIds: new Set((await rowsOf(server, 'outbox_items')).map(({ id }) => id)),
     levels: await serverLevels(server),
-    movements: await rowsOf(server, 'stock_movements'),
   };
   for (const check of [checkLedger, checkCards, checkBank, checkStock, checkAudit])
     yield* check(world, facts);

@@ -9,13 +9,14 @@ export const totalOf = ({ lines, discount }) => {
 };
 
 /** What people really did, by the true time. It shares no code with the device or the server. */
-export const createModel = (openingLevels) => ({
-  openingLevels,
+export const createModel = (openingStock) => ({
+  openingLevels: new Map(openingStock.map((line) => [levelKey(line.productId, line.locationId), line.qty])),
   /** By cart id: `{ till, at, lines, total, shownPaid }`, noted before each tender. */
   carts: new Map(),
   /** By record id: `{ till, at, saleId, lines: [{ saleLine, qty, restock }], total }`. */
   takeBacks: new Map(),
-  /** Validations and picks: `{ till, id, itemId, entityId, contest, at, moves }`. Of those in one contest, one must win. */
+  /** Validations and picks: `{ till, itemId, entityId, contest, moves: [{ at, key, change }] }`.
+   * Of those in one contest, one must win. */
   entries: [],
   /** `{ at, key, qty }` */
   counts: [],
@@ -38,10 +39,9 @@ const restocks = (model, floorId, takeBackIds) => {
 
 /**
  * The stock that follows from what happened. Which of two rival records arrived first is the network's choice,
- * so `takeBackIds` (in order of arrival) and `winners` come from the server. So do `countedIds`, the records whose
- * goods a count happened to find first: which movements had arrived by then is the network's choice too.
+ * so `takeBackIds` (in order of arrival) and `winners` come from the server. No figure does.
  */
-export const expectedStock = (model, { floorId, saleIds, takeBackIds, winners, countedIds }) => {
+export const expectedStock = (model, { floorId, saleIds, takeBackIds, winners }) => {
   const sold = saleIds.flatMap((id) => {
     const { at, lines } = model.carts.get(id);
     return lines.map(({ productId, qty }) => ({
@@ -50,9 +50,7 @@ export const expectedStock = (model, { floorId, saleIds, takeBackIds, winners, c
       change: -Number(qty),
     }));
   });
-  const moved = winners.flatMap(({ id, at, moves }) =>
-    moves.filter(({ change }) => change < 0 || !countedIds.includes(id)).map((move) => ({ at, ...move })),
-  );
+  const moved = winners.flatMap(({ moves }) => moves);
   const events = [...sold, ...restocks(model, floorId, takeBackIds), ...moved, ...model.counts];
 
   const levels = new Map(model.openingLevels);

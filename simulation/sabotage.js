@@ -1,3 +1,5 @@
+import { clearCountLine } from '../app/app/data/warehouse/countLines.js';
+
 /** As if a sale got new ids whenever it was sent again. */
 const forgetIds = (send) => {
   const sends = new Map();
@@ -23,9 +25,46 @@ const skipRows = (send) => async (request) => {
   return { ...answer, data: { ...answer.data, stockLevels: answer.data.stockLevels.slice(1) } };
 };
 
+/** Passes each line of the items of one `entityType` through `change(line, item)` on its way up. */
+const changeLines = (entityType, change) => (send) => (request) => {
+  if (request.url !== '/sync/outbox') return send(request);
+  const items = JSON.parse(request.body);
+  for (const item of items.filter((each) => each.entityType === entityType)) {
+    item.payload.lines = item.payload.lines.map((line) => change(line, item));
+  }
+  return send({ ...request, body: JSON.stringify(items) });
+};
+
+/** As if a count's surplus were taken for the goods of a delivery of the same quantity. */
+const matchSurplus = (send) => {
+  const surpluses = new Map();
+  const isMatched = new Map();
+  const noteSurplus = changeLines('count', (line) => {
+    surpluses.set(line.productId, line.countedQty - line.expectedQty);
+    return line;
+  });
+  const dropMatch = changeLines('delivery', (line, { id }) => {
+    if (!isMatched.has(id)) isMatched.set(id, surpluses.get(line.productId) === Number(line.acceptedQty));
+    return isMatched.get(id) ? { ...line, acceptedQty: '0' } : line;
+  });
+  return noteSurplus(dropMatch(send));
+};
+
+const countAtLastScan = changeLines('count', (line) => ({
+  ...line,
+  countedAt: line.lastScannedAt ?? line.countedAt,
+}));
+
+const pickAtLastScan = changeLines('pick', ({ takes, ...line }) => ({ ...line, pickedAt: takes.at(-1)?.at }));
+
 /** Faults put in on purpose, to show that the simulation notices them. */
 export const SABOTAGE = {
   idempotency: { tamper: forgetIds },
   transaction: { disk: { hasTransactions: false } },
   cursor: { tamper: skipRows },
+  surplus: { tamper: matchSurplus },
+  'count-moment': { tamper: countAtLastScan },
+  'pick-moment': { tamper: pickAtLastScan },
+  // As if saving a line unchanged counted it afresh.
+  'unchanged-line': { beforeSaving: (till, item) => clearCountLine(till.data, item) },
 };

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { STEPS } from './steps/index.js';
+import { addDocuments, count, pick, receive } from './steps/warehouse.js';
 import { simulate } from './world.js';
 
 for (const seed of [1, 2, 3]) {
@@ -43,5 +45,22 @@ for (const [sabotage, noticedAs] of Object.entries(NOTICED_AS)) {
       problems.some((problem) => noticedAs.test(problem)),
       problems.join('\n'),
     );
+  });
+}
+
+// A later count wipes out a wrong stock figure, so each fault is looked for where its own step is frequent.
+const STOCK_FAULTS = {
+  surplus: receive,
+  'count-moment': count,
+  'unchanged-line': count,
+  'pick-moment': pick,
+};
+
+for (const [sabotage, step] of Object.entries(STOCK_FAULTS)) {
+  test(`it notices a mishandled ${sabotage}, in a shop that is sound without it`, async () => {
+    const shop = { seed: 6, operations: 200, steps: [...STEPS, [2000, addDocuments], [4000, step]] };
+    assert.deepEqual((await simulate(shop)).problems, []);
+    const { problems } = await simulate({ ...shop, sabotage });
+    assert.match(problems.join('\n'), /^stock: .* on the server, not /m);
   });
 }

@@ -4,12 +4,12 @@ import { listQueue, resolveItem, retryItems } from '../app/app/data/outbox/queue
 import { MAX_ATTEMPTS } from '../rules/index.js';
 import { linkTerminal } from '../server/cards/terminals.js';
 import { listLocations } from '../server/catalog/locations.js';
-import { DEMO_PRODUCTS } from '../server/demo/catalog.js';
+import { DEMO_PRODUCTS, demoLocations, openingStock } from '../server/demo/catalog.js';
 import { saveStore } from '../server/stores/stores.js';
 import { writeStore } from '../server/stores/writeStore.js';
 import { createClock, startServer } from '../testing/server.js';
 import { openBank } from './bank.js';
-import { checkQueues, checkWorld, serverLevels } from './checks.js';
+import { checkQueues, checkWorld } from './checks.js';
 import { createDice } from './dice.js';
 import { createModel } from './model.js';
 import { createNetwork } from './network.js';
@@ -60,7 +60,7 @@ const openWorld = async (seed, sabotage) => {
     tally,
     count: (event) => (tally[event] = (tally[event] ?? 0) + 1),
     problems: [],
-    model: createModel(await serverLevels(server)),
+    model: createModel(openingStock(demoLocations(STORE_ID))),
     documents: new Map(),
     backup: { folder: `${server.storage.config.data}.backup` },
     floorId: store.salesLocationId,
@@ -118,14 +118,14 @@ const endTheDay = async (world) => {
 };
 
 /** Lives through `operations` steps of one shop. Gives its `problems`, and a `tally` of what happened. */
-export const simulate = async ({ seed, operations, sabotage, trace }) => {
+export const simulate = async ({ seed, operations, sabotage, trace, steps = STEPS }) => {
   const world = await openWorld(seed, SABOTAGE[sabotage] ?? {});
   const { dice, server, tills, problems } = world;
   try {
     for (let done = 0; done < operations; done += 1) {
       server.clock.advance(dice.between(5, 120) * 1000);
       const till = dice.pick(tills);
-      const step = dice.weighted(STEPS);
+      const step = dice.weighted(steps);
       trace?.(`${done} ${new Date(server.clock.now()).toISOString()} ${till.name}: ${step.name}`);
       if (!till.isSignedIn()) await till.signIn();
       // Out of its 72 hours, a device is carried back to the network sooner or later.

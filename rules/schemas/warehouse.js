@@ -66,7 +66,8 @@ const DeliveryPhoto = Type.Object({
 const Revision = Type.Integer({ minimum: 0, maximum: 2 ** 31 - 1 });
 
 // `revision` counts the picks that the order already held; `pickedQty` is this round's alone.
-// `pickedAt` is when the goods left their location, which a count made before Confirm has already seen.
+// `takes` say how much left the location when, since a count made before Confirm has seen those before it. A line
+// that was picked at one moment may give `pickedAt` instead.
 const Pick = Type.Object({
   id: Id,
   orderId: Id,
@@ -75,7 +76,15 @@ const Pick = Type.Object({
   revision: Revision,
   pickedBy: Id,
   confirmedAt: Instant,
-  lines: lines({ productId: Id, locationId: Id, pickedQty: Unsigned, pickedAt: maybe(Instant) }),
+  lines: lines({
+    productId: Id,
+    locationId: Id,
+    pickedQty: Unsigned,
+    pickedAt: maybe(Instant),
+    takes: maybe(
+      Type.Array(Type.Object({ qty: Unsigned, at: Instant }), { maxItems: LIMITS.linesPerDocument }),
+    ),
+  }),
 });
 
 const Begun = oneOf(['started', 'abandoned']);
@@ -86,7 +95,8 @@ const Progress = Type.Object({ documentId: Id, storeId: Id, revision: Revision, 
 // Tells the store's tills that a full count is in progress. Submitting the count ends it too.
 const FullCount = Type.Object({ id: Id, storeId: Id, status: Begun, at: Instant });
 
-// `expectedQty` is what the device believed; the server works out its own from `countedAt`.
+// `expectedQty` is what the device believed; the server works out its own from `countedAt`, the line's first
+// scan or when its figure was typed.
 const Count = Type.Object({
   id: Id,
   storeId: Id,
@@ -101,6 +111,7 @@ const Count = Type.Object({
     expectedQty: maybe(Signed),
     countedQty: Unsigned,
     countedAt: Instant,
+    lastScannedAt: maybe(Instant),
   }),
 });
 

@@ -23,6 +23,21 @@ export const checkPickedQty = (line, qty) => {
   }
 };
 
+/**
+ * A line's takes `{ qty, at }` once its quantity becomes `qty`. More is a new take, made `at` that moment. Less puts
+ * a slip right, so it comes off the latest takes as if they had never been.
+ */
+export const retake = (takes, qty, at) => {
+  let left = new Decimal(qty);
+  const kept = [];
+  for (const take of takes) {
+    const part = left.lt(take.qty) ? left : new Decimal(take.qty);
+    if (part.gt(0)) kept.push({ qty: toPlain(part), at: take.at });
+    left = left.minus(part);
+  }
+  return left.gt(0) ? [...kept, { qty: toPlain(left), at }] : kept;
+};
+
 /** The order after one more round. Refuses a round that the order has no room for. */
 export const applyPick = (order, pickLines) => {
   const lines = new Map(order.lines.map((line) => [stockKey(line), line]));

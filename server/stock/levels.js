@@ -29,6 +29,7 @@ export const openLevels = async (write, lines) => {
           quantity_milli: 0,
           moved_at: '',
           counted_at: null,
+          counted_until: null,
           seq: 0,
         });
       }

@@ -1,9 +1,10 @@
 import { ACCESS, checkDistinctLines, Decimal, isZero, Refusal } from '../../rules/index.js';
 import { listLocations } from '../catalog/locations.js';
 import { queuePosting } from '../erp/queue.js';
+import { askRecount } from '../stock/askRecount.js';
 import { bookCount } from '../stock/bookCount.js';
 import { correctedTime } from '../stock/moveStock.js';
-import { reviewOverlaps } from './overlaps.js';
+import { flagOverlaps } from './overlaps.js';
 
 const findStatus = async (write, id) => {
   const row = await write.trx
@@ -40,6 +41,11 @@ const checkLocations = async (write, lines) => {
   }
 };
 
+const markOf = ({ superseded, disturbed }) => {
+  if (superseded) return 'overtaken';
+  return disturbed ? 'count_again' : undefined;
+};
+
 export const fullCountHandler = {
   roles: ACCESS.counting,
   async apply(write, item) {
@@ -62,20 +68,27 @@ export const countHandler = {
 
     const booked = await bookCount(
       write,
-      lines.map(({ productId, locationId, countedQty, countedAt }) => ({
+      lines.map(({ productId, locationId, countedQty, countedAt, lastScannedAt }) => ({
         productId,
         locationId,
         countedQty,
         at: correctedTime(write, item, countedAt),
+        until: correctedTime(write, item, lastScannedAt ?? countedAt),
         sourceId: id,
       })),
     );
     // The device that counted shows the review, and may not have known of other devices' movements.
     const corrections = booked
+      .map((line) => ({
+        productId: line.productId,
+        locationId: line.locationId,
+        expectedQty: line.expectedQty,
+        mark: markOf(line),
+      }))
       .filter(
-        ({ expectedQty }, index) => !new Decimal(expectedQty).eq(lines[index].expectedQty ?? expectedQty),
-      )
-      .map(({ productId, locationId, expectedQty }) => ({ productId, locationId, expectedQty }));
+        ({ expectedQty, mark }, index) =>
+          mark || !new Decimal(expectedQty).eq(lines[index].expectedQty ?? expectedQty),
+      );
     const at = correctedTime(write, item, submittedAt);
     await putCount(write, { id, status: 'submitted', at, corrections }, { ...item.payload, lines: booked });
 
@@ -83,8 +96,12 @@ export const countHandler = {
       .filter(({ bookedQty }) => !isZero(bookedQty))
       .map(({ productId, locationId, bookedQty }) => ({ productId, locationId, qty: bookedQty }));
     await queuePosting(write, { kind: 'count', id, document: { at, movements }, replay: item.replay });
+    await askRecount(
+      write,
+      { code: 'moved_while_counted', entityType: 'count', entityId: id },
+      booked.filter(({ disturbed }) => disturbed),
+    );
     const found = booked.filter(({ bookedQty }) => new Decimal(bookedQty).gt(0));
-    if (found.length > 0)
-      await reviewOverlaps(write, found, { from: found.map((line) => line.at).sort()[0] });
+    if (found.length > 0) await flagOverlaps(write, found, { from: found.map((line) => line.at).sort()[0] });
   },
 };

@@ -2,15 +2,17 @@ import {
   ACCESS,
   applyPick,
   checkDistinctLines,
+  Decimal,
   destinationOf,
   pickMovements,
   Refusal,
   stockKey,
+  sum,
 } from '../../rules/index.js';
 import { queuePosting } from '../erp/queue.js';
 import { correctedTime, moveStock } from '../stock/moveStock.js';
 import { findDocument, putDocument } from './documents.js';
-import { reviewOverlaps } from './overlaps.js';
+import { flagOverlaps } from './overlaps.js';
 import { progressHandler } from './progress.js';
 
 const findPick = (write, orderId, revision) =>
@@ -21,6 +23,15 @@ const findPick = (write, orderId, revision) =>
     .where('order_id', '=', orderId)
     .where('revision', '=', revision)
     .executeTakeFirst();
+
+// A client that names no takes picked the whole line at one moment.
+const takesOf = ({ pickedQty, pickedAt, takes }, confirmedAt) => {
+  if (!takes) return [{ qty: pickedQty, at: pickedAt ?? confirmedAt }];
+  if (!sum(takes.map(({ qty }) => qty)).eq(pickedQty)) {
+    throw new Refusal('invalid', 'A line’s takes must add up to its pickedQty', { field: 'payload.lines' });
+  }
+  return takes;
+};
 
 export const pickHandler = {
   roles: ACCESS.picking,
@@ -36,7 +47,7 @@ export const pickHandler = {
     if (rival || order.status === 'completed') {
       throw new Refusal('pick_conflict', 'Another device confirmed this order first');
     }
-    if (stored.removed) throw new Refusal('pick_order_withdrawn', 'The ERP closed this order');
+    if (stored.removed) throw new Refusal('pick_order_withdrawn', 'This order was withdrawn');
     // After a restore, another device may still have to replay the round before this one.
     if (revision > order.revision) {
       throw new Refusal('pick_out_of_turn', 'An earlier pick of this order has not arrived', { retry: true });
@@ -46,15 +57,20 @@ export const pickHandler = {
 
     const at = correctedTime(write, item, confirmedAt);
     const movements = pickMovements(write.store, order, lines);
-    const pickedAt = new Map(lines.map((line) => [stockKey(line), line.pickedAt]));
-    // Goods leave their location as they are picked, and reach their destination with Confirm.
-    const timeOf = (movement) => {
-      const taken = movement.qty.startsWith('-') && pickedAt.get(stockKey(movement));
-      return taken ? correctedTime(write, item, taken) : at;
-    };
+    const takes = new Map(lines.map((line) => [stockKey(line), takesOf(line, confirmedAt)]));
+    // Goods leave their location scan by scan, and reach their destination with Confirm.
+    const timed = movements.flatMap((movement) =>
+      new Decimal(movement.qty).gt(0)
+        ? { ...movement, at }
+        : takes.get(stockKey(movement)).map((take) => ({
+            ...movement,
+            qty: new Decimal(take.qty).neg().toFixed(),
+            at: correctedTime(write, item, take.at),
+          })),
+    );
     await moveStock(
       write,
-      movements.map((movement) => ({ ...movement, kind: 'pick', sourceId: id, at: timeOf(movement) })),
+      timed.map((movement) => ({ ...movement, kind: 'pick', sourceId: id })),
     );
     await write.trx
       .insertInto('picks')
@@ -73,7 +89,7 @@ export const pickHandler = {
       document: { at, orderId, movements },
       replay: item.replay,
     });
-    if (destinationOf(write.store, order)) await reviewOverlaps(write, movements, { from: at, sourceId: id });
+    if (destinationOf(write.store, order)) await flagOverlaps(write, movements, { from: at, sourceId: id });
   },
 };
 

@@ -10,7 +10,7 @@ import {
 import { queuePosting } from '../erp/queue.js';
 import { correctedTime, moveStock } from '../stock/moveStock.js';
 import { findDocument, putDocument } from './documents.js';
-import { reviewOverlaps } from './overlaps.js';
+import { flagOverlaps } from './overlaps.js';
 import { progressHandler } from './progress.js';
 
 const photoPath = (storeId, photoId) =>
@@ -54,7 +54,7 @@ export const deliveryHandler = {
     if (delivery.status === 'validated') {
       throw new Refusal('delivery_conflict', 'Another device validated this delivery first');
     }
-    if (stored.removed) throw new Refusal('delivery_withdrawn', 'The ERP closed this delivery');
+    if (stored.removed) throw new Refusal('delivery_withdrawn', 'This delivery was withdrawn');
     checkDistinctLines(lines);
     lines.forEach(checkDeliveryLine);
 
@@ -75,7 +75,7 @@ export const deliveryHandler = {
     });
     const document = { at, deliveryId, movements };
     await queuePosting(write, { kind: 'receipt', id, document, replay: item.replay });
-    await reviewOverlaps(write, movements, { from: at, sourceId: id });
+    await flagOverlaps(write, movements, { from: at, sourceId: id });
   },
 };
 

@@ -142,7 +142,7 @@ for (const order of [
   ['delivery', 'count'],
 ]) {
   for (const [surplus, rise, flags] of [
-    [6, 6, ['counted_before_arrival']],
+    [6, 12, ['maybe_counted_twice']],
     [0, 6, []],
     [4, 10, ['maybe_counted_twice']],
   ]) {
@@ -164,19 +164,27 @@ for (const order of [
   }
 }
 
-test('a surplus explains one delivery only, wherever the goods were counted', async (t) => {
-  const { send, stock, later } = await open(t);
-  const before = Number(await stock('epi-101', FLOOR));
-  await send('count', { lines: [{ ...counted, productId: 'epi-101', countedQty: 6 }] });
+test('18 counted against 12 in a bin, then a delivery of 6: both stand, and a recount is asked for', async (t) => {
+  const { server, send, stock, later } = await open(t);
+  const before = Number(await stock('epi-002', FLOOR));
+  await send('count', { lines: [{ ...counted, countedQty: 18 }] });
   later();
-  const validatedAt = '2026-07-14T08:01:00Z';
-  await send('delivery', { validatedAt });
-  await send('delivery', { id: 'second', deliveryId: 'bl-1002', validatedAt });
-  assert.deepEqual([await stock('epi-101', A1), (await stock('epi-101', FLOOR)) - before], ['6', 6]);
+  await send('delivery', {
+    validatedAt: '2026-07-14T08:01:00Z',
+    lines: [{ ...received, productId: 'epi-002' }],
+  });
+  assert.deepEqual([await stock('epi-002', A1), (await stock('epi-002', FLOOR)) - before], ['18', 6]);
+  assert.deepEqual(await flagsOf(server, 'delivery'), ['maybe_counted_twice']);
 });
 
-test('goods of an internal order that are counted at its destination before Confirm arrive once', async (t) => {
-  const { send, stock, later } = await open(t);
+test('a pick whose takes don’t add up is refused', async (t) => {
+  const { send, stock } = await open(t);
+  assert.equal(await send('pick', { lines: [{ ...picked, takes: [{ qty: 9, at }] }] }), 'invalid');
+  assert.equal(await stock('epi-001', A1), '12');
+});
+
+test('goods of an internal order that are counted at its destination before Confirm ask for a recount', async (t) => {
+  const { server, send, stock, later } = await open(t);
   const countedQty = Number(await stock('epi-005', FLOOR)) + 6;
   later();
   later();
@@ -184,5 +192,6 @@ test('goods of an internal order that are counted at its destination before Conf
   await send('count', { lines: [{ productId: 'epi-005', locationId: FLOOR.id, countedQty, countedAt }] });
   const lines = [{ productId: 'epi-005', locationId: bin('A-02').id, pickedQty: 6, pickedAt: at }];
   await send('pick', { orderId: 'cmd-1003', confirmedAt: '2026-07-14T08:02:00Z', lines });
-  assert.equal(await stock('epi-005', FLOOR), String(countedQty));
+  assert.equal(await stock('epi-005', FLOOR), String(countedQty + 6));
+  assert.deepEqual(await flagsOf(server, 'pick'), ['maybe_counted_twice']);
 });

@@ -1,17 +1,20 @@
-import {
-  abandonCount,
-  setCountedQty,
-  startCount,
-  submitCount,
-} from '../../app/app/data/warehouse/counting.js';
+import { stockOf } from '../../app/app/data/stock/levels.js';
+import { abandonCount, startCount, submitCount } from '../../app/app/data/warehouse/counting.js';
+import { scanCountItem, setCountedQty } from '../../app/app/data/warehouse/countLines.js';
 import { listDeliveries } from '../../app/app/data/warehouse/deliveries.js';
-import { confirmPick, scanPickLocation, setPickedQty } from '../../app/app/data/warehouse/picking.js';
+import {
+  confirmPick,
+  discardPick,
+  scanPickItem,
+  scanPickLocation,
+} from '../../app/app/data/warehouse/picking.js';
 import { getPickOrder, listPickOrders } from '../../app/app/data/warehouse/pickOrders.js';
 import { saveDeliveryLine, validateDelivery } from '../../app/app/data/warehouse/receiving.js';
 import { writeStore } from '../../server/stores/writeStore.js';
 import { saveDeliveries, savePickOrders } from '../../server/warehouse/documents.js';
 import { levelKey } from '../model.js';
 import { STORE_ID } from '../till.js';
+import { sell } from './selling.js';
 
 const ORDERED = 10;
 
@@ -55,72 +58,133 @@ const pickOpen = async ({ dice, documents, goodsFor }, till, list, doneStatus) =
   return dice.pick(open.filter((document) => goodsFor(till).includes(document?.lines[0].productId)));
 };
 
-const noteEntry = ({ model, server }, till, { id: itemId, entityId, payload }, entry) =>
-  model.entries.push({ ...entry, till, id: payload.id, itemId, entityId, at: server.clock.now() });
+const noteEntry = ({ model }, till, { id: itemId, entityId }, entry) =>
+  model.entries.push({ ...entry, till, itemId, entityId });
+
+/** A colleague does `step` while this person's work is half done. Their devices may or may not hear of it. */
+const meanwhile = async (world, till, step) => {
+  const { dice, server, tills } = world;
+  const other = dice.pick(tills.filter((each) => each !== till && !each.hasWildClock && each.isSignedIn()));
+  server.clock.advance(dice.between(5, 60) * 1000);
+  if (other) await step(other);
+  if (other && dice.oneIn(2)) {
+    await other.survive(() => other.data.sync.push());
+    await till.survive(() => till.data.sync.pull());
+  }
+  server.clock.advance(dice.between(5, 60) * 1000);
+};
+
+/** Counts one line: `enter(item)` gives the figure that it entered. The count's moment is when that began. */
+const countLine = async (world, till, line, enter) => {
+  const at = world.server.clock.now();
+  let qty;
+  const item = await till.queued('count', async () => {
+    for (const { id } of till.disk.read("SELECT id FROM counts WHERE status = 'draft'")) {
+      await abandonCount(till.data, { countId: id });
+    }
+    const plan = { kind: 'cycle', scanMode: true, productIds: [line.productId] };
+    const { id: countId } = await startCount(till.data, plan);
+    qty = await enter({ countId, ...line });
+    await submitCount(till.data, { countId, uncounted: 'skip' });
+  });
+  if (item) world.model.counts.push({ at, key: levelKey(line.productId, line.locationId), qty });
+};
+
+const typeCount = (world, till, line, qty) =>
+  countLine(world, till, line, async (item) => {
+    await setCountedQty(till.data, { ...item, qty: String(qty) });
+    return qty;
+  });
+
+export const count = async (world, till) => {
+  if (till.hasWildClock) return;
+  const { dice, floorId, binId, sabotage } = world;
+  const line = { productId: dice.pick(world.countedGoods), locationId: dice.pick([floorId, floorId, binId]) };
+  const qty = dice.between(0, 80);
+  const sellIt = () =>
+    meanwhile(world, till, (other) => sell({ ...world, goodsFor: () => [line.productId] }, other));
+
+  const scanAroundSale = async (item) => {
+    await scanCountItem(till.data, { ...item, qty: String(qty) });
+    await sellIt();
+    await scanCountItem(till.data, item);
+    world.count('done.saleBetweenScans');
+    return qty + 1;
+  };
+  const saveUnchanged = async (item) => {
+    await setCountedQty(till.data, { ...item, qty: String(qty) });
+    await sellIt();
+    await sabotage.beforeSaving?.(till, item);
+    await setCountedQty(till.data, { ...item, qty: String(qty) });
+    world.count('done.savedUnchanged');
+    return qty;
+  };
+  const enter = dice.pick([scanAroundSale, saveUnchanged, null]);
+  await (enter ? countLine(world, till, line, enter) : typeCount(world, till, line, qty));
+};
+
+/** A counter finds exactly `surplus` more in the bin than their device knows of. */
+const findSurplus = async (world, till, productId, surplus) => {
+  const levels = (await till.survive(() => stockOf(till.data.db, STORE_ID, productId)))?.result ?? [];
+  const held = Number(levels.find(({ locationId }) => locationId === world.binId)?.quantity ?? 0);
+  await typeCount(world, till, { productId, locationId: world.binId }, Math.max(0, held + surplus));
+};
 
 export const receive = async (world, till) => {
   const delivery = await pickOpen(world, till, listDeliveries, 'validated');
   if (!delivery) return;
+  const { dice, server } = world;
   const [{ productId }] = delivery.lines;
-  const accepted = world.dice.between(0, ORDERED);
+  const accepted = dice.between(0, ORDERED);
+  if (world.countedGoods.includes(productId) && dice.oneIn(2)) {
+    await meanwhile(world, till, (other) => findSurplus(world, other, productId, accepted));
+  }
   const item = await till.queued('delivery', async () => {
     const figures = {
       acceptedQty: String(accepted),
       rejectedQty: String(ORDERED - accepted),
-      reason: 'damaged',
+      reason: accepted < ORDERED ? 'damaged' : null,
     };
     await saveDeliveryLine(till.data, { deliveryId: delivery.id, productId, ...figures });
     await validateDelivery(till.data, { deliveryId: delivery.id });
   });
   if (!item) return;
-  const moves = [{ key: levelKey(productId, world.floorId), change: accepted }];
+  const moves = [{ at: server.clock.now(), key: levelKey(productId, world.floorId), change: accepted }];
   noteEntry(world, till, item, { contest: delivery.id, moves });
 };
 
 export const pick = async (world, till) => {
   const order = await pickOpen(world, till, listPickOrders, 'completed');
   if (!order) return;
-  const [{ productId, locationId }] = order.lines;
+  const { dice, server } = world;
+  const {
+    id: orderId,
+    lines: [{ productId, locationId }],
+  } = order;
+  const moves = [];
+  const take = async (qty) => {
+    await scanPickItem(till.data, { orderId, productId, qty: String(qty), insists: true });
+    moves.push({ at: server.clock.now(), key: levelKey(productId, locationId), change: -qty });
+  };
   let picked;
   const item = await till.queued('pick', async () => {
-    const [line] = (await getPickOrder(till.data, order.id)).lines;
-    picked = Math.min(world.dice.pick([4, ORDERED]), Number(line.leftQty) + Number(line.roundQty));
-    if (Number(line.roundQty) === 0)
-      await scanPickLocation(till.data, { orderId: order.id, location: { id: locationId } });
-    await setPickedQty(till.data, { orderId: order.id, productId, locationId, qty: String(picked) });
-    await confirmPick(till.data, { orderId: order.id });
+    await discardPick(till.data, { orderId });
+    await scanPickLocation(till.data, { orderId, location: { id: locationId } });
+    const [line] = (await getPickOrder(till.data, orderId)).lines;
+    picked = Math.min(dice.pick([4, ORDERED]), Number(line.leftQty));
+    await take(1);
+    if (world.countedGoods.includes(productId) && dice.oneIn(2)) {
+      await meanwhile(world, till, (other) =>
+        typeCount(world, other, { productId, locationId }, dice.between(0, 80)),
+      );
+      world.count('done.countBetweenPicks');
+    }
+    await take(picked - 1);
+    await confirmPick(till.data, { orderId });
   });
   if (!item) return;
-  const moves = [{ key: levelKey(productId, locationId), change: -picked }];
-  if (order.type === 'internal') moves.push({ key: levelKey(productId, world.floorId), change: picked });
-  const contest = `${order.id} revision ${item.payload.revision}`;
-  noteEntry(world, till, item, { contest, moves });
-};
-
-export const count = async (world, till) => {
-  if (till.hasWildClock) return;
-  const { dice } = world;
-  const line = {
-    productId: dice.pick(world.countedGoods),
-    locationId: dice.pick([world.floorId, world.binId]),
-  };
-  const qty = dice.between(0, 80);
-  const item = await till.queued('count', async () => {
-    for (const { id } of till.disk.read("SELECT id FROM counts WHERE status = 'draft'")) {
-      await abandonCount(till.data, { countId: id });
-    }
-    const { id: countId } = await startCount(till.data, {
-      kind: 'cycle',
-      scanMode: false,
-      productIds: [line.productId],
-    });
-    await setCountedQty(till.data, { countId, ...line, qty: String(qty) });
-    await submitCount(till.data, { countId, uncounted: 'skip' });
-  });
-  if (item)
-    world.model.counts.push({
-      at: world.server.clock.now(),
-      key: levelKey(line.productId, line.locationId),
-      qty,
-    });
+  if (order.type === 'internal') {
+    moves.push({ at: server.clock.now(), key: levelKey(productId, world.floorId), change: picked });
+  }
+  noteEntry(world, till, item, { contest: `${orderId} revision ${item.payload.revision}`, moves });
 };

@@ -45,21 +45,26 @@ const CountReviewScreen = ({ navigation, route }) => {
       counted: qty(item.countedQty),
     });
     const short = item.variance.startsWith('-');
+    const signed = short ? `−${qty(item.variance.slice(1))}` : `+${qty(item.variance)}`;
     return (
       <ListRow
         testID="count-discrepancy"
         title={item.name ?? t('warehouse.unknownItem')}
         subtitle={`${item.locationCode} · ${figures}`}
-        value={short ? `−${qty(item.variance.slice(1))}` : `+${qty(item.variance)}`}
-        trailing={<WorkStatus status="discrepancy" />}
-      />
+        value={item.mark === 'overtaken' ? undefined : signed}
+        trailing={<WorkStatus status={item.mark ?? 'discrepancy'} />}
+      >
+        {item.mark && (
+          <Text className="text-sm text-muted">{t(`warehouse.counting.marks.${item.mark}`)}</Text>
+        )}
+      </ListRow>
     );
   };
 
   return (
     <Screen title={title} subtitle={t('warehouse.lines', { count: review.lineCount })}>
       <LongList
-        data={review.discrepancies}
+        data={review.lines}
         keyExtractor={stockKey}
         ListHeaderComponent={header}
         renderItem={renderLine}

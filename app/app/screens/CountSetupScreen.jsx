@@ -16,7 +16,7 @@ import { useData } from '../hooks/useData';
 import { useFormat } from '../hooks/useFormat';
 import { useLocalQuery } from '../hooks/useLocalQuery';
 
-const NEW_PLAN = { kind: 'cycle', scanMode: true, by: 'locations', locations: [], products: [] };
+const NEW_PLAN = { kind: 'cycle', scanMode: true, locations: [], products: [] };
 
 const CountSetupScreen = ({ navigation }) => {
   const { t } = useTranslation();
@@ -30,7 +30,7 @@ const CountSetupScreen = ({ navigation }) => {
     navigation.navigate(status === 'draft' ? 'CountEntry' : 'CountReview', { countId: id });
 
   const start = useAction(async () => {
-    const ids = (by) => (plan.by === by ? plan[by].map(({ id }) => id) : []);
+    const ids = (list) => plan[list].map(({ id }) => id);
     const { kind, scanMode } = plan;
     const count = await startCount(data, {
       kind,

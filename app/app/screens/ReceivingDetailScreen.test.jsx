@@ -4,6 +4,7 @@ import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-pic
 import { fillIn, renderApp } from '../../testing/renderApp';
 import { getDelivery } from '../data/warehouse/deliveries.js';
 import { readPhoto } from '../data/warehouse/photos.js';
+import { scanStream } from '../devices/scanStream';
 
 jest.mock('expo-image-picker', () => ({
   launchCameraAsync: jest.fn(),
@@ -19,7 +20,10 @@ const JPEG = '/9j/4AECA//Z';
 
 const press = async (name) => {
   const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => fireEvent.press(button));
+  // The press is not awaited, since its action may wait for the answer to a question.
+  await act(async () => {
+    fireEvent.press(button);
+  });
 };
 
 const openLine = async () => {
@@ -79,4 +83,41 @@ test('a denied camera is explained, and a photo is shrunk by its longest side an
   await screen.findByText('Photo');
   const [{ photoId }] = (await getDelivery(data, deliveryId)).lines;
   expect(await readPhoto(data, photoId)).toBe(JPEG);
+});
+
+test('6 accepted of 10 and a tap on Damaged rejects the other 4', async () => {
+  const data = await openLine();
+  await fillIn('Accepted', '6');
+  await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Damaged' })));
+  await press('Save');
+  await screen.findByText('Partial');
+  const [line] = (await getDelivery(data, deliveryId)).lines;
+  expect(line).toMatchObject({ acceptedQty: '6', rejectedQty: '4', reason: 'damaged' });
+});
+
+test('half a piece and a reason with nothing rejected are refused, and a barcode as a quantity is asked about', async () => {
+  const data = await openLine();
+  const damaged = () => act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Damaged' })));
+  await damaged();
+  await press('Save');
+  await screen.findByText(/Type the rejected quantity/);
+  await damaged();
+  await fillIn('Delivered (scanned total)', '2,5');
+  await screen.findAllByText(/Enter a whole number/);
+  await fillIn('Delivered (scanned total)', '96385074');
+  await press('Save');
+  await screen.findByText('Is that right?');
+  expect((await getDelivery(data, deliveryId)).status).toBe('expected');
+});
+
+test('a weight label on goods that come by the piece receives one piece', async () => {
+  const { data } = await renderApp({
+    username: 'receiver',
+    route: 'ReceivingDetail',
+    params: { deliveryId },
+  });
+  await screen.findByText(/Pâte à tartiner/);
+  await act(() => scanStream.scan('01095200000100103103001350', 'serial'));
+  await screen.findByText('Not ordered');
+  expect((await getDelivery(data, deliveryId)).lines[1].acceptedQty).toBe('1');
 });

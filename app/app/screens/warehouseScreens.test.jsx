@@ -87,3 +87,26 @@ test('a product is counted by scanning it at each location, and what was expecte
     /A-01 · Expected 12 · Counted 2−10/,
   );
 });
+
+test('scanning an item keeps the locations chosen for a count, and it is counted where it is kept', async () => {
+  await renderApp({ username: 'counter', route: 'CountSetup' });
+  await screen.findByRole('checkbox', { name: 'A-01' });
+  for (const code of ['LOC-A-01', 'LOC-A-03', 'EPI-005']) await scan(code);
+  await press('Start count');
+  await screen.findByText('0 of 10 counted');
+  await scan('EPI-005');
+  await press('A-02');
+  await screen.findByText('1 of 10 counted');
+  expect(screen.getByText('A-02')).toBeOnTheScreen();
+  expect(screen.getByTestId('count-line')).toHaveTextContent(/EPI-0051/);
+});
+
+test('confirming an order with nothing picked is asked about', async () => {
+  await renderApp({ username: 'picker', route: 'PickingRun', params: { orderId: 'cmd-1001' } });
+  await screen.findByTestId('pick-step');
+  await waitFor(() => {
+    if (!screen.queryByText('Nothing is picked'))
+      fireEvent.press(screen.getByRole('button', { name: 'Confirm' }));
+    expect(screen.getByText('Nothing is picked')).toBeOnTheScreen();
+  });
+});

@@ -9,7 +9,7 @@ const ChoiceDialog = ({ title, choices, closeLabel, onChoose, onClose, children 
     <>
       {choices.map(({ value, label }) => (
         <ActionButton
-          key={value}
+          key={label}
           variant="secondary"
           label={label}
           disabled={choose.busy}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import { COUNT_KINDS } from '../../../../rules/index.js';
 import Chips from '../Chips';
 import IconButton from '../IconButton';
@@ -11,11 +11,11 @@ import LocationChips from './LocationChips';
 
 const withItem = (items, item) => (items.some(({ id }) => id === item.id) ? items : [...items, item]);
 
-/** `plan` is `{ kind, scanMode, by, locations, products }`; `onChange` takes an updater, as scans come fast. */
+/** `plan` is `{ kind, scanMode, locations, products }`; `onChange` takes an updater, as scans come fast. */
 const CountForm = ({ plan, onChange }) => {
   const { t } = useTranslation();
   const change = (fields) => onChange((before) => ({ ...before, ...fields }));
-  const add = (by, item) => onChange((before) => ({ ...before, by, [by]: withItem(before[by], item) }));
+  const add = (list, item) => onChange((before) => ({ ...before, [list]: withItem(before[list], item) }));
 
   return (
     <View className="gap-4 py-4">
@@ -41,40 +41,29 @@ const CountForm = ({ plan, onChange }) => {
       </Section>
       {plan.kind === 'cycle' && (
         <View>
-          <Section title={t('warehouse.counting.by')} className="px-4">
-            <Chips
-              label={t('warehouse.counting.by')}
-              options={['locations', 'products'].map((value) => ({
-                value,
-                label: t(`warehouse.counting.${value}`),
-              }))}
-              value={plan.by}
-              onChange={(by) => change({ by })}
-            />
+          <Section title={t('warehouse.counting.scope')} className="px-4">
+            <Text className="text-sm text-muted">{t('warehouse.counting.scopeHint')}</Text>
           </Section>
           <ItemScanner
             label={t('warehouse.counting.scopeField')}
             onLocation={(location) => add('locations', location)}
             onItem={({ product }) => add('products', product)}
           />
-          {plan.by === 'locations' ? (
-            <LocationChips chosen={plan.locations} onChange={(locations) => change({ locations })} />
-          ) : (
-            plan.products.map(({ id, name, sku }) => (
-              <ListRow
-                key={id}
-                title={name}
-                subtitle={sku}
-                trailing={
-                  <IconButton
-                    icon="close"
-                    label={t('warehouse.counting.removeProduct', { name })}
-                    onPress={() => change({ products: plan.products.filter((other) => other.id !== id) })}
-                  />
-                }
-              />
-            ))
-          )}
+          {plan.products.map(({ id, name, sku }) => (
+            <ListRow
+              key={id}
+              title={name}
+              subtitle={sku}
+              trailing={
+                <IconButton
+                  icon="close"
+                  label={t('warehouse.counting.removeProduct', { name })}
+                  onPress={() => change({ products: plan.products.filter((other) => other.id !== id) })}
+                />
+              }
+            />
+          ))}
+          <LocationChips chosen={plan.locations} onChange={(locations) => change({ locations })} />
         </View>
       )}
     </View>

@@ -1,30 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QUANTITY_PLACES } from '../../../../rules/index.js';
-import {
-  abandonCount,
-  findUncounted,
-  goToLocation,
-  scanCountItem,
-  setCountedQty,
-  submitCount,
-} from '../../data/warehouse/counting.js';
+import { Text } from 'react-native';
+import { abandonCount, findUncounted, submitCount } from '../../data/warehouse/counting.js';
+import { goToLocation, locateCountItem, scanCountItem } from '../../data/warehouse/countLines.js';
 import { useAction } from '../../hooks/useAction';
 import { useData } from '../../hooks/useData';
 import { useFormat } from '../../hooks/useFormat';
-import NumberEntry from '../../modals/NumberEntry';
 import EmptyState from '../EmptyState';
 import FinalButton from '../FinalButton';
 import ListRow from '../ListRow';
 import LongList from '../LongList';
 import Screen from '../Screen';
-import StatusBadge from '../StatusBadge';
+import ChoiceDialog from './ChoiceDialog';
+import CountEntry from './CountEntry';
 import CountLocationPicker from './CountLocationPicker';
 import DiscardDraft from './DiscardDraft';
 import ItemScanner from './ItemScanner';
 import UncountedQuestion from './UncountedQuestion';
 import { useLastScanned } from './useLastScanned';
+import WorkStatus from './WorkStatus';
+
+const statusOf = ({ countedQty, mark }) => (countedQty === null ? 'not_counted' : mark);
 
 const CountSheet = ({ sheet }) => {
   const { t } = useTranslation();
@@ -32,6 +29,7 @@ const CountSheet = ({ sheet }) => {
   const data = useData();
   const format = useFormat();
   const [typing, setTyping] = useState(null);
+  const [placing, setPlacing] = useState(null);
   const [moving, setMoving] = useState(false);
   const [uncounted, setUncounted] = useState(null);
   const { listRef, lines, lastId, setLastId } = useLastScanned(sheet.lines);
@@ -53,19 +51,27 @@ const CountSheet = ({ sheet }) => {
   const move = useAction(handleLocation);
 
   // Without scanning, a code or a search only finds the item, and its quantity is typed.
-  const handleItem = async ({ product, qty, searched, unweighed }) => {
-    if (sheet.scanMode && !searched && !unweighed)
-      await scanCountItem(data, { countId, productId: product.id, qty });
-    else
-      setTyping(
-        lines.find(({ productId }) => productId === product.id) ?? { ...product, productId: product.id },
-      );
+  const countAt = async (locationId, { product, qty, searched, unweighed }) => {
+    const item = { productId: product.id, locationId };
+    if (sheet.scanMode && !searched && !unweighed) await scanCountItem(data, { countId, ...item, qty });
+    else setTyping({ ...item, name: product.name, unit: product.unit });
     setLastId(product.id);
   };
-  const handleTyped = async (qty) => {
-    await setCountedQty(data, { countId, productId: typing.productId, locationId: location.id, qty });
-    setTyping(null);
+  const handleItem = async (scanned) => {
+    try {
+      await countAt(await locateCountItem(data, { countId, productId: scanned.product.id }), scanned);
+    } catch (error) {
+      if (error.code !== 'item_kept_elsewhere') throw error;
+      setPlacing({ scanned, locations: error.details.locations });
+    }
   };
+  const handlePlace = async (place) => {
+    await goToLocation(data, { countId, location: place });
+    await countAt(place.id, placing.scanned);
+    setPlacing(null);
+  };
+  const listed =
+    typing?.locationId === location.id && lines.find(({ productId }) => productId === typing.productId);
   const handleAbandon = async () => {
     await abandonCount(data, { countId });
     navigation.goBack();
@@ -78,8 +84,8 @@ const CountSheet = ({ sheet }) => {
       subtitle={item.sku}
       selected={item.productId === lastId}
       value={item.countedQty && format.qty(item.countedQty, item.unit)}
-      trailing={item.countedQty === null && <StatusBadge label={t('warehouse.counting.notCounted')} />}
-      onPress={() => setTyping(item)}
+      trailing={statusOf(item) && <WorkStatus status={statusOf(item)} />}
+      onPress={() => setTyping({ productId: item.productId, locationId: location.id })}
     />
   );
 
@@ -122,16 +128,20 @@ const CountSheet = ({ sheet }) => {
         <CountLocationPicker countId={countId} onChoose={move.run} onClose={() => setMoving(false)} />
       )}
       {typing && (
-        <NumberEntry
-          title={t('warehouse.counting.countedQty')}
-          subtitle={typing.name}
-          initial={typing.countedQty ?? ''}
-          places={QUANTITY_PLACES}
-          unit={typing.unit}
-          confirmLabel={t('common.save')}
-          onSubmit={handleTyped}
-          onCancel={() => setTyping(null)}
-        />
+        <CountEntry countId={countId} line={{ ...typing, ...listed }} onClose={() => setTyping(null)} />
+      )}
+      {placing && (
+        <ChoiceDialog
+          title={t('warehouse.counting.whereTitle', { name: placing.scanned.product.name })}
+          choices={placing.locations.map((place) => ({ value: place, label: place.code }))}
+          closeLabel={t('common.back')}
+          onChoose={handlePlace}
+          onClose={() => setPlacing(null)}
+        >
+          <Text className="text-base text-ink">
+            {t('warehouse.counting.whereMessage', { location: location.code })}
+          </Text>
+        </ChoiceDialog>
       )}
       {uncounted && (
         <UncountedQuestion uncounted={uncounted} onChoose={handleSubmit} onClose={() => setUncounted(null)} />

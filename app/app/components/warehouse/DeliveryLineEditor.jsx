@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { REJECTION_REASONS } from '../../../../rules/index.js';
+import { isZero, REJECTION_REASONS } from '../../../../rules/index.js';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
 import { useLargeText } from '../../hooks/useLargeText';
@@ -12,7 +12,8 @@ import ActionButton from '../ActionButton';
 import Chips from '../Chips';
 import Dialog from '../Dialog';
 import FormField from '../FormField';
-import { deliveryLineSchema, restToAccept } from './deliveryLineForm';
+import { useFigureCheck } from '../useFigureCheck';
+import { deliveryLineSchema, restOf } from './deliveryLineForm';
 import PhotoField from './PhotoField';
 
 const QUANTITY = { inputMode: 'decimal', selectTextOnFocus: true };
@@ -23,9 +24,14 @@ const DeliveryLineEditor = ({ line, onSave, onRemove, onClose }) => {
   const largeText = useLargeText();
   const half = largeText ? '' : 'flex-1';
   const [leaving, setLeaving] = useState(false);
-  const acceptedTyped = useRef(line.checked && line.acceptedQty !== restToAccept(line));
-  const { control, handleSubmit, getValues, setValue, formState } = useForm({
+  const acceptedTyped = useRef(
+    line.checked && line.acceptedQty !== restOf(line.scannedQty, line.rejectedQty),
+  );
+  const rejectedTyped = useRef(!isZero(line.rejectedQty));
+  const [isMeant, figureCheck] = useFigureCheck();
+  const { control, handleSubmit, getValues, setValue, trigger, formState } = useForm({
     resolver: joiResolver(deliveryLineSchema),
+    context: { unit: line.unit, askedQty: line.orderedQty },
     defaultValues: {
       scannedQty: format.typed(line.scannedQty),
       acceptedQty: format.typed(line.checked ? line.acceptedQty : line.scannedQty),
@@ -37,16 +43,31 @@ const DeliveryLineEditor = ({ line, onSave, onRemove, onClose }) => {
   const { isDirty, isSubmitted } = formState;
   const reason = useController({ control, name: 'reason' });
   const photo = useController({ control, name: 'photo' });
-  const save = useAction(handleSubmit(onSave));
+  const save = useAction(
+    handleSubmit(async (figures) => {
+      const delivered = {
+        kind: 'stock',
+        value: figures.scannedQty,
+        expected: line.orderedQty,
+        unit: line.unit,
+      };
+      if (await isMeant(delivered)) await onSave(figures);
+    }),
+  );
   const remove = useAction(onRemove);
 
-  // Until the clerk types it, the accepted quantity follows the other two: scan one, type ten.
-  const handleQuantity = (name, text) => {
-    const options = { shouldDirty: true, shouldValidate: isSubmitted };
+  // Until the clerk types it, the accepted quantity follows the other two: scan one, type ten. So does the rejected
+  // one, once there is a reason: type six accepted, tap Damaged.
+  const handleChange = (name, value) => {
     acceptedTyped.current ||= name === 'acceptedQty';
-    setValue(name, text, options);
-    const rest = acceptedTyped.current ? null : restToAccept(getValues());
-    setValue('acceptedQty', rest === null ? getValues('acceptedQty') : format.typed(rest), options);
+    rejectedTyped.current ||= name === 'rejectedQty';
+    const options = { shouldDirty: true };
+    const follow = (follower, qty) => qty !== null && setValue(follower, format.typed(qty), options);
+    setValue(name, value, options);
+    const { scannedQty, acceptedQty, rejectedQty, reason: why } = getValues();
+    if (!acceptedTyped.current) follow('acceptedQty', restOf(scannedQty, rejectedQty));
+    else if (!rejectedTyped.current) follow('rejectedQty', why ? restOf(scannedQty, acceptedQty) : '0');
+    if (isSubmitted) trigger();
   };
 
   const quantityField = (name, label, className) => (
@@ -56,7 +77,7 @@ const DeliveryLineEditor = ({ line, onSave, onRemove, onClose }) => {
       name={name}
       label={t(`warehouse.receiving.${label}`)}
       className={className}
-      onChangeText={(text) => handleQuantity(name, text)}
+      onChangeText={(text) => handleChange(name, text)}
     />
   );
 
@@ -82,7 +103,7 @@ const DeliveryLineEditor = ({ line, onSave, onRemove, onClose }) => {
               label: t(`warehouse.receiving.reasons.${value}`),
             }))}
             value={reason.field.value}
-            onChange={reason.field.onChange}
+            onChange={(value) => handleChange('reason', value === reason.field.value ? null : value)}
           />
           {reason.fieldState.error && (
             <Text role="alert" className="text-sm text-bad">
@@ -94,6 +115,7 @@ const DeliveryLineEditor = ({ line, onSave, onRemove, onClose }) => {
         {line.lineStatus === 'not_ordered' && (
           <ActionButton variant="quiet" label={t('warehouse.receiving.removeLine')} onPress={remove.run} />
         )}
+        {figureCheck}
       </Dialog>
       {leaving && (
         <Confirm

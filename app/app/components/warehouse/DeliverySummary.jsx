@@ -27,7 +27,9 @@ const DeliverySummary = ({ delivery }) => {
         <Notice
           tone="ok"
           title={t('warehouse.receiving.validated')}
-          message={t('warehouse.receiving.validatedAt', { at: format.dateTime(delivery.validatedAt) })}
+          message={t(`warehouse.receiving.${delivery.unsent ? 'validatedHere' : 'validatedAt'}`, {
+            at: format.dateTime(delivery.validatedAt),
+          })}
         />
       )}
       <ActionButton variant="secondary" label={t('common.done')} onPress={navigation.goBack} />

@@ -4,7 +4,7 @@ import ListRow from '../ListRow';
 import StatusBadge from '../StatusBadge';
 import { zoneText } from './zoneText';
 
-const PickLineRow = ({ line, selected, onPress }) => {
+const PickLineRow = ({ line, selected, refused, onPress }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const progress = t('warehouse.picking.progress', {
@@ -28,7 +28,7 @@ const PickLineRow = ({ line, selected, onPress }) => {
       title={line.name ?? t('warehouse.unknownItem')}
       subtitle={[line.locationCode, zone, progress].filter(Boolean).join(' · ')}
       selected={selected}
-      trailing={badge}
+      trailing={!refused && badge}
       onPress={onPress}
     />
   );

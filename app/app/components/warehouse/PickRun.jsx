@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QUANTITY_PLACES, stockKey } from '../../../../rules/index.js';
+import { Decimal, isZero, QUANTITY_PLACES, stockKey, toPlain } from '../../../../rules/index.js';
 import {
   chooseLine,
   confirmPick,
@@ -12,6 +12,7 @@ import {
 } from '../../data/warehouse/picking.js';
 import { useAction } from '../../hooks/useAction';
 import { useData } from '../../hooks/useData';
+import { useFormat } from '../../hooks/useFormat';
 import Confirm from '../../modals/Confirm';
 import NumberEntry from '../../modals/NumberEntry';
 import FinalButton from '../FinalButton';
@@ -28,13 +29,16 @@ const PickRun = ({ order }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const data = useData();
+  const format = useFormat();
   const subtitle = usePickSubtitle();
   const listRef = useRef(null);
   const [typing, setTyping] = useState(null);
   const [asking, setAsking] = useState(false);
+  const [doubt, setDoubt] = useState(null);
   const { id: orderId, current, atLocationId } = order;
   const arrived = current?.locationId === atLocationId;
   const shortCount = order.lines.filter(({ leftQty }) => leftQty !== '0').length;
+  const isEmpty = order.lines.every(({ roundQty }) => isZero(roundQty));
 
   const handleConfirm = () => confirmPick(data, { orderId });
   const confirm = useAction(() => (shortCount > 0 ? setAsking(true) : handleConfirm()));
@@ -45,18 +49,39 @@ const PickRun = ({ order }) => {
   });
 
   const handleLocation = (location) => scanPickLocation(data, { orderId, location });
-  const handleItem = ({ product: { id: productId }, qty, unweighed }) => {
+  const take = async (save, goods, unit) => {
+    try {
+      await save(data, { orderId, ...goods });
+      setDoubt(null);
+      setTyping(null);
+    } catch (error) {
+      if (error.code !== 'more_than_held') throw error;
+      const { location, held, qty } = error.details;
+      const figures = { location, held: format.qty(held, unit), qty: format.qty(qty, unit) };
+      setDoubt({ figures, insist: () => take(save, { ...goods, insists: true }, unit) });
+    }
+  };
+  const handleItem = ({ product: { id: productId, unit }, qty, unweighed }) => {
     const line = order.lines.find((each) => each.productId === productId && each.locationId === atLocationId);
-    return unweighed && line ? setTyping(line) : scanPickItem(data, { orderId, productId, qty });
+    return unweighed && line ? setTyping(line) : take(scanPickItem, { productId, qty }, unit);
   };
-  const handleTyped = async (qty) => {
-    await setPickedQty(data, { orderId, productId: typing.productId, locationId: typing.locationId, qty });
-    setTyping(null);
-  };
+  const handleTyped = (qty) =>
+    take(setPickedQty, { productId: typing.productId, locationId: typing.locationId, qty }, typing.unit);
   const handleDiscard = async () => {
     await discardPick(data, { orderId });
     navigation.goBack();
   };
+
+  const question = doubt && (
+    <Confirm
+      title={t('warehouse.picking.overTitle')}
+      message={t('errors.more_than_held', doubt.figures)}
+      confirmLabel={t('warehouse.picking.confirmOver')}
+      onConfirm={doubt.insist}
+      onCancel={() => setDoubt(null)}
+    />
+  );
+  const earlierQty = typing && toPlain(new Decimal(typing.pickedQty).minus(typing.roundQty));
 
   const header = (
     <>
@@ -98,7 +123,7 @@ const PickRun = ({ order }) => {
           order.status === 'in_progress' ? <DiscardDraft onDiscard={handleDiscard} /> : null
         }
       />
-      {typing && (
+      {typing ? (
         <NumberEntry
           title={t('warehouse.picking.qtyTitle')}
           subtitle={typing.name}
@@ -108,12 +133,26 @@ const PickRun = ({ order }) => {
           confirmLabel={t('common.save')}
           onSubmit={handleTyped}
           onCancel={() => setTyping(null)}
-        />
+        >
+          {!isZero(earlierQty) && (
+            <Notice
+              message={t('warehouse.picking.thisRound', { qty: format.qty(earlierQty, typing.unit) })}
+            />
+          )}
+          {question}
+        </NumberEntry>
+      ) : (
+        question
       )}
       {asking && (
         <Confirm
-          title={t('warehouse.picking.shortTitle')}
-          message={t('warehouse.picking.shortMessage', { count: shortCount })}
+          danger={isEmpty}
+          title={t(isEmpty ? 'warehouse.picking.emptyTitle' : 'warehouse.picking.shortTitle')}
+          message={
+            isEmpty
+              ? t('warehouse.picking.emptyMessage')
+              : t('warehouse.picking.shortMessage', { count: shortCount })
+          }
           confirmLabel={t('warehouse.picking.confirmPartial')}
           onConfirm={handleConfirm}
           onCancel={() => setAsking(false)}

@@ -24,7 +24,7 @@ const PickSummary = ({ order }) => {
     <View className="gap-3 p-4">
       <View testID="pick-status" className="flex-row items-center justify-between gap-3">
         <Text className="text-row font-bold text-ink">{t('warehouse.picking.status')}</Text>
-        <WorkStatus status={order.status} />
+        <WorkStatus status={order.refused ? 'error' : order.status} />
       </View>
       {order.refused && <NotAccepted />}
       <View className="flex-row flex-wrap gap-2">
@@ -53,7 +53,7 @@ const PickSummary = ({ order }) => {
         data={order.lines}
         keyExtractor={stockKey}
         ListHeaderComponent={header}
-        renderItem={({ item }) => <PickLineRow line={item} />}
+        renderItem={({ item }) => <PickLineRow line={item} refused={order.refused} />}
       />
     </Screen>
   );

@@ -21,6 +21,8 @@ const StockFigures = ({ product }) => {
     'catalog',
   ]);
 
+  const fresh = online && !stock.data?.provisional;
+
   const header = (
     <View className="gap-2 border-b border-line px-4 pb-3">
       <Text role="heading" aria-level={2} className="text-xl font-bold text-ink">
@@ -33,10 +35,10 @@ const StockFigures = ({ product }) => {
           {stock.data ? format.qty(stock.data.total, product.unit) : ''}
         </BigFigure>
       </View>
-      {lastSyncAt && (
+      {lastSyncAt && stock.data && (
         <Notice
-          tone={online ? 'ok' : 'warn'}
-          message={t(online ? 'warehouse.stock.fresh' : 'warehouse.stock.stale', {
+          tone={fresh ? 'ok' : 'warn'}
+          message={t(fresh ? 'warehouse.stock.fresh' : 'warehouse.stock.stale', {
             at: format.dateTime(lastSyncAt),
           })}
         />

@@ -10,6 +10,7 @@ const TONES = {
   in_progress: 'warn',
   draft: 'warn',
   submitted: 'warn',
+  count_again: 'warn',
   rejected: 'bad',
   discrepancy: 'bad',
   error: 'bad',

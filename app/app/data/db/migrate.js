@@ -7,11 +7,12 @@ import { migration as ledger } from '../ledger/migration.js';
 import { migration as receipts } from '../receipts/migration.js';
 import { migration as till } from '../till/migration.js';
 import { migration as warehouse } from '../warehouse/migration.js';
+import { migration as scans } from '../warehouse/scansMigration.js';
 import { migration as core } from './coreMigration.js';
 
 // A migration's number is its place in this list. Once released, one never changes: add another at the end.
 // Each is SQL, or a function of the transaction where SQL can't do the work.
-const MIGRATIONS = [core, ledger, till, cashUp, history, receipts, cards, warehouse, search];
+const MIGRATIONS = [core, ledger, till, cashUp, history, receipts, cards, warehouse, search, scans];
 
 /** Brings the database up to this version of the app, wholly or not at all. */
 export const migrate = async (db) => {

@@ -22,6 +22,18 @@ export const dropMovements = async (tx, itemIds) => {
   tx.touch('stock');
 };
 
+/** A refused item moves nothing, and nor do the later ones that wait behind it. If it passes after all, the levels hold it. */
+export const dropRefusedMovements = async (tx, itemId) => {
+  await tx.run(
+    `DELETE FROM movements WHERE item_id IN (
+       SELECT later.id FROM outbox AS refused
+       JOIN outbox AS later ON later.entity_id = refused.entity_id AND later.position >= refused.position
+       WHERE refused.id = ?)`,
+    [itemId],
+  );
+  tx.touch('stock');
+};
+
 /** Levels read up to `seq` hold every item acknowledged by then, even one that moved nothing on the server. */
 export const dropAcknowledgedMovements = async (tx, storeId, seq) => {
   const dropped = await tx.all(

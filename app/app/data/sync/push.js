@@ -1,6 +1,7 @@
 import { LIMITS, MAX_ATTEMPTS, Refusal } from '../../../../rules/index.js';
 import { IN_LIST } from '../db/bulk.js';
 import { UNSENT } from '../outbox/queue.js';
+import { dropRefusedMovements } from '../stock/movements.js';
 import { isPassing } from './api.js';
 import { acknowledgedHeader, readCursors, seqOf, updateCursors } from './cursors.js';
 import { recoverFromRestore } from './restore.js';
@@ -98,7 +99,10 @@ const sendBatch = async (data, storeId, batch) => {
   const failed = results.filter(({ status }) => status !== 'ok');
   await data.db.transaction(async (tx) => {
     if (taken.length > 0) await acknowledge(tx, storeId, taken, data.clock.now());
-    for (const { id, error } of failed) if (error.code !== 'held_back') await countAttempt(tx, [id], error);
+    for (const { id, error } of failed) {
+      if (error.code !== 'held_back') await countAttempt(tx, [id], error);
+      if (!error.retry) await dropRefusedMovements(tx, id);
+    }
   });
   return failed.map(({ id }) => id);
 };

@@ -1,55 +1,23 @@
-import {
-  ACCESS,
-  countMovements,
-  fromMilli,
-  isDiscrepancy,
-  LIMITS,
-  Refusal,
-} from '../../../../rules/index.js';
+import { ACCESS, countMovements, isDiscrepancy, Refusal } from '../../../../rules/index.js';
 import { IN_LIST } from '../db/bulk.js';
+import { changeDraft, checkSize, STOCK_NOW, withCount } from './countDraft.js';
 import { countLineOf, coversLocation, readCount } from './counts.js';
 import { readLocations, withLocations, withProducts } from './names.js';
 import { operateAs } from './operateAs.js';
-import { checkedMilli } from './quantities.js';
 
 const NAMED_UNCOUNTED = 20;
 
-// The device's stock for a row of `count_lines`. Written out, since SQLite would read the whole view for each row.
-const HELD = `store_id = ? AND product_id = count_lines.product_id AND location_id = count_lines.location_id`;
-const STOCK_NOW = `(SELECT coalesce(sum(qty_milli), 0) FROM stock_levels WHERE ${HELD})
-  + (SELECT coalesce(sum(qty_milli), 0) FROM movements WHERE ${HELD})`;
-
-const withCount = (data, countId, work) =>
-  operateAs(data, ACCESS.counting, async (op) => {
-    op.db.touch('counts');
-    return work(op, await readCount(op.db, op.store.id, countId));
-  });
-
-const changeDraft = (data, countId, work) =>
-  withCount(data, countId, (op, count) => {
-    if (count?.status !== 'draft') throw new Refusal('count_closed');
-    return work(op, count);
-  });
-
-const checkSize = async (op, countId) => {
-  const { total } = await op.db.get('SELECT count(*) AS total FROM count_lines WHERE count_id = ?', [
-    countId,
-  ]);
-  const limit = LIMITS.linesPerDocument;
-  if (total > limit) throw new Refusal('count_too_large', `A count holds ${limit} lines at most`, { limit });
-};
-
 /** Gives a line to everything that is on record in the count's scope. */
 const fillScope = async (op, { id, locationIds, productIds }) => {
-  const filters = Object.entries({ location_id: locationIds, product_id: productIds }).filter(
+  const chosen = Object.entries({ location_id: locationIds, product_id: productIds }).filter(
     ([, ids]) => ids.length > 0,
   );
+  const inScope = chosen.map(([column]) => `${column} ${IN_LIST}`).join(' OR ') || 'TRUE';
   await op.db.run(
     `INSERT OR IGNORE INTO count_lines (count_id, location_id, product_id)
-     SELECT ?, location_id, product_id FROM stock_parts
-     WHERE store_id = ? ${filters.map(([column]) => `AND ${column} ${IN_LIST}`).join(' ')}
+     SELECT ?, location_id, product_id FROM stock_parts WHERE store_id = ? AND (${inScope})
      GROUP BY product_id, location_id HAVING sum(qty_milli) <> 0`,
-    [id, op.store.id, ...filters.map(([, ids]) => JSON.stringify(ids))],
+    [id, op.store.id, ...chosen.map(([, ids]) => JSON.stringify(ids))],
   );
   // A chosen product with no stock anywhere is looked for on the sales floor.
   await op.db.run(
@@ -84,7 +52,7 @@ const announceFullCount = (op, id, status) =>
     counted: false,
   });
 
-/** Starts a full count, or a cycle count of some locations or products. A device takes one count at a time. */
+/** Starts a full count, or a cycle count of some locations and products. A device takes one count at a time. */
 export const startCount = (data, { kind, scanMode, locationIds = [], productIds = [] }) =>
   operateAs(data, ACCESS.counting, async (op) => {
     if (await op.db.get("SELECT 1 FROM counts WHERE store_id = ? AND status = 'draft'", [op.store.id])) {
@@ -101,7 +69,7 @@ export const startCount = (data, { kind, scanMode, locationIds = [], productIds 
     await forgetOldCounts(op);
     await fillScope(op, count);
     await checkSize(op, count.id);
-    await op.db.run("INSERT INTO counts VALUES (?, ?, ?, ?, ?, ?, ?, 'draft', ?, NULL, NULL)", [
+    await op.db.run("INSERT INTO counts VALUES (?, ?, ?, ?, ?, ?, ?, 'draft', ?, NULL, NULL, 0)", [
       count.id,
       op.store.id,
       kind,
@@ -115,53 +83,6 @@ export const startCount = (data, { kind, scanMode, locationIds = [], productIds 
     op.audit('count.started', 'count', count.id, { kind });
     op.db.touch('counts');
     return readCount(op.db, op.store.id, count.id);
-  });
-
-export const goToLocation = (data, { countId, location }) =>
-  changeDraft(data, countId, (op, count) => {
-    if (!coversLocation(count, location.id)) {
-      throw new Refusal('location_out_of_scope', 'Not part of this count', { location: location.code });
-    }
-    return op.db.run('UPDATE counts SET at_location_id = ? WHERE id = ?', [location.id, countId]);
-  });
-
-const LINE = 'count_id = ? AND location_id = ? AND product_id = ?';
-
-/** Gives an item's line, which is added if need be, the thousandths that `recount(op, line, beforeMilli)` answers. */
-const changeLine = (data, { countId, productId, locationId }, recount) =>
-  changeDraft(data, countId, async (op, count) => {
-    const line = { productId, locationId: locationId ?? count.atLocationId };
-    const wanted = count.productIds.length === 0 || count.productIds.includes(productId);
-    if (!wanted || !coversLocation(count, line.locationId)) throw new Refusal('item_out_of_scope');
-
-    const key = [countId, line.locationId, productId];
-    const row = await op.db.get(`SELECT counted_milli FROM count_lines WHERE ${LINE}`, key);
-    if (!row) {
-      await op.db.run('INSERT INTO count_lines (count_id, location_id, product_id) VALUES (?, ?, ?)', key);
-      await checkSize(op, countId);
-    }
-    // A line's expected quantity is the stock at the moment that it was last counted.
-    await op.db.run(
-      `UPDATE count_lines SET counted_milli = ?, expected_milli = ${STOCK_NOW}, counted_at = ? WHERE ${LINE}`,
-      [recount(op, line, row?.counted_milli ?? null), op.store.id, op.store.id, op.now, ...key],
-    );
-  });
-
-/** Counts `qty` more of an item, where the counter stands unless `locationId` says otherwise. */
-export const scanCountItem = (data, { qty = '1', ...item }) =>
-  changeLine(data, item, (op, line, beforeMilli) => {
-    op.audit('count.item_scanned', 'count', item.countId, { ...line, qty });
-    return (beforeMilli ?? 0) + checkedMilli(qty);
-  });
-
-export const setCountedQty = (data, { qty, ...item }) =>
-  changeLine(data, item, (op, line, beforeMilli) => {
-    const milli = checkedMilli(qty);
-    if (milli !== beforeMilli) {
-      const from = beforeMilli === null ? undefined : fromMilli(beforeMilli);
-      op.audit('count.line_changed', 'count', item.countId, { ...line, countedQty: qty, from });
-    }
-    return milli;
   });
 
 const readUncounted = async (op, countId) => {

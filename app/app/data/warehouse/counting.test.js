@@ -4,17 +4,11 @@ import { DAY_MS } from '../../../../rules/index.js';
 import { saveProducts } from '../../../../server/catalog/products.js';
 import { moveStock } from '../../../../server/stock/moveStock.js';
 import { saveStore } from '../../../../server/stores/stores.js';
+import { flagsOf } from '../../../../testing/api.js';
 import { bin, deviceStock, FLOOR, openWarehouse, STORE_ID } from '../../../../testing/warehouse.js';
 import { listQueue } from '../outbox/queue.js';
-import {
-  abandonCount,
-  findUncounted,
-  goToLocation,
-  scanCountItem,
-  setCountedQty,
-  startCount,
-  submitCount,
-} from './counting.js';
+import { abandonCount, findUncounted, startCount, submitCount } from './counting.js';
+import { clearCountLine, goToLocation, scanCountItem, setCountedQty } from './countLines.js';
 import { getCountReview, getCountSheet, isFullCountRunning, listCounts } from './counts.js';
 
 const productId = 'epi-001';
@@ -107,6 +101,116 @@ for (const heard of [true, false]) {
   });
 }
 
+test('stock 12, type 10, sell 3, save the line unchanged, submit: variance -2, stock 7', async (t) => {
+  const { counter, sell, stock, later } = await open(t);
+  const countId = await countOne(counter, '10');
+  later();
+  await sell(3);
+  await counter.data.sync.once();
+  later();
+  await setCountedQty(counter.data, { countId, productId, qty: '10.0' });
+  await submit(counter, countId);
+  assert.deepEqual([await variancesOf(counter, countId), await stock(productId, A1)], [['-2'], '7']);
+});
+
+const lineOf = async ({ data }, countId) =>
+  (await getCountSheet(data, countId)).lines.find((line) => line.productId === productId);
+
+/** Scans nine of the twelve, then a tenth after `meanwhile`. */
+const scanAround = async ({ counter, later }, meanwhile) => {
+  const countId = await startBin(counter);
+  await scanCountItem(counter.data, { countId, productId, qty: '9' });
+  later();
+  await meanwhile();
+  later();
+  await scanCountItem(counter.data, { countId, productId });
+  return countId;
+};
+
+for (const heard of [true, false]) {
+  test(`a sale between two scans, ${heard ? 'heard' : 'unheard'} of, asks for a recount and leaves -2 and 7`, async (t) => {
+    const shop = await open(t);
+    const { counter, sell, stock, server } = shop;
+    const countId = await scanAround(shop, async () => {
+      await sell(3);
+      if (heard) await counter.data.sync.once();
+    });
+    assert.equal((await lineOf(counter, countId)).mark, heard ? 'count_again' : null);
+    await submit(counter, countId);
+    const [{ variance, mark }] = (await getCountReview(counter.data, countId)).lines;
+    assert.deepEqual([variance, mark, await stock(productId, A1)], ['-2', 'count_again', '7']);
+    assert.deepEqual(await flagsOf(server, countId), ['moved_while_counted']);
+  });
+}
+
+test('a sale between two scans that arrives after the count asks for a recount too', async (t) => {
+  const shop = await open(t);
+  let soldAt;
+  await submit(shop.counter, await scanAround(shop, () => (soldAt = shop.now())));
+  assert.deepEqual(await flagsOf(shop.server, STORE_ID), []);
+  await shop.sell(3, soldAt);
+  assert.equal(await shop.stock(productId, A1), '7');
+  assert.deepEqual(await flagsOf(shop.server, STORE_ID), ['moved_while_counted']);
+});
+
+test('counting a marked line again settles it, even at the same figure', async (t) => {
+  const shop = await open(t);
+  const { counter, sell, stock, server } = shop;
+  const countId = await scanAround(shop, () => sell(3).then(() => counter.data.sync.once()));
+  await setCountedQty(counter.data, { countId, productId, qty: '10' });
+  assert.equal((await lineOf(counter, countId)).mark, null);
+  await submit(counter, countId);
+  assert.deepEqual([await stock(productId, A1), await flagsOf(server, countId)], ['10', []]);
+});
+
+test('a line scanned by mistake goes back to not counted, and moves no stock', async (t) => {
+  const { counter, stock } = await open(t);
+  const countId = await startBin(counter);
+  await scanCountItem(counter.data, { countId, productId });
+  await clearCountLine(counter.data, { countId, productId });
+  assert.equal((await lineOf(counter, countId)).countedQty, null);
+  await assert.rejects(setCountedQty(counter.data, { countId, productId, qty: '2.5' }), {
+    code: 'quantity_not_whole',
+  });
+  await setCountedQty(counter.data, { countId, productId: 'epi-002', qty: '11' });
+  await submit(counter, countId);
+  assert.equal(await stock(productId, A1), '12');
+});
+
+test('after a location that is refused, an item is not counted at the one before', async (t) => {
+  const { data } = (await open(t)).counter;
+  const countId = await startBin({ data });
+  await assert.rejects(goToLocation(data, { countId, location: FLOOR }), { code: 'location_out_of_scope' });
+  await assert.rejects(scanCountItem(data, { countId, productId }), {
+    code: 'location_first',
+    details: { location: 'A-01' },
+  });
+  await goToLocation(data, { countId, location: A1 });
+  await scanCountItem(data, { countId, productId });
+  assert.equal((await lineOf({ data }, countId)).countedQty, '1');
+});
+
+test('a count takes its locations whole, and its products where they are kept', async (t) => {
+  const { data } = (await open(t)).counter;
+  const scope = { locationIds: [A1.id], productIds: ['epi-005'] };
+  const { id: countId } = await startCount(data, { kind: 'cycle', scanMode: true, ...scope });
+  const { first } = await findUncounted(data, { countId });
+  assert.deepEqual(
+    first.map(({ sku, locationCode }) => `${sku} ${locationCode}`),
+    ['EPI-001 A-01', 'EPI-002 A-01', 'EPI-003 A-01', 'EPI-004 A-01', 'EPI-005 A-02', 'EPI-005 MAGASIN'],
+  );
+  const { code, details } = await scanCountItem(data, { countId, productId: 'epi-005' }).catch(
+    (error) => error,
+  );
+  assert.deepEqual(
+    [code, details.locations.map((location) => location.code)],
+    ['item_kept_elsewhere', ['A-02', 'MAGASIN', 'A-01']],
+  );
+  await goToLocation(data, { countId, location: bin('A-02') });
+  await scanCountItem(data, { countId, productId: 'epi-005' });
+  await assert.rejects(scanCountItem(data, { countId, productId: 'epi-006' }), { code: 'item_out_of_scope' });
+});
+
 test('an offline sale from before the count that arrives late is not taken off twice', async (t) => {
   const { counter, sell, stock, later, now } = await open(t);
   const soldAt = now();
@@ -141,6 +245,8 @@ for (const [first, second, arrival] of [
     countIds.push(await countOne(devices[1], second));
     for (const index of arrival) await submit(devices[index], countIds[index]);
     assert.equal(await stock(productId, A1), second);
+    const [{ mark }] = (await getCountReview(devices[0].data, countIds[0])).lines;
+    assert.equal(mark, arrival[0] === 1 ? 'overtaken' : null);
   });
 }
 

@@ -1,4 +1,4 @@
-import { DAY_MS, fromMilli, varianceOf } from '../../../../rules/index.js';
+import { DAY_MS, fromMilli, isDiscrepancy, varianceOf } from '../../../../rules/index.js';
 import { isRefused, unsentErrorSql } from './documents.js';
 import { readLocations, withLocations, withProducts } from './names.js';
 
@@ -14,6 +14,7 @@ const countOf = (row) => ({
   locationIds: JSON.parse(row.location_ids),
   productIds: JSON.parse(row.product_ids),
   atLocationId: row.at_location_id,
+  strayed: Boolean(row.strayed),
   status: row.state === 'acknowledged' ? 'synced' : row.status,
   refused: isRefused(row.error),
   startedAt: row.started_at,
@@ -36,9 +37,13 @@ export const readCount = async (db, storeId, id) =>
 /** This device's draft and its submitted counts, the newest first. */
 export const listCounts = (data) => readCounts(data.db, data.storeId());
 
-/** Whether a location belongs to a count. A full count, or one by product, can go anywhere. */
-export const coversLocation = ({ locationIds }, locationId) =>
-  locationIds.length === 0 || locationIds.includes(locationId);
+/** Whether a location belongs to a count. A full count, or one with chosen products, can go anywhere. */
+export const coversLocation = ({ locationIds, productIds }, locationId) =>
+  locationIds.length === 0 || productIds.length > 0 || locationIds.includes(locationId);
+
+/** A cycle count takes all that its locations hold, and its products wherever they are. */
+export const coversItem = ({ kind, locationIds, productIds }, { productId, locationId }) =>
+  kind === 'full' || locationIds.includes(locationId) || productIds.includes(productId);
 
 export const listCountLocations = (data, countId) =>
   data.db.transaction(async (tx) => {
@@ -58,8 +63,8 @@ export const listCountLocations = (data, countId) =>
 
 // Read again after every scan, so its thousands of lines cross out of SQLite as one value.
 const SHEET_LINES = `
-  SELECT json_group_array(json_array(product_id, counted_milli, name, sku, unit)) AS lines FROM (
-    SELECT product_id, counted_milli, product ->> 'name' AS name, sku, product ->> 'unit' AS unit
+  SELECT json_group_array(json_array(product_id, counted_milli, mark, name, sku, unit)) AS lines FROM (
+    SELECT product_id, counted_milli, mark, product ->> 'name' AS name, sku, product ->> 'unit' AS unit
     FROM count_lines LEFT JOIN products ON products.id = product_id AND store_id = ?
     WHERE count_id = ? AND location_id = ? ORDER BY words)`;
 
@@ -83,9 +88,10 @@ export const getCountSheet = (data, countId) =>
       ...count,
       ...progress,
       location: { id: atLocationId, code: location?.code ?? atLocationId },
-      lines: JSON.parse(lines).map(([productId, milli, name, sku, unit]) => ({
+      lines: JSON.parse(lines).map(([productId, milli, mark, name, sku, unit]) => ({
         productId,
         countedQty: milli === null ? null : fromMilli(milli),
+        mark,
         name,
         sku,
         unit,
@@ -99,9 +105,13 @@ export const countLineOf = (row) => ({
   expectedQty: fromMilli(row.expected_milli),
   countedQty: fromMilli(row.counted_milli),
   countedAt: row.counted_at,
+  lastScannedAt: row.last_scanned_at,
 });
 
-/** A submitted count with its discrepancies. Null for a draft, whose expected quantities are still hidden. */
+/**
+ * A submitted count with its `discrepancies`, and the `lines` to show: those and the marked ones. Null for a draft,
+ * whose expected quantities are still hidden.
+ */
 export const getCountReview = (data, countId) =>
   data.db.transaction(async (tx) => {
     const storeId = data.storeId();
@@ -111,12 +121,14 @@ export const getCountReview = (data, countId) =>
       countId,
     ]);
     const rows = await tx.all(
-      'SELECT * FROM count_lines WHERE count_id = ? AND counted_milli <> expected_milli',
+      'SELECT * FROM count_lines WHERE count_id = ? AND (counted_milli <> expected_milli OR mark IS NOT NULL)',
       [countId],
     );
-    const lines = rows.map(countLineOf).map((line) => ({ ...line, variance: varianceOf(line) }));
-    const discrepancies = await withLocations(tx, storeId, await withProducts(tx, storeId, lines));
-    return { ...count, lineCount, discrepancies };
+    const figures = rows.map((row) => ({ ...countLineOf(row), mark: row.mark }));
+    const named = await withLocations(tx, storeId, await withProducts(tx, storeId, figures));
+    const lines = named.map((line) => ({ ...line, variance: varianceOf(line) }));
+    const discrepancies = lines.filter((line) => isDiscrepancy(line) && line.mark !== 'overtaken');
+    return { ...count, lineCount, lines, discrepancies };
   });
 
 /** Whether this device or another is taking a full count of the store. */

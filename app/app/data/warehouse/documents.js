@@ -68,12 +68,16 @@ const documentOf = ({ server, sent, draft }) => {
   const overtaken = Boolean(draft) && settled?.revision !== draft.revision;
   // A note follows the ERP's amendments while it is checked. A run keeps the lines that its picks belong to.
   const shown = draft?.kind === DELIVERY && !overtaken ? settled : row;
+  const head = JSON.parse(shown.head);
+  const unsent = row === sent && sent.state !== 'acknowledged';
   return {
-    ...JSON.parse(shown.head),
+    ...head,
     ...(shown.lines && { lines: JSON.parse(shown.lines) }),
     status: draft ? 'in_progress' : row.status,
     overtaken,
-    refused: isRefused(row.error),
+    unsent,
+    // Work that was finished in spite of being overtaken is a conflict before the server says so.
+    refused: isRefused(row.error) || (unsent && Boolean(head.overtaken)),
   };
 };
 
@@ -92,7 +96,8 @@ const readDocuments = async (db, { storeId, kind, id }) => {
 
 /**
  * A document as this device should see it, or null. `overtaken` marks a draft whose document was finished or
- * withdrawn elsewhere; `refused` marks finished work that the server would not take.
+ * withdrawn elsewhere; `unsent` marks finished work that the server doesn't hold, and `refused` such work that it
+ * will not take.
  */
 export const readDocument = async (db, storeId, kind, id) =>
   (await readDocuments(db, { storeId, kind, id }))[0] ?? null;
@@ -106,8 +111,13 @@ export const listDocuments = async (data, kind) =>
   });
 
 /** A document without what reading it added or the server keeps current, for storing again. */
-export const bareDocument = ({ overtaken: _overtaken, refused: _refused, workers: _workers, ...document }) =>
-  document;
+export const bareDocument = ({
+  overtaken: _overtaken,
+  unsent: _unsent,
+  refused: _refused,
+  workers: _workers,
+  ...document
+}) => document;
 
 /** Compares documents for a list: what the server refused first, then in the order of `statuses`. */
 export const compareUrgency = (a, b, statuses) =>

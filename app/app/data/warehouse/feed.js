@@ -38,11 +38,14 @@ const documentFeed = (kind, finished) => {
 const correctReview = (tx, countId, corrections) =>
   tx.run(
     `INSERT OR REPLACE INTO count_lines
-     SELECT count_id, location_id, product_id, value ->> 2, counted_milli, counted_at
+     SELECT count_id, location_id, product_id, value ->> 2, counted_milli, counted_at, last_scanned_at,
+       coalesce(value ->> 3, mark)
      FROM json_each(?) CROSS JOIN count_lines
      WHERE count_id = ? AND location_id = value ->> 0 AND product_id = value ->> 1`,
     [
-      JSON.stringify(corrections.map((line) => [line.locationId, line.productId, toMilli(line.expectedQty)])),
+      JSON.stringify(
+        corrections.map((line) => [line.locationId, line.productId, toMilli(line.expectedQty), line.mark]),
+      ),
       countId,
     ],
   );

@@ -2,10 +2,10 @@ import {
   codeVariants,
   Decimal,
   destinationOf,
-  fromMilli,
   leftToPick,
   Refusal,
   stockKey,
+  sum,
   toPlain,
 } from '../../../../rules/index.js';
 import { compareUrgency, listDocuments, PICK, readDocument } from './documents.js';
@@ -44,14 +44,14 @@ export const findPickOrder = async (data, text) => {
 };
 
 /**
- * The run through an order. Its lines are in walking order, each with `roundQty` (picked in this run), `pickedQty`
- * (earlier rounds included) and `leftQty`. `current` is the line to do next, and `atLocationId` the last location
+ * The run through an order. Its lines are in walking order, each with `roundQty` (picked in this run), its `takes`,
+ * `pickedQty` (earlier rounds included) and `leftQty`. `current` is the line to do next, and `atLocationId` the last location
  * that was scanned for it.
  */
 export const readRun = async (db, storeId, order) => {
   const key = [storeId, order.id];
   const rows = await db.all(
-    `SELECT product_id AS productId, location_id AS locationId, picked_milli, picked_at FROM pick_lines
+    `SELECT product_id AS productId, location_id AS locationId, takes FROM pick_lines
      WHERE store_id = ? AND order_id = ?`,
     key,
   );
@@ -59,12 +59,12 @@ export const readRun = async (db, storeId, order) => {
   const round = new Map(rows.map((row) => [stockKey(row), row]));
 
   const lines = (await withLocations(db, storeId, order.lines)).map((line) => {
-    const { picked_milli: milli = 0, picked_at: pickedAt } = round.get(stockKey(line)) ?? {};
-    const roundQty = fromMilli(milli);
+    const takes = JSON.parse(round.get(stockKey(line))?.takes ?? '[]');
+    const roundQty = toPlain(sum(takes.map(({ qty }) => qty)));
     const picked = {
       ...line,
       roundQty,
-      pickedAt,
+      takes,
       pickedQty: toPlain(new Decimal(line.pickedQty).plus(roundQty)),
     };
     return { ...picked, leftQty: leftToPick(picked) };

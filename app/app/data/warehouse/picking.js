@@ -5,8 +5,10 @@ import {
   Decimal,
   pickMovements,
   Refusal,
+  retake,
   stockKey,
 } from '../../../../rules/index.js';
+import { stockOf } from '../stock/levels.js';
 import { announceProgress, bareDocument, dropDraft, PICK, putDocuments, readDocument } from './documents.js';
 import { operateAs } from './operateAs.js';
 import { isPickable, readRun } from './pickOrders.js';
@@ -50,40 +52,67 @@ const closeRun = async (op, orderId) => {
 
 const findLine = (lines, wanted) => lines.find((line) => stockKey(line) === stockKey(wanted));
 
-const saveRoundQty = async (op, order, line, qty) => {
-  const milli = checkedMilli(qty);
+// The books may be wrong, so a picker who `insists` is believed. They are asked once, as the line passes the stock.
+const checkHeld = async (op, line, qty) => {
+  const held = findLine(await stockOf(op.db, op.store.id, line.productId), line)?.quantity ?? '0';
+  const passes = (picked) => new Decimal(picked).gt(0) && new Decimal(picked).gt(held);
+  if (passes(qty) && !passes(line.roundQty)) {
+    throw new Refusal('more_than_held', 'More than the location holds', {
+      location: line.locationCode,
+      held,
+      qty,
+    });
+  }
+};
+
+const saveRoundQty = async (op, order, line, { qty, insists }) => {
+  await checkedMilli(op, { productId: line.productId, askedQty: line.requestedQty }, qty);
   checkPickedQty(findLine(order.lines, line), qty);
-  await op.db.run('INSERT OR REPLACE INTO pick_lines VALUES (?, ?, ?, ?, ?, ?)', [
+  if (!insists) await checkHeld(op, line, qty);
+  await op.db.run('INSERT OR REPLACE INTO pick_lines VALUES (?, ?, ?, ?, ?)', [
     op.store.id,
     order.id,
     line.productId,
     line.locationId,
-    milli,
-    op.now,
+    JSON.stringify(retake(line.takes, qty, op.now)),
   ]);
   await savePlace(op, order, { atLocationId: line.locationId, line });
 };
 
 const figuresOf = ({ lines }) =>
-  lines.map(({ productId, locationId, roundQty, pickedAt }) => ({
+  lines.map(({ productId, locationId, roundQty, takes }) => ({
     productId,
     locationId,
     pickedQty: roundQty,
-    pickedAt,
+    takes,
   }));
 
 /** Opens a run. Any scan does so too, which leaves this for picking the rest of a partial order. */
 export const startPick = (data, { orderId }) => changeRun(data, orderId, () => {});
 
-/** Makes a line the next one, to skip ahead or to correct it. */
+/** Makes a line the next one, to skip ahead or to correct it. Its location must be scanned, unless the picker is there. */
 export const chooseLine = (data, { orderId, ...line }) =>
   changeRun(data, orderId, (op, order, { atLocationId }) =>
-    savePlace(op, order, { atLocationId, line, chosen: true }),
+    savePlace(op, order, {
+      atLocationId: line.locationId === atLocationId ? atLocationId : null,
+      line,
+      chosen: true,
+    }),
   );
 
-/** Accepts the current line's location and no other. */
-export const scanPickLocation = (data, { orderId, location }) =>
-  changeRun(data, orderId, (op, order, { current }) => {
+const leavePlace = (data, orderId) =>
+  withOrder(data, orderId, (op) => {
+    op.db.touch(PICK);
+    return op.db.run('UPDATE pick_places SET at_location_id = NULL WHERE store_id = ? AND order_id = ?', [
+      op.store.id,
+      orderId,
+    ]);
+  });
+
+/** Accepts the current line's location and no other. Whoever scans another has left the last one all the same. */
+export const scanPickLocation = async (data, { orderId, location }) => {
+  await leavePlace(data, orderId);
+  await changeRun(data, orderId, (op, order, { current }) => {
     if (!current) throw new Refusal('nothing_to_pick');
     if (location.id !== current.locationId) {
       throw new Refusal('wrong_location', 'Wrong location', {
@@ -93,6 +122,7 @@ export const scanPickLocation = (data, { orderId, location }) =>
     }
     return savePlace(op, order, { atLocationId: location.id, line: current, chosen: true });
   });
+};
 
 const whyNotPicked = (current, atLocationId) => {
   if (!current) return new Refusal('nothing_to_pick');
@@ -103,24 +133,24 @@ const whyNotPicked = (current, atLocationId) => {
 };
 
 /** Picks `qty` more of an item, at the location that was scanned last. */
-export const scanPickItem = (data, { orderId, productId, qty = '1' }) =>
+export const scanPickItem = (data, { orderId, productId, qty = '1', insists }) =>
   changeRun(data, orderId, async (op, order, { lines, current, atLocationId }) => {
     const scanned = { productId, locationId: atLocationId };
     const line = findLine(lines, scanned);
     if (!line) throw whyNotPicked(current, atLocationId);
-    await saveRoundQty(op, order, line, new Decimal(line.roundQty).plus(qty).toFixed());
+    await saveRoundQty(op, order, line, { qty: new Decimal(line.roundQty).plus(qty).toFixed(), insists });
     op.audit('pick.item_scanned', PICK, orderId, { reference: order.reference, ...scanned, qty });
   });
 
 /** Replaces what this run picked of a line. */
-export const setPickedQty = (data, { orderId, qty, ...wanted }) =>
+export const setPickedQty = (data, { orderId, qty, insists, ...wanted }) =>
   changeRun(data, orderId, async (op, order, { lines, atLocationId }) => {
     const line = findLine(lines, wanted);
     if (!line) throw new Refusal('pick_order_changed');
     if (line.locationId !== atLocationId) {
       throw new Refusal('location_first', 'Scan the location first', { location: line.locationCode });
     }
-    await saveRoundQty(op, order, line, qty);
+    await saveRoundQty(op, order, line, { qty, insists });
     op.audit('pick.line_changed', PICK, orderId, { reference: order.reference, ...wanted, qty });
   });
 
@@ -157,6 +187,8 @@ export const confirmPick = (data, { orderId }) =>
       movements: order.overtaken ? [] : pickMovements(op.store, order, lines),
     });
     await closeRun(op, orderId);
-    await putDocuments(op.db, { storeId: op.store.id, kind: PICK, source: 'sent', itemId }, [after]);
+    await putDocuments(op.db, { storeId: op.store.id, kind: PICK, source: 'sent', itemId }, [
+      { ...after, overtaken: order.overtaken },
+    ]);
     op.audit('pick.confirmed', PICK, orderId, { reference, status: after.status });
   });

@@ -10,7 +10,8 @@ import {
   syncUntilFailed,
 } from '../../../../testing/warehouse.js';
 import { listQueue } from '../outbox/queue.js';
-import { setCountedQty, startCount, submitCount } from './counting.js';
+import { startCount, submitCount } from './counting.js';
+import { setCountedQty } from './countLines.js';
 import {
   chooseLine,
   confirmPick,
@@ -86,7 +87,7 @@ test('60 to pick; 20 entered, then changed to 50, leaves 10', async (t) => {
   );
   await picker.data.sync.once();
   await scanPickLocation(picker.data, { orderId, location: A1 });
-  await setPickedQty(picker.data, { orderId, ...line, qty: '20' });
+  await setPickedQty(picker.data, { orderId, ...line, qty: '20', insists: true });
   await setPickedQty(picker.data, { orderId, ...line, qty: '50' });
   assert.equal((await getPickOrder(picker.data, orderId)).current.leftQty, '10');
 });
@@ -132,6 +133,8 @@ test('two devices that confirm one revision move stock once, and the rest can be
   const kept = await getPickOrder(second.data, orderId);
   assert.deepEqual([kept.refused, kept.pickable, kept.lines[0].pickedQty], [true, false, '2']);
 
+  assert.equal(await deviceStock(second, productId, A1), '9');
+
   await resolveAsManager(second, item);
   assert.equal((await getPickOrder(second.data, orderId)).lines[0].pickedQty, '3');
   assert.equal(await deviceStock(second, productId, A1), '9');
@@ -151,6 +154,7 @@ test('a run keeps the revision that it started from when the feed brings a later
 
   assert.ok((await getPickOrder(second.data, orderId)).overtaken);
   await confirmPick(second.data, { orderId });
+  assert.ok((await getPickOrder(second.data, orderId)).refused);
   assert.equal((await syncUntilFailed(second))[0].lastError.code, 'pick_conflict');
   assert.deepEqual([await stock(productId, A1), await deviceStock(second, productId, A1)], ['9', '9']);
 });
@@ -189,5 +193,74 @@ for (const first of ['counter', 'picker']) {
     for (const { data } of first === 'counter' ? [counter, picker] : [picker, counter])
       await data.sync.once();
     assert.equal(await stock(productId, A1), '9');
+  });
+}
+
+test('after a wrong location, the item is not taken from the right one', async (t) => {
+  const { data } = (await open(t)).picker;
+  await scanPickLocation(data, { orderId, location: A1 });
+  await assert.rejects(scanPickLocation(data, { orderId, location: bin('B-01') }), {
+    code: 'wrong_location',
+  });
+  await assert.rejects(scanPickItem(data, { orderId, productId }), {
+    code: 'location_first',
+    details: { location: 'A-01' },
+  });
+});
+
+test('half a piece is refused, and more than the bin holds is asked about once', async (t) => {
+  const { picker, write, stock } = await open(t);
+  const line = { productId, locationId: A1.id };
+  await write((w) =>
+    savePickOrders(w, [{ id: orderId, type: 'customer', lines: [{ ...line, requestedQty: 60 }] }]),
+  );
+  await picker.data.sync.once();
+  await scanPickLocation(picker.data, { orderId, location: A1 });
+  const type = (qty, insists) => setPickedQty(picker.data, { orderId, ...line, qty, insists });
+  await assert.rejects(type('2.5'), { code: 'quantity_not_whole' });
+  await assert.rejects(type('96385074'), { code: 'more_than_requested' });
+  await assert.rejects(type('20'), {
+    code: 'more_than_held',
+    details: { location: 'A-01', held: '12', qty: '20' },
+  });
+  await type('12');
+  await assert.rejects(scanPickItem(picker.data, { orderId, productId }), { code: 'more_than_held' });
+  await type('20', true);
+  await pick(picker, '1');
+  await picker.data.sync.once();
+  assert.equal(await stock(productId, A1), '-9');
+});
+
+for (const [first, typed, left] of [
+  ['counter', '6', '6'],
+  ['picker', '6', '6'],
+  ['counter', '4', '8'],
+]) {
+  test(`of 12, pick 3, count 9, pick 3, type ${typed}: ${left} are left when the ${first} syncs first`, async (t) => {
+    const { picker, device, write, later, stock } = await open(t);
+    const line = { productId, locationId: A1.id };
+    await write((w) =>
+      savePickOrders(w, [{ id: orderId, type: 'customer', lines: [{ ...line, requestedQty: 6 }] }]),
+    );
+    await picker.data.sync.once();
+    const counter = await device('counter');
+    await scanPickLocation(picker.data, { orderId, location: A1 });
+    await scanPickItem(picker.data, { orderId, productId, qty: '3' });
+    later();
+    const { id: countId } = await startCount(counter.data, {
+      kind: 'cycle',
+      scanMode: false,
+      locationIds: [A1.id],
+    });
+    await setCountedQty(counter.data, { countId, productId, qty: '9' });
+    await submitCount(counter.data, { countId, uncounted: 'skip' });
+    later();
+    await scanPickItem(picker.data, { orderId, productId, qty: '3' });
+    await setPickedQty(picker.data, { orderId, ...line, qty: typed });
+    await confirmPick(picker.data, { orderId });
+
+    for (const { data } of first === 'counter' ? [counter, picker] : [picker, counter])
+      await data.sync.once();
+    assert.equal(await stock(productId, A1), left);
   });
 }

@@ -40,10 +40,16 @@ const closeDraft = async (op, deliveryId) => {
   await dropDraft(op, DELIVERY, deliveryId);
 };
 
+const goodsOf = ({ lines }, productId) => ({
+  productId,
+  askedQty: lines.find((line) => line.productId === productId)?.orderedQty,
+});
+
 /** Counts a scanned item as delivered and accepted. An item that is not on the note gets a line of its own. */
 export const scanDeliveryItem = (data, { deliveryId, productId, qty = '1' }) =>
-  changeDraft(data, deliveryId, async (op, { noteRef }) => {
-    const milli = checkedMilli(qty);
+  changeDraft(data, deliveryId, async (op, delivery) => {
+    const { noteRef } = delivery;
+    const milli = await checkedMilli(op, goodsOf(delivery, productId), qty);
     await op.db.run(
       `INSERT INTO delivery_lines (store_id, delivery_id, product_id, scanned_milli, accepted_milli)
        VALUES (?, ?, ?, ?, ?)
@@ -63,8 +69,12 @@ export const saveDeliveryLine = (data, { deliveryId, productId, photo, ...typed 
     const lines = await readDeliveryLines(op.db, op.store.id, delivery);
     const before = lines.find((line) => line.productId === productId);
     const { scannedQty = before?.scannedQty ?? '0', acceptedQty, rejectedQty = '0' } = typed;
-    const millis = [scannedQty, acceptedQty, rejectedQty].map(checkedMilli);
-    const reason = (millis[2] > 0 && typed.reason) || null;
+    const millis = [];
+    for (const qty of [scannedQty, acceptedQty, rejectedQty]) {
+      millis.push(await checkedMilli(op, goodsOf(delivery, productId), qty));
+    }
+    const reason = typed.reason || null;
+    if (reason && millis[2] === 0) throw new Refusal('reason_needs_rejection');
     const figures = { productId, scannedQty, acceptedQty, rejectedQty, reason };
     checkDeliveryLine(figures);
 
@@ -126,7 +136,7 @@ export const validateDelivery = (data, { deliveryId, unchecked }) =>
     });
     await closeDraft(op, deliveryId);
     await putDocuments(op.db, { storeId: op.store.id, kind: DELIVERY, source: 'sent', itemId }, [
-      { ...bareDocument(delivery), ...validation, status: 'validated' },
+      { ...bareDocument(delivery), ...validation, status: 'validated', overtaken: delivery.overtaken },
     ]);
     op.audit('delivery.validated', DELIVERY, deliveryId, { noteRef, lineCount: lines.length });
   });

@@ -53,7 +53,7 @@ test('6 accepted and 4 damaged of 10, offline and across a restart, adds 6 to st
     validateDelivery(clerk.data, { deliveryId }),
   ]);
   assert.equal((await listQueue(clerk.data)).length, 1);
-  assert.equal(await rise(clerk), 6);
+  assert.deepEqual([await rise(clerk), (await getDelivery(clerk.data, deliveryId)).unsent], [6, true]);
   await assert.rejects(scanDeliveryItem(clerk.data, line), { code: 'delivery_locked' });
 
   clerk.network.offline = false;
@@ -78,6 +78,8 @@ test('figures that break a rule are refused and start nothing', async (t) => {
   for (const [figures, code] of [
     [{ acceptedQty: '7' }, 'more_than_delivered'],
     [{ reason: null }, 'rejection_needs_reason'],
+    [{ rejectedQty: '0' }, 'reason_needs_rejection'],
+    [{ acceptedQty: '2.5' }, 'quantity_not_whole'],
     [{ acceptedQty: '-1' }, 'quantity_invalid'],
     [{ photo: { jpegBase64: 'bm90IGEgSlBFRw==' } }, 'invalid'],
     [{ photo: { jpegBase64: `/9j/${'A'.repeat(LIMITS.photoBytes * 2)}` } }, 'invalid'],
@@ -154,6 +156,9 @@ test('the second device to validate is a conflict that keeps its figures until a
   await saveDeliveryLine(second.data, SIX_OF_TEN);
   await validateDelivery(second.data, { deliveryId });
   await clerk.data.sync.once();
+
+  await second.data.sync.once();
+  assert.deepEqual([(await getDelivery(second.data, deliveryId)).refused, await rise(second)], [true, 10]);
 
   const [item] = await syncUntilFailed(second);
   assert.equal(item.lastError.code, 'delivery_conflict');

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { bin, openWarehouse, STORE_ID } from '../../../../testing/warehouse.js';
-import { scanCountItem, startCount } from './counting.js';
+import { startCount } from './counting.js';
+import { scanCountItem } from './countLines.js';
 import { scanPickItem, scanPickLocation } from './picking.js';
 import { scanDeliveryItem } from './receiving.js';
 

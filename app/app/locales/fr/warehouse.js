@@ -15,6 +15,9 @@ export default {
       submitted: 'Validé',
       synced: 'Synchronisé',
       discrepancy: 'Écart',
+      not_counted: 'Non compté',
+      count_again: 'À recompter',
+      overtaken: 'Remplacé',
       error: 'Erreur de synchro',
     },
     lines_one: '{{count}} ligne',
@@ -67,6 +70,7 @@ export default {
       missUnchecked: 'Non livrée',
       validated: 'Livraison validée',
       validatedAt: 'Validée le {{at}}. Les quantités acceptées sont en stock.',
+      validatedHere: 'Validée le {{at}} sur cet appareil. Le serveur ne l’a pas encore reçue.',
       overtaken: 'Cette livraison a été clôturée ailleurs. La valider à nouveau ne modifie pas le stock.',
     },
     picking: {
@@ -90,6 +94,11 @@ export default {
       allPicked: 'Tout est prélevé. Confirmez la commande.',
       typeQty: 'Saisir la quantité',
       qtyTitle: 'Quantité prélevée',
+      thisRound: 'Déjà prélevé : {{qty}}. Saisissez seulement ce que vous prélevez cette fois.',
+      overTitle: 'Plus que le stock de l’emplacement ?',
+      confirmOver: 'Oui, c’est prélevé',
+      emptyTitle: 'Rien n’est prélevé',
+      emptyMessage: 'Confirmer passe la commande en partielle, sans modifier le stock.',
       destination: 'Vers {{location}}',
       confirm: 'Confirmer',
       shortTitle: 'Confirmer une préparation partielle ?',
@@ -103,9 +112,10 @@ export default {
       title: 'Inventaire',
       kind: 'Type d’inventaire',
       kinds: { cycle: 'Inventaire tournant', full: 'Inventaire complet' },
-      by: 'Compter par',
+      scope: 'À compter',
+      scopeHint:
+        'Choisissez des emplacements, des articles ou les deux. Un article est compté partout où il est rangé.',
       locations: 'Emplacements',
-      products: 'Articles',
       mode: 'Saisie',
       modes: { scan: 'Avec scan', manual: 'Manuelle' },
       fullHint:
@@ -121,7 +131,13 @@ export default {
       location: 'Emplacement',
       changeLocation: 'Changer d’emplacement',
       progress: 'Compté : {{counted}} sur {{total}}',
-      notCounted: 'Non compté',
+      clearLine: 'Remettre à « Non compté »',
+      marks: {
+        count_again: 'Cet article a bougé pendant le comptage : le chiffre est peut-être faux. Recomptez-le.',
+        overtaken: 'Il a été recompté depuis. Ce comptage-là fait foi, et le vôtre n’a pas modifié le stock.',
+      },
+      whereTitle: 'Où comptez-vous {{name}} ?',
+      whereMessage: 'Cet article n’est pas enregistré en {{location}}.',
       emptyLocation: 'Aucun article n’est enregistré ici. Ajoutez ceux que vous trouvez.',
       countedQty: 'Quantité comptée',
       submit: 'Valider',
@@ -155,12 +171,14 @@ export default {
     more_than_delivered: 'Accepté et refusé dépassent la quantité livrée.',
     rejection_needs_reason: 'Choisissez le motif du refus.',
     quantity_invalid: 'Saisissez une quantité, par exemple 6 ou 2,5.',
+    quantity_not_whole: 'Cet article se compte à la pièce. Saisissez un nombre entier.',
+    reason_needs_rejection: 'Saisissez la quantité refusée, ou touchez à nouveau le motif pour l’effacer.',
     delivery_not_found: 'Aucune livraison ne porte ce numéro de bon ou ce SSCC.',
     delivery_locked: 'Cette livraison est validée : ses lignes sont verrouillées.',
     delivery_conflict:
       'Un autre appareil a validé cette livraison avant vous : la vôtre n’a pas modifié le stock. Un responsable peut comparer les chiffres et classer l’envoi.',
     delivery_withdrawn:
-      'L’ERP a clôturé cette livraison : la vôtre n’a pas modifié le stock. Un responsable peut classer l’envoi.',
+      'Cette livraison a été retirée : la vôtre n’a pas modifié le stock. Un responsable peut classer l’envoi.',
     lines_unchecked: 'Des lignes ne sont pas encore contrôlées.',
     photo_denied:
       'L’appareil photo n’est pas autorisé. Autorisez-le dans les réglages, ou continuez sans photo.',
@@ -172,10 +190,11 @@ export default {
       'Un autre appareil a confirmé cette commande avant vous : la vôtre n’a pas modifié le stock. Un responsable peut comparer les chiffres et classer l’envoi.',
     pick_out_of_turn: 'Une préparation antérieure de cette commande n’est pas arrivée au serveur.',
     pick_order_withdrawn:
-      'L’ERP a clôturé cette commande : la vôtre n’a pas modifié le stock. Un responsable peut classer l’envoi.',
+      'Cette commande a été retirée : la vôtre n’a pas modifié le stock. Un responsable peut classer l’envoi.',
     pick_order_changed:
-      'L’ERP a modifié cette commande pendant sa préparation. Un responsable peut classer l’envoi.',
+      'Cette commande a été modifiée pendant sa préparation. Un responsable peut classer l’envoi.',
     more_than_requested: 'C’est plus que la quantité demandée.',
+    more_than_held: 'Cela fait {{qty}} à prélever, pour un stock de {{held}} en {{location}}.',
     wrong_location: 'Mauvais emplacement : {{scanned}}. Allez en {{location}}.',
     location_first: 'Scannez d’abord l’emplacement {{location}}.',
     item_not_on_run: 'Cet article n’est pas à prélever en {{location}}.',
@@ -191,7 +210,11 @@ export default {
     items_uncounted: 'Des articles ne sont pas encore comptés.',
     location_out_of_scope: '{{location}} ne fait pas partie de cet inventaire.',
     item_out_of_scope: 'Cet article ne fait pas partie de cet inventaire.',
+    item_kept_elsewhere: 'Scannez l’emplacement où vous comptez cet article.',
     location_unknown: 'L’emplacement indiqué n’existe pas dans ce magasin.',
+  },
+  flags: {
+    moved_while_counted: 'Cette marchandise a bougé pendant son comptage. À recompter : {{products}}',
   },
   audit: {
     delivery_started: 'Réception commencée',
@@ -209,6 +232,7 @@ export default {
     count_abandoned: 'Inventaire abandonné',
     count_item_scanned: 'Article scanné en inventaire',
     count_line_changed: 'Quantité comptée saisie',
+    count_line_cleared: 'Ligne d’inventaire remise à non compté',
     count_submitted: 'Inventaire validé',
   },
 };
