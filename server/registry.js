@@ -1,5 +1,6 @@
 import audit from './audit/index.js';
 import auth from './auth/index.js';
+import backups from './backups/index.js';
 import cards from './cards/index.js';
 import cashUp from './cashUp/index.js';
 import catalog from './catalog/index.js';
@@ -53,6 +54,7 @@ const features = [
   seals,
   invoices,
   writeAheadLog,
+  backups,
 ];
 
 export const registry = {

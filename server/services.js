@@ -1,5 +1,6 @@
 import { nanoid } from 'nanoid';
 import { checkAccount } from './auth/accounts.js';
+import { backUpBeforeUpgrade } from './backups/automatic.js';
 import { migrate } from './db/migrate.js';
 import { openDatabase, patiently, SERVING_TIMEOUTS } from './db/open.js';
 import { prepareDemo } from './demo/index.js';
@@ -41,6 +42,7 @@ export const openServices = async (
   services.feedWatch = createFeedWatch(services);
   services.jobs = createJobs(services);
   try {
+    await backUpBeforeUpgrade(services);
     await patiently(services, migrate);
     services.identity = await openIdentity(db);
     await prepareDemo(services);

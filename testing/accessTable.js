@@ -35,6 +35,7 @@ export const ROUTES = {
   'POST /stores/:id/pin-check': { roles: EVERYONE, body: { approverId: 'manager', pin: '246810' } },
   'GET /stores/:id/catalog': { roles: EVERYONE },
   'POST /sync/outbox': { roles: EVERYONE, body: [], outsider: 200 },
+  'GET /backups': { roles: MANAGER, outsider: 200 },
   'GET /audit': { roles: MANAGER, url: '/audit?storeId=store-1' },
   'GET /flags': { roles: MANAGER, url: '/flags?storeId=store-1' },
   'GET /devices': { roles: MANAGER, url: '/devices?storeId=store-1' },

@@ -15,13 +15,14 @@ const asAdmin = async (statement) => {
 
 /** An empty database of its own: `{ config, flags, remove() }`, as `openServices` and the command line name it. */
 export const createStorage = async () => {
+  const data = mkdtempSync(join(tmpdir(), 'warehouse-pos-'));
+  const removeFolder = async () => rmSync(data, { recursive: true });
   if (POSTGRES_URL) {
     const name = `test_${randomBytes(8).toString('hex')}`;
     await asAdmin(`create database ${name}`);
     const databaseUrl = new URL(name, POSTGRES_URL).href;
-    const remove = () => asAdmin(`drop database ${name} with (force)`);
-    return { config: { databaseUrl }, flags: ['--database-url', databaseUrl], remove };
+    const remove = () => asAdmin(`drop database ${name} with (force)`).then(removeFolder);
+    return { config: { databaseUrl, data }, flags: ['--database-url', databaseUrl, '--data', data], remove };
   }
-  const data = mkdtempSync(join(tmpdir(), 'warehouse-pos-'));
-  return { config: { data }, flags: ['--data', data], remove: async () => rmSync(data, { recursive: true }) };
+  return { config: { data }, flags: ['--data', data], remove: removeFolder };
 };

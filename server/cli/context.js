@@ -1,4 +1,5 @@
 import { PATIENT_TIMEOUTS } from '../db/open.js';
+import { parseDatabaseUrl } from '../db/postgresTools.js';
 import { createLog } from '../log.js';
 import { openServices } from '../services.js';
 import { setting } from './setting.js';
@@ -6,14 +7,24 @@ import { setting } from './setting.js';
 export const storageOptions = (command) =>
   command
     .addOption(setting('--data <dir>', 'folder of the SQLite database').default('data'))
-    .addOption(setting('--database-url <url>', 'PostgreSQL, in place of SQLite'));
+    .addOption(setting('--database-url <url>', 'PostgreSQL, in place of SQLite'))
+    .addOption(
+      setting('--backup-dir <dir>', 'folder of the automatic backups (default: backups, in the data folder)'),
+    )
+    .addOption(
+      setting('--backups <mode>', 'off if you back up by other means')
+        .choices(['auto', 'off'])
+        .default('auto'),
+    )
+    // Not as the option's parser, whose complaint would quote the password.
+    .hook('preAction', (ran) => void (ran.opts().databaseUrl && parseDatabaseUrl(ran.opts().databaseUrl)));
 
 export const commandLog = () => createLog('warn', process.stderr);
 
 /** Runs a command's work on the database that `storageOptions` named. */
-export const withServices = async ({ data, databaseUrl }, work) => {
+export const withServices = async ({ data, databaseUrl, backupDir, backups }, work) => {
   const services = await openServices(
-    { data, databaseUrl, timeouts: PATIENT_TIMEOUTS },
+    { data, databaseUrl, backupDir, backups, timeouts: PATIENT_TIMEOUTS },
     { log: commandLog() },
   );
   try {

@@ -1,91 +1,87 @@
-import { execFile } from 'node:child_process';
-import { existsSync, mkdirSync } from 'node:fs';
-import { rename, rm, writeFile } from 'node:fs/promises';
-import { promisify } from 'node:util';
+import { existsSync } from 'node:fs';
+import { open, rename, rm } from 'node:fs/promises';
+import { devNull } from 'node:os';
 import Database from 'better-sqlite3';
-import { Kysely, SqliteDialect } from 'kysely';
+import { Tinypool } from 'tinypool';
 import { Refusal } from '../../rules/index.js';
-import { refuseNewer } from './migrate.js';
-import { openDatabase, sqliteFile } from './open.js';
+import { sqliteFile } from './open.js';
+import { runPostgresTool } from './postgresTools.js';
+import { makePrivate } from './privateFiles.js';
 
-// The password goes by the environment, since any user of the machine can read a command line.
-const runPostgresTool = async (tool, databaseUrl, args) => {
-  const url = new URL(databaseUrl);
-  const env = { ...process.env, ...(url.password && { PGPASSWORD: decodeURIComponent(url.password) }) };
-  url.password = '';
-  await promisify(execFile)(tool, ['--no-owner', '--dbname', url.href, ...args], { env }).catch((error) => {
-    throw new Refusal('backup_failed', `${tool} failed: ${error.stderr || error.message}`);
+const ADDRESS_TABLES = ['receipt_addresses', 'unsent_addresses'];
+
+// SQLite works without a pause, and every till would wait for a copy made on the server's own thread.
+const onThread = async (name, task) => {
+  const filename = new URL('./backupThread.js', import.meta.url).href;
+  const pool = new Tinypool({ filename, execArgv: [], minThreads: 1, maxThreads: 1 });
+  return pool.run(task, { name }).finally(() => pool.destroy());
+};
+
+const inspectDump = async (file) => {
+  const read = (...args) => runPostgresTool('pg_restore', [...args, '--', file]);
+  await read('--file', devNull);
+  const list = await read('--list');
+  const applied = await read('--data-only', '--table=kysely_migration', '--file=-');
+  const migrations = applied.match(/^\d{3}-\S+/gm);
+  if (!migrations) throw new Error('it holds no database of this program');
+  return {
+    migrations,
+    madeAt: new Date(`${/Archive created at (\S+ \S+)/.exec(list)[1]}Z`).toISOString(),
+    tables: Array.from(list.matchAll(/ TABLE (?!DATA )\S+ (\S+)/g), ([, table]) => table),
+  };
+};
+
+/** Reads a backup through, and refuses one that is not whole. Gives `{ madeAt, migrations, tables? }`. */
+export const inspectBackup = ({ databaseUrl }, file) =>
+  (databaseUrl ? inspectDump(file) : onThread('inspect', file)).catch((error) => {
+    throw new Refusal('backup_damaged', `${file} is not a whole backup (${error.message.trim()})`);
+  });
+
+const copy = ({ data, databaseUrl }, file, { withAddresses, now, signal }) => {
+  const emptied = withAddresses ? [] : ADDRESS_TABLES;
+  if (databaseUrl) {
+    const args = [
+      '--format=custom',
+      '--file',
+      file,
+      ...emptied.map((table) => `--exclude-table-data=${table}`),
+    ];
+    return runPostgresTool('pg_dump', args, { databaseUrl, signal });
+  }
+  const task = { source: sqliteFile(data), file, emptied, madeAt: new Date(now).toISOString() };
+  return onThread('copy', task).catch((error) => {
+    throw new Refusal('backup_failed', `The database could not be copied: ${error.message}`);
   });
 };
 
-const copySqlite = (data, file) => {
-  if (!existsSync(sqliteFile(data)))
-    throw new Refusal('database_not_found', `There is no database in ${data}`);
-  const sqlite = new Database(sqliteFile(data));
-  try {
-    // Copies live rows only, so nothing that was erased reaches the backup.
-    sqlite.prepare('vacuum into ?').run(file);
-  } finally {
-    sqlite.close();
-  }
-};
-
-/** Writes a consistent copy while the server goes on serving. The file has its name only once it is whole. */
-export const backUp = async ({ data, databaseUrl }, file) => {
+/** Writes a consistent copy while the server goes on serving. The file has its name only once it is checked. */
+export const backUp = async (storage, file, { withAddresses = true, now = Date.now(), signal } = {}) => {
   if (existsSync(file)) throw new Refusal('file_exists', `${file} exists already`);
-  const partial = `${file}.partial`;
-  await rm(partial, { force: true });
-  // Made first, so that nobody else can read it while it fills.
-  await writeFile(partial, '', { flag: 'wx', mode: 0o600 });
-  if (databaseUrl) await runPostgresTool('pg_dump', databaseUrl, ['--format=custom', '--file', partial]);
-  else copySqlite(data, partial);
-  await rename(partial, file);
-};
-
-const refuseDamaged = (source, file) => {
-  try {
-    source.prepare('select name from kysely_migration').all();
-    const verdict = source.pragma('integrity_check', { simple: true });
-    if (verdict !== 'ok') throw new Error(verdict);
-  } catch (error) {
-    throw new Refusal(
-      'backup_damaged',
-      `${file} is not a whole backup (${error.message}); nothing was changed`,
-    );
+  if (!storage.databaseUrl && !existsSync(sqliteFile(storage.data))) {
+    throw new Refusal('database_not_found', `There is no database in ${storage.data}`);
   }
-};
-
-const restoreSqlite = async (data, file) => {
-  const source = new Database(file, { readonly: true });
+  const partial = `${file}.${process.pid}.partial`;
   try {
-    refuseDamaged(source, file);
-    await refuseNewer(new Kysely({ dialect: new SqliteDialect({ database: source }) }));
-    mkdirSync(data, { recursive: true, mode: 0o700 });
-    // SQLite's own copy is atomic, and leaves no stale write-ahead log beside the new content.
-    await source.backup(sqliteFile(data));
+    // Made first, so that nobody else can read it while it fills.
+    makePrivate(partial);
+    await copy(storage, partial, { withAddresses, now, signal });
+    const written = await open(partial, 'r+');
+    await written.sync().finally(() => written.close());
+    await inspectBackup(storage, partial);
+    await rename(partial, file);
   } finally {
-    source.close();
+    await rm(partial, { force: true });
   }
 };
 
-const holdsData = async (storage, log) => {
-  if (!storage.databaseUrl) return existsSync(sqliteFile(storage.data));
-  const db = openDatabase(storage, log);
-  const tables = await db.introspection.getTables().finally(() => db.destroy());
-  return tables.length > 0;
-};
-
-export const restore = async ({ data, databaseUrl, force }, file, log) => {
-  if (!existsSync(file)) throw new Refusal('file_not_found', `There is no file ${file}`);
-  if (!force && (await holdsData({ data, databaseUrl }, log))) {
-    throw new Refusal('database_exists', 'There is a database here already. Add --force to replace it.');
+/** Replaces the database with a backup, in one step. */
+export const putInPlace = async ({ data, databaseUrl }, file) => {
+  if (databaseUrl) {
+    const args = ['--clean', '--if-exists', '--single-transaction', '--', file];
+    return runPostgresTool('pg_restore', args, { databaseUrl });
   }
-  if (!databaseUrl) return restoreSqlite(data, file);
-  return runPostgresTool('pg_restore', databaseUrl, [
-    '--clean',
-    '--if-exists',
-    '--single-transaction',
-    '--',
-    file,
-  ]);
+  makePrivate(sqliteFile(data));
+  const source = new Database(file, { readonly: true });
+  // SQLite's own copy is atomic, and leaves no stale write-ahead log beside the new content.
+  return source.backup(sqliteFile(data)).finally(() => source.close());
 };

@@ -14,19 +14,29 @@ const getMigrations = async () =>
     ),
   );
 
-/** Refuses a database that a later release has changed, before anything is written to it. */
-export const refuseNewer = async (db) => {
+const appliedMigrations = async (db) => {
   const tables = await db.introspection.getTables({ withInternalKyselyTables: true });
-  if (!tables.some(({ name }) => name === 'kysely_migration')) return;
+  if (!tables.some(({ name }) => name === 'kysely_migration')) return [];
+  return (await db.selectFrom('kysely_migration').select('name').execute()).map(({ name }) => name);
+};
+
+/** Refuses a database that a later release has changed, before anything is written to it. */
+export const refuseUnknownMigrations = (applied) => {
   const known = migrationNames();
-  const applied = await db.selectFrom('kysely_migration').select('name').execute();
-  const unknown = applied.find(({ name }) => !known.includes(name));
+  const unknown = applied.find((name) => !known.includes(name));
   if (unknown) {
     throw new Refusal(
       'database_newer',
-      `This database comes from a newer version (it has migration ${unknown.name}). Upgrade warehouse-pos; nothing was changed.`,
+      `This database comes from a newer version (it has migration ${unknown}). Upgrade warehouse-pos; nothing was changed.`,
     );
   }
+};
+
+/** Whether `migrate` would change a database that is not empty. */
+export const awaitsUpgrade = async (db) => {
+  const applied = await appliedMigrations(db);
+  refuseUnknownMigrations(applied);
+  return applied.length > 0 && applied.length < migrationNames().length;
 };
 
 const migrateToLatest = async (db) => {
@@ -36,7 +46,7 @@ const migrateToLatest = async (db) => {
 };
 
 export const migrate = async (db) => {
-  await refuseNewer(db);
+  refuseUnknownMigrations(await appliedMigrations(db));
   if (isPostgres(db)) return migrateToLatest(db);
   // Kysely opens a transaction on PostgreSQL only, and a crash must not leave half a migration. SQLite has one
   // connection, which rolls back when a failed start closes it.

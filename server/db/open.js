@@ -1,7 +1,7 @@
-import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import { Kysely, PostgresDialect } from 'kysely';
+import { makePrivate } from './privateFiles.js';
 import { databaseBusy } from './outages.js';
 import { yieldingDialect } from './sqliteDriver.js';
 
@@ -33,7 +33,7 @@ const withStatementCache = (sqlite) => {
 };
 
 const sqliteDialect = (directory, { lockMs }) => {
-  if (directory) mkdirSync(directory, { recursive: true, mode: 0o700 });
+  if (directory) makePrivate(sqliteFile(directory));
   const sqlite = new Database(directory ? sqliteFile(directory) : ':memory:', { timeout: lockMs });
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');

@@ -82,8 +82,11 @@ const cashRoundingOf = (record) => toAmount(record.cashRounding ?? 0, INVOICE_CU
 /** Issues the credit notes of `linked`, from its place `from` on. */
 const issueCredits = async (write, invoice, { sale, linked }, from) => {
   const credits = creditsOf({ store: write.store, sale, linked });
+  // A restore carries a credit note over before its entry is sent again.
+  const credited = (await documentsOfSale(write.trx, write.store.id, sale.id)).map(({ entryId }) => entryId);
   for (let place = from; place < linked.length; place += 1) {
     const { kind, record } = linked[place];
+    if (credited.includes(record.id)) continue;
     const credit = credits[place];
     const isWhatWasPaidOut = new Decimal(credit.total).eq(record.total);
     if (!isWhatWasPaidOut) {

@@ -1,9 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
-import { addressDigest, KEEP_EMAIL_MS } from '../../rules/index.js';
+import { addressDigest, isErasedBy, KEEP_EMAIL_MS } from '../../rules/index.js';
 import { recordAudit } from '../audit/record.js';
 import { isPostgres } from '../db/dialect.js';
 import { emptySqliteLog } from '../db/writeAheadLog.js';
+import { nativeSha256 } from '../digest.js';
 import { writeStore } from '../stores/writeStore.js';
 import { dropCopies } from './unsent.js';
 
@@ -20,6 +21,24 @@ const removeAddresses = async (trx, narrow) => {
     .execute();
   return Number((await narrow(trx.deleteFrom('receipt_addresses')).executeTakeFirst()).numDeletedRows);
 };
+
+/** Takes out of a restored backup the addresses that `erasures` cover. */
+export const eraseCovered = async (trx, erasures) => {
+  const stored = await trx
+    .selectFrom('receipt_addresses')
+    .select(['receipt_id', 'store_id', 'email', 'created_at as createdAt'])
+    .execute();
+  const isCovered = (address) =>
+    erasures.some(
+      (erasure) => erasure.store_id === address.store_id && isErasedBy(erasure, address, nativeSha256),
+    );
+  for (const { receipt_id: id } of stored.filter(isCovered)) {
+    await removeAddresses(trx, (query) => query.where('receipt_id', '=', id));
+  }
+};
+
+/** For a restored backup whose later erasures nobody knows. */
+export const eraseAll = (db) => db.transaction().execute((trx) => removeAddresses(trx, (query) => query));
 
 const LOCK_NOT_AVAILABLE = '55P03';
 

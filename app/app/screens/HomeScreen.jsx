@@ -5,6 +5,7 @@ import ErpWarning from '../components/erp/ErpWarning';
 import LanguageSwitch from '../components/LanguageSwitch';
 import Notice from '../components/Notice';
 import Screen from '../components/Screen';
+import BackupWarning from '../components/shell/BackupWarning';
 import LeadTile from '../components/shell/LeadTile';
 import ModuleTile from '../components/shell/ModuleTile';
 import ServerWarning from '../components/shell/ServerWarning';
@@ -69,6 +70,7 @@ const HomeScreen = ({ navigation }) => {
       {hasRole(user, ACCESS.management) && <ServerWarning />}
       {otherServerId && <OtherServerNotice />}
       {hasRole(user, ACCESS.management) && <ErpWarning />}
+      {hasRole(user, ACCESS.management) && <BackupWarning />}
       {lead && <LeadTile {...tile(lead)} hint={t(`home.hints.${lead.route}`)} />}
       <View className="-m-1 flex-row flex-wrap">
         {(severalStores ? [...others, SWITCH_STORE] : others).map((module) => (

@@ -1,5 +1,5 @@
-import { backUp, restore } from '../../db/backup.js';
-import { noteRestore } from '../../feed/restores.js';
+import { restore } from '../../backups/restore.js';
+import { backUp } from '../../db/backup.js';
 import { commandLog, storageOptions, withServices } from '../context.js';
 
 export default (program) => {
@@ -13,11 +13,14 @@ export default (program) => {
   storageOptions(
     program.command('restore <file>').description('put a backup in place; stop the server first'),
   )
-    .option('--force', 'replace the database that is there')
+    .option('--force', 'replace the database that is there, which is kept in the data folder')
     .action(async (file, options) => {
-      await restore(options, file, commandLog());
-      // Opening it starts new epochs, by which devices notice the restore.
-      await withServices(options, noteRestore);
-      console.log(`Restored from ${file}. Devices will send again what they kept.`);
+      await restore(options, file, {
+        log: commandLog(),
+        say: console.log,
+        // The file is already the backup from before any upgrade.
+        withServices: (work) => withServices({ ...options, backups: 'off' }, work),
+      });
+      console.log(`Restored from ${file}. Devices will send again what they hold.`);
     });
 };
