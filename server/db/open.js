@@ -1,8 +1,8 @@
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import { Kysely, PostgresDialect } from 'kysely';
-import { makePrivate } from './privateFiles.js';
 import { databaseBusy } from './outages.js';
+import { makePrivate } from './privateFiles.js';
 import { yieldingDialect } from './sqliteDriver.js';
 
 const CACHED_STATEMENTS = 500;

@@ -44,14 +44,24 @@ const placeStock = (store, stored, items) => {
 };
 
 // Stock that was ever sold, received, counted or imported has a level. From then on only a count may set it.
+// A product that the catalog lacks is still to be opened: tills replay their sales of one that a restore has lost.
 const sortOutStock = async (db, storeId, items) => {
   const stocked = items.filter(({ stock }) => stock.length > 0);
   const levels = await selectByKeys(
-    db.selectFrom('stock_levels').select('product_id').where('store_id', '=', storeId),
+    db.selectFrom('stock_levels').select(['product_id', 'counted_at']).where('store_id', '=', storeId),
     'product_id',
     stocked.map(({ changes }) => changes.id),
   );
-  const opened = new Set(levels.map((level) => level.product_id));
+  const known = await getProducts(
+    db,
+    storeId,
+    levels.map((level) => level.product_id),
+  );
+  const opened = new Set(
+    levels
+      .filter((level) => level.counted_at || known.has(level.product_id))
+      .map((level) => level.product_id),
+  );
   const opening = stocked.filter(({ changes }) => !opened.has(changes.id));
   return { opening, keptCount: stocked.length - opening.length };
 };
@@ -61,8 +71,7 @@ const countStock = ({ opening, keptCount }, count) => {
   count('whose stock is already kept, and changes by a count only', keptCount);
 };
 
-const bookOpeningStock = async (write, items, count) => {
-  const { opening, keptCount } = await sortOutStock(write.trx, write.store.id, items);
+const bookOpeningStock = async (write, { opening, keptCount }, count) => {
   const movements = opening.flatMap(({ changes, stock }) =>
     stock.map(({ locationId, qty }) => ({
       productId: changes.id,
@@ -150,6 +159,7 @@ export const catalog = {
       write.store.id,
       items.map(({ changes }) => changes.id),
     );
+    const stock = await sortOutStock(write.trx, write.store.id, items);
     const saved = await saveProducts(
       write,
       items.map(({ changes }) => ({ ...stored.get(changes.id), ...changes })),
@@ -159,6 +169,6 @@ export const catalog = {
     count('added', added);
     count('changed', saved - added);
     count('unchanged', items.length - saved);
-    return placed + saved + (await bookOpeningStock(write, items, count)) > 0;
+    return placed + saved + (await bookOpeningStock(write, stock, count)) > 0;
   },
 };
