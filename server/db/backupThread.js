@@ -1,11 +1,15 @@
 import Database from 'better-sqlite3';
 
 const withDatabase = (file, options, work) => {
-  const sqlite = new Database(file, { fileMustExist: true, ...options });
+  let sqlite;
   try {
+    sqlite = new Database(file, { fileMustExist: true, ...options });
     return work(sqlite);
+  } catch (error) {
+    // SQLite's own kind of error loses its message on the way out of a thread.
+    throw new Error(error.message, { cause: error });
   } finally {
-    sqlite.close();
+    sqlite?.close();
   }
 };
 
