@@ -31,4 +31,6 @@ export const REQUEST_TIMEOUT_MS = 15_000;
 export const SESSION_MS = 3 * DAY_MS;
 export const MAX_ATTEMPTS = 5;
 export const KEEP_ACKNOWLEDGED_MS = 35 * DAY_MS;
+// On a device: long enough to compare a month with the same month of last year.
+export const KEEP_HISTORY_MS = 400 * DAY_MS;
 export const KEEP_EMAIL_MS = 90 * DAY_MS;

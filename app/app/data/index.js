@@ -5,8 +5,8 @@ import { readMeta, writeMeta } from './db/meta.js';
 import { migrate } from './db/migrate.js';
 import { timeOrderedId } from './ids.js';
 import { runOperation } from './operation.js';
-import { forgetOldAcknowledgements } from './outbox/queue.js';
 import { upkeep } from './receipts/upkeep.js';
+import { pruneDaily } from './retention/prune.js';
 import { openSession } from './session/session.js';
 import { createApi } from './sync/api.js';
 import { openOwnServer } from './sync/ownServer.js';
@@ -80,12 +80,7 @@ export const openData = async ({
   };
   data.session = await openSession(data);
   data.sync = await openSync(data, { random, onError });
-  // Only the server's word on the date may throw away what a restored server would need.
-  const unsubscribe = data.sync.state.subscribe(({ progress }) => {
-    if (progress < 1) return;
-    unsubscribe();
-    forgetOldAcknowledgements(data).catch(onError);
-  });
+  pruneDaily(data, onError);
   await upkeep(data, onError);
   return data;
 };

@@ -5,6 +5,7 @@ import { migration as search } from '../catalog/searchMigration.js';
 import { migration as history } from '../history/migration.js';
 import { migration as ledger } from '../ledger/migration.js';
 import { migration as receipts } from '../receipts/migration.js';
+import { migration as retention } from '../retention/migration.js';
 import { migration as till } from '../till/migration.js';
 import { migration as warehouse } from '../warehouse/migration.js';
 import { migration as scans } from '../warehouse/scansMigration.js';
@@ -12,7 +13,19 @@ import { migration as core } from './coreMigration.js';
 
 // A migration's number is its place in this list. Once released, one never changes: add another at the end.
 // Each is SQL, or a function of the transaction where SQL can't do the work.
-const MIGRATIONS = [core, ledger, till, cashUp, history, receipts, cards, warehouse, search, scans];
+const MIGRATIONS = [
+  core,
+  ledger,
+  till,
+  cashUp,
+  history,
+  receipts,
+  cards,
+  warehouse,
+  search,
+  scans,
+  retention,
+];
 
 /** Brings the database up to this version of the app, wholly or not at all. */
 export const migrate = async (db) => {

@@ -1,4 +1,4 @@
-import { ACCESS, hasRole, KEEP_ACKNOWLEDGED_MS, MAX_ATTEMPTS, Refusal } from '../../../../rules/index.js';
+import { ACCESS, hasRole, MAX_ATTEMPTS, Refusal } from '../../../../rules/index.js';
 import { IN_LIST } from '../db/bulk.js';
 import { dropMovements } from '../stock/movements.js';
 import { isPassing } from '../sync/api.js';
@@ -103,8 +103,3 @@ export const resolveItem = (data, id, note) =>
       audit: item.entityType === 'audit' ? [] : audit,
     });
   });
-
-export const forgetOldAcknowledgements = ({ db, clock }) =>
-  db.run("DELETE FROM outbox WHERE state = 'acknowledged' AND closed_ms < ?", [
-    clock.now() - KEEP_ACKNOWLEDGED_MS,
-  ]);
