@@ -3,6 +3,10 @@ export const LIMITS = Object.freeze({
   bodyBytes: 16 * 1024 * 1024,
   // Holds the largest sale, count or delivery that the other limits allow.
   itemBytes: 15 * 1024 * 1024,
+  // Of fields that no schema names. Those that one does name have limits of their own.
+  unknownFieldBytes: 512 * 1024,
+  // A page of a list ends early at this size, though never before its first row.
+  pageBytes: 4 * 1024 * 1024,
   batchItems: 500,
   nesting: 16,
   idLength: 64,

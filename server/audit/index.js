@@ -47,7 +47,7 @@ const listAudit = async (db, request) => {
   const storeIds = storesOf(request, storeId);
   const all = aroundDay(rowsOf(db, 'audit_entries', storeIds, entityId), date);
   const select = whereGiven(byUserAndAction(all, user, action), { business_day: date });
-  const { rows, ...page } = await readPageOfStores(select, storeIds, ['at', 'id'], request.query);
+  const { rows, ...page } = await readPageOfStores(select, storeIds, ['at', 'id'], request.query, 'details');
   const users = await byId(
     db.selectFrom('users').select(['id', 'display_name']),
     rows.map((row) => row.user_id),

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { selectByKeys } from '../db/bulk.js';
+import { rowsThatFit } from '../http/paging.js';
 import { storedDays } from '../seals/totals.js';
 import { ledgerRows, linkedRows, toEntry } from './entries.js';
 
@@ -19,15 +20,14 @@ export const listDays = async (db, storeId, { from = '0000', to = '9999' }) => {
 export const readDay = async (db, storeId, day, after = 0) => {
   const bounds = await storedDays(db, storeId).where('business_day', '=', day).executeTakeFirst();
   if (!bounds) return { entries: [], seq: after, hasMore: false };
-  const rows = await ledgerRows(db)
+  const ofDay = ledgerRows(db)
     .where('store_id', '=', storeId)
     .where('seq', '>', Math.max(after, bounds.first_seq - 1))
     .where('seq', '<=', bounds.last_seq)
     // An expression, so that the index by seq serves and not the one by day, which would need a sort.
     .where(sql`business_day || ''`, '=', day)
-    .orderBy('seq')
-    .limit(PAGE_ROWS)
-    .execute();
+    .orderBy('seq');
+  const rows = await ofDay.limit(await rowsThatFit(ofDay, 'record', PAGE_ROWS)).execute();
   const sales = rows.filter(({ kind }) => kind === 'sale');
   const saleIds = rows.map((row) => row.sale_id);
   const earlierSales = await selectByKeys(

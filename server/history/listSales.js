@@ -45,7 +45,7 @@ const readSalesPage = async (db, storeIds, { date, cashier, cursor, limit = PAGE
     offered = both.length > limit + 1 ? await newestOf(db, both, limit + 1) : both;
   }
   if (offered.length === 0) return { rows: [], cursor: null, hasMore: false };
-  return readPage(ledgerRows(db).where('id', 'in', offered), ORDER, { limit });
+  return readPage(ledgerRows(db).where('id', 'in', offered), ORDER, { limit }, 'record');
 };
 
 /** A page of sales, newest first. */

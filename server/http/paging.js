@@ -1,5 +1,6 @@
 import { Type } from '@sinclair/typebox';
-import { Refusal } from '../../rules/index.js';
+import { sql } from 'kysely';
+import { LIMITS, Refusal } from '../../rules/index.js';
 
 export const PAGE_ROWS = 100;
 const MAX_PAGE_ROWS = 500;
@@ -28,15 +29,23 @@ const decode = (cursor, columns) => {
   return keys.map((key, index) => (columns[index] === 'seq' ? Number(key) : key));
 };
 
-/** One page of a select, newest first by `columns`, which together must be unique. */
-export const readPage = async (select, columns, { cursor, limit = PAGE_ROWS }) => {
+/** How many of the first `limit` rows of an ordered select a page has room for, by the size of their `column`. */
+export const rowsThatFit = async (select, column, limit) => {
+  const size = sql`octet_length(${sql.ref(column)})`.as('bytes');
+  const rows = await select.clearSelect().select(size).limit(limit).execute();
+  let bytes = 0;
+  const firstLeftOut = rows.findIndex((row) => (bytes += row.bytes) > LIMITS.pageBytes);
+  return firstLeftOut === -1 ? limit : Math.max(1, firstLeftOut);
+};
+
+/** One page of a select, newest first by `columns`, which together must be unique. A `bulky` column can shorten it. */
+export const readPage = async (select, columns, { cursor, limit: asked = PAGE_ROWS }, bulky) => {
   const rest = cursor
     ? select.where((eb) => eb(eb.refTuple(...columns), '<', eb.tuple(...decode(cursor, columns))))
     : select;
-  const found = await columns
-    .reduce((query, column) => query.orderBy(column, 'desc'), rest)
-    .limit(limit + 1)
-    .execute();
+  const ordered = columns.reduce((query, column) => query.orderBy(column, 'desc'), rest);
+  const limit = bulky ? await rowsThatFit(ordered, bulky, asked) : asked;
+  const found = await ordered.limit(limit + 1).execute();
   const rows = found.slice(0, limit);
   const hasMore = found.length > limit;
   const lastKeys = hasMore && columns.map((column) => rows.at(-1)[column]).join(SEPARATOR);
@@ -47,9 +56,9 @@ export const readPage = async (select, columns, { cursor, limit = PAGE_ROWS }) =
  * `readPage` over several stores, for `columns` that start with `at`. An index gives that order within one store
  * only. But the page can't reach further back than any one store's own page does, which leaves little to sort.
  */
-export const readPageOfStores = async (select, storeIds, columns, query) => {
+export const readPageOfStores = async (select, storeIds, columns, query, bulky) => {
   const inStore = (storeId) => select.where('store_id', '=', storeId);
-  if (storeIds.length === 1) return readPage(inStore(storeIds[0]), columns, query);
+  if (storeIds.length === 1) return readPage(inStore(storeIds[0]), columns, query, bulky);
   let earliest = '';
   for (const storeId of storeIds) {
     const limit = (query.limit ?? PAGE_ROWS) + 1;
@@ -57,7 +66,12 @@ export const readPageOfStores = async (select, storeIds, columns, query) => {
     const { rows } = await readPage(keys, columns, { ...query, limit });
     if (rows.length === limit) earliest = rows.at(-1).at;
   }
-  return readPage(select.where('store_id', 'in', storeIds).where('at', '>=', earliest), columns, query);
+  return readPage(
+    select.where('store_id', 'in', storeIds).where('at', '>=', earliest),
+    columns,
+    query,
+    bulky,
+  );
 };
 
 /** Narrows a select by each filter that has a value: `{ column: value }`. */

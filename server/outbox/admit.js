@@ -1,3 +1,4 @@
+import { Value } from '@sinclair/typebox/value';
 import { canonical, checkNesting, LIMITS, PAYLOADS, Refusal } from '../../rules/index.js';
 import { OutboxItem } from '../../rules/schemas/common.js';
 import { nativeSha256 } from '../digest.js';
@@ -5,6 +6,19 @@ import { checkCompiled, isObject } from '../http/validation.js';
 
 const withoutFields = (payload, fields) =>
   fields ? Object.fromEntries(Object.entries(payload).filter(([field]) => !fields.includes(field))) : payload;
+
+// Unknown fields are kept, since a newer app or another system may add some. Every later read then carries them.
+const checkUnknownFields = (schema, payloadText) => {
+  const limit = LIMITS.unknownFieldBytes;
+  const bytes = Buffer.byteLength(payloadText);
+  if (bytes <= limit) return;
+  const known = JSON.stringify(Value.Clean(schema, JSON.parse(payloadText)));
+  if (bytes - Buffer.byteLength(known) > limit) {
+    throw new Refusal('too_large', `The unknown fields of a payload may have ${limit} bytes at most`, {
+      limit,
+    });
+  }
+};
 
 /** Checks all that needs no database, and gives the `{ item, handler, digest }` that the rest works on. */
 export const admit = ({ registry }, sent, { user, deviceId }) => {
@@ -24,6 +38,7 @@ export const admit = ({ registry }, sent, { user, deviceId }) => {
       limit: LIMITS.itemBytes,
     });
   }
+  checkUnknownFields(PAYLOADS[entityType], payloadText);
   if (sent.storeId && payload.storeId && sent.storeId !== payload.storeId) {
     throw new Refusal('invalid', 'payload.storeId must be the same as storeId', { field: 'payload.storeId' });
   }
