@@ -12,7 +12,7 @@ import Screen from '../components/Screen';
 import OtherServerNotice from '../components/shell/OtherServerNotice';
 import QueueRow from '../components/shell/QueueRow';
 import { toast } from '../components/toast';
-import { listQueue, retryItems } from '../data/outbox/queue.js';
+import { countQueue, listQueue, retryItems } from '../data/outbox/queue.js';
 import { useAction } from '../hooks/useAction';
 import { useData } from '../hooks/useData';
 import { useErrorText } from '../hooks/useErrorText';
@@ -37,7 +37,10 @@ const SyncCenterScreen = () => {
 
   const retry = useAction(async (ids) => {
     await retryItems(data, ids);
-    const passed = await data.sync.once();
+    const synced = await data.sync.once();
+    // A sync leaves alone what this user may not send.
+    const left = await countQueue(data.db);
+    const passed = synced && left.pending + left.failed === 0;
     toast(passed ? t('sync.passed') : t('sync.notPassed'), { tone: passed ? 'ok' : 'warn' });
   });
 

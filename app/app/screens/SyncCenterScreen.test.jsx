@@ -56,3 +56,16 @@ test('a manager resolves it, and the activity log keeps its figures', async () =
   fireEvent.press(await screen.findByText('Sync conflict resolved'));
   for (const text of [sale.number, '€2.00', 'Keyed in the ERP']) expect(screen.getByText(text)).toBeTruthy();
 });
+
+test("a refusal that this app has no sentence for shows the server's own", async () => {
+  const error = JSON.stringify({ code: 'from_a_newer_server', message: 'The period is closed' });
+  await withRefusedSale('cashier', (data) => data.db.run('UPDATE outbox SET last_error = ?', [error]));
+  expect(screen.getByText('The server refused this: The period is closed')).toBeTruthy();
+});
+
+test('Sync now leaves the count of tries as it is', async () => {
+  await withRefusedSale('cashier', (data) => data.db.run("UPDATE outbox SET state = 'queued', attempts = 3"));
+  fireEvent.press(await screen.findByRole('button', { name: 'Sync now' }));
+  await screen.findByText('Not everything went through. Nothing is lost.');
+  expect(screen.getAllByText(/Try 3 of 5/).length).toBeGreaterThan(0);
+});

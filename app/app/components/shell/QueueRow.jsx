@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { MAX_ATTEMPTS } from '../../../../rules/index.js';
+import { MAX_ATTEMPTS, Refusal } from '../../../../rules/index.js';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useFormat } from '../../hooks/useFormat';
 import { useNameOf } from '../../hooks/useNameOf';
+import { useSession } from '../../hooks/useSession';
 import ActionButton from '../ActionButton';
 import StatusBadge from '../StatusBadge';
 
@@ -13,6 +14,8 @@ const QueueRow = ({ item, canResolve, onRetry, onResolve }) => {
   const errorText = useErrorText();
   const nameOf = useNameOf();
   const { lastError, failed, resolvable, attempts } = item;
+  const author = item.authorName ?? nameOf(item.authorId);
+  const maySend = useSession((session) => session.user?.storeIds.includes(item.storeId));
 
   const advice = () => {
     if (!failed) return t('sync.attempts', { attempts, most: MAX_ATTEMPTS });
@@ -28,16 +31,24 @@ const QueueRow = ({ item, canResolve, onRetry, onResolve }) => {
         </Text>
         <StatusBadge tone={failed ? 'bad' : 'warn'} label={failed ? t('sync.inError') : t('sync.waiting')} />
       </View>
-      <Text className="text-sm text-muted">{`${format.dateTime(item.createdAt)} · ${nameOf(item.authorId)}`}</Text>
-      {lastError && attempts > 0 && (
+      <Text className="text-sm text-muted">{`${format.dateTime(item.createdAt)} · ${author}`}</Text>
+      {!maySend && (
+        <Text className="text-base text-ink">{t('sync.otherStore', { store: item.storeName, author })}</Text>
+      )}
+      {maySend && lastError && attempts > 0 && (
         <>
           <Text className={`text-base ${failed ? 'text-bad' : 'text-ink'}`}>
-            {errorText({ code: lastError.code, details: { field: lastError.field, ...lastError.details } })}
+            {errorText(
+              new Refusal(lastError.code, lastError.message, {
+                field: lastError.field,
+                ...lastError.details,
+              }),
+            )}
           </Text>
           <Text className="text-sm text-muted">{advice()}</Text>
         </>
       )}
-      {failed && (
+      {maySend && failed && (
         <View className="flex-row flex-wrap justify-end gap-2 pt-1">
           {resolvable && canResolve && (
             <ActionButton variant="quiet" label={t('sync.resolve')} onPress={onResolve} />

@@ -41,11 +41,19 @@ const itemOf = (row) => {
 export const listQueue = async ({ db }) => {
   const rows = await db.all(
     `SELECT outbox.*, coalesce(body ->> '$.payload.number', body ->> '$.payload.noteRef',
-       body ->> '$.payload.reference') AS label
+       body ->> '$.payload.reference') AS label,
+       store ->> 'name' AS store_name,
+       (SELECT value ->> 'displayName' FROM json_each(staff) WHERE value ->> 'id' = author_id) AS author_name
      FROM (SELECT * FROM outbox WHERE ${SHOWN} ORDER BY ${FAILED} DESC, position LIMIT ${LISTED_ITEMS}) AS outbox
-     JOIN outbox_bodies USING (position) ORDER BY ${FAILED} DESC, position`,
+     JOIN outbox_bodies USING (position) LEFT JOIN stores ON stores.id = store_id
+     ORDER BY ${FAILED} DESC, position`,
   );
-  return rows.map((row) => ({ ...itemOf(row), label: row.label }));
+  return rows.map((row) => ({
+    ...itemOf(row),
+    label: row.label,
+    storeName: row.store_name,
+    authorName: row.author_name,
+  }));
 };
 
 /** An SQL expression for the sync state of the entity whose id is the expression `entityId`. */
@@ -56,11 +64,11 @@ export const syncStateSql = (entityId) =>
 export const syncStateOf = async ({ db }, entityId) =>
   (await db.get(`SELECT ${syncStateSql('?')} AS state`, [entityId])).state;
 
-/** Gives the named items, or all of them, five more tries. */
+/** Gives the named items, or all that are in error, five more tries. */
 export const retryItems = ({ db }, ids) =>
   db.transaction(async (tx) => {
     await tx.run(
-      `UPDATE outbox SET state = 'queued', attempts = 0 WHERE ${UNSENT} ${ids ? `AND id ${IN_LIST}` : ''}`,
+      `UPDATE outbox SET state = 'queued', attempts = 0 WHERE ${UNSENT} AND ${ids ? `id ${IN_LIST}` : FAILED}`,
       ids ? [JSON.stringify(ids)] : [],
     );
     tx.touch('outbox', 'queued');

@@ -17,6 +17,7 @@ export default {
     retry: 'Retry',
     save: 'Save',
     unexpected: 'That did not work. Try again, and tell a manager if it keeps failing.',
+    refused: 'The server refused this: {{serverWords}}',
     unknownUser: 'Unknown user',
   },
   shell: {
@@ -48,6 +49,8 @@ export default {
     passed: 'Sync finished.',
     notPassed: 'Not everything went through. Nothing is lost.',
     attempts: 'Try {{attempts}} of {{most}}. The next one is automatic.',
+    otherStore:
+      'Made at {{store}}. It goes out when {{author}}, or someone else who works there, signs in on this device.',
     advice: {
       passing: 'It will go out by itself when the server is back.',
       staff: 'Retry once the cause is fixed, or show this to a manager.',

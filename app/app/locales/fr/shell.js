@@ -17,6 +17,7 @@ export default {
     retry: 'Réessayer',
     save: 'Enregistrer',
     unexpected: 'L’opération a échoué. Réessayez, et prévenez un responsable si cela persiste.',
+    refused: 'Le serveur a refusé : {{serverWords}}',
     unknownUser: 'Utilisateur inconnu',
   },
   shell: {
@@ -48,6 +49,8 @@ export default {
     passed: 'Synchronisation terminée.',
     notPassed: 'Tout n’est pas parti. Rien n’est perdu.',
     attempts: 'Essai {{attempts}} sur {{most}}. Le suivant est automatique.',
+    otherStore:
+      'Opération du magasin {{store}}. Elle partira quand {{author}}, ou une autre personne de ce magasin, se connectera sur cet appareil.',
     advice: {
       passing: 'L’envoi repartira tout seul au retour du serveur.',
       staff: 'Réessayez une fois la cause corrigée, ou prévenez un responsable.',
