@@ -4,6 +4,7 @@ import { flag } from '../audit/record.js';
 import { insertRows } from '../db/bulk.js';
 import { extendChain, rowContent } from '../seals/chain.js';
 import { addToTotals } from '../seals/totals.js';
+import { dateFlags } from './dates.js';
 import { storeSeals } from './seals.js';
 
 /** The complete record of a ledger row. The row's `record` alone is the payload as it was sent and sealed. */
@@ -62,6 +63,7 @@ export const storeEntries = async (write, kind, list) => {
     kind,
     list.map(({ record, item }) => ({ id: record.id, record: item.payload, text: item.payloadText })),
   );
+  await flag(write, dateFlags(write, kind, list));
   await flag(
     write,
     list

@@ -1,5 +1,4 @@
 import {
-  DAY_MS,
   Decimal,
   DEFAULT_DISCOUNT_LIMIT,
   discountToApprove,
@@ -81,10 +80,6 @@ const figureDoubts = (sale, priced, store) => {
   return doubts;
 };
 
-// Such a sale is filed under a day that nobody will look at.
-const timeDoubts = ({ now }, sale) =>
-  Date.parse(sale.createdAt) - Date.parse(now) > DAY_MS ? [{ code: 'dated_ahead' }] : [];
-
 const discountDoubts = async (write, sale) => {
   const { discountLimit } = write.store;
   const subject = discountToApprove(sale, discountLimit);
@@ -104,6 +99,5 @@ export const reviewSale = async (write, { record: sale, priced }, products) =>
   [
     ...catalogDoubts(sale, products, write.store),
     ...figureDoubts(sale, priced, write.store),
-    ...timeDoubts(write, sale),
     ...(await discountDoubts(write, sale)),
   ].map((doubt) => ({ ...doubt, entityType: 'sale', entityId: sale.id }));

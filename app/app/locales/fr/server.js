@@ -52,7 +52,9 @@ export default {
     taxes_differ: 'La TVA ne correspond pas aux lignes',
     payments_differ: 'Les règlements ne correspondent pas au total',
     settings_differ: 'Devise ou mode de TVA différent de celui du magasin',
-    dated_ahead: 'Datée de plus d’un jour dans le futur. Vérifiez l’horloge de la caisse',
+    dated_ahead: 'Date en avance sur l’heure réelle. Vérifiez l’horloge de la caisse',
+    dated_behind:
+      'Date en retard sur l’heure réelle, ou vieille de plus d’un an. Vérifiez l’horloge de la caisse',
     discount_unapproved: 'Remise au-delà du plafond sans l’accord d’un responsable',
     approval_missing: 'Sans l’accord d’un responsable',
     approval_invalid: 'L’accord n’a pas été signé avec le code PIN du responsable',
