@@ -88,12 +88,18 @@ const sendOne = async (services, receipt) => {
     .executeTakeFirst();
   if (!taken) return;
   const changes = await trySending(services, receipt);
-  await writeStore(services, receipt.store_id, async (write) => {
-    await update(write.trx, receipt, changes).execute();
-    if (changes.status) await dropCopies(write.trx, [receipt.id]);
-    if (changes.status !== 'failed') return;
-    await flag(write, { code: 'email_failed', entityType: 'sale', entityId: receipt.sale_id });
-  });
+  const record = async (trx) => {
+    await update(trx, receipt, changes).execute();
+    if (changes.status) await dropCopies(trx, [receipt.id]);
+  };
+  // Only a flag needs the store's lock. Timing out on it after a send would have the email sent again.
+  if (changes.status !== 'failed') await services.db.transaction().execute(record);
+  else {
+    await writeStore(services, receipt.store_id, async (write) => {
+      await record(write.trx);
+      await flag(write, { code: 'email_failed', entityType: 'sale', entityId: receipt.sale_id });
+    });
+  }
 };
 
 export const sendReceipts = async (services) => {
