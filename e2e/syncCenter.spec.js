@@ -26,7 +26,6 @@ test('a sale of another store says who must sign in, and Sync now does not call 
   await expect(
     page.getByText(`Made at Épicerie du Marché. It goes out when ${displayName},`).first(),
   ).toBeVisible();
-  await page.screenshot({ path: '/tmp/limits_a.png' });
 });
 
 test("a manager's Home says that the server's disk is full", async ({ page, server }) => {
@@ -37,5 +36,4 @@ test("a manager's Home says that the server's disk is full", async ({ page, serv
   await allowPages(1_000_000);
   await signIn(page, 'manager');
   await expect(page.getByText('its disk is full or failing')).toBeVisible();
-  await page.screenshot({ path: '/tmp/limits_b.png' });
 });

@@ -1,6 +1,7 @@
 import { Refusal } from '../../rules/index.js';
 import { flag, recordAudit } from '../audit/record.js';
 import { insertRows, selectByKeys } from '../db/bulk.js';
+import { isStorageFailure } from '../db/outages.js';
 import { toCursor } from '../feed/epochs.js';
 import { signCursor } from '../feed/proofs.js';
 import { openAuthorCheck } from './authors.js';
@@ -77,6 +78,8 @@ export const storeItems = async (write, jobs) => {
       for (const row of await write.attempt(() => applyRun(write, run, judge))) known.set(row.id, row);
       run.forEach(settleKnown);
     } catch (error) {
+      // No item is at fault, and a line in the log for each would fill the disk further.
+      if (isStorageFailure(error)) throw error;
       if (run.length === 1) run[0].batch.fail(run[0], error);
       else for (const job of run) await storeRun([job]);
     }
