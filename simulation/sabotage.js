@@ -25,13 +25,11 @@ const skipRows = (send) => async (request) => {
   return { ...answer, data: { ...answer.data, stockLevels: answer.data.stockLevels.slice(1) } };
 };
 
-/** Passes each line of the items of one `entityType` through `change(line, item)` on its way up. */
-const changeLines = (entityType, change) => (send) => (request) => {
+/** Lets `change(payload, itemId)` alter each item of one `entityType` on its way up. */
+const changeItems = (entityType, change) => (send) => (request) => {
   if (request.url !== '/sync/outbox') return send(request);
   const items = JSON.parse(request.body);
-  for (const item of items.filter((each) => each.entityType === entityType)) {
-    item.payload.lines = item.payload.lines.map((line) => change(line, item));
-  }
+  for (const item of items) if (item.entityType === entityType) change(item.payload, item.id);
   return send({ ...request, body: JSON.stringify(items) });
 };
 
@@ -39,23 +37,21 @@ const changeLines = (entityType, change) => (send) => (request) => {
 const matchSurplus = (send) => {
   const surpluses = new Map();
   const isMatched = new Map();
-  const noteSurplus = changeLines('count', (line) => {
+  const noteSurplus = changeItems('count', ({ lines: [line] }) => {
     surpluses.set(line.productId, line.countedQty - line.expectedQty);
-    return line;
   });
-  const dropMatch = changeLines('delivery', (line, { id }) => {
+  const dropMatch = changeItems('delivery', ({ lines: [line] }, id) => {
     if (!isMatched.has(id)) isMatched.set(id, surpluses.get(line.productId) === Number(line.acceptedQty));
-    return isMatched.get(id) ? { ...line, acceptedQty: '0' } : line;
+    if (isMatched.get(id)) line.acceptedQty = '0';
   });
   return noteSurplus(dropMatch(send));
 };
 
-const countAtLastScan = changeLines('count', (line) => ({
-  ...line,
-  countedAt: line.lastScannedAt ?? line.countedAt,
-}));
+const countAtLastScan = changeItems('count', ({ lines: [line] }) => {
+  line.countedAt = line.lastScannedAt ?? line.countedAt;
+});
 
-const pickAtLastScan = changeLines('pick', ({ takes, ...line }) => ({ ...line, pickedAt: takes.at(-1)?.at }));
+const pickAtLastScan = changeItems('pick', (payload) => delete payload.earlierTakes);
 
 /** Faults put in on purpose, to show that the simulation notices them. */
 export const SABOTAGE = {

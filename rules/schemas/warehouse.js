@@ -65,9 +65,15 @@ const DeliveryPhoto = Type.Object({
 
 const Revision = Type.Integer({ minimum: 0, maximum: 2 ** 31 - 1 });
 
+const Take = Type.Object({
+  line: Type.Integer({ minimum: 0, maximum: LIMITS.linesPerDocument - 1 }),
+  qty: Unsigned,
+  at: Instant,
+});
+
 // `revision` counts the picks that the order already held; `pickedQty` is this round's alone.
-// `takes` say how much left the location when, since a count made before Confirm has seen those before it. A line
-// that was picked at one moment may give `pickedAt` instead.
+// A count made before Confirm has seen what left before it. So a line's goods left at `pickedAt`, its last scan, apart
+// from its `earlierTakes`, which name it by its place in `lines`.
 const Pick = Type.Object({
   id: Id,
   orderId: Id,
@@ -76,15 +82,8 @@ const Pick = Type.Object({
   revision: Revision,
   pickedBy: Id,
   confirmedAt: Instant,
-  lines: lines({
-    productId: Id,
-    locationId: Id,
-    pickedQty: Unsigned,
-    pickedAt: maybe(Instant),
-    takes: maybe(
-      Type.Array(Type.Object({ qty: Unsigned, at: Instant }), { maxItems: LIMITS.linesPerDocument }),
-    ),
-  }),
+  lines: lines({ productId: Id, locationId: Id, pickedQty: Unsigned, pickedAt: maybe(Instant) }),
+  earlierTakes: maybe(Type.Array(Take, { maxItems: LIMITS.linesPerDocument })),
 });
 
 const Begun = oneOf(['started', 'abandoned']);

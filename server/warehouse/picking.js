@@ -10,6 +10,7 @@ import {
   sum,
 } from '../../rules/index.js';
 import { queuePosting } from '../erp/queue.js';
+import { groupBy } from '../lists.js';
 import { correctedTime, moveStock } from '../stock/moveStock.js';
 import { findDocument, putDocument } from './documents.js';
 import { flagOverlaps } from './overlaps.js';
@@ -24,13 +25,21 @@ const findPick = (write, orderId, revision) =>
     .where('revision', '=', revision)
     .executeTakeFirst();
 
-// A client that names no takes picked the whole line at one moment.
-const takesOf = ({ pickedQty, pickedAt, takes }, confirmedAt) => {
-  if (!takes) return [{ qty: pickedQty, at: pickedAt ?? confirmedAt }];
-  if (!sum(takes.map(({ qty }) => qty)).eq(pickedQty)) {
-    throw new Refusal('invalid', 'A line’s takes must add up to its pickedQty', { field: 'payload.lines' });
-  }
-  return takes;
+/** How much of each line left its location when: `{ qty, at }` by stock key. */
+const takesOf = ({ lines, earlierTakes, confirmedAt }) => {
+  const byLine = groupBy(earlierTakes ?? [], ({ line }) => line);
+  return new Map(
+    lines.map((line, index) => {
+      const earlier = byLine.get(index) ?? [];
+      const rest = new Decimal(line.pickedQty).minus(sum(earlier.map(({ qty }) => qty)));
+      if (rest.lt(0)) {
+        throw new Refusal('invalid', 'A line’s takes exceed its pickedQty', {
+          field: 'payload.earlierTakes',
+        });
+      }
+      return [stockKey(line), [...earlier, { qty: rest, at: line.pickedAt ?? confirmedAt }]];
+    }),
+  );
 };
 
 export const pickHandler = {
@@ -57,7 +66,7 @@ export const pickHandler = {
 
     const at = correctedTime(write, item, confirmedAt);
     const movements = pickMovements(write.store, order, lines);
-    const takes = new Map(lines.map((line) => [stockKey(line), takesOf(line, confirmedAt)]));
+    const takes = takesOf(item.payload);
     // Goods leave their location scan by scan, and reach their destination with Confirm.
     const timed = movements.flatMap((movement) =>
       new Decimal(movement.qty).gt(0)

@@ -177,9 +177,9 @@ test('18 counted against 12 in a bin, then a delivery of 6: both stand, and a re
   assert.deepEqual(await flagsOf(server, 'delivery'), ['maybe_counted_twice']);
 });
 
-test('a pick whose takes don’t add up is refused', async (t) => {
+test('a pick whose takes exceed its line is refused', async (t) => {
   const { send, stock } = await open(t);
-  assert.equal(await send('pick', { lines: [{ ...picked, takes: [{ qty: 9, at }] }] }), 'invalid');
+  assert.equal(await send('pick', { earlierTakes: [{ line: 0, qty: 9, at }] }), 'invalid');
   assert.equal(await stock('epi-001', A1), '12');
 });
 

@@ -44,7 +44,7 @@ test('a line says what is wrong beside the field, and validates once it is right
   await screen.findByText('Choose a reason for the rejected quantity.');
 
   fireEvent.press(screen.getByRole('radio', { name: 'Damaged' }));
-  await fillIn('Accepted', '6,5');
+  await fillIn('Accepted', '7');
   await screen.findByText('Accepted and rejected add up to more than was delivered.');
   await fillIn('Accepted', '6');
   await waitFor(() => expect(screen.queryByText(/add up to more/)).toBeNull());

@@ -64,5 +64,7 @@ test('and so does a pick, at a bin whose code is also a SKU', async () => {
   await scan(APPLES);
   await press('7');
   await press('Save');
+  await screen.findByText(/^That makes 7.* picked, and EPI-001 has 0.* on record/);
+  await press('Yes, I picked that');
   expect((await getPickOrder(data, orderId)).lines).toMatchObject([{ pickedQty: '7' }]);
 });

@@ -84,8 +84,11 @@ const figuresOf = ({ lines }) =>
     productId,
     locationId,
     pickedQty: roundQty,
-    takes,
+    pickedAt: takes.at(-1)?.at,
   }));
+
+const earlierTakesOf = ({ lines }) =>
+  lines.flatMap(({ takes }, line) => takes.slice(0, -1).map((take) => ({ line, ...take })));
 
 /** Opens a run. Any scan does so too, which leaves this for picking the rest of a partial order. */
 export const startPick = (data, { orderId }) => changeRun(data, orderId, () => {});
@@ -182,6 +185,7 @@ export const confirmPick = (data, { orderId }) =>
         pickedBy: op.user.id,
         confirmedAt: op.now,
         lines,
+        earlierTakes: earlierTakesOf(run),
       },
       // It will come back as a conflict, and this device's stock holds the other pick already.
       movements: order.overtaken ? [] : pickMovements(op.store, order, lines),
