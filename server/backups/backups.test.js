@@ -5,13 +5,14 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { sql } from 'kysely';
 import { DAY_MS } from '../../rules/index.js';
-import { countRows, levelOf, openApi, outcomes } from '../../testing/api.js';
+import { countRows, flagsOf, levelOf, openApi, outcomes } from '../../testing/api.js';
 import { runCommand } from '../../testing/cli.js';
 import { askInvoice, sendSale } from '../../testing/invoices.js';
 import { toItem } from '../../testing/sales.js';
 import { createClock } from '../../testing/server.js';
 import { openShop, salesOnServer, sellForCash, stockOnDevice } from '../../testing/shop.js';
 import { POSTGRES_URL } from '../../testing/storage.js';
+import { saveUser } from '../auth/users.js';
 import { backUp, inspectBackup } from '../db/backup.js';
 import { sqliteFile } from '../db/open.js';
 import { HOUR_MS, surplusOf } from './files.js';
@@ -73,7 +74,7 @@ test('a shop that restores an automatic backup ends with every sale and the righ
 
   const asked = await command(server, 'restore', backup);
   assert.match(asked.stderr, /--force/);
-  assert.match(asked.stdout, POSTGRES_URL ? /minutes? ago|in 0/ : /3 days ago/);
+  assert.match(asked.stdout, POSTGRES_URL ? /minutes? ago/ : /3 days ago/);
   assert.match(asked.stdout, /send them again: sale \(4\)/);
   assert.match(asked.stdout, /done again: catalog.imported \(1\)/);
 
@@ -135,6 +136,32 @@ test('a restore carries over erasures, revocations and issued invoices', async (
   assert.deepEqual(outcomes(await manager.send({ ...cancellation, replay: true })), ['ok']);
   assert.deepEqual(await askInvoice(cashier, sale), documents);
 });
+
+test(
+  'with the disk gone, a sale by an account that the backup lacks is stored and flagged',
+  SQLITE_ONLY,
+  async (t) => {
+    const { server, device } = await openShop(t, AUTOMATIC);
+    await runBackup(server);
+    await saveUser(server.services, {
+      id: 'hired',
+      password: 'demo',
+      roles: ['cashier'],
+      storeIds: ['store-1'],
+    });
+    await device.signIn('hired');
+    const sale = await sellForCash(device.data);
+    await device.data.sync.once();
+    await server.pause();
+    rmSync(sqliteFile(inData(server)));
+
+    await restore(server, backupsOf(server)[0]);
+    await device.signIn('cashier');
+    assert.equal(await device.data.sync.once(), true);
+    assert.equal((await salesOnServer(server))[0].id, sale.id);
+    assert.deepEqual(await flagsOf(server, sale.id), ['author_unproven']);
+  },
+);
 
 test('a database too damaged to read is kept as it is, and no address comes back', SQLITE_ONLY, async (t) => {
   const { server, cashier } = await openApi(t, { persistent: true });

@@ -50,9 +50,10 @@ export const openAuthorCheck = async (write, jobs) => {
     const wasThere = (id) => signIns.some((row) => row.device_id === deviceId && row.user_id === id);
     const speaksFor = (id) => id === senderId || (wasThere(senderId) && wasThere(id));
     const mayWrite = (entry) => entry.deviceId === deviceId && !isServerEntry(entry);
-    // A replacement server knows no earlier sign-in either, and it takes a manager to adopt one.
-    const keepsDoubt = MOVED_MONEY.has(entityType) || (replay && (mayHaveLost || isManager(senderId)));
-    const codes = mayHaveLost && keepsDoubt && isUnknown(job.item) ? [] : roleFlags(job, grants);
+    // A replacement server knows no earlier account or sign-in either, and it takes a manager to adopt one.
+    const mayNotKnow = mayHaveLost || (replay && isManager(senderId));
+    const keepsDoubt = MOVED_MONEY.has(entityType) || (replay && mayNotKnow);
+    const codes = mayNotKnow && keepsDoubt && isUnknown(job.item) ? [] : roleFlags(job, grants);
 
     const entries = (audit ?? []).filter(
       (entry) => mayWrite(entry) && (speaksFor(entry.userId) || entry.userId === authorId),

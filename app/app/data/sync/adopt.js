@@ -1,4 +1,5 @@
 import { ACCESS, hasRole, Refusal } from '../../../../rules/index.js';
+import { UNSENT } from '../outbox/queue.js';
 import { queueReplays } from './restore.js';
 
 /**
@@ -30,6 +31,8 @@ export const adoptServer = async (data, { username, password }) => {
     for (const { id } of await tx.all('SELECT id FROM stores')) await queueReplays(data, tx, id);
     // The old server may have taken these too, and the new one never saw their authors sign in.
     await tx.run("UPDATE outbox SET replay = 1 WHERE state = 'queued' AND keep");
+    // Their authors, too, are strangers there, and the old server may have acted on them without answering.
+    await tx.run(`UPDATE outbox SET replay = 1 WHERE ${UNSENT}`);
     await data.ownServer.keep(serverId, tx);
   });
   await session.signIn({ username, password, onlineOnly: true });

@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { cpSync, rmSync } from 'node:fs';
 import { test } from 'node:test';
 import { DAY_MS } from '../../../../rules/index.js';
+import { saveUser } from '../../../../server/auth/users.js';
 import { restoredAt } from '../../../../server/feed/restores.js';
+import { createStore } from '../../../../server/stores/stores.js';
 import { countRows } from '../../../../testing/api.js';
 import { takeBackup } from '../../../../testing/cardShop.js';
 import { startServer } from '../../../../testing/server.js';
@@ -10,8 +12,8 @@ import { openShop, salesOnServer, sellForCash, stockOnDevice } from '../../../..
 import { adoptServer } from './adopt.js';
 
 /** Puts another demo server, with the same stores and passwords, at the device's address. Gives what reaches it. */
-const swapServer = async (t, device) => {
-  const other = await startServer({ jobs: false, listen: false });
+const swapServer = async (t, device, options) => {
+  const other = await startServer({ jobs: false, listen: false, ...options });
   t.after(() => other.stop());
   const received = [];
   device.network.intercept = (request) => {
@@ -81,6 +83,25 @@ test('only a manager adopts a replacement, which then gets every sale', async (t
   assert.equal((await salesOnServer(other)).length, 2);
   assert.equal(await stockOnDevice(device.data), before - 2);
   assert.equal(await restoredAt(other.db, 'store-1'), null);
+});
+
+test('a replacement that knows none of the staff stores their sales', async (t) => {
+  const { device } = await openShop(t);
+  const { data } = device;
+  await sellForCash(data);
+  await data.sync.once();
+  await sellForCash(data);
+  const { other } = await swapServer(t, device, { demo: false });
+  await createStore(other.services, { id: 'store-1' });
+  const boss = { username: 'boss', password: 'long enough' };
+  await saveUser(other.services, { id: 'boss', ...boss, roles: ['manager'], storeIds: ['store-1'] });
+
+  await adoptServer(data, boss);
+  assert.equal(await data.sync.once(), true);
+  assert.deepEqual(
+    (await salesOnServer(other)).map(({ cashierId }) => cashierId),
+    ['cashier', 'cashier'],
+  );
 });
 
 test('a backup from before identities is recognised', async (t) => {
