@@ -7,6 +7,7 @@ import { restoredAt } from '../../../../server/feed/restores.js';
 import { createStore } from '../../../../server/stores/stores.js';
 import { countRows } from '../../../../testing/api.js';
 import { takeBackup } from '../../../../testing/cardShop.js';
+import { cancelWithPin, returnWithPin } from '../../../../testing/history.js';
 import { startServer } from '../../../../testing/server.js';
 import { openShop, salesOnServer, sellForCash, stockOnDevice } from '../../../../testing/shop.js';
 import { adoptServer } from './adopt.js';
@@ -159,24 +160,36 @@ test('a cursor that the server signed shows a restore made by hand, once', async
   assert.equal(entries.length, 1);
 });
 
-test('after a restore a till sends every sale that it holds, however old', async (t) => {
+test('after a restore a till sends every entry that it holds, however old, and none counts twice', async (t) => {
   const { server, device } = await openShop(t, { persistent: true });
   const before = await stockOnDevice(device.data);
-  await sellForCash(device.data);
+  await cancelWithPin(device.data, (await sellForCash(device.data)).id);
   await device.data.sync.once();
   const restore = await takeBackup(t, server);
-  for (let sale = 0; sale < 3; sale += 1) {
-    await sellForCash(device.data);
+  const returned = await sellForCash(device.data);
+  await cancelWithPin(device.data, (await sellForCash(device.data)).id);
+  const passDays = async (days) => {
     await device.data.sync.once();
-    server.clock.advance(20 * DAY_MS);
+    server.clock.advance(days * DAY_MS);
     await device.restart();
     await device.signIn('cashier');
-  }
+  };
+  await passDays(20);
+  await returnWithPin(device.data, returned.id);
+  await sellForCash(device.data);
+  await passDays(20);
   assert.equal((await device.data.db.all("SELECT 1 FROM outbox WHERE entity_type = 'sale'")).length, 1);
 
   await restore();
   await device.signIn('cashier');
   assert.equal(await device.data.sync.once(), true);
-  assert.equal((await salesOnServer(server)).length, 4);
-  assert.equal(await stockOnDevice(device.data), before - 4);
+  assert.deepEqual([(await salesOnServer(server)).length, await countRows(server, 'ledger')], [4, 7]);
+  assert.equal(await stockOnDevice(device.data), before - 1);
+  const logged = await server.db
+    .selectFrom('audit_entries')
+    .select('id')
+    .where('action', 'like', 'sale.%')
+    .execute();
+  assert.equal(logged.length, 7);
+  assert.equal(await countRows(server, 'flags'), 0);
 });

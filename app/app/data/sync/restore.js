@@ -5,6 +5,16 @@ import { FEEDS } from './feeds.js';
 
 const ENTRIES_PER_READ = 500;
 
+// With its own log entry, which the server stores once. Without, the server would write another.
+const auditOf = async (tx, saleId, { number }) => {
+  const rows = await tx.all(
+    `SELECT id, user_id AS userId, device_id AS deviceId, action, entity_type AS entityType, entity_id AS entityId,
+       at, details FROM audit_entries WHERE entity_id = ? AND details ->> 'number' = ? ORDER BY at LIMIT 1`,
+    [saleId, number],
+  );
+  return rows.map((row) => ({ ...row, details: JSON.parse(row.details) }));
+};
+
 // The ledger outlasts the outbox. Its older entries go ahead of the kept items, which may be about them.
 const requeueLedger = async ({ deviceId, newId }, tx, storeId) => {
   let { position } = await tx.get('SELECT min(coalesce(min(position), 0), 0) AS position FROM outbox');
@@ -21,13 +31,16 @@ const requeueLedger = async ({ deviceId, newId }, tx, storeId) => {
     before = entries.at(-1).position;
     for (const { kind, sale_id: entityId, cashier_id: authorId, created_at: madeAt, record } of entries) {
       const id = newId();
+      const payload = JSON.parse(record);
+      const audit = await auditOf(tx, entityId, payload);
       const body = canonical({
         id,
         storeId,
         entityType: kind,
         entityId,
         authorId,
-        payload: JSON.parse(record),
+        payload,
+        audit,
       });
       position -= 1;
       await tx.run(
