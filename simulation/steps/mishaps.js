@@ -1,7 +1,9 @@
 import { cpSync, rmSync } from 'node:fs';
 import { listQueue, resolveItem, retryItems } from '../../app/app/data/outbox/queue.js';
 import { DAY_MS } from '../../rules/index.js';
-import { noteRestore } from '../../server/feed/restores.js';
+import { restore } from '../../server/backups/restore.js';
+import { sqliteFile } from '../../server/db/open.js';
+import { openServices } from '../../server/services.js';
 import { announceDocuments } from './warehouse.js';
 
 const HOUR_MS = DAY_MS / 24;
@@ -48,7 +50,7 @@ export const tendQueue = (_world, till) =>
 const whileStopped = async (world, work) => {
   world.network.dropInFlight();
   await world.server.pause();
-  work(world.server.storage.config.data);
+  await work(world.server.storage.config.data);
   await world.startServer();
 };
 
@@ -61,12 +63,20 @@ export const restartAndBackUp = (world) =>
 
 export const restoreBackup = async (world) => {
   if (!(world.server.clock.now() - world.backup.madeMs < OLDEST_BACKUP_MS)) return;
+  const { config, clock, newId, log } = world.server.services;
+  const withServices = async (work) => {
+    const services = await openServices(config, { clock, newId, log });
+    await work(services).finally(services.close);
+  };
   await whileStopped(world, (folder) => {
-    rmSync(folder, { recursive: true });
-    cpSync(world.backup.folder, folder, { recursive: true });
+    // A dead disk leaves nothing to carry over.
+    if (world.dice.oneIn(2)) rmSync(folder, { recursive: true });
+    return restore({ data: folder, force: true }, sqliteFile(world.backup.folder), {
+      log,
+      say: () => {},
+      withServices,
+    });
   });
-  // As the restore command does.
-  await noteRestore(world.server.services);
   await announceDocuments(world);
   world.count('done.restore');
 };
