@@ -106,12 +106,6 @@ export default {
       connection_needed:
         'The server is out of reach. Offline, only someone who worked online on this device in the last 72 hours can sign in.',
     },
-    moved: {
-      title: 'Has the server moved?',
-      message:
-        'This device holds the sales of {{known}}, and would send them to the new address. For a different server, sync, then reinstall the app.',
-      confirm: 'Same server',
-    },
     endedBy: {
       expired: 'Your session has ended. Sign in again: the cart and unsent work are kept.',
       revoked: 'The server ended your session. Sign in again: the cart and unsent work are kept.',

@@ -107,12 +107,6 @@ export default {
       connection_needed:
         'Le serveur est injoignable. Hors ligne, il faut s’être connecté sur cet appareil au cours des 72 dernières heures.',
     },
-    moved: {
-      title: 'Le serveur a-t-il changé d’adresse ?',
-      message:
-        'Cet appareil contient les ventes de {{known}} et les enverrait à la nouvelle adresse. Pour un autre serveur, synchronisez, puis réinstallez l’application.',
-      confirm: 'Même serveur',
-    },
     endedBy: {
       expired:
         'Votre session a expiré. Reconnectez-vous : le panier et les envois en attente sont conservés.',
