@@ -10,6 +10,9 @@ import ActionButton from '../ActionButton';
 import Notice from '../Notice';
 import TerminalWait from './TerminalWait';
 
+// Few customers take longer, so from then on the terminal may have frozen.
+const SLOW_AFTER_MS = 30_000;
+
 /** Follows a pending card payment to its end, which is the terminal's answer or a manager's reading of its slip. */
 const CardProgress = ({ payment: { id, saleId, amount }, onSettled }) => {
   const { t } = useTranslation();
@@ -19,7 +22,13 @@ const CardProgress = ({ payment: { id, saleId, amount }, onSettled }) => {
   const [state, setState] = useState({});
   const [failure, setFailure] = useState(null);
   const [readingSlip, setReadingSlip] = useState(false);
+  const [isSlow, setSlow] = useState(false);
   const handleSettled = useEffectEvent(onSettled);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), SLOW_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   useEffect(() => {
     if (readingSlip || failure) return undefined;
@@ -53,7 +62,7 @@ const CardProgress = ({ payment: { id, saleId, amount }, onSettled }) => {
       ) : (
         <TerminalWait amount={amount} unreachable={state.unreachable} />
       )}
-      {(state.unknown || state.unreachable) && (
+      {(state.unknown || state.unreachable || isSlow) && (
         <ActionButton
           label={t('cards.slip.open')}
           icon="receipt"
