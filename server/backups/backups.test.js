@@ -76,7 +76,7 @@ test('a shop that restores an automatic backup ends with every sale and the righ
   assert.match(asked.stderr, /--force/);
   assert.match(asked.stdout, POSTGRES_URL ? /minutes? ago/ : /3 days ago/);
   assert.match(asked.stdout, /send them again: sale \(4\)/);
-  assert.match(asked.stdout, /done again: catalog.imported \(1\)/);
+  assert.match(asked.stdout, /held them: catalog.imported \(1\)/);
 
   const said = await restore(server, backup);
   assert.equal((await salesOnServer(server)).length, 1);

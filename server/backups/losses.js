@@ -40,6 +40,6 @@ export const describeLosses = async (db, madeAt) => {
   );
   return [
     `Lost until the devices that made them send them again: ${listed(sent)}.`,
-    `Lost, and to be done again: ${listed(done.filter(({ name }) => !NOT_LOST.test(name)))}.`,
+    `Lost, since only the server held them: ${listed(done.filter(({ name }) => !NOT_LOST.test(name)))}.`,
   ];
 };

@@ -1,4 +1,4 @@
-import { existsSync, renameSync } from 'node:fs';
+import { existsSync, mkdirSync, renameSync } from 'node:fs';
 import { join } from 'node:path';
 import { Refusal } from '../../rules/index.js';
 import { backUp, inspectBackup, putInPlace } from '../db/backup.js';
@@ -33,6 +33,7 @@ const holdsData = async (storage, log) =>
 /** Gives the file that now holds the database. One that is too damaged to copy is moved there as it is. */
 const keepReplaced = async (storage) => {
   const file = join(storage.data, fileName('replaced', Date.now()));
+  mkdirSync(storage.data, { recursive: true, mode: 0o700 });
   const moveAside = () => {
     for (const suffix of ['', '-wal', '-shm']) {
       const part = sqliteFile(storage.data) + suffix;

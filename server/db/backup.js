@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { open, rename, rm } from 'node:fs/promises';
+import { open, rename, rm, writeFile } from 'node:fs/promises';
 import { devNull } from 'node:os';
 import Database from 'better-sqlite3';
 import { Tinypool } from 'tinypool';
@@ -63,7 +63,7 @@ export const backUp = async (storage, file, { withAddresses = true, now = Date.n
   const partial = `${file}.${process.pid}.partial`;
   try {
     // Made first, so that nobody else can read it while it fills.
-    makePrivate(partial);
+    await writeFile(partial, '', { mode: 0o600 });
     await copy(storage, partial, { withAddresses, now, signal });
     const written = await open(partial, 'r+');
     await written.sync().finally(() => written.close());
