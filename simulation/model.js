@@ -13,6 +13,8 @@ export const createModel = (openingStock) => ({
   openingLevels: new Map(openingStock.map((line) => [levelKey(line.productId, line.locationId), line.qty])),
   /** By cart id: `{ till, at, lines, total, shownPaid }`, noted before each tender. */
   carts: new Map(),
+  /** By cart line id, what the scale really weighed: `{ productId, qty, unitPrice, code }`. */
+  weighed: new Map(),
   /** By record id: `{ till, at, saleId, lines: [{ saleLine, qty, restock }], total }`. */
   takeBacks: new Map(),
   /** Validations and picks: `{ till, itemId, entityId, contest, moves: [{ at, key, change }] }`.

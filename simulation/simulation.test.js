@@ -12,6 +12,8 @@ for (const seed of [1, 2, 3]) {
       'done.sale',
       'done.cancellation',
       'done.return',
+      'done.labelReturn',
+      'scan.pieceLabel',
       'done.count',
       'card.lateAnswer',
       'mishap.killed',

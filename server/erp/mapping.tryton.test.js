@@ -222,3 +222,18 @@ test('a product deleted in Tryton is retired by the next full read', async () =>
   await erp.exchange();
   assert.equal((await shop.product('MISTAKE')).active, false);
 });
+
+test('a label of an unknown weight is posted for its money, and moves no stock', async () => {
+  const { id, name, taxRate } = await shop.product('COFFEE');
+  const label = {
+    productId: id,
+    name,
+    qty: '1',
+    unitPrice: '5.98',
+    lineDiscount: '0',
+    taxRate,
+    stockQty: '0',
+  };
+  await shop.sell({}, { lines: [label] });
+  await assertSettled(erp, shop);
+});

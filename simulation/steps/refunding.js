@@ -7,7 +7,10 @@ import {
   quoteReturn,
   returnGoods,
 } from '../../app/app/data/history/takeBack.js';
-import { settlementSubject } from '../../rules/index.js';
+import { readSale } from '../../app/app/data/ledger/readSale.js';
+import { resolveScan } from '../../app/app/data/scanning/resolveScan.js';
+import { heldQuantities, scannedLines, settlementSubject } from '../../rules/index.js';
+import { WEIGHED_GOODS } from '../labels.js';
 import { cents } from '../model.js';
 
 // Few enough that two tills often go for the same one.
@@ -17,16 +20,38 @@ const pickRecentSale = ({ dice, model, goodsFor }, till) => {
   const rows = till.disk.read(
     `SELECT id FROM ledger WHERE kind = 'sale' ORDER BY rowid DESC LIMIT ${RECENT_SALES}`,
   );
-  const isAllowed = ({ productId }) => goodsFor(till).includes(productId);
+  const isAllowed = ({ productId }) => [...goodsFor(till), ...WEIGHED_GOODS].includes(productId);
   return dice.pick(rows.filter(({ id }) => model.carts.get(id)?.lines.every(isAllowed)))?.id;
+};
+
+/** What the return form makes of the label on the goods that were brought back. */
+const scanBack = async ({ data }, saleId, sold, [{ saleLine, restock }]) => {
+  const { sale, linked } = await readSale(data.db, data.storeId(), saleId);
+  const scan = await resolveScan(data, sold[saleLine].code);
+  return [{ ...scannedLines(sale, heldQuantities(sale, linked), scan)[0], restock }];
+};
+
+/** What the model notes of a return that was scanned. Two pieces with one label are the same goods. */
+const weighedBack = ({ problems, count }, { lines: sold, discount }, [brought], [booked], total) => {
+  const { code, qty, unitPrice } = sold[brought.saleLine];
+  const owed = Number(qty) * cents(unitPrice);
+  if (sold[booked.saleLine].code !== code || (!discount && total !== owed)) {
+    problems.push(`money: label ${code} was taken back as line ${booked.saleLine}, for ${total}`);
+  }
+  count('done.labelReturn');
+  return [{ ...booked, qty }];
 };
 
 const takeBack = (kind, quote, confirm, linesOf) => async (world, till) => {
   const saleId = pickRecentSale(world, till);
   if (!saleId) return;
-  const lines = linesOf(world.model.carts.get(saleId).lines, world.dice);
+  const sale = world.model.carts.get(saleId);
+  const brought = linesOf(sale.lines, world.dice);
+  const isScanned = kind === 'return' && Boolean(sale.lines[brought[0].saleLine].code);
+  let lines = brought;
   let shown;
   const item = await till.queued(kind, async () => {
+    if (isScanned) lines = await scanBack(till, saleId, sale.lines, brought);
     shown = await quote(till.data, { saleId, lines });
     await confirm(till.data, {
       saleId,
@@ -37,7 +62,9 @@ const takeBack = (kind, quote, confirm, linesOf) => async (world, till) => {
   });
   if (!item) return;
   const at = world.server.clock.now();
-  world.model.takeBacks.set(item.payload.id, { till, at, saleId, lines, total: cents(shown.figures.total) });
+  const total = cents(shown.figures.total);
+  const back = isScanned ? weighedBack(world, sale, brought, lines, total) : lines;
+  world.model.takeBacks.set(item.payload.id, { till, at, saleId, lines: back, total });
 };
 
 export const cancel = takeBack('cancellation', quoteCancellation, cancelSale, (sold) =>

@@ -7,13 +7,32 @@ import { openCart } from '../../app/app/data/till/cart.js';
 import { setAsideCards } from '../../app/app/data/till/cardFollowing.js';
 import { listParkedCarts } from '../../app/app/data/till/savedCarts.js';
 import { cardSlipSubject } from '../../rules/index.js';
+import { pieceLabel, scanInto, weighSomething } from '../labels.js';
 import { totalOf } from '../model.js';
 
 const ASKS = 3;
 
-const ringUp = async ({ dice, goodsFor }, till, cart) => {
+const ringUpWeighed = async ({ dice, model, count }, till, cart) => {
+  for (let left = dice.between(1, 3); left > 0; left -= 1) {
+    const goods = weighSomething(dice);
+    model.weighed.set((await scanInto(till, cart, goods.code)).id, goods);
+    count('scan.scaleLabel');
+  }
+};
+
+const ringUpPiece = async ({ problems, count }, till, cart, product) => {
+  const { qty } = await scanInto(till, cart, pieceLabel(product));
+  if (qty !== '1') problems.push(`money: one ${product.id} with a weight on its label was rung up as ${qty}`);
+  count('scan.pieceLabel');
+};
+
+const ringUp = async (world, till, cart) => {
+  const { dice, goodsFor } = world;
   const ids = Array.from({ length: dice.between(1, 4) }, () => dice.pick(goodsFor(till)));
   const products = await getProducts(till.data, ids);
+  const first = products.get(ids[0]);
+  if (first.barcodes.length > 0 && dice.oneIn(8)) await ringUpPiece(world, till, cart, first);
+  if (dice.oneIn(4)) await ringUpWeighed(world, till, cart);
   for (const id of ids) await cart.add({ product: products.get(id), qty: String(dice.between(1, 3)) });
   const { lines } = cart.state.getState().cart;
   if (lines.length > 1 && dice.oneIn(10)) await cart.removeLine(dice.pick(lines).id);
@@ -26,7 +45,14 @@ const ringUp = async ({ dice, goodsFor }, till, cart) => {
 /** Notes what the cart holds, since the app may die with the sale on its disk and not yet on its screen. */
 const tender = async ({ model, server, count }, till, cart, pay) => {
   const shown = cart.state.getState().cart;
-  const noted = { till, at: server.clock.now(), lines: shown.lines, total: totalOf(shown) };
+  const lines = shown.lines.map((line) => model.weighed.get(line.id) ?? line);
+  const noted = {
+    till,
+    at: server.clock.now(),
+    lines,
+    discount: shown.discount,
+    total: totalOf({ ...shown, lines }),
+  };
   model.carts.set(shown.id, noted);
   const outcome = await pay();
   noted.shownPaid = Boolean(outcome.sale);

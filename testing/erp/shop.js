@@ -85,7 +85,7 @@ export const openShop = async (server, username, password) => {
         ...sale,
         total,
         taxes,
-        lines: lines.map((line, index) => ({ ...line, lineTotal: priced[index].lineTotal })),
+        lines: sale.lines.map((line, index) => ({ ...line, lineTotal: priced[index].lineTotal })),
         payments: Object.entries(paid ?? { cash: total }).map(([method, amount]) => ({
           id: nanoid(),
           method,
