@@ -51,6 +51,10 @@ export const till = async (page, look) => {
   await (await searchField(page)).press('Enter');
   await frontDialog(page).waitFor();
   await look('weight');
+  await enterNumber(page, '845');
+  await look('figure-check');
+  await tap(page, 'till.figureCheck.correct');
+  for (let digits = 3; digits > 0; digits -= 1) await tap(page, 'common.erase');
   await enterNumber(page, '0.845');
   await expect(cartLines(page)).toHaveCount(1);
   await addItems(page, COMTE_LABEL, ...BASKET);
