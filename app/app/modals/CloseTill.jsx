@@ -20,8 +20,8 @@ const CloseTill = ({ report, onClosed, onCancel }) => {
   const [note, setNote] = useState('');
 
   const recount = useAction(async () => {
-    await noteRecount(data, { tillSessionId: report.id, counted, expectedCash: report.expectedCash });
     setCounted(null);
+    await noteRecount(data, { tillSessionId: report.id, counted, expectedCash: report.expectedCash });
   });
 
   if (counted === null) {

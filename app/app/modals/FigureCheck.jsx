@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 import { isMoneyFigure } from '../../../rules/index.js';
-import BigFigure from '../components/BigFigure';
 import { useFormat } from '../hooks/useFormat';
 import Confirm from './Confirm';
 
@@ -18,7 +17,9 @@ const FigureCheck = ({ figure: { kind, value, unit }, onAnswer }) => {
       onConfirm={() => onAnswer(true)}
       onCancel={() => onAnswer(false)}
     >
-      <BigFigure>{isMoneyFigure(kind) ? format.money(value) : format.qty(value, unit)}</BigFigure>
+      <Text className="text-2xl font-bold tabular-nums text-ink">
+        {isMoneyFigure(kind) ? format.money(value) : format.qty(value, unit)}
+      </Text>
       <Text className="text-base text-ink">{t(`till.figureCheck.reasons.${kind}`)}</Text>
     </Confirm>
   );
