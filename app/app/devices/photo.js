@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { getPendingResultAsync, launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { Refusal } from '../../../rules/index.js';
 
 // Shows a crushed carton well, and stays far below `LIMITS.photoBytes` on a slow link.
@@ -22,13 +23,24 @@ const explain = (error) => {
   throw error.code === 'ERR_MISSING_ACTIVITY_TO_HANDLE_INTENT' ? new Refusal('photo_no_camera') : error;
 };
 
-/** Opens the camera and gives a shrunk JPEG in base64, or null when the person backs out. */
-export const takePhoto = async () => {
+/**
+ * Opens the camera and gives a shrunk JPEG in base64, or null when the person backs out. Android may end this app to
+ * make room for its camera app, so there `saveWork` is awaited first.
+ */
+export const takePhoto = async (saveWork) => {
   const { granted } = await requestCameraPermissionsAsync();
   if (!granted) throw new Refusal('photo_denied');
+  // A photo that nobody came back for must not be recovered in place of this one.
+  if (Platform.OS === 'android') await Promise.all([getPendingResultAsync(), saveWork()]);
   const { canceled, assets } = await launchCameraAsync({ mediaTypes: ['images'] }).catch(explain);
   if (canceled) return null;
   return shrink(assets[0]).catch(() => {
     throw new Refusal('photo_unreadable');
   });
 };
+
+/** The photo that was taken while Android ended the app, or null if none can be read. It is given once. */
+export const recoverPhoto = () =>
+  getPendingResultAsync()
+    .then((result) => (result?.assets ? shrink(result.assets[0]) : null))
+    .catch(() => null);

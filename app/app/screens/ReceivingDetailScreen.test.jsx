@@ -1,12 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
-import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { getPendingResultAsync, launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { fillIn, renderApp } from '../../testing/renderApp';
 import { getDelivery } from '../data/warehouse/deliveries.js';
 import { readPhoto } from '../data/warehouse/photos.js';
 import { scanStream } from '../devices/scanStream';
 
 jest.mock('expo-image-picker', () => ({
+  getPendingResultAsync: jest.fn(async () => null),
   launchCameraAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
 }));
@@ -120,4 +122,40 @@ test('a weight label on goods that come by the piece receives one piece', async 
   await act(() => scanStream.scan('01095200000100103103001350', 'serial'));
   await screen.findByText('Not ordered');
   expect((await getDelivery(data, deliveryId)).lines[1].acceptedQty).toBe('1');
+});
+
+const onAndroid = Platform.OS === 'android' ? test : test.skip;
+
+onAndroid('a form and its photo come back once, after the app was ended behind the camera', async () => {
+  const data = await openLine();
+  const relaunch = () => {
+    screen.unmount();
+    return renderApp({ device: { data }, route: 'ReceivingDetail', params: { deliveryId } });
+  };
+  await fillIn('Rejected', '4');
+  fireEvent.press(screen.getByRole('radio', { name: 'Damaged' }));
+  requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  launchCameraAsync.mockClear().mockReturnValue(new Promise(() => {}));
+  const take = screen.getByRole('button', { name: 'Take a photo' });
+  await act(async () => void fireEvent.press(take));
+  await waitFor(() => expect(launchCameraAsync).toHaveBeenCalled());
+
+  ImageManipulator.manipulate.mockReturnValue({
+    renderAsync: async () => ({ saveAsync: async () => ({ base64: JPEG }) }),
+  });
+  getPendingResultAsync.mockResolvedValueOnce({
+    canceled: false,
+    assets: [{ uri: 'file:///carton.jpg', width: 800, height: 600 }],
+  });
+  await relaunch();
+  await screen.findByLabelText('Photo of the goods');
+  await press('Save');
+  await screen.findByText('Partial');
+  const line = (await getDelivery(data, deliveryId)).lines.find(({ checked }) => checked);
+  expect(line).toMatchObject({ acceptedQty: '6', rejectedQty: '4', reason: 'damaged' });
+  expect(await readPhoto(data, line.photoId)).toBe(JPEG);
+
+  await relaunch();
+  await screen.findByText('Partial');
+  expect(screen.queryByLabelText('Rejected')).toBeNull();
 });

@@ -21,6 +21,7 @@ import DeliveryLineEditor from './DeliveryLineEditor';
 import DeliveryLineRow from './DeliveryLineRow';
 import DiscardDraft from './DiscardDraft';
 import ItemScanner from './ItemScanner';
+import { useKeptForm } from './useKeptForm';
 import { useLastScanned } from './useLastScanned';
 
 const DeliveryDraft = ({ delivery }) => {
@@ -31,6 +32,7 @@ const DeliveryDraft = ({ delivery }) => {
   const [asking, setAsking] = useState(false);
   const { listRef, lines, lastId, setLastId } = useLastScanned(delivery.lines);
   const deliveryId = delivery.id;
+  useKeptForm(deliveryId, setEditing);
   const uncheckedCount = lines.filter(({ checked }) => !checked).length;
 
   const handleValidate = (unchecked) => validateDelivery(data, { deliveryId, unchecked });
@@ -91,6 +93,7 @@ const DeliveryDraft = ({ delivery }) => {
       />
       {editing && (
         <DeliveryLineEditor
+          deliveryId={deliveryId}
           line={editing}
           onSave={handleSave}
           onRemove={handleRemove}

@@ -1,5 +1,5 @@
 import { joiResolver } from '@hookform/resolvers/joi';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
@@ -18,7 +18,7 @@ import PhotoField from './PhotoField';
 
 const QUANTITY = { inputMode: 'decimal', selectTextOnFocus: true };
 
-const DeliveryLineEditor = ({ line, onSave, onRemove, onClose }) => {
+const DeliveryLineEditor = ({ deliveryId, line, onSave, onRemove, onClose }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const largeText = useLargeText();
@@ -29,7 +29,7 @@ const DeliveryLineEditor = ({ line, onSave, onRemove, onClose }) => {
   );
   const rejectedTyped = useRef(!isZero(line.rejectedQty));
   const [isMeant, figureCheck] = useFigureCheck();
-  const { control, handleSubmit, getValues, setValue, trigger, formState } = useForm({
+  const { control, handleSubmit, getValues, setValue, reset, trigger, formState } = useForm({
     resolver: joiResolver(deliveryLineSchema),
     context: { unit: line.unit, askedQty: line.orderedQty },
     defaultValues: {
@@ -55,6 +55,14 @@ const DeliveryLineEditor = ({ line, onSave, onRemove, onClose }) => {
     }),
   );
   const remove = useAction(onRemove);
+
+  // Kept values are changes still to be saved, so closing the form asks first.
+  useEffect(() => {
+    if (!line.keptValues) return;
+    reset(line.keptValues, { keepDefaultValues: true });
+    acceptedTyped.current = true;
+    rejectedTyped.current = true;
+  }, [line, reset]);
 
   // Until the clerk types it, the accepted quantity follows the other two: scan one, type ten. So does the rejected
   // one, once there is a reason: type six accepted, tap Damaged.
@@ -111,7 +119,12 @@ const DeliveryLineEditor = ({ line, onSave, onRemove, onClose }) => {
             </Text>
           )}
         </View>
-        <PhotoField photo={photo.field.value} onChange={photo.field.onChange} />
+        <PhotoField
+          deliveryId={deliveryId}
+          getForm={() => ({ line, values: getValues() })}
+          photo={photo.field.value}
+          onChange={photo.field.onChange}
+        />
         {line.lineStatus === 'not_ordered' && (
           <ActionButton variant="quiet" label={t('warehouse.receiving.removeLine')} onPress={remove.run} />
         )}

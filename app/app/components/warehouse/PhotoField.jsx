@@ -1,14 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { forgetForm, keepForm } from '../../data/warehouse/keptForm.js';
 import { takePhoto } from '../../devices/photo';
 import { useAction } from '../../hooks/useAction';
+import { useData } from '../../hooks/useData';
 import ActionButton from '../ActionButton';
 import DeliveryPhoto from './DeliveryPhoto';
 
-const PhotoField = ({ photo, onChange }) => {
+/** `getForm` gives the `{ line, values }` to come back to, should the camera end the app. */
+const PhotoField = ({ deliveryId, getForm, photo, onChange }) => {
   const { t } = useTranslation();
+  const data = useData();
   const take = useAction(async () => {
-    const jpegBase64 = await takePhoto();
+    const jpegBase64 = await takePhoto(() => keepForm(data, deliveryId, getForm())).finally(() =>
+      forgetForm(data),
+    );
     if (jpegBase64) onChange({ jpegBase64 });
   });
 
