@@ -15,7 +15,7 @@ const read = (name) =>
 export const RELEASED = JSON.parse(read('expected.json'));
 
 const fillStorage = async ({ data, databaseUrl }) => {
-  if (data) return writeFileSync(join(data, 'warehouse-pos.sqlite'), read('server.sqlite'));
+  if (!databaseUrl) return writeFileSync(join(data, 'warehouse-pos.sqlite'), read('server.sqlite'));
   const client = new pg.Client(databaseUrl);
   await client.connect();
   await client.query(String(read('server.sql'))).finally(() => client.end());
