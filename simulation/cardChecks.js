@@ -1,14 +1,24 @@
 import { cents } from './model.js';
 import { STORE_ID } from './till.js';
 
-/** Each charge that the bank saw either paid its sale or has a refund of its own, and never both. */
-function* checkCharges({ bank }, { paidIds, refundRequests }) {
+/**
+ * Each charge that the bank saw either paid its sale or has a refund of its own, and never both. Only where a restore
+ * has wiped out the terminal's answer may the manager be asked to look it up instead.
+ */
+async function* checkCharges({ bank, server }, { paidIds, refundRequests }) {
+  const flags = await server.db
+    .selectFrom('flags')
+    .select('details')
+    .where('code', '=', 'card_slip_unchecked')
+    .execute();
+  const toLookUp = new Set(flags.map(({ details }) => JSON.parse(details).paymentId));
   const givenUp = new Map(
     refundRequests.filter(({ cause }) => cause === 'cart').map((row) => [row.payment_id, row.amount_minor]),
   );
   for (const { id, cents: amount } of bank.moves.filter(({ isCredit }) => !isCredit)) {
     if (paidIds.has(id) && givenUp.has(id)) yield `card: ${id} paid a sale and is refunded too`;
-    if (!paidIds.has(id) && givenUp.get(id) !== amount) yield `card: ${id} paid no sale, and is not refunded`;
+    if (!paidIds.has(id) && givenUp.get(id) !== amount && !toLookUp.has(id))
+      yield `card: ${id} paid no sale, and is not refunded`;
   }
 }
 

@@ -45,7 +45,7 @@ function* checkLedger({ model, tills }, { ledger, saleIds }) {
   }
 }
 
-function* checkCards({ bank }, { ledger, refundRequests }) {
+function* checkCards({ bank }, { ledger }) {
   const charges = new Map();
   const refunded = new Set();
   const balances = new Map();
@@ -59,17 +59,10 @@ function* checkCards({ bank }, { ledger, refundRequests }) {
   for (const [saleId, balance] of balances)
     if (balance < 0) yield `card: ${saleId} was refunded more than it paid`;
 
-  const unclaimed = new Map(charges);
   for (const payment of ledger.flatMap(({ record }) => JSON.parse(record).payments ?? [])) {
     if (payment.method !== 'card' || payment.status !== 'approved') continue;
     if (charges.get(payment.id) !== cents(payment.amount))
       yield `card: ${payment.id} paid a sale and was not charged so`;
-    unclaimed.delete(payment.id);
-  }
-  const owed = new Set(refundRequests.map((row) => row.sale_id));
-  for (const { id, saleId } of bank.moves) {
-    if (unclaimed.has(id) && !owed.has(saleId))
-      yield `card: ${id} was charged for no sale, and no refund is asked`;
   }
 }
 

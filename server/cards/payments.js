@@ -1,8 +1,10 @@
 import { ACCESS, cardSlipSubject, Decimal, fromMinor, Refusal, toMinor } from '../../rules/index.js';
 import { flag } from '../audit/record.js';
 import { checkApproval } from '../auth/approvals.js';
+import { correctedTime } from '../stock/moveStock.js';
 import { writeStore } from '../stores/writeStore.js';
 import { flagTransaction, isAnswered, paymentStatus, updateTransaction } from './outcomes.js';
+import { predatesRestore } from './restores.js';
 import { awaitOutcome, beginTransaction, findRepeat, insertTransaction } from './transactions.js';
 
 // Caisse-AP carries twelve digits.
@@ -45,7 +47,8 @@ export const chargeCard = async (services, storeId, charge, asker) => {
 
 export const cardSlip = {
   roles: ACCESS.till,
-  async apply(write, { payload: slip, authorId, deviceId }) {
+  async apply(write, item) {
+    const { payload: slip, authorId, deviceId } = item;
     const debit = debitOf(write, slip, { userId: authorId, deviceId });
     const known = await findRepeat(write.trx, debit);
     // The request itself may still be on its way, and must then wake no terminal.
@@ -56,6 +59,9 @@ export const cardSlip = {
     if (known && isAnswered(known)) {
       return known.status === slip.status ? undefined : flagTransaction(write, 'card_slip_differs', known);
     }
+    // The terminal may have approved after the slip, and a restore have wiped out its answer.
+    const isOld = item.replay || (await predatesRestore(write, correctedTime(write, item, slip.approval.at)));
+    if (isOld && slip.status === 'declined') await flagTransaction(write, 'card_slip_unchecked', debit);
     return updateTransaction(write, slip.id, { slip_status: slip.status, terminal_ref: slip.terminalRef });
   },
 };

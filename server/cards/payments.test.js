@@ -188,6 +188,23 @@ test('a slip that the terminal contradicts, and the charge left over, are flagge
   assert.deepEqual(await flagsStarting(server, 'card'), ['card_slip_differs', 'card_unclaimed']);
 });
 
+test(
+  'a slip of "not paid" is flagged when a restore has lost the terminal’s answer',
+  SQLITE_ONLY,
+  async (t) => {
+    const { server, device } = await openCardShop(t, { persistent: true, config: {} });
+    const restore = await takeBackup(t, server);
+    loseNextCardCall(device, { arrives: true });
+    await askCard(device.data, PAYMENT);
+    await readSlip(device.data, PAYMENT, 'declined');
+    await device.data.sync.once();
+    await restore();
+    await device.data.sync.once();
+    await device.data.sync.once();
+    assert.deepEqual(await flagsStarting(server, 'card'), ['card_slip_unchecked']);
+  },
+);
+
 test('a sale with a card payment that no terminal approved is stored and flagged', async (t) => {
   const { server, device } = await openCardShop(t);
   const { cart, payment } = await startCardPayment(device.data);

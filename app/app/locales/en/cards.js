@@ -149,6 +149,8 @@ export default {
     card_unclaimed: 'A card was charged, and no sale holds that payment',
     card_outcome_unknown: 'A card may have been charged, and nobody recorded the slip',
     card_slip_differs: 'The recorded slip differs from the terminal’s answer',
+    card_slip_unchecked:
+      'A card recorded as not paid before a restore: check that the terminal did not charge it',
     voucher_reused: 'A voucher that had already paid was taken again',
     refund_capped: 'More was asked back than the card paid',
     refund_settled_late: 'A manager settled a refund that had changed in the meantime',

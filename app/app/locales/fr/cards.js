@@ -154,6 +154,7 @@ export default {
     card_unclaimed: 'Une carte a été débitée sans vente correspondante',
     card_outcome_unknown: 'Une carte a peut-être été débitée, et personne n’a saisi le ticket du TPE',
     card_slip_differs: 'Le ticket saisi diffère de la réponse du TPE',
+    card_slip_unchecked: 'Carte saisie comme non débitée avant une restauration : vérifiez-le sur le TPE',
     voucher_reused: 'Un bon qui avait déjà servi a été accepté de nouveau',
     refund_capped: 'Le remboursement demandé dépasse ce que la carte a payé',
     refund_settled_late: 'Un responsable a soldé un remboursement qui avait changé entre-temps',
