@@ -71,8 +71,8 @@ const signIn = async () => {
   await waitFor(() => expect(data.session.state.getState().user).toBeTruthy());
   if (!data.storeId()) await press(new RegExp(data.session.state.getState().stores[0].name));
   await screen.findByTestId('open-Till');
-  // The account's language wins over the phone's, until someone chooses one here.
-  expect(i18n.language).toBe('fr');
+  // The account is French, and Home stays in the language of the sign-in screen.
+  expect(i18n.language).toBe('en');
   await press('English', 'radio');
   await expectText('sync-badge', 'Synced');
 };

@@ -13,12 +13,12 @@ import { vault } from './devices/vault';
 import { i18n, LANGUAGES } from './locales/index.js';
 import { usePreferences } from './preferences';
 
-// The device's choice comes first, then the account's language, then the system's.
+// The account comes last, so that signing in keeps the language that the sign-in screen found on the device.
 const applyLanguage = (user) => {
   const wishes = [
     usePreferences.getState().language,
-    user?.locale,
     ...getLocales().map((it) => it.languageCode),
+    user?.locale,
   ];
   const language = wishes.find((wish) => LANGUAGES.includes(wish)) ?? 'en';
   if (language !== i18n.language) i18n.changeLanguage(language);

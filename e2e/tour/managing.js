@@ -63,6 +63,10 @@ export const settings = async (page, look, server) => {
   await look('revoke');
   await tap(page, 'common.close');
   await look('devices');
+  await tap(page, 'devices.distrust');
+  await tap(page, 'devices.trust');
+  await look('trust');
+  await tap(page, 'common.close');
 
   await signOut(page);
   await look('sign-in');
