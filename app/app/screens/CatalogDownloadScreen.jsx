@@ -24,6 +24,26 @@ const CatalogDownloadScreen = () => {
 
   return (
     <Screen title={store?.name} badge={false} scroll footer={<SignOutButton />}>
+      {code && (
+        <Notice
+          tone="warn"
+          title={errorText({ code })}
+          message={t('download.paused')}
+          actionLabel={t('common.retry')}
+          onAction={() => data.sync.wake()}
+        />
+      )}
+      {code &&
+        stores
+          .filter(({ id }) => id !== store?.id)
+          .map(({ id, name }) => (
+            <ActionButton
+              key={id}
+              variant="secondary"
+              label={t('download.switchTo', { name })}
+              onPress={() => choose.run(id)}
+            />
+          ))}
       <EmptyState icon="cloud-download" title={t('download.title')} message={t('download.message')}>
         <View
           role="progressbar"
@@ -37,25 +57,6 @@ const CatalogDownloadScreen = () => {
         </View>
         <Text className="text-row font-bold tabular-nums text-ink">{format.percent(percent)}</Text>
       </EmptyState>
-      {code && (
-        <Notice
-          tone="warn"
-          title={errorText({ code })}
-          message={t('download.paused')}
-          actionLabel={t('common.retry')}
-          onAction={() => data.sync.wake()}
-        />
-      )}
-      {stores
-        .filter(({ id }) => id !== store?.id)
-        .map(({ id, name }) => (
-          <ActionButton
-            key={id}
-            variant="secondary"
-            label={t('download.switchTo', { name })}
-            onPress={() => choose.run(id)}
-          />
-        ))}
     </Screen>
   );
 };
