@@ -15,7 +15,7 @@ const LocationChips = ({ chosen, onChange }) => {
   return (
     <Chips
       multiple
-      className="px-4"
+      className="px-4 pt-2"
       label={t('warehouse.counting.locations')}
       options={shown.map(({ id, code }) => ({ value: id, label: code }))}
       value={chosenIds}
