@@ -52,6 +52,7 @@ export const till = async (page, look) => {
   await frontDialog(page).waitFor();
   await look('weight');
   await enterNumber(page, '845');
+  await (await button(page, 'till.figureCheck.keep')).waitFor();
   await look('figure-check');
   await tap(page, 'till.figureCheck.correct');
   for (let digits = 3; digits > 0; digits -= 1) await tap(page, 'common.erase');
