@@ -35,7 +35,7 @@ const CartRow = ({ cart, line }) => {
       testID="cart-line"
       aria-current={marked}
       onPress={() => cart.mark(line.id)}
-      className={`min-h-16 flex-row items-center gap-3 border-b border-l-4 border-b-line py-2 pl-3 pr-4 active:bg-line ${marked ? 'border-l-brand bg-brand-soft' : 'border-l-surface bg-surface'}`}
+      className={`min-h-16 flex-row items-center gap-3 border-b border-l-4 border-b-line pl-3 pr-4 active:bg-line ${largeText ? 'py-1' : 'py-2'} ${marked ? 'border-l-brand bg-brand-soft' : 'border-l-surface bg-surface'}`}
     >
       <View className="flex-1">
         <Text numberOfLines={2} className={`font-bold text-ink ${size}`}>
