@@ -5,6 +5,10 @@ import { findChromium } from './scripts/commands.js';
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '**/*.spec.js',
+  projects: [
+    { name: 'product', testIgnore: 'erp/**' },
+    { name: 'erp', testDir: 'e2e/erp' },
+  ],
   // Each test has a server and a browser profile of its own.
   fullyParallel: true,
   workers: Math.min(availableParallelism(), 4),

@@ -1,4 +1,4 @@
-// `npm test`, or with the argument "acceptance" only the specification's checks.
+// `npm test`, or the one suite that its argument names: "check", "erp" or "acceptance".
 import { existsSync, readdirSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
@@ -13,12 +13,16 @@ const nodeTests = NODE_TEST_FOLDERS.filter((folder) => existsSync(join(ROOT, fol
     .filter((name) => name.endsWith('.test.js'))
     .map((name) => join(folder, name)),
 );
-const needsTryton = (file) => file.endsWith('.tryton.test.js');
-const onPostgres = (file) => file.startsWith('server') && (!needsTryton(file) || file.includes('contract'));
+const needsErp = (file) => /\.(erp|tryton|odoo)\.test\.js$/.test(file);
+const erpTests = nodeTests.filter(needsErp);
+const ownTests = nodeTests.filter((file) => !needsErp(file));
 const nodeTest = (files) => ['--test', '--test-reporter=spec', `--test-concurrency=${CORES}`, ...files];
 
 const buildWeb = () => runNode(['scripts/build.js']);
 const playwright = (args, options) => runTool('@playwright/test/cli.js', ['test', ...args], options);
+
+const missingPostgres = () => (existsSync('/usr/lib/postgresql') ? [] : ['postgresql']);
+const missingChromium = () => (findChromium() ? [] : ['chromium']);
 
 const failures = [];
 
@@ -38,21 +42,40 @@ const step = async (name, work) => {
 };
 
 const testAcceptance = async () => {
-  await installDebianPackages(findChromium() ? [] : ['chromium']);
+  await installDebianPackages(missingChromium());
   await buildWeb();
   await playwright(['e2e/acceptance'], { show: true });
 };
 
-// Tools that use one core run side by side. The test runners fill every core, so they take turns.
-const testEverything = async () => {
-  await installDebianPackages([
-    ...(findChromium() ? [] : ['chromium']),
-    ...(existsSync('/usr/lib/postgresql') ? [] : ['postgresql']),
+const lint = () => step('Lint', () => runTool('eslint/bin/eslint.js', ['--max-warnings', '0', '.']));
+const onPostgres = (files) => runNode(['testing/withPostgres.js', process.execPath, ...nodeTest(files)]);
+
+// The simulation is left to `npm test`, so that this stays quick enough to run before each commit.
+const check = () =>
+  Promise.all([
+    lint(),
+    step('Rules, device data and server', () =>
+      runNode(nodeTest(ownTests.filter((file) => !file.startsWith('simulation')))),
+    ),
   ]);
+
+const testErps = async () => {
+  await installDebianPackages([...missingChromium(), ...missingPostgres()]);
+  await step('Tryton test company', () => runNode(['testing/prepareTryton.js']));
+  await step('Web build', buildWeb);
+  await step('Real ERPs', () => runNode(nodeTest(erpTests)));
+  await step('Real ERPs, with the server on PostgreSQL', () =>
+    onPostgres(erpTests.filter((file) => file.includes('contract'))),
+  );
+  await step('Browser on real ERPs', () => playwright(['--project', 'erp']));
+};
+
+// Tools that use one core run side by side. The test runners fill every core, so they take turns.
+const testProduct = async () => {
+  await installDebianPackages([...missingChromium(), ...missingPostgres()]);
   await Promise.all([
-    step('Tryton test company', () => runNode(['testing/prepareTryton.js'])),
+    lint(),
     (async () => {
-      await step('Lint', () => runTool('eslint/bin/eslint.js', ['--max-warnings', '0', '.']));
       await step('Format', () => runTool('prettier/bin/prettier.cjs', ['--check', '.']));
       await step('Native permissions', () => runNode(['scripts/checkNativeConfig.js']));
     })(),
@@ -74,20 +97,20 @@ const testEverything = async () => {
       );
     })(),
   ]);
-  await step('Rules, device data and server', () => runNode(nodeTest(nodeTests)));
-  await step('Server on PostgreSQL', () =>
-    runNode(['testing/withPostgres.js', process.execPath, ...nodeTest(nodeTests.filter(onPostgres))]),
-  );
+  await step('Rules, device data and server', () => runNode(nodeTest(ownTests)));
+  await step('Server on PostgreSQL', () => onPostgres(ownTests.filter((file) => file.startsWith('server'))));
   await step('Screens on Android and iOS', () =>
     runTool('jest/bin/jest.js', [`--maxWorkers=${Math.min(CORES, 4)}`], { cwd: APP }),
   );
-  await step('Browser', () => playwright([]));
-  if (failures.length > 0) throw new Error(`\nFailed: ${failures.join(', ')}`);
+  await step('Browser', () => playwright(['--project', 'product']));
 };
+
+const SUITES = { product: testProduct, check, erp: testErps, acceptance: testAcceptance };
 
 try {
   await installPackages();
-  await (process.argv[2] === 'acceptance' ? testAcceptance() : testEverything());
+  await SUITES[process.argv[2] ?? 'product']();
+  if (failures.length > 0) throw new Error(`\nFailed: ${failures.join(', ')}`);
 } catch (error) {
   console.error(error.message);
   process.exitCode = 1;

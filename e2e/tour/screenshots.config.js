@@ -1,3 +1,3 @@
 import config from '../../playwright.config.js';
 
-export default { ...config, testDir: '.', testMatch: 'screenshots.js' };
+export default { ...config, projects: undefined, testDir: '.', testMatch: 'screenshots.js' };
