@@ -1,5 +1,5 @@
 import { writeFileSync } from 'node:fs';
-import { importFile } from '../server/import/importFile.js';
+import { importFile } from '../server/features/import/importFile.js';
 import { expect, test } from './fixtures.js';
 import { logEntries } from './pages/activityLog.js';
 import { openModule } from './pages/home.js';

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { noteRestore } from '../server/feed/restores.js';
+import { noteRestore } from '../server/core/feed/restores.js';
 import { startDevice } from '../testing/device.js';
 import { BUYER } from '../testing/invoices.js';
 import { sellForCash } from '../testing/shop.js';

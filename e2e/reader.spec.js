@@ -1,5 +1,5 @@
-import { saveProducts } from '../server/catalog/products.js';
-import { writeStore } from '../server/stores/writeStore.js';
+import { saveProducts } from '../server/company/products/products.js';
+import { writeStore } from '../server/core/db/writeStore.js';
 import { expect, expectAccessible, test } from './fixtures.js';
 import { approveWithPin, frontDialog } from './pages/keypad.js';
 import { scan, scanAll } from './pages/reader.js';

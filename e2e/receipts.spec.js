@@ -1,5 +1,5 @@
-import { linkTerminal } from '../server/cards/terminals.js';
-import { writeStore } from '../server/stores/writeStore.js';
+import { linkTerminal } from '../server/features/cards/terminals.js';
+import { writeStore } from '../server/core/db/writeStore.js';
 import { startMailServer } from '../testing/mailServer.js';
 import { startTerminal } from '../testing/terminal.js';
 import { expect, expectAccessible, goOffline, goOnline, test as base } from './fixtures.js';

@@ -4,7 +4,7 @@ import { expect, goOffline, goOnline, test } from './fixtures.js';
 import { openModule, signOut } from './pages/home.js';
 import { signIn } from './pages/signIn.js';
 import { openTill, sellForCash } from './pages/till.js';
-import { saveUser } from '../server/auth/users.js';
+import { saveUser } from '../server/company/staff/users.js';
 
 test('a sale of another store says who must sign in, and Sync now does not call that finished', async ({
   page,

@@ -1,6 +1,6 @@
-import { setCardMode } from '../server/cards/terminals.js';
+import { setCardMode } from '../server/features/cards/terminals.js';
 import { DEMO_PRODUCTS } from '../server/demo/catalog.js';
-import { writeStore } from '../server/stores/writeStore.js';
+import { writeStore } from '../server/core/db/writeStore.js';
 import { expect, expectAccessible, TABLET, test } from './fixtures.js';
 import { closeTill, enterFloat, moveCash, takings } from './pages/cashUp.js';
 import { expectSynced, goBack, openModule } from './pages/home.js';

@@ -1,7 +1,7 @@
 import { receiptCode, withCheckDigit } from '../rules/index.js';
-import { saveProducts } from '../server/catalog/products.js';
-import { saveStore } from '../server/stores/stores.js';
-import { writeStore } from '../server/stores/writeStore.js';
+import { saveProducts } from '../server/company/products/products.js';
+import { saveStore } from '../server/company/stores/stores.js';
+import { writeStore } from '../server/core/db/writeStore.js';
 import { expect, expectAccessible, test } from './fixtures.js';
 import { closeTill, enterFloat, moveCash, takings } from './pages/cashUp.js';
 import { returnTotal } from './pages/history.js';

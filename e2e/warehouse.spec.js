@@ -1,7 +1,7 @@
 import { startCount, submitCount } from '../app/app/data/warehouse/counting.js';
 import { setCountedQty } from '../app/app/data/warehouse/countLines.js';
-import { writeStore } from '../server/stores/writeStore.js';
-import { saveDeliveries } from '../server/warehouse/documents.js';
+import { writeStore } from '../server/core/db/writeStore.js';
+import { saveDeliveries } from '../server/features/warehouse/documents.js';
 import { startDevice } from '../testing/device.js';
 import { bin, STORE_ID } from '../testing/warehouse.js';
 import { expect, expectAccessible, goOffline, goOnline, test, waitUntilCached } from './fixtures.js';

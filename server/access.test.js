@@ -5,7 +5,7 @@ import { FLAGGED_UNDER_ANOTHER_NAME, OUTBOX_TYPES, ROUTES, STATIC_ROUTES } from 
 import { flagsOf } from '../testing/api.js';
 import { bareSale, nextId, toItem } from '../testing/sales.js';
 import { startServer } from '../testing/server.js';
-import { saveUser } from './auth/users.js';
+import { saveUser } from './company/staff/users.js';
 
 let server;
 let outsider;

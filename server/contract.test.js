@@ -6,7 +6,7 @@ import { cancelSale, quoteCancellation } from '../app/app/data/history/takeBack.
 import { countRows, flagsOf, levelOf, openApi, outcomes } from '../testing/api.js';
 import { bareSale, toItem } from '../testing/sales.js';
 import { openShop } from '../testing/shop.js';
-import { verifySeals } from './seals/verify.js';
+import { verifySeals } from './core/seals/verify.js';
 
 const sale = (changes) => toItem('sale', bareSale(changes));
 const CANCELLED = { status: 'cancelled', cancelReason: 'Wrong item', cancelledBy: 'manager' };

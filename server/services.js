@@ -1,14 +1,14 @@
 import { nanoid } from 'nanoid';
-import { checkAccount } from './auth/accounts.js';
-import { backUpBeforeUpgrade } from './backups/automatic.js';
-import { migrate } from './db/migrate.js';
-import { openDatabase, patiently, SERVING_TIMEOUTS } from './db/open.js';
+import { checkAccount } from './company/staff/accounts.js';
+import { backUpBeforeUpgrade } from './features/backups/automatic.js';
+import { migrate } from './core/db/migrate.js';
+import { openDatabase, patiently, SERVING_TIMEOUTS } from './core/db/open.js';
 import { prepareDemo } from './demo/index.js';
-import { openEpochs } from './feed/epochs.js';
-import { createFeedWatch } from './feed/watch.js';
-import { openIdentity } from './identity.js';
-import { createJobs } from './jobs.js';
-import { createLog } from './log.js';
+import { openEpochs } from './core/feed/epochs.js';
+import { createFeedWatch } from './core/feed/watch.js';
+import { openIdentity } from './core/identity.js';
+import { createJobs } from './core/jobs.js';
+import { createLog } from './core/log.js';
 import { registry } from './registry.js';
 
 /**

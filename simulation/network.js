@@ -1,5 +1,5 @@
 import { Refusal } from '../rules/index.js';
-import { endConversations } from '../server/cards/transactions.js';
+import { endConversations } from '../server/features/cards/transactions.js';
 
 const FATES = [
   [60, 'delivered'],

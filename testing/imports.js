@@ -3,10 +3,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { utils, write as writeWorkbook } from '@e965/xlsx';
 import { fromMilli } from '../rules/index.js';
-import { listLocations } from '../server/catalog/locations.js';
-import { listProducts } from '../server/catalog/products.js';
-import { importFile, previewImport } from '../server/import/importFile.js';
-import { createStore } from '../server/stores/stores.js';
+import { listLocations } from '../server/company/products/locations.js';
+import { listProducts } from '../server/company/products/products.js';
+import { importFile, previewImport } from '../server/features/import/importFile.js';
+import { createStore } from '../server/company/stores/stores.js';
 import { startServer } from './server.js';
 
 /** The bytes of a workbook. `sheets` maps a name to its rows, and `change(workbook)` may merge or hide. */

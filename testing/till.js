@@ -1,6 +1,6 @@
 import { getProducts } from '../app/app/data/catalog/index.js';
 import { openCart } from '../app/app/data/till/cart.js';
-import { writeStore } from '../server/stores/writeStore.js';
+import { writeStore } from '../server/core/db/writeStore.js';
 import { openShop } from './shop.js';
 
 /** A cashier at a till of the first demo store, stopped when the test `t` ends. `prepare(write)` sets the store up. */

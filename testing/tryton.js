@@ -9,7 +9,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { sha256Hex } from '../rules/index.js';
-import { createRpc } from '../server/erp/tryton/rpc.js';
+import { createRpc } from '../server/erp/connectors/tryton/rpc.js';
 import { createCompany, fillCompany, PASSWORD } from './tryton/company.js';
 
 const run = promisify(execFile);

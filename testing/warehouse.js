@@ -1,7 +1,7 @@
 import { listQueue, resolveItem } from '../app/app/data/outbox/queue.js';
 import { lookUpStock } from '../app/app/data/warehouse/lookup.js';
 import { fromMilli, MAX_ATTEMPTS } from '../rules/index.js';
-import { writeStore } from '../server/stores/writeStore.js';
+import { writeStore } from '../server/core/db/writeStore.js';
 import { startDevice } from './device.js';
 import { createClock, startServer } from './server.js';
 

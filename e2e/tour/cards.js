@@ -1,5 +1,5 @@
-import { linkTerminal, setCardMode } from '../../server/cards/terminals.js';
-import { writeStore } from '../../server/stores/writeStore.js';
+import { linkTerminal, setCardMode } from '../../server/features/cards/terminals.js';
+import { writeStore } from '../../server/core/db/writeStore.js';
 import { startTerminal } from '../../testing/terminal.js';
 import { expect } from '../fixtures.js';
 import { approveWithPin, frontDialog } from '../pages/keypad.js';

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
-import { saveProducts } from '../../server/catalog/products.js';
-import { writeStore } from '../../server/stores/writeStore.js';
+import { saveProducts } from '../../server/company/products/products.js';
+import { writeStore } from '../../server/core/db/writeStore.js';
 import { goOffline, goOnline } from '../fixtures.js';
 import { enterFloat } from '../pages/cashUp.js';
 import { choose, giveReason, historyEntries, openHistory, openSale, returnTotal } from '../pages/history.js';

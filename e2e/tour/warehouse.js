@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
-import { writeStore } from '../../server/stores/writeStore.js';
-import { saveDeliveries } from '../../server/warehouse/documents.js';
+import { writeStore } from '../../server/core/db/writeStore.js';
+import { saveDeliveries } from '../../server/features/warehouse/documents.js';
 import { goOffline } from '../fixtures.js';
 import { countLines, discrepancies, startCount, typeCount } from '../pages/counting.js';
 import { openModule } from '../pages/home.js';

@@ -11,8 +11,8 @@ import { runCommand, spawnServer } from '../../testing/cli.js';
 import { bareSale, toItem } from '../../testing/sales.js';
 import { startServer } from '../../testing/server.js';
 import { createStorage, POSTGRES_URL } from '../../testing/storage.js';
-import { sqliteFile } from '../db/open.js';
-import { restoredAt } from '../feed/restores.js';
+import { sqliteFile } from '../core/db/open.js';
+import { restoredAt } from '../core/feed/restores.js';
 
 const scratchFolder = (t) => {
   const folder = mkdtempSync(join(tmpdir(), 'cli-'));

@@ -1,8 +1,8 @@
-import { PATIENT_TIMEOUTS } from '../db/open.js';
-import { parseDatabaseUrl } from '../db/postgresTools.js';
-import { createLog } from '../log.js';
+import { PATIENT_TIMEOUTS } from '../core/db/open.js';
+import { parseDatabaseUrl } from '../core/db/postgresTools.js';
+import { createLog } from '../core/log.js';
 import { openServices } from '../services.js';
-import { setting } from './setting.js';
+import { setting } from '../core/setting.js';
 
 export const storageOptions = (command) =>
   command

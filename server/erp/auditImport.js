@@ -1,4 +1,4 @@
-import { recordAudit } from '../audit/record.js';
+import { recordAudit } from '../core/audit/record.js';
 
 /** Logs how many of a store's rows the ERP changed, if any. Who changed them is in the ERP's own history. */
 export const auditImport = async (write, action, count) => {

@@ -8,8 +8,8 @@ import { BUYER } from '../../testing/invoices.js';
 import { assertSettled } from '../../testing/tryton/assertions.js';
 import { PASSWORD } from '../../testing/tryton/company.js';
 import { createProxy, isWrite } from '../../testing/tryton/proxy.js';
-import { saveStore } from '../stores/stores.js';
-import { writeStore } from '../stores/writeStore.js';
+import { saveStore } from '../company/stores/stores.js';
+import { writeStore } from '../core/db/writeStore.js';
 
 // Tryton's clock is known to the second only.
 const APART_MS = 2_000;

@@ -1,8 +1,8 @@
 import { Refusal } from '../../rules/index.js';
-import { getStores } from '../stores/stores.js';
+import { getStores } from '../company/stores/stores.js';
 import { unavailable } from './errors.js';
 import { hasAccess, importUser } from './importCompany.js';
-import { connectTryton } from './tryton/index.js';
+import { connectTryton } from './connectors/tryton/index.js';
 
 const checkSettings = ({ erpUrl, erpUser, erpPassword, demo }) => {
   if (demo) throw new Refusal('invalid', '--demo has its own accounts and stock, and takes no --erp-url');

@@ -1,8 +1,8 @@
 import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import { canonical, Refusal } from '../../rules/index.js';
-import { getSetting, saveSetting } from '../db/settings.js';
-import { nativeSha256 } from '../digest.js';
-import { writeStore } from '../stores/writeStore.js';
+import { getSetting, saveSetting } from '../core/db/settings.js';
+import { nativeSha256 } from '../core/digest.js';
+import { writeStore } from '../core/db/writeStore.js';
 import { importLocations, importStores, importUsers } from './importCompany.js';
 import { importOrders } from './importOrders.js';
 import { importProducts } from './importProducts.js';

@@ -1,6 +1,6 @@
-import { listUsers, saveUser } from '../auth/users.js';
-import { listLocations, saveLocations } from '../catalog/locations.js';
-import { createStore, getStore, saveStore } from '../stores/stores.js';
+import { listUsers, saveUser } from '../company/staff/users.js';
+import { listLocations, saveLocations } from '../company/products/locations.js';
+import { createStore, getStore, saveStore } from '../company/stores/stores.js';
 import { auditImport } from './auditImport.js';
 
 /** Saves the ERP's stores and gives them back with the settings that are kept here, such as the tax mode. */

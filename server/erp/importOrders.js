@@ -1,13 +1,13 @@
 import { fitText, LIMITS, Refusal } from '../../rules/index.js';
-import { selectByKeys } from '../db/bulk.js';
-import { inChunks } from '../lists.js';
+import { selectByKeys } from '../core/db/bulk.js';
+import { inChunks } from '../core/lists.js';
 import {
   findDocument,
   openDeliveryIds,
   openPickOrderIds,
   saveDeliveries,
   savePickOrders,
-} from '../warehouse/documents.js';
+} from '../features/warehouse/documents.js';
 import { auditImport } from './auditImport.js';
 import { roundId, UNFINISHED } from './postings.js';
 

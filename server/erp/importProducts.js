@@ -1,9 +1,9 @@
 import { Value } from '@sinclair/typebox/value';
 import { canonical, Decimal, toAmount, toPlain } from '../../rules/index.js';
 import { Unsigned } from '../../rules/schemas/common.js';
-import { getProducts, saveProducts } from '../catalog/products.js';
-import { getSetting, saveSetting } from '../db/settings.js';
-import { inChunks } from '../lists.js';
+import { getProducts, saveProducts } from '../company/products/products.js';
+import { getSetting, saveSetting } from '../core/db/settings.js';
+import { inChunks } from '../core/lists.js';
 import { auditImport } from './auditImport.js';
 
 export const PRODUCTS_CURSOR = 'erp.products';

@@ -1,8 +1,8 @@
 import { toMilli } from '../../rules/index.js';
-import { selectByKeys } from '../db/bulk.js';
-import { getSetting, saveSetting } from '../db/settings.js';
-import { openLevels } from '../stock/levels.js';
-import { moveStock } from '../stock/moveStock.js';
+import { selectByKeys } from '../core/db/bulk.js';
+import { getSetting, saveSetting } from '../core/db/settings.js';
+import { openLevels } from '../core/stock/levels.js';
+import { moveStock } from '../core/stock/moveStock.js';
 import { pendingNotBehind } from './postings.js';
 
 const CURSOR = 'erp.stock';

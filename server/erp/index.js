@@ -1,4 +1,4 @@
-import { setting } from '../cli/setting.js';
+import { setting } from '../core/setting.js';
 import { connectErp } from './connect.js';
 import { exchange } from './exchange.js';
 import { JOB, routes } from './routes.js';

@@ -5,9 +5,9 @@ import { startWithTryton } from '../../testing/erp/companies.js';
 import { openShop } from '../../testing/erp/shop.js';
 import { assertSettled } from '../../testing/tryton/assertions.js';
 import { PASSWORD } from '../../testing/tryton/company.js';
-import { saveStore } from '../stores/stores.js';
-import { writeStore } from '../stores/writeStore.js';
-import { day, decimal } from './tryton/rpc.js';
+import { saveStore } from '../company/stores/stores.js';
+import { writeStore } from '../core/db/writeStore.js';
+import { day, decimal } from './connectors/tryton/rpc.js';
 
 let erp;
 let shop;

@@ -1,6 +1,6 @@
 import { LEDGER_KINDS, LIMITS, Refusal } from '../../rules/index.js';
-import { groupBy } from '../lists.js';
-import { getStores } from '../stores/stores.js';
+import { groupBy } from '../core/lists.js';
+import { getStores } from '../company/stores/stores.js';
 import {
   auditPosting,
   noteGoodsPosted,

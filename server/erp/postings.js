@@ -1,4 +1,4 @@
-import { recordAudit } from '../audit/record.js';
+import { recordAudit } from '../core/audit/record.js';
 
 // A posting is `pending`, then `posted`, or `failed` until someone retries it or a manager has it `dismissed`.
 export const UNFINISHED = ['pending', 'failed'];

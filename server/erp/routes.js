@@ -1,8 +1,8 @@
 import { Type } from '@sinclair/typebox';
 import { ACCESS, Refusal } from '../../rules/index.js';
 import { Id, Instant, text } from '../../rules/schemas/common.js';
-import { inStore } from '../http/access.js';
-import { writeStore } from '../stores/writeStore.js';
+import { inStore } from '../core/http/access.js';
+import { writeStore } from '../core/db/writeStore.js';
 import { auditPosting, noteGoodsPosted, UNFINISHED, updatePosting } from './postings.js';
 
 export const JOB = 'erp';

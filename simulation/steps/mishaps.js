@@ -1,8 +1,8 @@
 import { cpSync, rmSync } from 'node:fs';
 import { listQueue, resolveItem, retryItems } from '../../app/app/data/outbox/queue.js';
 import { DAY_MS } from '../../rules/index.js';
-import { restore } from '../../server/backups/restore.js';
-import { sqliteFile } from '../../server/db/open.js';
+import { restore } from '../../server/features/backups/restore.js';
+import { sqliteFile } from '../../server/core/db/open.js';
 import { openServices } from '../../server/services.js';
 import { announceDocuments } from './warehouse.js';
 

@@ -10,8 +10,8 @@ import {
 } from '../../app/app/data/warehouse/picking.js';
 import { getPickOrder, listPickOrders } from '../../app/app/data/warehouse/pickOrders.js';
 import { saveDeliveryLine, validateDelivery } from '../../app/app/data/warehouse/receiving.js';
-import { writeStore } from '../../server/stores/writeStore.js';
-import { saveDeliveries, savePickOrders } from '../../server/warehouse/documents.js';
+import { writeStore } from '../../server/core/db/writeStore.js';
+import { saveDeliveries, savePickOrders } from '../../server/features/warehouse/documents.js';
 import { levelKey } from '../model.js';
 import { STORE_ID } from '../till.js';
 import { sell } from './selling.js';

@@ -1,4 +1,4 @@
-import { day, decimal } from '../../server/erp/tryton/rpc.js';
+import { day, decimal } from '../../server/erp/connectors/tryton/rpc.js';
 
 export const PASSWORD = 'Tryton-9x4+local';
 

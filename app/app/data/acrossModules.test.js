@@ -1,8 +1,8 @@
 // Rules that hold for the till and the warehouse alike.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { saveStore } from '../../../server/stores/stores.js';
-import { savePickOrders } from '../../../server/warehouse/documents.js';
+import { saveStore } from '../../../server/company/stores/stores.js';
+import { savePickOrders } from '../../../server/features/warehouse/documents.js';
 import { cancelWithPin, returnWithPin } from '../../../testing/history.js';
 import { sellForCash } from '../../../testing/shop.js';
 import { bin, deviceStock, FLOOR, openWarehouse } from '../../../testing/warehouse.js';

@@ -1,5 +1,5 @@
 import { Refusal } from '../../../rules/index.js';
-import { writeArchive } from '../../seals/archive.js';
+import { writeArchive } from '../../core/seals/archive.js';
 import { storageOptions, withServices } from '../context.js';
 import { namedStore, parseDay } from '../periods.js';
 

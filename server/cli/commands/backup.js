@@ -1,5 +1,5 @@
-import { restore } from '../../backups/restore.js';
-import { backUp } from '../../db/backup.js';
+import { restore } from '../../features/backups/restore.js';
+import { backUp } from '../../core/db/backup.js';
 import { commandLog, storageOptions, withServices } from '../context.js';
 
 export default (program) => {

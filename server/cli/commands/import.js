@@ -1,10 +1,10 @@
 import { labelToName } from '@exodus/bytes/encoding.js';
 import { InvalidArgumentError, Option } from 'commander';
-import { fold } from '../../import/cells.js';
-import { DATE_ORDERS } from '../../import/dates.js';
-import { COLUMNS, fieldHeaded, headingOf } from '../../import/headings.js';
-import { importFile } from '../../import/importFile.js';
-import { DECIMAL_MARKS } from '../../import/numbers.js';
+import { fold } from '../../features/import/cells.js';
+import { DATE_ORDERS } from '../../features/import/dates.js';
+import { COLUMNS, fieldHeaded, headingOf } from '../../features/import/headings.js';
+import { importFile } from '../../features/import/importFile.js';
+import { DECIMAL_MARKS } from '../../features/import/numbers.js';
 import { storageOptions, withServices } from '../context.js';
 
 const parseEncoding = (label) => {

@@ -1,6 +1,6 @@
 import { checkShape } from '../../../rules/index.js';
 import { Id } from '../../../rules/schemas/common.js';
-import { createPartner, listPartners, revokePartner } from '../../invoices/partners.js';
+import { createPartner, listPartners, revokePartner } from '../../features/invoices/partners.js';
 import { storageOptions, withServices } from '../context.js';
 import { namedStore } from '../periods.js';
 

@@ -2,11 +2,11 @@ import { readFileSync } from 'node:fs';
 import { setFlagsFromString } from 'node:v8';
 import { InvalidArgumentError } from 'commander';
 import { Refusal } from '../../../rules/index.js';
-import { buildApp } from '../../http/buildApp.js';
+import { buildApp } from '../../core/http/buildApp.js';
 import { registry } from '../../registry.js';
 import { openServices } from '../../services.js';
 import { storageOptions } from '../context.js';
-import { setting } from '../setting.js';
+import { setting } from '../../core/setting.js';
 
 const parsePort = (text) => {
   if (!/^\d{1,5}$/.test(text) || Number(text) > 65535)

@@ -1,9 +1,20 @@
 import { Refusal, SCALE_VALUES } from '../../../rules/index.js';
-import { recordAudit } from '../../audit/record.js';
-import { checkLocation, labelLocation, listLocations, saveLocations } from '../../catalog/locations.js';
-import { checkStoreSettings } from '../../stores/settings.js';
-import { createStore, listStores, SALES_FLOOR, saveStore, STORE_DEFAULTS } from '../../stores/stores.js';
-import { writeStore } from '../../stores/writeStore.js';
+import { recordAudit } from '../../core/audit/record.js';
+import {
+  checkLocation,
+  labelLocation,
+  listLocations,
+  saveLocations,
+} from '../../company/products/locations.js';
+import { checkStoreSettings } from '../../company/stores/settings.js';
+import {
+  createStore,
+  listStores,
+  SALES_FLOOR,
+  saveStore,
+  STORE_DEFAULTS,
+} from '../../company/stores/stores.js';
+import { writeStore } from '../../core/db/writeStore.js';
 import { storageOptions, withServices } from '../context.js';
 
 const NONE = 'none';

@@ -1,7 +1,7 @@
 import { checkShape, Refusal } from '../../../rules/index.js';
 import { Id } from '../../../rules/schemas/common.js';
-import { linkTerminal, listTerminals, setCardMode, unlinkTerminal } from '../../cards/terminals.js';
-import { writeStore } from '../../stores/writeStore.js';
+import { linkTerminal, listTerminals, setCardMode, unlinkTerminal } from '../../features/cards/terminals.js';
+import { writeStore } from '../../core/db/writeStore.js';
 import { storageOptions, withServices } from '../context.js';
 
 const CAISSE_AP_PORT = 8888;

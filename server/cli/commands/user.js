@@ -3,10 +3,10 @@ import { Option } from 'commander';
 import { nanoid } from 'nanoid';
 import { checkShape, LIMITS, Refusal, ROLES } from '../../../rules/index.js';
 import { oneOf, text } from '../../../rules/schemas/common.js';
-import { findUser, listUsers, Pin, saveUser } from '../../auth/users.js';
-import { listStores } from '../../stores/stores.js';
+import { findUser, listUsers, Pin, saveUser } from '../../company/staff/users.js';
+import { listStores } from '../../company/stores/stores.js';
 import { storageOptions, withServices } from '../context.js';
-import { setting } from '../setting.js';
+import { setting } from '../../core/setting.js';
 
 const MIN_PASSWORD_LENGTH = 8;
 const MADE_PASSWORD_LENGTH = 14;

@@ -1,8 +1,8 @@
 import { Refusal } from '../../../rules/index.js';
-import { readHead } from '../../seals/chain.js';
-import seals from '../../seals/index.js';
-import { resolvedSeals } from '../../seals/resolved.js';
-import { listStores } from '../../stores/stores.js';
+import { readHead } from '../../core/seals/chain.js';
+import seals from '../../core/seals/index.js';
+import { resolvedSeals } from '../../core/seals/resolved.js';
+import { listStores } from '../../company/stores/stores.js';
 import { storageOptions, withServices } from '../context.js';
 
 const verify = async (services) => {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { saveStore } from '../../../../server/stores/stores.js';
+import { saveStore } from '../../../../server/company/stores/stores.js';
 import { flagsOf as flagsOnServer } from '../../../../testing/api.js';
 import { startTill } from '../../../../testing/till.js';
 import { approve } from '../approvals/index.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { saveUser } from '../../../../server/auth/users.js';
+import { saveUser } from '../../../../server/company/staff/users.js';
 import { flagsOf } from '../../../../testing/api.js';
 import { createClock } from '../../../../testing/server.js';
 import { openShop, sellForCash } from '../../../../testing/shop.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { isSignedBy, stretch } from '../../../../rules/index.js';
-import { saveUser } from '../../../../server/auth/users.js';
+import { saveUser } from '../../../../server/company/staff/users.js';
 import { unavailable } from '../../../../server/erp/errors.js';
 import { createClock } from '../../../../testing/server.js';
 import { openShop, salesOnServer, sellForCash } from '../../../../testing/shop.js';

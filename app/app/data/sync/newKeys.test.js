@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { Refusal } from '../../../../rules/index.js';
-import { saveLocations } from '../../../../server/catalog/locations.js';
-import { writeStore } from '../../../../server/stores/writeStore.js';
+import { saveLocations } from '../../../../server/company/products/locations.js';
+import { writeStore } from '../../../../server/core/db/writeStore.js';
 import { openShop } from '../../../../testing/shop.js';
 import { FEEDS } from './feeds.js';
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { createServer } from 'node:http';
 import { test } from 'node:test';
 import { DAY_MS, Refusal } from '../../../../rules/index.js';
-import { verifySeals } from '../../../../server/seals/verify.js';
+import { verifySeals } from '../../../../server/core/seals/verify.js';
 import { countRows } from '../../../../testing/api.js';
 import { cancelWithPin } from '../../../../testing/history.js';
 import { createClock } from '../../../../testing/server.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { cardSlipSubject } from '../../../../rules/index.js';
-import { endConversations } from '../../../../server/cards/transactions.js';
+import { endConversations } from '../../../../server/features/cards/transactions.js';
 import { approveAsManager, FAST, openCardShop, startCardPayment } from '../../../../testing/cardShop.js';
 import { productByCode } from '../../../../testing/shop.js';
 import { askCard, chargeCard, recordSlip } from '../cards/payments.js';

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS } from '../../../../rules/index.js';
-import { saveProducts } from '../../../../server/catalog/products.js';
-import { writeStore } from '../../../../server/stores/writeStore.js';
+import { saveProducts } from '../../../../server/company/products/products.js';
+import { writeStore } from '../../../../server/core/db/writeStore.js';
 import { startTill } from '../../../../testing/till.js';
 
 const PEN = 'mai-101';

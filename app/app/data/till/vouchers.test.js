@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sql } from 'kysely';
-import { up } from '../../../../server/db/migrations/011-vouchers.js';
+import { up } from '../../../../server/core/db/migrations/011-vouchers.js';
 import { approveAsManager, flagsStarting } from '../../../../testing/cardShop.js';
 import { startDevice } from '../../../../testing/device.js';
 import { startTill } from '../../../../testing/till.js';

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS } from '../../../../rules/index.js';
-import { saveProducts } from '../../../../server/catalog/products.js';
-import { moveStock } from '../../../../server/stock/moveStock.js';
-import { saveStore } from '../../../../server/stores/stores.js';
+import { saveProducts } from '../../../../server/company/products/products.js';
+import { moveStock } from '../../../../server/core/stock/moveStock.js';
+import { saveStore } from '../../../../server/company/stores/stores.js';
 import { flagsOf } from '../../../../testing/api.js';
 import { bin, deviceStock, FLOOR, openWarehouse, STORE_ID } from '../../../../testing/warehouse.js';
 import { listQueue } from '../outbox/queue.js';

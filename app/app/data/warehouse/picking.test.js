@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { savePickOrders } from '../../../../server/warehouse/documents.js';
+import { savePickOrders } from '../../../../server/features/warehouse/documents.js';
 import {
   bin,
   deviceStock,

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { GS, LIMITS } from '../../../../rules/index.js';
-import { saveDeliveries } from '../../../../server/warehouse/documents.js';
+import { saveDeliveries } from '../../../../server/features/warehouse/documents.js';
 import {
   deviceStock,
   FLOOR,

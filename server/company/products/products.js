@@ -1,0 +1,57 @@
+import { canonical, fitText, LIMITS, toPlain } from '../../../rules/index.js';
+import { insertRows, selectByKeys } from '../../core/db/bulk.js';
+
+const inStore = (db, storeId) => db.selectFrom('products').select('record').where('store_id', '=', storeId);
+
+const toProduct = ({ record }) => JSON.parse(record);
+
+/** A store's products by id. Unknown ids are left out. */
+export const getProducts = async (db, storeId, ids) =>
+  new Map(
+    (await selectByKeys(inStore(db, storeId), 'id', ids)).map(toProduct).map((found) => [found.id, found]),
+  );
+
+export const listProducts = async (db, storeId) =>
+  (await inStore(db, storeId).orderBy('seq').execute()).map(toProduct);
+
+const toRecord = ({
+  id,
+  sku,
+  barcodes = [],
+  name,
+  price,
+  taxRate,
+  active = true,
+  unit,
+  quickKey,
+  packs,
+}) => ({
+  id,
+  // A sale line copies both, and an ERP sets no limit to either.
+  sku: fitText(sku, LIMITS.codeLength),
+  barcodes,
+  name: fitText(name, LIMITS.nameLength),
+  price: String(price),
+  taxRate: toPlain(taxRate),
+  active,
+  unit: unit || undefined,
+  quickKey: quickKey || undefined,
+  packs: packs?.length ? packs : undefined,
+});
+
+/** Adds or replaces products of the store, and returns how many changed. To retire one, save it as not `active`. */
+export const saveProducts = async (write, products) => {
+  const records = new Map(products.map((product) => [product.id, toRecord(product)]));
+  const stored = await getProducts(write.trx, write.store.id, records.keys());
+  const isChanged = (record) =>
+    !stored.has(record.id) || canonical(toRecord(stored.get(record.id))) !== canonical(record);
+  const rows = [...records.values()].filter(isChanged).map((record) => ({
+    store_id: write.store.id,
+    id: record.id,
+    sku: record.sku,
+    seq: write.nextSeq(),
+    record: JSON.stringify({ ...record, updatedAt: write.now }),
+  }));
+  await insertRows(write.trx, 'products', rows, { replaceOn: ['store_id', 'id'] });
+  return rows.length;
+};

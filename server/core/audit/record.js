@@ -1,0 +1,53 @@
+import { businessDay, toUtc } from '../../../rules/index.js';
+import { insertRows } from '../db/bulk.js';
+
+/** Stands for the user or the device where the server itself, or its command line, acted. */
+export const SERVER = 'server';
+
+/** How many products one flag names. */
+export const MAX_NAMED_PRODUCTS = 20;
+
+/** Appends one audit entry or a list of them. An id that is stored already is left as it is. */
+export const recordAudit = (write, entries) =>
+  insertRows(
+    write.trx,
+    'audit_entries',
+    [entries].flat().map((entry) => {
+      const at = entry.at ? toUtc(entry.at) : write.now;
+      return {
+        store_id: write.store.id,
+        id: entry.id ?? write.services.newId(),
+        user_id: entry.userId ?? SERVER,
+        device_id: entry.deviceId ?? SERVER,
+        sender_id: entry.senderId,
+        action: entry.action,
+        entity_type: entry.entityType,
+        entity_id: entry.entityId,
+        at,
+        business_day: businessDay(write.store, at),
+        details: JSON.stringify(entry.details ?? {}),
+      };
+    }),
+    { skipDuplicates: true },
+  );
+
+/** Shows the manager one doubt about a stored record, or a list of them. */
+export const flag = async (write, flags) => {
+  const list = [flags].flat();
+  if (list.length === 0) return;
+  const day = businessDay(write.store, write.now);
+  await insertRows(
+    write.trx,
+    'flags',
+    list.map(({ code, entityType, entityId, details = {} }) => ({
+      store_id: write.store.id,
+      seq: write.nextSeq(),
+      code,
+      entity_type: entityType,
+      entity_id: entityId,
+      at: write.now,
+      business_day: day,
+      details: JSON.stringify(details),
+    })),
+  );
+};

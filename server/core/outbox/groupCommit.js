@@ -1,0 +1,61 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { LIMITS } from '../../../rules/index.js';
+import { outageOf } from '../db/outages.js';
+import { writeStore } from '../db/writeStore.js';
+import { storeItems } from './storeItems.js';
+
+const MOST_GATHERED = 64;
+
+// SQLite never yields, so the requests already on the sockets get their turns here. Node accepts one connection in a
+// turn and reads it in the next: with one turn for each commit, tills that reconnect together would wait for many.
+const gather = async (queue) => {
+  let quietTurns = 0;
+  do {
+    const { length } = queue;
+    await nextTurn();
+    quietTurns = queue.length > length ? 0 : quietTurns + 1;
+  } while (quietTurns < 2 && queue.length < MOST_GATHERED);
+};
+
+/**
+ * Gives `commit(storeId, jobs)`, which resolves once the jobs are on disk. Requests that arrive while a store is
+ * being written share its next transaction, and so one flush to disk.
+ */
+export const createGroupCommit = (services) => {
+  const queues = new Map();
+
+  const takeGroup = (queue) => {
+    let count = 0;
+    for (let items = 0; count < queue.length && items < LIMITS.batchItems; count += 1)
+      items += queue[count].jobs.length;
+    return queue.splice(0, count);
+  };
+
+  const drain = async (storeId, queue) => {
+    do {
+      await gather(queue);
+      const group = takeGroup(queue);
+      try {
+        await writeStore(services, storeId, (write) =>
+          storeItems(
+            write,
+            group.flatMap(({ jobs }) => jobs),
+          ),
+        );
+        for (const { resolve } of group) resolve();
+      } catch (error) {
+        // Those behind would wait as long again, and pile up as their tills try anew.
+        const isBusy = (outageOf(error) ?? error).code === 'database_busy';
+        for (const { reject } of isBusy ? [...group, ...queue.splice(0)] : group) reject(error);
+      }
+    } while (queue.length > 0);
+    queues.delete(storeId);
+  };
+
+  return (storeId, jobs) =>
+    new Promise((resolve, reject) => {
+      if (queues.has(storeId)) return queues.get(storeId).push({ jobs, resolve, reject });
+      queues.set(storeId, [{ jobs, resolve, reject }]);
+      drain(storeId, queues.get(storeId));
+    });
+};

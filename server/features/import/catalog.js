@@ -1,0 +1,174 @@
+import { canonical, Decimal } from '../../../rules/index.js';
+import { recordAudit } from '../../core/audit/record.js';
+import { labelLocation, listLocations, saveLocations } from '../../company/products/locations.js';
+import { getProducts, listProducts, saveProducts } from '../../company/products/products.js';
+import { selectByKeys } from '../../core/db/bulk.js';
+import { moveStock } from '../../core/stock/moveStock.js';
+import { barcodeKey } from './barcodes.js';
+import { caseBarcodesOf, codeKey, indexBy, indexLocations, stableId } from './lookups.js';
+import { readCatalog } from './readCatalog.js';
+
+const SHOWN = 10;
+// A slipped decimal mark is tenfold, and a price rarely triples or falls by two thirds.
+const JUMP_FACTOR = 3;
+
+const someOf = (codes) =>
+  codes.slice(0, SHOWN).join(', ') + (codes.length > SHOWN ? ` and ${codes.length - SHOWN} more` : '');
+
+const noteSharedBarcodes = (table, products, items) => {
+  const after = new Map(products.map((product) => [product.id, product]));
+  for (const { changes } of items) after.set(changes.id, { ...after.get(changes.id), ...changes });
+  const codesOf = (product) => [...(product.barcodes ?? []), ...caseBarcodesOf(product)];
+  const active = [...after.values()].filter((product) => product.active !== false);
+  const owners = indexBy(active, (product) => codesOf(product).map(barcodeKey));
+  const written = new Set(items.flatMap(({ changes }) => codesOf(changes)));
+  const shared = [...written].filter((code) => owners(barcodeKey(code)).length > 1);
+  if (shared.length === 0) return;
+  table.notes.push(`Several products have the barcode ${someOf(shared)}. The till will ask which one.`);
+};
+
+/** Gives each stock line its `locationId`, and returns the locations that the store lacks. */
+const placeStock = (store, stored, items) => {
+  const findStored = indexLocations(stored);
+  const created = new Map();
+  const locate = (code) => {
+    const key = codeKey(code);
+    const found = findStored(code) ?? created.get(key);
+    if (!found) created.set(key, { id: stableId(`${store.id}\n${key}`), ...labelLocation(code) });
+    return (found ?? created.get(key)).id;
+  };
+  for (const line of items.flatMap(({ stock }) => stock)) {
+    line.locationId = line.location ? locate(line.location) : store.salesLocationId;
+  }
+  return [...created.values()];
+};
+
+// Stock that was ever sold, received, counted or imported has a level. From then on only a count may set it.
+// A product that the catalog lacks is still to be opened: tills replay their sales of one that a restore has lost.
+const sortOutStock = async (db, storeId, items) => {
+  const stocked = items.filter(({ stock }) => stock.length > 0);
+  const levels = await selectByKeys(
+    db.selectFrom('stock_levels').select(['product_id', 'counted_at']).where('store_id', '=', storeId),
+    'product_id',
+    stocked.map(({ changes }) => changes.id),
+  );
+  const known = await getProducts(
+    db,
+    storeId,
+    levels.map((level) => level.product_id),
+  );
+  const opened = new Set(
+    levels
+      .filter((level) => level.counted_at || known.has(level.product_id))
+      .map((level) => level.product_id),
+  );
+  const opening = stocked.filter(({ changes }) => !opened.has(changes.id));
+  return { opening, keptCount: stocked.length - opening.length };
+};
+
+const countStock = ({ opening, keptCount }, count) => {
+  count('with opening stock booked', opening.length);
+  count('whose stock is already kept, and changes by a count only', keptCount);
+};
+
+const bookOpeningStock = async (write, { opening, keptCount }, count) => {
+  const movements = opening.flatMap(({ changes, stock }) =>
+    stock.map(({ locationId, qty }) => ({
+      productId: changes.id,
+      locationId,
+      qty,
+      kind: 'opening',
+      sourceId: 'import',
+    })),
+  );
+  await moveStock(write, movements);
+  countStock({ opening, keptCount }, count);
+  return opening.length;
+};
+
+// A stored product leaves out an empty list, a piece's unit and a quick key that is off.
+const isSame = (a, b) => {
+  const spell = (value) => canonical(!value || value.length === 0 ? null : value);
+  return spell(a) === spell(b);
+};
+
+const toRecord = ({ stored, changes }) => {
+  const differences = Object.entries(changes)
+    .filter(([field, to]) => !['id', 'sku'].includes(field) && !isSame(stored?.[field], to))
+    .map(([field, to]) => ({ field, from: stored?.[field] ?? null, to: to ?? null }));
+  const outcome = differences.length > 0 ? 'changed' : 'unchanged';
+  return { outcome: stored ? outcome : 'added', key: changes.sku, changes: differences };
+};
+
+const isPriceJump = ({ stored, changes }) => {
+  if (!stored || !changes.price) return false;
+  const [from, to] = [new Decimal(stored.price), new Decimal(changes.price)];
+  return from.gt(0) && (to.gt(from.times(JUMP_FACTOR)) || from.gt(to.times(JUMP_FACTOR)));
+};
+
+const logPriceChanges = (write, items, stored) =>
+  recordAudit(
+    write,
+    items.flatMap(({ changes: { id, price } }) => {
+      const before = stored.get(id);
+      if (!before || !price || new Decimal(price).eq(before.price)) return [];
+      const details = { name: before.name, reference: before.sku, oldPrice: before.price, newPrice: price };
+      return { action: 'catalog.price_changed', entityType: 'product', entityId: id, details };
+    }),
+  );
+
+export const catalog = {
+  noun: 'Products',
+  action: 'catalog.imported',
+
+  async plan({ db }, store, table, options) {
+    const products = await listProducts(db, store.id);
+    const items = readCatalog(table, store, products, options);
+    noteSharedBarcodes(table, products, items);
+    const locations = placeStock(store, await listLocations(db, store.id), items);
+    if (locations.length > 0)
+      table.notes.push(`New locations: ${someOf(locations.map(({ code }) => code))}.`);
+    // All in one step: a rerun that found only "01" stored would take "1" for the same place.
+    return [{ locations, stock: [] }, ...items];
+  },
+
+  priceJumps: (items) =>
+    items.filter(isPriceJump).map(({ line, stored, changes }) => ({
+      line,
+      key: stored.sku,
+      name: stored.name,
+      from: stored.price,
+      to: changes.price,
+    })),
+
+  async preview({ db }, store, items, count) {
+    const records = items.filter(({ changes }) => changes).map(toRecord);
+    for (const { outcome } of records) count(outcome);
+    countStock(await sortOutStock(db, store.id, items), count);
+    return records;
+  },
+
+  weigh: ({ stock }) => 1 + stock.length,
+
+  async save(write, step, count) {
+    const locations = step.flatMap((item) => item.locations ?? []);
+    const placed = locations.length > 0 ? await saveLocations(write, locations) : 0;
+    const items = step.filter(({ changes }) => changes);
+    const stored = await getProducts(
+      write.trx,
+      write.store.id,
+      items.map(({ changes }) => changes.id),
+    );
+    const stock = await sortOutStock(write.trx, write.store.id, items);
+    const saved = await saveProducts(
+      write,
+      items.map(({ changes }) => ({ ...stored.get(changes.id), ...changes })),
+    );
+    await logPriceChanges(write, items, stored);
+    const added = items.length - stored.size;
+    count('added', added);
+    count('changed', saved - added);
+    count('unchanged', items.length - saved);
+    return placed + saved + (await bookOpeningStock(write, stock, count)) > 0;
+  },
+};

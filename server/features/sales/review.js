@@ -1,0 +1,103 @@
+import {
+  Decimal,
+  DEFAULT_DISCOUNT_LIMIT,
+  discountToApprove,
+  isPriceLabel,
+  isZero,
+  sum,
+  toAmount,
+} from '../../../rules/index.js';
+import { MAX_NAMED_PRODUCTS } from '../../core/audit/record.js';
+import { checkApproval } from '../../company/staff/approvals.js';
+
+const isSame = (a, b) => a === b || new Decimal(a).eq(b);
+
+// A label has a price of its own, which may lie under the catalog's as far as a discount that needs no PIN.
+const isLabelTooCheap = (line, product, { discountLimit }) => {
+  const stock = new Decimal(line.stockQty);
+  // The weight behind a price is rounded to the gram, and a piece is never less than one.
+  const least =
+    product.unit === 'kg' ? stock.minus('0.001') : stock.gt(line.qty) ? stock : new Decimal(line.qty);
+  const share = new Decimal(100).minus(discountLimit ?? DEFAULT_DISCOUNT_LIMIT).div(100);
+  return new Decimal(line.qty).times(line.unitPrice).lt(least.times(product.price).times(share));
+};
+
+// Where the catalog has no price, the cashier types one.
+const priceDiffers = (line, product, store) =>
+  isPriceLabel(line)
+    ? isLabelTooCheap(line, product, store)
+    : !isSame(line.unitPrice, product.price) && !isZero(product.price);
+
+const LINE_DOUBTS = Object.entries({
+  product_unknown: (line, product) => !product,
+  product_retired: (line, product) => product?.active === false,
+  price_differs: (line, product, store) => product && priceDiffers(line, product, store),
+  weight_unknown: (line) => isPriceLabel(line) && isZero(line.stockQty),
+  tax_rate_differs: (line, product) => product && !isSame(line.taxRate, product.taxRate),
+});
+
+const catalogDoubts = (sale, products, store) =>
+  LINE_DOUBTS.flatMap(([code, applies]) => {
+    const lines = sale.lines.filter((line) => applies(line, products.get(line.productId), store));
+    if (lines.length === 0) return [];
+    return {
+      code,
+      details: {
+        products: lines
+          .slice(0, MAX_NAMED_PRODUCTS)
+          .map(({ name }) => name)
+          .join(', '),
+      },
+    };
+  });
+
+export const isSameTaxTable = (a, b) =>
+  a.length === b.length &&
+  a.every((row, index) => ['rate', 'net', 'tax'].every((field) => isSame(row[field], b[index][field])));
+
+/** What the approved payments brought in, less the change. */
+export const amountPaid = ({ payments, change }) =>
+  sum(payments.filter(({ status }) => status === 'approved').map(({ amount }) => amount)).minus(change ?? 0);
+
+export const amountDue = ({ total, cashRounding }) => new Decimal(total).plus(cashRounding ?? 0);
+
+const figureDoubts = (sale, priced, store) => {
+  const doubts = [];
+  if (!isSame(priced.total, sale.total)) {
+    doubts.push({ code: 'total_differs', details: { total: sale.total, expected: priced.total } });
+  } else if (!isSameTaxTable(priced.taxes, sale.taxes)) {
+    doubts.push({ code: 'taxes_differ' });
+  }
+  const paid = amountPaid(sale);
+  if (!paid.eq(amountDue(sale)) || new Decimal(sale.cashRounding ?? 0).abs().gt(store.cashRounding ?? 0)) {
+    doubts.push({
+      code: 'payments_differ',
+      details: { total: sale.total, paid: toAmount(paid, sale.currency) },
+    });
+  }
+  if (sale.currency !== store.currency || sale.taxMode !== store.taxMode)
+    doubts.push({ code: 'settings_differ' });
+  return doubts;
+};
+
+const discountDoubts = async (write, sale) => {
+  const { discountLimit } = write.store;
+  const subject = discountToApprove(sale, discountLimit);
+  if (!subject) return [];
+  const details = { amount: subject.amount, percent: subject.percent };
+  if (discountToApprove(sale, discountLimit, sale.approval?.subject))
+    return [{ code: 'discount_unapproved', details }];
+  const { valid, reason } = await checkApproval(write, sale.approval, {
+    action: 'discount',
+    entityId: sale.id,
+  });
+  return valid ? [] : [{ code: reason, details }];
+};
+
+/** The flags of a complete sale. None of them refuses it: money was taken. */
+export const reviewSale = async (write, { record: sale, priced }, products) =>
+  [
+    ...catalogDoubts(sale, products, write.store),
+    ...figureDoubts(sale, priced, write.store),
+    ...(await discountDoubts(write, sale)),
+  ].map((doubt) => ({ ...doubt, entityType: 'sale', entityId: sale.id }));

@@ -1,0 +1,85 @@
+import { Refusal } from '../../../rules/index.js';
+import { flag } from '../../core/audit/record.js';
+import { claimCardPayments } from '../cards/claims.js';
+import { getProducts } from '../../company/products/products.js';
+import { selectByKeys } from '../../core/db/bulk.js';
+import { queuePosting } from '../../core/postings/queue.js';
+import { storeEntries } from '../../core/ledger/entries.js';
+import { correctedTime, moveStock } from '../../core/stock/moveStock.js';
+import { readSale } from './complete.js';
+import { isSameSale } from './isSameSale.js';
+import { amountDue, amountPaid, reviewSale } from './review.js';
+import { spendVouchers } from './vouchers.js';
+
+/** Leaves out the sales that came before under another outbox id. */
+const withoutStored = async (write, items) => {
+  const ids = items.map(({ payload }) => payload.id);
+  const rows = await selectByKeys(write.trx.selectFrom('ledger').select(['id', 'kind', 'record']), 'id', ids);
+  const stored = new Map(rows.map(({ id, kind, record }) => [id, { kind, payload: JSON.parse(record) }]));
+  return items.filter(({ payload }) => {
+    const earlier = stored.get(payload.id);
+    if (earlier && (earlier.kind !== 'sale' || !isSameSale(earlier.payload, payload))) {
+      throw new Refusal('id_reused', 'Another record already has this id', { field: 'payload.id' });
+    }
+    stored.set(payload.id, { kind: 'sale', payload });
+    return !earlier;
+  });
+};
+
+const refuseUnpaid = (sale, { status }) => {
+  const tookNothing = !sale.payments.some((payment) => payment.status === 'approved');
+  if ((tookNothing || status === 'open') && amountPaid(sale).lt(amountDue(sale))) {
+    throw new Refusal('sale_not_paid', 'Only a paid sale can be stored', { field: 'payload.payments' });
+  }
+};
+
+const bookingOf = (write, item, record) => {
+  const at = correctedTime(write, item, record.createdAt);
+  const locationId = write.store.salesLocationId;
+  const movements = record.lines.map(({ productId, qty, stockQty }) => ({
+    productId,
+    locationId,
+    qty: `-${stockQty ?? qty}`,
+    kind: 'sale',
+    sourceId: record.id,
+    at,
+  }));
+  return { at, record, movements };
+};
+
+// One flag for the sale that takes a level below zero, and none for those that follow it.
+const negativeStockFlags = (belowZero, products) =>
+  belowZero.map(({ productId, sourceId }) => ({
+    code: 'stock_negative',
+    entityType: 'sale',
+    entityId: sourceId,
+    details: { products: products.get(productId)?.name ?? productId },
+  }));
+
+export const storeSales = async (write, sent) => {
+  const items = await withoutStored(write, sent);
+  const productIds = items.flatMap(({ payload }) => payload.lines.map(({ productId }) => productId));
+  const products = await getProducts(write.trx, write.store.id, productIds);
+  const entries = items.map((item) => {
+    const { record, priced } = readSale(item.payload, write.store, products);
+    refuseUnpaid(record, item.payload);
+    return { item, record, priced };
+  });
+  await storeEntries(write, 'sale', entries);
+
+  const documents = entries.map(({ item, record }) => bookingOf(write, item, record));
+  const { belowZero } = await moveStock(
+    write,
+    documents.flatMap(({ movements }) => movements),
+  );
+  const flags = negativeStockFlags(belowZero, products);
+  for (const entry of entries) flags.push(...(await reviewSale(write, entry, products)));
+  await flag(write, flags);
+  const sales = entries.map(({ record }) => record);
+  await claimCardPayments(write, sales);
+  await spendVouchers(write, sales);
+  await queuePosting(
+    write,
+    documents.map((document) => ({ kind: 'sale', id: document.record.id, document, replay: write.replay })),
+  );
+};

@@ -1,0 +1,103 @@
+import {
+  ACCESS,
+  checkDeliveryLine,
+  checkDistinctLines,
+  deliveryLineStatus,
+  deliveryMovements,
+  Refusal,
+  toPlain,
+} from '../../../rules/index.js';
+import { queuePosting } from '../../core/postings/queue.js';
+import { correctedTime, moveStock } from '../../core/stock/moveStock.js';
+import { findDocument, putDocument } from './documents.js';
+import { flagOverlaps } from './overlaps.js';
+import { progressHandler } from './progress.js';
+
+const photoPath = (storeId, photoId) =>
+  `/stores/${encodeURIComponent(storeId)}/photos/${encodeURIComponent(photoId)}`;
+
+// The note is the authority on what was ordered: it may have changed since the device read it.
+const receivedLines = (delivery, lines) => {
+  const ordered = new Map(delivery.lines.map(({ productId, orderedQty }) => [productId, orderedQty]));
+  const received = new Set(lines.map(({ productId }) => productId));
+  const missing = delivery.lines.filter(({ productId }) => !received.has(productId));
+  return [...lines, ...missing].map((line) => {
+    const figures = {
+      orderedQty: ordered.get(line.productId) ?? '0',
+      scannedQty: toPlain(line.scannedQty ?? 0),
+      acceptedQty: toPlain(line.acceptedQty ?? 0),
+      rejectedQty: toPlain(line.rejectedQty ?? 0),
+    };
+    return {
+      deliveryId: delivery.id,
+      productId: line.productId,
+      ...figures,
+      reason: line.reason ?? null,
+      photoId: line.photoId ?? null,
+      photoUri: line.photoId ? photoPath(delivery.storeId, line.photoId) : null,
+      lineStatus: deliveryLineStatus(figures),
+    };
+  });
+};
+
+export const deliveryHandler = {
+  roles: ACCESS.receiving,
+  action: 'delivery.validated',
+  authorOf: ({ payload }) => payload.validatedBy,
+  async apply(write, item) {
+    const { id, deliveryId, validatedBy, validatedAt, lines } = item.payload;
+    const stored = await findDocument(write, 'deliveries', deliveryId);
+    // A restored server may hear of the delivery from the ERP a little after the replay.
+    if (!stored) throw new Refusal('delivery_not_found', 'No such delivery in this store', { retry: true });
+    const delivery = stored.document;
+    if (delivery.validationId === id) return;
+    if (delivery.status === 'validated') {
+      throw new Refusal('delivery_conflict', 'Another device validated this delivery first');
+    }
+    if (stored.removed) throw new Refusal('delivery_withdrawn', 'This delivery was withdrawn');
+    checkDistinctLines(lines);
+    lines.forEach(checkDeliveryLine);
+
+    const at = correctedTime(write, item, validatedAt);
+    const movements = deliveryMovements(write.store, lines);
+    await moveStock(
+      write,
+      movements.map((movement) => ({ ...movement, kind: 'delivery', sourceId: id, at })),
+    );
+    await putDocument(write, 'deliveries', {
+      ...delivery,
+      status: 'validated',
+      workers: undefined,
+      validationId: id,
+      validatedBy,
+      validatedAt,
+      lines: receivedLines(delivery, lines),
+    });
+    const document = { at, deliveryId, movements };
+    await queuePosting(write, { kind: 'receipt', id, document, replay: item.replay });
+    await flagOverlaps(write, movements, { from: at, sourceId: id });
+  },
+};
+
+export const deliveryProgressHandler = progressHandler({
+  table: 'deliveries',
+  roles: ACCESS.receiving,
+  isOpenAt: (delivery) => delivery.status !== 'validated',
+});
+
+export const photoHandler = {
+  roles: ACCESS.receiving,
+  async apply(write, { payload }) {
+    await write.trx
+      .insertInto('delivery_photos')
+      .values({
+        store_id: write.store.id,
+        id: payload.id,
+        delivery_id: payload.deliveryId,
+        product_id: payload.productId,
+        jpeg_base64: payload.jpegBase64,
+      })
+      .onConflict((conflict) => conflict.columns(['store_id', 'id']).doNothing())
+      .execute();
+  },
+};
