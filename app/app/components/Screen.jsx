@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, Text, View } from 'react-native';
 import IconButton from './IconButton';
-import SessionWarning from './shell/SessionWarning';
+import SessionWarning from './SessionWarning';
 import SyncBadge from './SyncBadge';
 import { leaveToastBehind } from './toast';
 import ToastHost from './ToastHost';

@@ -7,7 +7,7 @@ import Chips from '../components/Chips';
 import Dialog from '../components/Dialog';
 import Notice from '../components/Notice';
 import NumberPad from '../components/NumberPad';
-import PinReadout from '../components/PinReadout';
+import PinReadout from './PinReadout';
 import { approve, listApprovers } from '../data/approvals/index.js';
 import { useAction } from '../hooks/useAction';
 import { useData } from '../hooks/useData';

@@ -6,7 +6,7 @@ import ActionButton from '../components/ActionButton';
 import Dialog from '../components/Dialog';
 import Notice from '../components/Notice';
 import NumberPad from '../components/NumberPad';
-import { useFigureCheck } from '../components/useFigureCheck';
+import { useFigureCheck } from './useFigureCheck';
 import { useAction } from '../hooks/useAction';
 import { useFormat } from '../hooks/useFormat';
 import { useLargeText } from '../hooks/useLargeText';

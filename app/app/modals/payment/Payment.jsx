@@ -1,0 +1,205 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+import { useStore } from 'zustand';
+import { minorPlaces, parseTyped, settle } from '../../../../rules/index.js';
+import ActionButton from '../../components/ActionButton';
+import CardProgress from './CardProgress';
+import { useLateAnswerText } from './useCardFollowing';
+import Dialog from '../../components/Dialog';
+import Notice from '../../components/Notice';
+import NumberPad from '../../components/NumberPad';
+import Balance from './Balance';
+import CashKeys from './CashKeys';
+import StandaloneSlip from './StandaloneSlip';
+import TakenTenders from './TakenTenders';
+import TenderButtons from './TenderButtons';
+import TypedAmount from './TypedAmount';
+import { toast } from '../../components/toast';
+import { useFigureCheck } from '../useFigureCheck';
+import { pendingCard } from '../../data/till/cardFollowing.js';
+import { cardObstacle } from '../../data/till/tenders.js';
+import { useAction } from '../../hooks/useAction';
+import { useFormat } from '../../hooks/useFormat';
+import { useLargeText } from '../../hooks/useLargeText';
+import { useSession } from '../../hooks/useSession';
+import { useSideways } from '../../hooks/useSideways';
+import { useSync } from '../../hooks/useSync';
+import { useTapGuard } from '../../hooks/useTapGuard';
+import { useWide } from '../../hooks/useWide';
+import VoucherEntry from './VoucherEntry';
+
+/** The payment sheet. A tender takes the typed amount, or all that remains when nothing is typed. */
+const Payment = ({ cart, onPaid, onScan, onClose }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const lateText = useLateAnswerText();
+  const largeText = useLargeText();
+  const sideways = useSideways();
+  const wide = useWide() && !sideways;
+  const store = useSession((session) => session.store);
+  const online = useSync((sync) => sync.online);
+  const { cart: contents, priced, settlement } = useStore(cart.state);
+  const [typed, setTyped] = useState('');
+  const [problem, setProblem] = useState(null);
+  const [voucher, setVoucher] = useState(false);
+  const [attempt, setAttempt] = useState(0);
+  const [isMeant, figureCheck] = useFigureCheck();
+  const [guard, rest, unlessResting] = useTapGuard(true);
+
+  const { currency, cashRounding: cashStep } = store;
+  const { payments } = contents;
+  const pending = pendingCard(contents);
+  const isPartlyPaid = payments.some(({ status }) => status === 'approved');
+  const amount = parseTyped(typed);
+  const { change } = settle({
+    total: settlement.remaining,
+    currency,
+    cashStep,
+    payments: amount ? [{ method: 'cash', amount, status: 'approved' }] : [],
+  });
+
+  const tender = useAction(
+    async (take) => {
+      setProblem(null);
+      setVoucher(false);
+      const { sale, late } = await take();
+      if (late) toast(lateText(late), { tone: 'bad' });
+      if (sale) return onPaid(sale);
+      setTyped('');
+      return rest();
+    },
+    { onError: (_error, message) => setProblem(message) },
+  );
+
+  const takeIfMeant = async (value, take) => {
+    if (await isMeant({ kind: 'tender', value, expected: settlement.cashDue })) tender.run(take);
+  };
+  const handleCash = (given) => {
+    const value = given ?? settlement.cashDue;
+    return takeIfMeant(value, () => cart.payCash(value));
+  };
+  const handleCard = () => tender.run(() => cart.startCard(amount ?? settlement.remaining));
+  const handleVoucher = (value, reference) => takeIfMeant(value, () => cart.payVoucher(value, reference));
+  const handleSettled = (state) =>
+    tender.run(async () => {
+      const settled = await cart.settleCard(state);
+      if (state.status === 'declined')
+        setProblem(t([`cards.reasons.${state.reason}`, 'till.payment.declined']));
+      return settled;
+    });
+
+  const setAside = useAction(async () => {
+    await cart.park();
+    onClose();
+  });
+
+  // The terminal's answer could not be saved. Asking for it again charges nothing.
+  const handleAskAgain = () => {
+    setProblem(null);
+    setAttempt(attempt + 1);
+  };
+
+  // A late item goes back to the cart. The camera, though, sees whatever lies on the counter.
+  const handleScan = (text, source) => source !== 'camera' && onScan(text, source);
+
+  const CardOutcome = pending?.cardMode === 'standalone' ? StandaloneSlip : CardProgress;
+  const obstacle = cardObstacle(store, online);
+  const keypad = !pending && (
+    <View style={guard} className="gap-2">
+      <TypedAmount typed={typed} />
+      <NumberPad
+        value={typed}
+        places={minorPlaces(currency)}
+        onChange={setTyped}
+        onSubmit={(text) => text && handleCash(parseTyped(text))}
+      />
+    </View>
+  );
+  const outcome = pending && (
+    <CardOutcome key={`${pending.id}/${attempt}`} payment={pending} onSettled={handleSettled} />
+  );
+  const footer = pending ? (
+    <View style={guard}>
+      <ActionButton
+        variant="secondary"
+        icon="pause"
+        label={t('cards.setAside.action')}
+        onPress={unlessResting(setAside.run)}
+      />
+    </View>
+  ) : (
+    <View style={guard}>
+      <TenderButtons
+        onCash={unlessResting(() => handleCash(amount))}
+        onCard={obstacle ? undefined : unlessResting(handleCard)}
+        onVoucher={() => setVoucher(true)}
+      />
+    </View>
+  );
+
+  // The keys keep their place from one tender to the next, and as the network comes and goes.
+  const layout = wide ? { wide } : { tall: true, keypad };
+  return (
+    <Dialog
+      {...layout}
+      title={t('till.payment.title')}
+      subtitle={
+        !largeText &&
+        t(isPartlyPaid ? 'till.payment.totalAndPaid' : 'till.payment.total', {
+          total: format.money(priced.total),
+          paid: format.money(settlement.tendered),
+        })
+      }
+      footer={footer}
+      onScan={pending ? undefined : handleScan}
+      onClose={onClose}
+    >
+      <View style={guard} className="flex-row gap-6">
+        <View className={`flex-1 ${wide ? 'gap-4' : 'gap-2'}`}>
+          <Balance remaining={settlement.remaining} change={change} />
+          {problem && (
+            <Notice
+              tone="bad"
+              message={problem}
+              actionLabel={t('common.retry')}
+              onAction={pending?.cardMode === 'linked' ? handleAskAgain : undefined}
+            />
+          )}
+          {!pending && (
+            <CashKeys
+              wrap={wide}
+              due={settlement.cashDue}
+              currency={currency}
+              onCash={unlessResting(handleCash)}
+            />
+          )}
+          {!wide && outcome}
+          {obstacle && !pending && (
+            <Text role="status" className="text-sm leading-4 text-warn">
+              {t(`errors.${obstacle}`)}
+            </Text>
+          )}
+          {payments.length > 0 && <TakenTenders payments={payments} onRemove={cart.removePayment} />}
+        </View>
+        {wide && (
+          <View className="w-80 gap-2">
+            {outcome}
+            {keypad}
+          </View>
+        )}
+      </View>
+      {voucher && (
+        <VoucherEntry
+          initial={amount ?? settlement.remaining}
+          remaining={settlement.remaining}
+          onSubmit={handleVoucher}
+          onCancel={() => setVoucher(false)}
+        />
+      )}
+      {figureCheck}
+    </Dialog>
+  );
+};
+
+export default Payment;

@@ -1,0 +1,91 @@
+import { joiResolver } from '@hookform/resolvers/joi';
+import Joi from 'joi';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Decimal, LIMITS, parseTyped } from '../../../../rules/index.js';
+import ActionButton from '../../components/ActionButton';
+import Dialog from '../../components/Dialog';
+import FormField from '../../components/FormField';
+import Notice from '../../components/Notice';
+import { amountRule } from '../../components/amountRule';
+import { salePaidByVoucher } from '../../data/till/vouchers.js';
+import { useAction } from '../../hooks/useAction';
+import { useData } from '../../hooks/useData';
+import { useFormat } from '../../hooks/useFormat';
+import { useSession } from '../../hooks/useSession';
+import Confirm from '../Confirm';
+
+const schemaFor = (currency) =>
+  Joi.object({
+    reference: Joi.string()
+      .trim()
+      .max(LIMITS.codeLength)
+      .required()
+      .messages({ '*': 'errors.voucher_reference_missing' }),
+    amount: amountRule(currency),
+  });
+
+const VoucherEntry = ({ initial, remaining, onSubmit, onCancel }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const data = useData();
+  const [spent, setSpent] = useState(null);
+  const currency = useSession((session) => session.store.currency);
+  const { control, handleSubmit, setValue } = useForm({
+    resolver: joiResolver(schemaFor(currency)),
+    defaultValues: { reference: '', amount: format.typed(initial) },
+  });
+  const excess = new Decimal(parseTyped(useWatch({ control, name: 'amount' })) ?? 0).minus(remaining);
+  const check = useAction(async ({ amount, reference }) => {
+    const sale = await salePaidByVoucher(data, reference);
+    return sale ? setSpent({ amount, reference, sale }) : onSubmit(amount, reference);
+  });
+  const submit = handleSubmit((values) => check.run(values));
+
+  return (
+    <Dialog
+      title={t('till.voucher.title')}
+      footer={<ActionButton label={t('till.voucher.take')} busy={check.busy} onPress={submit} />}
+      onScan={(text) => setValue('reference', text, { shouldValidate: true })}
+      onClose={check.busy ? undefined : onCancel}
+    >
+      <FormField
+        control={control}
+        name="reference"
+        label={t('till.voucher.reference')}
+        hint={t('till.voucher.hint')}
+        maxLength={LIMITS.codeLength}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <FormField
+        control={control}
+        name="amount"
+        label={t('till.voucher.value')}
+        inputMode="decimal"
+        selectTextOnFocus
+        onSubmitEditing={() => submit()}
+      />
+      {excess.gt(0) && (
+        <Notice tone="warn" message={t('till.voucher.excess', { amount: format.money(excess) })} />
+      )}
+      {spent && (
+        <Confirm
+          danger
+          title={t('vouchers.spent.title')}
+          message={t('vouchers.spent.message', {
+            reference: spent.reference,
+            number: spent.sale.number ?? spent.sale.id,
+            when: format.dateTime(spent.sale.createdAt),
+          })}
+          confirmLabel={t('vouchers.spent.take')}
+          onConfirm={() => onSubmit(spent.amount, spent.reference)}
+          onCancel={() => setSpent(null)}
+        />
+      )}
+    </Dialog>
+  );
+};
+
+export default VoucherEntry;

@@ -1,0 +1,66 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+import { MERGED_DAYS } from '../../data/history/merge.js';
+import { useLargeText } from '../../hooks/useLargeText';
+import { useSideways } from '../../hooks/useSideways';
+import Notice from '../../components/Notice';
+import HourChart from './HourChart';
+import PeriodPicker from './PeriodPicker';
+import Takings from './Takings';
+import { NO_NARROWING } from './useHistoryFilter';
+import { useOtherTills } from './useOtherTills';
+import { usePersonName } from './usePersonName';
+
+/** What the list covers and what it adds up to. It scrolls away with the list. */
+const ListHeading = ({ choices, summary, isAdding, withChart }) => {
+  const { t } = useTranslation();
+  const nameOf = usePersonName();
+  const largeText = useLargeText();
+  const sideways = useSideways();
+  // The first sales must show without a scroll, above all when one is being looked for.
+  const hasRoom = !largeText && !sideways && !choices.filter.search;
+  const { alone, retry } = useOtherTills(choices.filter);
+  const { day, period, range, setPeriod, setRange } = choices;
+  const { cashierId, status, tender } = choices.narrowing;
+  const narrowedTo = [
+    cashierId && nameOf(cashierId),
+    status && t(`history.statuses.${status}`),
+    tender && t(`history.tenders.${tender}`),
+  ].filter(Boolean);
+
+  return (
+    <View className="gap-2">
+      <PeriodPicker day={day} period={period} range={range} onPeriod={setPeriod} onRange={setRange} />
+      {narrowedTo.length > 0 && (
+        <Notice
+          className="mx-4"
+          message={narrowedTo.join(' · ')}
+          actionLabel={t('history.clearFilters')}
+          onAction={() => choices.setNarrowing(NO_NARROWING)}
+        />
+      )}
+      {alone && (
+        <Notice
+          className="mx-4"
+          tone="warn"
+          title={t('history.alone.title')}
+          message={hasRoom && t('history.alone.message')}
+          actionLabel={t('common.retry')}
+          onAction={retry}
+        />
+      )}
+      {!alone && period === 'all' && (
+        <Text className="px-4 text-sm text-muted">{t('history.mergedDays', { days: MERGED_DAYS })}</Text>
+      )}
+      {summary.hours.length > 0 && (
+        <View className="gap-2 border-y border-line bg-ground px-4 py-2">
+          <Takings summary={summary} isAdding={isAdding} />
+          {withChart && hasRoom && <HourChart hours={summary.hours} />}
+        </View>
+      )}
+    </View>
+  );
+};
+
+export default memo(ListHeading);

@@ -1,0 +1,47 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, Text, View } from 'react-native';
+import { useLargeText } from '../../hooks/useLargeText';
+import Chips from '../../components/Chips';
+import DateField from '../../components/DateField';
+
+const PERIODS = ['today', 'yesterday', 'range', 'all'];
+
+const PeriodPicker = ({ day, period, range, onPeriod, onRange }) => {
+  const { t } = useTranslation();
+  const largeText = useLargeText();
+  return (
+    <View className="gap-2">
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="px-4"
+      >
+        <Chips
+          label={t('history.period')}
+          options={PERIODS.map((value) => ({ value, label: t(`history.periods.${value}`) }))}
+          value={period}
+          onChange={onPeriod}
+        />
+      </ScrollView>
+      {period === 'range' && (
+        <View className="flex-row flex-wrap gap-2 px-4">
+          {['from', 'to'].map((end) => (
+            <View key={end} className={`gap-1 ${largeText ? 'w-full' : 'min-w-36 flex-1'}`}>
+              <Text className="text-sm font-semibold text-ink">{t(`history.${end}`)}</Text>
+              <DateField
+                label={t(`history.${end}`)}
+                value={range[end]}
+                max={day}
+                onChange={(chosen) => onRange({ ...range, [end]: chosen })}
+              />
+            </View>
+          ))}
+        </View>
+      )}
+    </View>
+  );
+};
+
+export default memo(PeriodPicker);

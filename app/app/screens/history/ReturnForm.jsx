@@ -1,0 +1,151 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+import {
+  Decimal,
+  priceReturn,
+  QUANTITY_PLACES,
+  scannedLines,
+  toPlain,
+  unitOf,
+  whyNotReturn,
+} from '../../../../rules/index.js';
+import { quoteReturn, returnGoods } from '../../data/history/takeBack.js';
+import { useAction } from '../../hooks/useAction';
+import { useData } from '../../hooks/useData';
+import { useFormat } from '../../hooks/useFormat';
+import { useSession } from '../../hooks/useSession';
+import NumberEntry from '../../modals/NumberEntry';
+import TakeBack from './TakeBack';
+import ActionButton from '../../components/ActionButton';
+import FigureRow from '../../components/FigureRow';
+import LongList from '../../components/LongList';
+import Notice from '../../components/Notice';
+import { useProductScan } from '../scanning/useProductScan';
+import Screen from '../../components/Screen';
+import ReturnLine from './ReturnLine';
+import TwinLines from './TwinLines';
+import { usePaidText } from './usePaidText';
+
+const NOTHING = { qty: '0', restock: true };
+
+const ReturnForm = ({ detail: { sale, linked, held, whyNotReturn: closed } }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const data = useData();
+  const format = useFormat();
+  const store = useSession((session) => session.store);
+  const [choices, setChoices] = useState({});
+  const [typing, setTyping] = useState(null);
+  const [quote, setQuote] = useState(null);
+  const [question, setQuestion] = useState(null);
+  const paidText = usePaidText(sale);
+
+  const choiceAt = (place) => choices[place] ?? NOTHING;
+  const choose = (place, changes) =>
+    setChoices((all) => ({ ...all, [place]: { ...(all[place] ?? NOTHING), ...changes } }));
+  const lines = sale.lines
+    .map((_, saleLine) => ({ saleLine, ...choiceAt(saleLine) }))
+    .filter(({ qty }) => qty !== '0');
+  const why = whyNotReturn({ sale, linked, lines });
+  const total = why ? '0' : priceReturn({ store, sale, linked, lines }).total;
+
+  const start = useAction(async () =>
+    setQuote({ lines, ...(await quoteReturn(data, { saleId: sale.id, lines })) }),
+  );
+
+  const askWhich = async (name, twins) => {
+    const answer = await new Promise((onAnswer) => setQuestion({ name, twins, onAnswer }));
+    setQuestion(null);
+    return answer;
+  };
+
+  const outcome = useProductScan({
+    allowInactive: true,
+    onProduct: async (scan) => {
+      const left = held.map((qty, place) => toPlain(new Decimal(qty).minus(choiceAt(place).qty)));
+      const twins = scannedLines(sale, left, scan);
+      const found = twins.length > 1 ? await askWhich(scan.product.name, twins) : twins[0];
+      if (!found) return false;
+      choose(found.saleLine, { qty: toPlain(new Decimal(choiceAt(found.saleLine).qty).plus(found.qty)) });
+      return true;
+    },
+  });
+
+  const handleTyped = (qty) => {
+    choose(typing, { qty: toPlain(qty) });
+    setTyping(null);
+  };
+
+  const heading = closed ? (
+    <Notice className="m-4" message={t(`errors.${closed}`)} />
+  ) : (
+    <View className="flex-row flex-wrap items-center justify-end border-b border-line py-1 pl-4 pr-2">
+      <Text className="min-w-36 flex-1 text-sm text-muted">{t('history.return.prompt')}</Text>
+      <ActionButton
+        variant="quiet"
+        label={t('history.return.everything')}
+        onPress={() => held.forEach((qty, place) => choose(place, { qty }))}
+      />
+    </View>
+  );
+
+  const footer = (
+    <>
+      {why === 'return_exceeds_sale' && !quote && <Notice tone="warn" message={t(`errors.${why}`)} />}
+      <FigureRow strong testID="return-total" label={t('history.return.total')} value={format.money(total)} />
+      <ActionButton
+        large
+        label={t('history.return.continue')}
+        disabled={Boolean(why)}
+        busy={start.busy}
+        onPress={start.run}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('history.return.title')} subtitle={sale.number} footer={footer}>
+      <LongList
+        data={sale.lines}
+        extraData={[choices, held]}
+        keyExtractor={(_, place) => String(place)}
+        ListHeaderComponent={heading}
+        renderItem={({ item, index }) => (
+          <ReturnLine
+            line={item}
+            paid={paidText(index)}
+            held={held[index]}
+            choice={choiceAt(index)}
+            onChange={(choice) => choose(index, choice)}
+            onType={() => setTyping(index)}
+          />
+        )}
+      />
+      {typing !== null && (
+        <NumberEntry
+          title={sale.lines[typing].name}
+          subtitle={t('history.return.upTo', { qty: format.qty(held[typing], unitOf(sale.lines[typing])) })}
+          initial={choiceAt(typing).qty}
+          places={unitOf(sale.lines[typing]) === 'kg' || held[typing].includes('.') ? QUANTITY_PLACES : 0}
+          validate={(qty) => (new Decimal(qty).gt(held[typing]) ? t('errors.return_exceeds_sale') : null)}
+          onSubmit={handleTyped}
+          onCancel={() => setTyping(null)}
+        />
+      )}
+      {quote && (
+        <TakeBack
+          kind="return"
+          quote={quote}
+          onBook={(decision) => returnGoods(data, { saleId: sale.id, lines: quote.lines, ...decision })}
+          onClose={(booked) => (booked ? navigation.goBack() : setQuote(null))}
+        />
+      )}
+      {question && <TwinLines {...question} paidText={paidText} />}
+      {outcome}
+    </Screen>
+  );
+};
+
+export default ReturnForm;

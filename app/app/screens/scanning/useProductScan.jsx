@@ -1,0 +1,115 @@
+import { useLayoutEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Refusal } from '../../../../rules/index.js';
+import { searchProducts } from '../../data/catalog/index.js';
+import { resolveScan } from '../../data/scanning/resolveScan.js';
+import { scanFeedback } from '../../devices/scanFeedback';
+import { useData } from '../../hooks/useData';
+import { useErrorText } from '../../hooks/useErrorText';
+import { useScan } from '../../hooks/useScan';
+import ProductChoice from './ProductChoice';
+import ScanProblem from './ScanProblem';
+import { toast } from '../../components/toast';
+
+// A problem that the next scan takes off the screen sooner than this was not read.
+const READING_MS = 1000;
+const WORDS = /^\D*$|\s/;
+
+/**
+ * Listens for products, and deals with the outcomes that are the same on every screen. Render what it returns.
+ *
+ * `onProduct(hit)` takes a `product` result of `resolveScan`, and returns false or throws a Refusal to refuse it.
+ * `onOther(result)` sees any other result first: true takes it, false refuses it, and nothing leaves it to this hook.
+ * `onSearch(text)` opens the screen's search. `takesLocations` is as for `resolveScan`.
+ */
+export const useProductScan = ({
+  onProduct,
+  onOther,
+  onSearch,
+  allowInactive = false,
+  takesLocations = false,
+  enabled = true,
+}) => {
+  const { t } = useTranslation();
+  const data = useData();
+  const errorText = useErrorText();
+  const [problem, setProblem] = useState(null);
+  const [question, setQuestion] = useState(null);
+  const shown = useRef(null);
+  // A scan waits for the catalog and perhaps for a choice, and must then meet the screen as it is by that time.
+  const latest = useRef(null);
+  useLayoutEffect(() => {
+    latest.current = { onProduct, onOther, onSearch };
+  });
+
+  const show = (result) => {
+    shown.current = result && { ...result, at: performance.now() };
+    setProblem(result);
+  };
+
+  const clearProblem = () => {
+    if (!shown.current) return;
+    const { kind, code, product, at } = shown.current;
+    if (performance.now() - at < READING_MS)
+      toast(t('scan.missed', { problem: t(`scan.${kind}.title`), code: product?.name ?? code }), {
+        tone: 'bad',
+      });
+    show(null);
+  };
+
+  const ask = async ({ choices }) => {
+    scanFeedback('refused');
+    const choice = await new Promise((answer) => setQuestion({ choices, answer }));
+    setQuestion(null);
+    return choice;
+  };
+
+  const take = async (hit) => (await latest.current.onProduct(hit)) !== false;
+
+  // Typed text that names nothing is a search if it has no digit, has a space, or finds something.
+  const isSearch = async ({ kind, code }) =>
+    ['notFound', 'misread'].includes(kind) &&
+    ((kind === 'notFound' && WORDS.test(code)) ||
+      (await searchProducts(data, code, { includeInactive: allowInactive })).length > 0);
+
+  /** Whether the scan was accepted, or undefined when that calls for no sound. */
+  const settle = async (result, typed) => {
+    if (result.kind === 'product' || (result.kind === 'inactive' && allowInactive)) return take(result);
+    const taken = await latest.current.onOther?.(result);
+    if (typeof taken === 'boolean') return taken;
+    if (result.kind === 'several') {
+      const choice = await ask(result);
+      return choice ? take(choice) : undefined;
+    }
+    if (typed && latest.current.onSearch && (await isSearch(result))) {
+      return void latest.current.onSearch(result.code);
+    }
+    show({ ...result, typed });
+    return false;
+  };
+
+  const handleScan = async (text, source) => {
+    const typed = source === 'typed';
+    clearProblem();
+    try {
+      const accepted = await settle(await resolveScan(data, text, { typed, takesLocations }), typed);
+      if (accepted !== undefined) scanFeedback(accepted ? 'accepted' : 'refused');
+    } catch (error) {
+      toast(errorText(error), { tone: 'bad' });
+      if (!(error instanceof Refusal)) throw error;
+      scanFeedback('refused');
+    }
+  };
+
+  useScan(handleScan, { enabled });
+
+  const handleSearch = () => {
+    show(null);
+    // Once the dialog has gone: until then it keeps the focus from the search field.
+    setTimeout(() => latest.current.onSearch(problem.typed ? problem.code : ''));
+  };
+
+  if (question) return <ProductChoice choices={question.choices} onAnswer={question.answer} />;
+  if (!problem) return null;
+  return <ScanProblem problem={problem} onSearch={onSearch && handleSearch} onClose={() => show(null)} />;
+};

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+import { GS } from '../../../../rules/index.js';
+import { useFormat } from '../../hooks/useFormat';
+import FigureRow from '../../components/FigureRow';
+import StatusBadge from '../../components/StatusBadge';
+
+const TONES = { several: 'warn', inactive: 'warn', notFound: 'warn', misread: 'bad' };
+
+const spellOut = (character) => {
+  if (character === GS) return '<GS>';
+  return character < ' ' ? `<${character.charCodeAt(0)}>` : character;
+};
+
+const factsOf = ({ text, reading, result }, format) => ({
+  readAs: reading.code !== text && [...reading.code].map(spellOut).join(''),
+  gtin: reading.gtin,
+  sscc: reading.sscc,
+  lot: reading.lot,
+  serial: reading.serial,
+  expiry: reading.expiry && format.date(reading.expiry),
+  bestBefore: reading.bestBefore && format.date(reading.bestBefore),
+  orderRef: reading.orderRef,
+  item: (result.choices ?? [result]).map(({ product }) => product?.name).join(', '),
+  qty: result.product && format.qty(result.stockQty ?? result.qty, result.product.unit),
+  price: result.price && format.money(result.price),
+  location: result.location?.code,
+  sale: result.saleId,
+});
+
+/** One scan of the reader test: the characters that came in, and what they were taken to mean. */
+const TestedScan = ({ scan }) => {
+  const { t } = useTranslation();
+  const facts = Object.entries(factsOf(scan, useFormat())).filter(([, value]) => value);
+  const { kind } = scan.result;
+
+  return (
+    <View role="listitem" className="gap-1 border-b border-line py-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <StatusBadge tone={TONES[kind] ?? 'ok'} label={t(`scan.test.kinds.${kind}`)} />
+        <Text className="text-sm text-muted">
+          {t('scan.test.received', {
+            source: t(`scan.test.sources.${scan.source}`),
+            count: scan.text.length,
+          })}
+        </Text>
+      </View>
+      <Text
+        testID="scanned-text"
+        selectable
+        className="my-1 rounded bg-ground p-2 font-mono text-base text-ink"
+      >
+        {[...scan.text].map(spellOut).join('')}
+      </Text>
+      {facts.map(([name, value]) => (
+        <FigureRow key={name} label={t(`scan.test.facts.${name}`)} value={value} />
+      ))}
+    </View>
+  );
+};
+
+export default TestedScan;

@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { useAction } from '../../hooks/useAction';
+import { useFormat } from '../../hooks/useFormat';
+import { useLargeText } from '../../hooks/useLargeText';
+import { useTypedKeys } from '../../hooks/useTypedKeys';
+import DiscountApproval from './DiscountApproval';
+import ActionButton from '../../components/ActionButton';
+import FinalButton from '../../components/FinalButton';
+import Notice from '../../components/Notice';
+import { dismissToast } from '../../components/toast';
+import CartTotals from './CartTotals';
+import CatalogNotice from './CatalogNotice';
+
+// Tab would have to pass every quick key and every line. No browser keeps this key for itself.
+const PAY_KEY = 'F2';
+
+const selectStatus = ({ cart, settlement, toApprove, isUnsaved }) => ({
+  isEmpty: cart.lines.length === 0,
+  isPending: settlement.isPending,
+  percentToApprove: toApprove?.percent,
+  isUnsaved,
+});
+
+const CartFooter = ({ cart, onPay, onPaid, onDiscount }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { isEmpty, isPending, percentToApprove, isUnsaved } = useStore(cart.state, useShallow(selectStatus));
+  const largeText = useLargeText();
+  const [subject, setSubject] = useState(null);
+
+  const pay = useAction(async (exactCash) => {
+    // An offer to undo would change the total under the customer's payment.
+    dismissToast();
+    const { settlement, toApprove } = cart.state.getState();
+    if (toApprove && !isPending) return setSubject(toApprove);
+    if (!exactCash && !settlement.isPaid) return onPay();
+    const { sale } = await (settlement.isPaid ? cart.complete() : cart.payCash(settlement.cashDue));
+    return sale && onPaid(sale);
+  });
+
+  useTypedKeys((key) => key === PAY_KEY && pay.run(false), { enabled: !isEmpty });
+
+  const approve = useAction(async (approval) => {
+    setSubject(null);
+    await cart.approveDiscounts(approval);
+  });
+
+  return (
+    <>
+      {isUnsaved && <Notice tone="bad" message={t('till.unsaved')} />}
+      {isPending && <Notice tone="warn" message={t('errors.tender_pending')} />}
+      {percentToApprove && (
+        <Notice
+          tone="warn"
+          message={t('till.discount.outgrown', { percent: format.percent(percentToApprove) })}
+        />
+      )}
+      <CatalogNotice cart={cart} />
+      <CartTotals cart={cart} onDiscount={onDiscount} />
+      <View className="flex-row flex-wrap gap-2">
+        {/* Large text leaves the total no room for Discount, and the payment sheet has a key for exact cash. */}
+        {largeText ? (
+          <ActionButton
+            variant="secondary"
+            className="grow"
+            label={t('till.discount.short')}
+            aria-label={t('till.cartDiscount')}
+            disabled={isEmpty}
+            onPress={onDiscount}
+          />
+        ) : (
+          <FinalButton
+            variant="secondary"
+            className="grow"
+            label={t('till.exactCash')}
+            disabled={isEmpty || isPending}
+            onPress={() => pay.run(true)}
+          />
+        )}
+        <ActionButton
+          large
+          className="min-w-36 grow-[3]"
+          label={t('till.pay')}
+          disabled={isEmpty}
+          onPress={() => pay.run(false)}
+        />
+      </View>
+      {subject && (
+        <DiscountApproval subject={subject} onApproved={approve.run} onCancel={() => setSubject(null)} />
+      )}
+    </>
+  );
+};
+
+export default CartFooter;

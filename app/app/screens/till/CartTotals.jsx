@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, Text, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Decimal, isZero } from '../../../../rules/index.js';
+import { useFormat } from '../../hooks/useFormat';
+import { useLargeText } from '../../hooks/useLargeText';
+import { useSession } from '../../hooks/useSession';
+import FigureRow from '../../components/FigureRow';
+
+// A weighing counts as one item, whatever it weighs.
+const countItems = (lines) =>
+  lines.reduce((count, { unit, qty }) => count + (unit === 'kg' ? 1 : Number(qty)), 0);
+
+const CartTotals = ({ cart, onDiscount }) => {
+  const { t } = useTranslation();
+  const largeText = useLargeText();
+  const format = useFormat();
+  const exclusive = useSession((session) => session.store.taxMode === 'exclusive');
+  const { cart: contents, priced, settlement } = useStore(cart.state);
+  const { discount, lines } = contents;
+  const share = discount?.kind === 'percent' ? ` ${format.percent(discount.value)}` : '';
+
+  return (
+    <View>
+      {discount && !largeText && (
+        <FigureRow label={t('till.subtotal')} value={format.money(priced.subtotal)} />
+      )}
+      {!isZero(priced.rounding) && (
+        <FigureRow label={t('till.rounding')} value={format.money(priced.rounding)} />
+      )}
+      {discount && (
+        <FigureRow
+          label={t('till.cartDiscounted', { share })}
+          value={format.money(new Decimal(priced.cartDiscount).neg())}
+        />
+      )}
+      {exclusive && <FigureRow label={t('till.beforeTax')} value={format.money(priced.net)} />}
+      {exclusive && <FigureRow label={t('till.tax')} value={format.money(priced.tax)} />}
+      {!isZero(settlement.tendered) && (
+        <FigureRow label={t('till.payment.paid')} value={format.money(settlement.tendered)} />
+      )}
+      {settlement.cashDue !== settlement.remaining && (
+        <FigureRow label={t('till.inCash')} value={format.money(settlement.cashDue)} />
+      )}
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <View>
+          <Text className="text-row font-bold text-ink">{t('till.total')}</Text>
+          {!largeText && (
+            <Text className="text-sm text-muted">{t('till.items', { count: countItems(lines) })}</Text>
+          )}
+        </View>
+        {lines.length > 0 && !largeText && (
+          <Pressable
+            role="button"
+            aria-label={t('till.cartDiscount')}
+            onPress={onDiscount}
+            className="min-h-12 justify-center rounded px-2 active:bg-brand-soft"
+          >
+            <Text className="text-sm font-bold uppercase text-brand">{t('till.discount.short')}</Text>
+          </Pressable>
+        )}
+        <Text
+          testID="cart-total"
+          aria-live="polite"
+          className={`shrink grow text-right font-bold tabular-nums text-ink ${largeText ? 'text-xl leading-6' : 'text-total md:text-hero'}`}
+        >
+          {format.money(priced.total)}
+        </Text>
+      </View>
+    </View>
+  );
+};
+
+export default CartTotals;

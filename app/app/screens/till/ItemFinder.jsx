@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Platform, View } from 'react-native';
+import { useAction } from '../../hooks/useAction';
+import { useTypedKeys } from '../../hooks/useTypedKeys';
+import IconButton from '../../components/IconButton';
+import CameraPane from '../scanning/CameraPane';
+import ReaderStatus from '../scanning/ReaderStatus';
+import ScanField from '../scanning/ScanField';
+import { useProductScan } from '../scanning/useProductScan';
+import FullCountWarning from './FullCountWarning';
+import QuickKeys from './QuickKeys';
+import SearchResults from './SearchResults';
+import { useSelling } from './useSelling';
+
+/** Every way to get an item into the cart. On a phone, `children` is the cart, which a search covers. */
+const ItemFinder = ({ cart, wide, pane, onPane, children }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const field = useRef(null);
+  const [query, setQuery] = useState('');
+  const [putInCart, question] = useSelling(cart);
+
+  const sell = async (hit) => {
+    if (!(await putInCart(hit))) return false;
+    setQuery('');
+    return true;
+  };
+
+  const outcome = useProductScan({
+    onProduct: (hit) => {
+      if (pane === 'keys') onPane(null);
+      return sell(hit);
+    },
+    onSearch: (text) => {
+      setQuery(text);
+      field.current?.focus();
+    },
+    onOther: ({ kind, saleId }) => {
+      if (kind !== 'receipt') return undefined;
+      navigation.navigate('SaleDetail', { saleId });
+      return true;
+    },
+  });
+
+  // On a phone, a focused field would take a keyboard reader's keys from the catcher.
+  useTypedKeys(
+    (key) => {
+      if (key.length !== 1) return;
+      setQuery((text) => text + key);
+      field.current?.focus();
+    },
+    { enabled: Platform.OS === 'web' },
+  );
+
+  const pick = useAction((product) => {
+    Keyboard.dismiss();
+    return sell({ product });
+  });
+
+  const toggle = (name) => onPane(pane === name ? null : name);
+  const searching = query.trim() !== '';
+  const showsKeys = !searching && (wide || pane === 'keys');
+
+  return (
+    <View className={`flex-1 overflow-hidden ${wide ? 'bg-ground' : ''}`}>
+      <View className="gap-2 px-4 py-2">
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1">
+            <ScanField ref={field} value={query} onChangeText={setQuery} onCamera={() => toggle('camera')} />
+          </View>
+          {!wide && (
+            <IconButton
+              icon={pane === 'keys' ? 'shopping-cart' : 'apps'}
+              label={t(pane === 'keys' ? 'till.backToCart' : 'till.quickKeys')}
+              tone="brand"
+              className="bg-brand-soft"
+              onPress={() => toggle('keys')}
+            />
+          )}
+        </View>
+        <ReaderStatus />
+        <FullCountWarning />
+      </View>
+      {pane === 'camera' && <CameraPane onClose={() => onPane(null)} />}
+      {searching && <SearchResults query={query} onPick={pick.run} onClear={() => setQuery('')} />}
+      {showsKeys && <QuickKeys onPick={pick.run} />}
+      {!searching && !showsKeys && children}
+      {outcome}
+      {question}
+    </View>
+  );
+};
+
+export default ItemFinder;

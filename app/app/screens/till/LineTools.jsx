@@ -1,0 +1,109 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, Text, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { isPriceLabel, QUANTITY_PLACES } from '../../../../rules/index.js';
+import { useAction } from '../../hooks/useAction';
+import { useFormat } from '../../hooks/useFormat';
+import { useTapGuard } from '../../hooks/useTapGuard';
+import DiscountEntry from './DiscountEntry';
+import NumberEntry from '../../modals/NumberEntry';
+import IconButton from '../../components/IconButton';
+import { toast } from '../../components/toast';
+
+const markedLine = ({ cart, markedId }) => cart.lines.findLast(({ id }) => id === markedId);
+
+// Only what the bar shows: scanning one single item after another then redraws nothing here.
+const selectShown = (state) => {
+  const line = markedLine(state);
+  return line ? { qty: line.qty, unit: line.unit, fixed: isPriceLabel(line) } : {};
+};
+
+/** The marked line's controls. They keep their place under the thumb whichever line is marked. */
+const LineTools = ({ cart }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { qty, unit, fixed } = useStore(cart.state, useShallow(selectShown));
+  const [editing, setEditing] = useState(null);
+  const [guard, rest, unlessResting] = useTapGuard();
+
+  const restore = useAction(cart.restoreLine);
+  const change = useAction(async (action) => {
+    const removed = await action(cart.state.getState().markedId);
+    if (!removed) return;
+    rest();
+    toast(t('till.removed', { name: removed.line.name }), {
+      actionLabel: t('till.restoreLine'),
+      onAction: () => restore.run(removed),
+    });
+  });
+
+  if (!qty) return null;
+
+  const weighed = unit === 'kg';
+  const handleStep = unlessResting((step) => change.run((lineId) => cart.stepQuantity(lineId, step)));
+  const handleRemove = unlessResting(() => change.run(cart.removeLine));
+  const handleEdit = (what) => setEditing({ what, line: markedLine(cart.state.getState()) });
+  const handleClose = () => setEditing(null);
+  const handleQuantity = async (value) => {
+    await cart.setQuantity(editing.line.id, value);
+    handleClose();
+  };
+
+  return (
+    <>
+      <View
+        role="toolbar"
+        aria-label={t('till.markedLine')}
+        style={guard}
+        className="-mx-4 -mt-3 flex-row flex-wrap items-center gap-1 bg-brand-soft px-4 py-1"
+      >
+        <IconButton
+          icon="remove"
+          label={t('till.less')}
+          disabled={weighed || fixed}
+          onPress={() => handleStep(-1)}
+        />
+        <Pressable
+          role="button"
+          aria-label={t('till.quantityIs', { qty: format.qty(qty, fixed ? undefined : unit) })}
+          disabled={fixed}
+          onPress={() => handleEdit('quantity')}
+          className="min-h-12 min-w-16 items-center justify-center rounded border border-edge bg-surface px-2 active:bg-line"
+        >
+          <Text className="text-row font-bold tabular-nums text-ink">
+            {format.qty(qty, fixed ? undefined : unit)}
+          </Text>
+        </Pressable>
+        <IconButton
+          icon="add"
+          label={t('till.more')}
+          disabled={weighed || fixed}
+          onPress={() => handleStep(1)}
+        />
+        <View className="grow flex-row justify-end">
+          <IconButton icon="percent" label={t('till.lineDiscount')} onPress={() => handleEdit('discount')} />
+          <IconButton icon="delete-outline" tone="bad" label={t('till.removeLine')} onPress={handleRemove} />
+        </View>
+      </View>
+      {editing?.what === 'quantity' && (
+        <NumberEntry
+          title={t(weighed ? 'till.weight' : 'till.quantity')}
+          subtitle={editing.line.name}
+          initial={editing.line.qty}
+          places={weighed ? QUANTITY_PLACES : 0}
+          unit={weighed ? t('till.kg') : null}
+          figure={{ kind: weighed ? 'weight' : 'pieces', unit }}
+          onSubmit={handleQuantity}
+          onCancel={handleClose}
+        />
+      )}
+      {editing?.what === 'discount' && (
+        <DiscountEntry cart={cart} line={editing.line} onClose={handleClose} />
+      )}
+    </>
+  );
+};
+
+export default LineTools;

@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+import { stockKey } from '../../../../../rules/index.js';
+import ActionButton from '../../../components/ActionButton';
+import EmptyState from '../../../components/EmptyState';
+import ListRow from '../../../components/ListRow';
+import LongList from '../../../components/LongList';
+import Screen from '../../../components/Screen';
+import DocumentGone from '../DocumentGone';
+import NotAccepted from '../NotAccepted';
+import WorkStatus from '../WorkStatus';
+import { COUNT_TOPICS, getCountReview } from '../../../data/warehouse/counts.js';
+import { useFormat } from '../../../hooks/useFormat';
+import { useLocalQuery } from '../../../hooks/useLocalQuery';
+
+const CountReviewScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { countId } = route.params;
+  const { data: review, isPending } = useLocalQuery(
+    ['countReview', countId],
+    (data) => getCountReview(data, countId),
+    COUNT_TOPICS,
+  );
+  const title = t('warehouse.counting.review');
+  if (!review) return <DocumentGone title={title} loading={isPending} />;
+
+  const header = (
+    <View className="gap-3 border-b border-line p-4">
+      <View testID="count-status" className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text className="text-xl font-bold text-ink">
+          {t('warehouse.counting.discrepancies', { count: review.discrepancies.length })}
+        </Text>
+        <WorkStatus status={review.refused ? 'error' : review.status} />
+      </View>
+      {review.refused && <NotAccepted />}
+      <ActionButton variant="secondary" label={t('common.done')} onPress={navigation.goBack} />
+    </View>
+  );
+
+  const renderLine = ({ item }) => {
+    const qty = (value) => format.qty(value, item.unit);
+    const figures = t('warehouse.counting.figures', {
+      expected: qty(item.expectedQty),
+      counted: qty(item.countedQty),
+    });
+    const short = item.variance.startsWith('-');
+    const signed = short ? `−${qty(item.variance.slice(1))}` : `+${qty(item.variance)}`;
+    return (
+      <ListRow
+        testID="count-discrepancy"
+        title={item.name ?? t('warehouse.unknownItem')}
+        subtitle={`${item.locationCode} · ${figures}`}
+        value={item.mark === 'overtaken' ? undefined : signed}
+        trailing={<WorkStatus status={item.mark ?? 'discrepancy'} />}
+      >
+        {item.mark && (
+          <Text className="text-sm text-muted">{t(`warehouse.counting.marks.${item.mark}`)}</Text>
+        )}
+      </ListRow>
+    );
+  };
+
+  return (
+    <Screen title={title} subtitle={t('warehouse.lines', { count: review.lineCount })}>
+      <LongList
+        data={review.lines}
+        keyExtractor={stockKey}
+        ListHeaderComponent={header}
+        renderItem={renderLine}
+        empty={
+          <EmptyState
+            icon="check"
+            title={t('warehouse.counting.noDiscrepancy')}
+            message={t('warehouse.counting.noDiscrepancyHint')}
+          />
+        }
+      />
+    </Screen>
+  );
+};
+
+export default CountReviewScreen;

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../../hooks/useFormat';
+import ListRow from '../../../components/ListRow';
+import StatusBadge from '../../../components/StatusBadge';
+import { zoneText } from '../zoneText';
+
+const PickLineRow = ({ line, selected, refused, onPress }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const progress = t('warehouse.picking.progress', {
+    picked: format.qty(line.pickedQty, line.unit),
+    requested: format.qty(line.requestedQty, line.unit),
+  });
+  const zone = zoneText(t, line.zone, line.locationCode);
+  const badge =
+    line.leftQty === '0' ? (
+      <StatusBadge tone="ok" label={t('warehouse.picking.done')} />
+    ) : (
+      <StatusBadge
+        tone={line.pickedQty === '0' ? 'neutral' : 'warn'}
+        label={t('warehouse.picking.left', { qty: format.qty(line.leftQty, line.unit) })}
+      />
+    );
+
+  return (
+    <ListRow
+      testID="pick-line"
+      title={line.name ?? t('warehouse.unknownItem')}
+      subtitle={[line.locationCode, zone, progress].filter(Boolean).join(' · ')}
+      selected={selected}
+      trailing={!refused && badge}
+      onPress={onPress}
+    />
+  );
+};
+
+export default PickLineRow;

@@ -1,0 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native';
+import { unlistedLine } from '../../../data/warehouse/deliveries.js';
+import {
+  discardDelivery,
+  removeDeliveryLine,
+  saveDeliveryLine,
+  scanDeliveryItem,
+  validateDelivery,
+} from '../../../data/warehouse/receiving.js';
+import { useAction } from '../../../hooks/useAction';
+import { useData } from '../../../hooks/useData';
+import FinalButton from '../../../components/FinalButton';
+import LongList from '../../../components/LongList';
+import Notice from '../../../components/Notice';
+import Screen from '../../../components/Screen';
+import ChoiceDialog from '../ChoiceDialog';
+import DeliveryLineEditor from './DeliveryLineEditor';
+import DeliveryLineRow from './DeliveryLineRow';
+import DiscardDraft from '../DiscardDraft';
+import ItemScanner from '../ItemScanner';
+import { useKeptForm } from './useKeptForm';
+import { useLastScanned } from '../useLastScanned';
+
+const DeliveryDraft = ({ delivery }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const data = useData();
+  const [editing, setEditing] = useState(null);
+  const [asking, setAsking] = useState(false);
+  const { listRef, lines, lastId, setLastId } = useLastScanned(delivery.lines);
+  const deliveryId = delivery.id;
+  useKeptForm(deliveryId, setEditing);
+  const uncheckedCount = lines.filter(({ checked }) => !checked).length;
+
+  const handleValidate = (unchecked) => validateDelivery(data, { deliveryId, unchecked });
+  const validate = useAction(() => (uncheckedCount > 0 ? setAsking(true) : handleValidate()));
+
+  const handleItem = async ({ product, qty, searched, unweighed }) => {
+    const listed = lines.find(({ productId }) => productId === product.id);
+    if (listed && (searched || unweighed)) setEditing(listed);
+    else if (unweighed) setEditing(unlistedLine(product));
+    else await scanDeliveryItem(data, { deliveryId, productId: product.id, qty });
+    setLastId(product.id);
+  };
+  const handleSave = async (figures) => {
+    await saveDeliveryLine(data, { deliveryId, productId: editing.productId, ...figures });
+    setEditing(null);
+  };
+  const handleRemove = async () => {
+    await removeDeliveryLine(data, { deliveryId, productId: editing.productId });
+    setEditing(null);
+  };
+  const handleDiscard = async () => {
+    await discardDelivery(data, { deliveryId });
+    navigation.goBack();
+  };
+
+  return (
+    <Screen
+      title={delivery.noteRef}
+      subtitle={delivery.supplierName}
+      footer={
+        <FinalButton
+          large
+          label={t('warehouse.receiving.validate')}
+          busy={validate.busy}
+          onPress={validate.run}
+        />
+      }
+    >
+      <ItemScanner label={t('warehouse.receiving.itemField')} onItem={handleItem} />
+      {delivery.overtaken && (
+        <Notice tone="warn" className="mx-4 mb-2" message={t('warehouse.receiving.overtaken')} />
+      )}
+      <LongList
+        ref={listRef}
+        data={lines}
+        extraData={lastId}
+        keyExtractor={({ productId }) => productId}
+        renderItem={({ item }) => (
+          <DeliveryLineRow
+            line={item}
+            selected={item.productId === lastId}
+            onPress={() => setEditing(item)}
+          />
+        )}
+        ListFooterComponent={
+          delivery.status === 'in_progress' ? <DiscardDraft onDiscard={handleDiscard} /> : null
+        }
+      />
+      {editing && (
+        <DeliveryLineEditor
+          deliveryId={deliveryId}
+          line={editing}
+          onSave={handleSave}
+          onRemove={handleRemove}
+          onClose={() => setEditing(null)}
+        />
+      )}
+      {asking && (
+        <ChoiceDialog
+          title={t('warehouse.receiving.uncheckedTitle', { count: uncheckedCount })}
+          choices={[
+            { value: 'accept', label: t('warehouse.receiving.acceptUnchecked') },
+            { value: 'missing', label: t('warehouse.receiving.missUnchecked') },
+          ]}
+          closeLabel={t('common.back')}
+          onChoose={handleValidate}
+          onClose={() => setAsking(false)}
+        >
+          <Text className="text-base text-ink">{t('warehouse.receiving.uncheckedMessage')}</Text>
+        </ChoiceDialog>
+      )}
+    </Screen>
+  );
+};
+
+export default DeliveryDraft;
