@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { approve } from '../app/app/data/approvals/index.js';
-import { cancelSale, quoteCancellation } from '../app/app/data/history/takeBack.js';
+import { cancelSale, quoteCancellation } from '../app/app/data/refunds/cancelOrReturn.js';
 import { countRows, flagsOf, levelOf, openApi, outcomes } from '../testing/api.js';
 import { bareSale, toItem } from '../testing/sales.js';
 import { openShop } from '../testing/shop.js';

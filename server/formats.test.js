@@ -8,7 +8,7 @@ import { closeTill } from '../app/app/data/cashUp/operations.js';
 import { listClosings, readOpenTill } from '../app/app/data/cashUp/reports.js';
 import { readSaleDetail } from '../app/app/data/history/saleDetail.js';
 import { summarize } from '../app/app/data/history/summary.js';
-import { quoteReturn, returnGoods } from '../app/app/data/history/takeBack.js';
+import { quoteReturn, returnGoods } from '../app/app/data/refunds/cancelOrReturn.js';
 import { requestInvoice } from '../app/app/data/invoices/invoices.js';
 import { listQueue } from '../app/app/data/outbox/queue.js';
 import { openCart } from '../app/app/data/till/cart.js';

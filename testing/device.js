@@ -1,5 +1,5 @@
 import { openData } from '../app/app/data/index.js';
-import { createTransport } from '../app/app/data/sync/transport.js';
+import { createTransport } from '../app/app/data/api/transport.js';
 import { Refusal } from '../rules/index.js';
 import { openSqliteDriver } from './sqliteDriver.js';
 

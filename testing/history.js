@@ -1,4 +1,9 @@
-import { cancelSale, quoteCancellation, quoteReturn, returnGoods } from '../app/app/data/history/takeBack.js';
+import {
+  cancelSale,
+  quoteCancellation,
+  quoteReturn,
+  returnGoods,
+} from '../app/app/data/refunds/cancelOrReturn.js';
 import { approveAsManager } from './cardShop.js';
 import { bareSale, toItem } from './sales.js';
 

@@ -13,13 +13,13 @@ import { startUp } from './startUp';
 
 jest.mock('@expo/vector-icons/MaterialIcons', () => Object.assign(() => null, { loadFont: async () => {} }));
 // Nothing leaves the phone, since the demo server is shared with the other tests.
-jest.mock('./data/sync/transport.js', () => ({
+jest.mock('./data/api/transport.js', () => ({
   createTransport: (options) => {
     const { Refusal } = require('../../rules/index.js');
     const {
       phone: { isConnected },
     } = require('../testing/fakeNative');
-    const send = jest.requireActual('./data/sync/transport.js').createTransport(options);
+    const send = jest.requireActual('./data/api/transport.js').createTransport(options);
     return (request) => (isConnected() ? send(request) : Promise.reject(new Refusal('offline')));
   },
 }));

@@ -6,7 +6,7 @@ import { openSqliteDriver } from '../../testing/sqliteDriver.js';
 import ScreenFrame from '../app/components/ScreenFrame';
 import { dismissToast } from '../app/components/toast';
 import { openData } from '../app/data/index.js';
-import { createTransport } from '../app/data/sync/transport.js';
+import { createTransport } from '../app/data/api/transport.js';
 import { i18n } from '../app/locales/index.js';
 import Providers from '../app/Providers';
 

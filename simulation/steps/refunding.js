@@ -6,8 +6,8 @@ import {
   quoteCancellation,
   quoteReturn,
   returnGoods,
-} from '../../app/app/data/history/takeBack.js';
-import { readSale } from '../../app/app/data/ledger/readSale.js';
+} from '../../app/app/data/refunds/cancelOrReturn.js';
+import { readSaleWithLinked } from '../../app/app/data/ledger/readSaleWithLinked.js';
 import { resolveScan } from '../../app/app/data/scanning/resolveScan.js';
 import { heldQuantities, scannedLines, settlementSubject } from '../../rules/index.js';
 import { WEIGHED_GOODS } from '../labels.js';
@@ -26,7 +26,7 @@ const pickRecentSale = ({ dice, model, goodsFor }, till) => {
 
 /** What the return form makes of the label on the goods that were brought back. */
 const scanBack = async ({ data }, saleId, sold, [{ saleLine, restock }]) => {
-  const { sale, linked } = await readSale(data.db, data.storeId(), saleId);
+  const { sale, linked } = await readSaleWithLinked(data.db, data.storeId(), saleId);
   const scan = await resolveScan(data, sold[saleLine].code);
   return [{ ...scannedLines(sale, heldQuantities(sale, linked), scan)[0], restock }];
 };

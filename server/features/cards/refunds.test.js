@@ -7,7 +7,7 @@ import {
   quoteCancellation,
   quoteReturn,
   returnGoods,
-} from '../../../app/app/data/history/takeBack.js';
+} from '../../../app/app/data/refunds/cancelOrReturn.js';
 import { openCart } from '../../../app/app/data/till/cart.js';
 import { Refusal, settlementSubject } from '../../../rules/index.js';
 import {

@@ -1,5 +1,5 @@
 import { cardCorrections } from '../../../../rules/index.js';
-import { readSale } from '../ledger/readSale.js';
+import { readSaleWithLinked } from '../ledger/readSaleWithLinked.js';
 import { refundsOfSale } from './refundList.js';
 
 // The sales whose ledger takes more off the cards than their requests will ever refund. An amount has as many
@@ -14,7 +14,7 @@ export const readCardCorrections = async (data) => {
   const storeId = data.storeId();
   const corrections = [];
   for (const { sale_id: saleId } of await data.db.all(OVERBOOKED_SALES, [storeId])) {
-    const { linked } = await readSale(data.db, storeId, saleId);
+    const { linked } = await readSaleWithLinked(data.db, storeId, saleId);
     corrections.push(...cardCorrections(linked, await refundsOfSale(data, saleId)));
   }
   return corrections;

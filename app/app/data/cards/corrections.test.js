@@ -8,7 +8,7 @@ import { exportCsv } from '../history/exportCsv.js';
 import { mergeOtherTills } from '../history/merge.js';
 import { readSaleDetail } from '../history/saleDetail.js';
 import { summarize } from '../history/summary.js';
-import { cancelSale, quoteCancellation, quoteReturn, returnGoods } from '../history/takeBack.js';
+import { cancelSale, quoteCancellation, quoteReturn, returnGoods } from '../refunds/cancelOrReturn.js';
 import { listRefunds } from './refundList.js';
 import { refundOnTerminal, settleRefund } from './refunds.js';
 

@@ -1,6 +1,6 @@
 import { Refusal } from '../../../../rules/index.js';
 import { readMeta, writeMeta } from '../db/meta.js';
-import { isPassing } from '../sync/api.js';
+import { isPassing } from '../api/api.js';
 import { askUntil, cursorNow } from './asking.js';
 import { chosenTerminal } from './terminalChoice.js';
 

@@ -1,5 +1,5 @@
 import { cardRefundsOf, cartRefundsOf, Refusal, settlementsFrom } from '../../../../rules/index.js';
-import { isPassing } from '../sync/api.js';
+import { isPassing } from '../api/api.js';
 import { askUntil, cursorNow } from './asking.js';
 import { readRefund, saveRefunds } from './refundList.js';
 import { chosenTerminal } from './terminalChoice.js';

@@ -4,7 +4,7 @@ import { saveStore } from '../../../../server/company/stores/stores.js';
 import { flagsOf as flagsOnServer } from '../../../../testing/api.js';
 import { startTill } from '../../../../testing/till.js';
 import { approve } from '../approvals/index.js';
-import { cancelSale, quoteCancellation } from '../history/takeBack.js';
+import { cancelSale, quoteCancellation } from '../refunds/cancelOrReturn.js';
 import { closeTill, moveCash } from './operations.js';
 import { listClosings, readOpenTill } from './reports.js';
 

@@ -1,7 +1,7 @@
 import { Decimal, Refusal, toAmount } from '../../../../rules/index.js';
 import { anyCartHasTenders } from '../till/savedCarts.js';
 import { cashMovesOf, reportOpenTill } from './reports.js';
-import { ensureOpenTill } from './tillSession.js';
+import { ensureOpenTill } from '../ledger/tillSession.js';
 
 const MOVE_ACTIONS = { float: 'till.float_set', in: 'till.cash_in', out: 'till.cash_out' };
 

@@ -1,5 +1,5 @@
 import { Decimal, tillFigures, toAmount } from '../../../../rules/index.js';
-import { findOpenTill } from './tillSession.js';
+import { findOpenTill } from '../ledger/tillSession.js';
 
 const CLOSINGS_LISTED = 60;
 

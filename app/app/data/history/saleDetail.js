@@ -7,7 +7,7 @@ import {
   whyNotReturn,
 } from '../../../../rules/index.js';
 import { refundsOfSale } from '../cards/refundList.js';
-import { readSale } from '../ledger/readSale.js';
+import { readSaleWithLinked } from '../ledger/readSaleWithLinked.js';
 import { syncStateOf } from '../outbox/queue.js';
 import { refreshSale } from './merge.js';
 
@@ -72,7 +72,7 @@ const readTimeline = async (data, sale, linked) => {
 /** All that the device knows of a sale, or null. Topics: `ledger`, `outbox`, `audit` and `refunds`. */
 export const readSaleDetail = async (data, saleId) => {
   const store = data.store();
-  const found = await readSale(data.db, store.id, saleId);
+  const found = await readSaleWithLinked(data.db, store.id, saleId);
   if (!found) return null;
   const { sale, linked } = found;
   return {

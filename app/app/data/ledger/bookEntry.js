@@ -1,5 +1,5 @@
 import { saleIdOf } from '../../../../rules/index.js';
-import { ensureOpenTill } from '../cashUp/tillSession.js';
+import { ensureOpenTill } from './tillSession.js';
 import { readMeta, writeMeta } from '../db/meta.js';
 import { storeEntry } from './storeEntry.js';
 

@@ -1,6 +1,6 @@
 import { ledgerColumns } from '../../../../rules/index.js';
 import { IN_LIST, insertRows } from '../db/bulk.js';
-import { indexEntries } from '../history/indexEntries.js';
+import { indexEntries } from './indexEntries.js';
 
 const toRow = (store, { kind, record }) => ({
   ...ledgerColumns(store, kind, record),

@@ -1,7 +1,7 @@
 import { ACCESS, hasRole, MAX_ATTEMPTS, Refusal } from '../../../../rules/index.js';
 import { IN_LIST } from '../db/bulk.js';
 import { dropMovements } from '../stock/movements.js';
-import { isPassing } from '../sync/api.js';
+import { isPassing } from '../api/api.js';
 
 // Spelled as in the partial index, which SQLite uses only then.
 export const UNSENT = "state IN ('queued', 'refused')";

@@ -1,4 +1,4 @@
-import { storeAudit } from '../operation.js';
+import { storeAudit } from '../outbox/operation.js';
 import { applyErasures } from './erasure.js';
 
 const ACTION = 'receipt.failed';

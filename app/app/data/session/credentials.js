@@ -1,5 +1,5 @@
 import { Refusal, SESSION_MS } from '../../../../rules/index.js';
-import { isPassing } from '../sync/api.js';
+import { isPassing } from '../api/api.js';
 import { deviceSecretOf } from './deviceSecret.js';
 import { tryWithLockout } from './lockout.js';
 import { keepOnlyPins } from './pins.js';

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { DAY_MS, Refusal } from '../../../../rules/index.js';
 import { readMeta, writeMeta } from '../db/meta.js';
-import { runOperation } from '../operation.js';
+import { runOperation } from '../outbox/operation.js';
 import { createAccounts } from './accounts.js';
 import { checkCredentials, forgetEveryone } from './credentials.js';
 import { renewAccount } from './renewal.js';

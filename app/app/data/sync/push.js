@@ -2,7 +2,7 @@ import { LIMITS, MAX_ATTEMPTS, Refusal } from '../../../../rules/index.js';
 import { IN_LIST } from '../db/bulk.js';
 import { UNSENT } from '../outbox/queue.js';
 import { dropRefusedMovements } from '../stock/movements.js';
-import { isPassing } from './api.js';
+import { isPassing } from '../api/api.js';
 import { acknowledgedHeader, readCursors, seqOf, updateCursors } from './cursors.js';
 import { recoverFromRestore } from './restore.js';
 

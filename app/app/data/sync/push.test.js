@@ -8,7 +8,7 @@ import { cancelWithPin } from '../../../../testing/history.js';
 import { createClock } from '../../../../testing/server.js';
 import { openShop, salesOnServer, sellForCash, stockOnDevice, until } from '../../../../testing/shop.js';
 import { listQueue, resolveItem, retryItems, syncStateOf } from '../outbox/queue.js';
-import { createTransport } from './transport.js';
+import { createTransport } from '../api/transport.js';
 
 const badge = ({ data }) => {
   const { pending, failed } = data.sync.state.getState();

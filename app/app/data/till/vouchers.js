@@ -1,6 +1,6 @@
 import { holdsVoucher, Refusal, voucherKey, vouchersOf } from '../../../../rules/index.js';
 import { refreshSale } from '../history/merge.js';
-import { readSale } from '../ledger/readSale.js';
+import { readSaleWithLinked } from '../ledger/readSaleWithLinked.js';
 
 export const checkVoucherIsNew = ({ payments }, reference) => {
   if (vouchersOf(payments).some(({ key }) => key === voucherKey(reference))) {
@@ -19,7 +19,7 @@ export const salePaidByVoucher = async (data, reference) => {
     [storeId, key],
   );
   for (const { id } of rows) {
-    const found = await readSale(data.db, storeId, id);
+    const found = await readSaleWithLinked(data.db, storeId, id);
     if (holdsVoucher(found, key)) return found.sale;
   }
   return null;

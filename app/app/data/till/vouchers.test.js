@@ -5,7 +5,7 @@ import { up } from '../../../../server/core/db/migrations/011-vouchers.js';
 import { approveAsManager, flagsStarting } from '../../../../testing/cardShop.js';
 import { startDevice } from '../../../../testing/device.js';
 import { startTill } from '../../../../testing/till.js';
-import { cancelSale, quoteCancellation } from '../history/takeBack.js';
+import { cancelSale, quoteCancellation } from '../refunds/cancelOrReturn.js';
 import { salePaidByVoucher } from './vouchers.js';
 
 const sellForVoucher = async (till, reference) => {

@@ -1,6 +1,6 @@
 import { insertRows } from '../db/bulk.js';
 import { UNSENT } from '../outbox/queue.js';
-import { isPassing } from '../sync/api.js';
+import { isPassing } from '../api/api.js';
 
 // A kind is also the entity type of its outbox items, and its topic.
 export const DELIVERY = 'delivery';

@@ -11,7 +11,7 @@ import {
   unitOf,
   whyNotReturn,
 } from '../../../../rules/index.js';
-import { quoteReturn, returnGoods } from '../../data/history/takeBack.js';
+import { quoteReturn, returnGoods } from '../../data/refunds/cancelOrReturn.js';
 import { useAction } from '../../hooks/useAction';
 import { useData } from '../../hooks/useData';
 import { useFormat } from '../../hooks/useFormat';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { cancelSale, quoteCancellation } from '../../data/history/takeBack.js';
+import { cancelSale, quoteCancellation } from '../../data/refunds/cancelOrReturn.js';
 import { useAction } from '../../hooks/useAction';
 import { useData } from '../../hooks/useData';
 import { useLargeText } from '../../hooks/useLargeText';

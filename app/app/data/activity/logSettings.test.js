@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { openWarehouse } from '../../../testing/warehouse.js';
-import { i18n } from '../locales/index.js';
+import { openWarehouse } from '../../../../testing/warehouse.js';
+import { i18n } from '../../locales/index.js';
 import { logSettings } from './logSettings.js';
 
 const PRINTER = { address: '00:11', name: 'TM-P20' };

@@ -1,7 +1,7 @@
-import { CHAIN_START, Refusal, sealRecord } from '../../../rules/index.js';
-import { insertRows } from './db/bulk.js';
-import { readMeta, writeMeta } from './db/meta.js';
-import { enqueue } from './outbox/enqueue.js';
+import { CHAIN_START, Refusal, sealRecord } from '../../../../rules/index.js';
+import { insertRows } from '../db/bulk.js';
+import { readMeta, writeMeta } from '../db/meta.js';
+import { enqueue } from './enqueue.js';
 
 const AUDIT_COLUMNS = 'id store_id user_id device_id action entity_type entity_id at details'.split(' ');
 

@@ -1,7 +1,7 @@
 import { saleStanding } from '../../../../rules/index.js';
 import { foldWords } from '../catalog/words.js';
 import { insertRows } from '../db/bulk.js';
-import { readSale } from '../ledger/readSale.js';
+import { readSaleWithLinked } from './readSaleWithLinked.js';
 
 const ADD_ROWS = `
   INSERT INTO history_rows (position, store_id, business_day, created_at, hour, cashier_id, status, tenders, is_sale,
@@ -26,7 +26,7 @@ const addRows = async (tx, entries) => {
 };
 
 const indexStanding = async (tx, storeId, saleId) => {
-  const { sale, linked } = await readSale(tx, storeId, saleId);
+  const { sale, linked } = await readSaleWithLinked(tx, storeId, saleId);
   const standing = saleStanding(sale, linked);
   await tx.run(
     'UPDATE history_rows SET status = ?, is_partial = ? WHERE position = (SELECT position FROM ledger WHERE id = ?)',

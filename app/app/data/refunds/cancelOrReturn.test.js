@@ -6,9 +6,9 @@ import { createClock } from '../../../../testing/server.js';
 import { openShop, PEN, sellForCash, stockOnDevice } from '../../../../testing/shop.js';
 import { closeTill } from '../cashUp/operations.js';
 import { readOpenTill } from '../cashUp/reports.js';
-import { mergeOtherTills } from './merge.js';
-import { readSaleDetail } from './saleDetail.js';
-import { cancelSale, quoteCancellation, quoteReturn, returnGoods } from './takeBack.js';
+import { mergeOtherTills } from '../history/merge.js';
+import { readSaleDetail } from '../history/saleDetail.js';
+import { cancelSale, quoteCancellation, quoteReturn, returnGoods } from './cancelOrReturn.js';
 
 const shopAt = (t, instant = '2026-07-14T10:00:00Z') =>
   openShop(t, { clock: createClock(instant), listen: false });

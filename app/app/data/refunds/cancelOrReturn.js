@@ -12,11 +12,11 @@ import {
 } from '../../../../rules/index.js';
 import { queueRefundRequest } from '../cards/refunds.js';
 import { bookEntry } from '../ledger/bookEntry.js';
-import { readSale } from '../ledger/readSale.js';
-import { refreshSale } from './merge.js';
+import { readSaleWithLinked } from '../ledger/readSaleWithLinked.js';
+import { refreshSale } from '../history/merge.js';
 
 const quote = async (db, store, { kind, id, saleId, lines, at }) => {
-  const found = await readSale(db, store.id, saleId);
+  const found = await readSaleWithLinked(db, store.id, saleId);
   if (!found) throw new Refusal('sale_not_found');
   const facts = { store, ...found, lines, at };
   const why = kind === 'return' ? whyNotReturn(facts) : whyNotCancel(facts);

@@ -1,5 +1,5 @@
 /** `{ sale, linked }`: a sale with its cancellations and returns, oldest first. Null if the store has no such sale. */
-export const readSale = async (db, storeId, saleId) => {
+export const readSaleWithLinked = async (db, storeId, saleId) => {
   const rows = await db.all(
     'SELECT kind, record FROM ledger WHERE sale_id = ? AND store_id = ? ORDER BY created_at, position',
     [saleId, storeId],
