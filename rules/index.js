@@ -18,4 +18,5 @@ export * from './saleLine.js';
 export * from './schemas/check.js';
 export * from './schemas/index.js';
 export * from './seals.js';
+export * from './tenders.js';
 export * from './warehouse/index.js';

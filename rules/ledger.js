@@ -1,43 +1,53 @@
 import { businessDay, storeTime, toUtc } from './businessDay.js';
-import { Decimal, sum, toAmount, toMinor } from './decimal.js';
+import { Decimal, toAmount, toMinor } from './decimal.js';
+import { sumByTender } from './tenders.js';
 
-export const TENDERS = Object.freeze(['cash', 'card', 'voucher']);
+/**
+ * The kinds of ledger entry. With `sign` 1 money comes in, through the record's `payments`; with -1 it goes out,
+ * through its `refunds`. Only one that `holdsGoods` has lines and taxes: any other just moves money.
+ */
+export const ENTRY_KINDS = Object.freeze({
+  sale: { sign: 1, holdsGoods: true },
+  cancellation: { sign: -1, holdsGoods: true },
+  return: { sign: -1, holdsGoods: true },
+});
 
-/** The records that move money for goods. Each is a ledger entry. */
-export const LEDGER_KINDS = Object.freeze(['sale', 'cancellation', 'return']);
+export const LEDGER_KINDS = Object.freeze(Object.keys(ENTRY_KINDS));
 
-/** The sale that a ledger entry is, or takes back. */
-export const saleIdOf = (kind, record) => (kind === 'sale' ? record.id : record.saleId);
+/** The sale whose goods a ledger entry takes back. Any other entry stands for itself. */
+export const saleIdOf = (kind, record) =>
+  ENTRY_KINDS[kind].holdsGoods && ENTRY_KINDS[kind].sign < 0 ? record.saleId : record.id;
 
 /**
  * What a ledger entry adds to the takings, signed: a cancellation or a return is negative.
  * Cash is net of change, so the tenders add up to `total + cashRounding`.
  */
 export const ledgerFigures = (kind, record) => {
-  const signed = (value) => toAmount(kind === 'sale' ? value : new Decimal(value).neg(), record.currency);
-  const moved =
-    kind === 'sale' ? record.payments.filter(({ status }) => status === 'approved') : record.refunds;
-  const through = (method) => {
-    const amounts = moved.filter((payment) => payment.method === method).map(({ amount }) => amount);
-    const change = method === 'cash' && record.change;
-    if (change) return sum(amounts).minus(change);
-    return amounts.length > 1 ? sum(amounts) : (amounts[0] ?? '0.00');
-  };
+  const { sign, holdsGoods } = ENTRY_KINDS[kind];
+  const signed = (value) => toAmount(new Decimal(value).times(sign), record.currency);
+  const moved = sign > 0 ? record.payments.filter(({ status }) => status === 'approved') : record.refunds;
+  const change = ['cash', new Decimal(record.change ?? 0).neg()];
   return {
     total: signed(record.total),
     cashRounding: signed(record.cashRounding ?? 0),
-    tenders: {
-      cash: signed(through('cash')),
-      card: signed(through('card')),
-      voucher: signed(through('voucher')),
-    },
-    taxes: record.taxes.map(({ rate, net, tax }) => ({ rate, net: signed(net), tax: signed(tax) })),
+    tenders: sumByTender([...moved.map(({ method, amount }) => [method, amount]), change], signed),
+    taxes: holdsGoods
+      ? record.taxes.map(({ rate, net, tax }) => ({ rate, net: signed(net), tax: signed(tax) }))
+      : [],
   };
 };
 
 /** An amount in its store's minor units. One in another currency can't be added to the store's, and counts as zero. */
 export const minorInStore = (store, record, amount) =>
   record.currency === store.currency ? toMinor(amount, store.currency) : 0;
+
+/** What went through each tender of a ledger entry, as `{ method: minor units }`, without those at zero. */
+export const ledgerTenders = (store, kind, record) =>
+  Object.fromEntries(
+    Object.entries(ledgerFigures(kind, record).tenders)
+      .map(([method, amount]) => [method, minorInStore(store, record, amount)])
+      .filter(([, minor]) => minor !== 0),
+  );
 
 /** The columns by which a device and the server both find a ledger entry and add it up. */
 export const ledgerColumns = (store, kind, record) => {

@@ -1,5 +1,6 @@
 import { Decimal, sum, toAmount } from '../decimal.js';
 import { Refusal } from '../Refusal.js';
+import { tenderOf } from '../tenders.js';
 
 const ZERO = new Decimal(0);
 const LIKELY_NOTES = 3;
@@ -9,9 +10,10 @@ const roundToStep = (amount, step) => (step && ZERO.lt(step) ? amount.div(step).
 const applyPayment = (state, { method, amount }, step) => {
   const { remaining } = state;
   const given = new Decimal(amount);
-  const due = method === 'cash' ? roundToStep(remaining, step) : remaining;
+  const { givesChange } = tenderOf(method);
+  const due = givesChange ? roundToStep(remaining, step) : remaining;
   if (given.lt(due) && given.lt(remaining)) return { ...state, remaining: remaining.minus(given) };
-  if (method !== 'cash') return { ...state, remaining: ZERO };
+  if (!givesChange) return { ...state, remaining: ZERO };
   const taken = given.lt(due) ? given : due;
   return {
     remaining: ZERO,
@@ -46,24 +48,26 @@ export const checkNonePending = (settlement) => {
   if (settlement.isPending) throw new Refusal('tender_pending', 'A card payment is still pending');
 };
 
-/** The `amount` that a new tender pays and, for a voucher, the `excess` that is lost. Throws a Refusal. */
+/** The `amount` that a new tender pays and the `excess` that is lost. Throws a Refusal. */
 export const acceptTender = (settlement, { method, amount, reference }, currency) => {
   checkNonePending(settlement);
   if (settlement.isPaid) throw new Refusal('tender_not_needed', 'The sale is already paid');
 
+  const { givesChange, losesExcess, needsReference } = tenderOf(method);
   const given = new Decimal(toAmount(amount, currency));
   // A last cent or two can round down to no coin at all.
-  const roundsAway = method === 'cash' && ZERO.eq(settlement.cashDue);
+  const roundsAway = givesChange && ZERO.eq(settlement.cashDue);
   if (given.lt(0) || (given.eq(0) && !roundsAway)) {
     throw new Refusal('tender_empty', 'A tender must be more than zero', { field: 'amount' });
   }
-  if (method === 'voucher' && !reference?.trim()) {
-    throw new Refusal('voucher_reference_missing', 'A voucher needs its reference', { field: 'reference' });
+  if (needsReference && !reference?.trim()) {
+    throw new Refusal('voucher_reference_missing', 'This tender needs its reference', { field: 'reference' });
   }
-  const excess =
-    method !== 'cash' && given.gt(settlement.remaining) ? given.minus(settlement.remaining) : ZERO;
-  if (method === 'card' && excess.gt(0)) {
-    throw new Refusal('card_overpayment', 'A card cannot pay more than what remains', { field: 'amount' });
+  const excess = !givesChange && given.gt(settlement.remaining) ? given.minus(settlement.remaining) : ZERO;
+  if (!losesExcess && excess.gt(0)) {
+    throw new Refusal('card_overpayment', 'This tender cannot pay more than what remains', {
+      field: 'amount',
+    });
   }
   return { amount: toAmount(given.minus(excess), currency), excess: toAmount(excess, currency) };
 };

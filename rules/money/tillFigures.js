@@ -1,5 +1,6 @@
 import { Decimal, sum, toAmount, toPlain } from '../decimal.js';
-import { LEDGER_KINDS, ledgerFigures, TENDERS } from '../ledger.js';
+import { ENTRY_KINDS, LEDGER_KINDS, ledgerFigures } from '../ledger.js';
+import { sumByTender } from '../tenders.js';
 
 /**
  * The figures of an X or a Z report, from a till session's ledger `entries` (`{ kind, record }`) and cash `moves`.
@@ -12,8 +13,9 @@ export const tillFigures = ({ currency, entries, moves }) => {
 
   const taxRows = booked.flatMap(({ taxes }) => taxes);
   const rates = [...new Set(taxRows.map(({ rate }) => toPlain(rate)))].sort((a, b) => new Decimal(a).cmp(b));
-  const tenders = Object.fromEntries(
-    TENDERS.map((method) => [method, add(booked, (row) => row.tenders[method])]),
+  const tenders = sumByTender(
+    booked.flatMap((row) => Object.entries(row.tenders)),
+    (total) => toAmount(total, currency),
   );
   const [float, cashIn, cashOut] = ['float', 'in', 'out'].map((kind) =>
     add(ofKind(moves, kind), ({ amount }) => amount),
@@ -21,9 +23,10 @@ export const tillFigures = ({ currency, entries, moves }) => {
 
   return {
     kinds: Object.fromEntries(
-      LEDGER_KINDS.map((kind) => {
+      LEDGER_KINDS.flatMap((kind) => {
         const rows = ofKind(booked, kind);
-        return [kind, { count: rows.length, total: add(rows, ({ total }) => total) }];
+        if (rows.length === 0 && !ENTRY_KINDS[kind].holdsGoods) return [];
+        return [[kind, { count: rows.length, total: add(rows, ({ total }) => total) }]];
       }),
     ),
     total: add(booked, ({ total }) => total),

@@ -1,21 +1,27 @@
 import { Decimal, sum, toAmount } from '../decimal.js';
+import { tenderOf } from '../tenders.js';
 
 const ZERO = new Decimal(0);
 const atLeastZero = (value) => (value.gt(0) ? value : ZERO);
 const least = (a, b) => (a.lt(b) ? a : b);
 const amountOf = (list) => sum(list.map(({ amount }) => amount));
+const isCash = ({ method }) => tenderOf(method).givesChange;
 
-// Cash comes last, so that buying with a voucher and a coin, then returning, never turns the voucher into cash.
+/** What each tender of a sale paid, in the order of refunds. */
 const paidTenders = (sale) => {
-  const approved = sale.payments.filter(({ status }) => status === 'approved');
-  const through = (method) => approved.filter((payment) => payment.method === method);
-  const others = [...through('voucher'), ...through('card')].map((payment) => ({
-    paymentId: payment.id,
-    method: payment.method,
-    reference: payment.reference ?? payment.terminalRef ?? null,
-    paid: new Decimal(payment.amount),
-  }));
-  const cash = through('cash');
+  const rank = ({ method }) => tenderOf(method).refundOrder;
+  const approved = sale.payments
+    .filter(({ status }) => status === 'approved')
+    .sort((a, b) => rank(a) - rank(b));
+  const others = approved
+    .filter((payment) => !isCash(payment))
+    .map((payment) => ({
+      paymentId: payment.id,
+      method: payment.method,
+      reference: payment.reference ?? payment.terminalRef ?? null,
+      paid: new Decimal(payment.amount),
+    }));
+  const cash = approved.filter(isCash);
   if (cash.length === 0) return others;
   const change =
     sale.change ??
@@ -25,7 +31,7 @@ const paidTenders = (sale) => {
         .minus(sale.cashRounding ?? 0),
     );
   const paid = atLeastZero(amountOf(cash).minus(change));
-  return [...others, { paymentId: cash[0].id, method: 'cash', reference: null, paid }];
+  return [...others, { paymentId: cash[0].id, method: cash[0].method, reference: null, paid }];
 };
 
 /** Each tender of a sale with what it has `left` to give back. All of its cash counts as one tender. */
@@ -34,7 +40,7 @@ const refundableTenders = (sale, linked) => {
   return paidTenders(sale).map(({ paid, ...tender }) => {
     const given = earlier.filter(
       ({ method, paymentId }) =>
-        method === tender.method && (method === 'cash' || paymentId === tender.paymentId),
+        method === tender.method && (isCash(tender) || paymentId === tender.paymentId),
     );
     return { ...tender, left: atLeastZero(paid.minus(amountOf(given))) };
   });
@@ -52,7 +58,7 @@ export const planRefunds = ({ sale, linked, total, isLast, cashStep }) => {
   };
   let due = new Decimal(total);
   return refundableTenders(sale, linked).flatMap(({ left, ...tender }) => {
-    const amount = isLast ? left : least(left, tender.method === 'cash' ? inCoins(due) : due);
+    const amount = isLast ? left : least(left, isCash(tender) ? inCoins(due) : due);
     due = due.minus(amount);
     return amount.gt(0) ? [{ ...tender, amount: toAmount(amount, sale.currency) }] : [];
   });

@@ -1,5 +1,6 @@
 import { Type } from '@sinclair/typebox';
-import { LEDGER_KINDS, TENDERS } from '../ledger.js';
+import { ENTRY_KINDS, LEDGER_KINDS } from '../ledger.js';
+import { STANDARD_TENDERS, TENDERS } from '../tenders.js';
 import { Code, Currency, Id, Instant, maybe, Name, oneOf, Reason, Seal, Unsigned } from './common.js';
 import { TaxTable } from './sale.js';
 
@@ -11,7 +12,13 @@ const Sum = Type.String({
   description: 'a decimal, such as "-0.02"',
 });
 
-const keyedBy = (keys, schema) => Type.Object(Object.fromEntries(keys.map((key) => [key, schema])));
+// A closing lists the other tenders and kinds only where its till used them.
+const keyedBy = (keys, always, schema) =>
+  Type.Object(
+    Object.fromEntries(keys.map((key) => [key, always.includes(key) ? schema : Type.Optional(schema)])),
+  );
+
+const WITH_GOODS = LEDGER_KINDS.filter((kind) => ENTRY_KINDS[kind].holdsGoods);
 
 const signature = {
   id: Id,
@@ -39,11 +46,11 @@ export const payloads = {
     tillCode: Code,
     number: Count,
     openedAt: Instant,
-    kinds: keyedBy(LEDGER_KINDS, Type.Object({ count: Count, total: Sum })),
+    kinds: keyedBy(LEDGER_KINDS, WITH_GOODS, Type.Object({ count: Count, total: Sum })),
     total: Sum,
     grandTotal: Sum,
     cashRounding: Sum,
-    tenders: keyedBy(TENDERS, Sum),
+    tenders: keyedBy(TENDERS, STANDARD_TENDERS, Sum),
     taxes: Type.Array(Type.Object({ rate: Unsigned, net: Sum, tax: Sum }), { maxItems: TaxTable.maxItems }),
     float: Sum,
     cashIn: Sum,

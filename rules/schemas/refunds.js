@@ -1,6 +1,6 @@
 import { Type } from '@sinclair/typebox';
-import { TENDERS } from '../ledger.js';
 import { LIMITS } from '../limits.js';
+import { TENDERS } from '../tenders.js';
 import { Code, Id, Instant, maybe, Name, oneOf, Reason, Signed, Unsigned } from './common.js';
 import { tillFields } from './sale.js';
 

@@ -1,7 +1,7 @@
 import { Type } from '@sinclair/typebox';
-import { TENDERS } from '../ledger.js';
 import { LIMITS } from '../limits.js';
 import { TAX_MODES } from '../money/index.js';
+import { TENDERS } from '../tenders.js';
 import {
   Approval,
   Code,
