@@ -1,4 +1,4 @@
-import { linkTerminal } from '../server/features/cards/terminals.js';
+import { linkTerminal } from '../server/company/stores/terminals.js';
 import { writeStore } from '../server/core/db/writeStore.js';
 import { startMailServer } from '../testing/mailServer.js';
 import { startTerminal } from '../testing/terminal.js';

@@ -1,4 +1,4 @@
-import { setCardMode } from '../server/features/cards/terminals.js';
+import { setCardMode } from '../server/company/stores/terminals.js';
 import { DEMO_PRODUCTS } from '../server/demo/catalog.js';
 import { writeStore } from '../server/core/db/writeStore.js';
 import { expect, expectAccessible, TABLET, test } from './fixtures.js';

@@ -16,7 +16,6 @@ import refunds from './features/refunds/index.js';
 import sales from './features/sales/index.js';
 import seals from './core/seals/index.js';
 import stock from './core/stock/index.js';
-import stores from './company/stores/index.js';
 import warehouse from './features/warehouse/index.js';
 
 /**
@@ -37,7 +36,6 @@ import warehouse from './features/warehouse/index.js';
 const features = [
   auth,
   feed,
-  stores,
   catalog,
   stock,
   outbox,

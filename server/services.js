@@ -1,12 +1,13 @@
 import { nanoid } from 'nanoid';
 import { checkAccount } from './company/staff/accounts.js';
+import { usersOnDevice } from './company/staff/tokens.js';
 import { backUpBeforeUpgrade } from './features/backups/automatic.js';
 import { migrate } from './core/db/migrate.js';
 import { openDatabase, patiently, SERVING_TIMEOUTS } from './core/db/open.js';
 import { prepareDemo } from './demo/index.js';
 import { openEpochs } from './core/feed/epochs.js';
 import { createFeedWatch } from './core/feed/watch.js';
-import { openIdentity } from './core/identity.js';
+import { openIdentity } from './core/feed/identity.js';
 import { createJobs } from './core/jobs.js';
 import { createLog } from './core/log.js';
 import { registry } from './registry.js';
@@ -30,6 +31,7 @@ export const openServices = async (
     log,
     registry,
     erp: { authenticate: (credentials) => checkAccount(services, credentials) },
+    usersOnDevice: (deviceId, user) => usersOnDevice(services, deviceId, user),
     signal: stopping.signal,
     abort: () => stopping.abort(),
     async close() {

@@ -2,7 +2,7 @@ import { rmSync } from 'node:fs';
 import { sql } from 'kysely';
 import { listQueue, resolveItem, retryItems } from '../app/app/data/outbox/queue.js';
 import { MAX_ATTEMPTS } from '../rules/index.js';
-import { linkTerminal } from '../server/features/cards/terminals.js';
+import { linkTerminal } from '../server/company/stores/terminals.js';
 import { listLocations } from '../server/company/products/locations.js';
 import { DEMO_PRODUCTS, demoLocations, openingStock } from '../server/demo/catalog.js';
 import { saveStore } from '../server/company/stores/stores.js';

@@ -2,7 +2,7 @@ import { cpSync, rmSync } from 'node:fs';
 import { approve } from '../app/app/data/approvals/index.js';
 import { chargeCard } from '../app/app/data/cards/payments.js';
 import { openCart } from '../app/app/data/till/cart.js';
-import { linkTerminal } from '../server/features/cards/terminals.js';
+import { linkTerminal } from '../server/company/stores/terminals.js';
 import { writeStore } from '../server/core/db/writeStore.js';
 import { openShop, productByCode } from './shop.js';
 import { POSTGRES_URL } from './storage.js';

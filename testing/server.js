@@ -1,6 +1,6 @@
 import { Refusal } from '../rules/index.js';
 import { DEMO_PASSWORD } from '../server/demo/index.js';
-import { buildApp } from '../server/core/http/buildApp.js';
+import { buildApp } from '../server/buildApp.js';
 import { openServices } from '../server/services.js';
 import { createFaults } from './faults.js';
 import { createStorage, POSTGRES_URL } from './storage.js';

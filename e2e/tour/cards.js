@@ -1,4 +1,4 @@
-import { linkTerminal, setCardMode } from '../../server/features/cards/terminals.js';
+import { linkTerminal, setCardMode } from '../../server/company/stores/terminals.js';
 import { writeStore } from '../../server/core/db/writeStore.js';
 import { startTerminal } from '../../testing/terminal.js';
 import { expect } from '../fixtures.js';

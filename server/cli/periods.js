@@ -1,7 +1,7 @@
 import { InvalidArgumentError } from 'commander';
 import { isMatch } from 'date-fns/isMatch';
 import { Refusal } from '../../rules/index.js';
-import { getStore } from '../company/stores/stores.js';
+import { getStore } from '../core/db/stores.js';
 
 /** Reads a command's `--from` or `--to`. */
 export const parseDay = (text) => {

@@ -1,5 +1,5 @@
 import { Refusal } from '../../rules/index.js';
-import { getStores } from '../company/stores/stores.js';
+import { getStores } from '../core/db/stores.js';
 import { unavailable } from './errors.js';
 import { hasAccess, importUser } from './importCompany.js';
 import { connectTryton } from './connectors/tryton/index.js';

@@ -1,6 +1,7 @@
 import { listUsers, saveUser } from '../company/staff/users.js';
 import { listLocations, saveLocations } from '../company/products/locations.js';
-import { createStore, getStore, saveStore } from '../company/stores/stores.js';
+import { createStore, saveStore } from '../company/stores/stores.js';
+import { getStore } from '../core/db/stores.js';
 import { auditImport } from './auditImport.js';
 
 /** Saves the ERP's stores and gives them back with the settings that are kept here, such as the tax mode. */

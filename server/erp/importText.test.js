@@ -5,7 +5,7 @@ import { openCart } from '../../app/app/data/till/cart.js';
 import { LIMITS } from '../../rules/index.js';
 import { openShop, salesOnServer } from '../../testing/shop.js';
 import { listUsers } from '../company/staff/users.js';
-import { getStores } from '../company/stores/stores.js';
+import { getStores } from '../core/db/stores.js';
 import { writeStore } from '../core/db/writeStore.js';
 import { importUsers } from './importCompany.js';
 import { importOrders } from './importOrders.js';

@@ -1,6 +1,6 @@
 import { LEDGER_KINDS, LIMITS, Refusal } from '../../rules/index.js';
 import { groupBy } from '../core/lists.js';
-import { getStores } from '../company/stores/stores.js';
+import { getStores } from '../core/db/stores.js';
 import {
   auditPosting,
   noteGoodsPosted,

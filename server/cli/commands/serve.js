@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { setFlagsFromString } from 'node:v8';
 import { InvalidArgumentError } from 'commander';
 import { Refusal } from '../../../rules/index.js';
-import { buildApp } from '../../core/http/buildApp.js';
+import { buildApp } from '../../buildApp.js';
 import { registry } from '../../registry.js';
 import { openServices } from '../../services.js';
 import { storageOptions } from '../context.js';

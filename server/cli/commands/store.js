@@ -7,13 +7,8 @@ import {
   saveLocations,
 } from '../../company/products/locations.js';
 import { checkStoreSettings } from '../../company/stores/settings.js';
-import {
-  createStore,
-  listStores,
-  SALES_FLOOR,
-  saveStore,
-  STORE_DEFAULTS,
-} from '../../company/stores/stores.js';
+import { createStore, SALES_FLOOR, saveStore, STORE_DEFAULTS } from '../../company/stores/stores.js';
+import { listStores } from '../../core/db/stores.js';
 import { writeStore } from '../../core/db/writeStore.js';
 import { storageOptions, withServices } from '../context.js';
 

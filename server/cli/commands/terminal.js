@@ -1,6 +1,6 @@
 import { checkShape, Refusal } from '../../../rules/index.js';
 import { Id } from '../../../rules/schemas/common.js';
-import { linkTerminal, listTerminals, setCardMode, unlinkTerminal } from '../../features/cards/terminals.js';
+import { linkTerminal, listTerminals, setCardMode, unlinkTerminal } from '../../company/stores/terminals.js';
 import { writeStore } from '../../core/db/writeStore.js';
 import { storageOptions, withServices } from '../context.js';
 

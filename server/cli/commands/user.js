@@ -4,7 +4,7 @@ import { nanoid } from 'nanoid';
 import { checkShape, LIMITS, Refusal, ROLES } from '../../../rules/index.js';
 import { oneOf, text } from '../../../rules/schemas/common.js';
 import { findUser, listUsers, Pin, saveUser } from '../../company/staff/users.js';
-import { listStores } from '../../company/stores/stores.js';
+import { listStores } from '../../core/db/stores.js';
 import { storageOptions, withServices } from '../context.js';
 import { setting } from '../../core/setting.js';
 

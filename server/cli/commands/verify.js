@@ -2,7 +2,7 @@ import { Refusal } from '../../../rules/index.js';
 import { readHead } from '../../core/seals/chain.js';
 import seals from '../../core/seals/index.js';
 import { resolvedSeals } from '../../core/seals/resolved.js';
-import { listStores } from '../../company/stores/stores.js';
+import { listStores } from '../../core/db/stores.js';
 import { storageOptions, withServices } from '../context.js';
 
 const verify = async (services) => {

@@ -3,7 +3,7 @@ import { recordAudit } from '../../core/audit/record.js';
 import { insertRows } from '../../core/db/bulk.js';
 import { findIdentity } from '../devices/identity.js';
 import { setTrust } from '../devices/trust.js';
-import { listStaff } from '../stores/staff.js';
+import { listStaff } from './roster.js';
 import { writeStore } from '../../core/db/writeStore.js';
 import { findPinKey } from './approvals.js';
 

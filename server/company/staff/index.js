@@ -5,6 +5,7 @@ import { bearerToken, inStore } from '../../core/http/access.js';
 import { createAuthenticator } from './authenticator.js';
 import { checkPin } from './checkPin.js';
 import { renewSession } from './renew.js';
+import { storeSource } from './roster.js';
 import { signIn } from './signIn.js';
 import { forgetExpiredTokens } from './tokens.js';
 import { Pin, saveUser } from './users.js';
@@ -126,5 +127,6 @@ const routes = (api, services) => {
 
 export default {
   routes,
+  feed: { stores: storeSource },
   jobs: [{ name: 'forget-expired-tokens', everyMs: HOUR_MS, run: forgetExpiredTokens }],
 };

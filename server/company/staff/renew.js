@@ -1,8 +1,8 @@
 import { insertRows } from '../../core/db/bulk.js';
 import { identifyDevice } from '../devices/identity.js';
 import { storesTrusting } from '../devices/trust.js';
-import { listStaff } from '../stores/staff.js';
-import { getStores } from '../stores/stores.js';
+import { listStaff } from './roster.js';
+import { getStores } from '../../core/db/stores.js';
 import { deviceRowOf } from './signIn.js';
 import { renewToken, usersOnDevice } from './tokens.js';
 

@@ -3,7 +3,7 @@ import { recordAudit } from '../../core/audit/record.js';
 import { insertRows, selectByKeys } from '../../core/db/bulk.js';
 import { identifyDevice } from '../devices/identity.js';
 import { setTrust } from '../devices/trust.js';
-import { getStores } from '../stores/stores.js';
+import { getStores } from '../../core/db/stores.js';
 import { writeStores } from '../../core/db/writeStore.js';
 import { issueToken } from './tokens.js';
 

@@ -12,7 +12,8 @@ import {
 } from '../../../rules/index.js';
 import { recordAudit } from '../../core/audit/record.js';
 import { insertRows } from '../../core/db/bulk.js';
-import { announceStore, getStores } from '../stores/stores.js';
+import { announceStore } from '../stores/stores.js';
+import { getStores } from '../../core/db/stores.js';
 import { writeStores } from '../../core/db/writeStore.js';
 import { hashPassword } from './passwords.js';
 

@@ -1,6 +1,5 @@
 import { canonical, Refusal } from '../../../rules/index.js';
 import { labelLocation, saveLocations } from '../products/locations.js';
-import { selectByKeys } from '../../core/db/bulk.js';
 import { newEpoch } from '../../core/feed/epochs.js';
 import { writeStore } from '../../core/db/writeStore.js';
 
@@ -25,19 +24,6 @@ export const STORE_DEFAULTS = Object.freeze({
 
 // In French, like a new account's language and a new store's time zone.
 export const SALES_FLOOR = 'MAGASIN';
-
-const toStore = ({ record }) => JSON.parse(record);
-
-export const listStores = async (db) =>
-  (await db.selectFrom('stores').select('record').orderBy('id').execute()).map(toStore);
-
-/** The stores that exist among `ids`, in that order. */
-export const getStores = async (db, ids) => {
-  const stores = (await selectByKeys(db.selectFrom('stores').select('record'), 'id', ids)).map(toStore);
-  return stores.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
-};
-
-export const getStore = async (db, id) => (await getStores(db, [id]))[0];
 
 /** Sends the store and its staff to its devices again. */
 export const announceStore = (write) =>

@@ -1,6 +1,6 @@
 import { recordAudit } from '../audit/record.js';
 import { getSetting, saveSetting } from '../db/settings.js';
-import { listStores } from '../../company/stores/stores.js';
+import { listStores } from '../db/stores.js';
 import { writeStore } from '../db/writeStore.js';
 import { parseCursor, refuseLostCursor } from './epochs.js';
 import { isSigned } from './proofs.js';

@@ -1,5 +1,4 @@
 import { hasRole } from '../../../rules/index.js';
-import { usersOnDevice } from '../../company/staff/tokens.js';
 
 /**
  * The keys of a store's feed that a device may not read. Whoever has a session on it may take it over with no
@@ -8,7 +7,7 @@ import { usersOnDevice } from '../../company/staff/tokens.js';
 export const withheldKeys = async (services, { user, deviceId, storeId }) => {
   const closed = Object.entries(services.registry.feedRoles).filter(([, roles]) => !hasRole(user, roles));
   if (closed.length === 0) return [];
-  const staff = (await usersOnDevice(services, deviceId, user)).filter(({ storeIds }) =>
+  const staff = (await services.usersOnDevice(deviceId, user)).filter(({ storeIds }) =>
     storeIds.includes(storeId),
   );
   return closed.filter(([, roles]) => !staff.some((each) => hasRole(each, roles))).map(([key]) => key);

@@ -2,7 +2,7 @@ import { Type } from '@sinclair/typebox';
 import { ACCESS } from '../../../rules/index.js';
 import { Day, fieldsOf, Id, oneOf } from '../../../rules/schemas/common.js';
 import { inStore } from '../http/access.js';
-import { getStore } from '../../company/stores/stores.js';
+import { getStore } from '../db/stores.js';
 import { readTotals, SPANS } from './totals.js';
 import { verifySeals } from './verify.js';
 

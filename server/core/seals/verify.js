@@ -2,7 +2,7 @@ import { CHAIN_START, sealHash } from '../../../rules/index.js';
 import { readSnapshot } from '../db/dialect.js';
 import { nativeSha256 } from '../digest.js';
 import { recordOf } from '../ledger/entries.js';
-import { listStores } from '../../company/stores/stores.js';
+import { listStores } from '../db/stores.js';
 import { linkHash, readHead } from './chain.js';
 import { resolvedSeals } from './resolved.js';
 import { countEntry, DAY_FIGURES, storedDays } from './totals.js';

@@ -5,7 +5,7 @@ import { backUp } from '../../core/db/backup.js';
 import { awaitsUpgrade } from '../../core/db/migrate.js';
 import { sqliteFile } from '../../core/db/open.js';
 import { saveSetting } from '../../core/db/settings.js';
-import { listStores } from '../../company/stores/stores.js';
+import { listStores } from '../../core/db/stores.js';
 import { fileName, HOUR_MS, listFiles, surplusOf } from './files.js';
 
 export const LAST_BACKUP = 'backup.lastGoodAt';

@@ -2,7 +2,8 @@ import { DAY_MS } from '../../../rules/index.js';
 import { insertRows, selectByKeys } from '../../core/db/bulk.js';
 import { noteLostEpoch } from '../../core/feed/restores.js';
 import { eraseCovered } from '../receipts/erase.js';
-import { announceStore, listStores } from '../../company/stores/stores.js';
+import { announceStore } from '../../company/stores/stores.js';
+import { listStores } from '../../core/db/stores.js';
 import { writeStores } from '../../core/db/writeStore.js';
 
 /** Who may do what. Today's word stands, so that a restore readmits nobody and shuts nobody out. */

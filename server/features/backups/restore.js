@@ -5,7 +5,7 @@ import { backUp, inspectBackup, putInPlace } from '../../core/db/backup.js';
 import { migrate, refuseUnknownMigrations } from '../../core/db/migrate.js';
 import { openDatabase, sqliteFile } from '../../core/db/open.js';
 import { noteRestore } from '../../core/feed/restores.js';
-import { marksOf, recognises } from '../../core/identity.js';
+import { marksOf, recognises } from '../../core/feed/identity.js';
 import { eraseAll, eraseExpired } from '../receipts/erase.js';
 import { carryOver, readCarried } from './carryOver.js';
 import { fileName } from './files.js';

@@ -8,7 +8,7 @@ import { cartRefund } from './refundRequests.js';
 import { toWireRequest } from './requestRows.js';
 import { holdOpenRequests, noteBeginning } from './restores.js';
 import { routes } from './routes.js';
-import { linkTerminal } from './terminals.js';
+import { linkTerminal } from '../../company/stores/terminals.js';
 import { endConversations, startConversations } from './transactions.js';
 
 const reviewCards = async (services) => {

@@ -22,7 +22,7 @@ import {
 import { runCommand } from '../../../testing/cli.js';
 import { startServer } from '../../../testing/server.js';
 import { openShop, salesOnServer } from '../../../testing/shop.js';
-import { getStore } from '../../company/stores/stores.js';
+import { getStore } from '../../core/db/stores.js';
 
 const CLI = fileURLToPath(new URL('../../cli/main.js', import.meta.url));
 const HOUR_MS = 3_600_000;

@@ -11,7 +11,7 @@ import {
   TERMINAL_TIMEOUT_MS,
 } from './outcomes.js';
 import { mayBeForgotten } from './restores.js';
-import { listTerminals } from './terminals.js';
+import { listTerminals } from '../../company/stores/terminals.js';
 
 // Well inside the 15 s after which a device gives up on a request.
 const ANSWER_WITHIN_MS = 8000;

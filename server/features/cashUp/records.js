@@ -13,7 +13,7 @@ import { flag, recordAudit } from '../../core/audit/record.js';
 import { selectByKeys } from '../../core/db/bulk.js';
 import { recordOf } from '../../core/ledger/entries.js';
 import { storeSeal } from '../../core/ledger/seals.js';
-import { listStores } from '../../company/stores/stores.js';
+import { listStores } from '../../core/db/stores.js';
 import { writeStore } from '../../core/db/writeStore.js';
 
 const recordsOf = (write, entityType) =>

@@ -4,7 +4,7 @@ import { Refusal } from '../../../rules/index.js';
 import { flag, recordAudit } from '../../core/audit/record.js';
 import { getSetting } from '../../core/db/settings.js';
 import { PRODUCTS_CURSOR } from '../../erp/importProducts.js';
-import { getStore, listStores } from '../../company/stores/stores.js';
+import { getStore, listStores } from '../../core/db/stores.js';
 import { writeStore } from '../../core/db/writeStore.js';
 import { catalog } from './catalog.js';
 import { deliveries } from './deliveries.js';

@@ -3,7 +3,7 @@ import { Refusal } from '../../../rules/index.js';
 import { CURSOR_PATTERN, parseCursor, refuseLostCursor, toCursor } from '../../core/feed/epochs.js';
 import { bearerToken } from '../../core/http/access.js';
 import { PAGE_ROWS, pageOf, pageQuery } from '../../core/http/paging.js';
-import { getStore } from '../../company/stores/stores.js';
+import { getStore } from '../../core/db/stores.js';
 import { readConsumerTotals } from './consumerTotals.js';
 import { documentsAfter } from './documents.js';
 import { readFile } from './files.js';

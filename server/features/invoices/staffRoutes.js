@@ -2,7 +2,7 @@ import { Type } from '@sinclair/typebox';
 import { ACCESS, hasRole, Refusal, toBuyer } from '../../../rules/index.js';
 import { Id } from '../../../rules/schemas/common.js';
 import { inStore } from '../../core/http/access.js';
-import { getStore } from '../../company/stores/stores.js';
+import { getStore } from '../../core/db/stores.js';
 import { writeStore } from '../../core/db/writeStore.js';
 import { readConsumerTotals } from './consumerTotals.js';
 import { documentsOfSale } from './documents.js';

@@ -11,7 +11,8 @@ import { openShop, PEN, productByCode, sellForCash } from '../../../testing/shop
 import { POSTGRES_URL } from '../../../testing/storage.js';
 import { saveProducts } from '../../company/products/products.js';
 import { createLog } from '../../core/log.js';
-import { createStore, getStore } from '../../company/stores/stores.js';
+import { createStore } from '../../company/stores/stores.js';
+import { getStore } from '../../core/db/stores.js';
 import { writeStore } from '../../core/db/writeStore.js';
 import { sendReceipts } from './send.js';
 

@@ -3,7 +3,8 @@ import { documentHtml, documentText, plainLine, qrValuesOf, receiptDocument } fr
 import { flag } from '../../core/audit/record.js';
 import { findEntry } from '../../core/ledger/entries.js';
 import { isUndeliverable, mailMode, sendMail } from './mail.js';
-import { getStore, listStores, saveStore } from '../../company/stores/stores.js';
+import { saveStore } from '../../company/stores/stores.js';
+import { getStore, listStores } from '../../core/db/stores.js';
 import { writeStore } from '../../core/db/writeStore.js';
 import { mayKeep } from './queue.js';
 import { dropCopies, readUnsent } from './unsent.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { cardSlipSubject } from '../../../../rules/index.js';
-import { linkTerminal, setCardMode } from '../../../../server/features/cards/terminals.js';
+import { linkTerminal, setCardMode } from '../../../../server/company/stores/terminals.js';
 import { startTerminal } from '../../../../testing/terminal.js';
 import { startTill } from '../../../../testing/till.js';
 import { approve } from '../approvals/index.js';

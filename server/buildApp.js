@@ -1,14 +1,14 @@
 import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
 import Fastify, { LogController } from 'fastify';
-import { noteFailure } from '../db/outages.js';
-import { guardIdentity } from '../identity.js';
-import { guardRoutes } from './access.js';
-import { handleError } from './errors.js';
-import { serveHealth } from './health.js';
-import { serveOpenApi } from './openApi.js';
-import { validatorCompiler } from './validation.js';
-import { securityHeaders, serveWebApp } from './webApp.js';
+import { noteFailure } from './core/db/outages.js';
+import { guardIdentity } from './core/feed/identity.js';
+import { guardRoutes } from './company/staff/guard.js';
+import { handleError } from './core/http/errors.js';
+import { serveHealth } from './core/http/health.js';
+import { serveOpenApi } from './core/http/openApi.js';
+import { validatorCompiler } from './core/http/validation.js';
+import { securityHeaders, serveWebApp } from './core/http/webApp.js';
 
 // A route that takes more says so.
 const DEFAULT_BODY_BYTES = 64 * 1024;

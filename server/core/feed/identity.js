@@ -1,10 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
-import { Refusal } from '../../rules/index.js';
-import { insertRows } from './db/bulk.js';
-import { getSetting } from './db/settings.js';
-import { newEpoch } from './feed/epochs.js';
-import { isLostEpoch } from './feed/restores.js';
+import { Refusal } from '../../../rules/index.js';
+import { insertRows } from '../db/bulk.js';
+import { getSetting } from '../db/settings.js';
+import { newEpoch } from './epochs.js';
+import { isLostEpoch } from './restores.js';
 
 const HEADER = 'x-server-id';
 const MARKS_IN_ID = 8;

@@ -1,6 +1,6 @@
 import { Refusal } from '../../../rules/index.js';
 import { recordAudit } from '../../core/audit/record.js';
-import { saveStore } from '../../company/stores/stores.js';
+import { saveStore } from './stores.js';
 
 export const listTerminals = (db, storeId) =>
   db.selectFrom('terminals').selectAll().where('store_id', '=', storeId).orderBy('id').execute();
