@@ -1,6 +1,6 @@
 import { Option } from 'commander';
 import { totalsCsv } from '../../core/seals/archive.js';
-import { readTotals, SPANS } from '../../core/seals/totals.js';
+import { readTotals, SPANS } from '../../core/ledger/totals.js';
 import { storageOptions, withServices } from '../context.js';
 import { namedStore, parseDay } from '../periods.js';
 

@@ -1,5 +1,5 @@
 import { Refusal } from '../../../rules/index.js';
-import { readHead } from '../../core/seals/chain.js';
+import { readHead } from '../../core/ledger/chain.js';
 import seals from '../../core/seals/index.js';
 import { resolvedSeals } from '../../core/seals/resolved.js';
 import { listStores } from '../../core/db/stores.js';

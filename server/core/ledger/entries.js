@@ -2,8 +2,8 @@ import { sql } from 'kysely';
 import { ledgerColumns } from '../../../rules/index.js';
 import { flag } from '../audit/record.js';
 import { insertRows } from '../db/bulk.js';
-import { extendChain, rowContent } from '../seals/chain.js';
-import { addToTotals } from '../seals/totals.js';
+import { extendChain, rowContent } from './chain.js';
+import { addToTotals } from './totals.js';
 import { dateFlags } from './dates.js';
 import { storeSeals } from './seals.js';
 

@@ -3,7 +3,7 @@ import { flag } from '../audit/record.js';
 import { insertRows, selectByKeys } from '../db/bulk.js';
 import { nativeSha256 } from '../digest.js';
 import { groupBy } from '../lists.js';
-import { extendChain, recordContent } from '../seals/chain.js';
+import { extendChain, recordContent } from './chain.js';
 
 const isSealed = ({ record }) => Boolean(record.seal && record.deviceId);
 

@@ -8,8 +8,8 @@ import { businessDay } from '../../../rules/index.js';
 import { recordAudit } from '../audit/record.js';
 import { readSnapshot } from '../db/dialect.js';
 import { writeStore } from '../db/writeStore.js';
-import { readHead } from './chain.js';
-import { readTotals, SPANS } from './totals.js';
+import { readHead } from '../ledger/chain.js';
+import { readTotals, SPANS } from '../ledger/totals.js';
 import { verifyStore } from './verify.js';
 import { walkChain } from './walk.js';
 

@@ -3,7 +3,7 @@ import { ACCESS } from '../../../rules/index.js';
 import { Day, fieldsOf, Id, oneOf } from '../../../rules/schemas/common.js';
 import { inStore } from '../http/access.js';
 import { getStore } from '../db/stores.js';
-import { readTotals, SPANS } from './totals.js';
+import { readTotals, SPANS } from '../ledger/totals.js';
 import { verifySeals } from './verify.js';
 
 const Period = Type.Object({

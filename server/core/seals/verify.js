@@ -3,9 +3,9 @@ import { readSnapshot } from '../db/dialect.js';
 import { nativeSha256 } from '../digest.js';
 import { recordOf } from '../ledger/entries.js';
 import { listStores } from '../db/stores.js';
-import { linkHash, readHead } from './chain.js';
+import { linkHash, readHead } from '../ledger/chain.js';
 import { resolvedSeals } from './resolved.js';
-import { countEntry, DAY_FIGURES, storedDays } from './totals.js';
+import { countEntry, DAY_FIGURES, storedDays } from '../ledger/totals.js';
 import { pagesOf, walkChain, withRecords } from './walk.js';
 
 // The first says where to look. A long list would only bury it.

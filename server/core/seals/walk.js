@@ -1,6 +1,6 @@
 import { LEDGER_KINDS } from '../../../rules/index.js';
 import { selectByKeys } from '../db/bulk.js';
-import { recordContent, rowContent } from './chain.js';
+import { recordContent, rowContent } from '../ledger/chain.js';
 
 const PAGE_ROWS = 500;
 

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { selectByKeys } from '../../core/db/bulk.js';
 import { rowsThatFit } from '../../core/http/paging.js';
-import { storedDays } from '../../core/seals/totals.js';
+import { storedDays } from '../../core/ledger/totals.js';
 import { ledgerRows, linkedRows, toEntry } from './entries.js';
 
 const PAGE_ROWS = 200;

@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { DAY_MS, Decimal, ledgerFigures, Refusal, sum, toAmount, toPlain } from '../../../rules/index.js';
 import { selectByKeys } from '../../core/db/bulk.js';
 import { recordOf } from '../../core/ledger/entries.js';
-import { storedDays } from '../../core/seals/totals.js';
+import { storedDays } from '../../core/ledger/totals.js';
 import { pagesOf } from '../../core/seals/walk.js';
 
 export const MAX_DAYS = 31;

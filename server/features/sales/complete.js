@@ -72,5 +72,5 @@ const completeSale = (sale, store, products) => {
 };
 
 /** The complete `record` of a sale, and how the rules would have `priced` it. */
-export const readSale = (sale, store, products) =>
+export const completeAndPrice = (sale, store, products) =>
   isComplete(sale) ? { record: sale, priced: priceSale(sale) } : completeSale(sale, store, products);

@@ -6,7 +6,7 @@ import { selectByKeys } from '../../core/db/bulk.js';
 import { queuePosting } from '../../core/postings/queue.js';
 import { storeEntries } from '../../core/ledger/entries.js';
 import { correctedTime, moveStock } from '../../core/stock/moveStock.js';
-import { readSale } from './complete.js';
+import { completeAndPrice } from './complete.js';
 import { isSameSale } from './isSameSale.js';
 import { amountDue, amountPaid, reviewSale } from './review.js';
 import { spendVouchers } from './vouchers.js';
@@ -61,7 +61,7 @@ export const storeSales = async (write, sent) => {
   const productIds = items.flatMap(({ payload }) => payload.lines.map(({ productId }) => productId));
   const products = await getProducts(write.trx, write.store.id, productIds);
   const entries = items.map((item) => {
-    const { record, priced } = readSale(item.payload, write.store, products);
+    const { record, priced } = completeAndPrice(item.payload, write.store, products);
     refuseUnpaid(record, item.payload);
     return { item, record, priced };
   });
