@@ -162,6 +162,7 @@ export default {
     tender_empty: 'The amount must be more than zero.',
     tender_not_needed: 'Nothing remains to pay.',
     tender_pending: 'A card payment is pending. Tap Pay to see its outcome.',
+    tender_unknown: 'This sale was paid in a way that this version doesn’t know. Update the app.',
     too_many_tenders: 'This sale has too many tenders. Pay all that remains in cash or with one voucher.',
     voucher_reference_missing: 'Enter the voucher’s reference.',
   },

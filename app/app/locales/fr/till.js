@@ -162,6 +162,8 @@ export default {
     tender_empty: 'Le montant doit être supérieur à zéro.',
     tender_not_needed: 'Il ne reste rien à payer.',
     tender_pending: 'Un paiement par carte est en cours. Touchez Encaisser pour voir son résultat.',
+    tender_unknown:
+      'Cette vente a un moyen de paiement inconnu de cette version. Mettez l’application à jour.',
     too_many_tenders: 'Cette vente a trop de règlements. Soldez-la en espèces ou avec un seul bon.',
     voucher_reference_missing: 'Saisissez la référence du bon.',
   },
