@@ -15,6 +15,7 @@ export const LIMITS = Object.freeze({
   reasonLength: 500,
   emailLength: 254,
   linesPerSale: 2000,
+  adjustmentsPerLine: 5,
   paymentsPerSale: 100,
   linesPerDocument: 20000,
   auditEntriesPerItem: 1000,

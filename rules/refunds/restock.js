@@ -1,4 +1,5 @@
 import { Decimal, fromMilli, toMilli } from '../decimal.js';
+import { movesStock } from '../saleLine.js';
 import { heldQuantities } from './standing.js';
 
 /**
@@ -12,8 +13,8 @@ export const restockOf = (sale, linked, lines) => {
     const before = held[saleLine];
     if (!before?.gt(0)) continue;
     held[saleLine] = before.gt(qty) ? before.minus(qty) : new Decimal(0);
-    if (!restock) continue;
     const sold = sale.lines[saleLine];
+    if (!restock || !movesStock(sold)) continue;
     const stockMilli = (heldQty) => toMilli(heldQty.times(sold.stockQty ?? sold.qty).div(sold.qty));
     const milli = stockMilli(before) - stockMilli(held[saleLine]);
     milliByProduct.set(sold.productId, (milliByProduct.get(sold.productId) ?? 0) + milli);
@@ -22,3 +23,7 @@ export const restockOf = (sale, linked, lines) => {
     .filter(([, milli]) => milli > 0)
     .map(([productId, milli]) => ({ productId, qty: fromMilli(milli) }));
 };
+
+/** The same as movements, at the place that the sale took them from. */
+export const refundMovements = (store, sale, linked, lines) =>
+  restockOf(sale, linked, lines).map((goods) => ({ ...goods, locationId: store.salesLocationId }));

@@ -2,12 +2,13 @@ import { Type } from '@sinclair/typebox';
 import { LIMITS } from '../limits.js';
 import { TENDERS } from '../tenders.js';
 import { Code, Id, Instant, maybe, Name, oneOf, Reason, Signed, Unsigned } from './common.js';
-import { tillFields } from './sale.js';
+import { LineKind, tillFields } from './sale.js';
 
 /** Goods that come back. `saleLine` is the line's place in the sale; `lineTotal` is what was really paid for `qty`. */
 const RefundLine = Type.Object({
   saleLine: Type.Integer({ minimum: 0, maximum: LIMITS.linesPerSale - 1 }),
   productId: Id,
+  kind: maybe(LineKind),
   qty: Unsigned,
   lineTotal: Unsigned,
   // False for damaged goods, which stay out of stock.

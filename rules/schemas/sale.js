@@ -2,6 +2,7 @@ import { Type } from '@sinclair/typebox';
 import { LIMITS } from '../limits.js';
 import { TAX_MODES } from '../money/index.js';
 import { TENDERS } from '../tenders.js';
+import { ADJUSTMENT_KINDS, LINE_KINDS } from '../saleLine.js';
 import {
   Approval,
   Code,
@@ -54,11 +55,23 @@ const DiscountApproval = Type.Object({
   }),
 });
 
+export const LineKind = oneOf(Object.keys(LINE_KINDS));
+
+const Adjustment = Type.Object({
+  kind: oneOf(ADJUSTMENT_KINDS),
+  id: maybe(Id),
+  name: maybe(Code),
+  amount: Unsigned,
+});
+
 const SaleLine = Type.Object({
   productId: Id,
+  kind: maybe(LineKind),
+  category: maybe(Name),
   qty: Unsigned,
   unitPrice: Unsigned,
   lineDiscount: maybe(Unsigned),
+  adjustments: maybe(Type.Array(Adjustment, { maxItems: LIMITS.adjustmentsPerLine })),
   lineTotal: maybe(Signed),
   discountPercent: maybe(Unsigned),
   id: maybe(Id),
@@ -90,6 +103,7 @@ export const Sale = Type.Object({
   storeId: Id,
   cashierId: Id,
   cashierName: maybe(Name),
+  customerId: maybe(Id),
   createdAt: Instant,
   status: maybe(oneOf(['open', 'paid', 'cancelled'])),
   // Another system's sale may arrive cancelled already. A till sends a cancellation of its own.
