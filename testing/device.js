@@ -1,5 +1,6 @@
 import { openData } from '../app/app/data/index.js';
 import { createTransport } from '../app/app/data/api/transport.js';
+import { features } from '../app/app/features.js';
 import { Refusal } from '../rules/index.js';
 import { openSqliteDriver } from './sqliteDriver.js';
 
@@ -68,6 +69,7 @@ export const startDevice = async ({
   };
   const open = () =>
     openData({
+      features,
       driver,
       vault,
       transport,

@@ -1,6 +1,7 @@
 import { feed } from '../app/app/data/catalog/feed.js';
 import { createDatabase } from '../app/app/data/db/database.js';
 import { migrate } from '../app/app/data/db/migrate.js';
+import { features } from '../app/app/features.js';
 import { openSqliteDriver } from './sqliteDriver.js';
 
 const NOW = Date.parse('2026-07-14T22:30:00Z');
@@ -9,7 +10,7 @@ const NOW = Date.parse('2026-07-14T22:30:00Z');
 export const openScanCatalog = async ({ products, locations = [], scaleRules = [] }) => {
   const store = { id: 'store', currency: 'EUR', timeZone: 'Europe/Paris', scaleRules };
   const db = createDatabase(openSqliteDriver());
-  await migrate(db);
+  await migrate(db, features);
   const complete = (product) => ({
     sku: `SKU-${product.id}`,
     name: product.id,

@@ -10,6 +10,7 @@ import { watchNetwork } from './devices/network';
 import { getServerUrl } from './devices/server';
 import { openDriver } from './devices/sqlite';
 import { vault } from './devices/vault';
+import { features } from './features.js';
 import { i18n, LANGUAGES } from './locales/index.js';
 import { usePreferences } from './preferences';
 
@@ -31,6 +32,7 @@ const open = async () => {
 
   const [driver] = await Promise.all([openDriver(), MaterialIcons.loadFont()]);
   const data = await openData({
+    features,
     driver,
     vault,
     digest: platformSha256,

@@ -7,6 +7,7 @@ import ScreenFrame from '../app/components/ScreenFrame';
 import { dismissToast } from '../app/components/toast';
 import { openData } from '../app/data/index.js';
 import { createTransport } from '../app/data/api/transport.js';
+import { features } from '../app/features.js';
 import { i18n } from '../app/locales/index.js';
 import Providers from '../app/Providers';
 
@@ -31,6 +32,7 @@ export const openDevice = async ({
   const http = createTransport({ getServerUrl });
   const secrets = new Map();
   const data = await openData({
+    features,
     driver: openSqliteDriver(),
     newId: randomUUID,
     transport: (request) => (network.offline ? Promise.reject(new Refusal('offline')) : http(request)),

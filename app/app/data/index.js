@@ -5,8 +5,6 @@ import { readMeta, writeMeta } from './db/meta.js';
 import { migrate } from './db/migrate.js';
 import { timeOrderedId } from './ids.js';
 import { runOperation } from './outbox/operation.js';
-import { upkeep } from './receipts/upkeep.js';
-import { pruneDaily } from './retention/prune.js';
 import { openSession } from './session/session.js';
 import { createApi } from './api/api.js';
 import { openOwnServer } from './sync/ownServer.js';
@@ -27,6 +25,7 @@ const identify = (db, newId) =>
  * the SHA-256 that checks PINs and passwords.
  */
 export const openData = async ({
+  features,
   driver,
   vault,
   transport,
@@ -40,7 +39,7 @@ export const openData = async ({
   // A sale is on disk before it shows as paid, which on iOS takes `fullfsync`. An erased email leaves no bytes behind.
   await driver.exec('PRAGMA synchronous = FULL; PRAGMA fullfsync = ON; PRAGMA secure_delete = ON');
   const db = createDatabase(driver);
-  await migrate(db);
+  await migrate(db, features);
   const deviceId = await identify(db, newId);
   const ownServer = await openOwnServer(db, deviceId);
   const clock = await openClock(db, { wallClock, monotonicClock });
@@ -53,6 +52,7 @@ export const openData = async ({
     newId,
     deviceId,
     ownServer,
+    feeds: features.flatMap(({ feed = {} }) => Object.entries(feed)),
     tillCode: tillCodeOf(deviceId),
     storeId: () => data.session.state.getState().store?.id ?? null,
     /** A session can end during any `await`, so whatever needs the store asks for it here. */
@@ -80,7 +80,6 @@ export const openData = async ({
   };
   data.session = await openSession(data);
   data.sync = await openSync(data, { random, onError });
-  pruneDaily(data, onError);
-  await upkeep(data, onError);
+  for (const { upkeep } of features) await upkeep?.(data, onError);
   return data;
 };

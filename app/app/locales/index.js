@@ -1,7 +1,6 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import en from './en/index.js';
-import fr from './fr/index.js';
+import { features } from '../features.js';
 
 // French sets a space before : ; ? ! % and inside « », where a line must not break.
 const withFixedSpaces = (bundles) =>
@@ -11,7 +10,9 @@ const withFixedSpaces = (bundles) =>
       .replace(/« /g, '«\u00a0'),
   );
 
-const BUNDLES = { fr: withFixedSpaces(fr), en };
+const bundlesOf = (language) => features.flatMap(({ words }) => words?.[language] ?? []);
+
+export const BUNDLES = { fr: withFixedSpaces(bundlesOf('fr')), en: bundlesOf('en') };
 
 export const LANGUAGES = Object.keys(BUNDLES);
 

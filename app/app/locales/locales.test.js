@@ -3,9 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { test } from 'node:test';
 import { PAYLOADS } from '../../../rules/index.js';
-import en from './en/index.js';
-import fr from './fr/index.js';
-import { i18n } from './index.js';
+import { BUNDLES, i18n } from './index.js';
 
 const flatten = (tree, prefix = '') =>
   Object.entries(tree).flatMap(([key, value]) =>
@@ -47,7 +45,7 @@ test('both languages fill in the same values', () => {
 });
 
 test('no file redefines a key of another', () => {
-  for (const bundles of [en, fr]) {
+  for (const bundles of Object.values(BUNDLES)) {
     const keys = bundles.flatMap((bundle) => flatten(bundle)).map(([key]) => key);
     assert.deepEqual(
       keys.filter((key, index) => keys.indexOf(key) !== index),

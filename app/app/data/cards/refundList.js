@@ -56,3 +56,14 @@ export const saveRefunds = async (tx, storeId, requests) => {
   );
   tx.touch('refunds');
 };
+
+export const feed = {
+  refundRequests: {
+    apply: saveRefunds,
+    // Replays make again the requests that the restored server has lost.
+    reset: async (tx, storeId) => {
+      await tx.run("DELETE FROM refund_requests WHERE store_id = ? AND status <> 'queued'", [storeId]);
+      tx.touch('refunds');
+    },
+  },
+};

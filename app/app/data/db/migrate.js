@@ -1,43 +1,26 @@
 import { Refusal } from '../../../../rules/index.js';
-import { migration as cards } from '../cards/migration.js';
-import { migration as cashUp } from '../cashUp/migration.js';
-import { migration as search } from '../catalog/searchMigration.js';
-import { migration as history } from '../history/migration.js';
-import { migration as ledger } from '../ledger/migration.js';
-import { migration as receipts } from '../receipts/migration.js';
-import { migration as retention } from '../retention/migration.js';
-import { migration as till } from '../till/migration.js';
-import { migration as warehouse } from '../warehouse/migration.js';
-import { migration as scans } from '../warehouse/scansMigration.js';
-import { migration as core } from './coreMigration.js';
+import { readMeta, writeMeta } from './meta.js';
 
-// A migration's number is its place in this list. Once released, one never changes: add another at the end.
-// Each is SQL, or a function of the transaction where SQL can't do the work.
-const MIGRATIONS = [
-  core,
-  ledger,
-  till,
-  cashUp,
-  history,
-  receipts,
-  cards,
-  warehouse,
-  search,
-  scans,
-  retention,
-];
+// The first release counted its migrations in `user_version`, and refuses a number above its own. This one says that
+// the database lists them by name instead.
+const LISTED_BY_NAME = 100;
 
-/** Brings the database up to this version of the app, wholly or not at all. */
-export const migrate = async (db) => {
+/** Runs the features' migrations that the database has not had, in the order of their names, all or none. */
+export const migrate = async (db, features) => {
+  const migrations = Object.assign({}, ...features.map((feature) => feature.migrations));
+  const names = Object.keys(migrations).sort();
   const { user_version: version } = await db.get('PRAGMA user_version');
-  if (version > MIGRATIONS.length) {
-    throw new Refusal('database_newer', `The database is at version ${version}, newer than this app's`);
+  const done = version < LISTED_BY_NAME ? names.slice(0, version) : await readMeta(db, 'migrations');
+  if (version > LISTED_BY_NAME || done.some((name) => !names.includes(name))) {
+    throw new Refusal('database_newer', 'The database was written by a newer version of the app');
   }
-  if (version === MIGRATIONS.length) return;
+  const due = names.filter((name) => !done.includes(name));
+  if (due.length === 0) return;
   await db.transaction(async (tx) => {
-    for (const migration of MIGRATIONS.slice(version)) {
+    for (const migration of due.map((name) => migrations[name])) {
       await (typeof migration === 'function' ? migration(tx) : tx.exec(migration));
     }
-    await tx.exec(`PRAGMA user_version = ${MIGRATIONS.length}`);
+    await writeMeta(tx, 'migrations', names);
+    await tx.exec(`PRAGMA user_version = ${LISTED_BY_NAME}`);
   });
 };

@@ -37,9 +37,13 @@ export const applyErasures = async (tx, erasures) => {
   tx.touch('erased');
 };
 
-/** A checkpoint can't run inside the feed's transaction, so it follows each one that erased. */
-export const emptyLogAfterErasures = ({ db }, onError) =>
-  db.subscribe(['erased'], () => emptyLog(db).catch(onError));
+/** Erases what has expired, and from then on empties the log after each erasure. */
+export const keepErasing = async (data, onError) => {
+  // A checkpoint can't run inside the feed's transaction, so it follows each one that erased.
+  data.db.subscribe(['erased'], () => emptyLog(data.db).catch(onError));
+  // A full disk must not keep the till from opening.
+  await eraseExpired(data).catch(onError);
+};
 
 /** A customer's request. Resolves with how many receipts held the address on the server. */
 export const eraseAddress = async (data, email) => {

@@ -4,14 +4,6 @@ import { Refusal } from '../../../../rules/index.js';
 import { saveLocations } from '../../../../server/company/products/locations.js';
 import { writeStore } from '../../../../server/core/db/writeStore.js';
 import { openShop } from '../../../../testing/shop.js';
-import { FEEDS } from './feeds.js';
-
-/** Runs `work` as an older app would, whose list of feeds lacks `key`. */
-const withoutKey = async (key, work) => {
-  const place = FEEDS.findIndex(([name]) => name === key);
-  const [feed] = FEEDS.splice(place, 1);
-  await work().finally(() => FEEDS.splice(place, 0, feed));
-};
 
 const addBins = (server, length) =>
   writeStore(server.services, 'store-1', (write) =>
@@ -26,7 +18,9 @@ const countBins = async ({ data }) => (await data.db.all("SELECT 1 FROM location
 const openSkipped = async (t, binCount) => {
   const { server, device } = await openShop(t);
   await addBins(server, binCount);
-  await withoutKey('locations', () => device.data.sync.pull());
+  // As an older app would, which lacks the key. The restart brings it back.
+  device.data.feeds = device.data.feeds.filter(([key]) => key !== 'locations');
+  await device.data.sync.pull();
   assert.equal(await countBins(device), 0);
   await device.restart();
   return device;

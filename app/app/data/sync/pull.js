@@ -1,6 +1,5 @@
 import { dropAcknowledgedMovements } from '../stock/movements.js';
 import { acknowledgedHeader, readCursors, seqOf, skippedKeys, updateCursors } from './cursors.js';
-import { FEEDS } from './feeds.js';
 import { recoverFromRestore } from './restore.js';
 
 // A scan waits for the page that is being written, so pages are large only until the till can sell.
@@ -10,10 +9,10 @@ const ROWS_WHILE_SELLING = 300;
 // in small transactions ahead of the page's cursor.
 const PRODUCTS_WHILE_SELLING = 50;
 
-const feedKeys = () => FEEDS.map(([key]) => key);
+const feedKeys = ({ feeds }) => feeds.map(([key]) => key);
 
-const applyRows = async (tx, storeId, page) => {
-  for (const [key, { apply }] of FEEDS) {
+const applyRows = async (data, tx, storeId, page) => {
+  for (const [key, { apply }] of data.feeds) {
     if (page[key]?.length > 0) await apply(tx, storeId, page[key]);
   }
 };
@@ -27,16 +26,16 @@ const applyPage = async (data, storeId, { since, isSelling }, page) => {
   const products = [...(page.products ?? [])];
   while (isSelling && products.length > PRODUCTS_WHILE_SELLING) {
     const ahead = { products: products.splice(0, PRODUCTS_WHILE_SELLING) };
-    await data.db.transaction(async (tx) => (await isNext(tx)) && applyRows(tx, storeId, ahead));
+    await data.db.transaction(async (tx) => (await isNext(tx)) && applyRows(data, tx, storeId, ahead));
   }
 
   return data.db.transaction(async (tx) => {
     if (!(await isNext(tx))) return false;
-    await applyRows(tx, storeId, { ...page, products });
-    await updateCursors(tx, storeId, { since: page.cursor, keys: feedKeys() });
+    await applyRows(data, tx, storeId, { ...page, products });
+    await updateCursors(tx, storeId, { since: page.cursor, keys: feedKeys(data) });
     if (page.hasMore) return true;
     if ((await readCursors(tx, storeId)).sweeping) {
-      for (const [, { sweep }] of FEEDS) await sweep?.(tx, storeId);
+      for (const [, { sweep }] of data.feeds) await sweep?.(tx, storeId);
     }
     await dropAcknowledgedMovements(tx, storeId, seqOf(page.cursor));
     const lastSyncAt = new Date(data.clock.now()).toISOString();
@@ -52,7 +51,7 @@ const applyPage = async (data, storeId, { since, isSelling }, page) => {
 export const pullFeed = async (data, storeId, { waitSeconds, signal, onProgress }) => {
   const cursors = await readCursors(data.db, storeId);
   // Named in the first request only: the cursor that comes back remembers how far each of them has got.
-  const newKeys = skippedKeys(cursors, feedKeys()).join() || undefined;
+  const newKeys = skippedKeys(cursors, feedKeys(data)).join() || undefined;
   const ask = (since, params) =>
     data
       .api({

@@ -1,7 +1,6 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { canonical } from '../../../../rules/index.js';
 import { readCursors, updateCursors } from './cursors.js';
-import { FEEDS } from './feeds.js';
 
 const ENTRIES_PER_READ = 500;
 
@@ -65,7 +64,7 @@ export const queueReplays = async (data, tx, storeId) => {
   );
   await requeueLedger(data, tx, storeId);
   await updateCursors(tx, storeId, { since: null, acknowledged: null, sweeping: true });
-  for (const [, { reset }] of FEEDS) await reset?.(tx, storeId);
+  for (const [, { reset }] of data.feeds) await reset?.(tx, storeId);
   tx.touch('outbox', 'queued');
 };
 

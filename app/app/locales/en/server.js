@@ -16,6 +16,12 @@ export default {
     id_reused: 'The server already holds something else under the same identifier.',
     held_back: 'Waiting for an earlier item about the same record.',
     sale_not_paid: 'This sale was not paid, so the server cannot book it.',
+    other_server: 'This is another server',
+    cannot_adopt:
+      'Only a manager of all this device’s stores, with an account on the new server, can adopt it.',
+    database_busy: 'The server’s database is not answering. Your work is kept on this device.',
+    storage_failing:
+      'The server can’t save anything: its disk is full or failing. Sales are kept on the tills. Tell whoever manages the server now.',
   },
   audit: {
     token_issued: 'Signed in online',
@@ -35,6 +41,8 @@ export default {
     device_reinstated: 'Device allowed again',
     sale_received: 'Sale received from another system',
     item_received: 'Operation received from another system',
+    server_adopted: 'Replacement server adopted',
+    catalog_price_changed: 'Price changed',
   },
   flags: {
     product_unknown: 'Not in the catalog: {{products}}',
@@ -66,4 +74,23 @@ export default {
     seal_unlinked: 'The seal does not link up with its neighbour in the chain',
     till_session_missing: 'Not part of any cash-up',
   },
+  otherServer: {
+    message:
+      'This device keeps its work and sends nothing there. Have the address and the server’s data folder checked.',
+    replace: 'It is a replacement',
+    title: 'Adopt this server?',
+    warning:
+      'Do this only if the old server is gone and has no backup. This device will send all the sales that it holds to {{serverUrl}}, and take its catalog from there.',
+    username: 'Manager’s username',
+    password: 'Manager’s password',
+    adopt: 'Adopt',
+    adopted: 'Server adopted. This device is sending its work.',
+  },
+  backups: {
+    old: 'The server’s last good backup was on {{when}}.',
+    none: 'The server has no good backup.',
+    advice: 'Tell whoever runs the server. Its log gives the cause.',
+  },
+  health: { diskLow: 'The server’s disk is nearly full. Ask whoever manages the server to make room.' },
+  activity: { details: { oldPrice: 'Old price', newPrice: 'New price' } },
 };

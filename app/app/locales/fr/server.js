@@ -17,6 +17,12 @@ export default {
     id_reused: 'Le serveur a déjà enregistré autre chose sous le même identifiant.',
     held_back: 'En attente d’un envoi précédent du même dossier.',
     sale_not_paid: 'Cette vente n’a pas été réglée : le serveur ne peut pas l’enregistrer.',
+    other_server: 'Ce serveur n’est pas le vôtre',
+    cannot_adopt:
+      'Seul un responsable de tous les magasins de cet appareil, avec un compte sur le nouveau serveur, peut l’adopter.',
+    database_busy: 'La base de données du serveur ne répond pas. Votre travail reste sur cet appareil.',
+    storage_failing:
+      'Le serveur ne peut plus rien enregistrer : son disque est plein ou défaillant. Les ventes restent sur les caisses. Prévenez son administrateur sans attendre.',
   },
   audit: {
     token_issued: 'Connexion en ligne',
@@ -36,6 +42,8 @@ export default {
     device_reinstated: 'Appareil réactivé',
     sale_received: 'Vente reçue d’un autre système',
     item_received: 'Opération reçue d’un autre système',
+    server_adopted: 'Serveur de remplacement adopté',
+    catalog_price_changed: 'Prix modifié',
   },
   flags: {
     product_unknown: 'Absent du catalogue : {{products}}',
@@ -69,4 +77,25 @@ export default {
     seal_unlinked: 'Le scellé ne se raccorde pas à son voisin dans la chaîne',
     till_session_missing: 'Rattaché à aucune clôture de caisse',
   },
+  otherServer: {
+    message:
+      'Cet appareil garde son travail et n’y envoie rien. Faites vérifier l’adresse et le dossier de données du serveur.',
+    replace: 'C’est un remplaçant',
+    title: 'Adopter ce serveur ?',
+    warning:
+      'À faire seulement si l’ancien serveur est perdu, sans sauvegarde. Cet appareil enverra toutes ses ventes à {{serverUrl}} et y prendra son catalogue.',
+    username: 'Identifiant du responsable',
+    password: 'Mot de passe du responsable',
+    adopt: 'Adopter',
+    adopted: 'Serveur adopté. Cet appareil envoie son travail.',
+  },
+  backups: {
+    old: 'La dernière bonne sauvegarde du serveur date du {{when}}.',
+    none: 'Le serveur n’a aucune bonne sauvegarde.',
+    advice: 'Prévenez la personne qui s’occupe du serveur. Son journal en donne la cause.',
+  },
+  health: {
+    diskLow: 'Le disque du serveur est presque plein. Demandez à son administrateur de libérer de la place.',
+  },
+  activity: { details: { oldPrice: 'Ancien prix', newPrice: 'Nouveau prix' } },
 };

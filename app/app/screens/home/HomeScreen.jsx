@@ -11,28 +11,28 @@ import ModuleTile from './ModuleTile';
 import ServerWarning from './ServerWarning';
 import OtherServerNotice from '../signIn/OtherServerNotice';
 import SignOutButton from '../../components/SignOutButton';
+import { tilesOf } from '../../features.js';
 import { useLargeText } from '../../hooks/useLargeText';
-import { useOpenRefunds } from '../../hooks/useOpenRefunds';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
 import { useSideways } from '../../hooks/useSideways';
 import { useSync } from '../../hooks/useSync';
 import { useWide } from '../../hooks/useWide';
 
-// The first one that a user may open leads their Home.
-const MODULES = [
-  { route: 'Till', access: 'till', icon: 'point-of-sale' },
-  { route: 'SalesHistory', access: 'history', icon: 'receipt-long' },
-  { route: 'CashUp', access: 'till', icon: 'payments' },
-  { route: 'Refunds', access: 'history', icon: 'credit-card' },
-  { route: 'ReceivingList', access: 'receiving', icon: 'local-shipping' },
-  { route: 'PickingList', access: 'picking', icon: 'shopping-basket' },
-  { route: 'CountSetup', access: 'counting', icon: 'fact-check' },
-  { route: 'StockLookup', access: 'stock', icon: 'inventory-2' },
-  { route: 'ActivityLog', access: 'management', icon: 'history' },
-  { route: 'SyncCenter', access: 'sync', icon: 'sync' },
-  { route: 'Settings', access: 'settings', icon: 'settings' },
-];
 const SWITCH_STORE = { route: 'SwitchStore', icon: 'storefront' };
+
+/** The user's tiles, each with the `count` of the work that waits behind it. */
+const useTiles = (user, store) => {
+  const tiles = tilesOf(user);
+  const { data: counts = [] } = useLocalQuery(
+    ['waiting', ...tiles.map(({ route }) => route)],
+    (data) => Promise.all(tiles.map(({ waiting }) => waiting?.count(data) ?? 0)),
+    tiles.flatMap(({ waiting }) => waiting?.topics ?? []),
+  );
+  return tiles
+    .map((tile, index) => ({ ...tile, count: counts[index] ?? 0 }))
+    .filter(({ shown, count }) => shown?.(store, count) ?? true);
+};
 
 const HomeScreen = ({ navigation }) => {
   const { t } = useTranslation();
@@ -42,18 +42,14 @@ const HomeScreen = ({ navigation }) => {
   const store = useSession((session) => session.store);
   const severalStores = useSession((session) => session.stores.length > 1);
   const otherServerId = useSync((sync) => sync.otherServerId);
-  const openRefunds = useOpenRefunds();
   const columns = (useWide() ? 3 : 2) - (largeText ? 1 : 0);
-  const refundsCards = store.cardMode !== 'none' || openRefunds > 0;
-  const [lead, ...others] = MODULES.filter(
-    ({ route, access }) => hasRole(user, ACCESS[access]) && (route !== 'Refunds' || refundsCards),
-  );
+  const [lead, ...others] = useTiles(user, store);
 
-  const tile = ({ route, icon }) => ({
+  const tile = ({ route, icon, waiting, count }) => ({
     icon,
     testID: `open-${route}`,
     label: t(`home.modules.${route}`),
-    note: route === 'Refunds' && openRefunds > 0 ? t('home.openRefunds', { count: openRefunds }) : null,
+    note: count > 0 ? t(waiting.label, { count }) : null,
     onPress: () => navigation.navigate(route),
   });
 

@@ -1,0 +1,18 @@
+import { feed } from '../data/history/feed.js';
+import { migration } from '../data/history/migration.js';
+import en from '../locales/en/history.js';
+import fr from '../locales/fr/history.js';
+
+export default {
+  migrations: { '005-history': migration },
+  feed,
+  screens: {
+    history: {
+      SalesHistory: () => require('../screens/history/SalesHistoryScreen'),
+      SaleDetail: () => require('../screens/history/SaleDetailScreen'),
+      SaleReturn: () => require('../screens/history/SaleReturnScreen'),
+    },
+  },
+  tiles: { SalesHistory: { icon: 'receipt-long' } },
+  words: { en, fr },
+};

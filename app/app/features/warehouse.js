@@ -1,0 +1,33 @@
+import { feed } from '../data/warehouse/feed.js';
+import { migration } from '../data/warehouse/migration.js';
+import { migration as scans } from '../data/warehouse/scansMigration.js';
+import en from '../locales/en/warehouse.js';
+import fr from '../locales/fr/warehouse.js';
+
+export default {
+  migrations: { '008-warehouse': migration, '010-scans': scans },
+  feed,
+  screens: {
+    receiving: {
+      ReceivingList: () => require('../screens/warehouse/receiving/ReceivingListScreen'),
+      ReceivingDetail: () => require('../screens/warehouse/receiving/ReceivingDetailScreen'),
+    },
+    picking: {
+      PickingList: () => require('../screens/warehouse/picking/PickingListScreen'),
+      PickingRun: () => require('../screens/warehouse/picking/PickingRunScreen'),
+    },
+    counting: {
+      CountSetup: () => require('../screens/warehouse/counting/CountSetupScreen'),
+      CountEntry: () => require('../screens/warehouse/counting/CountEntryScreen'),
+      CountReview: () => require('../screens/warehouse/counting/CountReviewScreen'),
+    },
+    stock: { StockLookup: () => require('../screens/warehouse/lookup/StockLookupScreen') },
+  },
+  tiles: {
+    ReceivingList: { icon: 'local-shipping' },
+    PickingList: { icon: 'shopping-basket' },
+    CountSetup: { icon: 'fact-check' },
+    StockLookup: { icon: 'inventory-2' },
+  },
+  words: { en, fr },
+};
