@@ -22,6 +22,14 @@ const forbid = (files, ...patterns) => ({
   rules: { 'no-restricted-imports': ['error', { patterns }] },
 });
 
+// What each shared folder of the app may not import.
+const SCREEN_FLOORS = {
+  modals: ['screens'],
+  components: ['screens', 'modals'],
+  hooks: ['screens', 'modals'],
+  devices: ['screens', 'modals', 'components', 'hooks'],
+};
+
 const NOT_IN_HERMES = 'Hermes lacks it, and Chromium will not reveal that.';
 
 const PHONE_SYNTAX = [
@@ -39,11 +47,6 @@ const PHONE_SYNTAX = [
   {
     selector: 'ImportDeclaration[source.value="react-native"] > ImportSpecifier[imported.name="Alert"]',
     message: 'Alert does nothing in a browser and takes a reader’s keys on a phone: use Dialog.',
-  },
-  {
-    selector:
-      'ImportDeclaration[source.value="react-native"] > ImportSpecifier[imported.name=/List$|^(Button|ImageBackground|Switch|Touchable.+)$/]',
-    message: 'The web build leaves this out: take it off the list in app/metro.config.js, and off this one.',
   },
 ];
 
@@ -89,19 +92,17 @@ export default [
   ),
   forbid(['server/**'], folders(['app', 'testing'], 'The server shares only rules/ with the app.')),
   forbid(['app/app/**'], OUTSIDE_APP, NODE, DATE_FNS),
-  forbid(
-    ['app/app/hooks/**'],
-    folders(['screens', 'modals'], 'A hook that draws something belongs in components/.'),
-    OUTSIDE_APP,
-    NODE,
-    DATE_FNS,
-  ),
-  forbid(
-    ['app/app/devices/**'],
-    folders(['screens', 'modals', 'components', 'hooks'], 'Screens import devices, never the reverse.'),
-    OUTSIDE_APP,
-    NODE,
-    DATE_FNS,
+  ...Object.entries(SCREEN_FLOORS).map(([folder, above]) =>
+    forbid(
+      [`app/app/${folder}/**`],
+      folders(
+        above,
+        `${folder}/ is shared, so it can't import what uses it. Keep a screen's parts in its folder.`,
+      ),
+      OUTSIDE_APP,
+      NODE,
+      DATE_FNS,
+    ),
   ),
   forbid(
     ['app/app/data/**'],

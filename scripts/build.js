@@ -1,19 +1,15 @@
 // Builds the web app into app/dist, unless its sources are unchanged since the last build.
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
+import { copyFile, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join, relative } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
-import subsetFont from 'subset-font';
 import { generateSW } from 'workbox-build';
 import { APP, ROOT, runExpo } from './commands.js';
 
 const DIST = join(APP, 'dist');
 const DRAFT = join(APP, '.cache', 'web');
-const ICONS = join(APP, 'generated');
-const ICON_SET = '@expo/vector-icons/build/vendor/react-native-vector-icons';
 const STAMP = '.sources';
 const SOURCE_FOLDERS = ['app/app', 'app/assets', 'app/public', 'rules'];
 const COMPRESSIBLE = /\.(css|html|js|json|svg|ttf|wasm|wav)$/;
@@ -38,23 +34,6 @@ const hashSources = async () => {
   return hash.digest('hex');
 };
 
-// Keeps the icons whose names the app's code quotes: about a hundred out of two thousand.
-const trimIconFont = async () => {
-  const require = createRequire(import.meta.url);
-  const glyphs = require(`${ICON_SET}/glyphmaps/MaterialIcons.json`);
-  const code = await Promise.all((await filesIn(join(APP, 'app'))).map((file) => readFile(file, 'utf8')));
-  const icons = Object.fromEntries(
-    [...code.join().matchAll(/['"]([a-z\d-]+)(?=['"])/g)]
-      .filter(([, name]) => Object.hasOwn(glyphs, name))
-      .map(([, name]) => [name, glyphs[name]]),
-  );
-  const whole = await readFile(require.resolve(`${ICON_SET}/Fonts/MaterialIcons.ttf`));
-  const trimmed = await subsetFont(whole, String.fromCodePoint(...Object.values(icons)));
-  await mkdir(ICONS, { recursive: true });
-  await writeFile(join(ICONS, 'MaterialIcons.ttf'), trimmed);
-  await writeFile(join(ICONS, 'MaterialIcons.json'), JSON.stringify(icons));
-};
-
 const addServiceWorker = async () => {
   const { warnings } = await generateSW({
     globDirectory: DRAFT,
@@ -77,7 +56,11 @@ const addServiceWorker = async () => {
 
 const compress = async (file) => {
   const content = await readFile(file);
-  await writeFile(`${file}.br`, await promisify(brotliCompress)(content));
+  // Brotli takes seconds over SQLite, the decoder and the font, which seldom change: the last build's work is reused.
+  const last = join(DIST, relative(DRAFT, file));
+  if (existsSync(`${last}.br`) && content.equals(await readFile(last)))
+    await copyFile(`${last}.br`, `${file}.br`);
+  else await writeFile(`${file}.br`, await promisify(brotliCompress)(content));
   await writeFile(`${file}.gz`, await promisify(gzip)(content));
 };
 
@@ -86,8 +69,7 @@ const stamp = join(DIST, STAMP);
 
 if (!existsSync(stamp) || (await readFile(stamp, 'utf8')) !== sources) {
   console.log('Building the web app...');
-  await trimIconFont();
-  await runExpo(['export', '--platform', 'web', '--output-dir', DRAFT], { ICONS });
+  await runExpo(['export', '--platform', 'web', '--output-dir', DRAFT]);
   await addServiceWorker();
   await Promise.all((await filesIn(DRAFT)).filter((file) => COMPRESSIBLE.test(file)).map(compress));
   await writeFile(join(DRAFT, STAMP), sources);

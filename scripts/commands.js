@@ -40,10 +40,10 @@ export const runNpm = (args, options) =>
 export const runTool = (script, args, options) =>
   runNode([join(ROOT, 'node_modules', script), ...args], options);
 
-export const runExpo = (args, env) =>
+export const runExpo = (args) =>
   runTool('expo/bin/cli', args, {
     cwd: APP,
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1', ...env },
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' },
   });
 
 const isExecutable = (file) => {
