@@ -1,6 +1,6 @@
 import { ActivityIndicator, Pressable, Text } from 'react-native';
 import colors from '../colors.json';
-import { useLargeText } from '../hooks/useLargeText';
+import { useLargeText } from '../hooks/useLayout';
 import Icon from './Icon';
 
 const VARIANTS = {
@@ -14,7 +14,6 @@ const DISABLED = { box: 'border-line bg-line active:bg-line', tone: 'muted' };
 const RAISED = { boxShadow: '0 1px 3px rgba(28, 25, 23, 0.3)' };
 const RIPPLE = { color: 'rgba(28, 25, 23, 0.12)', foreground: true };
 
-/** While `resting` it takes no tap, and doesn't turn grey for so short a time. */
 const ActionButton = ({
   label,
   onPress,
@@ -22,7 +21,6 @@ const ActionButton = ({
   variant = 'primary',
   busy = false,
   disabled = false,
-  resting = false,
   large = false,
   className = '',
   ...rest
@@ -36,7 +34,7 @@ const ActionButton = ({
       role="button"
       aria-label={label}
       aria-busy={busy}
-      disabled={disabled || busy || resting}
+      disabled={disabled || busy}
       onPress={() => onPress()}
       android_ripple={RIPPLE}
       style={raised ? RAISED : undefined}

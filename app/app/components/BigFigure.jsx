@@ -1,5 +1,5 @@
 import { Text } from 'react-native';
-import { useLargeText } from '../hooks/useLargeText';
+import { useLargeText } from '../hooks/useLayout';
 
 // Doubled, these sizes would run off a phone, and a figure can't wrap.
 const SIZES = {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Pressable, Text } from 'react-native';
-import { useLargeText } from '../hooks/useLargeText';
+import { useLargeText } from '../hooks/useLayout';
 import Dialog from './Dialog';
 import Icon from './Icon';
 import ListRow from './ListRow';

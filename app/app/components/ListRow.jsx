@@ -1,5 +1,5 @@
 import { Pressable, Text, View } from 'react-native';
-import { useLargeText } from '../hooks/useLargeText';
+import { useLargeText } from '../hooks/useLayout';
 import Icon from './Icon';
 
 /** `icon` leads the row and `mark`, a tick or an arrow, ends it. Large text puts `value` and `trailing` under the title. */

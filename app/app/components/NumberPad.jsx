@@ -1,11 +1,26 @@
 import { useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, Text, View } from 'react-native';
+import { LIMITS } from '../../../rules/index.js';
 import { useFormat } from '../hooks/useFormat';
-import { useLargeText } from '../hooks/useLargeText';
-import { useTypedKeys } from '../hooks/useTypedKeys';
+import { useLargeText } from '../hooks/useLayout';
+import { useTypedKeys } from '../hooks/useScan';
 import Icon from './Icon';
-import { pressKey } from './pressKey';
+
+/** The text of a keypad after a key, or null when that key has no place there. */
+const pressKey = (text, key, { places, maxLength = Infinity, digitsOnly }) => {
+  if (key === 'Backspace') return text.slice(0, -1);
+  if (text.length >= maxLength) return null;
+  const [whole, fraction] = text.split('.');
+  if (key === '.' || key === ',') {
+    return !digitsOnly && places > 0 && fraction === undefined ? `${whole || '0'}.` : null;
+  }
+  if (!/^\d$/.test(key)) return null;
+  if (digitsOnly) return text + key;
+  if (fraction !== undefined) return fraction.length < places ? text + key : null;
+  if (whole === '0') return key;
+  return whole.length < LIMITS.wholeDigits ? text + key : null;
+};
 
 const ROWS = [
   ['1', '2', '3'],

@@ -1,7 +1,7 @@
 import { useEffect, useLayoutEffect } from 'react';
 import { BackHandler } from 'react-native';
 import { leaveField } from '../devices/keyboard/focus';
-import { useOverlays } from './overlays';
+import { useOverlays } from './OverlayHost';
 
 /**
  * Hands its children to the screen's OverlayHost. React Native's Modal would not do: iOS presents only one

@@ -1,7 +1,10 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { useOverlays } from './overlays';
+import { create } from 'zustand';
+
+/** The open dialogs of a phone, by layer. Whole-number keys keep them in order, back to front. */
+export const useOverlays = create(() => ({}));
 
 /** Draws a screen with its open dialogs over it. A screen reader meets only the one in front. */
 const OverlayHost = ({ children }) => {

@@ -2,14 +2,33 @@ import { useFocusEffect, useNavigation, useNavigationState, useRoute } from '@re
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, Text, View } from 'react-native';
+import { useSession } from '../hooks/useData';
+import { useFormat } from '../hooks/useFormat';
 import IconButton from './IconButton';
-import SessionWarning from './SessionWarning';
 import SyncBadge from './SyncBadge';
 import { leaveToastBehind } from './toast';
 import ToastHost from './ToastHost';
+import { TONES } from './tones';
 
 // Like the platforms' own bars, the header grows little with large text, to leave the room to the content.
 const HEADER_SCALE = 1.2;
+
+/** Shows through a session's last 12 hours. A strip rather than a notice, to leave the till its room. */
+const SessionWarning = ({ maxScale }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const endsAt = useSession((session) => session.endsAt);
+  if (!endsAt) return null;
+  return (
+    <Text
+      role="status"
+      maxFontSizeMultiplier={maxScale}
+      className={`px-4 py-1.5 text-[14px] font-bold leading-[20px] ${TONES.warn.ground} ${TONES.warn.text}`}
+    >
+      {t('shell.sessionEnds', { when: format.dateTime(endsAt) })}
+    </Text>
+  );
+};
 
 /**
  * A header, a body and a footer that stays in view. `badge={false}` leaves out the sync badge and the

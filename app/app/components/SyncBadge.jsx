@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
-import { useSync } from '../hooks/useSync';
+import { useSync } from '../hooks/useData';
 import StatusBadge from './StatusBadge';
 
 const SyncBadge = ({ maxScale }) => {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Text, View } from 'react-native';
 import colors from '../colors.json';
 import { useFormat } from '../hooks/useFormat';
-import { useSession } from '../hooks/useSession';
+import { useSession } from '../hooks/useData';
 import BigFigure from './BigFigure';
 import Notice from './Notice';
 import StatusBadge from './StatusBadge';

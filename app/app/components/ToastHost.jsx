@@ -1,6 +1,6 @@
 import { Pressable, Text, View } from 'react-native';
 import { useIsFront } from '../hooks/useIsFront';
-import { useLargeText } from '../hooks/useLargeText';
+import { useLargeText } from '../hooks/useLayout';
 import { dismissToast, useToast } from './toast';
 
 const GROUNDS = { ok: 'bg-ok', warn: 'bg-warn', bad: 'bg-bad' };

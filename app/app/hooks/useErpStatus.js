@@ -1,7 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useData } from './useData';
-import { useSession } from './useSession';
-import { useSync } from './useSync';
+import { useData, useSession, useSync } from './useData';
 
 /** The server's queue towards the ERP, read again every `refreshMs`. `send` retries or dismisses a posting. */
 export const useErpStatus = (refreshMs) => {
@@ -15,7 +13,6 @@ export const useErpStatus = (refreshMs) => {
     queryKey: [url],
     queryFn: () => data.api({ method: 'GET', url }),
     enabled: online,
-    retry: false,
     // The built-in ERP has no name, and no queue to watch.
     refetchInterval: ({ state }) => state.data?.name !== null && refreshMs,
   });

@@ -10,7 +10,7 @@ import {
   formatQty,
   formatTime,
 } from '../../../rules/index.js';
-import { useSession } from './useSession';
+import { useSession } from './useData';
 
 const DAY = /^\d{4}-\d{2}-\d{2}$/;
 

@@ -1,7 +1,6 @@
 import { hashKey, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useData } from './useData';
-import { useSession } from './useSession';
+import { useData, useSession } from './useData';
 
 /**
  * Reads the device's database, and reads again after each commit that touches one of `topics`.
@@ -17,7 +16,6 @@ export const useLocalQuery = (key, read, topics = [], { abortable, ...options } 
     queryFn: async (context) => (await read(data, abortable && context.signal)) ?? null,
     // Nothing listens for an unmounted query, so its answer must not be kept.
     gcTime: 0,
-    retry: false,
     refetchOnWindowFocus: false,
     throwOnError: true,
     ...options,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useSession } from './useSession';
+import { useSession } from './useData';
 
 /** The name of one of the store's staff, from their id. */
 export const useNameOf = () => {

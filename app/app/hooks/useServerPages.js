@@ -1,8 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useData } from './useData';
-import { useSession } from './useSession';
-import { useSync } from './useSync';
+import { useData, useSession, useSync } from './useData';
 
 /** The current store's `rows` from a paged route of the server, which is asked only while it can be reached. */
 export const useServerPages = (url, rowsKey, params) => {

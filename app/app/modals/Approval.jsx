@@ -1,18 +1,48 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native';
+import { Text, View } from 'react-native';
 import { PIN_DIGITS, PIN_PATTERN, Refusal } from '../../../rules/index.js';
 import ActionButton from '../components/ActionButton';
 import Chips from '../components/Chips';
 import Dialog from '../components/Dialog';
 import Notice from '../components/Notice';
 import NumberPad from '../components/NumberPad';
-import PinReadout from './PinReadout';
 import { approve, listApprovers } from '../data/approvals/index.js';
 import { useAction } from '../hooks/useAction';
-import { useData } from '../hooks/useData';
-import { useLargeText } from '../hooks/useLargeText';
-import { useSession } from '../hooks/useSession';
+import { useData, useSession } from '../hooks/useData';
+import { useLargeText } from '../hooks/useLayout';
+
+/** A dot for each digit of `name`'s PIN typed so far, or what was wrong with the last one. */
+const PinReadout = ({ name, length, problem }) => {
+  const { t } = useTranslation();
+  return (
+    <View
+      className={`min-h-16 items-center justify-center gap-1 rounded border-2 px-2 py-1 ${problem ? 'border-bad' : 'border-brand'}`}
+    >
+      <Text numberOfLines={1} className="text-center text-sm text-muted">
+        {t('approval.pinOf', { name })}
+      </Text>
+      {problem ? (
+        <Text role="alert" className="text-center text-sm font-bold text-bad">
+          {problem}
+        </Text>
+      ) : (
+        <View
+          role="status"
+          aria-label={t('approval.digits', { count: length })}
+          className="h-5 flex-row items-center gap-2"
+        >
+          {Array.from({ length: Math.max(length, PIN_DIGITS.fewest) }, (_dot, place) => (
+            <View
+              key={place}
+              className={`h-3 w-3 rounded-full border ${place < length ? 'border-ink bg-ink' : 'border-edge bg-surface'}`}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+};
 
 /** A manager picks their name and signs `subject` with their PIN. `message` tells them what they sign. */
 const Approval = ({ subject, message, onApproved, onCancel }) => {

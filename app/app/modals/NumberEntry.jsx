@@ -9,7 +9,7 @@ import NumberPad from '../components/NumberPad';
 import { useFigureCheck } from './useFigureCheck';
 import { useAction } from '../hooks/useAction';
 import { useFormat } from '../hooks/useFormat';
-import { useLargeText } from '../hooks/useLargeText';
+import { useLargeText } from '../hooks/useLayout';
 
 /**
  * Asks for one number. `validate` returns a sentence or null; `onSubmit` gets a decimal string.

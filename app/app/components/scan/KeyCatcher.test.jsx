@@ -2,8 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Keyboard, TextInput } from 'react-native';
 import { keyCatcher, leaveField } from '../../devices/keyboard/focus';
-import { useScan } from '../../hooks/useScan';
-import { useTypedKeys } from '../../hooks/useTypedKeys';
+import { useScan, useTypedKeys } from '../../hooks/useScan';
 import TextField from '../TextField';
 import KeyCatcher from './KeyCatcher';
 

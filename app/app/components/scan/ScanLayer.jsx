@@ -1,6 +1,13 @@
 import { useLayoutEffect, useState } from 'react';
 import { ScanLayerContext, scanStream } from '../../devices/scanStream';
-import LayerListeners from './LayerListeners';
+import { useScan, useTypedKeys } from '../../hooks/useScan';
+
+/** Listens from inside a dialog's layer, for the component that renders the dialog and so stands outside it. */
+const LayerListeners = ({ onScan, onTypedKey }) => {
+  useScan(onScan, { enabled: Boolean(onScan) });
+  useTypedKeys(onTypedKey, { enabled: Boolean(onTypedKey) });
+  return null;
+};
 
 /**
  * Puts a dialog in front of the scan stream for as long as it is mounted. Scans go to `onScan` or to a `useScan`

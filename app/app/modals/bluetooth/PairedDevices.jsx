@@ -16,7 +16,6 @@ const PAIRED = {
   queryFn: () => bluetooth.listPaired(),
   networkMode: 'always',
   refetchInterval: 2000,
-  retry: false,
   gcTime: 0,
 };
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, Text } from 'react-native';
 import { likelyNotes } from '../../../../rules/index.js';
 import { useFormat } from '../../hooks/useFormat';
-import { useLargeText } from '../../hooks/useLargeText';
+import { useLargeText } from '../../hooks/useLayout';
 
 /** One tap for the exact amount in cash, or for a likely note. Unless they `wrap`, they keep to one row above the keypad. */
 const CashKeys = ({ due, currency, wrap, onCash }) => {

@@ -21,12 +21,9 @@ import { pendingCard } from '../../data/till/cardFollowing.js';
 import { cardObstacle } from '../../data/till/tenders.js';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
-import { useLargeText } from '../../hooks/useLargeText';
-import { useSession } from '../../hooks/useSession';
-import { useSideways } from '../../hooks/useSideways';
-import { useSync } from '../../hooks/useSync';
+import { useLargeText, useSideways, useWide } from '../../hooks/useLayout';
+import { useSession, useSync } from '../../hooks/useData';
 import { useTapGuard } from '../../hooks/useTapGuard';
-import { useWide } from '../../hooks/useWide';
 import VoucherEntry from './VoucherEntry';
 
 /** The payment sheet. A tender takes the typed amount, or all that remains when nothing is typed. */

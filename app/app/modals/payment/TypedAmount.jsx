@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
-import { useLargeText } from '../../hooks/useLargeText';
+import { useLargeText } from '../../hooks/useLayout';
 
 const TypedAmount = ({ typed }) => {
   const { t } = useTranslation();

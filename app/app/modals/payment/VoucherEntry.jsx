@@ -11,9 +11,8 @@ import Notice from '../../components/Notice';
 import { amountRule } from '../../components/amountRule';
 import { salePaidByVoucher } from '../../data/till/vouchers.js';
 import { useAction } from '../../hooks/useAction';
-import { useData } from '../../hooks/useData';
+import { useData, useSession } from '../../hooks/useData';
 import { useFormat } from '../../hooks/useFormat';
-import { useSession } from '../../hooks/useSession';
 import Confirm from '../Confirm';
 
 const schemaFor = (currency) =>

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { askCard } from '../../data/cards/payments';
 import { awaitsTerminal, pendingCard } from '../../data/till/cardFollowing.js';
-import { useData } from '../../hooks/useData';
+import { useData, useSync } from '../../hooks/useData';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { useSync } from '../../hooks/useSync';
 import { toast } from '../../components/toast';
 
 const ASK_EVERY_MS = 1000;

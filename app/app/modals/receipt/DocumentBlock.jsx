@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { useLargeText } from '../../hooks/useLargeText';
+import { useLargeText } from '../../hooks/useLayout';
 
 const QR_SIZE = 132;
 

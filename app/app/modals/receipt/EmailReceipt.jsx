@@ -10,9 +10,7 @@ import { EMAIL_FIELD, EMAIL_FORM } from './emailForm';
 import { toast } from '../../components/toast';
 import { emailReceipt } from '../../data/receipts/receipts';
 import { useAction } from '../../hooks/useAction';
-import { useData } from '../../hooks/useData';
-import { useSession } from '../../hooks/useSession';
-import { useSync } from '../../hooks/useSync';
+import { useData, useSession, useSync } from '../../hooks/useData';
 
 const LANGUAGE_OPTIONS = [
   { value: 'fr', label: 'Français' },

@@ -9,11 +9,10 @@ import Notice from '../../components/Notice';
 import DocumentView from './DocumentView';
 import { recordReceipt } from '../../data/receipts/receipts';
 import { useAction } from '../../hooks/useAction';
-import { useData } from '../../hooks/useData';
+import { useData, useSession } from '../../hooks/useData';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useFormat } from '../../hooks/useFormat';
 import { usePrinter } from '../../hooks/usePrinter';
-import { useSession } from '../../hooks/useSession';
 import { useTapGuard } from '../../hooks/useTapGuard';
 import EmailReceipt from './EmailReceipt';
 

@@ -3,9 +3,8 @@ import ActionButton from '../../components/ActionButton';
 import { tillReport } from './tillReport';
 import Dialog from '../../components/Dialog';
 import DocumentView from './DocumentView';
-import { useData } from '../../hooks/useData';
+import { useData, useSession } from '../../hooks/useData';
 import { usePrinter } from '../../hooks/usePrinter';
-import { useSession } from '../../hooks/useSession';
 
 const TillReport = ({ report, duplicate, blind, onClose }) => {
   const { t, i18n } = useTranslation();

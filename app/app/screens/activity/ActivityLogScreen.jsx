@@ -9,7 +9,7 @@ import DateField from '../../components/DateField';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import { compareText } from '../../data/catalog/index.js';
-import { useSession } from '../../hooks/useSession';
+import { useSession } from '../../hooks/useData';
 
 const byLabel = (a, b) => compareText(a.label, b.label);
 

@@ -1,16 +1,44 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native';
+import EmptyState from '../../components/EmptyState';
+import ListRow from '../../components/ListRow';
+import LongList from '../../components/LongList';
+import ServerNotice from '../../components/ServerNotice';
 import { listLocalLog, mergeLogs } from '../../data/activity/localLog.js';
+import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useServerPages } from '../../hooks/useServerPages';
-import EmptyState from '../../components/EmptyState';
-import LongList from '../../components/LongList';
 import EntryDetail from './EntryDetail';
-import EntryRow from './EntryRow';
-import ServerNotice from '../../components/ServerNotice';
+import { detailsOf, useEntryWords } from './useEntryWords';
 
 const PAGE_ROWS = 50;
+
+const EntryRow = ({ entry, onPress }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const words = useEntryWords();
+  const summary = words
+    .facts(detailsOf(entry))
+    .map(({ label, value }) => t('activity.fact', { label, value }))
+    .join(' · ');
+
+  return (
+    <ListRow
+      testID="log-entry"
+      title={words.what(entry)}
+      subtitle={`${words.who(entry)} · ${format.dateTime(entry.at)}`}
+      onPress={() => onPress(entry)}
+    >
+      {summary ? (
+        <Text numberOfLines={3} className="text-sm text-ink">
+          {summary}
+        </Text>
+      ) : null}
+    </ListRow>
+  );
+};
 
 const EntryList = ({ filter, onClear }) => {
   const { t } = useTranslation();

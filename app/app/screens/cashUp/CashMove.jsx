@@ -10,7 +10,7 @@ import { amountRule } from '../../components/amountRule';
 import { useFigureCheck } from '../../modals/useFigureCheck';
 import { useAction } from '../../hooks/useAction';
 import { usePrinter } from '../../hooks/usePrinter';
-import { useSession } from '../../hooks/useSession';
+import { useSession } from '../../hooks/useData';
 
 const schemaFor = (currency) =>
   Joi.object({

@@ -8,7 +8,7 @@ import Section from '../../components/Section';
 import { compareText } from '../../data/catalog/index.js';
 import { listCashiers } from '../../data/history/list.js';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { useSession } from '../../hooks/useSession';
+import { useSession } from '../../hooks/useData';
 
 const STATUSES = ['paid', 'cancelled', 'returned'];
 

@@ -1,11 +1,24 @@
+import { keepPreviousData } from '@tanstack/react-query';
 import { useDeferredValue } from 'react';
 import { View } from 'react-native';
+import { summarize } from '../../data/history/summary.js';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
 import EntryList from './EntryList';
 import ListHeading from './ListHeading';
 import SaleDetail from './SaleDetail';
 import SummaryPane from './SummaryPane';
 import { useEntries } from './useEntries';
-import { useSummary } from './useSummary';
+
+/** What a filter adds up to. A search's totals may take a pass over every sale, so they let its list go first. */
+const useSummary = (filter, isListed) => {
+  const read = (data, signal) => summarize(data, filter, signal);
+  const query = useLocalQuery(['historySummary', filter], read, ['ledger', 'refunds'], {
+    abortable: true,
+    placeholderData: keepPreviousData,
+    enabled: !filter.search || isListed,
+  });
+  return { summary: query.data, isAdding: Boolean(filter.search) && query.isPlaceholderData };
+};
 
 /** The list under its `finder`, and on a tablet a second pane with the open sale or the summary. */
 const HistoryPanes = ({ choices, wide, finder, openId, onOpen, onClose }) => {

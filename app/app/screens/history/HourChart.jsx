@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { Decimal } from '../../../../rules/index.js';
 import { useFormat } from '../../hooks/useFormat';
-import { useSession } from '../../hooks/useSession';
+import { useSession } from '../../hooks/useData';
 
 const USUAL_HOURS = [9, 18];
 const LABEL_EVERY = 3;

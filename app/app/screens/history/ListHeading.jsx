@@ -1,16 +1,41 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { MERGED_DAYS } from '../../data/history/merge.js';
-import { useLargeText } from '../../hooks/useLargeText';
-import { useSideways } from '../../hooks/useSideways';
 import Notice from '../../components/Notice';
+import { MERGED_DAYS, mergeOtherTills, refreshSale } from '../../data/history/merge.js';
+import { useData, useSync } from '../../hooks/useData';
+import { useLargeText, useSideways } from '../../hooks/useLayout';
 import HourChart from './HourChart';
 import PeriodPicker from './PeriodPicker';
 import Takings from './Takings';
 import { NO_NARROWING } from './useHistoryFilter';
-import { useOtherTills } from './useOtherTills';
 import { usePersonName } from './usePersonName';
+
+const REFRESH_MS = 10_000;
+const WHOLE_NUMBER = /^\w+-\d{6,}$/;
+
+/** Keeps the filter's days up to date with the other tills. `alone` says that the list may lack their sales. */
+const useOtherTills = ({ from, to, search }) => {
+  const data = useData();
+  const online = useSync((sync) => sync.online);
+  const focused = useIsFocused();
+  const number = WHOLE_NUMBER.test(search) ? search.toUpperCase() : null;
+  const { isError, refetch } = useQuery({
+    queryKey: ['otherTills', data.storeId(), from, to, number],
+    queryFn: async ({ signal }) => {
+      // A receipt may be older than the days that are fetched unasked.
+      if (number) await refreshSale(data, { number });
+      await mergeOtherTills(data, { from, to }, signal);
+      return true;
+    },
+    enabled: online && focused,
+    refetchInterval: REFRESH_MS,
+    gcTime: 0,
+  });
+  return { alone: !online || isError, retry: online ? refetch : undefined };
+};
 
 /** What the list covers and what it adds up to. It scrolls away with the list. */
 const ListHeading = ({ choices, summary, isAdding, withChart }) => {

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, Text, View } from 'react-native';
-import { useLargeText } from '../../hooks/useLargeText';
+import { useLargeText } from '../../hooks/useLayout';
 import Chips from '../../components/Chips';
 import DateField from '../../components/DateField';
 

@@ -11,24 +11,36 @@ import {
   unitOf,
   whyNotReturn,
 } from '../../../../rules/index.js';
-import { quoteReturn, returnGoods } from '../../data/refunds/cancelOrReturn.js';
-import { useAction } from '../../hooks/useAction';
-import { useData } from '../../hooks/useData';
-import { useFormat } from '../../hooks/useFormat';
-import { useSession } from '../../hooks/useSession';
-import NumberEntry from '../../modals/NumberEntry';
-import TakeBack from './TakeBack';
 import ActionButton from '../../components/ActionButton';
+import Dialog from '../../components/Dialog';
 import FigureRow from '../../components/FigureRow';
+import ListRow from '../../components/ListRow';
 import LongList from '../../components/LongList';
 import Notice from '../../components/Notice';
-import { useProductScan } from '../scanning/useProductScan';
 import Screen from '../../components/Screen';
+import { quoteReturn, returnGoods } from '../../data/refunds/cancelOrReturn.js';
+import { useAction } from '../../hooks/useAction';
+import { useData, useSession } from '../../hooks/useData';
+import { useFormat } from '../../hooks/useFormat';
+import NumberEntry from '../../modals/NumberEntry';
+import { useProductScan } from '../scanning/useProductScan';
 import ReturnLine from './ReturnLine';
-import TwinLines from './TwinLines';
+import TakeBack from './TakeBack';
 import { usePaidText } from './usePaidText';
 
 const NOTHING = { qty: '0', restock: true };
+
+/** Asks which line a scanned item is, where the sale has it at several prices or weights. */
+const TwinLines = ({ name, twins, paidText, onAnswer }) => {
+  const { t } = useTranslation();
+  return (
+    <Dialog rows title={t('till.return.which')} subtitle={name} onClose={() => onAnswer(null)}>
+      {twins.map((twin) => (
+        <ListRow key={twin.saleLine} title={paidText(twin.saleLine)} onPress={() => onAnswer(twin)} />
+      ))}
+    </Dialog>
+  );
+};
 
 const ReturnForm = ({ detail: { sale, linked, held, whyNotReturn: closed } }) => {
   const { t } = useTranslation();

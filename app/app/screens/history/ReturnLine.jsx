@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, Text, View } from 'react-native';
 import { Decimal, toPlain, unitOf } from '../../../../rules/index.js';
 import { useFormat } from '../../hooks/useFormat';
-import { useLargeText } from '../../hooks/useLargeText';
+import { useLargeText } from '../../hooks/useLayout';
 import Chips from '../../components/Chips';
 import IconButton from '../../components/IconButton';
 

@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { cancelSale, quoteCancellation } from '../../data/refunds/cancelOrReturn.js';
 import { useAction } from '../../hooks/useAction';
 import { useData } from '../../hooks/useData';
-import { useLargeText } from '../../hooks/useLargeText';
+import { useLargeText } from '../../hooks/useLayout';
 import Receipt from '../../modals/receipt/Receipt';
 import TakeBack from './TakeBack';
 import ActionButton from '../../components/ActionButton';

@@ -6,8 +6,8 @@ import SaleFinder from './SaleFinder';
 import { useHistoryFilter } from './useHistoryFilter';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
-import { useSession } from '../../hooks/useSession';
-import { useWide } from '../../hooks/useWide';
+import { useSession } from '../../hooks/useData';
+import { useWide } from '../../hooks/useLayout';
 import HistoryExport from './HistoryExport';
 
 const SalesHistoryScreen = ({ navigation }) => {

@@ -2,9 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { refreshSale } from '../../data/history/merge.js';
 import { readSaleDetail } from '../../data/history/saleDetail.js';
-import { useData } from '../../hooks/useData';
+import { useData, useSync } from '../../hooks/useData';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { useSync } from '../../hooks/useSync';
 
 const REFRESH_MS = 5000;
 const TOPICS = ['ledger', 'outbox', 'audit', 'refunds'];

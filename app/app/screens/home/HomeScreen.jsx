@@ -1,23 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ACCESS, hasRole } from '../../../../rules/index.js';
-import ErpWarning from './ErpWarning';
+import { BackupWarning, ErpWarning, ServerWarning } from './Warnings';
 import LanguageSwitch from '../../components/LanguageSwitch';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
-import BackupWarning from './BackupWarning';
-import LeadTile from './LeadTile';
-import ModuleTile from './ModuleTile';
-import ServerWarning from './ServerWarning';
+import { LeadTile, ModuleTile } from './Tiles';
 import OtherServerNotice from '../signIn/OtherServerNotice';
 import SignOutButton from '../../components/SignOutButton';
 import { tilesOf } from '../../features.js';
-import { useLargeText } from '../../hooks/useLargeText';
+import { useSession, useSync } from '../../hooks/useData';
+import { useLargeText, useSideways, useWide } from '../../hooks/useLayout';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { useSession } from '../../hooks/useSession';
-import { useSideways } from '../../hooks/useSideways';
-import { useSync } from '../../hooks/useSync';
-import { useWide } from '../../hooks/useWide';
 
 const SWITCH_STORE = { route: 'SwitchStore', icon: 'storefront' };
 

@@ -10,11 +10,9 @@ import Notice from '../../components/Notice';
 import { findRefund, REFUND_TOPICS } from '../../data/cards/refundList';
 import { refundOnTerminal } from '../../data/cards/refunds';
 import { useAction } from '../../hooks/useAction';
-import { useData } from '../../hooks/useData';
+import { useData, useSession, useSync } from '../../hooks/useData';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { useSession } from '../../hooks/useSession';
-import { useSync } from '../../hooks/useSync';
 import { useTapGuard } from '../../hooks/useTapGuard';
 import SettleRefund from './SettleRefund';
 

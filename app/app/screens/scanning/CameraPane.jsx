@@ -1,11 +1,61 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, useWindowDimensions, View } from 'react-native';
-import { useCameraAccess } from '../../hooks/useCameraAccess';
-import CameraPermission from './CameraPermission';
+import { AppState, Text, useWindowDimensions, View } from 'react-native';
+import ActionButton from '../../components/ActionButton';
+import Dialog from '../../components/Dialog';
 import IconButton from '../../components/IconButton';
+import { hasCameraAccess, openCameraSettings, requestCamera } from '../../devices/camera/access';
 import Viewfinder from './Viewfinder';
+
+/** Asks for the camera on mount. `access` is 'asking', 'granted', or the reason why there is no picture. */
+const useCameraAccess = () => {
+  const [access, setAccess] = useState('asking');
+
+  const ask = useCallback(() => requestCamera().then(setAccess, () => setAccess('unavailable')), []);
+  const fail = useCallback(() => setAccess('unavailable'), []);
+
+  useEffect(() => {
+    ask();
+  }, [ask]);
+
+  // Coming back from the system's settings.
+  useEffect(() => {
+    if (access !== 'blocked') return undefined;
+    const returning = AppState.addEventListener('change', async (state) => {
+      if (state === 'active' && (await hasCameraAccess())) setAccess('granted');
+    });
+    return () => returning.remove();
+  }, [access]);
+
+  return { access, ask, fail };
+};
+
+/** Says why the camera shows nothing and what to do. A reader goes on working behind it. */
+const CameraPermission = ({ reason, onRetry, onCancel }) => {
+  const { t } = useTranslation();
+
+  return (
+    <Dialog
+      title={t(reason === 'unavailable' ? 'scan.camera.unavailableTitle' : 'scan.camera.deniedTitle')}
+      passScans
+      onClose={onCancel}
+      footer={
+        <>
+          <ActionButton label={t('scan.camera.goOnWithout')} onPress={onCancel} />
+          {reason === 'blocked' ? (
+            <ActionButton variant="secondary" label={t('scan.openSettings')} onPress={openCameraSettings} />
+          ) : (
+            <ActionButton variant="secondary" label={t('common.retry')} onPress={onRetry} />
+          )}
+        </>
+      }
+    >
+      <Text className="text-base text-ink">{t(`scan.camera.${reason}`)}</Text>
+      <Text className="text-base text-muted">{t('scan.camera.otherWays')}</Text>
+    </Dialog>
+  );
+};
 
 /** The camera, open until it is closed, feeding the scan stream. Its children, such as a total, go under it. */
 const CameraPane = ({ onClose, children }) => {

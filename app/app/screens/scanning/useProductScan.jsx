@@ -1,19 +1,75 @@
 import { useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native';
 import { Refusal } from '../../../../rules/index.js';
+import ActionButton from '../../components/ActionButton';
+import Dialog from '../../components/Dialog';
+import ListRow from '../../components/ListRow';
+import Notice from '../../components/Notice';
+import { toast } from '../../components/toast';
 import { searchProducts } from '../../data/catalog/index.js';
 import { resolveScan } from '../../data/scanning/resolveScan.js';
 import { scanFeedback } from '../../devices/scanFeedback';
 import { useData } from '../../hooks/useData';
 import { useErrorText } from '../../hooks/useErrorText';
+import { useFormat } from '../../hooks/useFormat';
 import { useScan } from '../../hooks/useScan';
-import ProductChoice from './ProductChoice';
-import ScanProblem from './ScanProblem';
-import { toast } from '../../components/toast';
 
 // A problem that the next scan takes off the screen sooner than this was not read.
 const READING_MS = 1000;
 const WORDS = /^\D*$|\s/;
+
+/** Asks which of the products that share a barcode is meant. Closing it answers null. */
+const ProductChoice = ({ choices, onAnswer }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+
+  return (
+    <Dialog
+      rows
+      title={t('scan.several.title')}
+      subtitle={t('scan.several.message')}
+      onClose={() => onAnswer(null)}
+    >
+      {choices.map((choice) => (
+        <ListRow
+          key={choice.product.id}
+          title={choice.product.name}
+          subtitle={choice.product.sku}
+          value={format.price(choice.price ?? choice.product.price)}
+          onPress={() => onAnswer(choice)}
+        />
+      ))}
+    </Dialog>
+  );
+};
+
+/** Says why a scan gave no product. The next scan goes through to the screen, so nobody has to close it first. */
+const ScanProblem = ({ problem, onSearch, onClose }) => {
+  const { t } = useTranslation();
+  const { kind, code, product, location } = problem;
+
+  return (
+    <Dialog
+      title={t(`scan.${kind}.title`)}
+      passScans
+      onClose={onClose}
+      onTypedKey={(key) => key === 'Enter' && onClose()}
+      footer={
+        onSearch ? (
+          <ActionButton icon="search" label={t('scan.searchByName')} onPress={onSearch} />
+        ) : (
+          <ActionButton label={t('scan.understood')} onPress={onClose} />
+        )
+      }
+    >
+      <Text numberOfLines={2} className="text-row font-bold tabular-nums text-ink">
+        {product?.name ?? location?.code ?? code}
+      </Text>
+      <Notice tone={kind === 'misread' ? 'warn' : 'bad'} message={t(`scan.${kind}.message`)} />
+    </Dialog>
+  );
+};
 
 /**
  * Listens for products, and deals with the outcomes that are the same on every screen. Render what it returns.

@@ -5,7 +5,7 @@ import { testPageDocument } from '../../../../rules/index.js';
 import { bluetooth } from '../../devices/bluetooth/link';
 import { PAPER_COLUMNS } from '../../devices/printer/escPos';
 import { usePrinter } from '../../hooks/usePrinter';
-import { useSession } from '../../hooks/useSession';
+import { useSession } from '../../hooks/useData';
 import BluetoothPairing from '../../modals/bluetooth/BluetoothPairing';
 import { usePreferences } from '../../preferences';
 import ActionButton from '../../components/ActionButton';

@@ -12,8 +12,7 @@ import PrivacySettings from './PrivacySettings';
 import ReaderSettings from './ReaderSettings';
 import TerminalSettings from './TerminalSettings';
 import { getServerUrl } from '../../devices/server';
-import { useData } from '../../hooks/useData';
-import { useSession } from '../../hooks/useSession';
+import { useData, useSession } from '../../hooks/useData';
 import ChangePin from './ChangePin';
 
 const SettingsScreen = ({ navigation }) => {

@@ -6,11 +6,9 @@ import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import SignOutButton from '../../components/SignOutButton';
 import { useAction } from '../../hooks/useAction';
-import { useData } from '../../hooks/useData';
+import { useData, useSession, useSync } from '../../hooks/useData';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useFormat } from '../../hooks/useFormat';
-import { useSession } from '../../hooks/useSession';
-import { useSync } from '../../hooks/useSync';
 
 const CatalogDownloadScreen = () => {
   const { t } = useTranslation();

@@ -1,22 +1,47 @@
 import { joiResolver } from '@hookform/resolvers/joi';
+import Joi from 'joi';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, Text, View } from 'react-native';
+import { LIMITS } from '../../../../rules/index.js';
 import ActionButton from '../../components/ActionButton';
 import FormField from '../../components/FormField';
 import IconButton from '../../components/IconButton';
 import LanguageSwitch from '../../components/LanguageSwitch';
 import Notice from '../../components/Notice';
+import { ASKS_FOR_SERVER, getServerUrl } from '../../devices/server';
+import { useAction } from '../../hooks/useAction';
+import { useData, useSession } from '../../hooks/useData';
+import { useErrorText } from '../../hooks/useErrorText';
 import Logo from './Logo';
 import OtherServerNotice from './OtherServerNotice';
 import { signInAt } from './signInAt';
-import { signInSchema } from './signInSchema';
-import { ASKS_FOR_SERVER, getServerUrl } from '../../devices/server';
-import { useAction } from '../../hooks/useAction';
-import { useData } from '../../hooks/useData';
-import { useErrorText } from '../../hooks/useErrorText';
-import { useSession } from '../../hooks/useSession';
+
+const ADDRESS = /^(https?):\/\/(\[[\da-f:]+\]|[a-z\d.-]+)(:\d{1,5})?(\/[\w./~-]*)?$/i;
+const LOOPBACK = /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/i;
+
+const required = Joi.string()
+  .max(LIMITS.nameLength)
+  .required()
+  .messages({ 'string.empty': 'common.required', 'string.max': 'common.invalid' });
+
+const serverUrl = (allowPlainHttp) =>
+  required.trim().custom((typed, helpers) => {
+    const address = (typed.includes('://') ? typed : `https://${typed}`).replace(/\/+$/, '');
+    const [, scheme, host] = ADDRESS.exec(address) ?? [];
+    if (!host) return helpers.message('signIn.badAddress');
+    // The password would cross the shop's network in the clear.
+    const exposed = scheme.toLowerCase() === 'http' && !LOOPBACK.test(host);
+    return exposed && !allowPlainHttp ? helpers.message('signIn.httpsOnly') : address;
+  });
+
+export const signInSchema = ({ asksForServer, allowPlainHttp }) =>
+  Joi.object({
+    serverUrl: asksForServer ? serverUrl(allowPlainHttp) : Joi.any(),
+    username: required.trim(),
+    password: required,
+  });
 
 const resolver = joiResolver(signInSchema({ asksForServer: ASKS_FOR_SERVER, allowPlainHttp: __DEV__ }));
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false, submitBehavior: 'submit' };

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { fillIn, openDevice, renderApp } from '../../../testing/renderApp';
-import { signInSchema } from './signInSchema';
+import { signInSchema } from './SignInScreen';
 import { getServerUrl } from '../../devices/server';
 import { usePreferences } from '../../preferences';
 

@@ -5,8 +5,7 @@ import LongList from '../../components/LongList';
 import Screen from '../../components/Screen';
 import SignOutButton from '../../components/SignOutButton';
 import { useAction } from '../../hooks/useAction';
-import { useData } from '../../hooks/useData';
-import { useSession } from '../../hooks/useSession';
+import { useData, useSession } from '../../hooks/useData';
 
 const StorePickerScreen = ({ navigation }) => {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { MAX_ATTEMPTS, Refusal } from '../../../../rules/index.js';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useFormat } from '../../hooks/useFormat';
 import { useNameOf } from '../../hooks/useNameOf';
-import { useSession } from '../../hooks/useSession';
+import { useSession } from '../../hooks/useData';
 import ActionButton from '../../components/ActionButton';
 import StatusBadge from '../../components/StatusBadge';
 

@@ -1,26 +1,50 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ACCESS, hasRole } from '../../../../rules/index.js';
+import { ACCESS, hasRole, LIMITS } from '../../../../rules/index.js';
 import ActionButton from '../../components/ActionButton';
 import EmptyState from '../../components/EmptyState';
-import ErpFailures from './ErpFailures';
 import FigureRow from '../../components/FigureRow';
 import LongList from '../../components/LongList';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
-import OtherServerNotice from '../signIn/OtherServerNotice';
-import QueueRow from './QueueRow';
+import TextField from '../../components/TextField';
 import { toast } from '../../components/toast';
-import { countQueue, listQueue, retryItems } from '../../data/outbox/queue.js';
+import { countQueue, listQueue, resolveItem, retryItems } from '../../data/outbox/queue.js';
 import { useAction } from '../../hooks/useAction';
-import { useData } from '../../hooks/useData';
+import { useData, useSession, useSync } from '../../hooks/useData';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { useSession } from '../../hooks/useSession';
-import { useSync } from '../../hooks/useSync';
-import ResolveItem from './ResolveItem';
+import Confirm from '../../modals/Confirm';
+import OtherServerNotice from '../signIn/OtherServerNotice';
+import ErpFailures from './ErpFailures';
+import QueueRow from './QueueRow';
+
+const ResolveItem = ({ itemId, onClose }) => {
+  const { t } = useTranslation();
+  const data = useData();
+  const [note, setNote] = useState('');
+
+  const handleConfirm = async () => {
+    await resolveItem(data, itemId, note.trim());
+    toast(t('sync.resolved'));
+    onClose();
+  };
+
+  return (
+    <Confirm
+      danger
+      title={t('sync.resolveTitle')}
+      message={t('sync.resolveMessage')}
+      confirmLabel={t('sync.resolve')}
+      onConfirm={handleConfirm}
+      onCancel={onClose}
+    >
+      <TextField label={t('sync.note')} value={note} maxLength={LIMITS.reasonLength} onChangeText={setNote} />
+    </Confirm>
+  );
+};
 
 const SyncCenterScreen = () => {
   const { t } = useTranslation();

@@ -3,20 +3,41 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { useAction } from '../../hooks/useAction';
-import { useFormat } from '../../hooks/useFormat';
-import { useLargeText } from '../../hooks/useLargeText';
-import { useTypedKeys } from '../../hooks/useTypedKeys';
-import DiscountApproval from './DiscountApproval';
 import ActionButton from '../../components/ActionButton';
-import FinalButton from '../../components/FinalButton';
 import Notice from '../../components/Notice';
 import { dismissToast } from '../../components/toast';
+import { useAction } from '../../hooks/useAction';
+import { useFormat } from '../../hooks/useFormat';
+import { useLargeText } from '../../hooks/useLayout';
+import { useTypedKeys } from '../../hooks/useScan';
 import CartTotals from './CartTotals';
-import CatalogNotice from './CatalogNotice';
+import { DiscountApproval } from './DiscountEntry';
 
 // Tab would have to pass every quick key and every line. No browser keeps this key for itself.
 const PAY_KEY = 'F2';
+
+const NAMED = 2;
+
+const namesOf = (lines) => {
+  const names = [...new Set(lines.map(({ name }) => name))];
+  return names.slice(0, NAMED).join(', ') + (names.length > NAMED ? '…' : '');
+};
+
+const selectChanges = ({ cart: { lines } }) => ({
+  retired: namesOf(lines.filter(({ isRetired }) => isRetired)),
+  repriced: namesOf(lines.filter(({ formerPrice }) => formerPrice)),
+});
+
+/** What the catalog changed under the cart since its items were scanned. */
+const CatalogNotice = ({ cart }) => {
+  const { t } = useTranslation();
+  const { retired, repriced } = useStore(cart.state, useShallow(selectChanges));
+  const message = [
+    retired && t('till.catalog.retired', { names: retired }),
+    repriced && t('till.catalog.repriced', { names: repriced }),
+  ];
+  return retired || repriced ? <Notice tone="warn" message={message.filter(Boolean).join('\n')} /> : null;
+};
 
 const selectStatus = ({ cart, settlement, toApprove, isUnsaved }) => ({
   isEmpty: cart.lines.length === 0,
@@ -73,7 +94,7 @@ const CartFooter = ({ cart, onPay, onPaid, onDiscount }) => {
             onPress={onDiscount}
           />
         ) : (
-          <FinalButton
+          <ActionButton
             variant="secondary"
             className="grow"
             label={t('till.exactCash')}

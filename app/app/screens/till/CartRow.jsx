@@ -4,8 +4,8 @@ import { Pressable, Text, View } from 'react-native';
 import { useStore } from 'zustand';
 import { isPriceLabel, isZero, priceSale } from '../../../../rules/index.js';
 import { useFormat } from '../../hooks/useFormat';
-import { useLargeText } from '../../hooks/useLargeText';
-import { useSession } from '../../hooks/useSession';
+import { useLargeText } from '../../hooks/useLayout';
+import { useSession } from '../../hooks/useData';
 import { usePriceText } from './usePriceText';
 
 const CartRow = ({ cart, line }) => {

@@ -3,8 +3,8 @@ import { Pressable, Text, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Decimal, isZero } from '../../../../rules/index.js';
 import { useFormat } from '../../hooks/useFormat';
-import { useLargeText } from '../../hooks/useLargeText';
-import { useSession } from '../../hooks/useSession';
+import { useLargeText } from '../../hooks/useLayout';
+import { useSession } from '../../hooks/useData';
 import FigureRow from '../../components/FigureRow';
 
 // A weighing counts as one item, whatever it weighs.

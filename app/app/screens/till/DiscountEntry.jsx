@@ -5,12 +5,22 @@ import { DEFAULT_DISCOUNT_LIMIT, minorPlaces } from '../../../../rules/index.js'
 import Chips from '../../components/Chips';
 import IconButton from '../../components/IconButton';
 import { useAction } from '../../hooks/useAction';
+import { useSession } from '../../hooks/useData';
 import { useFormat } from '../../hooks/useFormat';
-import { useSession } from '../../hooks/useSession';
-import DiscountApproval from './DiscountApproval';
+import Approval from '../../modals/Approval';
 import NumberEntry from '../../modals/NumberEntry';
 
 const PERCENT_PLACES = 2;
+
+export const DiscountApproval = ({ subject, onApproved, onCancel }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const message = t('till.discount.approve', {
+    amount: format.money(subject.amount),
+    percent: format.percent(subject.percent),
+  });
+  return <Approval subject={subject} message={message} onApproved={onApproved} onCancel={onCancel} />;
+};
 
 /** A discount on `line`, or on the whole cart when there is none. */
 const DiscountEntry = ({ cart, line, onClose }) => {

@@ -2,17 +2,25 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, View } from 'react-native';
-import { useAction } from '../../hooks/useAction';
-import { useTypedKeys } from '../../hooks/useTypedKeys';
 import IconButton from '../../components/IconButton';
+import Notice from '../../components/Notice';
+import { isFullCountRunning } from '../../data/warehouse/counts.js';
+import { useAction } from '../../hooks/useAction';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useTypedKeys } from '../../hooks/useScan';
 import CameraPane from '../scanning/CameraPane';
 import ReaderStatus from '../scanning/ReaderStatus';
 import ScanField from '../scanning/ScanField';
 import { useProductScan } from '../scanning/useProductScan';
-import FullCountWarning from './FullCountWarning';
 import QuickKeys from './QuickKeys';
 import SearchResults from './SearchResults';
 import { useSelling } from './useSelling';
+
+const FullCountWarning = () => {
+  const { t } = useTranslation();
+  const { data: running } = useLocalQuery(['fullCount'], isFullCountRunning, ['counts']);
+  return running ? <Notice tone="warn" message={t('warehouse.fullCountWarning')} /> : null;
+};
 
 /** Every way to get an item into the cart. On a phone, `children` is the cart, which a search covers. */
 const ItemFinder = ({ cart, wide, pane, onPane, children }) => {

@@ -1,11 +1,31 @@
 import { useTranslation } from 'react-i18next';
+import { Pressable, Text } from 'react-native';
 import Dialog from '../../components/Dialog';
 import EmptyState from '../../components/EmptyState';
+import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
 import { listParkedCarts } from '../../data/till/savedCarts.js';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
+
+export const ParkedButton = ({ onPress }) => {
+  const { t } = useTranslation();
+  const { data: parked } = useLocalQuery(['parkedCarts'], listParkedCarts, ['parked']);
+  if (!parked?.length) return null;
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('till.parked.button', { count: parked.length })}
+      onPress={onPress}
+      className="min-h-12 min-w-12 flex-row items-center justify-center rounded px-1 active:bg-line"
+    >
+      <Icon name="pause-circle-outline" tone="brand" />
+      <Text className="text-base font-bold text-brand">{parked.length}</Text>
+    </Pressable>
+  );
+};
 
 const ParkedCarts = ({ cart, onClose }) => {
   const { t } = useTranslation();

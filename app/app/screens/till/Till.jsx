@@ -8,12 +8,11 @@ import { hasTenders } from '../../data/till/figures.js';
 import { scanStream } from '../../devices/scanStream';
 import { useAction } from '../../hooks/useAction';
 import { useData } from '../../hooks/useData';
-import { useSideways } from '../../hooks/useSideways';
+import { useSideways, useWide } from '../../hooks/useLayout';
 import { useSoftKeyboard } from '../../hooks/useSoftKeyboard';
-import { useWide } from '../../hooks/useWide';
 import CartMenu from './CartMenu';
 import DiscountEntry from './DiscountEntry';
-import ParkedCarts from './ParkedCarts';
+import ParkedCarts, { ParkedButton } from './ParkedCarts';
 import Payment from '../../modals/payment/Payment';
 import Receipt from '../../modals/receipt/Receipt';
 import UnsettledCards from './UnsettledCards';
@@ -24,7 +23,6 @@ import CartFooter from './CartFooter';
 import CartLines from './CartLines';
 import ItemFinder from './ItemFinder';
 import LineTools from './LineTools';
-import ParkedButton from './ParkedButton';
 
 // A tap on Undo that comes just after its toast has gone must not take payment.
 const CLEAR_OF_PAY = 'mr-[50%]';

@@ -1,14 +1,37 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Refusal } from '../../../../rules/index.js';
+import Dialog from '../../components/Dialog';
+import IconButton from '../../components/IconButton';
+import Notice from '../../components/Notice';
+import TextField from '../../components/TextField';
 import { needsWeight } from '../../data/scanning/measure.js';
 import { useAction } from '../../hooks/useAction';
 import { useErrorText } from '../../hooks/useErrorText';
-import IconButton from '../../components/IconButton';
-import Notice from '../../components/Notice';
 import { useProductScan } from '../scanning/useProductScan';
-import ItemSearch from './ItemSearch';
+import ItemResults from './ItemResults';
 import ScanBar from './ScanBar';
+
+const ItemSearch = ({ initial, onChoose, onClose }) => {
+  const { t } = useTranslation();
+  const [text, setText] = useState(initial);
+  return (
+    <Dialog title={t('warehouse.findItem')} scroll={false} onClose={onClose}>
+      <View className="h-96 shrink gap-2 pb-2">
+        <TextField
+          autoFocus
+          autoCorrect={false}
+          className="px-4"
+          label={t('warehouse.itemSearch')}
+          value={text}
+          onChangeText={setText}
+        />
+        <ItemResults text={text} onChoose={onChoose} />
+      </View>
+    </Dialog>
+  );
+};
 
 /**
  * Takes items and locations from a reader, the camera, the keyboard or a search. `onItem` gets

@@ -2,21 +2,66 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { ACCESS, hasRole } from '../../../../../rules/index.js';
+import { ACCESS, formatDay, hasRole } from '../../../../../rules/index.js';
 import ActionButton from '../../../components/ActionButton';
 import Dialog from '../../../components/Dialog';
-import BuyerFields from './BuyerFields';
-import IssuedDocument from './IssuedDocument';
+import FormField from '../../../components/FormField';
 import Notice from '../../../components/Notice';
 import Spinner from '../../../components/Spinner';
-import { listInvoices, requestInvoice } from '../../../data/invoices/invoices.js';
+import { fetchPdf, listInvoices, requestInvoice } from '../../../data/invoices/invoices.js';
+import { saveFile } from '../../../devices/saveFile';
 import { useAction } from '../../../hooks/useAction';
-import { useData } from '../../../hooks/useData';
+import { useData, useSession, useSync } from '../../../hooks/useData';
 import { useErrorText } from '../../../hooks/useErrorText';
-import { useSession } from '../../../hooks/useSession';
-import { useSync } from '../../../hooks/useSync';
+import { useFormat } from '../../../hooks/useFormat';
+import { BUYER_INPUTS } from './buyerForm';
 
 const WAITS = { pending: 'invoices.notSynced', error: 'invoices.syncFailed' };
+
+// Enter never issues: an invoice can't be taken back, and a reader ends each scan with it.
+const BuyerFields = ({ form }) => {
+  const { t } = useTranslation();
+  return BUYER_INPUTS.map((input, place) => {
+    const next = BUYER_INPUTS[place + 1];
+    return (
+      <FormField
+        key={input.name}
+        {...input}
+        control={form.control}
+        label={t(`invoices.buyer.${input.name}`)}
+        enterKeyHint={next ? 'next' : 'done'}
+        onSubmitEditing={() => next && form.setFocus(next.name)}
+      />
+    );
+  });
+};
+
+const IssuedDocument = ({ document: { kind, number, issueDate, total, buyer }, disabled }) => {
+  const { t, i18n } = useTranslation();
+  const data = useData();
+  const format = useFormat();
+  const save = useAction(async () => saveFile(await fetchPdf(data, number)));
+  const title = `${t(`invoices.kinds.${kind}`)} ${number}`;
+
+  return (
+    <View role="listitem" className="gap-1 border-t border-line pt-3">
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Text className="shrink text-row font-bold text-ink">{title}</Text>
+        <Text className="text-row font-bold tabular-nums text-ink">{format.money(total)}</Text>
+      </View>
+      <Text className="pb-1 text-sm text-muted">{`${formatDay(issueDate, i18n.language)} · ${buyer.name}`}</Text>
+      <ActionButton
+        variant={kind === 'invoice' ? 'primary' : 'secondary'}
+        icon="file-download"
+        label={t('invoices.save')}
+        aria-label={`${t('invoices.save')}, ${title}`}
+        disabled={disabled}
+        busy={save.busy}
+        onPress={save.run}
+      />
+    </View>
+  );
+};
 
 /** Asks for the buyer of a sale that has no invoice, and else lists its invoice and credit notes. */
 const Invoice = ({ saleId, syncState, form, onClose }) => {

@@ -8,7 +8,7 @@ import Notice from '../../../components/Notice';
 import Screen from '../../../components/Screen';
 import Section from '../../../components/Section';
 import CountForm from './CountForm';
-import WorkStatus from '../WorkStatus';
+import { WorkStatus } from '../status';
 import { startCount } from '../../../data/warehouse/counting.js';
 import { COUNT_TOPICS, listCounts } from '../../../data/warehouse/counts.js';
 import { useAction } from '../../../hooks/useAction';

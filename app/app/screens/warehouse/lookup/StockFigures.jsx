@@ -3,7 +3,7 @@ import { Text, View } from 'react-native';
 import { lookUpStock } from '../../../data/warehouse/lookup.js';
 import { useFormat } from '../../../hooks/useFormat';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
-import { useSync } from '../../../hooks/useSync';
+import { useSync } from '../../../hooks/useData';
 import BigFigure from '../../../components/BigFigure';
 import EmptyState from '../../../components/EmptyState';
 import ListRow from '../../../components/ListRow';

@@ -1,7 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
 import { Decimal, isZero, QUANTITY_PLACES, stockKey, toPlain } from '../../../../../rules/index.js';
+import ActionButton from '../../../components/ActionButton';
+import LongList from '../../../components/LongList';
+import Notice from '../../../components/Notice';
+import Screen from '../../../components/Screen';
 import {
   chooseLine,
   confirmPick,
@@ -15,15 +20,32 @@ import { useData } from '../../../hooks/useData';
 import { useFormat } from '../../../hooks/useFormat';
 import Confirm from '../../../modals/Confirm';
 import NumberEntry from '../../../modals/NumberEntry';
-import FinalButton from '../../../components/FinalButton';
-import LongList from '../../../components/LongList';
-import Notice from '../../../components/Notice';
-import Screen from '../../../components/Screen';
 import DiscardDraft from '../DiscardDraft';
 import ItemScanner from '../ItemScanner';
 import PickLineRow from './PickLineRow';
-import PickStep from './PickStep';
 import { usePickSubtitle } from './usePickSubtitle';
+
+/** What the picker does next: go to `line`'s location, or take its item. */
+const PickStep = ({ line, arrived, onType }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (!line) return <Notice tone="ok" className="mx-4 mb-2" message={t('warehouse.picking.allPicked')} />;
+
+  return (
+    <View testID="pick-step" className="mx-4 mb-2 gap-1 rounded bg-ground p-3">
+      <Text role="status" className="text-xl font-bold text-ink">
+        {t(arrived ? 'warehouse.picking.pickAt' : 'warehouse.picking.goTo', { location: line.locationCode })}
+      </Text>
+      <Text className="text-base text-ink">{line.name ?? t('warehouse.unknownItem')}</Text>
+      <Text className="text-xl font-bold tabular-nums text-brand-dark">
+        {t('warehouse.picking.toPick', { qty: format.qty(line.leftQty, line.unit) })}
+      </Text>
+      {arrived && (
+        <ActionButton variant="secondary" label={t('warehouse.picking.typeQty')} onPress={onType} />
+      )}
+    </View>
+  );
+};
 
 const PickRun = ({ order }) => {
   const { t } = useTranslation();
@@ -97,7 +119,12 @@ const PickRun = ({ order }) => {
       title={order.reference}
       subtitle={subtitle(order)}
       footer={
-        <FinalButton large label={t('warehouse.picking.confirm')} busy={confirm.busy} onPress={confirm.run} />
+        <ActionButton
+          large
+          label={t('warehouse.picking.confirm')}
+          busy={confirm.busy}
+          onPress={confirm.run}
+        />
       }
     >
       <ItemScanner

@@ -1,8 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
+import ActionButton from '../../../components/ActionButton';
+import LongList from '../../../components/LongList';
+import Notice from '../../../components/Notice';
+import Screen from '../../../components/Screen';
 import { unlistedLine } from '../../../data/warehouse/deliveries.js';
+import { forgetForm, readKeptForm } from '../../../data/warehouse/keptForm.js';
 import {
   discardDelivery,
   removeDeliveryLine,
@@ -10,19 +15,33 @@ import {
   scanDeliveryItem,
   validateDelivery,
 } from '../../../data/warehouse/receiving.js';
+import { recoverPhoto } from '../../../devices/photo';
 import { useAction } from '../../../hooks/useAction';
 import { useData } from '../../../hooks/useData';
-import FinalButton from '../../../components/FinalButton';
-import LongList from '../../../components/LongList';
-import Notice from '../../../components/Notice';
-import Screen from '../../../components/Screen';
 import ChoiceDialog from '../ChoiceDialog';
-import DeliveryLineEditor from './DeliveryLineEditor';
-import DeliveryLineRow from './DeliveryLineRow';
 import DiscardDraft from '../DiscardDraft';
 import ItemScanner from '../ItemScanner';
-import { useKeptForm } from './useKeptForm';
 import { useLastScanned } from '../useLastScanned';
+import DeliveryLineEditor from './DeliveryLineEditor';
+import DeliveryLineRow from './DeliveryLineRow';
+
+/** If the app was ended during a photo for this delivery, calls `onResume` with that line and its `keptValues`. */
+const useKeptForm = (deliveryId, onResume) => {
+  const data = useData();
+  useEffect(() => {
+    const resume = async () => {
+      const form = await readKeptForm(data, deliveryId);
+      if (!form) return;
+      const jpegBase64 = await recoverPhoto();
+      onResume({
+        ...form.line,
+        keptValues: { ...form.values, ...(jpegBase64 && { photo: { jpegBase64 } }) },
+      });
+      await forgetForm(data);
+    };
+    resume().catch(console.error);
+  }, [data, deliveryId, onResume]);
+};
 
 const DeliveryDraft = ({ delivery }) => {
   const { t } = useTranslation();
@@ -63,7 +82,7 @@ const DeliveryDraft = ({ delivery }) => {
       title={delivery.noteRef}
       subtitle={delivery.supplierName}
       footer={
-        <FinalButton
+        <ActionButton
           large
           label={t('warehouse.receiving.validate')}
           busy={validate.busy}

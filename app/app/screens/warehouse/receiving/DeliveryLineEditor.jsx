@@ -6,7 +6,7 @@ import { Text, View } from 'react-native';
 import { isZero, REJECTION_REASONS } from '../../../../../rules/index.js';
 import { useAction } from '../../../hooks/useAction';
 import { useFormat } from '../../../hooks/useFormat';
-import { useLargeText } from '../../../hooks/useLargeText';
+import { useLargeText } from '../../../hooks/useLayout';
 import Confirm from '../../../modals/Confirm';
 import ActionButton from '../../../components/ActionButton';
 import Chips from '../../../components/Chips';

@@ -3,7 +3,7 @@ import { Text } from 'react-native';
 import { surplusOf } from '../../../../../rules/index.js';
 import { useFormat } from '../../../hooks/useFormat';
 import ListRow from '../../../components/ListRow';
-import WorkStatus from '../WorkStatus';
+import { WorkStatus } from '../status';
 
 const DeliveryLineRow = ({ line, selected, onPress }) => {
   const { t } = useTranslation();

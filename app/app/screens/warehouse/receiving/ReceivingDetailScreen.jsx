@@ -1,9 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import DeliveryDraft from './DeliveryDraft';
-import DeliverySummary from './DeliverySummary';
-import DocumentGone from '../DocumentGone';
+import { View } from 'react-native';
+import ActionButton from '../../../components/ActionButton';
+import Dialog from '../../../components/Dialog';
+import LongList from '../../../components/LongList';
+import Notice from '../../../components/Notice';
+import Screen from '../../../components/Screen';
 import { DELIVERY_TOPICS, getDelivery } from '../../../data/warehouse/deliveries.js';
+import { useFormat } from '../../../hooks/useFormat';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
+import DocumentGone from '../DocumentGone';
+import { NotAccepted } from '../status';
+import DeliveryDraft from './DeliveryDraft';
+import DeliveryLineRow from './DeliveryLineRow';
+import DeliveryPhoto from './DeliveryPhoto';
+
+const DeliverySummary = ({ delivery }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const [shown, setShown] = useState(null);
+
+  // Done sits above the lines: in the footer, the second tap of a double tap on Validate would land on it.
+  const header = (
+    <View className="gap-3 p-4">
+      {delivery.refused ? (
+        <NotAccepted />
+      ) : (
+        <Notice
+          tone="ok"
+          title={t('warehouse.receiving.validated')}
+          message={t(`warehouse.receiving.${delivery.unsent ? 'validatedHere' : 'validatedAt'}`, {
+            at: format.dateTime(delivery.validatedAt),
+          })}
+        />
+      )}
+      <ActionButton variant="secondary" label={t('common.done')} onPress={navigation.goBack} />
+    </View>
+  );
+
+  return (
+    <Screen title={delivery.noteRef} subtitle={delivery.supplierName}>
+      <LongList
+        data={delivery.lines}
+        keyExtractor={({ productId }) => productId}
+        ListHeaderComponent={header}
+        renderItem={({ item }) => (
+          <DeliveryLineRow line={item} onPress={item.photoId ? () => setShown(item) : undefined} />
+        )}
+      />
+      {shown && (
+        <Dialog title={shown.name ?? t('warehouse.unknownItem')} onClose={() => setShown(null)}>
+          <DeliveryPhoto photo={{ id: shown.photoId }} />
+        </Dialog>
+      )}
+    </Screen>
+  );
+};
 
 const ReceivingDetailScreen = ({ route }) => {
   const { t } = useTranslation();

@@ -3,13 +3,35 @@ import { useTranslation } from 'react-i18next';
 import ActionButton from '../../../components/ActionButton';
 import Dialog from '../../../components/Dialog';
 import EmptyState from '../../../components/EmptyState';
+import ListRow from '../../../components/ListRow';
 import LongList from '../../../components/LongList';
 import Screen from '../../../components/Screen';
-import CodeScanner from '../CodeScanner';
-import DeliveryRow from './DeliveryRow';
 import { DELIVERY_TOPICS, findDeliveries, listDeliveries } from '../../../data/warehouse/deliveries.js';
 import { useData } from '../../../hooks/useData';
+import { useFormat } from '../../../hooks/useFormat';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
+import CodeScanner from '../CodeScanner';
+import { StartedBy, WorkStatus } from '../status';
+
+const DeliveryRow = ({ delivery, onPress }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const facts = [
+    delivery.noteRef,
+    t('warehouse.lines', { count: delivery.lineCount }),
+    delivery.expectedOn && format.date(delivery.expectedOn),
+  ];
+  return (
+    <ListRow
+      title={delivery.supplierName || delivery.noteRef}
+      subtitle={facts.filter(Boolean).join(' · ')}
+      trailing={<WorkStatus status={delivery.refused ? 'error' : delivery.status} />}
+      onPress={onPress}
+    >
+      <StartedBy userIds={delivery.startedBy} />
+    </ListRow>
+  );
+};
 
 const ReceivingListScreen = ({ navigation }) => {
   const { t } = useTranslation();
