@@ -4,8 +4,11 @@ import { createLog } from '../core/log.js';
 import { openServices } from '../services.js';
 import { setting } from '../core/setting.js';
 
-export const storageOptions = (command) =>
-  command
+/** Adds a command, with the options that name its database. */
+export const subcommand = (parent, usage, description) =>
+  parent
+    .command(usage)
+    .description(description)
     .addOption(setting('--data <dir>', 'folder of the SQLite database').default('data'))
     .addOption(setting('--database-url <url>', 'PostgreSQL, in place of SQLite'))
     .addOption(
@@ -21,7 +24,7 @@ export const storageOptions = (command) =>
 
 export const commandLog = () => createLog('warn', process.stderr);
 
-/** Runs a command's work on the database that `storageOptions` named. */
+/** Runs a command's work on the database that its options name. */
 export const withServices = async ({ data, databaseUrl, backupDir, backups }, work) => {
   const services = await openServices(
     { data, databaseUrl, backupDir, backups, timeouts: PATIENT_TIMEOUTS },
@@ -33,3 +36,9 @@ export const withServices = async ({ data, databaseUrl, backupDir, backups }, wo
     await services.close();
   }
 };
+
+/** A command's action: `work(services, ...arguments, options)`. */
+export const withOpenServices =
+  (work) =>
+  (...args) =>
+    withServices(args.at(-2), (services) => work(services, ...args));

@@ -1,18 +1,16 @@
 import { restore } from '../../features/backups/restore.js';
 import { backUp } from '../../core/db/backup.js';
-import { commandLog, storageOptions, withServices } from '../context.js';
+import { commandLog, subcommand, withServices } from '../context.js';
 
 export default (program) => {
-  storageOptions(
-    program.command('backup <file>').description('copy the database, also while it is being served'),
-  ).action(async (file, options) => {
-    await backUp(options, file);
-    console.log(`Backed up to ${file}`);
-  });
+  subcommand(program, 'backup <file>', 'copy the database, also while it is being served').action(
+    async (file, options) => {
+      await backUp(options, file);
+      console.log(`Backed up to ${file}`);
+    },
+  );
 
-  storageOptions(
-    program.command('restore <file>').description('put a backup in place; stop the server first'),
-  )
+  subcommand(program, 'restore <file>', 'put a backup in place; stop the server first')
     .option('--force', 'replace the database that is there, which is kept in the data folder')
     .action(async (file, options) => {
       await restore(options, file, {

@@ -5,7 +5,7 @@ import { DATE_ORDERS } from '../../features/import/dates.js';
 import { COLUMNS, fieldHeaded, headingOf } from '../../features/import/headings.js';
 import { importFile } from '../../features/import/importFile.js';
 import { DECIMAL_MARKS } from '../../features/import/numbers.js';
-import { storageOptions, withServices } from '../context.js';
+import { subcommand, withOpenServices } from '../context.js';
 
 const parseEncoding = (label) => {
   if (!labelToName(label)) throw new InvalidArgumentError('Try utf-8, windows-1252, macintosh or utf-16.');
@@ -35,9 +35,8 @@ export default (program) => {
     .command('import')
     .description('read a catalog, deliveries or pick orders from CSV, xlsx, xls or ods');
   const command = (kind, description) =>
-    storageOptions(
-      group.command(`${kind} <file>`).description(description).requiredOption('--store <id>', 'the store'),
-    )
+    subcommand(group, `${kind} <file>`, description)
+      .requiredOption('--store <id>', 'the store')
       .option('--check', 'show what would change, and save nothing')
       .option(
         '--column <heading=meaning>',
@@ -55,11 +54,10 @@ export default (program) => {
           .map((field) => `  ${headingOf(kind, field)}`)
           .join('\n')}`,
       )
-      .action((file, { column: columns = {}, ...options }) =>
-        withServices(options, async (services) => {
-          console.log(
-            (await importFile(services, kind, file, { ...options, columns }, console.error)).join('\n'),
-          );
+      .action(
+        withOpenServices(async (services, file, { column: columns = {}, ...options }) => {
+          const report = await importFile(services, kind, file, { ...options, columns }, console.error);
+          console.log(report.join('\n'));
         }),
       );
 

@@ -5,7 +5,7 @@ import { Refusal } from '../../../rules/index.js';
 import { buildApp } from '../../buildApp.js';
 import { registry } from '../../registry.js';
 import { openServices } from '../../services.js';
-import { storageOptions } from '../context.js';
+import { subcommand } from '../context.js';
 import { setting } from '../../core/setting.js';
 
 const parsePort = (text) => {
@@ -45,7 +45,7 @@ const serve = async (options) => {
 };
 
 export default (program) => {
-  const command = storageOptions(program.command('serve').description('serve the API and the web app'))
+  const command = subcommand(program, 'serve', 'serve the API and the web app')
     .addOption(setting('--demo', 'fill an empty database with demo stores and accounts'))
     .addOption(setting('--port <port>', 'port to listen on').default(8080).argParser(parsePort))
     .addOption(setting('--host <host>', 'address to listen on').default('127.0.0.1'))

@@ -3,7 +3,7 @@ import { readHead } from '../../core/ledger/chain.js';
 import seals from '../../core/seals/index.js';
 import { resolvedSeals } from '../../core/seals/resolved.js';
 import { listStores } from '../../core/db/stores.js';
-import { storageOptions, withServices } from '../context.js';
+import { subcommand, withOpenServices } from '../context.js';
 
 const verify = async (services) => {
   const stores = await listStores(services.db);
@@ -34,6 +34,8 @@ const verify = async (services) => {
 };
 
 export default (program) =>
-  storageOptions(program.command('verify'))
-    .description('check that no record was altered, removed or is missing, and that totals and stock add up')
-    .action((options) => withServices(options, verify));
+  subcommand(
+    program,
+    'verify',
+    'check that no record was altered, removed or is missing, and that totals and stock add up',
+  ).action(withOpenServices(verify));

@@ -1,6 +1,7 @@
 import { Type } from '@sinclair/typebox';
 import { checkShape, LIMITS, Refusal } from '../../../rules/index.js';
 import { Name, text } from '../../../rules/schemas/common.js';
+import { oldValues, recordAudit } from '../../core/audit/record.js';
 import { insertRows } from '../../core/db/bulk.js';
 
 const rowsOf = (db, storeId) =>
@@ -19,17 +20,9 @@ export const labelLocation = (code) => ({ code, zone: code.split('-')[0], barcod
 
 const Location = Type.Object({
   code: text(LIMITS.idLength, 1),
-  zone: Name,
-  barcode: text(LIMITS.codeLength, 1),
+  zone: Type.Optional(Name),
+  barcode: Type.Optional(text(LIMITS.codeLength, 1)),
 });
-
-/** Refuses a location that a scan could not tell from one of the `others`, or that no record could name. */
-export const checkLocation = (location, others) => {
-  checkShape(Location, location, '');
-  const labelsOf = ({ code, barcode }) => [code, barcode].map((label) => label.toLowerCase());
-  const twin = others.find((other) => labelsOf(other).some((label) => labelsOf(location).includes(label)));
-  if (twin) throw new Refusal('invalid', `A scan could not tell this from the location ${twin.code}`);
-};
 
 /** Adds or replaces locations of the store, and returns how many changed. `{ id, removed: true }` removes one. */
 export const saveLocations = async (write, locations) => {
@@ -46,4 +39,29 @@ export const saveLocations = async (write, locations) => {
     .map(([id, record]) => ({ store_id: storeId, id, seq: write.nextSeq(), record }));
   await insertRows(write.trx, 'locations', rows, { replaceOn: ['store_id', 'id'] });
   return rows.length;
+};
+
+/** Checks, saves and audits the location with this `code`, new or not. A scan must tell it from every other. */
+export const changeLocation = async (write, { code, zone, barcode }, by) => {
+  checkShape(Location, { code, zone, barcode }, '');
+  const locations = await listLocations(write.trx, write.store.id);
+  const stored = locations.find((location) => location.code === code);
+  const base = stored ?? { id: write.services.newId(), ...labelLocation(code) };
+  const location = { ...base, zone: zone ?? base.zone, barcode: barcode ?? base.barcode };
+  for (const field of ['code', 'barcode']) {
+    const isSame = (label) => label.toLowerCase() === location[field].toLowerCase();
+    const twin = locations.find((other) => other !== stored && [other.code, other.barcode].some(isSame));
+    if (twin)
+      throw new Refusal('invalid', `A scan could not tell this from the location ${twin.code}`, { field });
+  }
+  await saveLocations(write, [location]);
+  const details = { code, before: stored && oldValues(stored, location) };
+  await recordAudit(write, {
+    ...by,
+    action: 'location.saved',
+    entityType: 'location',
+    entityId: location.id,
+    details,
+  });
+  return location;
 };

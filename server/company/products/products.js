@@ -1,4 +1,7 @@
-import { canonical, fitText, LIMITS, toPlain } from '../../../rules/index.js';
+import { Type } from '@sinclair/typebox';
+import { canonical, checkShape, Decimal, fitText, LIMITS, toPlain } from '../../../rules/index.js';
+import { Unsigned } from '../../../rules/schemas/common.js';
+import { recordAudit } from '../../core/audit/record.js';
 import { insertRows, selectByKeys } from '../../core/db/bulk.js';
 
 const inStore = (db, storeId) => db.selectFrom('products').select('record').where('store_id', '=', storeId);
@@ -54,4 +57,41 @@ export const saveProducts = async (write, products) => {
   }));
   await insertRows(write.trx, 'products', rows, { replaceOn: ['store_id', 'id'] });
   return rows.length;
+};
+
+const Filled = Type.String({ minLength: 1 });
+
+const Product = Type.Object({ id: Filled, sku: Filled, name: Filled, price: Unsigned, taxRate: Unsigned });
+
+const Changes = Type.Partial(Product);
+
+const priceEntry = ({ id, name, sku, price }, newPrice) => ({
+  action: 'catalog.price_changed',
+  entityType: 'product',
+  entityId: id,
+  details: { name, reference: sku, oldPrice: price, newPrice },
+});
+
+/**
+ * Checks and saves the given fields of products, new or not, and audits each price that changes.
+ * Gives how many were `added`, `changed` and `unchanged`.
+ */
+export const changeProducts = async (write, changes, by) => {
+  const stored = await getProducts(
+    write.trx,
+    write.store.id,
+    changes.map(({ id }) => id),
+  );
+  const products = changes.map((fields) => ({ ...stored.get(fields.id), ...fields }));
+  for (const fields of changes) checkShape(stored.has(fields.id) ? Changes : Product, fields, '');
+  const saved = await saveProducts(write, products);
+  const repriced = products.filter(
+    ({ id, price }) => stored.has(id) && !new Decimal(price).eq(stored.get(id).price),
+  );
+  await recordAudit(
+    write,
+    repriced.map(({ id, price }) => ({ ...by, ...priceEntry(stored.get(id), price) })),
+  );
+  const added = products.length - stored.size;
+  return { added, changed: saved - added, unchanged: products.length - saved };
 };

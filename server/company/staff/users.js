@@ -10,7 +10,7 @@ import {
   stretch,
   STRETCH_ROUNDS,
 } from '../../../rules/index.js';
-import { recordAudit } from '../../core/audit/record.js';
+import { oldValues, recordAudit } from '../../core/audit/record.js';
 import { insertRows } from '../../core/db/bulk.js';
 import { announceStore } from '../stores/stores.js';
 import { getStores } from '../../core/db/stores.js';
@@ -111,8 +111,8 @@ const storeUser = async (trx, user, { passwordHash, pinKey }) => {
  * Creates or changes the user `id`: `{ username, erpUserId, displayName, roles, storeIds, locale, active, password, pin }`.
  * What is left out stays as it is. A new password, or `active: false`, ends the user's sessions.
  *
- * The change, its word to the tills and its audit `entry` (`{ action, userId?, deviceId?, details? }`) commit as one,
- * so this can't be called inside `writeStore`.
+ * It locks each of the user's stores, to update their feeds and audit `entry` (`{ action, userId?, deviceId?, details? }`)
+ * in the same transaction. So it can't be called inside `writeStore`.
  */
 export const saveUser = async (services, { password, pin, ...changes }, entry) => {
   const { db, config } = services;
@@ -135,7 +135,11 @@ export const saveUser = async (services, { password, pin, ...changes }, entry) =
         for (const write of writes) {
           await announceStore(write);
           if (!entry) continue;
-          const details = { name: user.displayName, ...entry.details };
+          const details = {
+            name: user.displayName,
+            ...entry.details,
+            before: before && oldValues(before, user),
+          };
           await recordAudit(write, { ...entry, entityType: 'user', entityId: user.id, details });
         }
         return true;

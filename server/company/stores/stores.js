@@ -51,7 +51,7 @@ export const saveStore = async (write, changes) => {
 };
 
 /** Creates a store. Unless `salesLocationId` names one, it gets a sales floor, where deliveries land too. */
-export const createStore = async (services, settings, floorCode = SALES_FLOOR) => {
+export const createStore = async (services, settings, floorCode) => {
   const { id } = settings;
   const salesLocationId = settings.salesLocationId ?? `${id}-floor`;
   const store = {
@@ -67,9 +67,9 @@ export const createStore = async (services, settings, floorCode = SALES_FLOOR) =
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
-  if (!created) throw new Refusal('store_exists', `There is already a store ${id}`);
+  if (!created) throw new Refusal('store_exists', `There is already a store ${id}`, { field: 'id' });
   if (!settings.salesLocationId) {
-    const floor = { id: salesLocationId, ...labelLocation(floorCode) };
+    const floor = { id: salesLocationId, ...labelLocation(floorCode || SALES_FLOOR) };
     await writeStore(services, id, (write) => saveLocations(write, [floor]));
   }
   return store;

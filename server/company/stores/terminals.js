@@ -1,27 +1,40 @@
-import { Refusal } from '../../../rules/index.js';
-import { recordAudit } from '../../core/audit/record.js';
-import { saveStore } from './stores.js';
+import { checkShape, Refusal } from '../../../rules/index.js';
+import { Id } from '../../../rules/schemas/common.js';
+import { updateStore } from './settings.js';
+
+const CAISSE_AP_PORT = 8888;
+const ADDRESS = /^(?:\[([\da-f:]+)\]|([\w.-]+))(?::(\d{1,5}))?$/i;
+
+/** The `{ host, port }` of a terminal's address as a person writes it. */
+export const parseAddress = (text) => {
+  const [, ipv6, name, port = CAISSE_AP_PORT] = ADDRESS.exec(text) ?? [];
+  if (!(ipv6 ?? name) || Number(port) < 1 || Number(port) > 65535) {
+    throw new Refusal('invalid', 'An address is HOST or HOST:PORT, such as 192.168.1.50:8888', {
+      field: 'address',
+    });
+  }
+  return { host: (ipv6 ?? name).toLowerCase(), port: Number(port) };
+};
 
 export const listTerminals = (db, storeId) =>
   db.selectFrom('terminals').selectAll().where('store_id', '=', storeId).orderBy('id').execute();
 
 // Devices learn the terminals' ids, and never their addresses.
-const announce = async (write, modeWithoutTerminals) => {
+const announce = async (write, by, modeWithoutTerminals) => {
   const terminals = await listTerminals(write.trx, write.store.id);
-  await saveStore(write, {
+  const changes = {
     cardMode: terminals.length > 0 ? 'linked' : modeWithoutTerminals,
     terminalIds: terminals.map(({ id }) => id),
     demoTerminal: terminals.some(({ protocol }) => protocol === 'demo'),
-  });
-  const { id, cardMode, terminalIds } = write.store;
-  const details = { cardMode, terminalIds };
-  await recordAudit(write, { action: 'store.updated', entityType: 'store', entityId: id, details });
+  };
+  await updateStore(write, changes, by);
 };
 
 const ofStore = (write) => write.trx.deleteFrom('terminals').where('store_id', '=', write.store.id);
 
 /** Adds a terminal or changes its address. A real one takes the place of the demo's. */
-export const linkTerminal = async (write, { id, protocol = 'caisse-ap', host = null, port = null }) => {
+export const linkTerminal = async (write, { id, protocol = 'caisse-ap', host = null, port = null }, by) => {
+  checkShape(Id, id, 'id');
   await ofStore(write)
     .where((where) => where('id', '=', id).or('protocol', '=', 'demo'))
     .execute();
@@ -32,18 +45,22 @@ export const linkTerminal = async (write, { id, protocol = 'caisse-ap', host = n
     .returning('id')
     .executeTakeFirst();
   // Under two ids, one terminal could be sent two payments at once.
-  if (!added) throw new Refusal('invalid', `Another terminal already has the address ${host}:${port}`);
-  await announce(write);
+  if (!added)
+    throw new Refusal('invalid', `Another terminal already has the address ${host}:${port}`, {
+      field: 'address',
+    });
+  await announce(write, by);
 };
 
-export const unlinkTerminal = async (write, id) => {
+export const unlinkTerminal = async (write, id, by) => {
   const removed = await ofStore(write).where('id', '=', id).returning('id').executeTakeFirst();
-  if (!removed) throw new Refusal('not_found', `Store ${write.store.id} has no terminal ${id}`);
-  await announce(write, 'none');
+  if (!removed)
+    throw new Refusal('not_found', `Store ${write.store.id} has no terminal ${id}`, { field: 'id' });
+  await announce(write, by, 'none');
 };
 
 /** `standalone` or `none`. Either unlinks the store's terminals. */
-export const setCardMode = async (write, cardMode) => {
+export const setCardMode = async (write, cardMode, by) => {
   await ofStore(write).execute();
-  await announce(write, cardMode);
+  await announce(write, by, cardMode);
 };

@@ -1,4 +1,4 @@
-import { businessDay, toUtc } from '../../../rules/index.js';
+import { businessDay, canonical, toUtc } from '../../../rules/index.js';
 import { insertRows } from '../db/bulk.js';
 
 /** Stands for the user or the device where the server itself, or its command line, acted. */
@@ -29,6 +29,16 @@ export const recordAudit = (write, entries) =>
       };
     }),
     { skipDuplicates: true },
+  );
+
+/** For an audit entry's `before`: the old value of each field that `changes` alters. */
+export const oldValues = (record, changes) =>
+  Object.fromEntries(
+    Object.entries(changes)
+      .filter(
+        ([field, value]) => value !== undefined && canonical(value) !== canonical(record[field] ?? null),
+      )
+      .map(([field]) => [field, record[field] ?? null]),
   );
 
 /** Shows the manager one doubt about a stored record, or a list of them. */

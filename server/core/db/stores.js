@@ -1,3 +1,4 @@
+import { Refusal } from '../../../rules/index.js';
 import { selectByKeys } from './bulk.js';
 
 const toStore = ({ record }) => JSON.parse(record);
@@ -12,3 +13,10 @@ export const getStores = async (db, ids) => {
 };
 
 export const getStore = async (db, id) => (await getStores(db, [id]))[0];
+
+/** `getStore`, which refuses an id that no store has. */
+export const namedStore = async (db, id, field = 'storeId') => {
+  const store = await getStore(db, id);
+  if (!store) throw new Refusal('store_not_found', `There is no store ${id}.`, { field });
+  return store;
+};

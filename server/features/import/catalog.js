@@ -1,7 +1,6 @@
 import { canonical, Decimal } from '../../../rules/index.js';
-import { recordAudit } from '../../core/audit/record.js';
 import { labelLocation, listLocations, saveLocations } from '../../company/products/locations.js';
-import { getProducts, listProducts, saveProducts } from '../../company/products/products.js';
+import { changeProducts, getProducts, listProducts } from '../../company/products/products.js';
 import { selectByKeys } from '../../core/db/bulk.js';
 import { moveStock } from '../../core/stock/moveStock.js';
 import { barcodeKey } from './barcodes.js';
@@ -106,17 +105,6 @@ const isPriceJump = ({ stored, changes }) => {
   return from.gt(0) && (to.gt(from.times(JUMP_FACTOR)) || from.gt(to.times(JUMP_FACTOR)));
 };
 
-const logPriceChanges = (write, items, stored) =>
-  recordAudit(
-    write,
-    items.flatMap(({ changes: { id, price } }) => {
-      const before = stored.get(id);
-      if (!before || !price || new Decimal(price).eq(before.price)) return [];
-      const details = { name: before.name, reference: before.sku, oldPrice: before.price, newPrice: price };
-      return { action: 'catalog.price_changed', entityType: 'product', entityId: id, details };
-    }),
-  );
-
 export const catalog = {
   noun: 'Products',
   action: 'catalog.imported',
@@ -154,21 +142,12 @@ export const catalog = {
     const locations = step.flatMap((item) => item.locations ?? []);
     const placed = locations.length > 0 ? await saveLocations(write, locations) : 0;
     const items = step.filter(({ changes }) => changes);
-    const stored = await getProducts(
-      write.trx,
-      write.store.id,
-      items.map(({ changes }) => changes.id),
-    );
     const stock = await sortOutStock(write.trx, write.store.id, items);
-    const saved = await saveProducts(
+    const counts = await changeProducts(
       write,
-      items.map(({ changes }) => ({ ...stored.get(changes.id), ...changes })),
+      items.map(({ changes }) => changes),
     );
-    await logPriceChanges(write, items, stored);
-    const added = items.length - stored.size;
-    count('added', added);
-    count('changed', saved - added);
-    count('unchanged', items.length - saved);
-    return placed + saved + (await bookOpeningStock(write, stock, count)) > 0;
+    for (const [outcome, number] of Object.entries(counts)) count(outcome, number);
+    return placed + counts.added + counts.changed + (await bookOpeningStock(write, stock, count)) > 0;
   },
 };
