@@ -1,4 +1,4 @@
-import { tillCodeOf } from '../app/app/data/tillCode.js';
+import { tillCodeOf } from '../app/app/data/ids.js';
 import { expect, expectAccessible, goOffline, goOnline, test, waitUntilCached } from './fixtures.js';
 import { logEntries } from './pages/activityLog.js';
 import { expectSynced, openModule } from './pages/home.js';

@@ -1,12 +1,15 @@
 import { readMeta, writeMeta } from './db/meta.js';
 
+// Two clocks that differ by less than this agree.
 const JITTER_MS = 1000;
+// Someone who corrects a clock by hand comes at least this near to the right time.
 const PUT_RIGHT_WITHIN_MS = 10 * 60_000;
 const FRESH_MS = 60_000;
 
 /**
- * The time that records and sessions go by: the device's clock, set by the server's at each contact, and
- * carried on through any setting back. Only the server can move it backwards.
+ * The time that records and sessions go by: the device's clock, plus `offsetMs` to match the server's, plus
+ * `setBackMs` to cancel any turning back of the device's clock. So only the server can move it backwards.
+ * `lastMs` is the latest time given out, and `checkedMs` the server's time at the last contact.
  */
 export const openClock = async (db, { wallClock, monotonicClock }) => {
   const state = await readMeta(db, 'clock', { offsetMs: 0, setBackMs: 0, lastMs: 0, checkedMs: null });
@@ -14,11 +17,13 @@ export const openClock = async (db, { wallClock, monotonicClock }) => {
 
   const now = () => {
     const tick = monotonicClock();
+    // Nobody can set the monotonic clock, so any gap between the two shows that the device's clock jumped.
     const jumpMs = Math.round(
       wallClock() + state.offsetMs + state.setBackMs - (state.lastMs + tick - lastTick),
     );
     lastTick = tick;
-    // A jump forwards can't be told from sleep, unless it undoes the setting back.
+    // The monotonic clock stops while the device sleeps, so a jump forwards usually means that time has passed.
+    // One about as large as the turning back is taken for someone putting the clock right again.
     const putRight = jumpMs > JITTER_MS && Math.abs(jumpMs - state.setBackMs) < PUT_RIGHT_WITHIN_MS;
     if (jumpMs < -JITTER_MS) state.setBackMs -= jumpMs;
     else if (putRight) {
@@ -39,7 +44,7 @@ export const openClock = async (db, { wallClock, monotonicClock }) => {
     const sentTick = monotonicClock();
     return async (serverMs) => {
       const errorMs = now() - serverMs;
-      // Being behind by just what was put right shows that it was sleep after all. Until then the clock was right.
+      // If we are behind the server by exactly that jump, the device had slept after all, and times were right until then.
       const slept = state.putRight && Math.abs(errorMs + state.putRight.byMs) <= JITTER_MS;
       const rightUntilMs = slept ? state.putRight.afterMs + 1 : (state.checkedMs ?? 0);
       Object.assign(state, { checkedMs: serverMs, putRight: undefined });
@@ -47,7 +52,8 @@ export const openClock = async (db, { wallClock, monotonicClock }) => {
       if (errorMs >= -JITTER_MS && errorMs <= monotonicClock() - sentTick + JITTER_MS) return;
       Object.assign(state, { offsetMs: serverMs - wallClock(), setBackMs: 0, lastMs: serverMs });
       await db.transaction(async (tx) => {
-        // An item that the error would date before the last check was made before the clock went wrong.
+        // Unsent items tell the server how wrong their time is. One that the correction would move to before the
+        // clock was last right was made before the error began, and is left alone.
         await tx.run(
           `UPDATE outbox SET clock_error_ms = clock_error_ms + ?
            WHERE state IN ('queued', 'refused') AND made_ms - clock_error_ms - max(?, 0) >= ?`,
@@ -58,7 +64,7 @@ export const openClock = async (db, { wallClock, monotonicClock }) => {
     };
   };
 
-  // A setting back made while the app was closed is known only now, and must not be forgotten again.
+  // The clock may have been turned back while the app was closed. Saving now keeps that through another restart.
   await save();
 
   return {

@@ -18,8 +18,8 @@ const refusalOf = ({ status, data: body }, fromServer) => {
 const SERVER_ID = 'x-server-id';
 
 /**
- * One call to the server, which also tells the device whether it is online, the time, and if its token holds.
- * Another server at the address counts as being offline. Only `serverId` lets a call go to one.
+ * Makes `data.api`. Each call also tells the device whether it is online, the time, and whether its token is valid.
+ * If another server answers at the address, the device counts as offline, unless the call names it in `serverId`.
  */
 export const createApi = ({ transport, clock, ownServer, onReach, getToken, onRejectedToken }) => {
   let isGreeted = false;
@@ -39,12 +39,12 @@ export const createApi = ({ transport, clock, ownServer, onReach, getToken, onRe
     const serverMs = Number(answer.headers['x-server-time']);
     const fromServer = serverMs > 0;
     const answeredId = answer.headers[SERVER_ID];
-    // A server from before identities has no name, and so is not the one that gave this device its own.
+    // A server of the first release sends no id, so it can't be the one whose id this device keeps.
     const isNameless =
       request.url === '/health' && answer.status === 200 && !answeredId && ownServer.isNamed();
     const isOther = fromServer && (answer.data?.code === 'other_server' || isNameless);
     const isOwn = fromServer && !isOther && serverId === ownServer.claim();
-    // A gateway's own error says nothing about who is behind it.
+    // An error from a proxy says nothing about which server is behind it.
     if (fromServer) isGreeted = isOwn;
     if (isOwn || isOther || !fromServer) {
       onReach({ online: isOwn, otherServerId: (isOther && answeredId) || null });
@@ -56,7 +56,7 @@ export const createApi = ({ transport, clock, ownServer, onReach, getToken, onRe
     return { answer, fromServer };
   };
 
-  // Before a token, a password or a sale leaves, a call that carries nothing finds out who is there.
+  // No token, password or sale may go to another server, so a call that carries none of them first asks who is there.
   const greet = async (signal) => {
     const { answer, fromServer } = await exchange({ method: 'GET', url: '/health', signal });
     if (!fromServer) throw refusalOf(answer, fromServer);

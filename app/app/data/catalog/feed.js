@@ -1,5 +1,4 @@
-import { IN_LIST, insertRows } from '../db/bulk.js';
-import { keptUntilSwept } from '../db/staleRows.js';
+import { IN_LIST, insertRows, keptUntilSwept } from '../db/bulk.js';
 import { addWords, removeWords, wordsToIndex } from './wordIndex.js';
 import { foldWords } from './words.js';
 

@@ -41,3 +41,10 @@ export const listQuickKeys = async ({ db, storeId }) => {
   );
   return rows.map(productOf).sort(byName);
 };
+
+/** The store's locations, in zone and code order. */
+export const listLocations = ({ db, storeId }) =>
+  db.all(
+    'SELECT id, store_id AS storeId, code, zone, barcode FROM locations WHERE store_id = ? ORDER BY zone, code',
+    [storeId()],
+  );

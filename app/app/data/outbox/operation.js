@@ -22,10 +22,17 @@ export const storeAudit = async (tx, storeId, entries) => {
 };
 
 /**
- * The one write path. What `work` writes, its audit entries and its outbox items commit together or not at all.
- * `op.send({ entityType, entityId, payload, movements, keep })` queues an item; with `keep: false` it holds
- * personal data, so it is deleted as soon as the server has it.
+ * @typedef {object} Op One operation: a transaction, who does it (`user`, `store`, `deviceId`, `tillCode`) and `newId()`.
+ * @property db The transaction. `touch(topic)` makes the screens that follow a topic read again after the commit.
+ * @property now The time of all that it writes, in ISO 8601
+ * @property audit `(action, entityType, entityId, details)` adds an entry to the activity log
+ * @property send `({ entityType, entityId, payload, movements, keep, counted })` queues an outbox item, and resolves
+ *   with its id. `keep: false` deletes it once the server has it, for personal data. `counted: false` leaves it out of
+ *   the sync badge.
+ * @property seal `(entityType, record)` resolves with the record, sealed as the next link of this till's chain
  */
+
+/** The one write path. What `work(op)` writes, its audit entries and its outbox items commit together or not at all. */
 export const runOperation = (data, { user, store }, work) => {
   if (!user || !store) return Promise.reject(new Refusal('signed_out'));
   const { deviceId, newId, clock } = data;
@@ -75,7 +82,8 @@ export const runOperation = (data, { user, store }, work) => {
         items.push({ id, keep: true, entityType: 'audit', entityId: id, payload: {} });
       }
       const carrier = items.find(({ keep }) => keep);
-      // The server writes an entry of its own for an item that brings none, and stores each entry once.
+      // The entries ride on a kept item, so that they can be sent again after a restore. Items that are not kept bring
+      // them too, or the server would log those items itself. It stores an entry once, however often it comes.
       for (const item of [carrier, ...items.filter(({ keep }) => !keep)])
         item.audit = [...(item.audit ?? []), ...audit];
     }

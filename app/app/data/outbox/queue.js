@@ -1,4 +1,4 @@
-import { ACCESS, hasRole, MAX_ATTEMPTS, Refusal } from '../../../../rules/index.js';
+import { ACCESS, MAX_ATTEMPTS, Refusal } from '../../../../rules/index.js';
 import { IN_LIST } from '../db/bulk.js';
 import { dropMovements } from '../stock/movements.js';
 import { isPassing } from '../api/api.js';
@@ -76,8 +76,7 @@ export const retryItems = ({ db }, ids) =>
 
 /** A manager gives up on an item that will never pass. Its figures go to the log, and its movements are undone. */
 export const resolveItem = (data, id, note) =>
-  data.operate(async (op) => {
-    if (!hasRole(op.user, ACCESS.management)) throw new Refusal('forbidden');
+  data.operateAs(ACCESS.management, async (op) => {
     const row = await op.db.get(`SELECT * FROM outbox JOIN outbox_bodies USING (position) WHERE id = ?`, [
       id,
     ]);

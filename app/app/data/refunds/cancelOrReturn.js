@@ -1,7 +1,6 @@
 import {
   ACCESS,
   canonical,
-  hasRole,
   priceCancellation,
   priceReturn,
   refundSubject,
@@ -43,8 +42,7 @@ const takeBack = async (data, { kind, id, saleId, lines, reason, approval }, des
   // Another till may have taken the sale back while the manager was being fetched.
   await refreshSale(data, { saleId });
 
-  return data.operate(async (op) => {
-    if (!hasRole(op.user, ACCESS.history)) throw new Refusal('forbidden');
+  return data.operateAs(ACCESS.history, async (op) => {
     const booked = await op.db.get('SELECT record FROM ledger WHERE id = ?', [id]);
     if (booked) return JSON.parse(booked.record);
 

@@ -1,9 +1,24 @@
+import { nanoid } from 'nanoid';
 import { Refusal, SESSION_MS } from '../../../../rules/index.js';
 import { isPassing } from '../api/api.js';
-import { deviceSecretOf } from './deviceSecret.js';
+import { readMeta, writeMeta } from '../db/meta.js';
 import { tryWithLockout } from './lockout.js';
 import { keepOnlyPins } from './pins.js';
 import { rememberStores } from './stores.js';
+
+const SECRET_LENGTH = 32;
+
+/**
+ * What proves to the server that this device's id is its own. It opens nothing without a password, and lies beside the
+ * id so that the two are never parted: Android's keystore can lose a value, and unsent work would be stranded.
+ */
+const deviceSecretOf = async (db) =>
+  (await readMeta(db, 'deviceSecret')) ??
+  db.transaction(async (tx) => {
+    const secret = await readMeta(tx, 'deviceSecret', nanoid(SECRET_LENGTH));
+    await writeMeta(tx, 'deviceSecret', secret);
+    return secret;
+  });
 
 const checkOffline = async (data, accounts, { username, password }) => {
   const account = await accounts.byUsername(username);
@@ -28,8 +43,7 @@ export const forgetEveryone = async (data, accounts) => {
 };
 
 /** When a session that the server has just vouched for ends on this device. */
-export const endOfSession = ({ clock }, { expiresAt }) =>
-  Math.min(Date.parse(expiresAt), clock.now() + SESSION_MS);
+const endOfSession = ({ clock }, { expiresAt }) => Math.min(Date.parse(expiresAt), clock.now() + SESSION_MS);
 
 /** The account that these credentials open: by the server's word, or else by this device's, unless `onlineOnly`. */
 export const checkCredentials = async (data, accounts, { username, password, onlineOnly }) => {
@@ -55,4 +69,21 @@ export const checkCredentials = async (data, accounts, { username, password, onl
   await rememberStores(data.db, answer.stores);
   const expiresMs = endOfSession(data, answer);
   return accounts.remember({ ...credentials, token: answer.token, user: answer.user, expiresMs });
+};
+
+/**
+ * Starts the 72 hours of whoever is signed in again, and drops each password and PIN that the server has stopped
+ * taking. An answer that comes after another sign-in knows nothing of it, so it counts only while `isCurrent()`.
+ */
+export const renewAccount = async (data, accounts, isCurrent) => {
+  const deviceSecret = await deviceSecretOf(data.db);
+  const saved = await accounts.users();
+  if (!isCurrent()) return;
+  const answer = await data.api({ method: 'POST', url: '/auth/renew', data: { deviceSecret } });
+  if (!isCurrent()) return;
+  for (const { id } of saved) if (!answer.userIds.includes(id)) await accounts.forget(id);
+  await keepOnlyPins(data, answer.pins);
+  await rememberStores(data.db, answer.stores);
+  await accounts.updateUser(answer.user);
+  await accounts.extend(answer.user.id, endOfSession(data, answer));
 };

@@ -3,8 +3,7 @@ import { DAY_MS, Refusal } from '../../../../rules/index.js';
 import { readMeta, writeMeta } from '../db/meta.js';
 import { runOperation } from '../outbox/operation.js';
 import { createAccounts } from './accounts.js';
-import { checkCredentials, forgetEveryone } from './credentials.js';
-import { renewAccount } from './renewal.js';
+import { checkCredentials, forgetEveryone, renewAccount } from './credentials.js';
 import { readStaff, readStores, saveStoreAndStaff } from './stores.js';
 
 const SIGNED_OUT = { user: null, stores: [], store: null, staff: [], endedBy: null, endsAt: null };

@@ -1,6 +1,5 @@
 import { toMilli } from '../../../../rules/index.js';
-import { insertRows } from '../db/bulk.js';
-import { keptUntilSwept } from '../db/staleRows.js';
+import { insertRows, keptUntilSwept } from '../db/bulk.js';
 import { dropMovements } from './movements.js';
 
 const COLUMNS = ['store_id', 'product_id', 'location_id', 'qty_milli', 'updated_at'];

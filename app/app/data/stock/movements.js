@@ -22,7 +22,7 @@ export const dropMovements = async (tx, itemIds) => {
   tx.touch('stock');
 };
 
-/** A refused item moves nothing, and nor do the later ones that wait behind it. If it passes after all, the levels hold it. */
+/** Undoes the movements of a refused item and of those that wait behind it. If it passes later, the feed brings them. */
 export const dropRefusedMovements = async (tx, itemId) => {
   await tx.run(
     `DELETE FROM movements WHERE item_id IN (
@@ -34,7 +34,7 @@ export const dropRefusedMovements = async (tx, itemId) => {
   tx.touch('stock');
 };
 
-/** Levels read up to `seq` hold every item acknowledged by then, even one that moved nothing on the server. */
+/** The server's levels, read up to `seq`, include all items acknowledged by then, so their local movements go. */
 export const dropAcknowledgedMovements = async (tx, storeId, seq) => {
   const dropped = await tx.all(
     `DELETE FROM movements WHERE store_id = ?

@@ -29,9 +29,7 @@ export const adoptServer = async (data, { username, password }) => {
   await session.signOut();
   await db.transaction(async (tx) => {
     for (const { id } of await tx.all('SELECT id FROM stores')) await queueReplays(data, tx, id);
-    // The old server may have taken these too, and the new one never saw their authors sign in.
-    await tx.run("UPDATE outbox SET replay = 1 WHERE state = 'queued' AND keep");
-    // Their authors, too, are strangers there, and the old server may have acted on them without answering.
+    // Unsent items go as replays too: the old server may have taken them, and the new one never saw their authors.
     await tx.run(`UPDATE outbox SET replay = 1 WHERE ${UNSENT}`);
     await data.ownServer.keep(serverId, tx);
   });

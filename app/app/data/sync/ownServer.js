@@ -2,7 +2,8 @@ import { readMeta, writeMeta } from '../db/meta.js';
 
 const EPOCH_LENGTH = 12;
 
-// A device from before identities shows what only its own server can know.
+// The first release kept no server id. Such a device names its server by what only that server knows: this device's
+// id, and the epochs at the start of its cursors.
 const earlierMarks = async (db, deviceId) => {
   const rows = await db.all("SELECT value ->> 'since' AS since FROM meta WHERE key LIKE 'cursors.%'");
   const epochs = rows.filter(({ since }) => since).map(({ since }) => since.slice(0, EPOCH_LENGTH));

@@ -39,7 +39,7 @@ export const openSync = async (data, { random, onError }) => {
   // Whatever the server or the network refuses is on screen already; anything else is a fault.
   const report = (error) => error instanceof Refusal || onError(error);
 
-  // Items must carry the clock's error, and a dead link is better found before a long queue is read.
+  // A quick call before sending: it measures the clock's error, which items carry, and finds a dead link early.
   const greet = async () => {
     if (state.getState().online && clock.isFresh()) return;
     await data.api({ url: '/health', anonymous: true }).catch((error) => {

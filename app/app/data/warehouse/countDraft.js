@@ -1,6 +1,5 @@
 import { ACCESS, LIMITS, Refusal } from '../../../../rules/index.js';
 import { readCount } from './counts.js';
-import { operateAs } from './operateAs.js';
 
 // The device's stock for a row of `count_lines`. Written out, since SQLite would read the whole view for each row.
 const HELD = `store_id = ? AND product_id = count_lines.product_id AND location_id = count_lines.location_id`;
@@ -8,7 +7,7 @@ export const STOCK_NOW = `(SELECT coalesce(sum(qty_milli), 0) FROM stock_levels 
   + (SELECT coalesce(sum(qty_milli), 0) FROM movements WHERE ${HELD})`;
 
 export const withCount = (data, countId, work) =>
-  operateAs(data, ACCESS.counting, async (op) => {
+  data.operateAs(ACCESS.counting, async (op) => {
     op.db.touch('counts');
     return work(op, await readCount(op.db, op.store.id, countId));
   });

@@ -60,7 +60,7 @@ const changeLine = (data, { countId, productId, locationId }, work) =>
     return work(op, line, { key, before: row ?? { milli: null, mark: null } });
   });
 
-// Now becomes the line's moment, and the stock of now is what it is compared with.
+// Starts the line over: its figure is compared with the stock as it is now.
 const countAfresh = (op, key, milli) =>
   op.db.run(
     `UPDATE count_lines SET counted_milli = ?, expected_milli = ${STOCK_NOW}, counted_at = ?,
@@ -68,7 +68,7 @@ const countAfresh = (op, key, milli) =>
     [milli, op.store.id, op.store.id, op.now, ...key],
   );
 
-// Nobody knows whether goods that moved since the line's moment were counted before they went.
+// Adds to the line. If its stock has moved since the first scan, the figure may hold goods that left: count again.
 const countOn = (op, key, milli) =>
   op.db.run(
     `UPDATE count_lines SET counted_milli = counted_milli + ?, last_scanned_at = ?,

@@ -3,7 +3,6 @@ import { IN_LIST } from '../db/bulk.js';
 import { changeDraft, checkSize, STOCK_NOW, withCount } from './countDraft.js';
 import { countLineOf, coversLocation, readCount } from './counts.js';
 import { readLocations, withLocations, withProducts } from './names.js';
-import { operateAs } from './operateAs.js';
 
 const NAMED_UNCOUNTED = 20;
 
@@ -35,7 +34,7 @@ const firstLocationId = async (op, count) => {
   return (covered.find(({ id }) => stocked.has(id)) ?? covered[0]).id;
 };
 
-// A review lasts as long as its outbox item.
+// A submitted count can be reviewed for as long as the outbox keeps its item.
 const forgetOldCounts = async (op) => {
   await op.db.run(
     `DELETE FROM counts WHERE status <> 'draft' AND id NOT IN (SELECT id FROM full_counts)
@@ -54,7 +53,7 @@ const announceFullCount = (op, id, status) =>
 
 /** Starts a full count, or a cycle count of some locations and products. A device takes one count at a time. */
 export const startCount = (data, { kind, scanMode, locationIds = [], productIds = [] }) =>
-  operateAs(data, ACCESS.counting, async (op) => {
+  data.operateAs(ACCESS.counting, async (op) => {
     if (await op.db.get("SELECT 1 FROM counts WHERE store_id = ? AND status = 'draft'", [op.store.id])) {
       throw new Refusal('count_in_progress');
     }

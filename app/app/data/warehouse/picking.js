@@ -10,12 +10,11 @@ import {
 } from '../../../../rules/index.js';
 import { stockOf } from '../stock/levels.js';
 import { announceProgress, bareDocument, dropDraft, PICK, putDocuments, readDocument } from './documents.js';
-import { operateAs } from './operateAs.js';
 import { isPickable, readRun } from './pickOrders.js';
 import { checkedMilli } from './quantities.js';
 
 const withOrder = (data, orderId, work) =>
-  operateAs(data, ACCESS.picking, async (op) => {
+  data.operateAs(ACCESS.picking, async (op) => {
     const order = await readDocument(op.db, op.store.id, PICK, orderId);
     if (!order) throw new Refusal('pick_order_not_found');
     return work(op, order, await readRun(op.db, op.store.id, order));
@@ -187,7 +186,7 @@ export const confirmPick = (data, { orderId }) =>
         lines,
         earlierTakes: earlierTakesOf(run),
       },
-      // It will come back as a conflict, and this device's stock holds the other pick already.
+      // If another device picked this order first, its movements are in the stock already and the server refuses ours.
       movements: order.overtaken ? [] : pickMovements(op.store, order, lines),
     });
     await closeRun(op, orderId);

@@ -8,12 +8,11 @@ import {
   putDocuments,
   readDocument,
 } from './documents.js';
-import { operateAs } from './operateAs.js';
 import { sendPhoto } from './photos.js';
 import { checkedMilli } from './quantities.js';
 
 const withDelivery = (data, deliveryId, work) =>
-  operateAs(data, ACCESS.receiving, async (op) => {
+  data.operateAs(ACCESS.receiving, async (op) => {
     const delivery = await readDocument(op.db, op.store.id, DELIVERY, deliveryId);
     if (!delivery) throw new Refusal('delivery_not_found');
     return work(op, delivery);

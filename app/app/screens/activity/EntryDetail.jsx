@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { getProducts } from '../../data/catalog/index.js';
-import { tillCodeOf } from '../../data/tillCode.js';
+import { tillCodeOf } from '../../data/ids.js';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import Dialog from '../../components/Dialog';

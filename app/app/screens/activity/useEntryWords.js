@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { tillCodeOf } from '../../data/tillCode.js';
+import { tillCodeOf } from '../../data/ids.js';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useFormat } from '../../hooks/useFormat';
 import { useNameOf } from '../../hooks/useNameOf';

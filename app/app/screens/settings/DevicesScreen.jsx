@@ -7,7 +7,7 @@ import ListRow from '../../components/ListRow';
 import LongList from '../../components/LongList';
 import Screen from '../../components/Screen';
 import StatusBadge from '../../components/StatusBadge';
-import { tillCodeOf } from '../../data/tillCode.js';
+import { tillCodeOf } from '../../data/ids.js';
 import { useAction } from '../../hooks/useAction';
 import { useData } from '../../hooks/useData';
 import { useFormat } from '../../hooks/useFormat';
