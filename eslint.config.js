@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import js from '@eslint/js';
 import i18next from 'eslint-plugin-i18next';
 import imports from 'eslint-plugin-import';
@@ -29,6 +31,30 @@ const SCREEN_FLOORS = {
   hooks: ['screens', 'modals'],
   devices: ['screens', 'modals', 'components', 'hooks'],
 };
+
+// A room of the data layer imports only from lower floors. One that is not named here is on top, so none imports it.
+const DATA_FLOORS = [
+  ['db'],
+  ['api', 'catalog', 'stock'],
+  ['outbox'],
+  ['session', 'sync'],
+  ['approvals', 'ledger', 'scanning'],
+  ['cards'],
+  ['history'],
+  ['till'],
+];
+const DATA = join(import.meta.dirname, 'app/app/data');
+const dataZones = readdirSync(DATA, { withFileTypes: true })
+  .filter((entry) => entry.isDirectory())
+  .map(({ name }) => {
+    const floor = DATA_FLOORS.findIndex((rooms) => rooms.includes(name));
+    return {
+      target: join(DATA, name),
+      from: DATA,
+      except: [name, ...(floor < 0 ? DATA_FLOORS : DATA_FLOORS.slice(0, floor)).flat()],
+      message: `${name}/ may import only the rooms below it in DATA_FLOORS.`,
+    };
+  });
 
 const NOT_IN_HERMES = 'Hermes lacks it, and Chromium will not reveal that.';
 
@@ -69,7 +95,7 @@ export default [
       // Metro lets a missing export through as undefined, and no type checker is here to see it.
       'import/named': 'error',
       'import/default': 'error',
-      'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
+      'import/no-unresolved': ['error', { ignore: ['^[^.]'], commonjs: true }],
       eqeqeq: ['error', 'always', { null: 'ignore' }],
       'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
       'prefer-const': 'error',
@@ -105,16 +131,23 @@ export default [
     ),
   ),
   forbid(
-    ['app/app/data/**'],
-    folders(
-      ['screens', 'modals', 'components', 'hooks', 'devices'],
-      'Screens import data, never the reverse.',
-    ),
+    ['app/app/data/**', 'app/app/features/**', 'app/app/features.js'],
+    { ...REACT, regex: '^(\\.\\.?/)+(screens|modals|components|hooks|devices)/' },
     OUTSIDE_APP,
     REACT,
     NODE,
     DATE_FNS,
   ),
+  {
+    files: ['app/app/data/**'],
+    ignores: TESTS,
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        { zones: [...dataZones, { target: DATA, from: join(DATA, '..'), except: ['data'] }] },
+      ],
+    },
+  },
 
   {
     files: ['app/app/**/*.{js,jsx}', 'rules/**/*.js'],
