@@ -23,7 +23,7 @@ import warehouse from './features/warehouse/index.js';
  *
  * - `routes(api, services)`
  * - `outbox`: by entity type, `{ roles, apply(write, item), applyMany?, storeOf?, authorOf?, action?, privateFields? }`
- * - `feed`: sources by key
+ * - `feed` and `companyFeed`: sources by key, for each store's feed and for the company's. No key is in both
  * - `feedRoles`: by key, the roles that may read a source that is not for everyone
  * - `jobs`: `[{ name, everyMs, run(services) }]`
  * - `options`: flags of `serve`, which arrive in `services.config`
@@ -59,6 +59,7 @@ export const registry = {
   features,
   outbox: new Map(features.flatMap((feature) => Object.entries(feature.outbox ?? {}))),
   feed: Object.assign({}, ...features.map((feature) => feature.feed)),
+  companyFeed: Object.assign({}, ...features.map((feature) => feature.companyFeed)),
   feedRoles: Object.assign({}, ...features.map((feature) => feature.feedRoles)),
   jobs: features.flatMap((feature) => feature.jobs ?? []),
 };

@@ -13,7 +13,8 @@ import warehouse from './features/warehouse.js';
  *
  * - `migrations`: by name, SQL or a function of the transaction. They run in the order of their names.
  * - `feed`: by key, `{ apply(tx, storeId, rows) }`. After a restore, `reset(tx, storeId)` runs before the feed is read
- *   again from its start, and `sweep(tx, storeId)` once it has been read through.
+ *   again from its start, and `sweep(tx, storeId)` once it has been read through. `company: true` marks a key of the
+ *   company's feed.
  * - `upkeep(data, onError)`: runs each time that the data layer opens
  * - `screens`: by name in `ACCESS`, then by route, `() => require(file)`
  * - `tiles`: by route, `{ icon, waiting?, shown? }`. `waiting` is `{ count(data), topics, label }`, the work that waits

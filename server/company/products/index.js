@@ -1,10 +1,8 @@
-import { jsonSource } from '../../core/feed/tableSource.js';
-
-const toJson = ({ record }) => record;
+import { recordSource } from '../../core/feed/tableSource.js';
 
 export default {
   feed: {
-    products: jsonSource('products', toJson, { columns: ['record'] }),
-    locations: jsonSource('locations', toJson, { columns: ['record'] }),
+    products: recordSource('products'),
+    locations: recordSource('locations'),
   },
 };

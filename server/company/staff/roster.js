@@ -37,7 +37,7 @@ export const storeSource = async (db, { storeId, deviceId, after, upTo }) => {
     entries: [
       {
         seq: after > 0 ? seq : 1,
-        json: JSON.stringify({ ...JSON.parse(record), staff: await listStaff(db, storeId, { withPins }) }),
+        row: { ...JSON.parse(record), staff: await listStaff(db, storeId, { withPins }) },
       },
     ],
   };

@@ -1,7 +1,8 @@
 import { randomBytes } from 'node:crypto';
-import { sql } from 'kysely';
 import { Refusal } from '../../../rules/index.js';
 import { writeStore } from '../db/writeStore.js';
+import { COMPANY, selectCounters } from './counters.js';
+import { writeCompany } from './writeCompany.js';
 
 export const CURSOR_PATTERN = '^([0-9a-z]{1,32}(\\.[a-zA-Z]{1,32}:\\d{1,15}){0,64}\\.\\d{1,15})?$';
 
@@ -26,33 +27,37 @@ export const parseCursor = (cursor) => {
   };
 };
 
-/** Closes each store's epoch at its counter's value and opens a new one. */
-export const openEpochs = async (services) => {
-  for (const { id } of await services.db.selectFrom('stores').select('id').execute()) {
-    await writeStore(services, id, async ({ trx }) => {
-      await trx
-        .insertInto('closed_epochs')
-        .columns(['store_id', 'epoch', 'last_seq'])
-        .expression(trx.selectFrom('stores').select(['id', 'epoch', 'seq']).where('id', '=', id))
-        .execute();
-      await trx.updateTable('stores').set({ epoch: newEpoch() }).where('id', '=', id).execute();
-    });
-  }
+const openEpoch = async ({ trx }, table, id) => {
+  await trx
+    .insertInto('closed_epochs')
+    .columns(['store_id', 'epoch', 'last_seq'])
+    .expression(selectCounters(trx).where('id', '=', id))
+    .execute();
+  await trx.updateTable(table).set({ epoch: newEpoch() }).where('id', '=', id).execute();
 };
 
-/** Refuses a cursor from a history that this database no longer has. An epoch belongs to one store. */
-export const refuseLostCursor = async (db, cursor, storeId) => {
+/** Closes each feed's epoch at its counter's value and opens a new one. */
+export const openEpochs = async (services) => {
+  for (const { id } of await services.db.selectFrom('stores').select('id').execute()) {
+    await writeStore(services, id, (write) => openEpoch(write, 'stores', id));
+  }
+  await writeCompany(services, (write) => openEpoch(write, 'company', COMPANY));
+};
+
+/** Refuses a cursor from a history that this database no longer has. An epoch belongs to one feed. */
+export const refuseLostCursor = async (db, cursor, feedId) => {
   if (!cursor) return;
   const { epoch, seq } = parseCursor(cursor);
-  const {
-    rows: [known],
-  } = await sql`
-    select id, seq from stores where epoch = ${epoch}
-    union all select store_id, last_seq from closed_epochs where epoch = ${epoch}`.execute(db);
+  const closed = db.selectFrom('closed_epochs').select(['store_id', 'epoch', 'last_seq']);
+  const known = await selectCounters(db)
+    .where('epoch', '=', epoch)
+    .unionAll(closed.where('epoch', '=', epoch))
+    .executeTakeFirst();
   if (!known || seq > known.seq) {
     throw new Refusal('server_restored', 'The server was restored from a backup: send again what you kept');
   }
-  if (storeId && known.id !== storeId) {
-    throw new Refusal('invalid', 'since is a cursor of another store', { field: 'since' });
+  if (feedId !== undefined && known.id !== feedId) {
+    const [field, owner] = feedId === COMPANY ? ['companySince', 'a'] : ['since', 'another'];
+    throw new Refusal('invalid', `${field} is a cursor of ${owner} store`, { field });
   }
 };

@@ -1,9 +1,11 @@
 import { Type } from '@sinclair/typebox';
 import { ROLES } from '../../../rules/index.js';
 import { Id } from '../../../rules/schemas/common.js';
+import { readSnapshot } from '../db/dialect.js';
 import { inStore } from '../http/access.js';
+import { COMPANY, counterOf } from './counters.js';
 import { CURSOR_PATTERN, parseCursor } from './epochs.js';
-import { counterOf, readFeed } from './readFeed.js';
+import { readFeed } from './readFeed.js';
 import { checkCursor } from './restores.js';
 import { withheldKeys } from './withheld.js';
 
@@ -18,15 +20,32 @@ export const AcknowledgedHeader = Type.Object({ 'x-acknowledged': Cursor });
 
 const rows = Type.Array(Type.Object({}, { additionalProperties: true }));
 
+const placeIn = async (services, feedId, cursor, newKeys) => {
+  await checkCursor(services, cursor, feedId);
+  const { seq: after, behind } = cursor ? parseCursor(cursor) : { seq: 0, behind: new Map() };
+  for (const key of newKeys?.split(',') ?? []) behind.set(key, 0);
+  return { feedId, after, behind };
+};
+
+const hasNews = async (db, places, withheld) => {
+  for (const { feedId, after, behind } of places) {
+    if ([...behind.keys()].some((key) => !withheld.includes(key))) return true;
+    if ((await counterOf(db, feedId)).seq !== after) return true;
+  }
+  return false;
+};
+
 const routes = (api, services) => {
   api.get(
     '/stores/:id/catalog',
     {
       schema: {
-        summary: "Read a store's changes since a cursor",
+        summary: "Read a store's changes since a cursor, and the company's",
         params: Type.Object({ id: Id }),
         querystring: Type.Object({
           since: Cursor,
+          company: Type.Optional(Type.Boolean({ description: "also read the company's feed" })),
+          companySince: Cursor,
           newKeys: Type.Optional(
             Type.String({
               pattern: '^[a-zA-Z]{1,32}(,[a-zA-Z]{1,32}){0,63}$',
@@ -49,24 +68,28 @@ const routes = (api, services) => {
             cursor: Type.String(),
             hasMore: Type.Boolean(),
             remaining: Type.Integer(),
+            company: Type.Optional(Type.Object({}, { additionalProperties: true })),
           }),
         },
       },
       config: inStore(ROLES),
     },
     async ({ params: { id: storeId }, query, headers, user, deviceId }, reply) => {
-      const { since, newKeys, wait, limit } = query;
+      const { since, company, companySince, newKeys, wait, limit } = query;
       await checkCursor(services, headers['x-acknowledged']);
-      await checkCursor(services, since, storeId);
-      const { seq: after, behind } = since ? parseCursor(since) : { seq: 0, behind: new Map() };
-      for (const key of newKeys?.split(',') ?? []) behind.set(key, 0);
+      const places = [await placeIn(services, storeId, since, newKeys)];
+      if (company) places.push(await placeIn(services, COMPANY, companySince, newKeys));
       const withheld = await withheldKeys(services, { user, deviceId, storeId });
-      const isLevel = [...behind.keys()].every((key) => withheld.includes(key));
-      if (wait && isLevel && (await counterOf(services.db, storeId)).seq === after) {
-        await services.feedWatch.waitPast(storeId, after, Math.min(wait, MAX_WAIT_SECONDS) * 1000);
+      if (wait && !(await hasNews(services.db, places, withheld))) {
+        await services.feedWatch.waitPast(places, Math.min(wait, MAX_WAIT_SECONDS) * 1000);
       }
-      const page = await readFeed(services, { storeId, deviceId, after, behind, withheld, limit });
-      return reply.type('application/json; charset=utf-8').send(page);
+      // Both feeds show one moment, so that a balance and the sale that changed it agree.
+      const page = await readSnapshot(services.db, async (trx) => {
+        const read = (place) => place && readFeed(services, trx, place, { deviceId, withheld, limit });
+        return { ...(await read(places[0])), company: await read(places[1]) };
+      });
+      // The response schema would leave out the keys that features add.
+      return reply.type('application/json; charset=utf-8').send(JSON.stringify(page));
     },
   );
 };

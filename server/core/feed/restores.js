@@ -37,8 +37,8 @@ export const noteLostEpoch = (db, epoch) => saveSetting(db, lostKeyOf(epoch), tr
  * `refuseLostCursor` for a request. A lost cursor that the server itself signed is also how a restore made by hand
  * comes to light. It counts once, however often it is shown.
  */
-export const checkCursor = (services, cursor, storeId) =>
-  refuseLostCursor(services.db, cursor, storeId).catch(async (error) => {
+export const checkCursor = (services, cursor, feedId) =>
+  refuseLostCursor(services.db, cursor, feedId).catch(async (error) => {
     const { epoch } = parseCursor(cursor);
     if (
       error.code === 'server_restored' &&

@@ -1,22 +1,23 @@
+import { selectCounters } from './counters.js';
+
 const POLL_MS = 250;
 
 /**
- * Wakes the long polls of a store when its counter moves. A commit in this process wakes them at once.
+ * Wakes the long polls of a feed when its counter moves. A commit in this process wakes them at once.
  * One query, repeated only while somebody waits, finds the commits of other processes.
  */
 export const createFeedWatch = ({ db, log, signal }) => {
-  const waitersByStore = new Map();
+  const waitersByFeed = new Map();
   let waiterCount = 0;
   let timer = null;
 
-  const announce = (storeId, seq) => {
-    for (const waiter of waitersByStore.get(storeId) ?? []) if (seq > waiter.after) waiter.wake();
+  const announce = (feedId, seq) => {
+    for (const waiter of waitersByFeed.get(feedId) ?? []) if (seq > waiter.after) waiter.wake();
   };
 
   const poll = async () => {
     try {
-      for (const { id, seq } of await db.selectFrom('stores').select(['id', 'seq']).execute())
-        announce(id, seq);
+      for (const { id, seq } of await selectCounters(db).execute()) announce(id, seq);
     } catch (err) {
       log.warn({ err }, 'The feed counters could not be read');
     }
@@ -25,24 +26,24 @@ export const createFeedWatch = ({ db, log, signal }) => {
 
   signal.addEventListener('abort', () => {
     clearTimeout(timer);
-    for (const storeId of waitersByStore.keys()) announce(storeId, Infinity);
+    for (const feedId of waitersByFeed.keys()) announce(feedId, Infinity);
   });
 
-  /** Resolves when the store's counter passes `after`, when the time is up, or when the server stops. */
-  const waitPast = (storeId, after, timeoutMs) =>
+  /** Resolves when any `{ feedId, after }` of `places` is passed, when the time is up, or when the server stops. */
+  const waitPast = (places, timeoutMs) =>
     new Promise((resolve) => {
       if (signal.aborted) return resolve();
-      if (!waitersByStore.has(storeId)) waitersByStore.set(storeId, new Set());
-      const waiters = waitersByStore.get(storeId);
       const wake = () => {
         clearTimeout(timeout);
-        waiters.delete(waiter);
+        for (const waiter of waiters) waitersByFeed.get(waiter.feedId).delete(waiter);
         waiterCount -= 1;
         resolve();
       };
       const timeout = setTimeout(wake, timeoutMs);
-      const waiter = { after, wake };
-      waiters.add(waiter);
+      const waiters = places.map(({ feedId, after }) => ({ feedId, after, wake }));
+      for (const waiter of waiters) {
+        waitersByFeed.set(waiter.feedId, (waitersByFeed.get(waiter.feedId) ?? new Set()).add(waiter));
+      }
       waiterCount += 1;
       timer ??= setTimeout(poll, POLL_MS);
     });

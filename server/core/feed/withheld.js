@@ -1,7 +1,7 @@
 import { hasRole } from '../../../rules/index.js';
 
 /**
- * The keys of a store's feed that a device may not read. Whoever has a session on it may take it over with no
+ * The keys of either feed that a device may not read. Whoever has a session on it may take it over with no
  * network, so it gets what any of them may see.
  */
 export const withheldKeys = async (services, { user, deviceId, storeId }) => {

@@ -1,5 +1,6 @@
 import { DAY_MS } from '../../../rules/index.js';
 import { insertRows, selectByKeys } from '../../core/db/bulk.js';
+import { selectCounters } from '../../core/feed/counters.js';
 import { noteLostEpoch } from '../../core/feed/restores.js';
 import { eraseCovered } from '../receipts/erase.js';
 import { announceStore } from '../../company/stores/stores.js';
@@ -23,7 +24,7 @@ const ACCESS_TABLES = [
 const readAll = (db, table) => db.selectFrom(table).selectAll().execute();
 
 const readEpochs = async (db) => [
-  ...(await db.selectFrom('stores').select(['epoch', 'seq as last_seq']).execute()),
+  ...(await selectCounters(db).select('seq as last_seq').execute()),
   ...(await readAll(db, 'closed_epochs')),
 ];
 

@@ -2,7 +2,10 @@ import { readMeta, writeMeta } from '../db/meta.js';
 
 const START = { since: null, acknowledged: null, catalogReady: false, sweeping: false, lastSyncAt: null };
 
-/** How far this device has got with one store: `since` in the `keys` of its feed, and the last `acknowledged` item. */
+/** In place of a store's id, names the company's feed. No store can have it. */
+export const COMPANY = '';
+
+/** How far this device has got with one feed: `since` in its `keys`, and for a store the last `acknowledged` item. */
 export const readCursors = (db, storeId) => readMeta(db, `cursors.${storeId}`, START);
 
 export const updateCursors = async (tx, storeId, changes) =>

@@ -1,6 +1,6 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { canonical } from '../../../../rules/index.js';
-import { readCursors, updateCursors } from './cursors.js';
+import { COMPANY, readCursors, updateCursors } from './cursors.js';
 
 const ENTRIES_PER_READ = 500;
 
@@ -53,7 +53,7 @@ const requeueLedger = async ({ deviceId, newId }, tx, storeId) => {
 };
 
 /**
- * Queues again all that this device made in a store and still holds, and reads its feed from the start. The till
+ * Queues again all that this device made in a store and still holds, and reads both feeds from the start. The till
  * goes on selling from the catalog that it has.
  */
 export const queueReplays = async (data, tx, storeId) => {
@@ -65,6 +65,7 @@ export const queueReplays = async (data, tx, storeId) => {
   await requeueLedger(data, tx, storeId);
   await updateCursors(tx, storeId, { since: null, acknowledged: null, sweeping: true });
   for (const [, { reset }] of data.feeds) await reset?.(tx, storeId);
+  await updateCursors(tx, COMPANY, { since: null, sweeping: true });
   tx.touch('outbox', 'queued');
 };
 
