@@ -14,9 +14,10 @@ export const ENTRY_KINDS = Object.freeze({
 
 export const LEDGER_KINDS = Object.freeze(Object.keys(ENTRY_KINDS));
 
+export const takesGoodsBack = (kind) => ENTRY_KINDS[kind].holdsGoods && ENTRY_KINDS[kind].sign < 0;
+
 /** The sale whose goods a ledger entry takes back. Any other entry stands for itself. */
-export const saleIdOf = (kind, record) =>
-  ENTRY_KINDS[kind].holdsGoods && ENTRY_KINDS[kind].sign < 0 ? record.saleId : record.id;
+export const saleIdOf = (kind, record) => (takesGoodsBack(kind) ? record.saleId : record.id);
 
 /**
  * What a ledger entry adds to the takings, signed: a cancellation or a return is negative.

@@ -6,6 +6,7 @@ import { Refusal } from './Refusal.js';
  * - `standard`: every store has it, so reports show it even at zero. Any other shows only where it was used.
  * - `givesChange`: it is coins and notes, rounded to the store's step, and what is too much comes back.
  * - `losesExcess`: it may be worth more than what remains, and the rest is not given back.
+ * - `usesTerminal`: it stays pending until the card terminal answers.
  * - `needsNetwork`: it can't be taken offline.
  * - `needsReference`: the cashier scans or types its number.
  * - `refundOrder`: the lowest is refunded first. Cash comes last, so that buying with a voucher and a coin, then
@@ -13,7 +14,7 @@ import { Refusal } from './Refusal.js';
  */
 const TABLE = {
   cash: { standard: true, givesChange: true, refundOrder: 30 },
-  card: { standard: true, needsNetwork: true, refundOrder: 20 },
+  card: { standard: true, usesTerminal: true, needsNetwork: true, refundOrder: 20 },
   voucher: { standard: true, losesExcess: true, needsReference: true, refundOrder: 10 },
 };
 

@@ -61,11 +61,13 @@ export const acceptTender = (settlement, { method, amount, reference }, currency
     throw new Refusal('tender_empty', 'A tender must be more than zero', { field: 'amount' });
   }
   if (needsReference && !reference?.trim()) {
-    throw new Refusal('voucher_reference_missing', 'This tender needs its reference', { field: 'reference' });
+    throw new Refusal(`${method}_reference_missing`, 'This tender needs its reference', {
+      field: 'reference',
+    });
   }
   const excess = !givesChange && given.gt(settlement.remaining) ? given.minus(settlement.remaining) : ZERO;
   if (!losesExcess && excess.gt(0)) {
-    throw new Refusal('card_overpayment', 'This tender cannot pay more than what remains', {
+    throw new Refusal(`${method}_overpayment`, 'This tender cannot pay more than what remains', {
       field: 'amount',
     });
   }

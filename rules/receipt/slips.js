@@ -37,7 +37,7 @@ const saleLine = (line, { currency, language, words, row, rowUnlessZero }) => {
 };
 
 const tenderLabel = ({ method, terminalRef, reference }, words) =>
-  [words[method], terminalRef ?? reference].filter(Boolean).join(' ');
+  [words[method] ?? method, terminalRef ?? reference].filter(Boolean).join(' ');
 
 const saleBody = (sale, store, pen) => {
   const { currency, words, row, rowUnlessZero } = pen;
@@ -76,7 +76,7 @@ const refundBody = (entry, { language, words, row, rowUnlessZero }) => [
   row(words.refund, entry.total, { bold: true, large: true }),
   rowUnlessZero(words.cashRounding, entry.cashRounding),
   entry.refunds.map((refund) =>
-    row(refund.method === 'card' ? words.cardRefund : tenderLabel(refund, words), refund.amount),
+    row(words[`${refund.method}Refund`] ?? tenderLabel(refund, words), refund.amount),
   ),
 ];
 

@@ -93,7 +93,7 @@ const payOnce = async (world, till, cart) => {
     const started = await tender(world, till, cart, () => cart.startCard(amount));
     return started.late ? started : finishCard(world, till, cart, started.payment);
   }
-  if (method === 'voucher') return tender(world, till, cart, () => cart.payVoucher(amount, dice.newId()));
+  if (method === 'voucher') return tender(world, till, cart, () => cart.pay('voucher', amount, dice.newId()));
   const cash = amount === '1.00' ? amount : dice.pick([settlement.cashDue, '500.00']);
   // Now and then the key is hit twice.
   const taps = dice.oneIn(5) ? 2 : 1;

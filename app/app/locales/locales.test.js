@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { test } from 'node:test';
-import { PAYLOADS } from '../../../rules/index.js';
+import { PAYLOADS, receiptWords, tenderOf, TENDERS } from '../../../rules/index.js';
 import { BUNDLES, i18n } from './index.js';
 
 const flatten = (tree, prefix = '') =>
@@ -66,6 +66,24 @@ test('every key in the code is defined', () => {
 test('every refusal of the app and of the rules has a sentence', () => {
   const codes = found([...appSources, ...sourcesIn('rules')], /new Refusal\(\s*'(\w+)'/g);
   assert.deepEqual(undefinedAmong(codes.map((code) => `errors.${code}`)), []);
+});
+
+test('every tender has all the words that its row calls for', () => {
+  for (const method of TENDERS) {
+    const { givesChange, losesExcess, needsNetwork, needsReference } = tenderOf(method);
+    const form = ['title', 'reference', 'hint', 'value', 'take', ...(losesExcess ? ['excess'] : [])];
+    const keys = [
+      ['till.tenders', 'till.payment.givingBack', 'history.tenders', 'history.csv'].map(
+        (at) => `${at}.${method}`,
+      ),
+      !givesChange && `history.handBack.${method}`,
+      !givesChange && !losesExcess && `errors.${method}_overpayment`,
+      needsNetwork && `errors.${method}_offline`,
+      needsReference && [`errors.${method}_reference_missing`, ...form.map((key) => `till.${method}.${key}`)],
+    ];
+    assert.deepEqual(undefinedAmong(keys.flat().filter(Boolean)), []);
+    assert.ok(receiptWords('en')[method] && receiptWords('fr')[method], `${method} on a receipt`);
+  }
 });
 
 test('every audit action and every kind of outbox item has a name', () => {

@@ -7,7 +7,8 @@ import { refundsOfSale } from './refundList.js';
 const OVERBOOKED_SALES = `
   SELECT sale_id FROM refund_requests AS r WHERE store_id = ? AND request ->> 'cause' <> 'cart' GROUP BY sale_id
   HAVING sum(iif(status = 'waived', 0, CAST(replace(request ->> 'amount', '.', '') AS INTEGER)))
-    < (SELECT -sum(card_minor) FROM ledger WHERE ledger.sale_id = r.sale_id AND kind <> 'sale')`;
+    < (SELECT -sum(tender_minor) FROM ledger CROSS JOIN history_shares USING (position)
+       WHERE ledger.sale_id = r.sale_id AND kind <> 'sale' AND method = 'card')`;
 
 /** The `cardCorrections` of every sale of the store that the device holds. Topics: `ledger` and `refunds`. */
 export const readCardCorrections = async (data) => {

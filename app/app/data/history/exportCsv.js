@@ -6,11 +6,10 @@ import {
   Refusal,
   storeTime,
   sum,
-  TENDERS,
   toAmount,
 } from '../../../../rules/index.js';
 import { readCardCorrections } from '../cards/corrections.js';
-import { readPage, standingOfRow } from './list.js';
+import { listTenders, readPage, standingOfRow } from './list.js';
 import { mergeOtherTills } from './merge.js';
 
 // Each page holds the database and then the screen, so a small one keeps both answering.
@@ -20,8 +19,8 @@ const PAGE_ROWS = 250;
 const DIALECTS = { en: { delimiter: ',', point: '.' }, fr: { delimiter: ';', point: ',' } };
 const BYTE_ORDER_MARK = '\ufeff';
 
-const COLUMNS =
-  `date time number kind status saleNumber cashier total net tax cash card voucher cashRounding currency
+const columnsOf = (methods) =>
+  `date time number kind status saleNumber cashier total net tax ${methods.join(' ')} cashRounding currency
   items reason approver`.split(/\s+/);
 
 // What Excel would turn into a number, a date, a truth value or a formula.
@@ -38,13 +37,13 @@ const asText = (value) => {
 };
 
 /** An entry's line, then one for each correction of it, so that the columns add up to the takings. */
-const linesOf = (row, { store, point, word, nameOf, corrections }) => {
+const linesOf = (row, { store, point, word, nameOf, corrections, methods }) => {
   const record = JSON.parse(row.record);
   const { total, taxes, tenders, cashRounding } = ledgerFigures(row.kind, record);
   const figure = (value) => toAmount(value, record.currency).replace('.', point);
   const tax = sum(taxes.map((rate) => rate.tax));
   const { date, time } = storeTime(store, record.createdAt);
-  const items = record.lines.map(({ name, productId, qty }) =>
+  const items = (record.lines ?? []).map(({ name, productId, qty }) =>
     `${name ?? productId} × ${qty}`.replace(/\.(?=\d+$)/, point),
   );
   const cells = [
@@ -55,9 +54,13 @@ const linesOf = (row, { store, point, word, nameOf, corrections }) => {
     row.kind === 'sale' ? word(`standings.${standingOfRow(row)}`) : '',
     asText(record.saleNumber),
     asText(nameOf(record.cashierId, record.cashierName)),
-    ...[total, tax.neg().plus(total), tax, ...TENDERS.map((method) => tenders[method]), cashRounding].map(
-      figure,
-    ),
+    ...[
+      total,
+      tax.neg().plus(total),
+      tax,
+      ...methods.map((method) => tenders[method] ?? 0),
+      cashRounding,
+    ].map(figure),
     record.currency,
     asText(items.join(' | ')),
     asText(record.cancelReason ?? record.reason),
@@ -75,7 +78,7 @@ const linesOf = (row, { store, point, word, nameOf, corrections }) => {
       currency: record.currency,
       reason: reason === 'waived' ? asText(request.note) : '',
     };
-    return COLUMNS.map((column) => filled[column] ?? '');
+    return columnsOf(methods).map((column) => filled[column] ?? '');
   };
   return [cells, ...corrections.filter((each) => each.record.id === record.id).map(correctionCells)];
 };
@@ -102,14 +105,15 @@ export const exportCsv = async (data, filter, { language, word, nameOf, write, a
   if (!allowPartial && !(await isMerged(data, filter))) return null;
   const { delimiter, point } = DIALECTS[language];
   const corrections = await readCardCorrections(data);
+  const methods = await listTenders(data);
   const toLines = (rows) => (rows.length > 0 ? `${Papa.unparse(rows, { delimiter })}\r\n` : '');
 
-  write(BYTE_ORDER_MARK + toLines([COLUMNS.map((column) => word(`csv.${column}`))]));
+  write(BYTE_ORDER_MARK + toLines([columnsOf(methods).map((column) => word(`csv.${column}`))]));
   let count = 0;
   let after = null;
   do {
     const { rows, next } = await readPage(data, filter, { columns: 'kind, record', after, limit: PAGE_ROWS });
-    write(toLines(rows.flatMap((row) => linesOf(row, { store, point, word, nameOf, corrections }))));
+    write(toLines(rows.flatMap((row) => linesOf(row, { store, point, word, nameOf, corrections, methods }))));
     count += rows.length;
     after = next;
   } while (after);

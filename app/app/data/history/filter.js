@@ -2,8 +2,6 @@ import { joinParts } from '../db/bulk.js';
 
 // A filter is `{ from, to, cashierId, status, tender, search }`, each optional. Days are business days.
 
-export const TENDER_BITS = { cash: 1, card: 2, voucher: 4 };
-
 export const rangeOf = ({ from, to }) => [from ?? '0000-00-00', to ?? '9999-99-99'];
 
 /** Conditions that suit the rows and their totals alike, as `[sql, ...params]`. Literals let a partial index serve. */
@@ -12,12 +10,11 @@ export const conditionsOf = ({ cashierId, status, tender }) =>
     cashierId && ['h.cashier_id = ?', cashierId],
     status && ['h.status = ?', status],
     status && status !== 'paid' && ["h.status <> 'paid'"],
-    tender && [`h.tenders & ${TENDER_BITS[tender]}`],
+    tender && ['instr(h.tenders, json_quote(?))', tender],
   ].filter(Boolean);
 
-const indexFor = ({ cashierId, status, tender }) => {
+const indexFor = ({ cashierId, status }) => {
   if (status && status !== 'paid') return 'history_taken_back';
-  if (tender === 'voucher') return 'history_by_voucher';
   return cashierId ? 'history_by_cashier' : 'history_by_time';
 };
 

@@ -1,6 +1,6 @@
-import { fromMinor, TENDERS } from '../../../../rules/index.js';
+import { fromMinor, inTenderOrder, STANDARD_TENDERS } from '../../../../rules/index.js';
 import { syncStateSql } from '../outbox/queue.js';
-import { matchingRows, TENDER_BITS } from './filter.js';
+import { matchingRows } from './filter.js';
 import { planSearch, stopIfAborted } from './search.js';
 
 const PAGE_ROWS = 40;
@@ -53,7 +53,7 @@ export const listEntries = async (data, filter, after = null, signal) => {
     firstName: row.first_name,
     lineCount: row.line_count,
     total: fromMinor(row.total_minor, currency),
-    tenders: TENDERS.filter((method) => row.tenders & TENDER_BITS[method]),
+    tenders: inTenderOrder(JSON.parse(row.tenders)),
     standing: standingOfRow(row),
     syncState: row.sync_state,
   }));
@@ -69,3 +69,12 @@ export const listCashiers = (data) =>
      FROM (SELECT DISTINCT cashier_id FROM history_totals WHERE store_id = ? AND span = 'month') AS seen`,
     [data.storeId()],
   );
+
+/** The standard tenders, and every other that the store's history holds. */
+export const listTenders = async (data) => {
+  const used = await data.db.all(
+    "SELECT DISTINCT method FROM history_totals WHERE store_id = ? AND span = 'month' AND method <> ''",
+    [data.storeId()],
+  );
+  return inTenderOrder([...STANDARD_TENDERS, ...used.map(({ method }) => method)]);
+};

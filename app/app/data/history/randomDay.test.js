@@ -33,7 +33,7 @@ const sell = async ({ data, network }, pick) => {
   if (pick([true, false]))
     await cart.setDiscount({ discount: { kind: 'percent', value: pick(['5', '12.5']) } });
   const due = () => new Decimal(cart.state.getState().settlement.remaining);
-  if (pick([true, false, false])) await cart.payVoucher(due().div(3).toFixed(2), 'V-1');
+  if (pick([true, false, false])) await cart.pay('voucher', due().div(3).toFixed(2), 'V-1');
   if (!network.offline && pick([true, false])) {
     const { payment } = await cart.startCard(
       due()

@@ -1,4 +1,4 @@
-import { fromMinor, minorInStore, TENDERS } from '../../../../rules/index.js';
+import { fromMinor, minorInStore, sumByTender } from '../../../../rules/index.js';
 import { readCardCorrections } from '../cards/corrections.js';
 import { IN_LIST, joinParts } from '../db/bulk.js';
 import { conditionsOf, matchingRows, rangeOf } from './filter.js';
@@ -28,12 +28,11 @@ const matchingTotals = (storeId, filter) => {
   return [`(${sql})`, ...params];
 };
 
-const sumByHour = (db, [source, ...params], entries) =>
+const sumByHour = (db, [source, ...params]) =>
   db.all(
-    `SELECT hour, sum(${entries}) AS entry_count, sum(is_sale * ${entries}) AS sale_count,
-       sum(total_minor) AS takings, sum(is_sale * total_minor) AS sold,
-       ${TENDERS.map((method) => `sum(${method}_minor) AS ${method}`)}
-     FROM ${source} GROUP BY hour HAVING entry_count > 0`,
+    `SELECT hour, method, sum(entries) AS entry_count, sum(is_sale * entries) AS sale_count,
+       sum(total_minor) AS takings, sum(is_sale * total_minor) AS sold, sum(tender_minor) AS tendered
+     FROM ${source} GROUP BY hour, method HAVING entry_count > 0 OR tendered <> 0`,
     params,
   );
 
@@ -48,11 +47,13 @@ const splitDays = (db, storeId, filter) =>
   );
 
 const readSums = async (data, storeId, { filter, search }, signal) => {
-  if (!search) return sumByHour(data.db, matchingTotals(storeId, filter), 'entries');
+  if (!search) return sumByHour(data.db, matchingTotals(storeId, filter));
   const sums = [];
   for (const days of search.candidates ? [{}] : await splitDays(data.db, storeId, filter)) {
     stopIfAborted(signal);
-    sums.push(...(await sumByHour(data.db, matchingRows(storeId, { ...filter, ...days }, search), '1')));
+    const [rows, ...params] = matchingRows(storeId, { ...filter, ...days }, search);
+    const shares = `history_shares WHERE position IN (SELECT position FROM ${rows})`;
+    sums.push(...(await sumByHour(data.db, [shares, ...params])));
   }
   return sums;
 };
@@ -72,7 +73,9 @@ const readCorrections = async (data, store, { filter, search }) => {
   return corrections.flatMap(({ record, correction }) => {
     const minor = minorInStore(store, record, correction);
     const entry = kept.find(({ id }) => id === record.id);
-    return entry ? [{ hour: entry.hour, takings: minor, card: minor, corrected: minor }] : [];
+    return entry
+      ? [{ hour: entry.hour, takings: minor, method: 'card', tendered: minor, corrected: minor }]
+      : [];
   });
 };
 
@@ -96,6 +99,7 @@ export const summarize = async (data, filter, signal) => {
   const sumsOf = (hour) => sums.filter((row) => row.hour === hour);
   const total = (column) => addUp(sums, column);
   const amount = (minor) => fromMinor(minor, currency);
+  const tendered = sums.filter(({ method }) => method).map((row) => [row.method, row.tendered]);
   return {
     saleCount: total('sale_count'),
     refundCount: total('entry_count') - total('sale_count'),
@@ -103,8 +107,8 @@ export const summarize = async (data, filter, signal) => {
     refunded: amount(total('takings') - total('sold') - total('corrected')),
     corrected: amount(total('corrected')),
     takings: amount(total('takings')),
-    tenders: Object.fromEntries(TENDERS.map((method) => [method, amount(total(method))])),
-    cashRounding: amount(TENDERS.reduce((sum, method) => sum + total(method), 0) - total('takings')),
+    tenders: sumByTender(tendered, amount),
+    cashRounding: amount(total('tendered') - total('takings')),
     hours: hours.map((hour) => ({ hour, takings: amount(addUp(sumsOf(hour), 'takings')) })),
   };
 };

@@ -1,26 +1,29 @@
-import { saleStanding } from '../../../../rules/index.js';
+import { ledgerTenders, saleStanding, takesGoodsBack } from '../../../../rules/index.js';
 import { foldWords } from '../catalog/words.js';
 import { insertRows } from '../db/bulk.js';
 import { readSaleWithLinked } from './readSaleWithLinked.js';
 
 const ADD_ROWS = `
   INSERT INTO history_rows (position, store_id, business_day, created_at, hour, cashier_id, status, tenders, is_sale,
-    serial, total_minor, cash_minor, card_minor, voucher_minor, words)
+    serial, total_minor, amounts, words)
   SELECT position, store_id, business_day, created_at, hour, cashier_id,
-    CASE kind WHEN 'sale' THEN 'paid' WHEN 'return' THEN 'returned' ELSE 'cancelled' END,
-    (cash_minor <> 0) + 2 * (card_minor <> 0) + 4 * (voucher_minor <> 0), kind = 'sale',
+    CASE kind WHEN 'cancellation' THEN 'cancelled' WHEN 'return' THEN 'returned' ELSE 'paid' END,
+    entry.value ->> 2, kind = 'sale',
     nullif(CAST(substr(number, instr(number, '-') + 1) AS INTEGER), 0),
-    total_minor, cash_minor, card_minor, voucher_minor, entry.value ->> 1
+    total_minor, entry.value ->> 3, entry.value ->> 1
   FROM json_each(?) AS entry CROSS JOIN ledger ON ledger.id = entry.value ->> 0`;
 
-const addRows = async (tx, entries) => {
+const addRows = async (tx, store, entries) => {
   const sold = new Map();
   const textOf = ({ productId, name, sku }) => {
     const words = foldWords(`${name ?? ''} ${sku ?? ''}`);
     for (const word of words) sold.set(`${word} ${productId}`, [word, productId]);
     return ` ${words.join(' ')} `;
   };
-  const rows = entries.map(({ record }) => [record.id, record.lines.map(textOf)]);
+  const rows = entries.map(({ kind, record }) => {
+    const tenders = ledgerTenders(store, kind, record);
+    return [record.id, (record.lines ?? []).map(textOf), Object.keys(tenders), Object.values(tenders)];
+  });
   await tx.run(ADD_ROWS, [JSON.stringify(rows)]);
   await insertRows(tx, 'history_words', ['word', 'product_id'], [...sold.values()], { ignore: true });
 };
@@ -36,7 +39,7 @@ const indexStanding = async (tx, storeId, saleId) => {
 
 /** Adds new ledger entries to the history. A cancellation or a return is never stored before its sale. */
 export const indexEntries = async (tx, store, entries) => {
-  await addRows(tx, entries);
-  const takenBack = entries.filter(({ kind }) => kind !== 'sale').map(({ record }) => record.saleId);
+  await addRows(tx, store, entries);
+  const takenBack = entries.filter(({ kind }) => takesGoodsBack(kind)).map(({ record }) => record.saleId);
   for (const saleId of new Set(takenBack)) await indexStanding(tx, store.id, saleId);
 };

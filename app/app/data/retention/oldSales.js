@@ -1,8 +1,5 @@
 import { IN_LIST } from '../db/bulk.js';
 
-const GROUP = 'hour, cashier_id, status, tenders, is_sale';
-const SUMS = ['total_minor', 'cash_minor', 'card_minor', 'voucher_minor'];
-
 // A sale goes with all its cancellations and returns, or not at all. It stays while the outbox holds anything about
 // it, which covers what is unsent, what a replay needs, and a resolved sale that the server will never have.
 const OLD_SALES = `
@@ -14,17 +11,7 @@ const OLD_SALES = `
         AND (created_at >= ? OR till_session_id IN (SELECT id FROM till_sessions WHERE closing IS NULL)))
   LIMIT ?`;
 
-const ENTRIES = `SELECT position FROM ledger WHERE sale_id ${IN_LIST}`;
-
-const countOut = (span, period) => `
-  INSERT INTO history_totals (store_id, span, period, ${GROUP}, entries, ${SUMS})
-  SELECT store_id, '${span}', ${period}, ${GROUP}, -1, ${SUMS.map((column) => `-${column}`)}
-  FROM history_rows WHERE position IN (${ENTRIES})
-  ON CONFLICT DO UPDATE SET ${['entries', ...SUMS].map((column) => `${column} = ${column} + excluded.${column}`)}`;
-
 const REMOVALS = [
-  countOut('day', 'business_day'),
-  countOut('month', 'substr(business_day, 1, 7)'),
   // So that choosing one of these days in the history fetches it from the server again.
   `DELETE FROM history_merged_days
    WHERE (store_id, day) IN (SELECT store_id, business_day FROM ledger WHERE sale_id ${IN_LIST})`,
@@ -32,7 +19,7 @@ const REMOVALS = [
      SELECT value ->> 'productId', position FROM ledger, json_each(record, '$.lines') WHERE sale_id ${IN_LIST})`,
   `DELETE FROM card_payments WHERE id IN (
      SELECT value ->> 'id' FROM ledger, json_each(record, '$.payments') WHERE sale_id ${IN_LIST})`,
-  `DELETE FROM history_rows WHERE position IN (${ENTRIES})`,
+  `DELETE FROM history_rows WHERE position IN (SELECT position FROM ledger WHERE sale_id ${IN_LIST})`,
   `DELETE FROM ledger WHERE sale_id ${IN_LIST}`,
 ];
 
@@ -41,7 +28,7 @@ export const removeOldSales = async (tx, before, limit) => {
   const sales = await tx.all(OLD_SALES, [before.slice(0, 10), before, limit]);
   if (sales.length === 0) return 0;
   for (const removal of REMOVALS) await tx.run(removal, [JSON.stringify(sales.map(({ id }) => id))]);
-  await tx.run('DELETE FROM history_totals WHERE entries = 0');
+  await tx.run('DELETE FROM history_totals WHERE entries = 0 AND tender_minor = 0');
   tx.touch('ledger');
   return sales.length;
 };

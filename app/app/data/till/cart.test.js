@@ -114,7 +114,7 @@ test('the till and the server both go by the store’s own limit', async (t) => 
 test('an exclusive store adds its tax, and the server agrees', async (t) => {
   const till = await startTill(t, { prepare: (write) => saveStore(write, { taxMode: 'exclusive' }) });
   await till.add(TWO);
-  const { sale } = await till.cart.payVoucher('5', ' GIFT-1 ');
+  const { sale } = await till.cart.pay('voucher', '5', ' GIFT-1 ');
   assert.deepEqual(
     [sale.total, sale.change, sale.taxes],
     ['2.40', '0.00', [{ rate: '20', net: '2.00', tax: '0.40' }]],
@@ -224,7 +224,7 @@ test('a cart stays within the limits of a sale, and above what is already paid',
   for (let taken = 1; taken < LIMITS.paymentsPerSale; taken += 1) await till.cart.payCash('0.01');
   await assert.rejects(till.cart.payCash('0.01'), { code: 'too_many_tenders' });
   await assert.rejects(till.cart.removeLine(till.now().markedId), { code: 'cart_below_tendered' });
-  assert.ok((await till.cart.payVoucher('50', 'V-1')).sale);
+  assert.ok((await till.cart.pay('voucher', '50', 'V-1')).sale);
   assert.deepEqual(await till.synced('flags'), []);
 });
 

@@ -1,4 +1,4 @@
-import { acceptTender, checkNonePending, LIMITS, Refusal } from '../../../../rules/index.js';
+import { acceptTender, checkNonePending, LIMITS, Refusal, tenderOf } from '../../../../rules/index.js';
 import { openSlips } from '../cards/payments.js';
 import { requestCartRefund } from '../cards/refunds.js';
 import { bookSale } from './bookSale.js';
@@ -6,10 +6,11 @@ import { cardFollowing } from './cardFollowing.js';
 import { checkApproved, checkFits, emptyCart } from './figures.js';
 import { checkVoucherIsNew } from './vouchers.js';
 
-/** Why a card can't be taken now, as a refusal code; null when it can. */
-export const cardObstacle = (store, online) => {
-  if (!['standalone', 'linked'].includes(store.cardMode)) return 'card_not_set_up';
-  return online ? null : 'card_offline';
+/** Why a tender can't be taken now, as a refusal code; null when it can. */
+export const tenderObstacle = (method, store, online) => {
+  const { usesTerminal, needsNetwork } = tenderOf(method);
+  if (usesTerminal && !['standalone', 'linked'].includes(store.cardMode)) return 'card_not_set_up';
+  return needsNetwork && !online ? `${method}_offline` : null;
 };
 
 const describePayment = ({ id, method, amount, terminalRef, reference, approval }) => ({
@@ -35,7 +36,7 @@ export const tenderActions = (data, core) => {
 
   const putPayment = async (op, cart, payment) => {
     const figures = price(cart);
-    if (payment && (payment.method === 'card' || !figures.settlement.isPaid)) {
+    if (payment && (tenderOf(payment.method).usesTerminal || !figures.settlement.isPaid)) {
       op.audit(`payment.${payment.status}`, 'sale', cart.id, describePayment(payment));
     }
     if (!figures.settlement.isPaid) return { cart, result: { payment } };
@@ -63,34 +64,38 @@ export const tenderActions = (data, core) => {
       return commitPayment(next, payment);
     }, seen);
 
-  const requireCard = () => {
-    const obstacle = cardObstacle(store(), data.sync.state.getState().online);
+  const checkAvailable = (method) => {
+    const obstacle = tenderObstacle(method, store(), data.sync.state.getState().online);
     if (obstacle) throw new Refusal(obstacle);
   };
 
+  /**
+   * Saves a pending card payment. Only then may its id go to the terminal; `settleCard` takes the outcome.
+   * The terminal must first have had its say on this cart's slips. If it overrules one, that is the answer instead.
+   */
+  const startOnTerminal = async (tender) => {
+    const seen = state.getState().cart;
+    const isOfCart = ({ saleId }) => saleId === seen.id;
+    if (seen.payments.some(({ approval }) => approval)) {
+      const followed = await followSlips(isOfCart);
+      if (followed.late) return followed;
+      if ((await openSlips(data.db, store().id)).some(isOfCart)) throw new Refusal('card_slip_open');
+    }
+    return take(tender, { status: 'pending', cardMode: store().cardMode }, seen);
+  };
+
+  /** `amount` is what the customer handed over. */
+  const pay = async (method, amount, reference) => {
+    checkAvailable(method);
+    if (tenderOf(method).usesTerminal) return startOnTerminal({ method, amount });
+    const noted = reference && { reference: reference.trim() };
+    return take({ method, amount, reference }, { status: 'approved', ...noted });
+  };
+
   return {
-    /** `amount` is what the customer handed over. */
-    payCash: (amount) => take({ method: 'cash', amount }, { status: 'approved' }),
-
-    payVoucher: (amount, reference) =>
-      take({ method: 'voucher', amount, reference }, { status: 'approved', reference: reference?.trim() }),
-
-    /**
-     * Saves a pending card payment. Only then may its id go to the terminal; `settleCard` takes the outcome.
-     * The terminal must first have had its say on this cart's slips. If it overrules one, that is the answer instead.
-     */
-    startCard: async (amount) => {
-      requireCard();
-      const seen = state.getState().cart;
-      const isOfCart = ({ saleId }) => saleId === seen.id;
-      if (seen.payments.some(({ approval }) => approval)) {
-        const followed = await followSlips(isOfCart);
-        if (followed.late) return followed;
-        if ((await openSlips(data.db, store().id)).some(isOfCart)) throw new Refusal('card_slip_open');
-      }
-      return take({ method: 'card', amount }, { status: 'pending', cardMode: store().cardMode }, seen);
-    },
-
+    pay,
+    payCash: (amount) => pay('cash', amount),
+    startCard: (amount) => pay('card', amount),
     followCards,
 
     /** Takes a card's final state from the terminal, or from a slip. A state that is known already does nothing. */

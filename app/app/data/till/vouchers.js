@@ -13,8 +13,8 @@ export const salePaidByVoucher = async (data, reference) => {
   const [key, storeId] = [voucherKey(reference), data.storeId()];
   await refreshSale(data, { voucher: key });
   const rows = await data.db.all(
-    `SELECT ledger.id FROM history_rows AS h INDEXED BY history_by_voucher CROSS JOIN ledger USING (position)
-     WHERE h.store_id = ? AND h.tenders & 4 AND h.is_sale AND EXISTS (
+    `SELECT ledger.id FROM history_rows AS h CROSS JOIN ledger USING (position)
+     WHERE h.store_id = ? AND instr(h.tenders, '"voucher"') AND h.is_sale AND EXISTS (
        SELECT 1 FROM json_each(record, '$.payments') WHERE upper(trim(value ->> 'reference')) = ?)`,
     [storeId, key],
   );

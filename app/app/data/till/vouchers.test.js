@@ -10,7 +10,7 @@ import { salePaidByVoucher } from './vouchers.js';
 
 const sellForVoucher = async (till, reference) => {
   await till.add('cav-009');
-  return (await till.cart.payVoucher('50', reference)).sale;
+  return (await till.cart.pay('voucher', '50', reference)).sale;
 };
 
 const voucherFlags = async (till) => {
@@ -21,12 +21,12 @@ const voucherFlags = async (till) => {
 test('a voucher pays once in a sale, however it is typed, unless it was handed back', async (t) => {
   const till = await startTill(t);
   await till.add('cav-009');
-  const { payment } = await till.cart.payVoucher('10', 'GIFT-001');
-  await assert.rejects(till.cart.payVoucher('10', ' gift-001 '), { code: 'voucher_repeated' });
+  const { payment } = await till.cart.pay('voucher', '10', 'GIFT-001');
+  await assert.rejects(till.cart.pay('voucher', '10', ' gift-001 '), { code: 'voucher_repeated' });
   assert.equal(till.now().settlement.remaining, '40.00');
   await till.cart.removePayment(payment.id);
-  await till.cart.payVoucher('10', 'GIFT-001');
-  assert.ok((await till.cart.payVoucher('40', 'GIFT-002')).sale);
+  await till.cart.pay('voucher', '10', 'GIFT-001');
+  assert.ok((await till.cart.pay('voucher', '40', 'GIFT-002')).sale);
   assert.deepEqual(await voucherFlags(till), []);
 });
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { useStore } from 'zustand';
-import { minorPlaces, parseTyped, settle } from '../../../../rules/index.js';
+import { minorPlaces, parseTyped, settle, tenderOf, TENDERS } from '../../../../rules/index.js';
 import ActionButton from '../../components/ActionButton';
 import CardProgress from './CardProgress';
 import { useLateAnswerText } from './useCardFollowing';
@@ -18,13 +18,13 @@ import TypedAmount from './TypedAmount';
 import { toast } from '../../components/toast';
 import { useFigureCheck } from '../useFigureCheck';
 import { pendingCard } from '../../data/till/cardFollowing.js';
-import { cardObstacle } from '../../data/till/tenders.js';
+import { tenderObstacle } from '../../data/till/tenders.js';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
 import { useLargeText, useSideways, useWide } from '../../hooks/useLayout';
 import { useSession, useSync } from '../../hooks/useData';
 import { useTapGuard } from '../../hooks/useTapGuard';
-import VoucherEntry from './VoucherEntry';
+import ReferenceEntry from './ReferenceEntry';
 
 /** The payment sheet. A tender takes the typed amount, or all that remains when nothing is typed. */
 const Payment = ({ cart, onPaid, onScan, onClose }) => {
@@ -39,7 +39,7 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
   const { cart: contents, priced, settlement } = useStore(cart.state);
   const [typed, setTyped] = useState('');
   const [problem, setProblem] = useState(null);
-  const [voucher, setVoucher] = useState(false);
+  const [entering, setEntering] = useState(null);
   const [attempt, setAttempt] = useState(0);
   const [isMeant, figureCheck] = useFigureCheck();
   const [guard, rest, unlessResting] = useTapGuard(true);
@@ -59,7 +59,7 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
   const tender = useAction(
     async (take) => {
       setProblem(null);
-      setVoucher(false);
+      setEntering(null);
       const { sale, late } = await take();
       if (late) toast(lateText(late), { tone: 'bad' });
       if (sale) return onPaid(sale);
@@ -69,15 +69,18 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
     { onError: (_error, message) => setProblem(message) },
   );
 
-  const takeIfMeant = async (value, take) => {
-    if (await isMeant({ kind: 'tender', value, expected: settlement.cashDue })) tender.run(take);
+  const payIfMeant = async (method, value, reference) => {
+    if (await isMeant({ kind: 'tender', value, expected: settlement.cashDue }))
+      tender.run(() => cart.pay(method, value, reference));
   };
-  const handleCash = (given) => {
-    const value = given ?? settlement.cashDue;
-    return takeIfMeant(value, () => cart.payCash(value));
-  };
-  const handleCard = () => tender.run(() => cart.startCard(amount ?? settlement.remaining));
-  const handleVoucher = (value, reference) => takeIfMeant(value, () => cart.payVoucher(value, reference));
+  const handleCash = (given) => payIfMeant('cash', given ?? settlement.cashDue);
+  const payAtOnce = unlessResting((method) => {
+    const { givesChange, losesExcess } = tenderOf(method);
+    const value = amount ?? (givesChange ? settlement.cashDue : settlement.remaining);
+    // Any other tender refuses too large a figure outright, so there is nothing to ask.
+    return givesChange || losesExcess ? payIfMeant(method, value) : tender.run(() => cart.pay(method, value));
+  });
+  const handlePick = (method) => (tenderOf(method).needsReference ? setEntering : payAtOnce)(method);
   const handleSettled = (state) =>
     tender.run(async () => {
       const settled = await cart.settleCard(state);
@@ -101,7 +104,8 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
   const handleScan = (text, source) => source !== 'camera' && onScan(text, source);
 
   const CardOutcome = pending?.cardMode === 'standalone' ? StandaloneSlip : CardProgress;
-  const obstacle = cardObstacle(store, online);
+  const obstacleOf = (method) => tenderObstacle(method, store, online);
+  const obstacle = TENDERS.map(obstacleOf).find(Boolean);
   const keypad = !pending && (
     <View style={guard} className="gap-2">
       <TypedAmount typed={typed} />
@@ -127,11 +131,7 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
     </View>
   ) : (
     <View style={guard}>
-      <TenderButtons
-        onCash={unlessResting(() => handleCash(amount))}
-        onCard={obstacle ? undefined : unlessResting(handleCard)}
-        onVoucher={() => setVoucher(true)}
-      />
+      <TenderButtons obstacleOf={obstacleOf} onPick={handlePick} />
     </View>
   );
 
@@ -186,12 +186,13 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
           </View>
         )}
       </View>
-      {voucher && (
-        <VoucherEntry
+      {entering && (
+        <ReferenceEntry
+          method={entering}
           initial={amount ?? settlement.remaining}
           remaining={settlement.remaining}
-          onSubmit={handleVoucher}
-          onCancel={() => setVoucher(false)}
+          onSubmit={(value, reference) => payIfMeant(entering, value, reference)}
+          onCancel={() => setEntering(null)}
         />
       )}
       {figureCheck}

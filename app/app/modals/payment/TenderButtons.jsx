@@ -1,25 +1,23 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { tenderOf, TENDERS } from '../../../../rules/index.js';
 import ActionButton from '../../components/ActionButton';
 
-const TenderButtons = ({ onCash, onCard, onVoucher }) => {
+/** The commonest tender comes last, under the thumb. One that asks for a reference first is the quieter. */
+const TenderButtons = ({ obstacleOf, onPick }) => {
   const { t } = useTranslation();
   return (
     <View className="flex-row flex-wrap gap-2">
-      <ActionButton
-        variant="secondary"
-        className="grow"
-        label={t('till.tenders.voucher')}
-        onPress={onVoucher}
-      />
-      <ActionButton
-        large
-        className="grow"
-        label={t('till.tenders.card')}
-        disabled={!onCard}
-        onPress={onCard}
-      />
-      <ActionButton large className="grow" label={t('till.tenders.cash')} onPress={onCash} />
+      {[...TENDERS].reverse().map((method) => (
+        <ActionButton
+          key={method}
+          {...(tenderOf(method).needsReference ? { variant: 'secondary' } : { large: true })}
+          className="grow"
+          label={t(`till.tenders.${method}`)}
+          disabled={Boolean(obstacleOf(method))}
+          onPress={() => onPick(method)}
+        />
+      ))}
     </View>
   );
 };

@@ -2,11 +2,11 @@ import {
   block,
   formatDateTime,
   formatMoney,
+  inTenderOrder,
   LEDGER_KINDS,
   makeDocument,
   storeHeader,
   taxTable,
-  TENDERS,
 } from '../../../../rules/index.js';
 
 /**
@@ -28,7 +28,7 @@ export const tillReport = (report, { store, tillCode, language, t, duplicate, bl
     time(closed ? 'cashUp.closed' : 'cashUp.readAt', report.createdAt),
     report.cashierName && block.row(t('cashUp.by'), report.cashierName),
     block.rule(),
-    LEDGER_KINDS.map((kind) =>
+    LEDGER_KINDS.filter((kind) => report.kinds[kind]).map((kind) =>
       block.row(
         t(`cashUp.kinds.${kind}`, { number: report.kinds[kind].count }),
         money(report.kinds[kind].total),
@@ -37,7 +37,9 @@ export const tillReport = (report, { store, tillCode, language, t, duplicate, bl
     row('cashUp.takings', report.total, { bold: true }),
     row('cashUp.cashRounding', report.cashRounding),
     block.rule(),
-    TENDERS.map((method) => row(`history.tenders.${method}`, report.tenders[method])),
+    inTenderOrder(Object.keys(report.tenders)).map((method) =>
+      row(`history.tenders.${method}`, report.tenders[method]),
+    ),
     report.taxes.length > 0 && [block.rule(), taxTable(report.taxes, report.currency, language)],
     block.rule(),
     row('cashUp.float', report.float),

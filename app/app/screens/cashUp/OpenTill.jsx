@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { isZero, LEDGER_KINDS, TENDERS } from '../../../../rules/index.js';
+import { inTenderOrder, isZero, LEDGER_KINDS } from '../../../../rules/index.js';
 import { useFormat } from '../../hooks/useFormat';
 import ActionButton from '../../components/ActionButton';
 import BigFigure from '../../components/BigFigure';
@@ -45,7 +45,7 @@ const OpenTill = ({ report, onMove }) => {
         ))}
       </View>
       <Section title={t('cashUp.trading')}>
-        {LEDGER_KINDS.filter((kind) => kind === 'sale' || report.kinds[kind].count > 0).map((kind) => (
+        {LEDGER_KINDS.filter((kind) => kind === 'sale' || report.kinds[kind]?.count > 0).map((kind) => (
           <FigureRow
             key={kind}
             label={t(`cashUp.kinds.${kind}`, { number: report.kinds[kind].count })}
@@ -57,7 +57,7 @@ const OpenTill = ({ report, onMove }) => {
         )}
       </Section>
       <Section title={t('cashUp.byTender')}>
-        {TENDERS.map((method) => (
+        {inTenderOrder(Object.keys(report.tenders)).map((method) => (
           <FigureRow
             key={method}
             label={t(`history.tenders.${method}`)}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
+import { tenderOf } from '../../../../rules/index.js';
 import { useFormat } from '../../hooks/useFormat';
 import FigureRow from '../../components/FigureRow';
 
@@ -14,7 +15,7 @@ const HandBack = ({ refunds }) => {
       {refunds.map(({ paymentId, method, amount, reference }) => (
         <View key={paymentId}>
           <FigureRow strong label={t(`history.tenders.${method}`)} value={format.money(amount)} />
-          {method !== 'cash' && (
+          {!tenderOf(method).givesChange && (
             <Text className="text-sm text-muted">{t(`history.handBack.${method}`, { reference })}</Text>
           )}
         </View>

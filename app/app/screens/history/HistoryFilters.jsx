@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { ACCESS, hasRole, TENDERS } from '../../../../rules/index.js';
+import { ACCESS, hasRole, STANDARD_TENDERS } from '../../../../rules/index.js';
 import ActionButton from '../../components/ActionButton';
 import Chips from '../../components/Chips';
 import Dialog from '../../components/Dialog';
 import { usePersonName } from './usePersonName';
 import Section from '../../components/Section';
 import { compareText } from '../../data/catalog/index.js';
-import { listCashiers } from '../../data/history/list.js';
+import { listCashiers, listTenders } from '../../data/history/list.js';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useData';
 
@@ -18,6 +18,7 @@ const HistoryFilters = ({ value, onChange, onClose }) => {
   const nameOf = usePersonName();
   const staff = useSession((session) => session.staff);
   const { data: seen = [] } = useLocalQuery('historyCashiers', listCashiers, ['ledger']);
+  const { data: methods = STANDARD_TENDERS } = useLocalQuery('historyTenders', listTenders, ['ledger']);
   const names = new Map([
     ...seen.map(({ id, name }) => [id, nameOf(id, name)]),
     ...staff.filter((person) => hasRole(person, ACCESS.till)).map(({ id, displayName }) => [id, displayName]),
@@ -28,7 +29,7 @@ const HistoryFilters = ({ value, onChange, onClose }) => {
       .map(([id, label]) => ({ value: id, label }))
       .sort((a, b) => compareText(a.label, b.label)),
     status: STATUSES.map((status) => ({ value: status, label: t(`history.statuses.${status}`) })),
-    tender: TENDERS.map((method) => ({ value: method, label: t(`history.tenders.${method}`) })),
+    tender: methods.map((method) => ({ value: method, label: t(`history.tenders.${method}`) })),
   };
 
   return (

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { isZero, TENDERS } from '../../../../rules/index.js';
+import { isZero } from '../../../../rules/index.js';
 import { useFormat } from '../../hooks/useFormat';
 import BigFigure from '../../components/BigFigure';
 
@@ -31,7 +31,7 @@ const Takings = ({ summary, isAdding }) => {
         </BigFigure>
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-4">
-        {TENDERS.map((method) => (
+        {Object.keys(tenders).map((method) => (
           <View key={method}>
             <Text className="text-sm text-muted">{t(`history.tenders.${method}`)}</Text>
             <Text className={`text-base font-semibold ${figure}`}>{format.money(tenders[method])}</Text>

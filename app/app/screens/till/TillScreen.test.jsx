@@ -40,7 +40,9 @@ test('offline, a scanned cart is paid in cash, and a scan on its receipt starts 
   fireEvent.press(button('Pay'));
   expect(button('Card')).toBeDisabled();
   await pressUntil('€30.00 in cash', () => expect(button('No receipt')).toBeOnTheScreen());
-  expect(await data.db.all('SELECT cash_minor FROM ledger')).toEqual([{ cash_minor: 2200 }]);
+  expect(
+    await data.db.all("SELECT tender_minor AS cash_minor FROM history_shares WHERE method = 'cash'"),
+  ).toEqual([{ cash_minor: 2200 }]);
 
   await scan(PEN);
   await expectTotal('€2.00');

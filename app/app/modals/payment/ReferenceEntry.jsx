@@ -3,7 +3,7 @@ import Joi from 'joi';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Decimal, LIMITS, parseTyped } from '../../../../rules/index.js';
+import { Decimal, LIMITS, parseTyped, tenderOf } from '../../../../rules/index.js';
 import ActionButton from '../../components/ActionButton';
 import Dialog from '../../components/Dialog';
 import FormField from '../../components/FormField';
@@ -15,45 +15,45 @@ import { useData, useSession } from '../../hooks/useData';
 import { useFormat } from '../../hooks/useFormat';
 import Confirm from '../Confirm';
 
-const schemaFor = (currency) =>
+const schemaFor = (method, currency) =>
   Joi.object({
     reference: Joi.string()
       .trim()
       .max(LIMITS.codeLength)
       .required()
-      .messages({ '*': 'errors.voucher_reference_missing' }),
+      .messages({ '*': `errors.${method}_reference_missing` }),
     amount: amountRule(currency),
   });
 
-const VoucherEntry = ({ initial, remaining, onSubmit, onCancel }) => {
+const ReferenceEntry = ({ method, initial, remaining, onSubmit, onCancel }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const data = useData();
   const [spent, setSpent] = useState(null);
   const currency = useSession((session) => session.store.currency);
   const { control, handleSubmit, setValue } = useForm({
-    resolver: joiResolver(schemaFor(currency)),
+    resolver: joiResolver(schemaFor(method, currency)),
     defaultValues: { reference: '', amount: format.typed(initial) },
   });
   const excess = new Decimal(parseTyped(useWatch({ control, name: 'amount' })) ?? 0).minus(remaining);
   const check = useAction(async ({ amount, reference }) => {
-    const sale = await salePaidByVoucher(data, reference);
+    const sale = method === 'voucher' && (await salePaidByVoucher(data, reference));
     return sale ? setSpent({ amount, reference, sale }) : onSubmit(amount, reference);
   });
   const submit = handleSubmit((values) => check.run(values));
 
   return (
     <Dialog
-      title={t('till.voucher.title')}
-      footer={<ActionButton label={t('till.voucher.take')} busy={check.busy} onPress={submit} />}
+      title={t(`till.${method}.title`)}
+      footer={<ActionButton label={t(`till.${method}.take`)} busy={check.busy} onPress={submit} />}
       onScan={(text) => setValue('reference', text, { shouldValidate: true })}
       onClose={check.busy ? undefined : onCancel}
     >
       <FormField
         control={control}
         name="reference"
-        label={t('till.voucher.reference')}
-        hint={t('till.voucher.hint')}
+        label={t(`till.${method}.reference`)}
+        hint={t(`till.${method}.hint`)}
         maxLength={LIMITS.codeLength}
         autoCapitalize="characters"
         autoCorrect={false}
@@ -61,13 +61,13 @@ const VoucherEntry = ({ initial, remaining, onSubmit, onCancel }) => {
       <FormField
         control={control}
         name="amount"
-        label={t('till.voucher.value')}
+        label={t(`till.${method}.value`)}
         inputMode="decimal"
         selectTextOnFocus
         onSubmitEditing={() => submit()}
       />
-      {excess.gt(0) && (
-        <Notice tone="warn" message={t('till.voucher.excess', { amount: format.money(excess) })} />
+      {tenderOf(method).losesExcess && excess.gt(0) && (
+        <Notice tone="warn" message={t(`till.${method}.excess`, { amount: format.money(excess) })} />
       )}
       {spent && (
         <Confirm
@@ -87,4 +87,4 @@ const VoucherEntry = ({ initial, remaining, onSubmit, onCancel }) => {
   );
 };
 
-export default VoucherEntry;
+export default ReferenceEntry;
