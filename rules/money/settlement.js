@@ -5,7 +5,8 @@ import { tenderOf } from '../tenders.js';
 const ZERO = new Decimal(0);
 const LIKELY_NOTES = 3;
 
-const roundToStep = (amount, step) => (step && ZERO.lt(step) ? amount.div(step).round().times(step) : amount);
+export const roundToStep = (amount, step) =>
+  step && ZERO.lt(step) ? amount.div(step).round().times(step) : amount;
 
 const applyPayment = (state, { method, amount }, step) => {
   const { remaining } = state;

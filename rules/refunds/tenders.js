@@ -1,4 +1,5 @@
 import { Decimal, sum, toAmount } from '../decimal.js';
+import { roundToStep } from '../money/settlement.js';
 import { tenderOf } from '../tenders.js';
 
 const ZERO = new Decimal(0);
@@ -7,43 +8,25 @@ const least = (a, b) => (a.lt(b) ? a : b);
 const amountOf = (list) => sum(list.map(({ amount }) => amount));
 const isCash = ({ method }) => tenderOf(method).givesChange;
 
-/** What each tender of a sale paid, in the order of refunds. */
-const paidTenders = (sale) => {
-  const rank = ({ method }) => tenderOf(method).refundOrder;
-  const approved = sale.payments
-    .filter(({ status }) => status === 'approved')
-    .sort((a, b) => rank(a) - rank(b));
-  const others = approved
-    .filter((payment) => !isCash(payment))
-    .map((payment) => ({
-      paymentId: payment.id,
-      method: payment.method,
-      reference: payment.reference ?? payment.terminalRef ?? null,
-      paid: new Decimal(payment.amount),
-    }));
-  const cash = approved.filter(isCash);
-  if (cash.length === 0) return others;
-  const change =
-    sale.change ??
-    atLeastZero(
-      amountOf(approved)
-        .minus(sale.total)
-        .minus(sale.cashRounding ?? 0),
-    );
-  const paid = atLeastZero(amountOf(cash).minus(change));
-  return [...others, { paymentId: cash[0].id, method: cash[0].method, reference: null, paid }];
-};
-
-/** Each tender of a sale with what it has `left` to give back. All of its cash counts as one tender. */
+/** Each tender of a sale with what it has `left` to give back, in the order of refunds. All of its cash counts as one. */
 const refundableTenders = (sale, linked) => {
   const earlier = linked.flatMap(({ record }) => record.refunds);
-  return paidTenders(sale).map(({ paid, ...tender }) => {
-    const given = earlier.filter(
-      ({ method, paymentId }) =>
-        method === tender.method && (isCash(tender) || paymentId === tender.paymentId),
-    );
-    return { ...tender, left: atLeastZero(paid.minus(amountOf(given))) };
-  });
+  const approved = sale.payments.filter(({ status }) => status === 'approved');
+  const cash = approved.filter(isCash);
+  const owed = sum([sale.total, sale.cashRounding ?? 0]);
+  const change = sale.change ?? atLeastZero(amountOf(approved).minus(owed));
+  const rank = ({ method }) => tenderOf(method).refundOrder;
+  const tenders = approved.filter((payment) => !isCash(payment) || payment === cash[0]);
+  return tenders
+    .sort((a, b) => rank(a) - rank(b))
+    .map((payment) => {
+      const { id, method } = payment;
+      const inCash = isCash(payment);
+      const paid = inCash ? amountOf(cash).minus(change) : new Decimal(payment.amount);
+      const given = earlier.filter((each) => each.method === method && (inCash || each.paymentId === id));
+      const reference = inCash ? null : (payment.reference ?? payment.terminalRef ?? null);
+      return { paymentId: id, method, reference, left: atLeastZero(paid.minus(amountOf(given))) };
+    });
 };
 
 /**
@@ -52,10 +35,7 @@ const refundableTenders = (sale, linked) => {
  */
 export const planRefunds = ({ sale, linked, total, isLast, cashStep }) => {
   const carried = sum(linked.map(({ record }) => record.cashRounding ?? 0));
-  const inCoins = (due) => {
-    const owed = atLeastZero(due.minus(carried));
-    return cashStep && new Decimal(cashStep).gt(0) ? owed.div(cashStep).round().times(cashStep) : owed;
-  };
+  const inCoins = (due) => roundToStep(atLeastZero(due.minus(carried)), cashStep);
   let due = new Decimal(total);
   return refundableTenders(sale, linked).flatMap(({ left, ...tender }) => {
     const amount = isLast ? left : least(left, isCash(tender) ? inCoins(due) : due);

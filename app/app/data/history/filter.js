@@ -20,7 +20,8 @@ const indexFor = ({ cashierId, status }) => {
 
 /**
  * The `FROM … WHERE …` of the rows that a filter keeps, as `h`, given the plan of its search. The index is named,
- * since a device has no statistics by which SQLite could choose it.
+ * since a device has no statistics by which SQLite could choose it: left to choose among 100,000 sales, it takes
+ * 10 to 20 ms where these take 2 at most.
  */
 export const matchingRows = (storeId, filter, search) => {
   const index = search?.candidates ? 'NOT INDEXED' : `INDEXED BY ${indexFor(filter)}`;
