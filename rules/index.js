@@ -6,6 +6,7 @@ export * from './decimal.js';
 export * from './digest.js';
 export * from './invoices/index.js';
 export * from './ledger.js';
+export * from './ledgerRows.js';
 export * from './limits.js';
 export * from './lockout.js';
 export * from './money/index.js';

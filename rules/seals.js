@@ -3,19 +3,15 @@ import { canonical, sha256Hex } from './digest.js';
 /** What a device's first seal in a store points back to. */
 export const CHAIN_START = Object.freeze({ seq: 0, hash: '0'.repeat(64) });
 
-/**
- * The hash that a sealed record must carry: that of `[previous, seq, entityType, the record without its seal]`.
- * The server passes its native SHA-256 as `digest`, and the record's canonical `text` where it has it already.
- */
-export const sealHash = (entityType, record, digest = sha256Hex, text = canonical(record)) => {
-  const { seal } = record;
-  // A record's `id` sorts before its `seal`, so a comma always does too.
-  const unsealed = text.replace(`,"seal":${canonical(seal)}`, '');
-  return digest(`${canonical([seal.previous, seal.seq, entityType]).slice(0, -1)},${unsealed}]`);
-};
+/** The form of today's sealed records and links. A record without a `sealVersion` is of version 1. */
+export const SEAL_VERSION = 2;
+
+/** The hash that a sealed record must carry. The server passes its native SHA-256 as `digest`. */
+export const sealHash = (entityType, { seal, ...record }, digest = sha256Hex) =>
+  digest(canonical([seal.previous, seal.seq, entityType, record]));
 
 /** The record with a seal that follows `last`, the newest seal of its device in its store. */
-export const sealRecord = (entityType, record, last) => {
-  const seal = { seq: last.seq + 1, previous: last.hash };
-  return { ...record, seal: { ...seal, hash: sealHash(entityType, { ...record, seal }) } };
+export const sealRecord = (entityType, fields, last) => {
+  const record = { ...fields, sealVersion: SEAL_VERSION, seal: { seq: last.seq + 1, previous: last.hash } };
+  return { ...record, seal: { ...record.seal, hash: sealHash(entityType, record) } };
 };

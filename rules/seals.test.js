@@ -14,7 +14,10 @@ test('a seal is the documented hash, whatever else the record holds', () => {
   const holds = (fields) => {
     const record = { ...fields, id: 'sale-1' };
     const sealed = sealRecord('sale', record, CHAIN_START);
-    assert.equal(sealed.seal.hash, sha256Hex(stringify([CHAIN_START.hash, 1, 'sale', record])));
+    assert.equal(
+      sealed.seal.hash,
+      sha256Hex(stringify([CHAIN_START.hash, 1, 'sale', { ...record, sealVersion: 2 }])),
+    );
     assert.equal(sealHash('sale', sealed), sealed.seal.hash);
   };
   fc.assert(fc.property(fc.dictionary(keys, values), holds), { seed: 1, numRuns: 300 });

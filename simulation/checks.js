@@ -17,7 +17,7 @@ const serverLevels = async (server) =>
     ]),
   );
 
-function* checkLedger({ model, tills }, { ledger, saleIds }) {
+function* checkLedger({ model, tills }, { ledger, tenders, saleIds }) {
   const expected = new Map([
     ...saleIds.map((id) => [id, model.carts.get(id).total]),
     ...[...model.takeBacks].map(([id, takeBack]) => [id, -takeBack.total]),
@@ -28,7 +28,8 @@ function* checkLedger({ model, tills }, { ledger, saleIds }) {
     if (!expected.has(row.id)) yield `doubled: the server has a ${row.kind} ${row.id} that nobody made`;
     else if (row.total_minor !== expected.get(row.id))
       yield `money: ${row.id} is ${row.total_minor}, not ${expected.get(row.id)}`;
-    if (row.cash_minor + row.card_minor + row.voucher_minor !== row.total_minor + row.rounding_minor) {
+    const paid = tenders.filter(({ entry_id: id }) => id === row.id).map((tender) => tender.amount_minor);
+    if (total(paid) !== row.total_minor + row.rounding_minor) {
       yield `money: the tenders of ${row.id} do not add up`;
     }
   }
@@ -126,6 +127,7 @@ export async function* checkWorld(world) {
   const facts = {
     saleIds: [...model.carts].filter(([id, cart]) => cart.shownPaid || inHistory(id, cart)).map(([id]) => id),
     ledger: await rowsOf(server, 'ledger'),
+    tenders: await server.db.selectFrom('ledger_tenders').selectAll().execute(),
     audit: await server.db.selectFrom('audit_entries').selectAll().execute(),
     refundRequests: await rowsOf(server, 'refund_requests'),
     itemIds: new Set((await rowsOf(server, 'outbox_items')).map(({ id }) => id)),

@@ -34,7 +34,11 @@ test('check 2: 20 in cash and 30 by card pay a cart of 50.00', async ({ page, se
   await skipReceipt(page);
   await expectSynced(page);
   expect(await server.db.selectFrom('ledger').selectAll().execute()).toMatchObject([
-    { kind: 'sale', total_minor: 5000, cash_minor: 2000, card_minor: 3000 },
+    { kind: 'sale', total_minor: 5000 },
+  ]);
+  expect(await server.db.selectFrom('ledger_tenders').selectAll().orderBy('method').execute()).toMatchObject([
+    { method: 'card', amount_minor: 3000 },
+    { method: 'cash', amount_minor: 2000 },
   ]);
 });
 

@@ -29,6 +29,7 @@ const signature = {
   createdAt: Instant,
   currency: Currency,
   seal: Seal,
+  sealVersion: maybe(Type.Integer()),
 };
 
 /** Outbox payload schemas by entity type. */

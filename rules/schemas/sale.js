@@ -34,6 +34,7 @@ export const tillFields = {
   cashRounding: maybe(Signed),
   approval: maybe(Approval),
   seal: maybe(Seal),
+  sealVersion: maybe(Type.Integer()),
 };
 
 const DiscountTerms = { amount: Unsigned, percent: Unsigned };

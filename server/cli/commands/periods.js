@@ -27,8 +27,10 @@ const archive = async (services, { store: storeId, from, to, out }) => {
   }
 };
 
-const totals = async ({ db }, options) =>
-  process.stdout.write(totalsCsv(await readTotals(db, await namedStore(db, options.store), options)));
+const totals = async (services, options) =>
+  process.stdout.write(
+    totalsCsv(await readTotals(services, await namedStore(services.db, options.store), options)),
+  );
 
 export default (program) => {
   subcommand(program, 'archive', "write a store's sealed records and totals for a period to a new folder")

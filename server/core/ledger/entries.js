@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
-import { ledgerColumns } from '../../../rules/index.js';
+import { ledgerColumns, ledgerRows, saleIdOf } from '../../../rules/index.js';
 import { flag } from '../audit/record.js';
-import { insertRows } from '../db/bulk.js';
-import { extendChain, rowContent } from './chain.js';
+import { insertRows, selectByKeys } from '../db/bulk.js';
+import { extendChain } from './chain.js';
 import { addToTotals } from './totals.js';
 import { dateFlags } from './dates.js';
 import { storeSeals } from './seals.js';
@@ -10,12 +10,30 @@ import { storeSeals } from './seals.js';
 /** The complete record of a ledger row. The row's `record` alone is the payload as it was sent and sealed. */
 export const recordOf = (row) => JSON.parse(row.completed ?? row.record);
 
-const toEntry = (row) => ({ kind: row.kind, storeId: row.store_id, record: recordOf(row) });
+export const toEntry = (row) => ({ kind: row.kind, storeId: row.store_id, record: recordOf(row) });
 
-const entries = (db) => db.selectFrom('ledger').select(['kind', 'store_id', 'record', 'completed']);
+export const selectEntries = (db) =>
+  db
+    .selectFrom('ledger')
+    .select([
+      'id',
+      'kind',
+      'store_id',
+      'seq',
+      'sale_id',
+      'business_day',
+      'created_at',
+      'record',
+      'completed',
+    ]);
+
+/** The cancellations and returns of sales, in order of arrival within each sale. */
+export const linkedRows = (db, saleIds) =>
+  // A literal, so that the partial index on refunds serves the query.
+  selectByKeys(selectEntries(db).where('kind', '<>', sql.lit('sale')).orderBy('seq'), 'sale_id', saleIds);
 
 export const findEntry = async (db, id) => {
-  const row = await entries(db).where('id', '=', id).executeTakeFirst();
+  const row = await selectEntries(db).where('id', '=', id).executeTakeFirst();
   return row && toEntry(row);
 };
 
@@ -23,45 +41,66 @@ export const findEntry = async (db, id) => {
 export const entriesOfSale = async (db, storeId, saleId) => {
   const sale = await findEntry(db, saleId);
   if (sale?.kind !== 'sale' || sale.storeId !== storeId) return [];
-  // A literal, so that the partial index on refunds serves the query.
-  const linked = await entries(db)
-    .where('sale_id', '=', saleId)
-    .where('kind', '<>', sql.lit('sale'))
-    .orderBy('seq')
-    .execute();
-  return [sale, ...linked.map(toEntry)];
+  return [sale, ...(await linkedRows(db, [saleId])).map(toEntry)];
 };
 
-const toRow = (write, kind, { record, item }) =>
-  Object.assign(ledgerColumns(write.store, kind, record), {
-    seq: write.nextSeq(),
+/** The sale that a refund takes from, and the entries that took from it before the position `seq`. */
+const historyOf = async (db, saleId, seq) => ({
+  sale: (await findEntry(db, saleId))?.record,
+  earlier: (await linkedRows(db, [saleId])).filter((row) => row.seq < seq).map(toEntry),
+});
+
+/** All that is worked out from a record, to be stored with it or checked: `{ columns, lines, tenders }`. */
+export const deriveRows = async (db, store, { kind, record, seq }) => {
+  const saleId = saleIdOf(kind, record);
+  const history = saleId === record.id ? null : await historyOf(db, saleId, seq);
+  const { columns, ...parts } = ledgerRows(store, kind, record, history);
+  const { cash_minor: _a, card_minor: _b, voucher_minor: _c, ...shared } = ledgerColumns(store, kind, record);
+  return { columns: { ...shared, ...columns }, ...parts };
+};
+
+/** The tables of an entry's derived rows, by their name in `deriveRows`. */
+export const PART_TABLES = Object.freeze({ lines: 'ledger_lines', tenders: 'ledger_tenders' });
+
+const toBooking = async (write, kind, { record, item }) => {
+  const seq = write.nextSeq();
+  const { columns, ...parts } = await deriveRows(write.trx, write.store, { kind, record, seq });
+  const row = {
+    ...columns,
+    seq,
     cashier_id: record.cashierId ?? item.authorId,
     sender_id: item.senderId,
     record: item.payloadText,
     completed: record === item.payload ? null : JSON.stringify(record),
-  });
+  };
+  return { record, row, ...parts };
+};
 
 /**
  * Stores `[{ record, item }]` in the ledger with their seals. `record` is the item's payload itself, or a copy
  * completed with what another system left out. The payload is kept as it came either way.
  */
 export const storeEntries = async (write, kind, list) => {
-  const rows = list.map((entry) => toRow(write, kind, entry));
-  await insertRows(write.trx, 'ledger', rows);
-  await extendChain(
-    write,
-    kind,
-    rows.map((row) => ({ id: row.id, content: rowContent(row) })),
+  const bookings = [];
+  for (const entry of list) bookings.push(await toBooking(write, kind, entry));
+  if (bookings.length === 0) return;
+  await insertRows(
+    write.trx,
+    'ledger',
+    bookings.map(({ row }) => row),
   );
-  await addToTotals(
-    write,
-    rows,
-    list.map(({ record }) => record),
-  );
+  for (const [part, table] of Object.entries(PART_TABLES)) {
+    const rows = bookings.flatMap(({ row: { store_id, business_day, id }, [part]: parts }) =>
+      parts.map((fields) => ({ store_id, business_day, entry_id: id, ...fields })),
+    );
+    await insertRows(write.trx, table, rows);
+  }
+  await extendChain(write, kind, bookings);
+  await addToTotals(write, bookings);
   await storeSeals(
     write,
     kind,
-    list.map(({ record, item }) => ({ id: record.id, record: item.payload, text: item.payloadText })),
+    list.map(({ record, item }) => ({ id: record.id, record: item.payload })),
   );
   await flag(write, dateFlags(write, kind, list));
   await flag(

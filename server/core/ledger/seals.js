@@ -1,9 +1,9 @@
-import { CHAIN_START, sealHash } from '../../../rules/index.js';
+import { canonical, CHAIN_START, sealHash } from '../../../rules/index.js';
 import { flag } from '../audit/record.js';
 import { insertRows, selectByKeys } from '../db/bulk.js';
 import { nativeSha256 } from '../digest.js';
 import { groupBy } from '../lists.js';
-import { extendChain, recordContent } from './chain.js';
+import { extendChain } from './chain.js';
 
 const isSealed = ({ record }) => Boolean(record.seal && record.deviceId);
 
@@ -23,19 +23,16 @@ const storedNeighbours = async (write, deviceId, records) => {
 };
 
 // A neighbour that has not arrived yet is no fault: the link is checked when it does.
-const faultOf = (entityType, { record, text }, chain) => {
+const faultOf = (entityType, { record }, chain) => {
   const { seq, previous, hash } = record.seal;
-  if (sealHash(entityType, record, nativeSha256, text) !== hash) return 'seal_wrong';
+  if (sealHash(entityType, record, nativeSha256) !== hash) return 'seal_wrong';
   if (chain.get(seq)?.some((other) => other.hash !== hash)) return 'seal_forked';
   if (chain.get(seq - 1)?.every((before) => before.hash !== previous)) return 'seal_unlinked';
   if (chain.get(seq + 1)?.every((next) => next.previous !== hash)) return 'seal_unlinked';
   return null;
 };
 
-/**
- * Stores the seals of `[{ id, record, text }]`, each record as it was sent with its canonical text, and flags those
- * that are missing or don't hold.
- */
+/** Stores the seals of `[{ id, record }]`, each as it was sent, and flags those that are missing or don't hold. */
 export const storeSeals = async (write, entityType, entries) => {
   const flags = entries
     .filter((entry) => !isSealed(entry))
@@ -72,7 +69,6 @@ export const storeSeals = async (write, entityType, entries) => {
 
 /** Seals a record that is kept outside the ledger. Its feature's `sealed` hook gives it back to `verify`. */
 export const storeSeal = async (write, entityType, record) => {
-  const text = recordContent(record);
-  await storeSeals(write, entityType, [{ id: record.id, record, text }]);
-  await extendChain(write, entityType, [{ id: record.id, content: text }]);
+  await storeSeals(write, entityType, [{ id: record.id, record }]);
+  await extendChain(write, entityType, [{ record, text: canonical(record) }]);
 };

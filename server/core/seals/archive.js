@@ -45,7 +45,7 @@ const writeFiles = async (services, store, { from, to, folder }) => {
   const { db, clock } = services;
   const counts = {};
   const totals = [];
-  for (const by of Object.keys(SPANS)) totals.push(...(await readTotals(db, store, { by, from, to })));
+  for (const by of Object.keys(SPANS)) totals.push(...(await readTotals(services, store, { by, from, to })));
   const { place, hash } = await readHead(db, store.id);
   const problems = await verifyStore(services, store);
   const files = [

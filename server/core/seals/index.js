@@ -1,5 +1,5 @@
 import { Type } from '@sinclair/typebox';
-import { ACCESS } from '../../../rules/index.js';
+import { ACCESS, TENDERS } from '../../../rules/index.js';
 import { Day, fieldsOf, Id, oneOf } from '../../../rules/schemas/common.js';
 import { inStore } from '../http/access.js';
 import { getStore } from '../db/stores.js';
@@ -9,10 +9,12 @@ import { verifySeals } from './verify.js';
 const Period = Type.Object({
   period: Type.String(),
   ...fieldsOf('sales cancellations returns', Type.Integer()),
-  ...fieldsOf('total tax cash card voucher cashRounding perpetualTotal cardCorrections', Type.String()),
+  ...fieldsOf('total tax', Type.String()),
+  ...fieldsOf(TENDERS.join(' '), Type.Optional(Type.String())),
+  ...fieldsOf('cashRounding perpetualTotal cardCorrections refundedTwice', Type.String()),
 });
 
-const routes = (api, { db }) => {
+const routes = (api, services) => {
   api.get(
     '/stores/:id/totals',
     {
@@ -25,8 +27,8 @@ const routes = (api, { db }) => {
       config: inStore(ACCESS.management),
     },
     async ({ params, query }) => {
-      const store = await getStore(db, params.id);
-      return { currency: store.currency, totals: await readTotals(db, store, query) };
+      const store = await getStore(services.db, params.id);
+      return { currency: store.currency, totals: await readTotals(services, store, query) };
     },
   );
 };

@@ -34,7 +34,14 @@ const openBooks = async (t, options) => {
 
 /** As someone with the database in hand: its own guards are dropped first. */
 const tamper = async ({ db }, statements) => {
-  const unguard = ['ledger', 'seals', 'chain_links', 'till_records'].flatMap((table) =>
+  const unguard = [
+    'ledger',
+    'ledger_lines',
+    'ledger_tenders',
+    'seals',
+    'chain_links',
+    'till_records',
+  ].flatMap((table) =>
     isPostgres(db)
       ? `alter table ${table} disable trigger user`
       : ['update', 'delete'].map((verb) => `drop trigger if exists ${table}_no_${verb}`),
@@ -61,7 +68,42 @@ const TAMPERINGS = {
     `sale ${second}`,
     'altered',
   ],
-  'an edited sum': ({ second }) => [edit(second, 'cash_minor = 0'), `sale ${second}`, 'altered'],
+  'an edited sum': ({ second }) => [edit(second, 'total_minor = 0'), `sale ${second}`, 'altered'],
+  'a sale moved to another day': ({ second }) => [
+    edit(second, "business_day = '2026-07-13'"),
+    `sale ${second}`,
+    'altered',
+  ],
+  'a sale given to a customer': ({ second }) => [
+    edit(second, "customer_id = 'c'"),
+    `sale ${second}`,
+    'altered',
+  ],
+  'an edited tender': ({ second }) => [
+    [`update ledger_tenders set method = 'card' where entry_id = '${second}'`],
+    `sale ${second}`,
+    'no longer agree',
+  ],
+  'an edited line': ({ second }) => [
+    [`update ledger_lines set rate = '5.5' where entry_id = '${second}'`],
+    `sale ${second}`,
+    'no longer agree',
+  ],
+  'a deleted line': ({ second }) => [
+    [`delete from ledger_lines where entry_id = '${second}'`],
+    `sale ${second}`,
+    'no longer agree',
+  ],
+  'a tender slipped in': () => [
+    [`insert into ledger_tenders values ('store-1', '2026-07-14', 'none', 'cash', 1)`],
+    'ledger_tenders',
+    'no record',
+  ],
+  "a day's edited tenders": () => [
+    [`update ledger_days set tenders = '{"cash":1}'`],
+    'totals of 2026-07-13',
+    'cash 1,',
+  ],
   'a sale moved to another store': ({ second }) => [
     edit(second, "store_id = 'store-2'"),
     `sale ${second}`,
@@ -168,7 +210,7 @@ test('an archive holds its period, can be checked without the database, and is n
     ['sale', 'sale', 'till_closing', 'sale'],
   );
   for (const { type, record } of records) assert.equal(sealHash(type, record), record.seal.hash);
-  assert.match(linesOf('totals.csv')[1], /^2026-07-14,3,0,0,6\.00,.*,8\.00,0\.00$/);
+  assert.match(linesOf('totals.csv')[1], /^2026-07-14,3,0,0,6\.00,.*,8\.00,0\.00,0\.00$/);
   assert.deepEqual(
     linesOf('SHA256SUMS'),
     ['records.jsonl', 'totals.csv', 'manifest.json'].map((name) => `${nativeSha256(read(name))}  ${name}`),

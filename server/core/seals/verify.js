@@ -1,11 +1,12 @@
 import { CHAIN_START, sealHash } from '../../../rules/index.js';
 import { readSnapshot } from '../db/dialect.js';
 import { nativeSha256 } from '../digest.js';
-import { recordOf } from '../ledger/entries.js';
+import { PART_TABLES } from '../ledger/entries.js';
 import { listStores } from '../db/stores.js';
 import { linkHash, readHead } from '../ledger/chain.js';
+import { agreesWithRecord, withParts } from './derived.js';
 import { resolvedSeals } from './resolved.js';
-import { countEntry, DAY_FIGURES, storedDays } from '../ledger/totals.js';
+import { byDay, countEntry, DAY_FIGURES, storedDays } from '../ledger/totals.js';
 import { pagesOf, walkChain, withRecords } from './walk.js';
 
 // The first says where to look. A long list would only bury it.
@@ -20,14 +21,18 @@ const countOf = (count) => (count === 1 ? '1 record' : `${count} records`);
 async function* checkArrivals(services, store, tally) {
   let last = { place: 0, hash: CHAIN_START.hash };
   for await (const page of walkChain(services, store.id)) {
-    for (const { link, sent, content, row } of page) {
+    for (const stored of await withParts(services.db, store.id, page)) {
+      const { link, sent, text, row } = stored;
       const gap = link.place - last.place - 1;
       if (gap > 0) yield `${countOf(gap)} received just before ${nameOf(link, sent)}: removed`;
-      if (!content) yield `${nameOf(link)} was removed`;
-      else if (gap === 0 && linkHash(last.hash, link.entity_type, content) !== link.hash) {
+      if (!row && !text) yield `${nameOf(link)} was removed`;
+      else if (gap === 0 && linkHash(last.hash, link, stored) !== link.hash) {
         yield `${nameOf(link, sent)} was altered`;
-      } else if (row && sent) countEntry(tally.days, store, row, recordOf(row));
+      } else if (row && !(await agreesWithRecord(services.db, store, stored))) {
+        yield `${nameOf(link, sent)} was altered: its rows no longer agree with its record`;
+      } else if (row) countEntry(tally.days, stored);
       if (row) tally.entries += 1;
+      for (const part of Object.keys(PART_TABLES)) tally[part] += stored[part]?.length ?? 0;
       if (sent?.seal && sent.deviceId) tally.sealed += 1;
       last = link;
     }
@@ -48,6 +53,14 @@ async function* checkIntruders({ db }, store, tally) {
     .except(chained.clearSelect().select(['entity_type', 'entity_id']))
     .execute();
   for (const { kind, id } of rows) yield `${kind} ${id} is in the ledger but not in the chain`;
+}
+
+async function* checkStrayRows({ db }, store, tally) {
+  for (const [part, table] of Object.entries(PART_TABLES)) {
+    const rows = db.selectFrom(table).where('store_id', '=', store.id);
+    const { count } = await rows.select(db.fn.countAll().as('count')).executeTakeFirst();
+    if (count > tally[part]) yield `${table} has rows that belong to no record: ${count - tally[part]}`;
+  }
 }
 
 /** The last of the resolved records that lead on from `last` towards `seal`, or `last` itself. */
@@ -87,10 +100,12 @@ async function* checkDevices(services, store, tally) {
 }
 
 async function* checkTotals({ db }, store, tally) {
-  const kept = new Map((await storedDays(db, store.id).execute()).map((day) => [day.business_day, day]));
+  const kept = byDay(await storedDays(db, store.id).execute());
   for (const day of [...new Set([...kept.keys(), ...tally.days.keys()])].sort()) {
-    const [stored, counted] = [kept, tally.days].map((days) => (figure) => days.get(day)?.[figure] ?? 0);
-    const figure = DAY_FIGURES.find((name) => stored(name) !== counted(name));
+    const both = [kept, tally.days].map((days) => ({ ...days.get(day), ...days.get(day)?.tenders }));
+    const [stored, counted] = both.map((figures) => (figure) => figures[figure] ?? 0);
+    const methods = both.flatMap(({ tenders }) => Object.keys(tenders ?? {}));
+    const figure = [...DAY_FIGURES, ...methods].find((name) => stored(name) !== counted(name));
     if (figure)
       yield `the totals of ${day} hold ${figure} ${stored(figure)}, but its sound entries make ${counted(figure)}`;
   }
@@ -98,9 +113,9 @@ async function* checkTotals({ db }, store, tally) {
 
 /** Sentences about what was altered, removed or is missing in a store, earliest first. It holds one page at a time. */
 export const verifyStore = async (services, store) => {
-  const tally = { days: new Map(), entries: 0, sealed: 0 };
+  const tally = { days: new Map(), entries: 0, lines: 0, tenders: 0, sealed: 0 };
   const problems = [];
-  for (const check of [checkArrivals, checkIntruders, checkDevices, checkTotals]) {
+  for (const check of [checkArrivals, checkIntruders, checkDevices, checkStrayRows, checkTotals]) {
     for await (const problem of check(services, store, tally)) {
       if (problems.push(`Store ${store.id}: ${problem}`) === MOST_PROBLEMS) return problems;
     }

@@ -1,6 +1,5 @@
-import { LEDGER_KINDS } from '../../../rules/index.js';
+import { canonical, LEDGER_KINDS } from '../../../rules/index.js';
 import { selectByKeys } from '../db/bulk.js';
-import { recordContent, rowContent } from '../ledger/chain.js';
 
 const PAGE_ROWS = 500;
 
@@ -24,7 +23,8 @@ const parsed = (text) => {
 };
 
 /**
- * Pairs links or seals (`{ entity_type, entity_id }`) with what is stored for each: `{ link, sent, content, row? }`.
+ * Pairs links or seals (`{ entity_type, entity_id }`) with what is stored for each: `{ link, sent }` and its
+ * ledger `row` or else its `text`.
  * `sent` is the record as its device sent it. Only `link` is set where the record is gone.
  */
 export const withRecords = async ({ db, registry }, storeId, links) => {
@@ -32,12 +32,12 @@ export const withRecords = async ({ db, registry }, storeId, links) => {
     links.filter((link) => types.includes(link.entity_type)).map((link) => link.entity_id);
   const stored = new Map();
   for (const row of await selectByKeys(db.selectFrom('ledger').selectAll(), 'id', idsOf(LEDGER_KINDS))) {
-    stored.set(`ledger ${row.id}`, { row, sent: parsed(row.record), content: rowContent(row) });
+    stored.set(`ledger ${row.id}`, { row, sent: parsed(row.record) });
   }
   for (const [type, read] of registry.features.flatMap(({ sealed }) => Object.entries(sealed ?? {}))) {
     const ids = idsOf([type]);
     for (const [id, sent] of ids.length > 0 ? await read(db, storeId, ids) : []) {
-      stored.set(`${type} ${id}`, { sent, content: recordContent(sent) });
+      stored.set(`${type} ${id}`, { sent, text: canonical(sent) });
     }
   }
   const keyOf = ({ entity_type: type, entity_id: id }) =>

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { cardCorrections, minorInStore } from '../../../rules/index.js';
-import { linkedRows, toEntry } from '../history/entries.js';
+import { linkedRows, toEntry } from '../../core/ledger/entries.js';
 import { requestsOfSale, toWireRequest } from './requestRows.js';
 
 // The sales whose ledger takes more off the cards than their requests will ever refund.
@@ -14,7 +14,10 @@ const overbookedSales = (db, storeId) =>
     .having(
       sql`sum(case when request.status = 'waived' then 0 else request.amount_minor end)`,
       '<',
-      sql`(select -sum(card_minor) from ledger where ledger.sale_id = request.sale_id and kind <> 'sale')`,
+      sql`(select -sum(tender.amount_minor) from ledger
+        join ledger_tenders as tender on tender.store_id = ledger.store_id
+          and tender.business_day = ledger.business_day and tender.entry_id = ledger.id and tender.method = 'card'
+        where ledger.sale_id = request.sale_id and ledger.kind <> 'sale')`,
     )
     .execute();
 

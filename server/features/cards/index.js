@@ -1,6 +1,7 @@
 import { ACCESS } from '../../../rules/index.js';
 import { tableSource } from '../../core/feed/tableSource.js';
 import { reviewTransactions } from './claims.js';
+import { correctionsByDay } from './corrections.js';
 import { refundLateCharges } from './lateCharges.js';
 import { cardSlip } from './payments.js';
 import { refundAttempt, refundSettlement } from './refunding.js';
@@ -27,6 +28,7 @@ export default {
   feed: { refundRequests: tableSource('refund_requests', toWireRequest) },
   feedRoles: { refundRequests: ACCESS.till },
   jobs: [{ name: 'card-review', everyMs: 30_000, run: reviewCards }],
+  cardCorrections: correctionsByDay,
   restored: holdOpenRequests,
   start: async (services) => {
     startConversations(services);

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { selectByKeys } from '../../core/db/bulk.js';
 import { rowsThatFit } from '../../core/http/paging.js';
 import { storedDays } from '../../core/ledger/totals.js';
-import { ledgerRows, linkedRows, toEntry } from './entries.js';
+import { linkedRows, selectEntries, toEntry } from '../../core/ledger/entries.js';
 
 const PAGE_ROWS = 200;
 
@@ -20,7 +20,7 @@ export const listDays = async (db, storeId, { from = '0000', to = '9999' }) => {
 export const readDay = async (db, storeId, day, after = 0) => {
   const bounds = await storedDays(db, storeId).where('business_day', '=', day).executeTakeFirst();
   if (!bounds) return { entries: [], seq: after, hasMore: false };
-  const ofDay = ledgerRows(db)
+  const ofDay = selectEntries(db)
     .where('store_id', '=', storeId)
     .where('seq', '>', Math.max(after, bounds.first_seq - 1))
     .where('seq', '<=', bounds.last_seq)
@@ -31,7 +31,7 @@ export const readDay = async (db, storeId, day, after = 0) => {
   const sales = rows.filter(({ kind }) => kind === 'sale');
   const saleIds = rows.map((row) => row.sale_id);
   const earlierSales = await selectByKeys(
-    ledgerRows(db),
+    selectEntries(db),
     'id',
     saleIds.filter((id) => !sales.some((sale) => sale.id === id)),
   );

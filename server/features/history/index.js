@@ -29,7 +29,7 @@ const routes = (api, { db }) => {
     {
       schema: {
         summary: 'List sales, newest first, each with its payments, cancellations and returns',
-        querystring: filters({ storeId: Id, date: Day, cashier: Id, ...pageQuery }),
+        querystring: filters({ storeId: Id, date: Day, cashier: Id, customerId: Id, ...pageQuery }),
         response: { 200: pageOf('sales', Record) },
       },
       config: { access: { roles: ACCESS.history } },

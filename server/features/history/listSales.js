@@ -1,7 +1,6 @@
 import { saleStanding } from '../../../rules/index.js';
 import { PAGE_ROWS, readPage, whereGiven } from '../../core/http/paging.js';
-import { recordOf } from '../../core/ledger/entries.js';
-import { ledgerRows, linkedRows, toEntry } from './entries.js';
+import { linkedRows, recordOf, selectEntries, toEntry } from '../../core/ledger/entries.js';
 
 const toSale = (sale, linked) => {
   const recordsOf = (kind) => linked.filter((entry) => entry.kind === kind).map(({ record }) => record);
@@ -29,11 +28,12 @@ const newestOf = async (db, ids, limit) => {
 };
 
 // An index gives this order within one store only, so each store offers its own page and the newest of those win.
-const readSalesPage = async (db, storeIds, { date, cashier, cursor, limit = PAGE_ROWS }) => {
+const readSalesPage = async (db, storeIds, { date, cashier, customerId, cursor, limit = PAGE_ROWS }) => {
   const sales = whereGiven(db.selectFrom('ledger').select(ORDER), {
     kind: 'sale',
     business_day: date,
     cashier_id: cashier,
+    customer_id: customerId,
   });
   let offered = [];
   for (const storeId of storeIds) {
@@ -45,7 +45,7 @@ const readSalesPage = async (db, storeIds, { date, cashier, cursor, limit = PAGE
     offered = both.length > limit + 1 ? await newestOf(db, both, limit + 1) : both;
   }
   if (offered.length === 0) return { rows: [], cursor: null, hasMore: false };
-  return readPage(ledgerRows(db).where('id', 'in', offered), ORDER, { limit }, 'record');
+  return readPage(selectEntries(db).where('id', 'in', offered), ORDER, { limit }, 'record');
 };
 
 /** A page of sales, newest first. */

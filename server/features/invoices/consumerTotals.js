@@ -1,51 +1,49 @@
 import { setImmediate } from 'node:timers/promises';
-import { DAY_MS, Decimal, ledgerFigures, Refusal, sum, toAmount, toPlain } from '../../../rules/index.js';
-import { selectByKeys } from '../../core/db/bulk.js';
-import { recordOf } from '../../core/ledger/entries.js';
+import { DAY_MS, Decimal, fromMinor, Refusal } from '../../../rules/index.js';
 import { storedDays } from '../../core/ledger/totals.js';
-import { pagesOf } from '../../core/seals/walk.js';
 
 export const MAX_DAYS = 31;
 
-const totalDay = async (db, store, day) => {
+const totalDay = async (db, store, date) => {
   const entries = db
     .selectFrom('ledger')
-    .select(['seq', 'kind', 'sale_id', 'record', 'completed'])
+    .leftJoin('invoices', 'invoices.entry_id', 'ledger.sale_id')
+    .where('ledger.store_id', '=', store.id)
+    .where('ledger.business_day', '=', date);
+  const kinds = await entries
+    .select(({ fn }) => [
+      'ledger.kind',
+      fn.countAll().as('count'),
+      fn.count('invoices.entry_id').as('invoiced'),
+    ])
+    .groupBy('ledger.kind')
+    .execute();
+  const rates = await db
+    .selectFrom('ledger_lines')
+    .select(({ fn, cast }) => [
+      'rate',
+      ...['net', 'tax'].map((name) => cast(fn.sum(`${name}_minor`), 'bigint').as(name)),
+    ])
     .where('store_id', '=', store.id)
-    .where('seq', '<=', day.last_seq)
-    .where('business_day', '=', day.business_day);
-  const counts = { sales: 0, refunds: 0, invoiced: 0 };
-  const rates = new Map();
-  for await (const rows of pagesOf(entries.where('seq', '>=', day.first_seq), ['seq'])) {
-    const saleIds = rows.map((row) => row.sale_id);
-    const invoices = await selectByKeys(db.selectFrom('invoices').select('entry_id'), 'entry_id', saleIds);
-    const invoiced = new Set(invoices.map((row) => row.entry_id));
-    for (const row of rows) {
-      if (invoiced.has(row.sale_id)) {
-        counts.invoiced += 1;
-        continue;
-      }
-      counts[row.kind === 'sale' ? 'sales' : 'refunds'] += 1;
-      const record = recordOf(row);
-      if (record.currency !== store.currency) continue;
-      for (const { rate, net, tax } of ledgerFigures(row.kind, record).taxes) {
-        const before = rates.get(toPlain(rate)) ?? { net: 0, tax: 0 };
-        rates.set(toPlain(rate), { net: sum([before.net, net]), tax: sum([before.tax, tax]) });
-      }
-    }
-    // SQLite answers without yielding, and tills must not wait for a month of sales.
-    await setImmediate();
-  }
-  const amount = (value) => toAmount(value, store.currency);
-  const taxes = [...rates]
-    .sort(([a], [b]) => new Decimal(a).cmp(b))
-    .map(([rate, { net, tax }]) => ({ rate, net: amount(net), tax: amount(tax) }));
+    .where('business_day', '=', date)
+    .where('entry_id', 'not in', entries.select('ledger.id').where('invoices.entry_id', 'is not', null))
+    .where('rate', 'is not', null)
+    .groupBy('rate')
+    .execute();
+  const add = (rows, pick) => rows.reduce((total, row) => total + pick(row), 0);
+  const amount = (minor) => fromMinor(minor, store.currency);
+  const countOf = (...wanted) =>
+    add(kinds, (row) => (wanted.includes(row.kind) ? row.count - row.invoiced : 0));
   return {
-    date: day.business_day,
-    ...counts,
-    net: amount(sum(taxes.map(({ net }) => net))),
-    tax: amount(sum(taxes.map(({ tax }) => tax))),
-    taxes,
+    date,
+    sales: countOf('sale'),
+    refunds: countOf('cancellation', 'return'),
+    invoiced: add(kinds, ({ invoiced }) => invoiced),
+    net: amount(add(rates, ({ net }) => net)),
+    tax: amount(add(rates, ({ tax }) => tax)),
+    taxes: rates
+      .sort((a, b) => new Decimal(a.rate).cmp(b.rate))
+      .map(({ rate, net, tax }) => ({ rate, net: amount(net), tax: amount(tax) })),
   };
 };
 
@@ -61,6 +59,10 @@ export const readConsumerTotals = async (db, store, { from, to }) => {
     .orderBy('business_day')
     .execute();
   const days = [];
-  for (const day of stored) days.push(await totalDay(db, store, day));
+  for (const day of stored) {
+    days.push(await totalDay(db, store, day.business_day));
+    // SQLite answers without yielding, and tills must not wait for a month of sales.
+    await setImmediate();
+  }
   return { currency: store.currency, days };
 };

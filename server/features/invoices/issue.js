@@ -19,7 +19,7 @@ import { flag, recordAudit } from '../../core/audit/record.js';
 import { queuePosting } from '../../core/postings/queue.js';
 import { restoredAt } from '../../core/feed/restores.js';
 import { entriesOfSale } from '../../core/ledger/entries.js';
-import { amountDue, amountPaid, isSameTaxTable } from '../sales/review.js';
+import { amountDue, amountPaid, isSameTaxTable } from '../../core/ledger/saleFigures.js';
 import { documentsOfSale } from './documents.js';
 import { nextNumber } from './numbers.js';
 

@@ -1,4 +1,4 @@
-import { ACCESS, canonical, refundSubject, Refusal, restockOf } from '../../../rules/index.js';
+import { ACCESS, canonical, refundMovements, refundSubject, Refusal } from '../../../rules/index.js';
 import { flag, recordAudit } from '../../core/audit/record.js';
 import { checkApproval } from '../../company/staff/approvals.js';
 import { openRefundRequest } from '../cards/refundRequests.js';
@@ -41,10 +41,7 @@ const takeBack = (kind, judge) => async (write, item) => {
   );
 
   const at = correctedTime(write, item, record.createdAt);
-  const movements = restockOf(sale, linked, goods).map((back) => ({
-    ...back,
-    locationId: store.salesLocationId,
-  }));
+  const movements = refundMovements(store, sale, linked, goods);
   await moveStock(
     write,
     movements.map((movement) => ({ ...movement, kind, sourceId: id, at })),

@@ -4,13 +4,11 @@ import {
   discountToApprove,
   isPriceLabel,
   isZero,
-  sum,
   toAmount,
 } from '../../../rules/index.js';
 import { MAX_NAMED_PRODUCTS } from '../../core/audit/record.js';
 import { checkApproval } from '../../company/staff/approvals.js';
-
-const isSame = (a, b) => a === b || new Decimal(a).eq(b);
+import { amountDue, amountPaid, isSame, isSameTaxTable } from '../../core/ledger/saleFigures.js';
 
 // A label has a price of its own, which may lie under the catalog's as far as a discount that needs no PIN.
 const isLabelTooCheap = (line, product, { discountLimit }) => {
@@ -50,16 +48,6 @@ const catalogDoubts = (sale, products, store) =>
       },
     };
   });
-
-export const isSameTaxTable = (a, b) =>
-  a.length === b.length &&
-  a.every((row, index) => ['rate', 'net', 'tax'].every((field) => isSame(row[field], b[index][field])));
-
-/** What the approved payments brought in, less the change. */
-export const amountPaid = ({ payments, change }) =>
-  sum(payments.filter(({ status }) => status === 'approved').map(({ amount }) => amount)).minus(change ?? 0);
-
-export const amountDue = ({ total, cashRounding }) => new Decimal(total).plus(cashRounding ?? 0);
 
 const figureDoubts = (sale, priced, store) => {
   const doubts = [];

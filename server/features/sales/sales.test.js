@@ -4,6 +4,7 @@ import { canonical, discountToApprove, sum } from '../../../rules/index.js';
 import { flagsOf, levelOf, openApi, outcomes } from '../../../testing/api.js';
 import { approveAs, bareSale, createTill, toItem } from '../../../testing/sales.js';
 import { getProducts, saveProducts } from '../../company/products/products.js';
+import { tendersOf } from '../../../testing/ledger.js';
 import { findEntry } from '../../core/ledger/entries.js';
 import { writeStore } from '../../core/db/writeStore.js';
 
@@ -37,7 +38,7 @@ test("a till's sale is stored with no flag, in the store's business day, and tak
   await flagsAfter(late);
   const row = await server.db.selectFrom('ledger').selectAll().where('id', '=', late.id).executeTakeFirst();
   assert.deepEqual(
-    [row.business_day, row.hour, row.total_minor, row.cash_minor],
+    [row.business_day, row.hour, row.total_minor, (await tendersOf(server, late.id)).cash],
     ['2026-07-15', 0, 200, 200],
   );
 });
@@ -58,7 +59,7 @@ test("another system's sale is kept as it came, completed for reading, and flagg
   assert.deepEqual([record.total, record.change, record.currency], ['6.00', '4.00', 'EUR']);
   assert.deepEqual(record.taxes, [{ rate: '20', net: '5.00', tax: '1.00' }]);
   const row = await server.db.selectFrom('ledger').selectAll().executeTakeFirst();
-  assert.deepEqual([row.record, row.cash_minor], [canonical(sale), 600]);
+  assert.deepEqual([row.record, (await tendersOf(server, sale.id)).cash], [canonical(sale), 600]);
 });
 
 test('a sale that took money is flagged and never refused', async (t) => {

@@ -1,14 +1,15 @@
-import { Refusal } from '../../../rules/index.js';
+import { Refusal, saleMovements } from '../../../rules/index.js';
 import { flag } from '../../core/audit/record.js';
 import { claimCardPayments } from '../cards/claims.js';
 import { getProducts } from '../../company/products/products.js';
 import { selectByKeys } from '../../core/db/bulk.js';
 import { queuePosting } from '../../core/postings/queue.js';
 import { storeEntries } from '../../core/ledger/entries.js';
+import { amountDue, amountPaid } from '../../core/ledger/saleFigures.js';
 import { correctedTime, moveStock } from '../../core/stock/moveStock.js';
 import { completeAndPrice } from './complete.js';
 import { isSameSale } from './isSameSale.js';
-import { amountDue, amountPaid, reviewSale } from './review.js';
+import { reviewSale } from './review.js';
 import { spendVouchers } from './vouchers.js';
 
 /** Leaves out the sales that came before under another outbox id. */
@@ -35,11 +36,8 @@ const refuseUnpaid = (sale, { status }) => {
 
 const bookingOf = (write, item, record) => {
   const at = correctedTime(write, item, record.createdAt);
-  const locationId = write.store.salesLocationId;
-  const movements = record.lines.map(({ productId, qty, stockQty }) => ({
-    productId,
-    locationId,
-    qty: `-${stockQty ?? qty}`,
+  const movements = saleMovements(write.store, record).map((movement) => ({
+    ...movement,
     kind: 'sale',
     sourceId: record.id,
     at,

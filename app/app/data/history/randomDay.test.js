@@ -129,6 +129,7 @@ for (const [seed, storeId, cashRounding] of [
         cashRounding: rounding,
         perpetualTotal: total,
         cardCorrections: '0.00',
+        refundedTwice: '0.00',
       },
     ]);
     for (const { data } of tills) {

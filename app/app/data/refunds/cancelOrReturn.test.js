@@ -149,9 +149,15 @@ test('a second cash payout is stored, so that both drawers are accounted for', a
   const { server, tills, sale, reconnect } = await twoTillsApart(t, sellForCash);
   for (const { data } of tills) await cancelWithPin(data, sale.id);
   await reconnect();
-  const rows = await server.db.selectFrom('ledger').select('cash_minor').orderBy('seq').execute();
+  const rows = await server.db
+    .selectFrom('ledger')
+    .innerJoin('ledger_tenders', 'entry_id', 'id')
+    .select('amount_minor')
+    .where('method', '=', 'cash')
+    .orderBy('seq')
+    .execute();
   assert.deepEqual(
-    rows.map(({ cash_minor: cash }) => cash),
+    rows.map(({ amount_minor: cash }) => cash),
     [200, -200, -200],
   );
 });
