@@ -2,7 +2,7 @@ import { Decimal, toAmount, toMilli, toPlain } from './decimal.js';
 import { ENTRY_KINDS, ledgerTenders, minorInStore } from './ledger.js';
 import { spreadAmount } from './money/index.js';
 import { heldQuantities, paidShares, priceReturn } from './refunds/index.js';
-import { isTurnover, kindOf } from './saleLine.js';
+import { isTurnover, kindOf, takesDiscounts } from './saleLine.js';
 
 // The first release stored fields that it didn't know, whatever they held.
 const textOrNull = (value) => (typeof value === 'string' ? value : null);
@@ -12,7 +12,7 @@ const discountsOf = ({ lines, cartDiscount, currency }) => {
   const own = lines.map(({ lineDiscount }) => new Decimal(lineDiscount ?? 0));
   if (new Decimal(cartDiscount ?? 0).eq(0)) return own;
   const weights = lines.map((line, place) =>
-    isTurnover(line) ? new Decimal(line.qty).times(line.unitPrice).minus(own[place]) : 0,
+    takesDiscounts(line) ? new Decimal(line.qty).times(line.unitPrice).minus(own[place]) : 0,
   );
   return spreadAmount(cartDiscount, weights, currency).map((share, place) => own[place].plus(share));
 };
@@ -94,9 +94,13 @@ export const ledgerRows = (store, kind, record, history) => {
   const takesBack = holdsGoods && sign < 0;
   const minor = (amount) => sign * minorInStore(store, record, amount) || 0;
   const booked = takesBack ? takenBackOnce(store, kind, record, history) : record;
-  const goods = holdsGoods ? (takesBack ? returnedLines(booked.lines, history) : soldLines(record)) : [];
+  const goods = booked.lines?.length
+    ? takesBack
+      ? returnedLines(booked.lines, history)
+      : soldLines(record)
+    : [];
   const lines = goods.map(({ line, rate, paid, tax, discount }) => ({
-    kind: textOrNull(kindOf(line)) ?? 'goods',
+    kind: kindOf(line),
     product_id: line.productId,
     category: textOrNull(line.category),
     quantity_milli: sign * toMilli(line.stockQty ?? line.qty) || 0,

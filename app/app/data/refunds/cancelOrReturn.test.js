@@ -18,6 +18,12 @@ const refundRequests = (server) =>
 const queued = async ({ db }, type) =>
   (await db.all('SELECT id FROM outbox WHERE entity_type = ?', [type])).length;
 
+const reported = async (server) => {
+  const { data } = await (await server.signIn('manager')).get('/stores/store-1/totals');
+  const [{ total, tax, cash, refundedTwice }] = data.totals;
+  return { total, tax, cash, refundedTwice };
+};
+
 /** Two tills that both know of a sale, and then lose the network. */
 const twoTillsApart = async (t, sell) => {
   const { server, device, addDevice } = await shopAt(t);
@@ -160,6 +166,12 @@ test('a second cash payout is stored, so that both drawers are accounted for', a
     rows.map(({ amount_minor: cash }) => cash),
     [200, -200, -200],
   );
+  assert.deepEqual(await reported(server), {
+    total: '0.00',
+    tax: '0.00',
+    cash: '-2.00',
+    refundedTwice: '2.00',
+  });
 });
 
 const RACES = [
@@ -174,6 +186,12 @@ for (const [firstKind, first, secondKind, second, code] of RACES) {
     await second(tills[1].data, sale.id);
     await reconnect();
     assert.deepEqual(await allFlags(server), [code]);
+    assert.deepEqual(await reported(server), {
+      total: '0.00',
+      tax: '0.00',
+      cash: '-2.00',
+      refundedTwice: '2.00',
+    });
     assert.equal(await stockOnDevice(tills[1].data), stockBefore);
   });
 }
