@@ -13,6 +13,21 @@ import { createLog } from './core/log.js';
 import { registry } from './registry.js';
 
 /**
+ * @typedef {object} Services What one process shares. Routes, jobs and commands get it as their first argument.
+ * @property {object} config The command's options
+ * @property {import('kysely').Kysely} db For reads. A store is changed through `writeStore`
+ * @property {{ now(): number }} clock Tests pass in their own, and their own `newId()`
+ * @property {import('pino').Logger} log
+ * @property {object} registry What the features declare, from `registry.js`
+ * @property {{ authenticate: Function }} erp Who checks passwords: the linked ERP, or else the server's own accounts
+ * @property {Function} usersOnDevice Everyone with a session on a device, for the feed, which can't import the staff
+ * @property {object} feedWatch Wakes the requests that wait for a store's next change
+ * @property {object} jobs Runs the features' timed jobs
+ * @property {{ id: string, key: string }} identity The server's name in answers, and the key that signs its cursors
+ * @property {AbortSignal} signal Aborts when the process begins to stop
+ */
+
+/**
  * Opens the database and all that features share. `config.demo` must match the database; a command that leaves
  * it undefined works on either kind.
  */

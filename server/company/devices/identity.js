@@ -16,7 +16,7 @@ export const isBorrowedId = (identity, deviceSecret) =>
 export const peopleOn = (db, deviceId) =>
   db.selectFrom('device_users').select('user_id').where('device_id', '=', deviceId);
 
-// A device of the first release has nothing to show, so the word of its regulars, or a manager's, stands for it.
+// A device of the first release has no secret. It counts as proven for a manager, or someone who has used it before.
 const mayVouch = async (db, user, deviceId) =>
   hasRole(user, ACCESS.management) ||
   Boolean(await peopleOn(db, deviceId).where('user_id', '=', user.id).executeTakeFirst());
@@ -55,7 +55,7 @@ export const identifyDevice = async (trx, user, { deviceId, deviceSecret }) => {
     skipDuplicates: true,
   });
   if (isFirstSecret) {
-    // Sessions that only named this id must not gain what the secret now earns it.
+    // Ends the sessions of those who only claimed this id, or they would share the trust that the device now gets.
     await trx
       .deleteFrom('tokens')
       .where('device_id', '=', deviceId)

@@ -4,9 +4,8 @@ import { Id, Instant, oneOf, text } from '../../../rules/schemas/common.js';
 import { bearerToken, inStore } from '../../core/http/access.js';
 import { createAuthenticator } from './authenticator.js';
 import { checkPin } from './checkPin.js';
-import { renewSession } from './renew.js';
 import { storeSource } from './roster.js';
-import { signIn } from './signIn.js';
+import { renewSession, signIn } from './sessions.js';
 import { forgetExpiredTokens } from './tokens.js';
 import { Pin, saveUser } from './users.js';
 

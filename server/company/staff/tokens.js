@@ -35,7 +35,7 @@ export const refusalOfToken = async ({ db }, token) => {
   return new Refusal('unauthorized', 'Sign in again', isRevoked ? { deviceRevoked: true } : {});
 };
 
-/** Gives a token 72 hours from now, but never more than 30 days from its password. Resolves with its new end. */
+/** Extends a token to 72 hours from now, but at most 30 days after its sign-in. Gives its new end. */
 export const renewToken = async ({ db, clock }, token) => {
   const row = await tokenRow(db, token);
   if (!row) throw await refusalOfToken({ db }, token);

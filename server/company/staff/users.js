@@ -102,7 +102,7 @@ const storeUser = async (trx, user, { passwordHash, pinKey }) => {
   // Earlier keys stay, so that an approval signed offline with the old PIN still verifies.
   if (pinKey) await insertRows(trx, 'pin_keys', [pinKey]);
   if (passwordHash || !user.active) {
-    // A revoked token opens nothing, and is how its device will learn of the revocation.
+    // Revoked tokens stay. They open nothing, and tell their device that it was revoked when it next calls.
     await trx.deleteFrom('tokens').where('user_id', '=', id).where('revoked', '=', 0).execute();
   }
 };

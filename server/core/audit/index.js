@@ -27,7 +27,8 @@ const aroundDay = (select, date) => {
   return date ? select.where('at', '>=', bound(-1)).where('at', '<', bound(3)) : select;
 };
 
-// Any action but a sale is rarer than a user. The literal opens its partial index, and the expression shuts the user's.
+// Any action but a sale has fewer rows than a user has, so its index is the one to use. SQLite picks a partial
+// index only for a literal, and `user_id || ''` keeps it from picking the user's.
 const byUserAndAction = (select, user, action) => {
   if (!action || action === 'sale.paid') return whereGiven(select, { user_id: user, action });
   const ofAction = select.where('action', '=', action).where('action', '<>', sql.lit('sale.paid'));

@@ -13,7 +13,7 @@ const SERVER_ACTIONS = new Set([
 
 /** Whether an audit entry tells of something that only the server can have done or seen. */
 export const isServerEntry = ({ userId, deviceId, action }) => {
-  // The log's wording doesn't tell a dot from an underscore.
+  // The app shows `user.saved` and `user_saved` in the same words, so both spellings count.
   const [, subject, verb] = /^([^._]*)[._]?(.*)$/s.exec(action);
   return (
     [userId, deviceId].includes(SERVER) ||

@@ -4,9 +4,8 @@ import { devNull } from 'node:os';
 import Database from 'better-sqlite3';
 import { Tinypool } from 'tinypool';
 import { Refusal } from '../../../rules/index.js';
-import { sqliteFile } from './open.js';
+import { makePrivate, sqliteFile } from './open.js';
 import { runPostgresTool } from './postgresTools.js';
-import { makePrivate } from './privateFiles.js';
 
 const ADDRESS_TABLES = ['receipt_addresses', 'unsent_addresses'];
 

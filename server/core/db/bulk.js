@@ -1,4 +1,5 @@
 import { CompiledQuery } from 'kysely';
+import { inChunks } from '../lists.js';
 import { isPostgres } from './dialect.js';
 
 // Both stay far below either database's limit on parameters.
@@ -52,10 +53,8 @@ export const insertRows = async (db, table, rows, onConflict = {}) => {
 
 /** The rows of a select whose `column` is one of any number of `keys`. */
 export const selectByKeys = async (query, column, keys) => {
-  const unique = [...new Set(keys)];
   const chunks = [];
-  for (let start = 0; start < unique.length; start += KEYS_PER_SELECT) {
-    const chunk = unique.slice(start, start + KEYS_PER_SELECT);
+  for (const chunk of inChunks([...new Set(keys)], KEYS_PER_SELECT)) {
     // Padded to a power of two, or each length would be a prepared statement of its own.
     while (!Number.isInteger(Math.log2(chunk.length))) chunk.push(chunk[0]);
     chunks.push(await query.where(column, 'in', chunk).execute());

@@ -1,8 +1,8 @@
-import { join } from 'node:path';
+import { chmodSync, existsSync, mkdirSync, statSync, writeFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
 import Database from 'better-sqlite3';
 import { Kysely, PostgresDialect } from 'kysely';
 import { databaseBusy } from './outages.js';
-import { makePrivate } from './privateFiles.js';
 import { yieldingDialect } from './sqliteDriver.js';
 
 const CACHED_STATEMENTS = 500;
@@ -15,6 +15,20 @@ export const SERVING_TIMEOUTS = { connectMs: 5000, lockMs: 8000, statementMs: 30
 export const PATIENT_TIMEOUTS = { connectMs: 15_000, lockMs: 60_000, statementMs: 3_600_000 };
 
 export const sqliteFile = (directory) => join(directory, 'warehouse-pos.sqlite');
+
+const OTHERS = 0o077;
+
+/**
+ * Makes a file that only its owner may read, or narrows the one that is there, whatever its folder allows. SQLite
+ * gives its logs the database's mode. A file that exists is never opened: closing it would drop SQLite's locks.
+ */
+export const makePrivate = (file) => {
+  mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
+  if (!existsSync(file)) writeFileSync(file, '', { flag: 'a', mode: 0o600 });
+  for (const path of [file, `${file}-wal`, `${file}-shm`]) {
+    if (statSync(path, { throwIfNoEntry: false })?.mode & OTHERS) chmodSync(path, 0o600);
+  }
+};
 
 // Kysely prepares each query anew, which costs more than running most of them.
 const withStatementCache = (sqlite) => {
@@ -82,7 +96,7 @@ const openPool = async (connectionString, log, { connectMs, lockMs, statementMs 
          set idle_in_transaction_session_timeout = ${2 * statementMs}`,
       ),
   });
-  // Unheard, a lost connection would end the process. Its query fails, and the pool opens another.
+  // An error with no listener would end the process. The query fails by itself, and the pool opens a new connection.
   pool.on('connect', (client) => client.on('error', () => {}));
   pool.on('error', (err) => log.warn({ err }, 'An idle database connection was lost'));
   return pool;

@@ -1,6 +1,6 @@
 import { Refusal } from '../../../rules/index.js';
 
-// Longer than a till's pause between two tries, so that the verdict holds for as long as tills are turned away.
+// Longer than a till's pause between two tries, so that `/health` keeps failing while tills are being refused.
 const REMEMBERED_MS = 60_000;
 
 // SQLite's codes, then PostgreSQL's: a lock or a statement timed out.

@@ -34,7 +34,7 @@ class YieldingDriver extends SqliteDriver {
     }
   }
 
-  // The lock is taken at the start, while there is still nothing that lending the connection could disturb.
+  // Takes the write lock first. Until it has it the transaction has not begun, so the connection can still be lent.
   async beginTransaction(connection, { accessMode }) {
     await connection.executeQuery(
       CompiledQuery.raw(accessMode === 'read only' ? 'begin' : 'begin immediate'),

@@ -3,6 +3,19 @@ import { sql } from 'kysely';
 import { Refusal } from '../../../rules/index.js';
 import { databaseBusy, isStorageFailure, noteFailure } from './outages.js';
 
+/**
+ * @typedef {object} Write One open transaction on one store. Whatever changes a store takes it as its first argument.
+ * @property {import('kysely').Transaction} trx Query only this: on SQLite, `services.db` would wait for it for ever
+ * @property {object} services
+ * @property {object} store The store's settings
+ * @property {string} epoch The store's present epoch, for cursors
+ * @property {string} now The time of the whole transaction, in ISO 8601
+ * @property {() => number} nextSeq Gives a changed row its position in the feed
+ * @property {(callback: Function) => void} afterCommit
+ * @property {(part: Function) => Promise} attempt Runs a part that is undone alone if it fails
+ * @property {boolean} [replay] Whether the outbox item in hand is sent again after a restore
+ */
+
 const openAttempts = (trx, afterCommit) => {
   // On a full disk SQLite may undo the whole transaction. What came next would then commit on its own.
   let lostBy = null;
@@ -88,10 +101,6 @@ export const writeStores = async (services, storeIds, change) => {
   return result;
 };
 
-/**
- * The one way to change a store: a transaction that holds the store's lock until it commits. Feed positions
- * are therefore handed out in commit order. Inside, use only `write.trx`: on SQLite `services.db` would wait for ever.
- * `write.attempt(part)` runs a part of the transaction that may fail alone.
- */
+/** The one way to change a store. It holds the store's lock until it commits, so feed positions follow commit order. */
 export const writeStore = (services, storeId, change) =>
   writeStores(services, [storeId], ([write]) => change(write));

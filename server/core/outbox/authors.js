@@ -3,7 +3,7 @@ import { isServerEntry } from '../audit/serverEntries.js';
 import { selectByKeys } from '../db/bulk.js';
 import { restoredAt } from '../feed/restores.js';
 
-// Money that has moved is a fact, whoever reports it.
+// The money has already changed hands, so these items are stored and flagged even when their author is in doubt.
 const MOVED_MONEY = new Set(
   'sale cancellation return cash_move till_closing card_slip cart_refund refund_settlement'.split(' '),
 );
@@ -50,7 +50,7 @@ export const openAuthorCheck = async (write, jobs) => {
     const wasThere = (id) => signIns.some((row) => row.device_id === deviceId && row.user_id === id);
     const speaksFor = (id) => id === senderId || (wasThere(senderId) && wasThere(id));
     const mayWrite = (entry) => entry.deviceId === deviceId && !isServerEntry(entry);
-    // A replacement server knows no earlier account or sign-in either, and it takes a manager to adopt one.
+    // A server that replaces a lost one knows no earlier accounts either. Only a manager can join a device to it.
     const mayNotKnow = mayHaveLost || (replay && isManager(senderId));
     const keepsDoubt = MOVED_MONEY.has(entityType) || (replay && mayNotKnow);
     const codes = mayNotKnow && keepsDoubt && isUnknown(job.item) ? [] : roleFlags(job, grants);

@@ -44,7 +44,7 @@ export const createGroupCommit = (services) => {
         );
         for (const { resolve } of group) resolve();
       } catch (error) {
-        // Those behind would wait as long again, and pile up as their tills try anew.
+        // When the database is busy, the queued requests fail too. Otherwise they would pile up as their tills try again.
         const isBusy = (outageOf(error) ?? error).code === 'database_busy';
         for (const { reject } of isBusy ? [...group, ...queue.splice(0)] : group) reject(error);
       }

@@ -27,7 +27,7 @@ const routes = (api, services) => {
     '/sync/outbox',
     {
       bodyLimit: LIMITS.bodyBytes,
-      // The policy is built anew for each answer, and this one is never a page.
+      // Helmet builds this header for each answer, which is wasted on a busy route that never serves a page.
       helmet: { contentSecurityPolicy: false },
       schema: {
         summary: 'Send operations. Sending one twice is harmless',
@@ -57,7 +57,7 @@ const routes = (api, services) => {
   );
 };
 
-// All that these carry is the audit entries of their envelope.
+// These items hold only audit entries, which the outbox stores for every item anyway.
 const nothingMore = async () => {};
 
 export default {

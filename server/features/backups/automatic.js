@@ -23,7 +23,7 @@ const refuseTightDisk = ({ databaseUrl, data }, folder) => {
   }
 };
 
-// No erasure reaches a backup, so those that nobody asked for hold no customer's address.
+// An address can't be erased from a backup later, so automatic backups leave customers' addresses out.
 const backUpAs = async ({ config, clock, signal, log }, kind) => {
   const folder = folderOf(config);
   const now = clock.now();

@@ -7,7 +7,7 @@ import { announceStore } from '../../company/stores/stores.js';
 import { listStores } from '../../core/db/stores.js';
 import { writeStores } from '../../core/db/writeStore.js';
 
-/** Who may do what. Today's word stands, so that a restore readmits nobody and shuts nobody out. */
+/** Accounts and access stay as they are today, so that a restore neither lets someone back in nor shuts them out. */
 const ACCESS_TABLES = [
   'users',
   'grants',

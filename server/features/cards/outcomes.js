@@ -26,7 +26,7 @@ export const isLost = ({ clock }, { status, started_at: startedAt }) =>
 
 export const isAnswered = ({ status }) => status === 'approved' || status === 'declined';
 
-/** The terminal's word if it gave one, else a manager's. */
+/** The terminal's answer if it gave one, or else what a manager read on the slip. */
 export const paymentStatus = (transaction) =>
   isAnswered(transaction) ? transaction.status : (transaction.slip_status ?? 'pending');
 

@@ -7,7 +7,7 @@ import { flagTransaction, isAnswered, paymentStatus, updateTransaction } from '.
 import { predatesRestore } from './restores.js';
 import { awaitOutcome, beginTransaction, findRepeat, insertTransaction } from './transactions.js';
 
-// Caisse-AP carries twelve digits.
+// An amount in Caisse-AP has twelve digits at most.
 const MAX_MINOR = 10 ** 12 - 1;
 
 const debitOf = ({ store }, { id, saleId, amount }, { userId, deviceId }) => {
@@ -51,7 +51,7 @@ export const cardSlip = {
     const { payload: slip, authorId, deviceId } = item;
     const debit = debitOf(write, slip, { userId: authorId, deviceId });
     const known = await findRepeat(write.trx, debit);
-    // The request itself may still be on its way, and must then wake no terminal.
+    // The payment request may arrive after its slip. This row uses up the id, so that it then charges no card.
     if (!known) await insertTransaction(write, { ...debit, status: 'unknown' });
 
     const { valid, reason } = await checkApproval(write, slip.approval, cardSlipSubject(slip));

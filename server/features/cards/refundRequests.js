@@ -22,7 +22,7 @@ const open = async (write, request, { paidMinor, vouched, held, saleNumber, crea
   const needsManager = held || unproven || (await predatesRestore(write, createdAt));
   const status = needsManager ? 'held' : 'open';
 
-  // With nothing due it is stored all the same, so that the till that queued it learns so.
+  // A request with nothing left to refund is stored too, so that the till that queued it hears back.
   await trx
     .insertInto('refund_requests')
     .values({
@@ -76,7 +76,7 @@ export const openCartRefunds = async (write, cart, { held, saleNumber, createdAt
     if (!(await isNew(write, request))) continue;
     await open(write, request, {
       paidMinor: toMinor(request.amount, write.store.currency),
-      // No PIN stands behind this request, so it must be for a charge that no sale holds.
+      // No manager approved this request, so it may only refund a charge that belongs to no sale.
       vouched: await claimCharge(write, request, request.id),
       held,
       saleNumber,

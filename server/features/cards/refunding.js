@@ -76,10 +76,10 @@ export const refundSettlement = {
     const doubt = await doubtAbout(write, request, settlement);
     if (doubt) await flag(write, { code: doubt, entityType: 'sale', entityId, details: { status, note } });
 
-    // A late word that the money went back still stops the next try.
+    // A late report that the customer was refunded still counts, so that nobody refunds them again.
     const stopsNextTry =
       doubt === 'refund_settled_late' && status === 'refunded' && ['open', 'held'].includes(request.status);
-    // A word from before a restore reopens nothing: a till may have refunded since, and not have said so yet.
+    // A settlement from before a restore must not reopen the request: a till may have refunded since, and not synced yet.
     const isOld = replay || (await predatesRestore(write, correctedTime(write, item, approval.at)));
     const stands = stopsNextTry || (!doubt && !(isOld && status === 'open'));
     // Even unchanged, the row goes down the feed again, to correct the till that showed it as settled.

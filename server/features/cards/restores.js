@@ -35,7 +35,7 @@ export const noteBeginning = async (services) => {
 
 /**
  * Whether a device that first asked at `cursor` may be asking about a transaction that a restore has wiped out.
- * A restore opens a new epoch, but so does every command. One that ended under this very process lost nothing.
+ * A restore opens a new epoch, but so does every command. An epoch that ended while this process ran is a command's.
  */
 export const mayBeForgotten = async (write, cursor) => {
   if (typeof cursor !== 'string') return false;

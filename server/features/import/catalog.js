@@ -43,7 +43,7 @@ const placeStock = (store, stored, items) => {
 };
 
 // Stock that was ever sold, received, counted or imported has a level. From then on only a count may set it.
-// A product that the catalog lacks is still to be opened: tills replay their sales of one that a restore has lost.
+// A product missing from the catalog still gets its opening stock: after a restore, replayed sales give it a level.
 const sortOutStock = async (db, storeId, items) => {
   const stocked = items.filter(({ stock }) => stock.length > 0);
   const levels = await selectByKeys(

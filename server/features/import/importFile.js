@@ -169,7 +169,7 @@ export const importFile = async (services, kind, file, options, onProgress = () 
     const before = tenths();
     done += step.length;
     if (tenths() > before) onProgress(`Saved ${tenths() * 10}%`);
-    // SQLite keeps no queue for its lock: a server tries again, the more rarely the longer it has waited.
+    // SQLite has no queue for its lock, so pause for as long as the step took, to let the server's sales in.
     if (done < items.length) await sleep(performance.now() - started);
   }
   return [...describeUnread(checked.columns), ...checked.notes, describeCounts(noun, counts)];

@@ -17,7 +17,7 @@ const readUnit = choice([
 const priceField = (table, { id, taxMode }) => {
   const [own, other] =
     taxMode === 'inclusive' ? ['inclusivePrice', 'exclusivePrice'] : ['exclusivePrice', 'inclusivePrice'];
-  // An export has every column of its program, so one that is wholly empty has no claim.
+  // Exports include columns that their shop never filled, so an empty column is passed over.
   const claims = [own, 'price', other].filter(table.has);
   const field = claims.find((each) => table.cellsOf(each).length > 0) ?? claims[0] ?? 'price';
   if (field !== other) return field;

@@ -5,7 +5,7 @@ import { getSetting, saveSetting } from '../../core/db/settings.js';
 const LETTERS = { invoice: 'F', credit_note: 'A' };
 const PLACE_DIGITS = 5;
 
-// Drawn, not counted: a restored database can't know which series were opened after its backup.
+// A series gets a random code, since a restored database can't know which ones were opened after its backup.
 const drawCode = customAlphabet('23456789BCDFGHJKMNPQRSTVWXZ', 5);
 
 const keyOf = ({ store }) => `invoices.series.${store.id}`;

@@ -66,7 +66,7 @@ export const eraseExpired = async ({ db, clock }) => {
     await removeAddresses(trx, (query) => query.where('created_at', '<=', before));
     const waiting = trx.selectFrom('receipts').select('id').where('status', '=', sql.lit('queued'));
     await dropCopies(trx, waiting.where('created_at', '<=', before));
-    // By now every address that these covered has expired by itself.
+    // These erasures can go: every address that they covered has expired by now.
     await trx.deleteFrom('erasures').where('at', '<=', before).execute();
   });
   await scrub(db);
