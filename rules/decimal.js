@@ -1,9 +1,7 @@
-import Big from 'big.js';
+import { Decimal } from './exactNumber.js';
 import { LIMITS } from './limits.js';
 
-/** Exact decimals. A constructor of our own, so that no other package can change its rounding. */
-export const Decimal = Big();
-Decimal.RM = Decimal.roundHalfUp;
+export { Decimal };
 
 export const QUANTITY_PLACES = 3;
 
@@ -15,38 +13,27 @@ const MINOR_PLACES = new Map([
 
 export const minorPlaces = (currency) => MINOR_PLACES.get(currency) ?? 2;
 
-export const isZero = (value) => new Decimal(value ?? 0).eq(0);
+export const ZERO = new Decimal(0);
 
-export const sum = (values) => values.reduce((total, value) => total.plus(value), new Decimal(0));
-
-// Most figures arrive spelled already, and a batch of sales holds many thousands: those skip the arithmetic.
-const SPELLED = /^(?!-0(?:\.0+)?$)-?(?:0|[1-9]\d*)(?:\.\d+)?$/;
-
-/** How many decimal places a well-spelled text has, and NaN for anything else. */
-const placesIn = (value) => {
-  if (typeof value !== 'string' || !SPELLED.test(value)) return NaN;
-  const point = value.indexOf('.');
-  return point < 0 ? 0 : value.length - point - 1;
+/** A figure from the wire. What is left out counts as zero, and a JSON number loses its binary noise. */
+export const toDecimal = (value) => {
+  if (!value) return ZERO;
+  return typeof value === 'number' ? new Decimal(value).round(LIMITS.decimalPlaces) : new Decimal(value);
 };
+
+export const isZero = (value) => ZERO.eq(value ?? ZERO);
+export const atLeastZero = (value) => (value.gt(ZERO) ? value : ZERO);
+export const least = (a, b) => (a.lt(b) ? a : b);
+export const sum = (values) => values.reduce((total, value) => total.plus(value), ZERO);
 
 /** An amount as the wire spells it: rounded half away from zero to the currency's minor unit. */
-export const toAmount = (value, currency) => {
-  const places = minorPlaces(currency);
-  return placesIn(value) === places ? value : new Decimal(value).round(places).toFixed(places);
-};
+export const toAmount = (value, currency) => new Decimal(value).toFixed(minorPlaces(currency));
 
-/** A quantity or a rate as the wire spells it: no exponent, no trailing zeros, and no binary noise from a JSON number. */
-export const toPlain = (value) => {
-  if (typeof value === 'number') return new Decimal(value).round(LIMITS.decimalPlaces).toFixed();
-  const places = placesIn(value);
-  return places === 0 || (places > 0 && !value.endsWith('0')) ? value : new Decimal(value).toFixed();
-};
+/** A quantity or a rate as the wire spells it: no exponent and no trailing zeros. */
+export const toPlain = (value) =>
+  (typeof value === 'number' ? toDecimal(value) : new Decimal(value)).toFixed();
 
-const toScaled = (value, places) => {
-  const given = placesIn(value);
-  if (given <= places) return Number(value.replace('.', '') + '0'.repeat(places - given));
-  return Number(new Decimal(value).times(`1e${places}`).round().toFixed());
-};
+const toScaled = (value, places) => Number(new Decimal(value).toFixed(places).replace('.', ''));
 const fromScaled = (integer, places) => new Decimal(`${integer}e-${places}`);
 
 /** Databases add up whole minor units and whole thousandths, so no sum ever meets a binary fraction. */

@@ -1,6 +1,9 @@
-import { Decimal, isZero, sum, toAmount, toPlain } from './decimal.js';
+import { Decimal, isZero, sum, toAmount, toDecimal, toPlain } from './decimal.js';
 
-/** What a line can be. What is no turnover is money held for the customer, so it stays out of the tax table. */
+/**
+ * What a line can be. What is no turnover is money held for the customer: it stays out of the tax table, and a cart
+ * discount is spread over the turnover alone.
+ */
 export const LINE_KINDS = Object.freeze({
   goods: { movesStock: true, takesDiscounts: true, isTurnover: true },
   service: { movesStock: false, takesDiscounts: true, isTurnover: true },
@@ -9,21 +12,39 @@ export const LINE_KINDS = Object.freeze({
 });
 
 // Sales stored before lines had kinds may hold another system's own `kind`.
-export const kindOf = ({ kind }) => (Object.hasOwn(LINE_KINDS, kind) ? kind : 'goods');
+export const kindOf = ({ kind }) => (kind && Object.hasOwn(LINE_KINDS, kind) ? kind : 'goods');
 
 export const movesStock = (line) => LINE_KINDS[kindOf(line)].movesStock;
 export const takesDiscounts = (line) => LINE_KINDS[kindOf(line)].takesDiscounts;
 export const isTurnover = (line) => LINE_KINDS[kindOf(line)].isTurnover;
+
+export const grossOf = ({ qty, unitPrice }) => toDecimal(qty).times(toDecimal(unitPrice));
+
+/** What a line costs after its own discounts, before any rounding. */
+export const exactTotalOf = (line) =>
+  takesDiscounts(line) ? grossOf(line).minus(toDecimal(line.lineDiscount)) : grossOf(line);
+
+/** The lines that are turnover by tax rate, lowest first, as `[{ rate, places }]`. */
+export const placesByRate = (lines) => {
+  const groups = new Map();
+  lines.forEach((line, place) => {
+    if (!isTurnover(line)) return;
+    const rate = toPlain(line.taxRate ?? 0);
+    if (!groups.has(rate)) groups.set(rate, { rate, places: [] });
+    groups.get(rate).places.push(place);
+  });
+  return [...groups.values()].sort((a, b) => new Decimal(a.rate).cmp(b.rate));
+};
 
 /** Why a line costs less. Only what is `manual` counts towards the store's discount limit. */
 export const ADJUSTMENT_KINDS = Object.freeze(['customerPrice', 'promotion', 'manual']);
 
 /** What was taken off a line, as `[{ kind, id?, name?, amount }]`. A `lineDiscount` that they don't add up to is manual. */
 export const adjustmentsOf = ({ adjustments, lineDiscount }) => {
-  if (Array.isArray(adjustments) && sum(adjustments.map((each) => each?.amount ?? 0)).eq(lineDiscount ?? 0)) {
-    return adjustments;
-  }
-  return isZero(lineDiscount) ? [] : [{ kind: 'manual', amount: lineDiscount }];
+  if (isZero(lineDiscount)) return [];
+  const addUp =
+    Array.isArray(adjustments) && sum(adjustments.map((each) => each?.amount ?? 0)).eq(lineDiscount);
+  return addUp ? adjustments : [{ kind: 'manual', amount: lineDiscount }];
 };
 
 /** What the priced lines of a sale or a refund hold that is no turnover, as `[{ kind, amount }]`. */

@@ -1,5 +1,6 @@
 import { LIMITS } from '../limits.js';
 import { Refusal } from '../Refusal.js';
+import { kindOf } from '../saleLine.js';
 
 export const TAX_MODES = Object.freeze(['inclusive', 'exclusive']);
 
@@ -26,5 +27,22 @@ export const checkTerms = ({ taxMode, currency, lines, cartDiscount }) => {
     if (!isFigure(line.unitPrice)) refuseFigure(`lines.${index}.unitPrice`);
     if (!isFigure(line.lineDiscount ?? 0)) refuseFigure(`lines.${index}.lineDiscount`);
     if (!isFigure(line.taxRate ?? 0)) refuseFigure(`lines.${index}.taxRate`);
+  });
+};
+
+const checkDiscount = (discount, field, kinds) => {
+  if (discount && !kinds.includes(discount.kind)) refuse(`${field}.kind`, `one of ${kinds.join(', ')}`);
+  if (discount && !isFigure(discount.value)) refuseFigure(`${field}.value`);
+};
+
+/** The same for a cart. */
+export const checkCart = ({ store, lines, discount, promotions }) => {
+  checkTerms({ ...store, lines });
+  if (promotions?.length > 0) refuse('promotions', 'empty, as none can be applied yet');
+  checkDiscount(discount, 'discount', ['percent', 'amount']);
+  lines.forEach((line, index) => {
+    if (line.kind && line.kind !== kindOf(line))
+      refuse(`lines.${index}.kind`, 'a kind of line, such as goods');
+    checkDiscount(line.discount, `lines.${index}.discount`, ['percent', 'amount', 'price']);
   });
 };

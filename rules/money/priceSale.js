@@ -1,85 +1,59 @@
-import { LIMITS } from '../limits.js';
+import { atLeastZero, minorPlaces, sum, toDecimal } from '../decimal.js';
+import { amountsApart, exactTotalOf, isTurnover, placesByRate } from '../saleLine.js';
 import { checkTerms } from './checkTerms.js';
-import { largestRemainder } from './largestRemainder.js';
-import {
-  addUp,
-  atLeastZero,
-  divideRounded,
-  exactGross,
-  HUNDRED,
-  minorUnit,
-  spell,
-  toExact,
-  toMillionths,
-} from './units.js';
+import { spread } from './spread.js';
 
-const spellRate = (rate) => spell(rate, LIMITS.decimalPlaces).replace(/\.?0+$/, '');
-
-const groupByRate = (lines, exactLines) => {
-  const groups = new Map();
-  lines.forEach((line, index) => {
-    const rate = toMillionths(line.taxRate);
-    const key = String(rate);
-    if (!groups.has(key)) groups.set(key, { rate, indexes: [], weights: [] });
-    groups.get(key).indexes.push(index);
-    groups.get(key).weights.push(atLeastZero(exactLines[index]));
-  });
-  return [...groups.values()].sort((a, b) => (a.rate < b.rate ? -1 : 1));
-};
-
-const splitTax = (base, rate, taxMode) => {
-  if (taxMode === 'exclusive') return { net: base, tax: divideRounded(base * rate, HUNDRED) };
-  const tax = divideRounded(base * rate, HUNDRED + rate);
-  return { net: base - tax, tax };
+const splitTax = (base, rate, taxMode, places) => {
+  const isOnTop = taxMode === 'exclusive';
+  const tax = base.times(rate).div(isOnTop ? 100 : sum([100, rate]), places);
+  return { net: isOnTop ? base : base.minus(tax), tax };
 };
 
 /**
  * Every figure of a sale, as decimal strings:
- * - `subtotal + rounding - cartDiscount` is the `total` of an inclusive store and the `net` of an exclusive one;
- * - `taxes` has one row per rate, lowest first, and its nets and taxes add up to `total`;
+ * - `taxes` has one row per rate of the turnover, lowest first, and `net` and `tax` are their sums;
+ * - `apart` is what is no turnover, which takes no share of the cart discount; `net + tax + apart` is the `total`;
+ * - `subtotal + rounding - cartDiscount` is the `total`, before its tax in an exclusive store;
  * - `lines[i].lineTotal` is what the customer is shown, and `lines[i].paid` is that line's share of `total`.
  */
 export const priceSale = ({ taxMode, currency, lines, cartDiscount }) => {
   checkTerms({ taxMode, currency, lines, cartDiscount });
-  const minor = minorUnit(currency);
-  const exactLines = lines.map((line) => exactGross(line) - toExact(line.lineDiscount));
-  const exactSum = addUp(exactLines);
-  const beforeDiscount = minor.round(exactSum);
-  const discount = beforeDiscount - minor.round(exactSum - toExact(cartDiscount));
+  const places = minorPlaces(currency);
+  const round = (value) => atLeastZero(value).round(places);
+  const spell = (value) => value.toFixed(places);
 
-  const groups = groupByRate(lines, exactLines);
-  const bases = largestRemainder(
-    beforeDiscount,
-    groups.map(({ weights }) => addUp(weights)),
-  );
-  const discounts = largestRemainder(discount, bases);
+  const exact = lines.map(exactTotalOf);
+  const turnover = sum(exact.filter((_, place) => isTurnover(lines[place])));
+  const beforeDiscount = round(turnover);
+  const discount = beforeDiscount.minus(round(turnover.minus(toDecimal(cartDiscount))));
 
-  const paid = [];
-  const taxes = groups.map(({ rate, indexes, weights }, group) => {
-    const { net, tax } = splitTax(bases[group] - discounts[group], rate, taxMode);
-    largestRemainder(net + tax, weights).forEach((share, place) => (paid[indexes[place]] = share));
-    return { rate, net, tax };
+  const groups = placesByRate(lines);
+  const weights = groups.map((group) => group.places.map((place) => atLeastZero(exact[place])));
+  const bases = spread(beforeDiscount, weights.map(sum), places);
+  const discounts = spread(discount, bases, places);
+
+  const lineTotals = exact.map(round);
+  const paid = [...lineTotals];
+  const taxes = groups.map((group, row) => {
+    const { net, tax } = splitTax(bases[row].minus(discounts[row]), group.rate, taxMode, places);
+    spread(net.plus(tax), weights[row], places).forEach((share, at) => (paid[group.places[at]] = share));
+    return { rate: group.rate, net, tax };
   });
 
-  const lineTotals = exactLines.map(minor.round);
-  const subtotal = addUp(lineTotals);
-  const net = addUp(taxes.map((row) => row.net));
-  const tax = addUp(taxes.map((row) => row.tax));
+  const shown = lines.map(({ kind }, place) => ({ kind, lineTotal: spell(lineTotals[place]) }));
+  const apart = amountsApart({ lines: shown, currency });
+  const held = sum(apart.map(({ amount }) => amount));
+  const subtotal = sum(lineTotals);
+  const [net, tax] = ['net', 'tax'].map((field) => sum(taxes.map((row) => row[field])));
   return {
-    total: minor.spell(net + tax),
-    net: minor.spell(net),
-    tax: minor.spell(tax),
-    subtotal: minor.spell(subtotal),
-    rounding: minor.spell(beforeDiscount - subtotal),
-    cartDiscount: minor.spell(discount),
-    taxes: taxes.map((row) => ({
-      rate: spellRate(row.rate),
-      net: minor.spell(row.net),
-      tax: minor.spell(row.tax),
-    })),
-    lines: lineTotals.map((lineTotal, index) => ({
-      lineTotal: minor.spell(lineTotal),
-      paid: minor.spell(paid[index]),
-    })),
+    total: spell(sum([net, tax, held])),
+    net: spell(net),
+    tax: spell(tax),
+    apart,
+    subtotal: spell(subtotal),
+    rounding: spell(beforeDiscount.plus(held).minus(subtotal)),
+    cartDiscount: spell(discount),
+    taxes: taxes.map((row) => ({ rate: row.rate, net: spell(row.net), tax: spell(row.tax) })),
+    lines: shown.map(({ lineTotal }, place) => ({ lineTotal, paid: spell(paid[place]) })),
   };
 };

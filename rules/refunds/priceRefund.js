@@ -1,6 +1,6 @@
-import { Decimal, fromMilli, sum, toAmount, toMilli, toPlain } from '../decimal.js';
-import { isPriceLabel, unitOf } from '../saleLine.js';
-import { paidShares, placesByRate } from './shares.js';
+import { atLeastZero, Decimal, fromMilli, sum, toAmount, toMilli, toPlain } from '../decimal.js';
+import { isPriceLabel, kindOf, placesByRate, unitOf } from '../saleLine.js';
+import { paidShares } from './shares.js';
 import { heldQuantities } from './standing.js';
 import { planRefunds } from './tenders.js';
 
@@ -13,11 +13,12 @@ const priceLine = (sale, share, earlier, { saleLine, qty, restock }) => {
     const rest = new Decimal(toAmount(running, sale.currency)).minus(
       sum(earlier.map((line) => line[field] ?? 0)),
     );
-    return toAmount(rest.gt(0) ? rest : 0, sale.currency);
+    return toAmount(atLeastZero(rest), sale.currency);
   };
   return {
     saleLine,
     productId: sold.productId,
+    ...(kindOf(sold) !== 'goods' && { kind: sold.kind }),
     name: sold.name ?? null,
     sku: sold.sku ?? null,
     unit: unitOf(sold),
@@ -33,16 +34,14 @@ const priceLine = (sale, share, earlier, { saleLine, qty, restock }) => {
   };
 };
 
-/** The tax table of refund lines. */
+/** The tax table of refund lines. `amountsApart` gives the rest of their total. */
 export const refundTaxes = (lines, currency) =>
-  [...placesByRate(lines)]
-    .sort(([a], [b]) => new Decimal(a).cmp(b))
-    .map(([rate, places]) => {
-      const taxed = places.map((place) => lines[place]);
-      const tax = sum(taxed.map((line) => line.tax ?? 0));
-      const net = sum(taxed.map((line) => line.lineTotal)).minus(tax);
-      return { rate, net: toAmount(net, currency), tax: toAmount(tax, currency) };
-    });
+  placesByRate(lines).map(({ rate, places }) => {
+    const taxed = places.map((place) => lines[place]);
+    const tax = sum(taxed.map((line) => line.tax ?? 0));
+    const net = sum(taxed.map((line) => line.lineTotal)).minus(tax);
+    return { rate, net: toAmount(net, currency), tax: toAmount(tax, currency) };
+  });
 
 /**
  * The figures of a return of `lines` (`[{ saleLine, qty, restock }]`), all positive but for `cashRounding`:

@@ -1,5 +1,5 @@
 import { businessDay } from '../businessDay.js';
-import { Decimal, sum, toPlain } from '../decimal.js';
+import { atLeastZero, Decimal, sum, toPlain } from '../decimal.js';
 
 // Throughout this folder `linked` is a sale's cancellations and returns, each as `{ kind, record }`.
 
@@ -12,7 +12,7 @@ export const heldQuantities = (sale, linked) => {
   for (const { saleLine, qty } of linked.flatMap(({ record }) => record.lines)) {
     if (held[saleLine]) held[saleLine] = held[saleLine].minus(qty);
   }
-  return held.map((qty) => (qty.gt(0) ? toPlain(qty) : '0'));
+  return held.map((qty) => toPlain(atLeastZero(qty)));
 };
 
 /** `paid`, `cancelled`, `partly_returned` or `returned`. A sale is never edited, so this is always derived. */

@@ -1,5 +1,5 @@
 // What deliveries and pick orders share: one row for each line, gathered under a reference.
-import { Decimal, LIMITS, sum } from '../../../rules/index.js';
+import { LIMITS, sum } from '../../../rules/index.js';
 import { listProducts } from '../../company/products/products.js';
 import { writeStore } from '../../core/db/writeStore.js';
 import { findDocument } from '../warehouse/documents.js';
@@ -74,7 +74,7 @@ export const gather = async ({ db }, store, table, options, { readers, keyOf = (
   for (const { row, label, lines } of entries.values()) {
     if (lines.length > LIMITS.linesPerDocument) {
       table.complain(row, `${quote(label)} has more than ${LIMITS.linesPerDocument} lines. Split it.`);
-    } else if (sum(lines.map(({ qty }) => qty)).gte(new Decimal(10).pow(LIMITS.wholeDigits))) {
+    } else if (sum(lines.map(({ qty }) => qty)).gte(10 ** LIMITS.wholeDigits)) {
       table.complain(
         row,
         `the quantities of ${quote(label)} add up to more than ${LIMITS.wholeDigits} digits. Check them.`,

@@ -3,7 +3,7 @@ import { BadCell, textOf } from './cells.js';
 
 export const DECIMAL_MARKS = { point: '.', comma: ',' };
 
-const LARGEST = new Decimal(10).pow(LIMITS.wholeDigits);
+const LARGEST = 10 ** LIMITS.wholeDigits;
 
 const SPELLINGS = {
   '.': /^(?=.*\d)(\d*|[1-9]\d{0,2}([, '’])\d{3}(?:\2\d{3})*)(?:\.(\d*))?(e[+-]?\d{1,2})?$/i,
@@ -47,7 +47,7 @@ const currencyWords = (currency) =>
     }),
   );
 
-const placesOf = (value) => Math.max(0, value.c.length - value.e - 1);
+const placesOf = (value) => value.toFixed().split('.')[1]?.length ?? 0;
 
 /** Readers for the figures of one file, whose `cells` settle what 1.234 means unless `decimal` does. */
 export const numberReaders = (cells, { currency, taxMode }, decimal) => {

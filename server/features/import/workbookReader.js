@@ -13,10 +13,7 @@ const fromNumber = (value, numberFormat = '') => {
   const [format] = numberFormat.replace(/"[^"]*"|\\.|\[[^\]]*\]/g, '').split(';');
   const isPercent = format.includes('%');
   // Beyond what Excel shows lies only the noise of binary fractions.
-  const number = new Decimal(value)
-    .prec(EXCEL_DIGITS)
-    .times(isPercent ? 100 : 1)
-    .toFixed();
+  const number = new Decimal(value.toPrecision(EXCEL_DIGITS)).times(isPercent ? 100 : 1).toFixed();
   const text = isPercent ? `${number}%` : number.padStart(/^0+$/.test(format) ? format.length : 0, '0');
   return { text, number, shownPlaces: /\.([0#]+)/.exec(format)?.[1].length };
 };

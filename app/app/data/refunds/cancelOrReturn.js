@@ -3,9 +3,9 @@ import {
   canonical,
   priceCancellation,
   priceReturn,
+  refundMovements,
   refundSubject,
   Refusal,
-  restockOf,
   whyNotCancel,
   whyNotReturn,
 } from '../../../../rules/index.js';
@@ -65,10 +65,7 @@ const takeBack = async (data, { kind, id, saleId, lines, reason, approval }, des
         approval,
       },
       {
-        movements: restockOf(sale, linked, figures.lines).map((goods) => ({
-          ...goods,
-          locationId: op.store.salesLocationId,
-        })),
+        movements: refundMovements(op.store, sale, linked, figures.lines),
         audit: { saleNumber: figures.saleNumber, reason: reason.trim(), approverId: approval.approverId },
       },
     );

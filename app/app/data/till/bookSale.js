@@ -1,12 +1,11 @@
-import { Decimal, toAmount, toPlain } from '../../../../rules/index.js';
+import { saleMovements } from '../../../../rules/index.js';
 import { bookEntry } from '../ledger/bookEntry.js';
 import { noteChangeDue } from './changeDue.js';
 
 // What only the open cart needs to know of a line stays out of the record.
-const saleLine = ({ discount, hasOwnPrice, formerPrice, isRetired, ...line }, { lineTotal }, currency) => ({
+const saleLine = ({ discount, hasOwnPrice, formerPrice, isRetired, paid, adjustments, ...line }) => ({
   ...line,
-  lineDiscount: toAmount(line.lineDiscount, currency),
-  lineTotal,
+  adjustments: adjustments.length > 0 ? adjustments : undefined,
   discountPercent: discount?.kind === 'percent' ? discount.value : undefined,
 });
 
@@ -21,7 +20,7 @@ export const bookSale = async (op, cart, { priced, settlement }) => {
     createdAt: op.now,
     status: 'paid',
     taxMode: store.taxMode,
-    lines: cart.lines.map((line, index) => saleLine(line, priced.lines[index], store.currency)),
+    lines: priced.lines.map(saleLine),
     cartDiscount: priced.cartDiscount,
     total: priced.total,
     taxes: priced.taxes,
@@ -30,11 +29,7 @@ export const bookSale = async (op, cart, { priced, settlement }) => {
     cashRounding: settlement.cashRounding,
     approval: cart.approval ?? undefined,
   };
-  const movements = cart.lines.map((line) => ({
-    productId: line.productId,
-    locationId: store.salesLocationId,
-    qty: toPlain(new Decimal(line.stockQty ?? line.qty).neg()),
-  }));
+  const movements = saleMovements(store, sale);
   await noteChangeDue(op, sale);
   return bookEntry(op, 'sale', sale, { movements, audit: { approverId: cart.approval?.approverId } });
 };

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { businessDay } from '../../../../rules/index.js';
-import { emptyCart, priceCart } from './figures.js';
+import { cartFigures, emptyCart } from './figures.js';
 import { loadOpenCart, saveOpenCart } from './savedCarts.js';
 
 /**
@@ -15,7 +15,7 @@ export const openCartState = async (data, openedStore) => {
   const saved = (await loadOpenCart(data.db, storeId)) ?? emptyCart(data.newId());
   const state = createStore(() => ({
     cart: saved,
-    ...priceCart(saved, store),
+    ...cartFigures(saved, store),
     markedId: saved.lines.at(-1)?.id ?? null,
     isUnsaved: false,
   }));
@@ -23,7 +23,7 @@ export const openCartState = async (data, openedStore) => {
   data.session.state.subscribe((session) => {
     if (session.store?.id !== storeId || session.store === store) return;
     store = session.store;
-    state.setState(priceCart(state.getState().cart, store));
+    state.setState(cartFigures(state.getState().cart, store));
   });
 
   const turns = new Mutex();
@@ -48,7 +48,7 @@ export const openCartState = async (data, openedStore) => {
     newId: data.newId,
     store: () => store,
     today: () => businessDay(store, data.clock.now()),
-    price: (cart) => priceCart(cart, store),
+    price: (cart) => cartFigures(cart, store),
     saved: () => saving,
 
     /** Actions run one at a time, so a scan made while a sale is being booked lands in the next cart. */
@@ -71,7 +71,7 @@ export const openCartState = async (data, openedStore) => {
       written = cart;
       const wanted = markedId ?? state.getState().markedId;
       const marked = cart.lines.find(({ id }) => id === wanted) ?? cart.lines.at(-1);
-      state.setState({ cart, ...priceCart(cart, store), markedId: marked?.id ?? null, isUnsaved: false });
+      state.setState({ cart, ...cartFigures(cart, store), markedId: marked?.id ?? null, isUnsaved: false });
       return result;
     },
   };

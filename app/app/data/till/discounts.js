@@ -1,26 +1,32 @@
-import { Decimal, Refusal } from '../../../../rules/index.js';
+import { cartDiscountAmount, Decimal, Refusal } from '../../../../rules/index.js';
 import { checkApproved, checkGoods } from './figures.js';
-import { findLine, replaceLine, withDiscount } from './lines.js';
+import { findLine, replaceLine } from './lines.js';
 
-const ceilingOf = (kind, line, figures) => {
-  if (kind === 'percent') return '100';
-  if (kind === 'price') return line.unitPrice;
-  return line ? figures.lines[0].lineTotal : new Decimal(figures.subtotal).plus(figures.rounding);
-};
+const ALL = { kind: 'percent', value: '100' };
 
 /** The cart's actions on discounts. A discount is `{ kind: 'percent' | 'amount' | 'price', value }` or null. */
 export const discountActions = ({ state, inTurn, commit, price, store }) => {
+  const ceilingOf = (kind, cart, line) => {
+    if (kind === 'percent') return ALL.value;
+    if (kind === 'price') return line.unitPrice;
+    const { lines } = price(line ? replaceLine(cart, { ...line, discount: null }) : cart).priced;
+    return cartDiscountAmount(
+      lines.filter(({ id }) => !line || id === line.id),
+      ALL,
+      store().currency,
+    );
+  };
+
   const discounted = (cart, lineId, asked) => {
-    const line = lineId ? withDiscount(findLine(cart, lineId), null) : null;
-    const undiscounted = { ...cart, lines: line ? [line] : cart.lines };
-    if (asked && new Decimal(asked.value).gt(ceilingOf(asked.kind, line, price(undiscounted).priced))) {
+    const line = lineId ? findLine(cart, lineId) : null;
+    if (asked && new Decimal(asked.value).gt(ceilingOf(asked.kind, cart, line))) {
       throw asked.kind === 'price'
         ? new Refusal('price_too_high', 'A price can only be lowered')
         : new Refusal('discount_too_large', 'A discount cannot exceed the price');
     }
     const isNone = !asked || new Decimal(asked.value).eq(asked.kind === 'price' ? line.unitPrice : 0);
     const discount = isNone ? null : asked;
-    return line ? replaceLine(cart, withDiscount(line, discount, store().currency)) : { ...cart, discount };
+    return line ? replaceLine(cart, { ...line, discount }) : { ...cart, discount };
   };
 
   const commitDiscounts = (cart, action, details) => {

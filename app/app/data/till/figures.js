@@ -1,9 +1,8 @@
 import {
-  cartDiscountAmount,
   checkNonePending,
   discountToApprove,
   LIMITS,
-  priceSale,
+  priceCart,
   Refusal,
   settle,
 } from '../../../../rules/index.js';
@@ -13,11 +12,9 @@ export const emptyCart = (id) => ({ id, lines: [], discount: null, approval: nul
 export const hasTenders = (cart) => cart.payments.some(({ status }) => status !== 'declined');
 
 /** All that follows from a cart: its prices, what remains to pay, and the discount that still needs a PIN. */
-export const priceCart = (cart, store) => {
-  const { currency, taxMode } = store;
-  const cartDiscount = cart.discount ? cartDiscountAmount(cart.lines, cart.discount, currency) : '0';
-  const sale = { id: cart.id, currency, taxMode, lines: cart.lines, cartDiscount };
-  const priced = priceSale(sale);
+export const cartFigures = (cart, store) => {
+  const { currency } = store;
+  const priced = priceCart({ store, lines: cart.lines, discount: cart.discount });
   return {
     priced,
     settlement: settle({
@@ -26,7 +23,11 @@ export const priceCart = (cart, store) => {
       payments: cart.payments,
       cashStep: store.cashRounding,
     }),
-    toApprove: discountToApprove(sale, store.discountLimit, cart.approval?.subject),
+    toApprove: discountToApprove(
+      { id: cart.id, currency, ...priced },
+      store.discountLimit,
+      cart.approval?.subject,
+    ),
   };
 };
 
@@ -42,8 +43,7 @@ export const checkGoods = (cart, { priced, settlement }) => {
   if (cart.lines.length > LIMITS.linesPerSale) {
     throw new Refusal('cart_full', 'The cart is full', { limit: LIMITS.linesPerSale });
   }
-  checkFits(priced.subtotal);
-  checkFits(priced.total);
+  [priced.subtotal, priced.total, ...priced.lines.map(({ lineDiscount }) => lineDiscount)].forEach(checkFits);
   if (settlement.isPaid && hasTenders(cart)) {
     throw new Refusal('cart_below_tendered', 'The total would fall to what is already paid');
   }

@@ -3,7 +3,7 @@ import { checkGoods, emptyCart } from './figures.js';
 import { describeLine, findLine, replaceLine, withItem, withQuantity } from './lines.js';
 
 /** The cart's actions on what is being bought. */
-export const goodsActions = ({ state, inTurn, show, commit, price, store, today, newId }) => {
+export const goodsActions = ({ state, inTurn, show, commit, price, today, newId }) => {
   const showGoods = (cart, markedId) => {
     const figures = price(cart);
     checkGoods(cart, figures);
@@ -27,7 +27,7 @@ export const goodsActions = ({ state, inTurn, show, commit, price, store, today,
 
   const changeQuantity = async (cart, line, qty) => {
     if (isPriceLabel(line)) throw new Refusal('quantity_fixed', 'A price label has no quantity to change');
-    const changed = withQuantity(line, qty, store().currency);
+    const changed = withQuantity(line, qty);
     const next = replaceLine(cart, changed);
     if (new Decimal(changed.qty).gte(line.qty)) return showGoods(next, line.id);
     return commitGoods(next, line.id, 'cart.quantity_lowered', { ...describeLine(changed), from: line.qty });
@@ -37,7 +37,7 @@ export const goodsActions = ({ state, inTurn, show, commit, price, store, today,
     /** `item` is `{ product, qty?, unitPrice?, stockQty?, lot?, expiry? }`. */
     add: (item) =>
       inTurn(({ cart }) => {
-        const next = withItem(cart, item, newId(), store().currency);
+        const next = withItem(cart, item, newId());
         showGoods({ ...next, pricedOn: cart.pricedOn ?? today() }, next.lines.at(-1).id);
       }),
 

@@ -1,14 +1,7 @@
-import {
-  Decimal,
-  isPriceLabel,
-  isZero,
-  lineDiscountAmount,
-  QUANTITY_PLACES,
-  Refusal,
-  toPlain,
-} from '../../../../rules/index.js';
+import { Decimal, isPriceLabel, isZero, QUANTITY_PLACES, Refusal, toPlain } from '../../../../rules/index.js';
 import { checkFits } from './figures.js';
 
+// A cart holds what was asked for, and no figure that follows from it: `priceCart` gives those.
 // A line that did not change keeps its identity, so the screen redraws only the rows that did.
 
 /** A catalog price of 0 means that nobody has set one. */
@@ -25,32 +18,28 @@ export const replaceLine = (cart, line) => ({
   lines: cart.lines.map((each) => (each.id === line.id ? line : each)),
 });
 
-export const withDiscount = (line, discount, currency) => {
-  const lineDiscount = discount ? lineDiscountAmount(line, discount, currency) : '0';
-  checkFits(lineDiscount);
-  return { ...line, discount, lineDiscount };
-};
-
-export const withQuantity = (line, qty, currency) => {
+export const withQuantity = (line, qty) => {
   const quantity = new Decimal(qty).round(QUANTITY_PLACES);
   if (quantity.lte(0)) throw new Refusal('quantity_empty', 'A quantity must be more than zero');
   checkFits(toPlain(quantity));
-  return withDiscount({ ...line, qty: toPlain(quantity) }, line.discount, currency);
+  return { ...line, qty: toPlain(quantity) };
 };
 
 /** The line at another catalog price. It remembers the first one, so that the till can say what changed. */
-export const withPrice = (line, unitPrice, currency) => {
+export const withPrice = (line, unitPrice) => {
   if (new Decimal(unitPrice).eq(line.unitPrice)) return line;
   const first = line.formerPrice ?? line.unitPrice;
   const formerPrice = new Decimal(first).eq(unitPrice) ? undefined : first;
   // A price that was typed lower is no discount once the catalog's is lower still.
   const isOvertaken = line.discount?.kind === 'price' && new Decimal(line.discount.value).gte(unitPrice);
-  return withDiscount({ ...line, unitPrice, formerPrice }, isOvertaken ? null : line.discount, currency);
+  return { ...line, unitPrice, formerPrice, discount: isOvertaken ? null : line.discount };
 };
 
 const newLine = (id, { product, unitPrice, stockQty, lot, expiry }) => ({
   id,
   productId: product.id,
+  kind: product.kind ?? undefined,
+  category: product.category ?? undefined,
   name: product.name,
   sku: product.sku,
   unit: product.unit ?? undefined,
@@ -79,7 +68,7 @@ const canJoin = (line, added) =>
 export const isAtCatalogPrice = (line) => !line.hasOwnPrice && !isPriceLabel(line);
 
 // All units of a product cost the same in one cart: the lowest price that the catalog gave while it was open.
-const atOnePrice = (lines, added, currency) => {
+const atOnePrice = (lines, added) => {
   const isSame = (line) => line.productId === added.productId && isAtCatalogPrice(line);
   const earlier = isAtCatalogPrice(added) && lines.find(isSame);
   if (!earlier) return { lines, added };
@@ -87,20 +76,20 @@ const atOnePrice = (lines, added, currency) => {
     return { lines, added: { ...added, unitPrice: earlier.unitPrice } };
   }
   return {
-    lines: lines.map((line) => (isSame(line) ? withPrice(line, added.unitPrice, currency) : line)),
+    lines: lines.map((line) => (isSame(line) ? withPrice(line, added.unitPrice) : line)),
     added,
   };
 };
 
 /** The cart with an item as its last line: a new one, or the same goods' line with a larger quantity. */
-export const withItem = (cart, item, id, currency) => {
+export const withItem = (cart, item, id) => {
   if (!item.product.active) {
     throw new Refusal('not_for_sale', 'This product is no longer sold', { name: item.product.name });
   }
-  const scanned = withQuantity(newLine(id, item), item.qty ?? '1', currency);
-  const { lines, added } = atOnePrice(cart.lines, scanned, currency);
+  const scanned = withQuantity(newLine(id, item), item.qty ?? '1');
+  const { lines, added } = atOnePrice(cart.lines, scanned);
   const same = lines.find((line) => canJoin(line, added));
-  const last = same ? withQuantity(same, new Decimal(same.qty).plus(added.qty), currency) : added;
+  const last = same ? withQuantity(same, new Decimal(same.qty).plus(added.qty)) : added;
   return { ...cart, lines: [...lines.filter((line) => line !== same), last] };
 };
 

@@ -3,13 +3,13 @@ import { readProducts } from '../catalog/products.js';
 import { hasTenders } from './figures.js';
 import { hasPrice, isAtCatalogPrice, withPrice } from './lines.js';
 
-const follow = (line, product, { isNewDay, currency }) => {
+const follow = (line, product, isNewDay) => {
   if (!product) return line;
   const moves =
     isAtCatalogPrice(line) &&
     hasPrice(product) &&
     (isNewDay || new Decimal(product.price).lt(line.unitPrice));
-  const priced = moves ? withPrice(line, product.price, currency) : line;
+  const priced = moves ? withPrice(line, product.price) : line;
   return Boolean(line.isRetired) === !product.active ? priced : { ...priced, isRetired: !product.active };
 };
 
@@ -23,13 +23,10 @@ export const repricing =
   ({ isTakenUp }) =>
     inTurn(async ({ cart }) => {
       if (cart.lines.length === 0 || hasTenders(cart)) return;
-      const { id: storeId, currency } = store();
       const isNewDay = isTakenUp && cart.pricedOn < today();
       const ids = cart.lines.map(({ productId }) => productId);
-      const products = await readProducts(data.db, storeId, ids);
-      const lines = cart.lines.map((line) =>
-        follow(line, products.get(line.productId), { isNewDay, currency }),
-      );
+      const products = await readProducts(data.db, store().id, ids);
+      const lines = cart.lines.map((line) => follow(line, products.get(line.productId), isNewDay));
       if (!isNewDay && lines.every((line, place) => line === cart.lines[place])) return;
       const next = { ...cart, lines, pricedOn: isNewDay ? today() : cart.pricedOn };
       show({ cart: next, ...price(next) });

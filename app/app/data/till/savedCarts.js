@@ -1,4 +1,4 @@
-import { hasTenders, priceCart } from './figures.js';
+import { cartFigures, hasTenders } from './figures.js';
 
 export const loadOpenCart = async (db, storeId) => {
   const row = await db.get('SELECT cart FROM carts WHERE store_id = ? AND parked_at IS NULL', [storeId]);
@@ -51,7 +51,7 @@ export const listParkedCarts = async (data) => {
       label: row.label,
       parkedAt: row.parked_at,
       names: cart.lines.map(({ name }) => name),
-      total: priceCart(cart, store).priced.total,
+      total: cartFigures(cart, store).priced.total,
     };
   });
 };

@@ -2,21 +2,23 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, Text, View } from 'react-native';
 import { useStore } from 'zustand';
-import { isPriceLabel, isZero, priceSale } from '../../../../rules/index.js';
+import { isPriceLabel, isZero } from '../../../../rules/index.js';
 import { useFormat } from '../../hooks/useFormat';
 import { useLargeText } from '../../hooks/useLayout';
-import { useSession } from '../../hooks/useData';
 import { usePriceText } from './usePriceText';
+
+// A line that was just removed is no longer priced, but its row is still asked once.
+const figureOf = (line, name) => (state) =>
+  state.priced.lines.find(({ id }) => id === line.id)?.[name] ?? '0';
 
 const CartRow = ({ cart, line }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const largeText = useLargeText();
   const priceText = usePriceText();
-  const currency = useSession((session) => session.store.currency);
-  const taxMode = useSession((session) => session.store.taxMode);
+  const lineTotal = useStore(cart.state, figureOf(line, 'lineTotal'));
+  const lineDiscount = useStore(cart.state, figureOf(line, 'lineDiscount'));
   const marked = useStore(cart.state, ({ markedId }) => markedId === line.id);
-  const [{ lineTotal }] = priceSale({ taxMode, currency, lines: [line] }).lines;
 
   const detail = isPriceLabel(line)
     ? isZero(line.stockQty)
@@ -59,7 +61,7 @@ const CartRow = ({ cart, line }) => {
         )}
         {line.discount && (
           <Text className="text-sm font-semibold tabular-nums text-brand-dark">
-            {t('till.lineDiscounted', { share, amount: format.money(line.lineDiscount) })}
+            {t('till.lineDiscounted', { share, amount: format.money(lineDiscount) })}
           </Text>
         )}
       </View>
