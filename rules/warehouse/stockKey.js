@@ -1,6 +1,6 @@
 import { Refusal } from '../Refusal.js';
 
-/** Names a document's line: one product, at one location where the document has locations. */
+/** Names a stock level or a document's line: one product, at one location where there is one. */
 export const stockKey = ({ productId, locationId }) => JSON.stringify([productId, locationId ?? null]);
 
 export const checkDistinctLines = (lines) => {

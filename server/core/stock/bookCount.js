@@ -1,5 +1,5 @@
-import { fromMilli, toMilli } from '../../../rules/index.js';
-import { levelKey, openLevels } from './levels.js';
+import { fromMilli, stockKey, toMilli } from '../../../rules/index.js';
+import { openLevels, rowKey } from './levels.js';
 
 const movementsSince = async (write, lines) => {
   const earliest = lines.reduce((first, { at }) => (at < first ? at : first), write.now);
@@ -9,8 +9,8 @@ const movementsSince = async (write, lines) => {
     .where('store_id', '=', write.store.id)
     .where('at', '>', earliest)
     .execute();
-  const byLevel = new Map(lines.map(({ productId, locationId }) => [levelKey(productId, locationId), []]));
-  for (const row of rows) byLevel.get(levelKey(row.product_id, row.location_id))?.push(row);
+  const byLevel = new Map(lines.map((line) => [stockKey(line), []]));
+  for (const row of rows) byLevel.get(rowKey(row))?.push(row);
   return byLevel;
 };
 
@@ -26,9 +26,9 @@ export const bookCount = async (write, lines) => {
   const levels = await openLevels(write, lines);
   const later = await movementsSince(write, lines);
   const booked = lines.map((line) => {
-    const { productId, locationId, countedQty, at, until = at, sourceId } = line;
+    const { countedQty, at, until = at, sourceId } = line;
     const level = levels.of(line);
-    const movements = later.get(levelKey(productId, locationId));
+    const movements = later.get(stockKey(line));
     const movedSince = movements.reduce((total, row) => total + (row.at > at ? row.qty_milli : 0), 0);
     const expected = level.quantity_milli - movedSince;
     const variance = toMilli(countedQty) - expected;

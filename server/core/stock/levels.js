@@ -1,7 +1,7 @@
-import { Refusal } from '../../../rules/index.js';
+import { Refusal, stockKey } from '../../../rules/index.js';
 import { insertRows, selectByKeys } from '../db/bulk.js';
 
-export const levelKey = (productId, locationId) => `${productId}\0${locationId}`;
+export const rowKey = (row) => stockKey({ productId: row.product_id, locationId: row.location_id });
 
 /**
  * The stock levels that `lines` touch, held in memory while movements are added to them. A level is only ever
@@ -14,13 +14,13 @@ export const openLevels = async (write, lines) => {
     'product_id',
     lines.map(({ productId }) => productId),
   );
-  const levels = new Map(stored.map((level) => [levelKey(level.product_id, level.location_id), level]));
+  const levels = new Map(stored.map((level) => [rowKey(level), level]));
   const touched = new Set();
   const movements = [];
 
   return {
     of({ productId, locationId }) {
-      const key = levelKey(productId, locationId);
+      const key = stockKey({ productId, locationId });
       if (!levels.has(key)) {
         levels.set(key, {
           store_id: storeId,
