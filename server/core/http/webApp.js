@@ -2,7 +2,7 @@ import { fileURLToPath } from 'node:url';
 import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 
-const BUILD = fileURLToPath(new URL('../../app/dist', import.meta.url));
+const BUILD = fileURLToPath(new URL('../../../app/dist', import.meta.url));
 
 // Metro puts a hash of the content in these names.
 const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+(\.br|\.gz)?$/;
