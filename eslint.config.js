@@ -56,6 +56,23 @@ const dataZones = readdirSync(DATA, { withFileTypes: true })
     };
   });
 
+// The server's rooms from the bottom up: each imports only those before it. A room that is not named goes last on its floor.
+const SERVER_FLOORS = {
+  core: 'digest.js lists.js db http audit postings feed stock ledger seals outbox',
+  company: 'products stores devices staff',
+  features: 'warehouse receipts cards invoices refunds sales',
+  '.': 'core company features erp demo registry.js services.js buildApp.js cli',
+};
+const serverZones = Object.entries(SERVER_FLOORS).flatMap(([floor, named]) => {
+  const folder = join(import.meta.dirname, 'server', floor);
+  const rooms = [...new Set([...named.split(' '), ...readdirSync(folder)])];
+  return rooms.slice(0, -1).map((room, index) => ({
+    target: join(folder, room),
+    from: rooms.slice(index + 1).map((above) => join(folder, above)),
+    message: `${room} may import only what comes before it in SERVER_FLOORS.`,
+  }));
+});
+
 const NOT_IN_HERMES = 'Hermes lacks it, and Chromium will not reveal that.';
 
 const PHONE_SYNTAX = [
@@ -117,6 +134,11 @@ export default [
     DATE_FNS,
   ),
   forbid(['server/**'], folders(['app', 'testing'], 'The server shares only rules/ with the app.')),
+  {
+    files: ['server/**'],
+    ignores: TESTS,
+    rules: { 'import/no-restricted-paths': ['error', { zones: serverZones }] },
+  },
   forbid(['app/app/**'], OUTSIDE_APP, NODE, DATE_FNS),
   ...Object.entries(SCREEN_FLOORS).map(([folder, above]) =>
     forbid(
