@@ -52,7 +52,7 @@ export const ledgerTenders = (store, kind, record) =>
 
 /** The columns by which a device and the server both find a ledger entry and add it up. */
 export const ledgerColumns = (store, kind, record) => {
-  const { total, tenders, cashRounding } = ledgerFigures(kind, record);
+  const { total, cashRounding } = ledgerFigures(kind, record);
   const minor = (amount) => minorInStore(store, record, amount);
   return {
     id: record.id,
@@ -67,9 +67,6 @@ export const ledgerColumns = (store, kind, record) => {
     business_day: businessDay(store, record.createdAt),
     hour: storeTime(store, record.createdAt).hour,
     total_minor: minor(total),
-    cash_minor: minor(tenders.cash),
-    card_minor: minor(tenders.card),
-    voucher_minor: minor(tenders.voucher),
     rounding_minor: minor(cashRounding),
   };
 };

@@ -1,5 +1,5 @@
 import { Decimal, toAmount, toMilli, toPlain } from './decimal.js';
-import { ENTRY_KINDS, ledgerTenders, minorInStore } from './ledger.js';
+import { ENTRY_KINDS, ledgerTenders, minorInStore, takesGoodsBack } from './ledger.js';
 import { spreadAmount } from './money/index.js';
 import { heldQuantities, paidShares, priceReturn } from './refunds/index.js';
 import { isTurnover, kindOf, takesDiscounts } from './saleLine.js';
@@ -91,7 +91,7 @@ const unallocatedRows = (rows, taxes, minor) => {
  */
 export const ledgerRows = (store, kind, record, history) => {
   const { sign, holdsGoods } = ENTRY_KINDS[kind];
-  const takesBack = holdsGoods && sign < 0;
+  const takesBack = takesGoodsBack(kind);
   const minor = (amount) => sign * minorInStore(store, record, amount) || 0;
   const booked = takesBack ? takenBackOnce(store, kind, record, history) : record;
   const goods = booked.lines?.length

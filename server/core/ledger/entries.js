@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { ledgerColumns, ledgerRows, saleIdOf } from '../../../rules/index.js';
+import { ledgerColumns, ledgerRows, takesGoodsBack } from '../../../rules/index.js';
 import { flag } from '../audit/record.js';
 import { insertRows, selectByKeys } from '../db/bulk.js';
 import { extendChain } from './chain.js';
@@ -52,11 +52,9 @@ const historyOf = async (db, saleId, seq) => ({
 
 /** All that is worked out from a record, to be stored with it or checked: `{ columns, lines, tenders }`. */
 export const deriveRows = async (db, store, { kind, record, seq }) => {
-  const saleId = saleIdOf(kind, record);
-  const history = saleId === record.id ? null : await historyOf(db, saleId, seq);
+  const history = takesGoodsBack(kind) ? await historyOf(db, record.saleId, seq) : null;
   const { columns, ...parts } = ledgerRows(store, kind, record, history);
-  const { cash_minor: _a, card_minor: _b, voucher_minor: _c, ...shared } = ledgerColumns(store, kind, record);
-  return { columns: { ...shared, ...columns }, ...parts };
+  return { columns: { ...ledgerColumns(store, kind, record), ...columns }, ...parts };
 };
 
 /** The tables of an entry's derived rows, by their name in `deriveRows`. */
