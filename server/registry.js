@@ -4,7 +4,6 @@ import backups from './features/backups/index.js';
 import cards from './features/cards/index.js';
 import cashUp from './features/cashUp/index.js';
 import catalog from './company/products/index.js';
-import writeAheadLog from './core/db/writeAheadLog.js';
 import devices from './company/devices/index.js';
 import erp from './erp/index.js';
 import feed from './core/feed/index.js';
@@ -31,6 +30,7 @@ import warehouse from './features/warehouse/index.js';
  * - `restored(write)`, for each store, when the database is found to be a restored backup
  * - `demo(write, { index, products, locations, users })`, once for each demo store
  * - `sealed`: by entity type, `(db, storeId, ids)` gives a Map of the records as they were passed to `storeSeal`
+ * - `cardCorrections(db, store)`: by business day, the card refunds that were booked and are never made
  * - `verify(services)`: sentences that say what doesn't add up
  */
 const features = [
@@ -51,7 +51,6 @@ const features = [
   erp,
   seals,
   invoices,
-  writeAheadLog,
   backups,
 ];
 

@@ -3,7 +3,7 @@ import { checkAccount } from './company/staff/accounts.js';
 import { usersOnDevice } from './company/staff/tokens.js';
 import { backUpBeforeUpgrade } from './features/backups/automatic.js';
 import { migrate } from './core/db/migrate.js';
-import { openDatabase, patiently, SERVING_TIMEOUTS } from './core/db/open.js';
+import { openDatabase, SERVING_TIMEOUTS, withDatabase } from './core/db/open.js';
 import { prepareDemo } from './demo/index.js';
 import { openEpochs } from './core/feed/epochs.js';
 import { createFeedWatch } from './core/feed/watch.js';
@@ -60,7 +60,8 @@ export const openServices = async (
   services.jobs = createJobs(services);
   try {
     await backUpBeforeUpgrade(services);
-    await patiently(services, migrate);
+    // A migration may outlast a serving connection's time-outs, which only PostgreSQL has.
+    await (config.databaseUrl ? withDatabase(config, log, migrate) : migrate(db));
     services.identity = await openIdentity(db);
     await prepareDemo(services);
     await openEpochs(services);

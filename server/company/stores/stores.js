@@ -1,4 +1,5 @@
 import { canonical, Refusal } from '../../../rules/index.js';
+import { insertNew } from '../../core/db/bulk.js';
 import { labelLocation, saveLocations } from '../products/locations.js';
 import { newEpoch } from '../../core/feed/epochs.js';
 import { writeStore } from '../../core/db/writeStore.js';
@@ -61,12 +62,13 @@ export const createStore = async (services, settings, floorCode) => {
     receivingLocationId: salesLocationId,
     ...defined(settings),
   };
-  const created = await services.db
-    .insertInto('stores')
-    .values({ id, record: JSON.stringify(store), epoch: newEpoch(), seq: 1, changed_seq: 1 })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
-    .executeTakeFirst();
+  const created = await insertNew(services.db, 'stores', {
+    id,
+    record: JSON.stringify(store),
+    epoch: newEpoch(),
+    seq: 1,
+    changed_seq: 1,
+  });
   if (!created) throw new Refusal('store_exists', `There is already a store ${id}`, { field: 'id' });
   if (!settings.salesLocationId) {
     const floor = { id: salesLocationId, ...labelLocation(floorCode || SALES_FLOOR) };

@@ -1,4 +1,5 @@
 import { checkShape, Refusal } from '../../../rules/index.js';
+import { insertNew } from '../../core/db/bulk.js';
 import { Id } from '../../../rules/schemas/common.js';
 import { updateStore } from './settings.js';
 
@@ -38,12 +39,13 @@ export const linkTerminal = async (write, { id, protocol = 'caisse-ap', host = n
   await ofStore(write)
     .where((where) => where('id', '=', id).or('protocol', '=', 'demo'))
     .execute();
-  const added = await write.trx
-    .insertInto('terminals')
-    .values({ store_id: write.store.id, id, protocol, host, port })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
-    .executeTakeFirst();
+  const added = await insertNew(write.trx, 'terminals', {
+    store_id: write.store.id,
+    id,
+    protocol,
+    host,
+    port,
+  });
   // Under two ids, one terminal could be sent two payments at once.
   if (!added)
     throw new Refusal('invalid', `Another terminal already has the address ${host}:${port}`, {

@@ -51,6 +51,15 @@ export const insertRows = async (db, table, rows, onConflict = {}) => {
   }
 };
 
+/** Inserts a row unless it exists, and tells whether it did. */
+export const insertNew = async (db, table, row) => {
+  const insert = db.insertInto(table).values(row);
+  return (
+    (await insert.onConflict((conflict) => conflict.doNothing()).executeTakeFirst())
+      .numInsertedOrUpdatedRows > 0
+  );
+};
+
 /** The rows of a select whose `column` is one of any number of `keys`. */
 export const selectByKeys = async (query, column, keys) => {
   const chunks = [];

@@ -55,7 +55,7 @@ const sqliteDialect = (directory, { lockMs }) => {
   // 8 MB holds all that a full batch changes, and the system caches the rest.
   sqlite.pragma('cache_size = -8000');
   sqlite.pragma('temp_store = MEMORY');
-  // `writeAheadLog.js` copies the log aside. Under writes that never pause, this copies the rest and lets it restart.
+  // A commit copies the log into the database every 32 MB. More often, it would write the same pages again and again.
   sqlite.pragma('wal_autocheckpoint = 8000');
   sqlite.pragma(`busy_timeout = ${SQLITE_BUSY_MS}`);
   return yieldingDialect({ database: withStatementCache(sqlite), lockMs });
@@ -110,9 +110,8 @@ export const openDatabase = ({ databaseUrl, data }, log, timeouts = PATIENT_TIME
       : sqliteDialect(data, timeouts),
   });
 
-/** Runs `work(db)` with the patient time-outs. SQLite times no statement, so there `db` itself serves. */
-export const patiently = async ({ config, db, log }, work) => {
-  if (!config.databaseUrl) return work(db);
-  const patient = openDatabase(config, log);
-  return work(patient).finally(() => patient.destroy());
+/** Runs `work(db)` on a connection of its own, with the patient time-outs. */
+export const withDatabase = async (storage, log, work) => {
+  const db = openDatabase(storage, log);
+  return work(db).finally(() => db.destroy());
 };

@@ -22,15 +22,9 @@ const CODE_BY_STATUS = { 403: 'forbidden', 404: 'not_found', 413: 'too_large', 4
 const statusOf = ({ code, details }) =>
   details.status ?? STATUS_BY_CODE[code] ?? (code.endsWith('not_found') ? 404 : 409);
 
-export const toErrorBody = ({ code, message, details: { field, retry, ...rest } }) => {
-  const details = Object.entries(rest).filter(([key]) => key !== 'status');
-  return {
-    code,
-    message,
-    field,
-    details: details.length > 0 ? Object.fromEntries(details) : undefined,
-    retry,
-  };
+export const toErrorBody = ({ code, message, details: { field, retry, status, ...rest } }) => {
+  const details = Object.keys(rest).length > 0 ? rest : undefined;
+  return { code, message, field, details, retry };
 };
 
 export const handleError = (error, request, reply) => {

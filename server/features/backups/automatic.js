@@ -12,7 +12,7 @@ export const LAST_BACKUP = 'backup.lastGoodAt';
 
 export const isAutomatic = ({ backups }) => backups === 'auto';
 
-export const folderOf = ({ backupDir, data }) => backupDir ?? join(data, 'backups');
+const folderOf = ({ backupDir, data }) => backupDir ?? join(data, 'backups');
 
 // A backup that filled the database's own disk would stop the sales that it is there to protect.
 const refuseTightDisk = ({ databaseUrl, data }, folder) => {

@@ -3,22 +3,13 @@ import { join } from 'node:path';
 import { Refusal } from '../../../rules/index.js';
 import { backUp, inspectBackup, putInPlace } from '../../core/db/backup.js';
 import { migrate, refuseUnknownMigrations } from '../../core/db/migrate.js';
-import { openDatabase, sqliteFile } from '../../core/db/open.js';
+import { sqliteFile, withDatabase } from '../../core/db/open.js';
 import { noteRestore } from '../../core/feed/restores.js';
 import { marksOf, recognises } from '../../core/feed/identity.js';
 import { eraseAll, eraseExpired } from '../receipts/erase.js';
 import { carryOver, readCarried } from './carryOver.js';
 import { fileName } from './files.js';
 import { describeAge, describeLosses } from './losses.js';
-
-const withDatabase = async (storage, log, work) => {
-  const db = openDatabase(storage, log);
-  try {
-    return await work(db);
-  } finally {
-    await db.destroy();
-  }
-};
 
 const tablesOf = async (db) =>
   (await db.introspection.getTables()).filter(

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { Refusal } from '../../../rules/index.js';
+import { insertNew } from '../../core/db/bulk.js';
 import { recordAudit } from '../../core/audit/record.js';
 import { nativeSha256 } from '../../core/digest.js';
 import { writeStore } from '../../core/db/writeStore.js';
@@ -15,17 +16,12 @@ const audit = async (services, storeIds, action, name) => {
 /** The new partner's token, which is shown this once: only its hash is stored. */
 export const createPartner = async (services, name, storeIds) => {
   const token = randomBytes(32).toString('base64url');
-  const created = await services.db
-    .insertInto('partner_tokens')
-    .values({
-      name,
-      hash: nativeSha256(token),
-      store_ids: JSON.stringify(storeIds),
-      created_at: new Date(services.clock.now()).toISOString(),
-    })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('name')
-    .executeTakeFirst();
+  const created = await insertNew(services.db, 'partner_tokens', {
+    name,
+    hash: nativeSha256(token),
+    store_ids: JSON.stringify(storeIds),
+    created_at: new Date(services.clock.now()).toISOString(),
+  });
   if (!created) throw new Refusal('partner_exists', `There is already a partner ${name}. Revoke it first.`);
   await audit(services, storeIds, 'partner.created', name);
   return token;

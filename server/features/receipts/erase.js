@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { addressDigest, isErasedBy, KEEP_EMAIL_MS } from '../../../rules/index.js';
 import { recordAudit } from '../../core/audit/record.js';
 import { isPostgres } from '../../core/db/dialect.js';
-import { emptySqliteLog } from '../../core/db/writeAheadLog.js';
+import { SQLITE_BUSY_MS } from '../../core/db/open.js';
 import { nativeSha256 } from '../../core/digest.js';
 import { writeStore } from '../../core/db/writeStore.js';
 import { dropCopies } from './unsent.js';
@@ -55,9 +55,16 @@ const rewritePostgresTable = (db) =>
       if (error.code !== LOCK_NOT_AVAILABLE) throw error;
     });
 
+const emptySqliteLog = (db) =>
+  db.connection().execute(async (connection) => {
+    const waitFor = (ms) => sql`pragma busy_timeout = ${sql.lit(ms)}`.execute(connection);
+    await waitFor(READER_WAIT_MS);
+    await sql`pragma wal_checkpoint(truncate)`.execute(connection).finally(() => waitFor(SQLITE_BUSY_MS));
+  });
+
 // A deleted row lives on in PostgreSQL's table until it is rewritten, and in SQLite's log until that is emptied.
 // Neither waits for a backup to finish, which would hold up every till.
-const scrub = (db) => (isPostgres(db) ? rewritePostgresTable(db) : emptySqliteLog(db, READER_WAIT_MS));
+const scrub = (db) => (isPostgres(db) ? rewritePostgresTable(db) : emptySqliteLog(db));
 
 /** Scrubs on every run, so that it also finishes an erasure that a crash or a long reader cut short. */
 export const eraseExpired = async ({ db, clock }) => {

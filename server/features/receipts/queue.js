@@ -1,4 +1,5 @@
 import { ACCESS, isErasedBy, KEEP_EMAIL_MS, Refusal } from '../../../rules/index.js';
+import { insertNew } from '../../core/db/bulk.js';
 import { nativeSha256 } from '../../core/digest.js';
 import { findEntry } from '../../core/ledger/entries.js';
 import { correctedTime } from '../../core/stock/moveStock.js';
@@ -22,23 +23,18 @@ export const queueReceipt = async (write, { id, saleId, entryId, email, language
     throw new Refusal('receipt_sale_not_found', 'The server does not have this sale', { retry: true });
   }
   const isKept = await mayKeep(trx, { storeId: store.id, nowMs: Date.parse(now) }, { email, createdAt });
-  const added = await trx
-    .insertInto('receipts')
-    .values({
-      id,
-      store_id: store.id,
-      sale_id: saleId,
-      entry_id: entry.record.id,
-      language,
-      duplicate: Number(Boolean(duplicate)),
-      status: isKept ? 'queued' : 'dropped',
-      attempts: 0,
-      next_try_at: now,
-      created_at: createdAt,
-    })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
-    .executeTakeFirst();
+  const added = await insertNew(trx, 'receipts', {
+    id,
+    store_id: store.id,
+    sale_id: saleId,
+    entry_id: entry.record.id,
+    language,
+    duplicate: Number(Boolean(duplicate)),
+    status: isKept ? 'queued' : 'dropped',
+    attempts: 0,
+    next_try_at: now,
+    created_at: createdAt,
+  });
   if (added && isKept) {
     await trx
       .insertInto('receipt_addresses')
@@ -47,7 +43,7 @@ export const queueReceipt = async (write, { id, saleId, entryId, email, language
     await keepUnsent(write, id, email);
     write.afterCommit(() => services.jobs.wake('receipt-mail'));
   }
-  return Boolean(added);
+  return added;
 };
 
 export const receiptItem = {
