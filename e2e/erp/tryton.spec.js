@@ -1,4 +1,4 @@
-import { startWithTryton } from '../../testing/erp/companies.js';
+import { startWithTryton } from '../../testing/erp/tryton.js';
 import { serverView } from '../../testing/erp/shop.js';
 import { BARCODES, PASSWORD } from '../../testing/tryton/company.js';
 import { test as base, expect, expectAccessible } from '../fixtures.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY_MS } from '../../rules/index.js';
-import { startWithTryton } from '../../testing/erp/companies.js';
+import { startWithTryton } from '../../testing/erp/tryton.js';
 import { openShop } from '../../testing/erp/shop.js';
 import { BUYER } from '../../testing/invoices.js';
 import { assertSettled } from '../../testing/tryton/assertions.js';

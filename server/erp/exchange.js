@@ -1,6 +1,7 @@
 import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import { canonical, Refusal } from '../../rules/index.js';
 import { getSetting, saveSetting } from '../core/db/settings.js';
+import { listStores } from '../core/db/stores.js';
 import { nativeSha256 } from '../core/digest.js';
 import { writeStore } from '../core/db/writeStore.js';
 import { importLocations, importStores, importUsers } from './importCompany.js';
@@ -11,7 +12,16 @@ import { withLease } from './lease.js';
 import { postQueue } from './post.js';
 
 // Stock and orders are read after posting, when no posting is half done.
-const STAGES = [importUsers, importLocations, importProducts, postQueue, importStock, importOrders];
+const stagesOf = ({ reads, pull }) =>
+  [
+    reads.includes('users') && importUsers,
+    reads.includes('locations') && importLocations,
+    reads.includes('products') && importProducts,
+    pull,
+    postQueue,
+    reads.includes('stock') && importStock,
+    reads.includes('orders') && importOrders,
+  ].filter(Boolean);
 
 const openLink = (services, assertHeld) => ({
   services,
@@ -47,8 +57,9 @@ const runStages = async (link) => {
     problem = error.message;
   };
   const run = async () => {
-    const stores = await importStores(link);
-    for (const stage of STAGES) {
+    const { connector, services } = link;
+    const stores = await (connector.reads.includes('stores') ? importStores(link) : listStores(services.db));
+    for (const stage of stagesOf(connector)) {
       await stage(link, stores).catch((error) => {
         if (stage === postQueue || error.code === 'erp_unavailable') throw error;
         note(error);

@@ -9,6 +9,8 @@ test('a read that breaks keeps no sale from the ERP, and shows as a problem', as
   // It has none of the other reads, so each of those throws a TypeError.
   server.services.erp.connector = {
     name: 'Broken',
+    reads: ['stores', 'users', 'locations', 'products', 'stock', 'orders'],
+    posts: ['sale'],
     readStores: async () => [{ id: 'store-1' }],
     postGoods: async (postings) => posted.push(...postings.map(({ reference }) => reference)),
     postMoney: async () => {},

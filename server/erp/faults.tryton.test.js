@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, before, test } from 'node:test';
 import { spawnServer } from '../../testing/cli.js';
-import { startWithTryton } from '../../testing/erp/companies.js';
+import { startWithTryton } from '../../testing/erp/tryton.js';
 import { openShop } from '../../testing/erp/shop.js';
 import { startServer } from '../../testing/server.js';
 import { assertSettled } from '../../testing/tryton/assertions.js';
@@ -142,20 +142,6 @@ test("a server killed between Tryton's commit of a payment and its own does not 
   proxy.intercept = null;
   assert.equal((await shop.erp()).pending, 1);
   erp.server.clock.advance(LEASE_MS);
-  await assertSettled(erp, shop);
-});
-
-test('with Tryton stopped, tills sell and sync, and it hears of it after a restart of both', async () => {
-  await erp.tryton.stop();
-  await shop.sell({ APPLES: '1.25' });
-  await erp.exchange();
-  const { pending, failed, problem } = await shop.erp();
-  assert.deepEqual([pending, failed], [1, 0]);
-  assert.match(problem, /can't be reached/);
-  await assert.rejects(erp.server.signIn('cashier', { password: PASSWORD }), { code: 'erp_unavailable' });
-
-  await erp.server.restart();
-  await erp.tryton.start();
   await assertSettled(erp, shop);
 });
 

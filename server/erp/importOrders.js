@@ -24,7 +24,7 @@ const postingsOf = (db, storeId, kind) =>
 const inRounds = async (db, storeId, deliveries, round = 1) => {
   if (deliveries.length === 0) return [];
   const ids = deliveries.map(({ id }) => roundId(id, round));
-  const finished = postingsOf(db, storeId, 'receipt').where('state', 'not in', UNFINISHED);
+  const finished = postingsOf(db, storeId, 'delivery').where('state', 'not in', UNFINISHED);
   const over = new Set((await selectByKeys(finished, 'subject_id', ids)).map((row) => row.subject_id));
   const isOver = ({ id }) => over.has(roundId(id, round));
   return [
@@ -65,7 +65,7 @@ const withFittingText = (document) => ({
 });
 
 const KINDS = {
-  receipt: {
+  delivery: {
     action: 'deliveries.imported',
     openIds: openDeliveryIds,
     save: (write, row) => saveDeliveries(write, [row]),
@@ -112,7 +112,7 @@ export const importOrders = async (link, stores) => {
     await importKind(
       link,
       store,
-      'receipt',
+      'delivery',
       await inRounds(link.services.db, store.id, deliveries.filter(here)),
     );
     await importKind(link, store, 'pick', orders.filter(here));

@@ -4,9 +4,9 @@ import { Unsigned } from '../../rules/schemas/common.js';
 import { getProducts, saveProducts } from '../company/products/products.js';
 import { getSetting, saveSetting } from '../core/db/settings.js';
 import { inChunks } from '../core/lists.js';
+import { PRODUCTS_CURSOR } from '../core/postings/ownership.js';
 import { auditImport } from './auditImport.js';
 
-export const PRODUCTS_CURSOR = 'erp.products';
 const ROWS_PER_WRITE = 250;
 
 const shelfPrice = ({ taxMode, currency }, { netPrice, taxRate }) => {

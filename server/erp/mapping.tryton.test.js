@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { businessDay, DAY_MS } from '../../rules/index.js';
-import { startWithTryton } from '../../testing/erp/companies.js';
+import { startWithTryton } from '../../testing/erp/tryton.js';
 import { openShop } from '../../testing/erp/shop.js';
 import { assertSettled } from '../../testing/tryton/assertions.js';
 import { PASSWORD } from '../../testing/tryton/company.js';

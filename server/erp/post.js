@@ -1,6 +1,7 @@
 import { LEDGER_KINDS, LIMITS, Refusal } from '../../rules/index.js';
 import { groupBy } from '../core/lists.js';
 import { getStores } from '../core/db/stores.js';
+import { refused } from './errors.js';
 import {
   auditPosting,
   noteGoodsPosted,
@@ -44,18 +45,24 @@ const noteRefusal = ({ services, change }, row, error) => {
   });
 };
 
+const checkKind = ({ name, posts }, { kind }) => {
+  if (posts.includes(kind)) return;
+  throw refused(`The ${name} connector cannot post a ${kind}.`, { code: 'unknown_kind', name: kind });
+};
+
 /** Gives the part of `run` that was refused. Every step is safe to repeat, so a run that fails goes again one by one. */
 const takeStep = async (link, run, step, notePassed) => {
   if (run.length === 0) return [];
   await link.assertHeld();
   try {
+    for (const { posting } of run) checkKind(link.connector, posting);
     await link.connector[step](run.map(({ posting }) => posting));
   } catch (error) {
     if (error.code === 'erp_unavailable') throw error;
     if (run.length === 1) return noteRefusal(link, run[0].row, error).then(() => run);
-    const refused = [];
-    for (const each of run) refused.push(...(await takeStep(link, [each], step, notePassed)));
-    return refused;
+    const failed = [];
+    for (const each of run) failed.push(...(await takeStep(link, [each], step, notePassed)));
+    return failed;
   }
   for (const [storeId, passed] of groupBy(run, ({ row }) => row.store_id)) {
     await link.change(storeId, async (write) => {
@@ -76,8 +83,8 @@ export const postQueue = async (link) => {
     const run = await nextRun(link.services.db);
     if (run.length === 0) return;
     const unmoved = run.filter(({ row }) => !row.goods_posted);
-    const refused = await takeStep(link, unmoved, 'postGoods', noteGoodsPosted);
-    const moved = run.filter((each) => !refused.includes(each));
+    const failed = await takeStep(link, unmoved, 'postGoods', noteGoodsPosted);
+    const moved = run.filter((each) => !failed.includes(each));
     await takeStep(link, moved, 'postMoney', notePosted);
   }
 };

@@ -1,12 +1,7 @@
 import { day, decimal } from '../../server/erp/connectors/tryton/rpc.js';
+import { BARCODES, PASSWORD } from '../erp/company.js';
 
-export const PASSWORD = 'Tryton-9x4+local';
-
-export const BARCODES = {
-  coffee: '2000000000015',
-  soap: '2000000000022',
-  apples: '2000000000039',
-};
+export { BARCODES, PASSWORD };
 
 const findId = async (rpc, model, field, value) => (await rpc.search(model, [[field, '=', value]]))[0];
 

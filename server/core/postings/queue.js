@@ -14,8 +14,11 @@ const inParts = (posting) =>
       }))
     : [posting];
 
-const queueParts = async (write, parts) => {
-  const byReference = new Map(parts.map((part) => [`${part.kind}:${part.id}`, part]));
+// ERPs hold earlier deliveries under `receipt:`. With another prefix, a replay would be booked there a second time.
+const referenceOf = ({ kind, id }) => `${kind === 'delivery' ? 'receipt' : kind}:${id}`;
+
+const queueParts = async (write, parts, { reads }) => {
+  const byReference = new Map(parts.map((part) => [referenceOf(part), part]));
   const queued = write.trx
     .selectFrom('erp_postings')
     .select('reference')
@@ -46,7 +49,7 @@ const queueParts = async (write, parts) => {
     })),
   );
   await insertRows(write.trx, 'erp_postings', postings);
-  await insertRows(write.trx, 'erp_movements', movements);
+  if (reads.includes('stock')) await insertRows(write.trx, 'erp_movements', movements);
 };
 
 /**
@@ -54,16 +57,13 @@ const queueParts = async (write, parts) => {
  * array of them. Queuing one `kind` and `id` twice posts once.
  *
  * Every document has `at`, and the `movements` (`{ productId, locationId, qty }`, signed) that it really made:
- * a second cancellation or a damaged return has none. Beside those:
- *
- * - `sale`, `cancellation`, `return`: `record`, the ledger entry as it was stored
- * - `invoice`: `saleId`, `entryReference` (the posting that it is about) and `invoice`, also for a credit note
- * - `receipt`: `deliveryId`
- * - `pick`: `orderId`
- * - `count`: nothing. A later correction of a count is a `count` with an id of its own.
+ * a second cancellation or a damaged return has none. docs/erp-connectors.md gives the rest of each kind.
  */
 export const queuePosting = async (write, postings) => {
+  const { connector } = write.services.erp;
   // The built-in ERP keeps its books in this database, so it has heard already.
-  if (!write.services.erp.connector) return;
-  await queueParts(write, [postings].flat().flatMap(inParts));
+  if (!connector) return;
+  // Stock that moved is queued even if the connector can't post it, so that a manager sees the refusal.
+  const isWanted = ({ kind, document }) => connector.posts.includes(kind) || document.movements.length > 0;
+  await queueParts(write, [postings].flat().filter(isWanted).flatMap(inParts), connector);
 };

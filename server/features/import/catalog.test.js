@@ -6,7 +6,7 @@ import { readBarcode } from '../../../rules/index.js';
 import { flagsOf } from '../../../testing/api.js';
 import { startImports } from '../../../testing/imports.js';
 import { saveSetting } from '../../core/db/settings.js';
-import { PRODUCTS_CURSOR } from '../../erp/importProducts.js';
+import { PRODUCTS_CURSOR } from '../../core/postings/ownership.js';
 import { moveStock } from '../../core/stock/moveStock.js';
 import { writeStore } from '../../core/db/writeStore.js';
 import { importFile } from './importFile.js';

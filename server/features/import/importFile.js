@@ -2,8 +2,7 @@ import { basename } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Refusal } from '../../../rules/index.js';
 import { flag, recordAudit } from '../../core/audit/record.js';
-import { getSetting } from '../../core/db/settings.js';
-import { PRODUCTS_CURSOR } from '../../erp/importProducts.js';
+import { erpOwnsCatalog } from '../../core/postings/ownership.js';
 import { getStore, listStores } from '../../core/db/stores.js';
 import { writeStore } from '../../core/db/writeStore.js';
 import { catalog } from './catalog.js';
@@ -24,7 +23,7 @@ const STEP_WEIGHT = 500;
 const UNFINISHED = 'import_unfinished';
 
 const findStore = async (db, id) => {
-  if (await getSetting(db, PRODUCTS_CURSOR)) {
+  if (await erpOwnsCatalog(db)) {
     throw new Refusal(
       'invalid',
       'This database follows an ERP, which would undo an import. Enter the data there.',

@@ -74,7 +74,7 @@ export const deliveryHandler = {
       lines: receivedLines(delivery, lines),
     });
     const document = { at, deliveryId, movements };
-    await queuePosting(write, { kind: 'receipt', id, document, replay: item.replay });
+    await queuePosting(write, { kind: 'delivery', id, document, replay: item.replay });
     await flagOverlaps(write, movements, { from: at, sourceId: id });
   },
 };

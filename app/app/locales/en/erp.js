@@ -40,7 +40,7 @@ export default {
       sale: 'Sale',
       cancellation: 'Cancellation',
       return: 'Return',
-      receipt: 'Delivery',
+      delivery: 'Delivery',
       pick: 'Pick',
       count: 'Count',
       invoice: 'Invoice’s buyer',

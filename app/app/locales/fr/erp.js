@@ -42,7 +42,7 @@ export default {
       sale: 'Vente',
       cancellation: 'Annulation',
       return: 'Retour client',
-      receipt: 'Réception',
+      delivery: 'Réception',
       pick: 'Préparation',
       count: 'Inventaire',
       invoice: 'Client d’une facture',

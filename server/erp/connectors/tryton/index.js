@@ -1,5 +1,5 @@
 import { LEDGER_KINDS } from '../../../../rules/index.js';
-import { refused } from '../../errors.js';
+import { checkErpUrl, ERP_PASSWORD, ERP_URL, ERP_USER } from '../../options.js';
 import { mirror } from './changes.js';
 import { mapPlaces, readStores, readUsers, readWarehouses } from './company.js';
 import { createOrderReader } from './orders.js';
@@ -7,7 +7,7 @@ import { postBuyer } from './postBuyer.js';
 import { postCount } from './postCount.js';
 import { postMoney } from './postMoney.js';
 import { postPick } from './postPick.js';
-import { postReceipt } from './postReceipt.js';
+import { postDelivery } from './postDelivery.js';
 import { postSales } from './postSale.js';
 import { pullProducts } from './products.js';
 import { createRpc } from './rpc.js';
@@ -24,20 +24,15 @@ const alone =
 // Only ledger entries come several at a time.
 const STEPS = new Map([
   ...LEDGER_KINDS.map((kind) => [kind, { goods: postSales, money: postMoney }]),
-  ['receipt', { goods: alone(postReceipt) }],
+  ['delivery', { goods: alone(postDelivery) }],
   ['pick', { goods: alone(postPick) }],
   ['count', { goods: alone(postCount) }],
   ['invoice', { money: alone(postBuyer) }],
 ]);
 
-const stepsOf = ([{ kind }]) => {
-  if (STEPS.has(kind)) return STEPS.get(kind);
-  throw refused(`The Tryton connector cannot post a ${kind}.`, { code: 'unknown_kind', name: kind });
-};
-
-/** The connector for Tryton 6.0. docs/erp-connectors.md describes each function. */
-export const connectTryton = (settings) => {
-  const rpc = createRpc(settings);
+const connect = ({ erpUrl: url, erpUser: username, erpPassword: password }, { signal }) => {
+  checkErpUrl(url);
+  const rpc = createRpc({ url, username, password, signal });
   const readLocations = mirror(
     rpc,
     'stock.location',
@@ -48,7 +43,6 @@ export const connectTryton = (settings) => {
   const readOrders = createOrderReader(rpc);
 
   return {
-    name: 'Tryton',
     authenticate: async ({ username, password }) => {
       const options = { deadline: Date.now() + SIGN_IN_TIMEOUT_MS };
       const id = await rpc.checkPassword(username, password, options);
@@ -64,7 +58,17 @@ export const connectTryton = (settings) => {
     readOrders: async () => readOrders(await readPlaces()),
     pullProducts: (request) => pullProducts(rpc, request),
     pullStock: async (request) => pullStock(rpc, await readPlaces(), request),
-    postGoods: async (postings) => stepsOf(postings).goods?.(rpc, postings),
-    postMoney: async (postings) => stepsOf(postings).money?.(rpc, postings),
+    postGoods: async (postings) => STEPS.get(postings[0].kind).goods?.(rpc, postings),
+    postMoney: async (postings) => STEPS.get(postings[0].kind).money?.(rpc, postings),
   };
+};
+
+/** The connector for Tryton 6.0. */
+export default {
+  name: 'Tryton',
+  options: [ERP_URL, ERP_USER, ERP_PASSWORD],
+  signsIn: true,
+  reads: ['stores', 'users', 'locations', 'products', 'stock', 'orders'],
+  posts: [...STEPS.keys()],
+  connect,
 };

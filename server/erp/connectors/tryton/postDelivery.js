@@ -85,7 +85,7 @@ const fromShipment = async (rpc, posting, id) => {
   return id;
 };
 
-export const postReceipt = async (rpc, posting) => {
+export const postDelivery = async (rpc, posting) => {
   const { deliveryId, movements } = posting.document;
   if (movements.length === 0) return;
   const claimed = await findTagged(rpc, MODEL, tagOf(posting));

@@ -1,0 +1,6 @@
+import tryton from './tryton/index.js';
+
+/** The connectors, by the name that `--erp` takes. docs/erp-connectors.md is their contract. */
+export const CONNECTORS = {
+  tryton,
+};
