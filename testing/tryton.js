@@ -10,7 +10,7 @@ import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { sha256Hex } from '../rules/index.js';
 import { createRpc } from '../server/erp/connectors/tryton/rpc.js';
-import { createCompany, fillCompany, PASSWORD } from './tryton/company.js';
+import { BARCODES, createCompany, fillCompany, PASSWORD } from './tryton/company.js';
 
 const run = promisify(execFile);
 const here = (path) => fileURLToPath(new URL(path, import.meta.url));
@@ -91,7 +91,9 @@ const buildDatabase = async (target, year) => {
 export const prepareTryton = async () => {
   const { stdout: version } = await run('trytond', ['--version']);
   const year = new Date().getFullYear();
-  const key = sha256Hex(version + year + (await readFile(here('tryton/company.js'), 'utf8'))).slice(0, 16);
+  const key = sha256Hex(
+    JSON.stringify([version, year, PASSWORD, BARCODES, await readFile(here('tryton/company.js'), 'utf8')]),
+  ).slice(0, 16);
   const target = here(`../.cache/tryton/${key}.sqlite`);
   if (!existsSync(target)) await buildDatabase(target, year);
   return target;
