@@ -16,8 +16,19 @@ const divide = (dividend, divisor, mode) => {
   return dividend < 0n === divisor < 0n ? quotient : -quotient;
 };
 
-const read = (value) => (value instanceof Decimal ? value : new Decimal(value));
-const aligned = (value, other) => shift(value.units, Math.max(0, other.places - value.places));
+const parse = (value) => {
+  const parts = NUMBER.exec(value);
+  if (!parts) throw new Error(`${value} is not a decimal number`);
+  const fraction = parts[2] ?? '';
+  const places = fraction.length - (parts[3] ?? 0);
+  const units = BigInt(parts[1] + fraction);
+  return places < 0 ? new Decimal(shift(units, -places)) : new Decimal(units, places);
+};
+
+const read = (value) => (value instanceof Decimal ? value : parse(value));
+// The units of `value` at the places of the finer of the two.
+const aligned = (value, other) =>
+  other.places > value.places ? shift(value.units, other.places - value.places) : value.units;
 
 /** An exact decimal: `units` with the point `places` from the right. It rounds half away from zero, unless told. */
 export class Decimal {
@@ -26,12 +37,9 @@ export class Decimal {
 
   /** From a decimal text, a number or a Decimal; or from a BigInt and its places. */
   constructor(value, places = 0) {
-    if (value instanceof Decimal) return value;
-    const parts = typeof value === 'bigint' ? null : NUMBER.exec(value);
-    if (!parts && typeof value !== 'bigint') throw new Error(`${value} is not a decimal number`);
-    const scale = parts ? (parts[2] ?? '').length - Number(parts[3] ?? 0) : places;
-    this.units = shift(parts ? BigInt(parts[1] + (parts[2] ?? '')) : value, Math.max(0, -scale));
-    this.places = Math.max(0, scale);
+    if (typeof value !== 'bigint') return value instanceof Decimal ? value : parse(value);
+    this.units = value;
+    this.places = places;
   }
 
   plus(value) {
@@ -39,7 +47,8 @@ export class Decimal {
     return new Decimal(aligned(this, other) + aligned(other, this), Math.max(this.places, other.places));
   }
   minus(value) {
-    return this.plus(read(value).neg());
+    const other = read(value);
+    return new Decimal(aligned(this, other) - aligned(other, this), Math.max(this.places, other.places));
   }
   times(value) {
     const other = read(value);

@@ -26,10 +26,11 @@ export const exactTotalOf = (line) =>
 
 /** The lines that are turnover by tax rate, lowest first, as `[{ rate, places }]`. */
 export const placesByRate = (lines) => {
-  const groups = new Map();
+  const [groups, spelled] = [new Map(), new Map()];
   lines.forEach((line, place) => {
     if (!isTurnover(line)) return;
-    const rate = toPlain(line.taxRate ?? 0);
+    if (!spelled.has(line.taxRate)) spelled.set(line.taxRate, toPlain(line.taxRate ?? 0));
+    const rate = spelled.get(line.taxRate);
     if (!groups.has(rate)) groups.set(rate, { rate, places: [] });
     groups.get(rate).places.push(place);
   });
