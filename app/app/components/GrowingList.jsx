@@ -8,7 +8,7 @@ const SCREEN_HEADER = 56;
  * view, in one pass. `LongList` places each row itself, so it measures them all again at every change.
  * No row may be lower than `lowestRow`, so that the rows drawn always reach past what is in view.
  */
-const GrowingList = ({ ref, data, renderItem, empty, lowestRow = 56, ...rest }) => {
+const GrowingList = ({ ref, data, renderItem, empty, lowestRow = 56, onScroll, ...rest }) => {
   const height = useWindowDimensions().height - SCREEN_HEADER;
   const [screensScrolled, setScreensScrolled] = useState(0);
   const rows = Math.ceil((height * (1 + 2 * screensScrolled)) / lowestRow);
@@ -19,8 +19,10 @@ const GrowingList = ({ ref, data, renderItem, empty, lowestRow = 56, ...rest }) 
     scrollToTop: () => screensScrolled > 0 && view.current.scrollTo({ y: 0, animated: false }),
   }));
 
-  const handleScroll = ({ nativeEvent }) =>
+  const handleScroll = ({ nativeEvent }) => {
     setScreensScrolled(Math.ceil(Math.max(0, nativeEvent.contentOffset.y) / height));
+    onScroll?.();
+  };
 
   return (
     <ScrollView

@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useReducer, useRef } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { Refusal } from '../../../rules/index.js';
 import { toast } from '../components/toast';
 import { useErrorText } from './useErrorText';
@@ -9,9 +9,8 @@ import { useErrorText } from './useErrorText';
  */
 export const useAction = (action, { onError } = {}) => {
   const errorText = useErrorText();
-  const [, redraw] = useReducer((count) => count + 1, 0);
+  const [busy, setBusy] = useState(false);
   const running = useRef(false);
-  const isBusyRead = useRef(false);
   const latest = useRef(null);
   useLayoutEffect(() => {
     latest.current = { action, onError, errorText };
@@ -20,7 +19,7 @@ export const useAction = (action, { onError } = {}) => {
   const run = useCallback(async (...args) => {
     if (running.current) return undefined;
     running.current = true;
-    if (isBusyRead.current) redraw();
+    setBusy(true);
     try {
       return await latest.current.action(...args);
     } catch (error) {
@@ -31,16 +30,9 @@ export const useAction = (action, { onError } = {}) => {
       return undefined;
     } finally {
       running.current = false;
-      if (isBusyRead.current) redraw();
+      setBusy(false);
     }
   }, []);
 
-  return {
-    run,
-    // Only a caller that reads this is drawn again when it changes.
-    get busy() {
-      isBusyRead.current = true;
-      return running.current;
-    },
-  };
+  return { run, busy };
 };

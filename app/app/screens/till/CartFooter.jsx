@@ -39,17 +39,12 @@ const CatalogNotice = ({ cart }) => {
   return retired || repriced ? <Notice tone="warn" message={message.filter(Boolean).join('\n')} /> : null;
 };
 
-const selectStatus = ({ cart, settlement, toApprove, isUnsaved }) => ({
-  isEmpty: cart.lines.length === 0,
-  isPending: settlement.isPending,
-  percentToApprove: toApprove?.percent,
-  isUnsaved,
-});
-
 const CartFooter = ({ cart, onPay, onPaid, onDiscount }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { isEmpty, isPending, percentToApprove, isUnsaved } = useStore(cart.state, useShallow(selectStatus));
+  const state = useStore(cart.state);
+  const isEmpty = state.cart.lines.length === 0;
+  const { isPending } = state.settlement;
   const largeText = useLargeText();
   const [subject, setSubject] = useState(null);
 
@@ -72,12 +67,12 @@ const CartFooter = ({ cart, onPay, onPaid, onDiscount }) => {
 
   return (
     <>
-      {isUnsaved && <Notice tone="bad" message={t('till.unsaved')} />}
+      {state.isUnsaved && <Notice tone="bad" message={t('till.unsaved')} />}
       {isPending && <Notice tone="warn" message={t('errors.tender_pending')} />}
-      {percentToApprove && (
+      {state.toApprove && (
         <Notice
           tone="warn"
-          message={t('till.discount.outgrown', { percent: format.percent(percentToApprove) })}
+          message={t('till.discount.outgrown', { percent: format.percent(state.toApprove.percent) })}
         />
       )}
       <CatalogNotice cart={cart} />

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, Text, View } from 'react-native';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 import { isPriceLabel, QUANTITY_PLACES } from '../../../../rules/index.js';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
@@ -14,17 +13,11 @@ import { toast } from '../../components/toast';
 
 const markedLine = ({ cart, markedId }) => cart.lines.findLast(({ id }) => id === markedId);
 
-// Only what the bar shows: scanning one single item after another then redraws nothing here.
-const selectShown = (state) => {
-  const line = markedLine(state);
-  return line ? { qty: line.qty, unit: line.unit, fixed: isPriceLabel(line) } : {};
-};
-
 /** The marked line's controls. They keep their place under the thumb whichever line is marked. */
-const LineTools = ({ cart }) => {
+const LineTools = ({ cart, disabled }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { qty, unit, fixed } = useStore(cart.state, useShallow(selectShown));
+  const line = useStore(cart.state, markedLine);
   const [editing, setEditing] = useState(null);
   const [guard, rest, unlessResting] = useTapGuard();
 
@@ -39,12 +32,14 @@ const LineTools = ({ cart }) => {
     });
   });
 
-  if (!qty) return null;
+  if (!line) return null;
 
+  const { qty, unit } = line;
+  const fixed = isPriceLabel(line);
   const weighed = unit === 'kg';
   const handleStep = unlessResting((step) => change.run((lineId) => cart.stepQuantity(lineId, step)));
   const handleRemove = unlessResting(() => change.run(cart.removeLine));
-  const handleEdit = (what) => setEditing({ what, line: markedLine(cart.state.getState()) });
+  const handleEdit = (what) => setEditing({ what, line });
   const handleClose = () => setEditing(null);
   const handleQuantity = async (value) => {
     await cart.setQuantity(editing.line.id, value);
@@ -62,29 +57,40 @@ const LineTools = ({ cart }) => {
         <IconButton
           icon="remove"
           label={t('till.less')}
-          disabled={weighed || fixed}
+          disabled={disabled || weighed || fixed}
           onPress={() => handleStep(-1)}
         />
         <Pressable
           role="button"
           aria-label={t('till.quantityIs', { qty: format.qty(qty, fixed ? undefined : unit) })}
-          disabled={fixed}
+          disabled={disabled || fixed}
           onPress={() => handleEdit('quantity')}
           className="min-h-12 min-w-16 items-center justify-center rounded border border-edge bg-surface px-2 active:bg-line"
         >
-          <Text className="text-row font-bold tabular-nums text-ink">
+          <Text className={`text-row font-bold tabular-nums ${disabled ? 'text-edge' : 'text-ink'}`}>
             {format.qty(qty, fixed ? undefined : unit)}
           </Text>
         </Pressable>
         <IconButton
           icon="add"
           label={t('till.more')}
-          disabled={weighed || fixed}
+          disabled={disabled || weighed || fixed}
           onPress={() => handleStep(1)}
         />
         <View className="grow flex-row justify-end">
-          <IconButton icon="percent" label={t('till.lineDiscount')} onPress={() => handleEdit('discount')} />
-          <IconButton icon="delete-outline" tone="bad" label={t('till.removeLine')} onPress={handleRemove} />
+          <IconButton
+            icon="percent"
+            label={t('till.lineDiscount')}
+            disabled={disabled}
+            onPress={() => handleEdit('discount')}
+          />
+          <IconButton
+            icon="delete-outline"
+            tone="bad"
+            label={t('till.removeLine')}
+            disabled={disabled}
+            onPress={handleRemove}
+          />
         </View>
       </View>
       {editing?.what === 'quantity' && (

@@ -1,7 +1,6 @@
-import { memo, useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createStore, useStore } from 'zustand';
 import { SCREENS } from '../../data/scanning/scanStream.js';
 import { noteChangeGiven, readChangeDue } from '../../data/till/changeDue.js';
 import { hasTenders } from '../../data/till/figures.js';
@@ -29,20 +28,38 @@ const CLEAR_OF_PAY = 'mr-[50%]';
 
 const scanBehind = (text, source) => void scanStream.scan(text, source, SCREENS);
 
-// Nothing here reads the cart's state, so a scan redraws only the small parts that do.
-const Counter = memo(({ cart, onSold }) => {
+const Till = ({ cart }) => {
   const { t } = useTranslation();
+  const data = useData();
   const sideways = useSideways();
   const wide = useWide() || sideways;
   const typing = useSoftKeyboard();
   const [pane, setPane] = useState(null);
-  const [linesShown, setLinesShown] = useState(true);
+  // 'in view', 'out of view', or null while something else takes the lines' place.
+  const [markedLine, setMarkedLine] = useState('in view');
+  const [sale, setSale] = useState(null);
   const [dialog, setDialog] = useState(() => (hasTenders(cart.state.getState().cart) ? 'payment' : null));
 
+  const { run: showChangeDue } = useAction(async () => {
+    const unfinished = await readChangeDue(data);
+    if (unfinished) setSale(unfinished);
+  });
+  useEffect(() => void showChangeDue(), [showChangeDue]);
+
+  // What went wrong with one customer's cart is not for the next one to read.
+  useEffect(
+    () => cart.state.subscribe((now, before) => now.cart.id !== before.cart.id && dismissFailure()),
+    [cart],
+  );
+
+  const { run: handleDone } = useAction(() => {
+    setSale(null);
+    return noteChangeGiven(data, sale);
+  });
   const handleClose = () => setDialog(null);
   const handlePaid = (record) => {
     setDialog(null);
-    onSold(record);
+    setSale(record);
   };
   const handleLateScan = (text, source) => {
     setDialog(null);
@@ -58,14 +75,14 @@ const Counter = memo(({ cart, onSold }) => {
   const lines = (
     <CartLines
       cart={cart}
-      onShown={setLinesShown}
+      onMarkedLine={setMarkedLine}
       onCamera={pane === 'camera' ? undefined : () => setPane('camera')}
     />
   );
   // On a phone, the keyboard would otherwise leave no room for what a search finds.
   const footer = (
     <View className={typing && !wide ? 'hidden' : 'gap-2'}>
-      {linesShown && <LineTools cart={cart} />}
+      {markedLine && <LineTools cart={cart} disabled={markedLine === 'out of view'} />}
       <CartFooter
         cart={cart}
         onPay={() => setDialog('payment')}
@@ -106,40 +123,8 @@ const Counter = memo(({ cart, onSold }) => {
       {dialog === 'payment' && (
         <Payment cart={cart} onPaid={handlePaid} onScan={handleLateScan} onClose={handleClose} />
       )}
-    </Screen>
-  );
-});
-
-// Apart from the counter, so that a receipt opens and closes without drawing that again.
-const Till = ({ cart }) => {
-  // A store is drawn at once, in the frame that empties the cart. State would wait for the frame after.
-  const [sold] = useState(() => createStore(() => ({ sale: null })));
-  const { sale } = useStore(sold);
-  const setSale = useCallback((record) => sold.setState({ sale: record }), [sold]);
-  const data = useData();
-
-  const { run: showChangeDue } = useAction(async () => {
-    const unfinished = await readChangeDue(data);
-    if (unfinished) setSale(unfinished);
-  });
-  useEffect(() => void showChangeDue(), [showChangeDue]);
-
-  const { run: handleDone } = useAction(() => {
-    setSale(null);
-    return noteChangeGiven(data, sale);
-  });
-
-  // What went wrong with one customer's cart is not for the next one to read.
-  useEffect(
-    () => cart.state.subscribe((now, before) => now.cart.id !== before.cart.id && dismissFailure()),
-    [cart],
-  );
-
-  return (
-    <>
-      <Counter cart={cart} onSold={setSale} />
       {sale && <Receipt kind="sale" record={sale} onScan={scanBehind} onDone={handleDone} />}
-    </>
+    </Screen>
   );
 };
 
