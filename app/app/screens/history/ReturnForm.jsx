@@ -25,7 +25,7 @@ import { useFormat } from '../../hooks/useFormat';
 import NumberEntry from '../../modals/NumberEntry';
 import { useProductScan } from '../scanning/useProductScan';
 import ReturnLine from './ReturnLine';
-import TakeBack from './TakeBack';
+import CancelOrReturn from './CancelOrReturn';
 import { usePaidText } from './usePaidText';
 
 const NOTHING = { qty: '0', restock: true };
@@ -147,7 +147,7 @@ const ReturnForm = ({ detail: { sale, linked, held, whyNotReturn: closed } }) =>
         />
       )}
       {quote && (
-        <TakeBack
+        <CancelOrReturn
           kind="return"
           quote={quote}
           onBook={(decision) => returnGoods(data, { saleId: sale.id, lines: quote.lines, ...decision })}

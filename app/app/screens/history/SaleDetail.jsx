@@ -7,7 +7,7 @@ import { useAction } from '../../hooks/useAction';
 import { useData } from '../../hooks/useData';
 import { useLargeText } from '../../hooks/useLayout';
 import Receipt from '../../modals/receipt/Receipt';
-import TakeBack from './TakeBack';
+import CancelOrReturn from './CancelOrReturn';
 import ActionButton from '../../components/ActionButton';
 import RefundRequests from '../refunds/RefundRequests';
 import EmptyState from '../../components/EmptyState';
@@ -100,7 +100,12 @@ const SaleDetail = ({ saleId, onClose }) => {
       </ScrollView>
       {!largeText && <View className="border-t border-line px-4 py-3">{actions}</View>}
       {quote && (
-        <TakeBack kind="cancellation" quote={quote} onBook={handleCancel} onClose={() => setQuote(null)} />
+        <CancelOrReturn
+          kind="cancellation"
+          quote={quote}
+          onBook={handleCancel}
+          onClose={() => setQuote(null)}
+        />
       )}
       {copy && <Receipt duplicate {...copy} onDone={() => setCopy(null)} />}
     </View>

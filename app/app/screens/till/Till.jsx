@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SCREENS } from '../../data/scanning/scanStream.js';
@@ -28,38 +28,21 @@ const CLEAR_OF_PAY = 'mr-[50%]';
 
 const scanBehind = (text, source) => void scanStream.scan(text, source, SCREENS);
 
-const Till = ({ cart }) => {
+// Drawing all this again as a receipt opens and closes costs a quarter more per payment, and a third for the next scan.
+const Counter = memo(({ cart, onSold }) => {
   const { t } = useTranslation();
-  const data = useData();
   const sideways = useSideways();
   const wide = useWide() || sideways;
   const typing = useSoftKeyboard();
   const [pane, setPane] = useState(null);
   // 'in view', 'out of view', or null while something else takes the lines' place.
   const [markedLine, setMarkedLine] = useState('in view');
-  const [sale, setSale] = useState(null);
   const [dialog, setDialog] = useState(() => (hasTenders(cart.state.getState().cart) ? 'payment' : null));
 
-  const { run: showChangeDue } = useAction(async () => {
-    const unfinished = await readChangeDue(data);
-    if (unfinished) setSale(unfinished);
-  });
-  useEffect(() => void showChangeDue(), [showChangeDue]);
-
-  // What went wrong with one customer's cart is not for the next one to read.
-  useEffect(
-    () => cart.state.subscribe((now, before) => now.cart.id !== before.cart.id && dismissFailure()),
-    [cart],
-  );
-
-  const { run: handleDone } = useAction(() => {
-    setSale(null);
-    return noteChangeGiven(data, sale);
-  });
   const handleClose = () => setDialog(null);
   const handlePaid = (record) => {
     setDialog(null);
-    setSale(record);
+    onSold(record);
   };
   const handleLateScan = (text, source) => {
     setDialog(null);
@@ -123,8 +106,36 @@ const Till = ({ cart }) => {
       {dialog === 'payment' && (
         <Payment cart={cart} onPaid={handlePaid} onScan={handleLateScan} onClose={handleClose} />
       )}
-      {sale && <Receipt kind="sale" record={sale} onScan={scanBehind} onDone={handleDone} />}
     </Screen>
+  );
+});
+
+const Till = ({ cart }) => {
+  const data = useData();
+  const [sale, setSale] = useState(null);
+
+  const { run: showChangeDue } = useAction(async () => {
+    const unfinished = await readChangeDue(data);
+    if (unfinished) setSale(unfinished);
+  });
+  useEffect(() => void showChangeDue(), [showChangeDue]);
+
+  // What went wrong with one customer's cart is not for the next one to read.
+  useEffect(
+    () => cart.state.subscribe((now, before) => now.cart.id !== before.cart.id && dismissFailure()),
+    [cart],
+  );
+
+  const { run: handleDone } = useAction(() => {
+    setSale(null);
+    return noteChangeGiven(data, sale);
+  });
+
+  return (
+    <>
+      <Counter cart={cart} onSold={setSale} />
+      {sale && <Receipt kind="sale" record={sale} onScan={scanBehind} onDone={handleDone} />}
+    </>
   );
 };
 

@@ -33,7 +33,7 @@ const USUAL_REASONS = {
  * A quoted cancellation or return, from its reason through the manager's PIN to its slip.
  * `onBook({ reason, approval })` gives the record, and `onClose(booked)` says whether there is one.
  */
-const TakeBack = ({ kind, quote: { figures, subject }, onBook, onClose }) => {
+const CancelOrReturn = ({ kind, quote: { figures, subject }, onBook, onClose }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const errorText = useErrorText();
@@ -95,4 +95,4 @@ const TakeBack = ({ kind, quote: { figures, subject }, onBook, onClose }) => {
   );
 };
 
-export default TakeBack;
+export default CancelOrReturn;
