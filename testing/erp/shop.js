@@ -23,9 +23,10 @@ export const serverView = (server, storeId) => {
     /** The total of each ledger entry, in the order stored, and what each tender took in all. */
     async takings() {
       const entries = (await rows('ledger')).sort((a, b) => a.seq - b.seq);
+      const tenders = await rows('ledger_tenders');
       const through = (tender) =>
         fromMinor(
-          entries.reduce((total, row) => total + row[`${tender}_minor`], 0),
+          tenders.reduce((total, row) => total + (row.method === tender ? row.amount_minor : 0), 0),
           'EUR',
         );
       const totals = entries.map((row) => fromMinor(row.total_minor, 'EUR'));
