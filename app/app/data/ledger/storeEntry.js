@@ -2,10 +2,6 @@ import { ledgerColumns } from '../../../../rules/index.js';
 import { IN_LIST, insertRows } from '../db/bulk.js';
 import { indexEntries } from './indexEntries.js';
 
-const COLUMNS =
-  `id kind store_id sale_id device_id till_session_id number cashier_id created_at business_day hour
-  total_minor rounding_minor record`.split(/\s+/);
-
 const toRow = (store, { kind, record }) => ({
   ...ledgerColumns(store, kind, record),
   record: JSON.stringify(record),
@@ -19,12 +15,7 @@ export const storeEntries = async (tx, store, entries) => {
   if (byId.size === 0) return;
   const fresh = [...byId.values()];
   const rows = fresh.map((entry) => toRow(store, entry));
-  await insertRows(
-    tx,
-    'ledger',
-    COLUMNS,
-    rows.map((row) => COLUMNS.map((column) => row[column])),
-  );
+  await insertRows(tx, 'ledger', Object.keys(rows[0]), rows.map(Object.values));
   await indexEntries(tx, store, fresh);
   tx.touch('ledger');
 };
