@@ -1,22 +1,10 @@
-import { useTranslation } from 'react-i18next';
-import { useErrorText } from '../hooks/useErrorText';
+import ErrorNotice from './ErrorNotice';
 import Notice from './Notice';
 
 /** Says why a list from the server is missing or out of date. */
 const ServerNotice = ({ source: { online, error, refetch }, offlineMessage }) => {
-  const { t } = useTranslation();
-  const errorText = useErrorText();
   if (!online) return <Notice tone="warn" className="mx-4 my-2" message={offlineMessage} />;
-  if (!error) return null;
-  return (
-    <Notice
-      tone="bad"
-      className="mx-4 my-2"
-      message={errorText(error)}
-      actionLabel={t('common.retry')}
-      onAction={refetch}
-    />
-  );
+  return <ErrorNotice className="mx-4 my-2" error={error} onRetry={refetch} />;
 };
 
 export default ServerNotice;

@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
+import { ACCESS, hasRole } from '../../../rules/index.js';
 
 export const DataContext = createContext(null);
 
@@ -9,3 +10,5 @@ export const useData = () => useContext(DataContext);
 export const useSession = (selector) => useStore(useData().session.state, selector);
 
 export const useSync = (selector) => useStore(useData().sync.state, selector);
+
+export const useIsManager = () => useSession(({ user }) => Boolean(user) && hasRole(user, ACCESS.management));

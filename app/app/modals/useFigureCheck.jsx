@@ -1,9 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 import { isImplausible, isMoneyFigure } from '../../../rules/index.js';
 import { useSession } from '../hooks/useData';
 import { useFormat } from '../hooks/useFormat';
+import { useQuestion } from '../hooks/useQuestion';
 import Confirm from './Confirm';
 
 const FigureCheck = ({ figure: { kind, value, unit }, onAnswer }) => {
@@ -33,14 +33,9 @@ const FigureCheck = ({ figure: { kind, value, unit }, onAnswer }) => {
  */
 export const useFigureCheck = () => {
   const currency = useSession((session) => session.store?.currency);
-  const [question, setQuestion] = useState(null);
+  const [question, ask] = useQuestion();
 
-  const isMeant = async (figure) => {
-    if (!isImplausible({ ...figure, currency })) return true;
-    const answer = await new Promise((onAnswer) => setQuestion({ figure, onAnswer }));
-    setQuestion(null);
-    return answer;
-  };
+  const isMeant = async (figure) => !isImplausible({ ...figure, currency }) || ask({ figure });
 
   return [isMeant, question && <FigureCheck {...question} />];
 };

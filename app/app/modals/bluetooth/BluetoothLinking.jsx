@@ -2,14 +2,12 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ActionButton from '../../components/ActionButton';
 import Dialog from '../../components/Dialog';
-import Notice from '../../components/Notice';
+import ErrorNotice from '../../components/ErrorNotice';
 import Spinner from '../../components/Spinner';
 import { bluetooth } from '../../devices/bluetooth/link';
-import { useErrorText } from '../../hooks/useErrorText';
 
 const BluetoothLinking = ({ device, onLinked, onCancel }) => {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const [error, setError] = useState(null);
   const handleLinked = useEffectEvent(() => onLinked(device));
 
@@ -38,7 +36,7 @@ const BluetoothLinking = ({ device, onLinked, onCancel }) => {
         </>
       }
     >
-      {error ? <Notice tone="bad" message={errorText(error)} /> : <Spinner />}
+      {error ? <ErrorNotice error={error} /> : <Spinner />}
     </Dialog>
   );
 };

@@ -4,11 +4,10 @@ import { View } from 'react-native';
 import ActionButton from '../../components/ActionButton';
 import Dialog from '../../components/Dialog';
 import EmptyState from '../../components/EmptyState';
+import ErrorNotice from '../../components/ErrorNotice';
 import ListRow from '../../components/ListRow';
-import Notice from '../../components/Notice';
 import Spinner from '../../components/Spinner';
 import { bluetooth } from '../../devices/bluetooth/link';
-import { useErrorText } from '../../hooks/useErrorText';
 
 // Asked again and again, so that a device paired in the system's settings is there on the way back.
 const PAIRED = {
@@ -21,7 +20,6 @@ const PAIRED = {
 
 const PairedDevices = ({ title, onChoose, onCancel }) => {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const { data: devices, error } = useQuery(PAIRED);
 
   return (
@@ -36,7 +34,7 @@ const PairedDevices = ({ title, onChoose, onCancel }) => {
         />
       }
     >
-      {error && <Notice tone="bad" message={errorText(error)} />}
+      <ErrorNotice error={error} />
       {!devices && !error && <Spinner />}
       {devices?.length === 0 && (
         <EmptyState

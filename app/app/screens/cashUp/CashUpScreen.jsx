@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ACCESS, hasRole, minorPlaces } from '../../../../rules/index.js';
+import { minorPlaces } from '../../../../rules/index.js';
 import ActionButton from '../../components/ActionButton';
 import Difference from '../../components/Difference';
-import OpenTill from './OpenTill';
 import EmptyState from '../../components/EmptyState';
 import ListRow from '../../components/ListRow';
 import Screen from '../../components/Screen';
@@ -12,20 +11,21 @@ import Section from '../../components/Section';
 import Spinner from '../../components/Spinner';
 import { moveCash } from '../../data/cashUp/operations.js';
 import { listClosings, readOpenTill } from '../../data/cashUp/reports.js';
-import { useData, useSession } from '../../hooks/useData';
+import { useData, useIsManager, useSession } from '../../hooks/useData';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
-import CashMove from './CashMove';
-import CloseTill from './CloseTill';
 import NumberEntry from '../../modals/NumberEntry';
 import TillReport from '../../modals/receipt/TillReport';
+import CashMove from './CashMove';
+import CloseTill from './CloseTill';
+import OpenTill from './OpenTill';
 
 const CashUpScreen = () => {
   const { t } = useTranslation();
   const data = useData();
   const format = useFormat();
   const currency = useSession((session) => session.store.currency);
-  const isManager = useSession((session) => hasRole(session.user, ACCESS.management));
+  const isManager = useIsManager();
   const { data: report, isPending } = useLocalQuery(['openTill'], readOpenTill, ['cashUp', 'ledger']);
   const { data: closings } = useLocalQuery(['closings'], listClosings, ['cashUp']);
   const [dialog, setDialog] = useState(null);

@@ -1,16 +1,16 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { useFormat } from '../../hooks/useFormat';
 import ListRow from '../../components/ListRow';
 import StatusBadge from '../../components/StatusBadge';
+import { useFormat } from '../../hooks/useFormat';
+import { useNameOf } from '../../hooks/useNameOf';
 import { STANDING_TONES, SYNC_BADGES } from './standings';
-import { usePersonName } from './usePersonName';
 
 const EntryRow = ({ entry, showDate, selected, onPress }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const nameOf = usePersonName();
+  const nameOf = useNameOf();
   const { kind, standing, syncState, firstName, lineCount } = entry;
 
   const when = showDate ? format.dateTime(entry.createdAt) : format.time(entry.createdAt);

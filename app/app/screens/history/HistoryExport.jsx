@@ -5,19 +5,19 @@ import { LANGUAGES } from '../../../../rules/index.js';
 import ActionButton from '../../components/ActionButton';
 import Chips from '../../components/Chips';
 import Dialog from '../../components/Dialog';
-import { usePersonName } from './usePersonName';
 import Notice from '../../components/Notice';
 import { toast } from '../../components/toast';
 import { exportCsv } from '../../data/history/exportCsv.js';
 import { startTextFile } from '../../devices/saveFile';
 import { useAction } from '../../hooks/useAction';
 import { useData } from '../../hooks/useData';
+import { useNameOf } from '../../hooks/useNameOf';
 
 /** Saves the list as CSV. Excel reads separators by its own language, which need not be the app's. */
 const HistoryExport = ({ filter, onClose }) => {
   const { t, i18n } = useTranslation();
   const data = useData();
-  const nameOf = usePersonName();
+  const nameOf = useNameOf();
   const [language, setLanguage] = useState(i18n.language);
   const [partial, setPartial] = useState(false);
 

@@ -3,19 +3,19 @@ import { ACCESS, hasRole, STANDARD_TENDERS } from '../../../../rules/index.js';
 import ActionButton from '../../components/ActionButton';
 import Chips from '../../components/Chips';
 import Dialog from '../../components/Dialog';
-import { usePersonName } from './usePersonName';
 import Section from '../../components/Section';
 import { compareText } from '../../data/catalog/index.js';
 import { listCashiers, listTenders } from '../../data/history/list.js';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useData';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useNameOf } from '../../hooks/useNameOf';
 
 const STATUSES = ['paid', 'cancelled', 'returned'];
 
 /** Each choice applies at once. The cashiers are today's staff and anyone else who has a sale. */
 const HistoryFilters = ({ value, onChange, onClose }) => {
   const { t } = useTranslation();
-  const nameOf = usePersonName();
+  const nameOf = useNameOf();
   const staff = useSession((session) => session.staff);
   const { data: seen = [] } = useLocalQuery('historyCashiers', listCashiers, ['ledger']);
   const { data: methods = STANDARD_TENDERS } = useLocalQuery('historyTenders', listTenders, ['ledger']);

@@ -7,11 +7,11 @@ import Notice from '../../components/Notice';
 import { MERGED_DAYS, mergeOtherTills, refreshSale } from '../../data/history/merge.js';
 import { useData, useSync } from '../../hooks/useData';
 import { useLargeText, useSideways } from '../../hooks/useLayout';
+import { useNameOf } from '../../hooks/useNameOf';
 import HourChart from './HourChart';
 import PeriodPicker from './PeriodPicker';
 import Takings from './Takings';
 import { NO_NARROWING } from './useHistoryFilter';
-import { usePersonName } from './usePersonName';
 
 const REFRESH_MS = 10_000;
 const WHOLE_NUMBER = /^\w+-\d{6,}$/;
@@ -40,13 +40,12 @@ const useOtherTills = ({ from, to, search }) => {
 /** What the list covers and what it adds up to. It scrolls away with the list. */
 const ListHeading = ({ choices, summary, isAdding, withChart }) => {
   const { t } = useTranslation();
-  const nameOf = usePersonName();
+  const nameOf = useNameOf();
   const largeText = useLargeText();
   const sideways = useSideways();
   // The first sales must show without a scroll, above all when one is being looked for.
   const hasRoom = !largeText && !sideways && !choices.filter.search;
   const { alone, retry } = useOtherTills(choices.filter);
-  const { day, period, range, setPeriod, setRange } = choices;
   const { cashierId, status, tender } = choices.narrowing;
   const narrowedTo = [
     cashierId && nameOf(cashierId),
@@ -56,7 +55,7 @@ const ListHeading = ({ choices, summary, isAdding, withChart }) => {
 
   return (
     <View className="gap-2">
-      <PeriodPicker day={day} period={period} range={range} onPeriod={setPeriod} onRange={setRange} />
+      <PeriodPicker choices={choices} />
       {narrowedTo.length > 0 && (
         <Notice
           className="mx-4"
@@ -75,7 +74,7 @@ const ListHeading = ({ choices, summary, isAdding, withChart }) => {
           onAction={retry}
         />
       )}
-      {!alone && period === 'all' && (
+      {!alone && choices.period === 'all' && (
         <Text className="px-4 text-sm text-muted">{t('history.mergedDays', { days: MERGED_DAYS })}</Text>
       )}
       {summary.hours.length > 0 && (

@@ -1,13 +1,12 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, Text, View } from 'react-native';
-import { useLargeText } from '../../hooks/useLayout';
 import Chips from '../../components/Chips';
 import DateField from '../../components/DateField';
+import { useLargeText } from '../../hooks/useLayout';
 
 const PERIODS = ['today', 'yesterday', 'range', 'all'];
 
-const PeriodPicker = ({ day, period, range, onPeriod, onRange }) => {
+const PeriodPicker = ({ choices: { day, period, range, setPeriod, setRange } }) => {
   const { t } = useTranslation();
   const largeText = useLargeText();
   return (
@@ -22,7 +21,7 @@ const PeriodPicker = ({ day, period, range, onPeriod, onRange }) => {
           label={t('history.period')}
           options={PERIODS.map((value) => ({ value, label: t(`history.periods.${value}`) }))}
           value={period}
-          onChange={onPeriod}
+          onChange={setPeriod}
         />
       </ScrollView>
       {period === 'range' && (
@@ -34,7 +33,7 @@ const PeriodPicker = ({ day, period, range, onPeriod, onRange }) => {
                 label={t(`history.${end}`)}
                 value={range[end]}
                 max={day}
-                onChange={(chosen) => onRange({ ...range, [end]: chosen })}
+                onChange={(chosen) => setRange({ ...range, [end]: chosen })}
               />
             </View>
           ))}
@@ -44,4 +43,4 @@ const PeriodPicker = ({ day, period, range, onPeriod, onRange }) => {
   );
 };
 
-export default memo(PeriodPicker);
+export default PeriodPicker;

@@ -22,10 +22,11 @@ import { quoteReturn, returnGoods } from '../../data/refunds/cancelOrReturn.js';
 import { useAction } from '../../hooks/useAction';
 import { useData, useSession } from '../../hooks/useData';
 import { useFormat } from '../../hooks/useFormat';
+import { useQuestion } from '../../hooks/useQuestion';
 import NumberEntry from '../../modals/NumberEntry';
 import { useProductScan } from '../scanning/useProductScan';
-import ReturnLine from './ReturnLine';
 import CancelOrReturn from './CancelOrReturn';
+import ReturnLine from './ReturnLine';
 import { usePaidText } from './usePaidText';
 
 const NOTHING = { qty: '0', restock: true };
@@ -51,7 +52,7 @@ const ReturnForm = ({ detail: { sale, linked, held, whyNotReturn: closed } }) =>
   const [choices, setChoices] = useState({});
   const [typing, setTyping] = useState(null);
   const [quote, setQuote] = useState(null);
-  const [question, setQuestion] = useState(null);
+  const [question, ask] = useQuestion();
   const paidText = usePaidText(sale);
 
   const choiceAt = (place) => choices[place] ?? NOTHING;
@@ -67,18 +68,12 @@ const ReturnForm = ({ detail: { sale, linked, held, whyNotReturn: closed } }) =>
     setQuote({ lines, ...(await quoteReturn(data, { saleId: sale.id, lines })) }),
   );
 
-  const askWhich = async (name, twins) => {
-    const answer = await new Promise((onAnswer) => setQuestion({ name, twins, onAnswer }));
-    setQuestion(null);
-    return answer;
-  };
-
   const outcome = useProductScan({
     allowInactive: true,
     onProduct: async (scan) => {
       const left = held.map((qty, place) => toPlain(new Decimal(qty).minus(choiceAt(place).qty)));
       const twins = scannedLines(sale, left, scan);
-      const found = twins.length > 1 ? await askWhich(scan.product.name, twins) : twins[0];
+      const found = twins.length > 1 ? await ask({ name: scan.product.name, twins }) : twins[0];
       if (!found) return false;
       choose(found.saleLine, { qty: toPlain(new Decimal(choiceAt(found.saleLine).qty).plus(found.qty)) });
       return true;

@@ -2,20 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import ActionButton from '../../components/ActionButton';
+import Notice from '../../components/Notice';
+import Section from '../../components/Section';
 import { cancelSale, quoteCancellation } from '../../data/refunds/cancelOrReturn.js';
 import { useAction } from '../../hooks/useAction';
 import { useData } from '../../hooks/useData';
 import { useLargeText } from '../../hooks/useLayout';
 import Receipt from '../../modals/receipt/Receipt';
-import CancelOrReturn from './CancelOrReturn';
-import ActionButton from '../../components/ActionButton';
 import RefundRequests from '../refunds/RefundRequests';
-import EmptyState from '../../components/EmptyState';
+import CancelOrReturn from './CancelOrReturn';
 import InvoiceAction from './invoice/InvoiceAction';
-import Notice from '../../components/Notice';
-import Section from '../../components/Section';
-import Spinner from '../../components/Spinner';
 import SaleFigures from './SaleFigures';
+import SaleGone from './SaleGone';
 import SaleHeading from './SaleHeading';
 import SaleLines from './SaleLines';
 import TimelineEvent from './TimelineEvent';
@@ -32,11 +31,7 @@ const SaleDetail = ({ saleId, onClose }) => {
   const [copy, setCopy] = useState(null);
   const startCancelling = useAction(async () => setQuote(await quoteCancellation(data, { saleId })));
 
-  if (detail === undefined) return <Spinner />;
-  if (detail === null)
-    return (
-      <EmptyState icon="search-off" title={t('history.noMatch.title')} message={t('errors.sale_not_found')} />
-    );
+  if (!detail) return <SaleGone loading={detail === undefined} />;
   const { sale, standing, held, whyNotCancel, whyNotReturn, timeline } = detail;
   const cancellation = timeline.find(({ type }) => type === 'cancellation');
   const handleCancel = (decision) => cancelSale(data, { saleId, ...decision });

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { useFormat } from '../../hooks/useFormat';
 import BigFigure from '../../components/BigFigure';
 import IconButton from '../../components/IconButton';
 import StatusBadge from '../../components/StatusBadge';
+import { useFormat } from '../../hooks/useFormat';
+import { useNameOf } from '../../hooks/useNameOf';
 import { STANDING_TONES, SYNC_BADGES } from './standings';
-import { usePersonName } from './usePersonName';
 
 const SaleHeading = ({ detail: { sale, standing, syncState }, onClose }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const nameOf = usePersonName();
+  const nameOf = useNameOf();
   const cancelled = standing === 'cancelled';
   return (
     <View testID="sale-heading" className="flex-row items-start">

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import EmptyState from '../../components/EmptyState';
-import ReturnForm from './ReturnForm';
-import { useSaleDetail } from './useSaleDetail';
 import Screen from '../../components/Screen';
-import Spinner from '../../components/Spinner';
+import ReturnForm from './ReturnForm';
+import SaleGone from './SaleGone';
+import { useSaleDetail } from './useSaleDetail';
 
 const SaleReturnScreen = ({ route }) => {
   const { t } = useTranslation();
@@ -11,15 +10,7 @@ const SaleReturnScreen = ({ route }) => {
   if (detail) return <ReturnForm detail={detail} />;
   return (
     <Screen title={t('history.return.title')}>
-      {detail === null ? (
-        <EmptyState
-          icon="search-off"
-          title={t('history.noMatch.title')}
-          message={t('errors.sale_not_found')}
-        />
-      ) : (
-        <Spinner />
-      )}
+      <SaleGone loading={detail === undefined} />
     </Screen>
   );
 };

@@ -1,19 +1,18 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ACCESS, hasRole } from '../../../../rules/index.js';
+import IconButton from '../../components/IconButton';
+import Screen from '../../components/Screen';
+import { useIsManager } from '../../hooks/useData';
+import { useWide } from '../../hooks/useLayout';
+import HistoryExport from './HistoryExport';
 import HistoryPanes from './HistoryPanes';
 import SaleFinder from './SaleFinder';
 import { useHistoryFilter } from './useHistoryFilter';
-import IconButton from '../../components/IconButton';
-import Screen from '../../components/Screen';
-import { useSession } from '../../hooks/useData';
-import { useWide } from '../../hooks/useLayout';
-import HistoryExport from './HistoryExport';
 
 const SalesHistoryScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const wide = useWide();
-  const isManager = useSession(({ user }) => Boolean(user) && hasRole(user, ACCESS.management));
+  const isManager = useIsManager();
   const choices = useHistoryFilter();
   const [openId, setOpenId] = useState(null);
   const [exporting, setExporting] = useState(false);

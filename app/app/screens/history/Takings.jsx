@@ -1,9 +1,8 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { isZero } from '../../../../rules/index.js';
-import { useFormat } from '../../hooks/useFormat';
 import BigFigure from '../../components/BigFigure';
+import { useFormat } from '../../hooks/useFormat';
 
 /**
  * The headline of a summary: what was taken, by how many sales, and through which tenders.
@@ -47,4 +46,4 @@ const Takings = ({ summary, isAdding }) => {
   );
 };
 
-export default memo(Takings);
+export default Takings;

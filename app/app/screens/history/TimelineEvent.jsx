@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { useFormat } from '../../hooks/useFormat';
 import IconButton from '../../components/IconButton';
-import { usePersonName } from './usePersonName';
+import { useFormat } from '../../hooks/useFormat';
+import { useNameOf } from '../../hooks/useNameOf';
 
 const DOTS = { sale: 'bg-ok', cancellation: 'bg-bad', return: 'bg-warn' };
 
@@ -10,7 +10,7 @@ const DOTS = { sale: 'bg-ok', cancellation: 'bg-bad', return: 'bg-warn' };
 const TimelineEvent = ({ event, onSlip }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const nameOf = usePersonName();
+  const nameOf = useNameOf();
   const { type, action, record, reason, approverId, givenBack, stillDue, correction } = event;
   const tookBack = type === 'cancellation' || type === 'return';
 

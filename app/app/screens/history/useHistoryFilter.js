@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { daysOf, today } from '../../data/history/periods.js';
 import { useData } from '../../hooks/useData';
 
@@ -35,7 +35,7 @@ export const useHistoryFilter = () => {
     narrowing,
     narrowedBy: Object.values(narrowing).filter(Boolean).length,
     text,
-    setPeriod: useCallback((next) => setPeriods((before) => ({ ...before, [mode]: next })), [mode]),
+    setPeriod: (next) => setPeriods((before) => ({ ...before, [mode]: next })),
     setRange,
     setNarrowing,
     setText: (next) => {

@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ACCESS, hasRole } from '../../../../rules/index.js';
-import { BackupWarning, ErpWarning, ServerWarning } from './Warnings';
 import LanguageSwitch from '../../components/LanguageSwitch';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
-import { LeadTile, ModuleTile } from './Tiles';
-import OtherServerNotice from '../signIn/OtherServerNotice';
 import SignOutButton from '../../components/SignOutButton';
 import { tilesOf } from '../../features.js';
-import { useSession, useSync } from '../../hooks/useData';
+import { useIsManager, useSession, useSync } from '../../hooks/useData';
 import { useLargeText, useSideways, useWide } from '../../hooks/useLayout';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
+import OtherServerNotice from '../signIn/OtherServerNotice';
+import { LeadTile, ModuleTile } from './Tiles';
+import { BackupWarning, ErpWarning, ServerWarning } from './Warnings';
 
 const SWITCH_STORE = { route: 'SwitchStore', icon: 'storefront' };
 
@@ -33,6 +32,7 @@ const HomeScreen = ({ navigation }) => {
   const largeText = useLargeText();
   const cramped = useSideways() || largeText;
   const user = useSession((session) => session.user);
+  const isManager = useIsManager();
   const store = useSession((session) => session.store);
   const severalStores = useSession((session) => session.stores.length > 1);
   const otherServerId = useSync((sync) => sync.otherServerId);
@@ -57,10 +57,10 @@ const HomeScreen = ({ navigation }) => {
 
   return (
     <Screen title={store.name} subtitle={subtitle} footer={!cramped && footer} scroll>
-      {hasRole(user, ACCESS.management) && <ServerWarning />}
+      {isManager && <ServerWarning />}
       {otherServerId && <OtherServerNotice />}
-      {hasRole(user, ACCESS.management) && <ErpWarning />}
-      {hasRole(user, ACCESS.management) && <BackupWarning />}
+      {isManager && <ErpWarning />}
+      {isManager && <BackupWarning />}
       {lead && <LeadTile {...tile(lead)} hint={t(`home.hints.${lead.route}`)} />}
       <View className="-m-1 flex-row flex-wrap">
         {(severalStores ? [...others, SWITCH_STORE] : others).map((module) => (

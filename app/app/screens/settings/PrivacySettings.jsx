@@ -2,20 +2,19 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
-import { ACCESS, hasRole } from '../../../../rules/index.js';
-import { eraseAddress } from '../../data/receipts/erasure';
-import { useAction } from '../../hooks/useAction';
-import { useData, useSession } from '../../hooks/useData';
 import ActionButton from '../../components/ActionButton';
 import FormField from '../../components/FormField';
 import Notice from '../../components/Notice';
-import { EMAIL_FIELD, EMAIL_FORM } from '../../modals/receipt/emailForm';
 import Section from '../../components/Section';
+import { eraseAddress } from '../../data/receipts/erasure';
+import { useAction } from '../../hooks/useAction';
+import { useData, useIsManager } from '../../hooks/useData';
+import { EMAIL_FIELD, EMAIL_FORM } from '../../modals/receipt/emailForm';
 
 const PrivacySettings = () => {
   const { t } = useTranslation();
   const data = useData();
-  const isManager = useSession(({ user }) => hasRole(user, ACCESS.management));
+  const isManager = useIsManager();
   const [erased, setErased] = useState(null);
   const { control, handleSubmit, reset } = useForm(EMAIL_FORM);
 

@@ -1,24 +1,24 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { ACCESS, hasRole } from '../../../../rules/index.js';
 import ActionButton from '../../components/ActionButton';
 import FigureRow from '../../components/FigureRow';
 import LanguageSwitch from '../../components/LanguageSwitch';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
+import { getServerUrl } from '../../devices/server';
+import { useData, useIsManager, useSession } from '../../hooks/useData';
+import ChangePin from './ChangePin';
 import PrinterSettings from './PrinterSettings';
 import PrivacySettings from './PrivacySettings';
 import ReaderSettings from './ReaderSettings';
 import TerminalSettings from './TerminalSettings';
-import { getServerUrl } from '../../devices/server';
-import { useData, useSession } from '../../hooks/useData';
-import ChangePin from './ChangePin';
 
 const SettingsScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const data = useData();
   const { user, staff } = useSession((session) => session);
+  const isManager = useIsManager();
   const [changingPin, setChangingPin] = useState(false);
   const hasPin = staff.some((person) => person.id === user.id && person.hasPin);
 
@@ -31,7 +31,7 @@ const SettingsScreen = ({ navigation }) => {
         <PrinterSettings />
         <ReaderSettings />
         <TerminalSettings />
-        {hasRole(user, ACCESS.management) && (
+        {isManager && (
           <Section title={t('settings.pin.title')}>
             <Text className="text-base text-muted">
               {hasPin ? t('settings.pin.isSet') : t('settings.pin.isMissing')}
@@ -48,7 +48,7 @@ const SettingsScreen = ({ navigation }) => {
         <Section title={t('settings.device')}>
           <FigureRow label={t('settings.tillCode')} value={data.tillCode} />
           <FigureRow label={t('signIn.server')} value={getServerUrl()} />
-          {hasRole(user, ACCESS.management) && (
+          {isManager && (
             <ActionButton
               variant="secondary"
               icon="devices"

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { ACCESS, hasRole } from '../../../../rules/index.js';
 import ActionButton from '../../components/ActionButton';
 import FigureRow from '../../components/FigureRow';
 import Notice from '../../components/Notice';
@@ -10,7 +9,7 @@ import Section from '../../components/Section';
 import StatusBadge from '../../components/StatusBadge';
 import { saveFile } from '../../devices/saveFile';
 import { useAction } from '../../hooks/useAction';
-import { useSession } from '../../hooks/useData';
+import { useIsManager } from '../../hooks/useData';
 import { useErpStatus } from '../../hooks/useErpStatus';
 import { useFormat } from '../../hooks/useFormat';
 import Confirm from '../../modals/Confirm';
@@ -53,7 +52,7 @@ const ErpFailureRow = ({ failure, canDismiss, busy, onRetry, onDismiss }) => {
 const ErpFailures = () => {
   const { t } = useTranslation();
   const format = useFormat();
-  const isManager = useSession(({ user }) => Boolean(user) && hasRole(user, ACCESS.management));
+  const isManager = useIsManager();
   const { status, isStale, send } = useErpStatus(REFRESH_MS);
   const [dismissing, setDismissing] = useState(null);
 

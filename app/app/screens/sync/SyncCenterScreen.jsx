@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ACCESS, hasRole, LIMITS } from '../../../../rules/index.js';
+import { LIMITS } from '../../../../rules/index.js';
 import ActionButton from '../../components/ActionButton';
 import EmptyState from '../../components/EmptyState';
+import ErrorNotice from '../../components/ErrorNotice';
 import FigureRow from '../../components/FigureRow';
 import LongList from '../../components/LongList';
 import Notice from '../../components/Notice';
@@ -12,8 +13,7 @@ import TextField from '../../components/TextField';
 import { toast } from '../../components/toast';
 import { countQueue, listQueue, resolveItem, retryItems } from '../../data/outbox/queue.js';
 import { useAction } from '../../hooks/useAction';
-import { useData, useSession, useSync } from '../../hooks/useData';
-import { useErrorText } from '../../hooks/useErrorText';
+import { useData, useIsManager, useSync } from '../../hooks/useData';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import Confirm from '../../modals/Confirm';
@@ -50,11 +50,7 @@ const SyncCenterScreen = () => {
   const { t } = useTranslation();
   const data = useData();
   const format = useFormat();
-  const errorText = useErrorText();
-  const isManager = hasRole(
-    useSession((session) => session.user),
-    ACCESS.management,
-  );
+  const isManager = useIsManager();
   const { online, otherServerId, pending, failed, lastSyncAt, error } = useSync((sync) => sync);
   const queue = useLocalQuery(['queue'], listQueue, ['outbox']);
   const [resolvingId, setResolvingId] = useState(null);
@@ -74,7 +70,7 @@ const SyncCenterScreen = () => {
       {!online && !otherServerId && (
         <Notice tone="warn" title={t('sync.offline')} message={t('sync.offlineMessage')} />
       )}
-      {online && error && <Notice tone="bad" message={errorText({ code: error })} />}
+      {online && error && <ErrorNotice error={{ code: error }} />}
       <FigureRow label={t('sync.last')} value={lastSyncAt ? format.dateTime(lastSyncAt) : t('sync.never')} />
       <FigureRow label={t('sync.waiting')} value={format.qty(pending)} />
       <FigureRow label={t('sync.inError')} value={format.qty(failed)} />

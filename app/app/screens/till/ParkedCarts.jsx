@@ -39,13 +39,7 @@ const ParkedCarts = ({ cart, onClose }) => {
   });
 
   return (
-    <Dialog
-      rows
-      title={t('till.parked.title')}
-      subtitle={swaps && t('till.parked.swap')}
-
-      onClose={onClose}
-    >
+    <Dialog rows title={t('till.parked.title')} subtitle={swaps && t('till.parked.swap')} onClose={onClose}>
       {parked?.length === 0 && (
         <EmptyState
           icon="pause"

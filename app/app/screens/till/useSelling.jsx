@@ -8,6 +8,7 @@ import { hasPrice } from '../../data/till/lines.js';
 import { scanFeedback } from '../../devices/scanFeedback';
 import { useSession } from '../../hooks/useData';
 import { useFormat } from '../../hooks/useFormat';
+import { useQuestion } from '../../hooks/useQuestion';
 import Confirm from '../../modals/Confirm';
 import NumberEntry from '../../modals/NumberEntry';
 
@@ -63,18 +64,12 @@ const ItemQuestion = ({ about, hit: { product, expiry }, onAnswer }) => {
  * item in the cart. It answers false when the cashier gives up.
  */
 export const useSelling = (cart) => {
-  const [question, setQuestion] = useState(null);
+  const [question, askNow] = useQuestion();
   const [turns] = useState(() => new Mutex());
   const asked = useRef(0);
 
   // A scan and a tap may each have a question, and neither must replace the other's.
-  const ask = (about, hit) =>
-    turns.runExclusive(async () => {
-      const number = (asked.current += 1);
-      const answer = await new Promise((onAnswer) => setQuestion({ number, about, hit, onAnswer }));
-      setQuestion(null);
-      return answer;
-    });
+  const ask = (about, hit) => turns.runExclusive(() => askNow({ number: (asked.current += 1), about, hit }));
 
   const sell = async (hit) => {
     const { product, price, stockQty, lot, expiry } = hit;

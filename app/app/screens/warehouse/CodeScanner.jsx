@@ -1,14 +1,12 @@
 import { useState } from 'react';
 import { Refusal } from '../../../../rules/index.js';
+import ErrorNotice from '../../components/ErrorNotice';
 import { scanFeedback } from '../../devices/scanFeedback';
-import { useErrorText } from '../../hooks/useErrorText';
 import { useScan } from '../../hooks/useScan';
-import Notice from '../../components/Notice';
 import ScanBar from './ScanBar';
 
 /** Takes the codes of documents from any source. `onCode` refuses one by throwing a Refusal. */
 const CodeScanner = ({ onCode, ...bar }) => {
-  const errorText = useErrorText();
   const [text, setText] = useState('');
   const [refusal, setRefusal] = useState(null);
 
@@ -27,7 +25,7 @@ const CodeScanner = ({ onCode, ...bar }) => {
   return (
     <>
       <ScanBar text={text} onText={setText} {...bar} />
-      {refusal && <Notice tone="bad" className="mx-4 mb-2" message={errorText(refusal)} />}
+      <ErrorNotice className="mx-4 mb-2" error={refusal} />
     </>
   );
 };

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Refusal } from '../../../../rules/index.js';
 import Dialog from '../../components/Dialog';
+import ErrorNotice from '../../components/ErrorNotice';
 import IconButton from '../../components/IconButton';
-import Notice from '../../components/Notice';
 import TextField from '../../components/TextField';
 import { needsWeight } from '../../data/scanning/measure.js';
 import { useAction } from '../../hooks/useAction';
-import { useErrorText } from '../../hooks/useErrorText';
 import { useProductScan } from '../scanning/useProductScan';
 import ItemResults from './ItemResults';
 import ScanBar from './ScanBar';
@@ -41,7 +40,6 @@ const ItemSearch = ({ initial, onChoose, onClose }) => {
  */
 const ItemScanner = ({ label, onItem, onLocation, onUnknown }) => {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const [text, setText] = useState('');
   const [camera, setCamera] = useState(false);
   const [search, setSearch] = useState(null);
@@ -85,7 +83,7 @@ const ItemScanner = ({ label, onItem, onLocation, onUnknown }) => {
           onPress={() => setSearch(text)}
         />
       </ScanBar>
-      {refusal && <Notice tone="bad" className="mx-4 mb-2" message={errorText(refusal)} />}
+      <ErrorNotice className="mx-4 mb-2" error={refusal} />
       {search !== null && (
         <ItemSearch initial={search} onChoose={choose.run} onClose={() => setSearch(null)} />
       )}

@@ -2,17 +2,17 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { ACCESS, formatDay, hasRole } from '../../../../../rules/index.js';
+import { formatDay } from '../../../../../rules/index.js';
 import ActionButton from '../../../components/ActionButton';
 import Dialog from '../../../components/Dialog';
+import ErrorNotice from '../../../components/ErrorNotice';
 import FormField from '../../../components/FormField';
 import Notice from '../../../components/Notice';
 import Spinner from '../../../components/Spinner';
 import { fetchPdf, listInvoices, requestInvoice } from '../../../data/invoices/invoices.js';
 import { saveFile } from '../../../devices/saveFile';
 import { useAction } from '../../../hooks/useAction';
-import { useData, useSession, useSync } from '../../../hooks/useData';
-import { useErrorText } from '../../../hooks/useErrorText';
+import { useData, useIsManager, useSync } from '../../../hooks/useData';
 import { useFormat } from '../../../hooks/useFormat';
 import { BUYER_INPUTS } from './buyerForm';
 
@@ -67,10 +67,9 @@ const IssuedDocument = ({ document: { kind, number, issueDate, total, buyer }, d
 const Invoice = ({ saleId, syncState, form, onClose }) => {
   const { t } = useTranslation();
   const data = useData();
-  const errorText = useErrorText();
   const client = useQueryClient();
   const online = useSync((sync) => sync.online);
-  const isManager = useSession(({ user }) => Boolean(user) && hasRole(user, ACCESS.management));
+  const isManager = useIsManager();
   const [refusal, setRefusal] = useState(null);
 
   const queryKey = ['server', 'invoices', saleId];
@@ -100,7 +99,7 @@ const Invoice = ({ saleId, syncState, form, onClose }) => {
   const waiting = wait && <Notice tone="warn" message={t(wait)} />;
   const footer = isAsking && (
     <>
-      {waiting || (refusal && <Notice tone="bad" message={errorText(refusal)} />)}
+      {waiting || <ErrorNotice error={refusal} />}
       <ActionButton
         label={t(neverInvoiced ? 'invoices.issueAnyway' : 'invoices.issue')}
         disabled={Boolean(wait)}
@@ -114,9 +113,7 @@ const Invoice = ({ saleId, syncState, form, onClose }) => {
     <Dialog title={t('invoices.kinds.invoice')} onClose={onClose} footer={footer}>
       {!isAsking && waiting}
       {!documents && !wait && !error && <Spinner />}
-      {!documents && !wait && error && (
-        <Notice tone="bad" message={errorText(error)} actionLabel={t('common.retry')} onAction={refetch} />
-      )}
+      {!documents && !wait && <ErrorNotice error={error} onRetry={refetch} />}
       {isAsking && (
         <>
           <Text className="text-sm text-muted">{t('invoices.final')}</Text>
@@ -125,7 +122,7 @@ const Invoice = ({ saleId, syncState, form, onClose }) => {
       )}
       {isIssued && (
         <>
-          {refusal?.code === 'invoice_issued' && <Notice tone="warn" message={errorText(refusal)} />}
+          {refusal?.code === 'invoice_issued' && <ErrorNotice tone="warn" error={refusal} />}
           <View role="list" aria-live="polite" className="gap-3">
             {documents.map((document) => (
               <IssuedDocument key={document.number} document={document} disabled={!online} />
