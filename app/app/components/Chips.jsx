@@ -23,9 +23,8 @@ const Chips = ({ label, options, value, onChange, multiple = false, className = 
           role={multiple ? 'checkbox' : 'radio'}
           aria-checked={isChosen(option)}
           aria-label={option.label}
-          disabled={option.disabled}
           onPress={() => handlePress(option)}
-          className={`min-h-12 min-w-12 max-w-full flex-row items-center justify-center gap-1 rounded border px-3 active:bg-line ${isChosen(option) ? 'border-brand bg-brand-soft' : 'border-edge bg-surface'} ${option.disabled ? 'opacity-50' : ''}`}
+          className={`min-h-12 min-w-12 max-w-full flex-row items-center justify-center gap-1 rounded border px-3 active:bg-line ${isChosen(option) ? 'border-brand bg-brand-soft' : 'border-edge bg-surface'}`}
         >
           {multiple && isChosen(option) && <Icon name="check" size={18} tone="brand-dark" />}
           <Text

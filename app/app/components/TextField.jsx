@@ -12,7 +12,6 @@ const TextField = ({
   hint,
   trailing,
   className = '',
-  onFocus,
   onBlur,
   value,
   onChangeText,
@@ -23,10 +22,6 @@ const TextField = ({
   const guard = useScanGuard({ value, onChangeText, onSubmitEditing });
   const restingBorder = focused ? 'border-brand' : 'border-edge';
 
-  const handleFocus = (event) => {
-    setFocused(true);
-    onFocus?.(event);
-  };
   const handleBlur = (event) => {
     setFocused(false);
     onBlur?.(event);
@@ -42,7 +37,7 @@ const TextField = ({
           aria-label={label}
           aria-invalid={Boolean(error)}
           placeholderTextColor={colors.muted}
-          onFocus={handleFocus}
+          onFocus={() => setFocused(true)}
           onBlur={handleBlur}
           style={NO_OUTLINE}
           className="min-h-12 min-w-0 flex-1 px-3 py-2 text-[1rem] text-ink web:text-ellipsis"

@@ -1,14 +1,101 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, Text } from 'react-native';
+import { Linking, Text, View } from 'react-native';
 import ActionButton from '../../components/ActionButton';
 import Dialog from '../../components/Dialog';
+import EmptyState from '../../components/EmptyState';
+import ErrorNotice from '../../components/ErrorNotice';
+import ListRow from '../../components/ListRow';
+import Spinner from '../../components/Spinner';
 import { bluetooth } from '../../devices/bluetooth/link';
 import { useAction } from '../../hooks/useAction';
-import BluetoothLinking from './BluetoothLinking';
-import PairedDevices from './PairedDevices';
 
 const CHECK_MS = 1000;
+
+// Asked again and again, so that a device paired in the system's settings is there on the way back.
+const PAIRED = {
+  queryKey: ['bluetooth', 'paired'],
+  queryFn: () => bluetooth.listPaired(),
+  networkMode: 'always',
+  refetchInterval: 2000,
+  gcTime: 0,
+};
+
+const PairedDevices = ({ title, onChoose, onCancel }) => {
+  const { t } = useTranslation();
+  const { data: devices, error } = useQuery(PAIRED);
+
+  return (
+    <Dialog
+      title={title}
+      onClose={onCancel}
+      footer={
+        <ActionButton
+          variant="secondary"
+          label={t('scan.bluetooth.settings')}
+          onPress={bluetooth.openSettings}
+        />
+      }
+    >
+      <ErrorNotice error={error} />
+      {!devices && !error && <Spinner />}
+      {devices?.length === 0 && (
+        <EmptyState
+          icon="bluetooth"
+          title={t('scan.bluetooth.noneTitle')}
+          message={t('scan.bluetooth.none')}
+        />
+      )}
+      <View className="-mx-4">
+        {devices?.map((device) => (
+          <ListRow
+            key={device.address}
+            icon="bluetooth"
+            title={device.name}
+            subtitle={device.address}
+            onPress={() => onChoose(device)}
+          />
+        ))}
+      </View>
+    </Dialog>
+  );
+};
+
+const BluetoothLinking = ({ device, onLinked, onCancel }) => {
+  const { t } = useTranslation();
+  const [error, setError] = useState(null);
+  const handleLinked = useEffectEvent(() => onLinked(device));
+
+  // Clearing the error is what tries again.
+  useEffect(() => {
+    if (error) return undefined;
+    let isWanted = true;
+    bluetooth.connect(device.address).then(
+      // An attempt can't be called off, so one that succeeds too late is undone.
+      () => (isWanted ? handleLinked() : bluetooth.disconnect(device.address)),
+      (refusal) => isWanted && setError(refusal),
+    );
+    return () => {
+      isWanted = false;
+    };
+  }, [device.address, error]);
+
+  return (
+    <Dialog
+      title={t('scan.bluetooth.connecting', { name: device.name })}
+      onClose={onCancel}
+      footer={
+        <>
+          {error && <ActionButton label={t('common.retry')} onPress={() => setError(null)} />}
+          <ActionButton variant="secondary" label={t('common.cancel')} onPress={onCancel} />
+        </>
+      }
+    >
+      {error ? <ErrorNotice error={error} /> : <Spinner />}
+    </Dialog>
+  );
+};
 
 /**
  * Waits for something that is changed outside the app, in the system's settings or dialogs, and calls `onMet`.

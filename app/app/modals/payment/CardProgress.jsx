@@ -1,14 +1,14 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { chargeCard } from '../../data/cards/payments';
-import { useData } from '../../hooks/useData';
-import { useErrorText } from '../../hooks/useErrorText';
-import { useFormat } from '../../hooks/useFormat';
-import CardSlip from './CardSlip';
 import ActionButton from '../../components/ActionButton';
+import ErrorNotice from '../../components/ErrorNotice';
 import Notice from '../../components/Notice';
 import TerminalWait from '../../components/TerminalWait';
+import { chargeCard } from '../../data/cards/payments';
+import { useData } from '../../hooks/useData';
+import { useFormat } from '../../hooks/useFormat';
+import CardSlip from './CardSlip';
 
 // Few customers take longer, so from then on the terminal may have frozen.
 const SLOW_AFTER_MS = 30_000;
@@ -17,7 +17,6 @@ const SLOW_AFTER_MS = 30_000;
 const CardProgress = ({ payment: { id, saleId, amount }, onSettled }) => {
   const { t } = useTranslation();
   const data = useData();
-  const errorText = useErrorText();
   const { money } = useFormat();
   const [state, setState] = useState({});
   const [failure, setFailure] = useState(null);
@@ -41,16 +40,7 @@ const CardProgress = ({ payment: { id, saleId, amount }, onSettled }) => {
     return () => controller.abort();
   }, [data, id, saleId, amount, readingSlip, failure]);
 
-  if (failure) {
-    return (
-      <Notice
-        tone="bad"
-        message={errorText(failure)}
-        actionLabel={t('common.retry')}
-        onAction={() => setFailure(null)}
-      />
-    );
-  }
+  if (failure) return <ErrorNotice error={failure} onRetry={() => setFailure(null)} />;
   return (
     <View className="gap-3">
       {state.unknown ? (
@@ -70,13 +60,7 @@ const CardProgress = ({ payment: { id, saleId, amount }, onSettled }) => {
           onPress={() => setReadingSlip(true)}
         />
       )}
-      {readingSlip && (
-        <CardSlip
-          payment={{ id, saleId, amount }}
-          onRecorded={() => setReadingSlip(false)}
-          onCancel={() => setReadingSlip(false)}
-        />
-      )}
+      {readingSlip && <CardSlip payment={{ id, saleId, amount }} onClose={() => setReadingSlip(false)} />}
     </View>
   );
 };

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 import { cardSlipSubject } from '../../../../rules/index.js';
 import ActionButton from '../../components/ActionButton';
-import SlipReference from './SlipReference';
 import Dialog from '../../components/Dialog';
 import { recordSlip } from '../../data/cards/payments';
 import { useAction } from '../../hooks/useAction';
 import { useData } from '../../hooks/useData';
 import { useFormat } from '../../hooks/useFormat';
 import Approval from '../Approval';
+import SlipReference from './SlipReference';
 
-const CardSlip = ({ payment, onRecorded, onCancel }) => {
+const CardSlip = ({ payment, onClose }) => {
   const { t } = useTranslation();
   const data = useData();
   const amount = useFormat().money(payment.amount);
@@ -20,7 +20,8 @@ const CardSlip = ({ payment, onRecorded, onCancel }) => {
 
   const { run: handleApproved } = useAction(async (approval) => {
     setStatus(null);
-    onRecorded(await recordSlip(data, { ...payment, status, terminalRef: terminalRef.trim(), approval }));
+    await recordSlip(data, { ...payment, status, terminalRef: terminalRef.trim(), approval });
+    onClose();
   });
 
   const footer = (
@@ -36,7 +37,7 @@ const CardSlip = ({ payment, onRecorded, onCancel }) => {
 
   return (
     <>
-      <Dialog title={t('cards.slip.title')} onClose={onCancel} footer={footer}>
+      <Dialog title={t('cards.slip.title')} onClose={onClose} footer={footer}>
         <Text className="text-base text-ink">{t('cards.slip.question', { amount })}</Text>
         <SlipReference value={terminalRef} onChange={setTerminalRef} />
       </Dialog>

@@ -4,27 +4,61 @@ import { Text, View } from 'react-native';
 import { useStore } from 'zustand';
 import { minorPlaces, parseTyped, settle, tenderOf, TENDERS } from '../../../../rules/index.js';
 import ActionButton from '../../components/ActionButton';
-import CardProgress from './CardProgress';
-import { useLateAnswerText } from './useCardFollowing';
 import Dialog from '../../components/Dialog';
 import Notice from '../../components/Notice';
 import NumberPad from '../../components/NumberPad';
-import Balance from './Balance';
-import CashKeys from './CashKeys';
-import StandaloneSlip from './StandaloneSlip';
-import TakenTenders from './TakenTenders';
-import TenderButtons from './TenderButtons';
-import TypedAmount from './TypedAmount';
 import { toast } from '../../components/toast';
-import { useFigureCheck } from '../useFigureCheck';
 import { pendingCard } from '../../data/till/cardFollowing.js';
 import { tenderObstacle } from '../../data/till/tenders.js';
 import { useAction } from '../../hooks/useAction';
+import { useSession, useSync } from '../../hooks/useData';
 import { useFormat } from '../../hooks/useFormat';
 import { useLargeText, useSideways, useWide } from '../../hooks/useLayout';
-import { useSession, useSync } from '../../hooks/useData';
 import { useTapGuard } from '../../hooks/useTapGuard';
+import { useFigureCheck } from '../useFigureCheck';
+import Balance from './Balance';
+import CardProgress from './CardProgress';
+import CashKeys from './CashKeys';
 import ReferenceEntry from './ReferenceEntry';
+import StandaloneSlip from './StandaloneSlip';
+import TakenTenders from './TakenTenders';
+import { useLateAnswerText } from './useCardFollowing';
+
+/** The commonest tender comes last, under the thumb. One that asks for a reference first is the quieter. */
+const TenderButtons = ({ obstacleOf, onPick }) => {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {[...TENDERS].reverse().map((method) => (
+        <ActionButton
+          key={method}
+          {...(tenderOf(method).needsReference ? { variant: 'secondary' } : { large: true })}
+          className="grow"
+          label={t(`till.tenders.${method}`)}
+          disabled={Boolean(obstacleOf(method))}
+          onPress={() => onPick(method)}
+        />
+      ))}
+    </View>
+  );
+};
+
+const TypedAmount = ({ typed }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const largeText = useLargeText();
+  const [words, figure] = largeText ? ['text-xs', 'text-base'] : ['text-base', 'text-2xl'];
+  return (
+    <View role="status" className="min-h-12 flex-row items-center gap-2 rounded border border-edge px-3">
+      <Text className={`text-muted ${words}`}>{t('till.payment.amount')}</Text>
+      <Text
+        className={`flex-1 text-right tabular-nums ${typed ? `font-bold text-ink ${figure}` : `text-muted ${words}`}`}
+      >
+        {typed ? format.typed(typed) : t('till.payment.allThatRemains')}
+      </Text>
+    </View>
+  );
+};
 
 /** The payment sheet. A tender takes the typed amount, or all that remains when nothing is typed. */
 const Payment = ({ cart, onPaid, onScan, onClose }) => {

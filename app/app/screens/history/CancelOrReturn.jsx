@@ -3,17 +3,38 @@ import Joi from 'joi';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { LIMITS, Refusal } from '../../../../rules/index.js';
+import { Text, View } from 'react-native';
+import { LIMITS, Refusal, tenderOf } from '../../../../rules/index.js';
 import ActionButton from '../../components/ActionButton';
 import Chips from '../../components/Chips';
 import Dialog from '../../components/Dialog';
+import FigureRow from '../../components/FigureRow';
 import FormField from '../../components/FormField';
-import HandBack from './HandBack';
 import { toast } from '../../components/toast';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useFormat } from '../../hooks/useFormat';
 import Approval from '../../modals/Approval';
 import Receipt from '../../modals/receipt/Receipt';
+
+/** What goes back to the customer, tender by tender. */
+const HandBack = ({ refunds }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <View testID="hand-back" className="gap-2 rounded bg-ground p-3">
+      <Text className="text-sm font-bold uppercase text-muted">{t('history.handBack.title')}</Text>
+      {refunds.length === 0 && <Text className="text-base text-ink">{t('history.handBack.nothing')}</Text>}
+      {refunds.map(({ paymentId, method, amount, reference }) => (
+        <View key={paymentId}>
+          <FigureRow strong label={t(`history.tenders.${method}`)} value={format.money(amount)} />
+          {!tenderOf(method).givesChange && (
+            <Text className="text-sm text-muted">{t(`history.handBack.${method}`, { reference })}</Text>
+          )}
+        </View>
+      ))}
+    </View>
+  );
+};
 
 const resolver = joiResolver(
   Joi.object({

@@ -2,19 +2,59 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
+import { ScrollView, Text, View } from 'react-native';
+import Chips from '../../components/Chips';
+import DateField from '../../components/DateField';
 import Notice from '../../components/Notice';
 import { MERGED_DAYS, mergeOtherTills, refreshSale } from '../../data/history/merge.js';
 import { useData, useSync } from '../../hooks/useData';
 import { useLargeText, useSideways } from '../../hooks/useLayout';
 import { useNameOf } from '../../hooks/useNameOf';
 import HourChart from './HourChart';
-import PeriodPicker from './PeriodPicker';
 import Takings from './Takings';
 import { NO_NARROWING } from './useHistoryFilter';
 
 const REFRESH_MS = 10_000;
 const WHOLE_NUMBER = /^\w+-\d{6,}$/;
+
+const PERIODS = ['today', 'yesterday', 'range', 'all'];
+
+const PeriodPicker = ({ choices: { day, period, range, setPeriod, setRange } }) => {
+  const { t } = useTranslation();
+  const largeText = useLargeText();
+  return (
+    <View className="gap-2">
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="px-4"
+      >
+        <Chips
+          label={t('history.period')}
+          options={PERIODS.map((value) => ({ value, label: t(`history.periods.${value}`) }))}
+          value={period}
+          onChange={setPeriod}
+        />
+      </ScrollView>
+      {period === 'range' && (
+        <View className="flex-row flex-wrap gap-2 px-4">
+          {['from', 'to'].map((end) => (
+            <View key={end} className={`gap-1 ${largeText ? 'w-full' : 'min-w-36 flex-1'}`}>
+              <Text className="text-sm font-semibold text-ink">{t(`history.${end}`)}</Text>
+              <DateField
+                label={t(`history.${end}`)}
+                value={range[end]}
+                max={day}
+                onChange={(chosen) => setRange({ ...range, [end]: chosen })}
+              />
+            </View>
+          ))}
+        </View>
+      )}
+    </View>
+  );
+};
 
 /** Keeps the filter's days up to date with the other tills. `alone` says that the list may lack their sales. */
 const useOtherTills = ({ from, to, search }) => {

@@ -1,15 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native';
-import EmptyState from '../../../components/EmptyState';
+import { Text, View } from 'react-native';
+import { stockKey } from '../../../../../rules/index.js';
 import ActionButton from '../../../components/ActionButton';
+import Dialog from '../../../components/Dialog';
+import EmptyState from '../../../components/EmptyState';
 import ListRow from '../../../components/ListRow';
 import LongList from '../../../components/LongList';
 import Screen from '../../../components/Screen';
 import { abandonCount, findUncounted, submitCount } from '../../../data/warehouse/counting.js';
 import { goToLocation, locateCountItem, scanCountItem } from '../../../data/warehouse/countLines.js';
-import { getCountSheet } from '../../../data/warehouse/counts.js';
+import { getCountSheet, listCountLocations } from '../../../data/warehouse/counts.js';
 import { useAction } from '../../../hooks/useAction';
 import { useData } from '../../../hooks/useData';
 import { useFormat } from '../../../hooks/useFormat';
@@ -20,9 +22,63 @@ import DocumentGone from '../DocumentGone';
 import ItemScanner from '../ItemScanner';
 import { WorkStatus } from '../status';
 import { useLastScanned } from '../useLastScanned';
+import { zoneText } from '../zoneText';
 import CountEntry from './CountEntry';
-import CountLocationPicker from './CountLocationPicker';
-import UncountedQuestion from './UncountedQuestion';
+
+const CountLocationPicker = ({ countId, onChoose, onClose }) => {
+  const { t } = useTranslation();
+  const locations = useLocalQuery(['countLocations', countId], (data) => listCountLocations(data, countId), [
+    'counts',
+  ]);
+
+  return (
+    <Dialog title={t('warehouse.counting.location')} scroll={false} onClose={onClose}>
+      <View className="h-96 shrink pb-2">
+        <LongList
+          data={locations.data}
+          loading={locations.isPending}
+          renderItem={({ item }) => (
+            <ListRow
+              title={item.code}
+              subtitle={[zoneText(t, item.zone, item.code), t('warehouse.counting.progress', item)]
+                .filter(Boolean)
+                .join(' · ')}
+              onPress={() => onChoose(item)}
+            />
+          )}
+        />
+      </View>
+    </Dialog>
+  );
+};
+
+/** `uncounted` is `{ total, first }`: how many items nobody counted, and the first few by name. */
+const UncountedQuestion = ({ uncounted: { total, first }, onChoose, onClose }) => {
+  const { t } = useTranslation();
+  return (
+    <ChoiceDialog
+      title={t('warehouse.counting.uncountedTitle', { count: total })}
+      choices={[
+        { value: 'skip', label: t('warehouse.counting.skipUncounted') },
+        { value: 'zero', label: t('warehouse.counting.zeroUncounted') },
+      ]}
+      closeLabel={t('warehouse.counting.keepCounting')}
+      onChoose={onChoose}
+      onClose={onClose}
+    >
+      {first.map((line) => (
+        <Text key={stockKey(line)} className="text-base text-ink">
+          {`${line.locationCode} · ${line.name ?? t('warehouse.unknownItem')}`}
+        </Text>
+      ))}
+      {total > first.length && (
+        <Text className="text-base text-muted">
+          {t('warehouse.counting.andMore', { count: total - first.length })}
+        </Text>
+      )}
+    </ChoiceDialog>
+  );
+};
 
 const statusOf = ({ countedQty, mark }) => (countedQty === null ? 'not_counted' : mark);
 

@@ -4,19 +4,57 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { isZero, REJECTION_REASONS } from '../../../../../rules/index.js';
-import { useAction } from '../../../hooks/useAction';
-import { useFormat } from '../../../hooks/useFormat';
-import { useLargeText } from '../../../hooks/useLayout';
-import Confirm from '../../../modals/Confirm';
 import ActionButton from '../../../components/ActionButton';
 import Chips from '../../../components/Chips';
 import Dialog from '../../../components/Dialog';
 import FormField from '../../../components/FormField';
+import { forgetForm, keepForm } from '../../../data/warehouse/keptForm.js';
+import { takePhoto } from '../../../devices/photo';
+import { useAction } from '../../../hooks/useAction';
+import { useData } from '../../../hooks/useData';
+import { useFormat } from '../../../hooks/useFormat';
+import { useLargeText } from '../../../hooks/useLayout';
+import Confirm from '../../../modals/Confirm';
 import { useFigureCheck } from '../../../modals/useFigureCheck';
 import { deliveryLineSchema, restOf } from './deliveryLineForm';
-import PhotoField from './PhotoField';
+import DeliveryPhoto from './DeliveryPhoto';
 
 const QUANTITY = { inputMode: 'decimal', selectTextOnFocus: true };
+
+/** `getForm` gives the `{ line, values }` to come back to, should the camera end the app. */
+const PhotoField = ({ deliveryId, getForm, photo, onChange }) => {
+  const { t } = useTranslation();
+  const data = useData();
+  const take = useAction(async () => {
+    const jpegBase64 = await takePhoto(() => keepForm(data, deliveryId, getForm())).finally(() =>
+      forgetForm(data),
+    );
+    if (jpegBase64) onChange({ jpegBase64 });
+  });
+
+  return (
+    <View className="gap-2">
+      {photo && <DeliveryPhoto photo={photo} />}
+      <View className="flex-row flex-wrap gap-2">
+        <ActionButton
+          variant="secondary"
+          icon="photo-camera"
+          className="grow"
+          label={t(photo ? 'warehouse.receiving.retakePhoto' : 'warehouse.receiving.takePhoto')}
+          busy={take.busy}
+          onPress={take.run}
+        />
+        {photo && (
+          <ActionButton
+            variant="quiet"
+            label={t('warehouse.receiving.removePhoto')}
+            onPress={() => onChange(null)}
+          />
+        )}
+      </View>
+    </View>
+  );
+};
 
 const DeliveryLineEditor = ({ deliveryId, line, onSave, onRemove, onClose }) => {
   const { t } = useTranslation();
