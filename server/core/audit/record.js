@@ -42,22 +42,18 @@ export const oldValues = (record, changes) =>
   );
 
 /** Shows the manager one doubt about a stored record, or a list of them. */
-export const flag = async (write, flags) => {
-  const list = [flags].flat();
-  if (list.length === 0) return;
-  const day = businessDay(write.store, write.now);
-  await insertRows(
+export const flag = (write, flags) =>
+  insertRows(
     write.trx,
     'flags',
-    list.map(({ code, entityType, entityId, details = {} }) => ({
+    [flags].flat().map(({ code, entityType, entityId, details = {} }) => ({
       store_id: write.store.id,
       seq: write.nextSeq(),
       code,
       entity_type: entityType,
       entity_id: entityId,
       at: write.now,
-      business_day: day,
+      business_day: businessDay(write.store, write.now),
       details: JSON.stringify(details),
     })),
   );
-};

@@ -1,5 +1,5 @@
 import { Type } from '@sinclair/typebox';
-import { ROLES } from '../../../rules/index.js';
+import { hasRole, ROLES } from '../../../rules/index.js';
 import { Id } from '../../../rules/schemas/common.js';
 import { readSnapshot } from '../db/dialect.js';
 import { inStore } from '../http/access.js';
@@ -7,7 +7,6 @@ import { COMPANY, counterOf } from './counters.js';
 import { CURSOR_PATTERN, parseCursor } from './epochs.js';
 import { readFeed } from './readFeed.js';
 import { checkCursor } from './restores.js';
-import { withheldKeys } from './withheld.js';
 
 // Leaves a slow link time to answer inside the app's 15 s.
 const MAX_WAIT_SECONDS = 12;
@@ -25,6 +24,19 @@ const placeIn = async (services, feedId, cursor, newKeys) => {
   const { seq: after, behind } = cursor ? parseCursor(cursor) : { seq: 0, behind: new Map() };
   for (const key of newKeys?.split(',') ?? []) behind.set(key, 0);
   return { feedId, after, behind };
+};
+
+/**
+ * The keys of either feed that a device may not read. Whoever has a session on it may take it over with no
+ * network, so it gets what any of them may see.
+ */
+const withheldKeys = async (services, { user, deviceId, storeId }) => {
+  const closed = Object.entries(services.registry.feedRoles).filter(([, roles]) => !hasRole(user, roles));
+  if (closed.length === 0) return [];
+  const staff = (await services.usersOnDevice(deviceId, user)).filter(({ storeIds }) =>
+    storeIds.includes(storeId),
+  );
+  return closed.filter(([, roles]) => !staff.some((each) => hasRole(each, roles))).map(([key]) => key);
 };
 
 const hasNews = async (db, places, withheld) => {
@@ -74,7 +86,7 @@ const routes = (api, services) => {
       },
       config: inStore(ROLES),
     },
-    async ({ params: { id: storeId }, query, headers, user, deviceId }, reply) => {
+    async ({ params: { id: storeId }, query, headers, user, deviceId }) => {
       const { since, company, companySince, newKeys, wait, limit } = query;
       await checkCursor(services, headers['x-acknowledged']);
       const places = [await placeIn(services, storeId, since, newKeys)];
@@ -84,12 +96,10 @@ const routes = (api, services) => {
         await services.feedWatch.waitPast(places, Math.min(wait, MAX_WAIT_SECONDS) * 1000);
       }
       // Both feeds show one moment, so that a balance and the sale that changed it agree.
-      const page = await readSnapshot(services.db, async (trx) => {
+      return readSnapshot(services.db, async (trx) => {
         const read = (place) => place && readFeed(services, trx, place, { deviceId, withheld, limit });
         return { ...(await read(places[0])), company: await read(places[1]) };
       });
-      // The response schema would leave out the keys that features add.
-      return reply.type('application/json; charset=utf-8').send(JSON.stringify(page));
     },
   );
 };

@@ -7,12 +7,12 @@ const POLL_MS = 250;
  * One query, repeated only while somebody waits, finds the commits of other processes.
  */
 export const createFeedWatch = ({ db, log, signal }) => {
-  const waitersByFeed = new Map();
-  let waiterCount = 0;
+  const waiters = new Set();
   let timer = null;
 
   const announce = (feedId, seq) => {
-    for (const waiter of waitersByFeed.get(feedId) ?? []) if (seq > waiter.after) waiter.wake();
+    const isPassed = (place) => place.feedId === feedId && seq > place.after;
+    for (const { places, wake } of waiters) if (places.some(isPassed)) wake();
   };
 
   const poll = async () => {
@@ -21,12 +21,12 @@ export const createFeedWatch = ({ db, log, signal }) => {
     } catch (err) {
       log.warn({ err }, 'The feed counters could not be read');
     }
-    timer = waiterCount > 0 ? setTimeout(poll, POLL_MS) : null;
+    timer = waiters.size > 0 ? setTimeout(poll, POLL_MS) : null;
   };
 
   signal.addEventListener('abort', () => {
     clearTimeout(timer);
-    for (const feedId of waitersByFeed.keys()) announce(feedId, Infinity);
+    for (const { wake } of waiters) wake();
   });
 
   /** Resolves when any `{ feedId, after }` of `places` is passed, when the time is up, or when the server stops. */
@@ -35,16 +35,12 @@ export const createFeedWatch = ({ db, log, signal }) => {
       if (signal.aborted) return resolve();
       const wake = () => {
         clearTimeout(timeout);
-        for (const waiter of waiters) waitersByFeed.get(waiter.feedId).delete(waiter);
-        waiterCount -= 1;
+        waiters.delete(waiter);
         resolve();
       };
       const timeout = setTimeout(wake, timeoutMs);
-      const waiters = places.map(({ feedId, after }) => ({ feedId, after, wake }));
-      for (const waiter of waiters) {
-        waitersByFeed.set(waiter.feedId, (waitersByFeed.get(waiter.feedId) ?? new Set()).add(waiter));
-      }
-      waiterCount += 1;
+      const waiter = { places, wake };
+      waiters.add(waiter);
       timer ??= setTimeout(poll, POLL_MS);
     });
 
