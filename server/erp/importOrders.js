@@ -1,5 +1,5 @@
 import { fitText, LIMITS, Refusal } from '../../rules/index.js';
-import { selectByKeys } from '../core/db/bulk.js';
+import { selectByKeys, selectInStore } from '../core/db/bulk.js';
 import { inChunks } from '../core/lists.js';
 import {
   findDocument,
@@ -14,11 +14,7 @@ import { roundId, UNFINISHED } from './postings.js';
 const DOCUMENTS_PER_WRITE = 25;
 
 const postingsOf = (db, storeId, kind) =>
-  db
-    .selectFrom('erp_postings')
-    .select(['subject_id', 'state'])
-    .where('store_id', '=', storeId)
-    .where('kind', '=', kind);
+  selectInStore(db, 'erp_postings', storeId).select(['subject_id', 'state']).where('kind', '=', kind);
 
 /** Each delivery under the id of its first round that has not reached the ERP. */
 const inRounds = async (db, storeId, deliveries, round = 1) => {
@@ -37,10 +33,8 @@ const inRounds = async (db, storeId, deliveries, round = 1) => {
 const withLocations = async (write, order) => {
   const chosen = (await findDocument(write, 'pick_orders', order.id))?.document.lines ?? [];
   const levels = await selectByKeys(
-    write.trx
-      .selectFrom('stock_levels')
+    selectInStore(write.trx, 'stock_levels', write.store.id)
       .select(['product_id as productId', 'location_id as locationId'])
-      .where('store_id', '=', write.store.id)
       .where('quantity_milli', '>', 0)
       .orderBy('quantity_milli', 'desc'),
     'product_id',

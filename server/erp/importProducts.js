@@ -1,6 +1,7 @@
 import { Value } from '@sinclair/typebox/value';
 import { canonical, Decimal, toAmount, toPlain } from '../../rules/index.js';
 import { Unsigned } from '../../rules/schemas/common.js';
+import { selectInStore } from '../core/db/bulk.js';
 import { getProducts, saveProducts } from '../company/products/products.js';
 import { getSetting, saveSetting } from '../core/db/settings.js';
 import { inChunks } from '../core/lists.js';
@@ -40,11 +41,7 @@ const save = async (write, products) => {
 };
 
 const retireOthers = async ({ services, change }, store, seen) => {
-  const rows = await services.db
-    .selectFrom('products')
-    .select('id')
-    .where('store_id', '=', store.id)
-    .execute();
+  const rows = await selectInStore(services.db, 'products', store.id).select('id').execute();
   const gone = rows.map(({ id }) => id).filter((id) => !seen.has(id));
   for (const ids of inChunks(gone, ROWS_PER_WRITE)) {
     await change(store.id, async (write) => {

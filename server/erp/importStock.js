@@ -1,5 +1,5 @@
 import { toMilli } from '../../rules/index.js';
-import { selectByKeys } from '../core/db/bulk.js';
+import { selectByKeys, selectInStore } from '../core/db/bulk.js';
 import { getSetting, saveSetting } from '../core/db/settings.js';
 import { openLevels } from '../core/stock/levels.js';
 import { moveStock } from '../core/stock/moveStock.js';
@@ -13,10 +13,8 @@ const bookedIds = async (write, lines) => {
   if (times.length === 0) return new Set();
   // The ERP's clock is measured anew at each look, so a movement's time is not the same twice.
   const earliest = times.reduce((a, b) => Math.min(a, b), Date.parse(write.now)) - CLOCK_DRIFT_MS;
-  const rows = await write.trx
-    .selectFrom('stock_movements')
+  const rows = await selectInStore(write.trx, 'stock_movements', write.store.id)
     .select('source_id')
-    .where('store_id', '=', write.store.id)
     .where('at', '>=', new Date(earliest).toISOString())
     .where('kind', '=', 'erp')
     .execute();
@@ -40,10 +38,8 @@ const explaining = (movements, difference) => {
 const matchLevels = async (write, locationId, theirs) => {
   const lines = theirs.map((line) => ({ ...line, locationId }));
   const unposted = await selectByKeys(
-    write.trx
-      .selectFrom('erp_movements')
+    selectInStore(write.trx, 'erp_movements', write.store.id)
       .select(({ fn }) => ['product_id', fn.sum('qty_milli').as('qty_milli')])
-      .where('store_id', '=', write.store.id)
       .where('location_id', '=', locationId)
       .where('posted', '=', 0)
       .groupBy('product_id'),
@@ -74,10 +70,8 @@ const matchLevels = async (write, locationId, theirs) => {
 };
 
 const heldAt = async (db, storeId, locationId) => {
-  const rows = await db
-    .selectFrom('stock_levels')
+  const rows = await selectInStore(db, 'stock_levels', storeId)
     .select('product_id')
-    .where('store_id', '=', storeId)
     .where('location_id', '=', locationId)
     .where('quantity_milli', '!=', 0)
     .execute();

@@ -1,6 +1,7 @@
 import { Type } from '@sinclair/typebox';
 import { ACCESS, Refusal } from '../../rules/index.js';
 import { Id, Instant, text } from '../../rules/schemas/common.js';
+import { selectInStore } from '../core/db/bulk.js';
 import { inStore } from '../core/http/access.js';
 import { writeStore } from '../core/db/writeStore.js';
 import { auditPosting, noteGoodsPosted, UNFINISHED, updatePosting } from './postings.js';
@@ -32,7 +33,7 @@ const Status = Type.Object({
 });
 
 const failedIn = (db, storeId) =>
-  db.selectFrom('erp_postings').selectAll().where('store_id', '=', storeId).where('state', '=', 'failed');
+  selectInStore(db, 'erp_postings', storeId).selectAll().where('state', '=', 'failed');
 
 const toFailure = ({ reference, kind, reason, cause, document }) => {
   const { at, record, invoice } = JSON.parse(document);
@@ -48,10 +49,8 @@ const toFailure = ({ reference, kind, reason, cause, document }) => {
 
 const readStatus = async ({ db, erp }, storeId) => {
   const link = await db.selectFrom('erp_link').selectAll().executeTakeFirst();
-  const counts = await db
-    .selectFrom('erp_postings')
+  const counts = await selectInStore(db, 'erp_postings', storeId)
     .select(({ fn }) => ['state', fn.countAll().as('count')])
-    .where('store_id', '=', storeId)
     .where('state', 'in', UNFINISHED)
     .groupBy('state')
     .execute();

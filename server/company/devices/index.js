@@ -1,6 +1,7 @@
 import { Type } from '@sinclair/typebox';
 import { ACCESS, Refusal } from '../../../rules/index.js';
 import { Id, Instant, maybe } from '../../../rules/schemas/common.js';
+import { selectInStore } from '../../core/db/bulk.js';
 import { recordAudit } from '../../core/audit/record.js';
 import { storesOf } from '../../core/http/access.js';
 import { writeStore } from '../../core/db/writeStore.js';
@@ -42,7 +43,7 @@ const endSessions = ({ trx, store }, deviceId) =>
     .updateTable('tokens')
     .set({ revoked: 1 })
     .where('device_id', '=', deviceId)
-    .where('user_id', 'in', trx.selectFrom('grants').select('user_id').where('store_id', '=', store.id))
+    .where('user_id', 'in', selectInStore(trx, 'grants', store.id).select('user_id'))
     .execute();
 
 const setRevoked = async (write, id, isRevoked, by) => {

@@ -2,15 +2,10 @@ import { Type } from '@sinclair/typebox';
 import { checkShape, LIMITS, Refusal } from '../../../rules/index.js';
 import { Name, text } from '../../../rules/schemas/common.js';
 import { oldValues, recordAudit } from '../../core/audit/record.js';
-import { insertRows } from '../../core/db/bulk.js';
+import { insertRows, selectInStore } from '../../core/db/bulk.js';
 
 const rowsOf = (db, storeId) =>
-  db
-    .selectFrom('locations')
-    .select(['id', 'record'])
-    .where('store_id', '=', storeId)
-    .orderBy('seq')
-    .execute();
+  selectInStore(db, 'locations', storeId).select(['id', 'record']).orderBy('seq').execute();
 
 export const listLocations = async (db, storeId) =>
   (await rowsOf(db, storeId)).map(({ record }) => JSON.parse(record)).filter(({ removed }) => !removed);

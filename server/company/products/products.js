@@ -2,9 +2,9 @@ import { Type } from '@sinclair/typebox';
 import { canonical, checkShape, Decimal, fitText, LIMITS, toPlain } from '../../../rules/index.js';
 import { Unsigned } from '../../../rules/schemas/common.js';
 import { recordAudit } from '../../core/audit/record.js';
-import { insertRows, selectByKeys } from '../../core/db/bulk.js';
+import { insertRows, selectByKeys, selectInStore } from '../../core/db/bulk.js';
 
-const inStore = (db, storeId) => db.selectFrom('products').select('record').where('store_id', '=', storeId);
+const inStore = (db, storeId) => selectInStore(db, 'products', storeId).select('record');
 
 const toProduct = ({ record }) => JSON.parse(record);
 

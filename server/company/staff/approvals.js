@@ -1,4 +1,5 @@
 import { canonical, isSignedBy } from '../../../rules/index.js';
+import { selectInStore } from '../../core/db/bulk.js';
 
 const doubt = (reason) => ({ valid: false, reason });
 
@@ -19,10 +20,8 @@ export const checkApproval = async (write, approval, expected) => {
   );
   const key = await findPinKey(write.trx, approval.approverId, approval.salt);
   if (!covers || !key || !isSignedBy(key, approval)) return doubt('approval_invalid');
-  const grant = await write.trx
-    .selectFrom('grants')
+  const grant = await selectInStore(write.trx, 'grants', write.store.id)
     .select('held')
-    .where('store_id', '=', write.store.id)
     .where('user_id', '=', approval.approverId)
     .where('role', '=', 'manager')
     .executeTakeFirst();

@@ -1,13 +1,10 @@
 import { verifierOf } from '../../../rules/index.js';
+import { selectInStore } from '../../core/db/bulk.js';
 import { storesTrusting } from '../devices/trust.js';
 
 /** Who works at a store, and `withPins` the verifier of each manager's PIN. The key that signs never leaves the server. */
 export const listStaff = async (db, storeId, { withPins }) => {
-  const members = db
-    .selectFrom('grants')
-    .select('user_id')
-    .where('store_id', '=', storeId)
-    .where('held', '=', 1);
+  const members = selectInStore(db, 'grants', storeId).select('user_id').where('held', '=', 1);
   const rows = await db
     .selectFrom('users')
     .leftJoin('pin_keys', (join) => join.onRef('user_id', '=', 'users.id').onRef('salt', '=', 'pin_salt'))

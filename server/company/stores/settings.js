@@ -1,6 +1,7 @@
 import { Type } from '@sinclair/typebox';
 import { checkScaleRules, checkShape, Decimal, Refusal, toAmount, TAX_MODES } from '../../../rules/index.js';
 import { Code, Currency, maybe, Name, oneOf, Unsigned } from '../../../rules/schemas/common.js';
+import { selectInStore } from '../../core/db/bulk.js';
 import { oldValues, recordAudit } from '../../core/audit/record.js';
 import { writeStore } from '../../core/db/writeStore.js';
 import { listLocations } from '../products/locations.js';
@@ -64,7 +65,7 @@ const locationId = async ({ trx, store }, code, field) => {
 };
 
 const hasSold = ({ trx, store }) =>
-  trx.selectFrom('ledger').select('id').where('store_id', '=', store.id).limit(1).executeTakeFirst();
+  selectInStore(trx, 'ledger', store.id).select('id').limit(1).executeTakeFirst();
 
 const audit = (write, action, details, by) =>
   recordAudit(write, { ...by, action, entityType: 'store', entityId: write.store.id, details });

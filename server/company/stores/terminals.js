@@ -1,5 +1,5 @@
 import { checkShape, Refusal } from '../../../rules/index.js';
-import { insertNew } from '../../core/db/bulk.js';
+import { insertNew, selectInStore } from '../../core/db/bulk.js';
 import { Id } from '../../../rules/schemas/common.js';
 import { updateStore } from './settings.js';
 
@@ -18,7 +18,7 @@ export const parseAddress = (text) => {
 };
 
 export const listTerminals = (db, storeId) =>
-  db.selectFrom('terminals').selectAll().where('store_id', '=', storeId).orderBy('id').execute();
+  selectInStore(db, 'terminals', storeId).selectAll().orderBy('id').execute();
 
 // Devices learn the terminals' ids, and never their addresses.
 const announce = async (write, by, modeWithoutTerminals) => {

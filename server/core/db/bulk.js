@@ -6,20 +6,11 @@ import { isPostgres } from './dialect.js';
 const ROWS_PER_INSERT = 128;
 const KEYS_PER_SELECT = 1024;
 
-const insertTexts = new Map();
-
 const insertText = (postgres, table, columns, rowCount, tail) => {
-  const key = `${postgres} ${table} ${columns} ${rowCount} ${tail}`;
-  if (!insertTexts.has(key)) {
-    let position = 0;
-    const tuple = () => `(${columns.map(() => (postgres ? `$${++position}` : '?'))})`;
-    const names = columns.map((column) => `"${column}"`);
-    insertTexts.set(
-      key,
-      `insert into ${table} (${names}) values ${Array.from({ length: rowCount }, tuple)} ${tail}`,
-    );
-  }
-  return insertTexts.get(key);
+  let position = 0;
+  const tuple = () => `(${columns.map(() => (postgres ? `$${++position}` : '?'))})`;
+  const names = columns.map((column) => `"${column}"`);
+  return `insert into ${table} (${names}) values ${Array.from({ length: rowCount }, tuple)} ${tail}`;
 };
 
 const conflictClause = (columns, { skipDuplicates, replaceOn }) => {
@@ -59,6 +50,9 @@ export const insertNew = async (db, table, row) => {
       .numInsertedOrUpdatedRows > 0
   );
 };
+
+/** Starts a select over one store's rows of a table. */
+export const selectInStore = (db, table, storeId) => db.selectFrom(table).where('store_id', '=', storeId);
 
 /** The rows of a select whose `column` is one of any number of `keys`. */
 export const selectByKeys = async (query, column, keys) => {

@@ -1,5 +1,5 @@
 import { CHAIN_START, SEAL_VERSION } from '../../../rules/index.js';
-import { insertRows } from '../db/bulk.js';
+import { insertRows, selectInStore } from '../db/bulk.js';
 import { nativeSha256 } from '../digest.js';
 
 const FIRST_VERSION_COLUMNS =
@@ -30,7 +30,7 @@ export const linkHash = (previous, { entity_type: entityType, version }, stored)
   nativeSha256(`${previous}\n${entityType}\n${contentOf(version, stored)}`);
 
 export const readHead = async (db, storeId) =>
-  (await db.selectFrom('chain_heads').selectAll().where('store_id', '=', storeId).executeTakeFirst()) ?? {
+  (await selectInStore(db, 'chain_heads', storeId).selectAll().executeTakeFirst()) ?? {
     place: 0,
     hash: CHAIN_START.hash,
   };

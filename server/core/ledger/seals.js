@@ -1,6 +1,6 @@
 import { canonical, CHAIN_START, sealHash } from '../../../rules/index.js';
 import { flag } from '../audit/record.js';
-import { insertRows, selectByKeys } from '../db/bulk.js';
+import { insertRows, selectByKeys, selectInStore } from '../db/bulk.js';
 import { nativeSha256 } from '../digest.js';
 import { groupBy } from '../lists.js';
 import { extendChain } from './chain.js';
@@ -9,10 +9,8 @@ const isSealed = ({ record }) => Boolean(record.seal && record.deviceId);
 
 const storedNeighbours = async (write, deviceId, records) => {
   const rows = await selectByKeys(
-    write.trx
-      .selectFrom('seals')
+    selectInStore(write.trx, 'seals', write.store.id)
       .select(['seq', 'hash', 'previous'])
-      .where('store_id', '=', write.store.id)
       .where('device_id', '=', deviceId),
     'seq',
     records.flatMap(({ seal: { seq } }) => [seq - 1, seq, Math.min(seq + 1, 2 ** 31 - 1)]),

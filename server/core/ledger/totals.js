@@ -1,5 +1,5 @@
 import { fromMinor, sumByTender } from '../../../rules/index.js';
-import { insertRows, selectByKeys } from '../db/bulk.js';
+import { insertRows, selectByKeys, selectInStore } from '../db/bulk.js';
 
 const COUNTS = { sale: 'sales', cancellation: 'cancellations', return: 'returns' };
 export const DAY_FIGURES = [
@@ -28,8 +28,7 @@ export const countEntry = (days, { row, lines, tenders }) => {
   for (const tender of tenders) addTender(day, tender.method, tender.amount_minor);
 };
 
-export const storedDays = (db, storeId) =>
-  db.selectFrom('ledger_days').selectAll().where('store_id', '=', storeId);
+export const storedDays = (db, storeId) => selectInStore(db, 'ledger_days', storeId).selectAll();
 
 /** Rows of `storedDays` as `countEntry` keeps them. */
 export const byDay = (rows) =>

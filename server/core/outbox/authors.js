@@ -1,6 +1,6 @@
 import { KEEP_ACKNOWLEDGED_MS, Refusal } from '../../../rules/index.js';
 import { isServerEntry } from '../audit/serverEntries.js';
-import { selectByKeys } from '../db/bulk.js';
+import { selectByKeys, selectInStore } from '../db/bulk.js';
 import { restoredAt } from '../feed/restores.js';
 
 // The money has already changed hands, so these items are stored and flagged even when their author is in doubt.
@@ -30,7 +30,7 @@ export const openAuthorCheck = async (write, jobs) => {
   const { trx, store } = write;
   const items = jobs.map(({ item }) => item);
   const grants = await selectByKeys(
-    trx.selectFrom('grants').select(['user_id', 'role', 'held']).where('store_id', '=', store.id),
+    selectInStore(trx, 'grants', store.id).select(['user_id', 'role', 'held']),
     'user_id',
     items.flatMap(({ authorId, senderId }) => [authorId, senderId]),
   );

@@ -9,7 +9,7 @@ import { openAuthorCheck } from './authors.js';
 // An item from another system brings no audit entry, and every change must leave one.
 const auditOf = ({ item, handler }, entries) => {
   const { entityType, entityId, authorId: userId, deviceId, senderId } = item;
-  if (entries.length > 0) return entries.map((entry) => Object.assign({}, entry, { senderId }));
+  if (entries.length > 0) return entries.map((entry) => ({ ...entry, senderId }));
   return [{ userId, deviceId, senderId, action: handler.action ?? 'item.received', entityType, entityId }];
 };
 

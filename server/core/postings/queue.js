@@ -1,5 +1,5 @@
 import { toMilli } from '../../../rules/index.js';
-import { insertRows, selectByKeys } from '../db/bulk.js';
+import { insertRows, selectByKeys, selectInStore } from '../db/bulk.js';
 import { inChunks } from '../lists.js';
 
 // An ERP books a posting in one request, which a full count would make last for many minutes.
@@ -19,10 +19,7 @@ const referenceOf = ({ kind, id }) => `${kind === 'delivery' ? 'receipt' : kind}
 
 const queueParts = async (write, parts, { reads }) => {
   const byReference = new Map(parts.map((part) => [referenceOf(part), part]));
-  const queued = write.trx
-    .selectFrom('erp_postings')
-    .select('reference')
-    .where('store_id', '=', write.store.id);
+  const queued = selectInStore(write.trx, 'erp_postings', write.store.id).select('reference');
   for (const { reference } of await selectByKeys(queued, 'reference', byReference.keys())) {
     byReference.delete(reference);
   }

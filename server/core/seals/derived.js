@@ -1,4 +1,4 @@
-import { selectByKeys } from '../db/bulk.js';
+import { selectByKeys, selectInStore } from '../db/bulk.js';
 import { deriveRows, PART_TABLES, recordOf } from '../ledger/entries.js';
 import { groupBy } from '../lists.js';
 
@@ -18,11 +18,7 @@ export const withParts = async (db, storeId, page) => {
   const rows = page.flatMap(({ row }) => row ?? []);
   const days = [...new Set(rows.map((row) => row.business_day))];
   for (const [part, table] of rows.length > 0 ? Object.entries(PART_TABLES) : []) {
-    const select = db
-      .selectFrom(table)
-      .selectAll()
-      .where('store_id', '=', storeId)
-      .where('business_day', 'in', days);
+    const select = selectInStore(db, table, storeId).selectAll().where('business_day', 'in', days);
     const stored = await selectByKeys(
       select,
       'entry_id',

@@ -1,4 +1,5 @@
 import { sealHash } from '../../../rules/index.js';
+import { selectInStore } from '../db/bulk.js';
 import { nativeSha256 } from '../digest.js';
 
 /**
@@ -6,10 +7,8 @@ import { nativeSha256 } from '../digest.js';
  * in no total, but the activity log holds it whole, so its place in its device's chain can still be checked.
  */
 export const resolvedSeals = async (db, storeId) => {
-  const entries = await db
-    .selectFrom('audit_entries')
+  const entries = await selectInStore(db, 'audit_entries', storeId)
     .select(['entity_type', 'details'])
-    .where('store_id', '=', storeId)
     .where('action', '=', 'outbox.resolved')
     .execute();
   return entries.flatMap(({ entity_type: entityType, details }) => {

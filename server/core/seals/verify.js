@@ -1,4 +1,5 @@
 import { CHAIN_START, sealHash } from '../../../rules/index.js';
+import { selectInStore } from '../db/bulk.js';
 import { readSnapshot } from '../db/dialect.js';
 import { nativeSha256 } from '../digest.js';
 import { PART_TABLES } from '../ledger/entries.js';
@@ -44,10 +45,10 @@ async function* checkArrivals(services, store, tally) {
 }
 
 async function* checkIntruders({ db }, store, tally) {
-  const ledger = db.selectFrom('ledger').where('store_id', '=', store.id);
+  const ledger = selectInStore(db, 'ledger', store.id);
   const { count } = await ledger.select(db.fn.countAll().as('count')).executeTakeFirst();
   if (count <= tally.entries) return;
-  const chained = db.selectFrom('chain_links').select('entity_id').where('store_id', '=', store.id);
+  const chained = selectInStore(db, 'chain_links', store.id).select('entity_id');
   const rows = await ledger
     .select(['kind', 'id'])
     .except(chained.clearSelect().select(['entity_type', 'entity_id']))
@@ -57,7 +58,7 @@ async function* checkIntruders({ db }, store, tally) {
 
 async function* checkStrayRows({ db }, store, tally) {
   for (const [part, table] of Object.entries(PART_TABLES)) {
-    const rows = db.selectFrom(table).where('store_id', '=', store.id);
+    const rows = selectInStore(db, table, store.id);
     const { count } = await rows.select(db.fn.countAll().as('count')).executeTakeFirst();
     if (count > tally[part]) yield `${table} has rows that belong to no record: ${count - tally[part]}`;
   }
@@ -75,7 +76,7 @@ const skipResolved = (resolved, last, seal) => {
 
 /** Each device's records follow one another from its first, and are as it sealed them. */
 async function* checkDevices(services, store, tally) {
-  const seals = services.db.selectFrom('seals').selectAll().where('store_id', '=', store.id);
+  const seals = selectInStore(services.db, 'seals', store.id).selectAll();
   const resolved = await resolvedSeals(services.db, store.id);
   let last = null;
   let count = 0;

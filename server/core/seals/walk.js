@@ -1,5 +1,5 @@
 import { canonical, LEDGER_KINDS } from '../../../rules/index.js';
-import { selectByKeys } from '../db/bulk.js';
+import { selectByKeys, selectInStore } from '../db/bulk.js';
 
 const PAGE_ROWS = 500;
 
@@ -47,6 +47,6 @@ export const withRecords = async ({ db, registry }, storeId, links) => {
 
 /** A store's chain in pages of `withRecords`, in order of arrival. */
 export async function* walkChain(services, storeId) {
-  const links = services.db.selectFrom('chain_links').selectAll().where('store_id', '=', storeId);
+  const links = selectInStore(services.db, 'chain_links', storeId).selectAll();
   for await (const page of pagesOf(links, ['place'])) yield withRecords(services, storeId, page);
 }

@@ -1,12 +1,11 @@
 import { fromMilli, stockKey, toMilli } from '../../../rules/index.js';
+import { selectInStore } from '../db/bulk.js';
 import { openLevels, rowKey } from './levels.js';
 
 const movementsSince = async (write, lines) => {
   const earliest = lines.reduce((first, { at }) => (at < first ? at : first), write.now);
-  const rows = await write.trx
-    .selectFrom('stock_movements')
+  const rows = await selectInStore(write.trx, 'stock_movements', write.store.id)
     .select(['product_id', 'location_id', 'qty_milli', 'at'])
-    .where('store_id', '=', write.store.id)
     .where('at', '>', earliest)
     .execute();
   const byLevel = new Map(lines.map((line) => [stockKey(line), []]));

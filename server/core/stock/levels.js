@@ -1,5 +1,5 @@
 import { Refusal, stockKey } from '../../../rules/index.js';
-import { insertRows, selectByKeys } from '../db/bulk.js';
+import { insertRows, selectByKeys, selectInStore } from '../db/bulk.js';
 
 export const rowKey = (row) => stockKey({ productId: row.product_id, locationId: row.location_id });
 
@@ -10,7 +10,7 @@ export const rowKey = (row) => stockKey({ productId: row.product_id, locationId:
 export const openLevels = async (write, lines) => {
   const storeId = write.store.id;
   const stored = await selectByKeys(
-    write.trx.selectFrom('stock_levels').selectAll().where('store_id', '=', storeId),
+    selectInStore(write.trx, 'stock_levels', storeId).selectAll(),
     'product_id',
     lines.map(({ productId }) => productId),
   );

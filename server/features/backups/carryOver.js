@@ -1,5 +1,5 @@
 import { DAY_MS } from '../../../rules/index.js';
-import { insertRows, selectByKeys } from '../../core/db/bulk.js';
+import { insertRows, selectByKeys, selectInStore } from '../../core/db/bulk.js';
 import { selectCounters } from '../../core/feed/counters.js';
 import { noteLostEpoch } from '../../core/feed/restores.js';
 import { eraseCovered } from '../receipts/erase.js';
@@ -48,7 +48,7 @@ export const readCarried = async (db, madeAt) => {
 
 /** Gives the store the rows that it lacks, at new places in its feed. */
 const addMissing = async (write, table, key, rows, fields) => {
-  const ofStore = write.trx.selectFrom(table).select(key).where('store_id', '=', write.store.id);
+  const ofStore = selectInStore(write.trx, table, write.store.id).select(key);
   const known = new Set((await ofStore.execute()).map((row) => row[key]));
   const missing = rows.filter((row) => row.store_id === write.store.id && !known.has(row[key]));
   const placed = missing.map((row) => ({ ...row, ...fields, seq: write.nextSeq() }));

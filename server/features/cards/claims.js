@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { toMinor } from '../../../rules/index.js';
+import { selectInStore } from '../../core/db/bulk.js';
 import { flag } from '../../core/audit/record.js';
 import { writeStore } from '../../core/db/writeStore.js';
 import {
@@ -18,10 +19,8 @@ const CLAIM_WITHIN_MS = 2 * 60 * 60 * 1000;
 const chargesOf = async ({ trx, store }, { paymentId, terminalRef }) => {
   const charge = await findTransaction(trx, paymentId);
   if (charge || !terminalRef) return charge ? [charge] : [];
-  return trx
-    .selectFrom('card_transactions')
+  return selectInStore(trx, 'card_transactions', store.id)
     .selectAll()
-    .where('store_id', '=', store.id)
     .where('terminal_ref', '=', terminalRef)
     .orderBy('started_at')
     .execute();

@@ -1,6 +1,7 @@
 import { fromMinor } from '../../../rules/index.js';
+import { selectInStore } from '../../core/db/bulk.js';
 
-const ofStore = (db, storeId) => db.selectFrom('refund_requests').selectAll().where('store_id', '=', storeId);
+const ofStore = (db, storeId) => selectInStore(db, 'refund_requests', storeId).selectAll();
 
 export const findRequest = (db, storeId, id) => ofStore(db, storeId).where('id', '=', id).executeTakeFirst();
 

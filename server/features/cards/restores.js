@@ -1,4 +1,5 @@
 import { SESSION_MS } from '../../../rules/index.js';
+import { selectInStore } from '../../core/db/bulk.js';
 import { parseCursor } from '../../core/feed/epochs.js';
 import { restoredAt } from '../../core/feed/restores.js';
 import { updateRequest } from './requestRows.js';
@@ -6,10 +7,8 @@ import { updateRequest } from './requestRows.js';
 // A restored database has forgotten the refunds made since its backup, until the tills that made them say so.
 
 export const holdOpenRequests = async (write) => {
-  const open = await write.trx
-    .selectFrom('refund_requests')
+  const open = await selectInStore(write.trx, 'refund_requests', write.store.id)
     .select('id')
-    .where('store_id', '=', write.store.id)
     .where('status', '=', 'open')
     .execute();
   for (const { id } of open) await updateRequest(write, id, { status: 'held' });

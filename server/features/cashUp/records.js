@@ -10,17 +10,15 @@ import {
   toUtc,
 } from '../../../rules/index.js';
 import { flag, recordAudit } from '../../core/audit/record.js';
-import { selectByKeys } from '../../core/db/bulk.js';
+import { selectByKeys, selectInStore } from '../../core/db/bulk.js';
 import { recordOf } from '../../core/ledger/entries.js';
 import { storeSeal } from '../../core/ledger/seals.js';
 import { listStores } from '../../core/db/stores.js';
 import { writeStore } from '../../core/db/writeStore.js';
 
 const recordsOf = (write, entityType) =>
-  write.trx
-    .selectFrom('till_records')
+  selectInStore(write.trx, 'till_records', write.store.id)
     .select('record')
-    .where('store_id', '=', write.store.id)
     .where('entity_type', '=', entityType);
 
 /** Says whether the record is new. The same record under another outbox id is stored once. */
@@ -53,10 +51,8 @@ export const storeCashMove = (write, { payload }) =>
 const figuresHeld = async (write, closing) => {
   // The days bound the search through the ledger's index, with a margin for a store that changed its time zone.
   const dayOf = (instant, shiftMs) => businessDay(write.store, new Date(instant).getTime() + shiftMs);
-  const entries = await write.trx
-    .selectFrom('ledger')
+  const entries = await selectInStore(write.trx, 'ledger', write.store.id)
     .selectAll()
-    .where('store_id', '=', write.store.id)
     .where('business_day', '>=', dayOf(closing.openedAt, -DAY_MS))
     .where('business_day', '<=', dayOf(closing.createdAt, DAY_MS))
     .where('till_session_id', '=', closing.id)
@@ -117,10 +113,8 @@ export const reviewClosings = async (services) => {
   const since = new Date(clock.now() - KEEP_ACKNOWLEDGED_MS).toISOString();
   for (const store of await listStores(db)) {
     const read = { trx: db, store };
-    const flagged = db
-      .selectFrom('flags')
+    const flagged = selectInStore(db, 'flags', store.id)
       .select('entity_id')
-      .where('store_id', '=', store.id)
       .where('at', '>', since)
       .where('code', '=', 'closing_mismatch');
     for (const { record } of await recordsOf(read, 'till_closing').where('id', 'in', flagged).execute()) {
@@ -133,10 +127,8 @@ export const reviewClosings = async (services) => {
 
 /** Reads records back as they were sealed, for `warehouse-pos verify`. */
 export const sealedRecords = (entityType) => async (db, storeId, ids) => {
-  const select = db
-    .selectFrom('till_records')
+  const select = selectInStore(db, 'till_records', storeId)
     .select(['id', 'record'])
-    .where('store_id', '=', storeId)
     .where('entity_type', '=', entityType);
   const rows = await selectByKeys(select, 'id', ids);
   return new Map(rows.map(({ id, record }) => [id, JSON.parse(record)]));

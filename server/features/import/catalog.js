@@ -1,7 +1,7 @@
 import { canonical, Decimal } from '../../../rules/index.js';
 import { labelLocation, listLocations, saveLocations } from '../../company/products/locations.js';
 import { changeProducts, getProducts, listProducts } from '../../company/products/products.js';
-import { selectByKeys } from '../../core/db/bulk.js';
+import { selectByKeys, selectInStore } from '../../core/db/bulk.js';
 import { moveStock } from '../../core/stock/moveStock.js';
 import { barcodeKey } from './barcodes.js';
 import { caseBarcodesOf, codeKey, indexBy, indexLocations, stableId } from './lookups.js';
@@ -47,7 +47,7 @@ const placeStock = (store, stored, items) => {
 const sortOutStock = async (db, storeId, items) => {
   const stocked = items.filter(({ stock }) => stock.length > 0);
   const levels = await selectByKeys(
-    db.selectFrom('stock_levels').select(['product_id', 'counted_at']).where('store_id', '=', storeId),
+    selectInStore(db, 'stock_levels', storeId).select(['product_id', 'counted_at']),
     'product_id',
     stocked.map(({ changes }) => changes.id),
   );

@@ -1,6 +1,7 @@
 import { Refusal } from '../../../rules/index.js';
+import { selectInStore } from '../../core/db/bulk.js';
 
-const ofStore = (db, storeId) => db.selectFrom('invoices').where('store_id', '=', storeId);
+const ofStore = (db, storeId) => selectInStore(db, 'invoices', storeId);
 
 const toDocument = (row) => JSON.parse(row.document);
 

@@ -1,5 +1,5 @@
 import { ACCESS, isErasedBy, KEEP_EMAIL_MS, Refusal } from '../../../rules/index.js';
-import { insertNew } from '../../core/db/bulk.js';
+import { insertNew, selectInStore } from '../../core/db/bulk.js';
 import { nativeSha256 } from '../../core/digest.js';
 import { findEntry } from '../../core/ledger/entries.js';
 import { correctedTime } from '../../core/stock/moveStock.js';
@@ -8,7 +8,7 @@ import { keepUnsent } from './unsent.js';
 /** Whether an address that was given at `createdAt` has neither expired nor been erased on request. */
 export const mayKeep = async (db, { storeId, nowMs }, address) => {
   if (!address.email || nowMs - Date.parse(address.createdAt) >= KEEP_EMAIL_MS) return false;
-  const erasures = await db.selectFrom('erasures').selectAll().where('store_id', '=', storeId).execute();
+  const erasures = await selectInStore(db, 'erasures', storeId).selectAll().execute();
   return !erasures.some((erasure) => isErasedBy(erasure, address, nativeSha256));
 };
 

@@ -1,4 +1,5 @@
 import { ACCESS, checkDistinctLines, Decimal, isZero, Refusal } from '../../../rules/index.js';
+import { selectInStore } from '../../core/db/bulk.js';
 import { listLocations } from '../../company/products/locations.js';
 import { queuePosting } from '../../core/postings/queue.js';
 import { askRecount } from '../../core/stock/askRecount.js';
@@ -7,10 +8,8 @@ import { correctedTime } from '../../core/stock/moveStock.js';
 import { flagOverlaps } from './overlaps.js';
 
 const findStatus = async (write, id) => {
-  const row = await write.trx
-    .selectFrom('counts')
+  const row = await selectInStore(write.trx, 'counts', write.store.id)
     .select('status')
-    .where('store_id', '=', write.store.id)
     .where('id', '=', id)
     .executeTakeFirst();
   return row?.status;

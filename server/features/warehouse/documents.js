@@ -1,12 +1,11 @@
 import { canonical, checkShape, fromMilli, stockKey, toMilli } from '../../../rules/index.js';
 import { ExpectedDelivery, PickOrder } from '../../../rules/schemas/warehouse.js';
+import { selectInStore } from '../../core/db/bulk.js';
 
 /** A stored delivery or pick order as `{ document, removed }`, or undefined. */
 export const findDocument = async (write, table, id) => {
-  const row = await write.trx
-    .selectFrom(table)
+  const row = await selectInStore(write.trx, table, write.store.id)
     .select(['document', 'removed'])
-    .where('store_id', '=', write.store.id)
     .where('id', '=', id)
     .executeTakeFirst();
   return row && { document: JSON.parse(row.document), removed: Boolean(row.removed) };

@@ -1,5 +1,5 @@
 import { DAY_MS } from '../../../rules/index.js';
-import { selectByKeys } from '../../core/db/bulk.js';
+import { selectByKeys, selectInStore } from '../../core/db/bulk.js';
 import { groupBy } from '../../core/lists.js';
 import { askRecount } from '../../core/stock/askRecount.js';
 import { openLevels } from '../../core/stock/levels.js';
@@ -14,8 +14,7 @@ const recordOf = ({ kind, sourceId }) => `${kind} ${sourceId}`;
 
 const readMovements = (write, productIds, after) =>
   selectByKeys(
-    write.trx
-      .selectFrom('stock_movements')
+    selectInStore(write.trx, 'stock_movements', write.store.id)
       .select([
         'product_id as productId',
         'location_id as locationId',
@@ -24,7 +23,6 @@ const readMovements = (write, productIds, after) =>
         'source_id as sourceId',
         'at',
       ])
-      .where('store_id', '=', write.store.id)
       .where('at', '>', after)
       .where('kind', 'in', [...FROM_COUNTS, ...ARRIVALS])
       .orderBy('at'),

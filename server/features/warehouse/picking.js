@@ -9,6 +9,7 @@ import {
   stockKey,
   sum,
 } from '../../../rules/index.js';
+import { selectInStore } from '../../core/db/bulk.js';
 import { queuePosting } from '../../core/postings/queue.js';
 import { groupBy } from '../../core/lists.js';
 import { correctedTime, moveStock } from '../../core/stock/moveStock.js';
@@ -17,10 +18,8 @@ import { flagOverlaps } from './overlaps.js';
 import { progressHandler } from './progress.js';
 
 const findPick = (write, orderId, revision) =>
-  write.trx
-    .selectFrom('picks')
+  selectInStore(write.trx, 'picks', write.store.id)
     .select('id')
-    .where('store_id', '=', write.store.id)
     .where('order_id', '=', orderId)
     .where('revision', '=', revision)
     .executeTakeFirst();

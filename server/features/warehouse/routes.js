@@ -7,6 +7,7 @@ import {
   Refusal,
 } from '../../../rules/index.js';
 import { Id, oneOf } from '../../../rules/schemas/common.js';
+import { selectInStore } from '../../core/db/bulk.js';
 import { inStore, storesOf } from '../../core/http/access.js';
 import { pageOf, pageQuery, readPage, whereGiven } from '../../core/http/paging.js';
 
@@ -58,10 +59,8 @@ const photoRoute = (api, { db }) => {
   };
   const config = inStore(ACCESS.receiving);
   api.get('/stores/:id/photos/:photoId', { schema, config }, async ({ params, query }, reply) => {
-    const photo = await db
-      .selectFrom('delivery_photos')
+    const photo = await selectInStore(db, 'delivery_photos', params.id)
       .select('jpeg_base64 as jpegBase64')
-      .where('store_id', '=', params.id)
       .where('id', '=', params.photoId)
       .executeTakeFirst();
     if (!photo) throw new Refusal('photo_not_found', 'No such photo has reached the server');
