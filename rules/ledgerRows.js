@@ -1,7 +1,7 @@
-import { Decimal, toAmount, toMilli, toPlain } from './decimal.js';
+import { Decimal, sum, toAmount, toMilli, toPlain } from './decimal.js';
 import { ENTRY_KINDS, ledgerTenders, minorInStore, takesGoodsBack } from './ledger.js';
 import { spreadAmount } from './money/index.js';
-import { heldQuantities, paidShares, priceReturn } from './refunds/index.js';
+import { heldQuantities, paidShares, priceReturn, stillHeld } from './refunds/index.js';
 import { isTurnover, kindOf, takesDiscounts } from './saleLine.js';
 
 // The first release stored fields that it didn't know, whatever they held.
@@ -22,21 +22,15 @@ const soldLines = (sale) => {
   return sale.lines.map((line, place) => ({ line, ...shares[place], discount: discounts[place] }));
 };
 
+const quantityOf = (lines) => sum(lines.map(({ qty }) => qty));
+
 /** The refund itself, or only its part that no `earlier` entry had taken back, as when two offline tills cross. */
 const takenBackOnce = (store, kind, refund, { sale, earlier }) => {
   if (earlier.length === 0) return refund;
-  const held = heldQuantities(sale, earlier).map((qty) => new Decimal(qty));
   const asked =
     kind === 'cancellation' ? sale.lines.map(({ qty }, saleLine) => ({ saleLine, qty })) : refund.lines;
-  let crosses = false;
-  const lines = asked.flatMap(({ saleLine, qty }) => {
-    const left = held[saleLine] ?? new Decimal(0);
-    crosses ||= left.lt(qty);
-    const back = left.lt(qty) ? left : new Decimal(qty);
-    held[saleLine] = left.minus(back);
-    return back.gt(0) ? { saleLine, qty: back } : [];
-  });
-  if (!crosses) return refund;
+  const lines = stillHeld(sale, earlier, asked);
+  if (quantityOf(lines).eq(quantityOf(asked))) return refund;
   const due = priceReturn({ store, sale, linked: earlier, lines });
   return new Decimal(due.total).lt(refund.total) ? due : refund;
 };

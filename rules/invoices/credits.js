@@ -1,15 +1,4 @@
-import { Decimal, toPlain } from '../decimal.js';
-import { heldQuantities, priceCancellation, priceReturn } from '../refunds/index.js';
-
-const stillHeld = (sale, credited, lines) => {
-  const left = heldQuantities(sale, credited).map((qty) => new Decimal(qty));
-  return lines.flatMap(({ saleLine, qty }) => {
-    const back = left[saleLine]?.lt(qty) ? left[saleLine] : new Decimal(qty);
-    if (!left[saleLine] || back.eq(0)) return [];
-    left[saleLine] = left[saleLine].minus(back);
-    return { saleLine, qty: toPlain(back) };
-  });
-};
+import { priceCancellation, priceReturn, stillHeld } from '../refunds/index.js';
 
 /**
  * What each of a sale's `linked` entries takes off its invoice, as `priceReturn` gives it. That is the entry's

@@ -1,5 +1,5 @@
 import { atLeastZero, least, sum, toAmount, toDecimal } from '../decimal.js';
-import { exactTotalOf, grossOf, takesDiscounts } from '../saleLine.js';
+import { exactTotalOf, takesDiscounts } from '../saleLine.js';
 
 const amountOff = (base, { kind, value }, currency, qty) => {
   const figure = toDecimal(value);
@@ -10,12 +10,8 @@ const amountOff = (base, { kind, value }, currency, qty) => {
   );
 };
 
-/** What `{ kind: 'percent' | 'amount' | 'price', value }` takes off a line's list price. `price` is a lower unit price. */
+/** What `{ kind: 'percent' | 'amount' | 'price', value }` takes off what a line still costs. `price` is a lower unit price. */
 export const lineDiscountAmount = (line, discount, currency) =>
-  amountOff(grossOf(line), discount, currency, line.qty);
-
-/** The same, off what the line's `lineDiscount` has left. */
-export const furtherDiscountAmount = (line, discount, currency) =>
   amountOff(exactTotalOf(line), discount, currency, line.qty);
 
 /** What a cart discount is taken from: the lines that take discounts, after their own. */

@@ -1,7 +1,7 @@
 import { isZero, sum, toAmount } from '../decimal.js';
 import { takesDiscounts } from '../saleLine.js';
 import { checkCart } from './checkTerms.js';
-import { cartDiscountAmount, furtherDiscountAmount } from './discounts.js';
+import { cartDiscountAmount, lineDiscountAmount } from './discounts.js';
 import { priceSale } from './priceSale.js';
 
 const adjust = (line, adjustment, currency) => {
@@ -13,11 +13,7 @@ const adjust = (line, adjustment, currency) => {
 const manualDiscounts = (lines, { store: { currency } }) =>
   lines.map((line) =>
     line.discount
-      ? adjust(
-          line,
-          { kind: 'manual', amount: furtherDiscountAmount(line, line.discount, currency) },
-          currency,
-        )
+      ? adjust(line, { kind: 'manual', amount: lineDiscountAmount(line, line.discount, currency) }, currency)
       : line,
   );
 

@@ -1,8 +1,7 @@
-import { Decimal, sum, toAmount } from '../decimal.js';
+import { Decimal, sum, toAmount, ZERO } from '../decimal.js';
 import { Refusal } from '../Refusal.js';
 import { tenderOf } from '../tenders.js';
 
-const ZERO = new Decimal(0);
 const LIKELY_NOTES = 3;
 
 export const roundToStep = (amount, step) =>

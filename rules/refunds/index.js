@@ -1,4 +1,4 @@
-export { heldQuantities, refundSubject, saleStanding, whyNotCancel, whyNotReturn } from './standing.js';
+export * from './standing.js';
 export * from './priceRefund.js';
 export * from './restock.js';
 export * from './scannedLines.js';

@@ -15,6 +15,17 @@ export const heldQuantities = (sale, linked) => {
   return held.map((qty) => toPlain(atLeastZero(qty)));
 };
 
+/** The part of `lines` (`[{ saleLine, qty }]`) that the customer still holds. */
+export const stillHeld = (sale, linked, lines) => {
+  const left = heldQuantities(sale, linked).map((qty) => new Decimal(qty));
+  return lines.flatMap(({ saleLine, qty }) => {
+    const back = left[saleLine]?.lt(qty) ? left[saleLine] : new Decimal(qty);
+    if (!left[saleLine] || back.eq(0)) return [];
+    left[saleLine] = left[saleLine].minus(back);
+    return { saleLine, qty: toPlain(back) };
+  });
+};
+
 /** `paid`, `cancelled`, `partly_returned` or `returned`. A sale is never edited, so this is always derived. */
 export const saleStanding = (sale, linked) => {
   if (holds(linked, 'cancellation')) return 'cancelled';

@@ -1,10 +1,7 @@
-import { Decimal, sum, toAmount } from '../decimal.js';
+import { atLeastZero, Decimal, least, sum, toAmount } from '../decimal.js';
 import { roundToStep } from '../money/settlement.js';
 import { tenderOf } from '../tenders.js';
 
-const ZERO = new Decimal(0);
-const atLeastZero = (value) => (value.gt(0) ? value : ZERO);
-const least = (a, b) => (a.lt(b) ? a : b);
 const amountOf = (list) => sum(list.map(({ amount }) => amount));
 const isCash = ({ method }) => tenderOf(method).givesChange;
 

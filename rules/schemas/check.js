@@ -28,10 +28,7 @@ export const checkShape = (schema, value, name) => {
 
 const isDeeperThan = (value, levels) => {
   if (value === null || typeof value !== 'object') return false;
-  if (levels === 0) return true;
-  if (Array.isArray(value)) return value.some((inner) => isDeeperThan(inner, levels - 1));
-  for (const key in value) if (isDeeperThan(value[key], levels - 1)) return true;
-  return false;
+  return levels === 0 || Object.values(value).some((inner) => isDeeperThan(inner, levels - 1));
 };
 
 export const checkNesting = (value) => {

@@ -34,14 +34,11 @@ export const checkDeliveryLine = (line) => {
   if (fault) throw new Refusal(fault.code, fault.message, { field: fault.field, productId: line.productId });
 };
 
-/** Where a store's deliveries land. */
-const receivingLocationOf = (store) => store.receivingLocationId ?? store.salesLocationId;
-
 export const deliveryMovements = (store, lines) =>
   lines
     .filter(({ acceptedQty }) => new Decimal(acceptedQty).gt(0))
     .map(({ productId, acceptedQty }) => ({
       productId,
-      locationId: receivingLocationOf(store),
+      locationId: store.receivingLocationId ?? store.salesLocationId,
       qty: toPlain(acceptedQty),
     }));
