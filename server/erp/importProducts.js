@@ -24,20 +24,22 @@ const forSale = (store, product) => {
   return fits ? { ...product, price } : { ...product, price: '0', taxRate: '0', active: false };
 };
 
+const saveAndAudit = async (write, products) =>
+  auditImport(write, 'catalog.imported', await saveProducts(write, products));
+
 const save = async (write, products) => {
   const stored = await getProducts(
     write.trx,
     write.store.id,
     products.map(({ id }) => id),
   );
-  const count = await saveProducts(
+  await saveAndAudit(
     write,
     products.map((product) => ({
       quickKey: stored.get(product.id)?.quickKey,
       ...forSale(write.store, product),
     })),
   );
-  await auditImport(write, 'catalog.imported', count);
 };
 
 const retireOthers = async ({ services, change }, store, seen) => {
@@ -46,11 +48,10 @@ const retireOthers = async ({ services, change }, store, seen) => {
   for (const ids of inChunks(gone, ROWS_PER_WRITE)) {
     await change(store.id, async (write) => {
       const products = [...(await getProducts(write.trx, store.id, ids)).values()];
-      const count = await saveProducts(
+      await saveAndAudit(
         write,
         products.map((product) => ({ ...product, active: false })),
       );
-      await auditImport(write, 'catalog.imported', count);
     });
   }
 };

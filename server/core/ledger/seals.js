@@ -15,9 +15,7 @@ const storedNeighbours = async (write, deviceId, records) => {
     'seq',
     records.flatMap(({ seal: { seq } }) => [seq - 1, seq, Math.min(seq + 1, 2 ** 31 - 1)]),
   );
-  const bySeq = new Map([[CHAIN_START.seq, [CHAIN_START]]]);
-  for (const row of rows) bySeq.set(row.seq, [...(bySeq.get(row.seq) ?? []), row]);
-  return bySeq;
+  return groupBy([CHAIN_START, ...rows], ({ seq }) => seq);
 };
 
 // A neighbour that has not arrived yet is no fault: the link is checked when it does.

@@ -1,8 +1,6 @@
 import { Refusal } from '../../../rules/index.js';
 import { selectInStore } from '../../core/db/bulk.js';
 
-const ofStore = (db, storeId) => selectInStore(db, 'invoices', storeId);
-
 const toDocument = (row) => JSON.parse(row.document);
 
 /** A sale's invoice and then its credit notes. Empty where it has no invoice. */
@@ -20,14 +18,17 @@ export const documentsOfSale = async (db, storeId, saleId) => {
 };
 
 export const getDocument = async (db, storeId, number) => {
-  const row = await ofStore(db, storeId).select('document').where('number', '=', number).executeTakeFirst();
+  const row = await selectInStore(db, 'invoices', storeId)
+    .select('document')
+    .where('number', '=', number)
+    .executeTakeFirst();
   if (!row) throw new Refusal('invoice_not_found', 'This store has no document with that number');
   return toDocument(row);
 };
 
 /** Up to `limit` of `{ epoch, seq, document }` after a place in the store's feed, oldest first. */
 export const documentsAfter = async (db, storeId, seq, limit) => {
-  const rows = await ofStore(db, storeId)
+  const rows = await selectInStore(db, 'invoices', storeId)
     .select(['epoch', 'seq', 'document'])
     .where('seq', '>', seq)
     .orderBy('seq')

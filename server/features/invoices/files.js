@@ -1,3 +1,4 @@
+import { Tinypool } from 'tinypool';
 import { insertRows } from '../../core/db/bulk.js';
 import { getDocument } from './documents.js';
 
@@ -11,9 +12,8 @@ const IDLE_MS = 30_000;
 const pools = new WeakMap();
 
 // The libraries are large and never yield. A process of their own keeps requests flowing, and ends when idle.
-const openPool = async ({ log }) => {
-  const { Tinypool } = await import('tinypool');
-  return new Tinypool({
+const openPool = ({ log }) =>
+  new Tinypool({
     filename: new URL('./render/index.js', import.meta.url).href,
     runtime: 'child_process',
     execArgv: [],
@@ -21,14 +21,13 @@ const openPool = async ({ log }) => {
     maxThreads: 1,
     idleTimeout: IDLE_MS,
   }).on('error', (err) => log.warn({ err }, 'The process that renders invoices ended while idle'));
-};
 
 const render = async (services, document, format) => {
   if (!pools.has(services)) pools.set(services, openPool(services));
-  return (await pools.get(services)).run({ document, format });
+  return pools.get(services).run({ document, format });
 };
 
-export const stopRendering = async (services) => (await pools.get(services))?.destroy();
+export const stopRendering = (services) => pools.get(services)?.destroy();
 
 /** A document as `{ name, mimeType, base64 }`. Everyone gets the bytes that were made first. */
 export const readFile = async (services, storeId, { number, format }) => {

@@ -15,9 +15,6 @@ const isComplete = (sale) =>
   sale.lines.every(isCompleteLine) &&
   sale.payments.every(({ amount }) => isText(amount));
 
-// Several times faster in Node 20 than a spread that is followed by new fields.
-const overlay = (sent, fields) => Object.assign({}, sent, fields);
-
 // A unit price may be finer than the currency's minor unit.
 const toPrice = (value, currency) => {
   const [amount, plain] = [toAmount(value, currency), toPlain(value)];
@@ -30,7 +27,8 @@ const completeSale = (sale, store, products) => {
   const taxMode = sale.taxMode ?? store.taxMode;
   const lines = sale.lines.map((line) => {
     const product = products.get(line.productId);
-    return overlay(line, {
+    return {
+      ...line,
       name: line.name ?? product?.name ?? line.productId,
       sku: line.sku ?? product?.sku,
       unit: line.unit ?? product?.unit,
@@ -40,7 +38,7 @@ const completeSale = (sale, store, products) => {
       lineDiscount: toPrice(line.lineDiscount ?? 0, currency),
       taxRate: toPlain(line.taxRate ?? product?.taxRate ?? 0),
       lineTotal: null,
-    });
+    };
   });
   const cartDiscount = toPrice(sale.cartDiscount ?? 0, currency);
   const priced = priceSale({ taxMode, currency, lines, cartDiscount });
@@ -52,11 +50,13 @@ const completeSale = (sale, store, products) => {
   lines.forEach((line, index) => (line.lineTotal = priced.lines[index].lineTotal));
 
   const total = toAmount(sale.total, currency);
-  const payments = sale.payments.map((payment) =>
-    overlay(payment, { amount: toAmount(payment.amount, currency) }),
-  );
+  const payments = sale.payments.map((payment) => ({
+    ...payment,
+    amount: toAmount(payment.amount, currency),
+  }));
   const settled = settle({ total, currency, payments, cashStep: store.cashRounding });
-  const record = overlay(sale, {
+  const record = {
+    ...sale,
     status: 'paid',
     currency,
     taxMode,
@@ -67,7 +67,7 @@ const completeSale = (sale, store, products) => {
     payments,
     change: toAmount(sale.change ?? settled.change, currency),
     cashRounding: toAmount(sale.cashRounding ?? settled.cashRounding, currency),
-  });
+  };
   return { record, priced };
 };
 

@@ -1,4 +1,4 @@
-import { Refusal, saleMovements } from '../../../rules/index.js';
+import { canonical, Refusal, saleMovements, toPlain } from '../../../rules/index.js';
 import { flag } from '../../core/audit/record.js';
 import { claimCardPayments } from '../cards/claims.js';
 import { getProducts } from '../../company/products/products.js';
@@ -8,9 +8,20 @@ import { storeEntries } from '../../core/ledger/entries.js';
 import { amountDue, amountPaid } from '../../core/ledger/saleFigures.js';
 import { correctedTime, moveStock } from '../../core/stock/moveStock.js';
 import { completeAndPrice } from './complete.js';
-import { isSameSale } from './isSameSale.js';
 import { reviewSale } from './review.js';
 import { spendVouchers } from './vouchers.js';
+
+const figure = (value) => toPlain(value ?? 0);
+
+const substanceOf = ({ storeId, cashierId, createdAt, lines, cartDiscount, total, payments }) =>
+  canonical([
+    [storeId, cashierId, Date.parse(createdAt), figure(cartDiscount), figure(total)],
+    lines.map((line) => [line.productId, ...[line.qty, line.unitPrice, line.lineDiscount].map(figure)]),
+    payments.map(({ id, method, status, amount }) => [id, method, status, figure(amount)]),
+  ]);
+
+/** Whether two payloads sell the same goods for the same money, however each spells its figures and its time. */
+const isSameSale = (a, b) => substanceOf(a) === substanceOf(b);
 
 /** Leaves out the sales that came before under another outbox id. */
 const withoutStored = async (write, items) => {

@@ -1,5 +1,5 @@
 import { ACCESS, checkDistinctLines, Decimal, isZero, Refusal } from '../../../rules/index.js';
-import { selectInStore } from '../../core/db/bulk.js';
+import { insertRows, selectInStore } from '../../core/db/bulk.js';
 import { listLocations } from '../../company/products/locations.js';
 import { queuePosting } from '../../core/postings/queue.js';
 import { askRecount } from '../../core/stock/askRecount.js';
@@ -16,18 +16,16 @@ const findStatus = async (write, id) => {
 };
 
 // `document` goes to every device of the store; `record`, with all its lines, stays here.
-const putCount = async (write, document, record = null) => {
-  const values = {
+const putCount = (write, document, record = null) => {
+  const row = {
+    store_id: write.store.id,
+    id: document.id,
     seq: write.nextSeq(),
     status: document.status,
     document: JSON.stringify(document),
     record: record && JSON.stringify(record),
   };
-  await write.trx
-    .insertInto('counts')
-    .values({ store_id: write.store.id, id: document.id, ...values })
-    .onConflict((conflict) => conflict.columns(['store_id', 'id']).doUpdateSet(values))
-    .execute();
+  return insertRows(write.trx, 'counts', [row], { replaceOn: ['store_id', 'id'] });
 };
 
 const checkLocations = async (write, lines) => {

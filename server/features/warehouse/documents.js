@@ -1,6 +1,6 @@
 import { canonical, checkShape, fromMilli, stockKey, toMilli } from '../../../rules/index.js';
 import { ExpectedDelivery, PickOrder } from '../../../rules/schemas/warehouse.js';
-import { selectInStore } from '../../core/db/bulk.js';
+import { insertRows, selectInStore } from '../../core/db/bulk.js';
 
 /** A stored delivery or pick order as `{ document, removed }`, or undefined. */
 export const findDocument = async (write, table, id) => {
@@ -12,7 +12,9 @@ export const findDocument = async (write, table, id) => {
 };
 
 export const putDocument = async (write, table, document, { removed = false } = {}) => {
-  const values = {
+  const row = {
+    store_id: write.store.id,
+    id: document.id,
     seq: write.nextSeq(),
     // The lists' status. The document keeps the one that it goes back to if the work is abandoned.
     status: document.workers ? 'in_progress' : document.status,
@@ -20,11 +22,7 @@ export const putDocument = async (write, table, document, { removed = false } = 
     removed: Number(removed),
     ...(document.type && { type: document.type }),
   };
-  await write.trx
-    .insertInto(table)
-    .values({ store_id: write.store.id, id: document.id, ...values })
-    .onConflict((conflict) => conflict.columns(['store_id', 'id']).doUpdateSet(values))
-    .execute();
+  await insertRows(write.trx, table, [row], { replaceOn: ['store_id', 'id'] });
 };
 
 // A scan finds its line by product and location, so each pair gets one line. Stock goes by thousandths.
@@ -104,10 +102,8 @@ const saveAll = (kind) => async (write, rows) => {
 };
 
 const openIds = (kind) => async (db, storeId) => {
-  const rows = await db
-    .selectFrom(kind.table)
+  const rows = await selectInStore(db, kind.table, storeId)
     .select('id')
-    .where('store_id', '=', storeId)
     .where('removed', '=', 0)
     .where('status', '!=', kind.finished)
     .execute();

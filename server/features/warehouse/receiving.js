@@ -7,6 +7,7 @@ import {
   Refusal,
   toPlain,
 } from '../../../rules/index.js';
+import { insertNew } from '../../core/db/bulk.js';
 import { queuePosting } from '../../core/postings/queue.js';
 import { correctedTime, moveStock } from '../../core/stock/moveStock.js';
 import { findDocument, putDocument } from './documents.js';
@@ -87,17 +88,12 @@ export const deliveryProgressHandler = progressHandler({
 
 export const photoHandler = {
   roles: ACCESS.receiving,
-  async apply(write, { payload }) {
-    await write.trx
-      .insertInto('delivery_photos')
-      .values({
-        store_id: write.store.id,
-        id: payload.id,
-        delivery_id: payload.deliveryId,
-        product_id: payload.productId,
-        jpeg_base64: payload.jpegBase64,
-      })
-      .onConflict((conflict) => conflict.columns(['store_id', 'id']).doNothing())
-      .execute();
-  },
+  apply: (write, { payload }) =>
+    insertNew(write.trx, 'delivery_photos', {
+      store_id: write.store.id,
+      id: payload.id,
+      delivery_id: payload.deliveryId,
+      product_id: payload.productId,
+      jpeg_base64: payload.jpegBase64,
+    }),
 };
