@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { loadScreen } from './components/loadScreen';
 import ScanSources from './components/scan/ScanSources';
 import ScreenFrame from './components/ScreenFrame';
 import { screensOf } from './features.js';
@@ -35,7 +36,7 @@ const Navigator = () => {
             <Stack.Screen key={name} name={name} component={component} />
           ))}
           {Object.entries(featureScreens).map(([name, load]) => (
-            <Stack.Screen key={name} name={name} getComponent={() => load().default} />
+            <Stack.Screen key={name} name={name} getComponent={() => loadScreen(load)} />
           ))}
         </Stack.Group>
       </Stack.Navigator>

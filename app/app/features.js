@@ -3,6 +3,7 @@ import cards from './features/cards.js';
 import cashUp from './features/cashUp.js';
 import core from './features/core.js';
 import history from './features/history.js';
+import manage from './features/manage.js';
 import management from './features/management.js';
 import receipts from './features/receipts.js';
 import till from './features/till.js';
@@ -16,16 +17,29 @@ import warehouse from './features/warehouse.js';
  *   again from its start, and `sweep(tx, storeId)` once it has been read through. `company: true` marks a key of the
  *   company's feed.
  * - `upkeep(data, onError)`: runs each time that the data layer opens
- * - `screens`: by name in `ACCESS`, then by route, `() => require(file)`
+ * - `screens`: by name in `ACCESS`, then by route, `() => require(file)`, or `() => import(file)` for one that a
+ *   browser should fetch only when it is opened
  * - `tiles`: by route, `{ icon, waiting?, shown? }`. `waiting` is `{ count(data), topics, label }`, the work that waits
  *   behind the tile, and `shown(store, waitingCount)` may hide it. Home shows tiles in the order of this list.
+ * - `manage`: by route, a row of the Manage hub: `{ icon, load: () => import(file), rank?, shown?(store) }`. Its words
+ *   are `manage.rows.<route>.title` and `.hint`. A lower `rank` comes first.
  * - `words`: by language, one or more files of `locales/`
  */
-export const features = [core, till, history, cashUp, cards, receipts, warehouse, management];
+export const features = [core, till, history, cashUp, cards, receipts, warehouse, manage, management];
+
+const MIDDLE_RANK = 50;
+
+const manageRows = features
+  .flatMap(({ manage = {} }) => Object.entries(manage))
+  .map(([route, row]) => ({ route, rank: MIDDLE_RANK, ...row }))
+  .sort((a, b) => a.rank - b.rank);
+
+export const manageRowsOf = (store) => manageRows.filter(({ shown }) => shown?.(store) ?? true);
 
 /** By route, what loads each screen that `user` may open. */
 export const screensOf = (user) => {
   const groups = features.flatMap(({ screens = {} }) => Object.entries(screens));
+  groups.push(['management', Object.fromEntries(manageRows.map(({ route, load }) => [route, load]))]);
   const allowed = groups.filter(([access]) => hasRole(user, ACCESS[access]));
   return Object.assign({}, ...allowed.map(([, screens]) => screens));
 };

@@ -1,0 +1,6 @@
+// The one way to write a manager's list and form. docs/development.md has an example.
+export { default as FormScreen } from './FormScreen';
+export { default as ListScreen } from './ListScreen';
+export { default as RecordForm } from './RecordForm';
+export { usePanes } from './panes';
+export { useManaged, useStoreUrl } from './useManaged';
