@@ -60,7 +60,7 @@ const dataZones = readdirSync(DATA, { withFileTypes: true })
 const SERVER_FLOORS = {
   core: 'digest.js lists.js db http audit postings feed stock ledger seals outbox',
   company: 'products stores devices staff',
-  features: 'warehouse receipts cards invoices refunds sales',
+  features: 'warehouse receipts cards invoices refunds payouts sales',
   '.': 'core company features erp demo registry.js services.js buildApp.js cli',
 };
 const serverZones = Object.entries(SERVER_FLOORS).flatMap(([floor, named]) => {

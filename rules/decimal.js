@@ -33,6 +33,12 @@ export const toAmount = (value, currency) => new Decimal(value).toFixed(minorPla
 export const toPlain = (value) =>
   (typeof value === 'number' ? toDecimal(value) : new Decimal(value)).toFixed();
 
+/** A unit price as the wire spells it: as an amount, unless it is finer than the minor unit. */
+export const toPrice = (value, currency) => {
+  const [amount, plain] = [toAmount(value, currency), toPlain(value)];
+  return plain.length > amount.length ? plain : amount;
+};
+
 const toScaled = (value, places) => Number(new Decimal(value).toFixed(places).replace('.', ''));
 const fromScaled = (integer, places) => new Decimal(`${integer}e-${places}`);
 

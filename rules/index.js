@@ -1,8 +1,10 @@
+export * from './ageLimit.js';
 export * from './approvals.js';
 export * from './barcodes/index.js';
 export * from './businessDay.js';
 export * from './cards/index.js';
 export * from './decimal.js';
+export * from './deposits.js';
 export * from './digest.js';
 export * from './invoices/index.js';
 export * from './ledger.js';
@@ -20,4 +22,5 @@ export * from './schemas/check.js';
 export * from './schemas/index.js';
 export * from './seals.js';
 export * from './tenders.js';
+export * from './units.js';
 export * from './warehouse/index.js';

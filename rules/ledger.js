@@ -4,17 +4,19 @@ import { sumByTender } from './tenders.js';
 
 /**
  * The kinds of ledger entry. With `sign` 1 money comes in, through the record's `payments`; with -1 it goes out,
- * through its `refunds`. Only one that `holdsGoods` has lines and taxes: any other just moves money.
+ * through its `refunds`. Only one that `holdsGoods` has lines and taxes: any other just moves money. One that is
+ * `ofSale` takes back the goods of its `saleId`. Reports show a `standard` kind even where there was none.
  */
 export const ENTRY_KINDS = Object.freeze({
-  sale: { sign: 1, holdsGoods: true },
-  cancellation: { sign: -1, holdsGoods: true },
-  return: { sign: -1, holdsGoods: true },
+  sale: { sign: 1, holdsGoods: true, standard: true },
+  cancellation: { sign: -1, holdsGoods: true, ofSale: true, standard: true },
+  return: { sign: -1, holdsGoods: true, ofSale: true, standard: true },
+  payout: { sign: -1, holdsGoods: true },
 });
 
 export const LEDGER_KINDS = Object.freeze(Object.keys(ENTRY_KINDS));
 
-export const takesGoodsBack = (kind) => ENTRY_KINDS[kind].holdsGoods && ENTRY_KINDS[kind].sign < 0;
+export const takesGoodsBack = (kind) => Boolean(ENTRY_KINDS[kind].ofSale);
 
 /** The sale whose goods a ledger entry takes back. Any other entry stands for itself. */
 export const saleIdOf = (kind, record) => (takesGoodsBack(kind) ? record.saleId : record.id);

@@ -36,7 +36,7 @@ const takenBackOnce = (store, kind, refund, { sale, earlier }) => {
 };
 
 // A discount comes back by its running share, so that the returns of a whole line add up to all of it.
-const returnedLines = (lines, { sale, earlier }) => {
+const returnedLines = ({ lines }, { sale, earlier }) => {
   const discounts = discountsOf(sale);
   const held = heldQuantities(sale, earlier);
   return lines.map((line) => {
@@ -53,6 +53,15 @@ const returnedLines = (lines, { sale, earlier }) => {
     return { line: { ...line, kind: sold.kind, category: sold.category }, ...figures, discount };
   });
 };
+
+const paidOutLines = ({ lines }) =>
+  lines.map((line) => ({
+    line,
+    rate: toPlain(line.taxRate ?? 0),
+    paid: line.lineTotal,
+    tax: line.tax ?? 0,
+    discount: 0,
+  }));
 
 const NO_PRODUCT = {
   kind: 'unallocated',
@@ -88,11 +97,8 @@ export const ledgerRows = (store, kind, record, history) => {
   const takesBack = takesGoodsBack(kind);
   const minor = (amount) => sign * minorInStore(store, record, amount) || 0;
   const booked = takesBack ? takenBackOnce(store, kind, record, history) : record;
-  const goods = booked.lines?.length
-    ? takesBack
-      ? returnedLines(booked.lines, history)
-      : soldLines(record)
-    : [];
+  const readLines = takesBack ? returnedLines : sign > 0 ? soldLines : paidOutLines;
+  const goods = booked.lines?.length ? readLines(booked, history) : [];
   const lines = goods.map(({ line, rate, paid, tax, discount }) => ({
     kind: kindOf(line),
     product_id: line.productId,

@@ -1,22 +1,24 @@
 import { Decimal, isZero, sum, toAmount, toDecimal, toPlain } from './decimal.js';
 
 /**
- * What a line can be. What is no turnover is money held for the customer: it stays out of the tax table, and a cart
- * discount is spread over the turnover alone.
+ * What a line can be. What is no turnover is money held for the customer: it stays out of the tax table. Where a store
+ * taxes its deposits they are turnover, and still take no discount.
  */
 export const LINE_KINDS = Object.freeze({
   goods: { movesStock: true, takesDiscounts: true, isTurnover: true },
   service: { movesStock: false, takesDiscounts: true, isTurnover: true },
   deposit: { movesStock: false, takesDiscounts: false, isTurnover: false },
+  taxedDeposit: { movesStock: false, takesDiscounts: false, isTurnover: true },
   giftCard: { movesStock: false, takesDiscounts: false, isTurnover: false },
 });
 
 // Sales stored before lines had kinds may hold another system's own `kind`.
 export const kindOf = ({ kind }) => (kind && Object.hasOwn(LINE_KINDS, kind) ? kind : 'goods');
 
-export const movesStock = (line) => LINE_KINDS[kindOf(line)].movesStock;
+export const movesStock = (line) => LINE_KINDS[kindOf(line)].movesStock && line.keepsStock !== false;
 export const takesDiscounts = (line) => LINE_KINDS[kindOf(line)].takesDiscounts;
 export const isTurnover = (line) => LINE_KINDS[kindOf(line)].isTurnover;
+export const isDeposit = ({ kind }) => kind === 'deposit' || kind === 'taxedDeposit';
 
 export const grossOf = ({ qty, unitPrice }) => toDecimal(qty).times(toDecimal(unitPrice));
 
@@ -65,6 +67,13 @@ export const isPriceLabel = (line) => Boolean(line.stockQty);
 
 /** What a line's `qty` counts. A price label is one piece, also of goods that are sold by the kilogram. */
 export const unitOf = (line) => (isPriceLabel(line) ? null : (line.unit ?? null));
+
+/** How many cases a line is, or null where it was not scanned by the case or is no whole number of them. */
+export const caseCountOf = ({ qty, packQty }) => {
+  if (isZero(packQty)) return null;
+  const cases = new Decimal(qty).div(packQty).round(0);
+  return cases.times(packQty).eq(qty) ? toPlain(cases) : null;
+};
 
 /** What a sale takes off the shelf, as `[{ productId, locationId, qty }]` with one negative movement a line. */
 export const saleMovements = (store, { lines }) =>

@@ -10,6 +10,7 @@ import feed from './core/feed/index.js';
 import history from './features/history/index.js';
 import invoices from './features/invoices/index.js';
 import outbox from './core/outbox/index.js';
+import payouts from './features/payouts/index.js';
 import receipts from './features/receipts/index.js';
 import refunds from './features/refunds/index.js';
 import sales from './features/sales/index.js';
@@ -43,6 +44,7 @@ const features = [
   audit,
   devices,
   refunds,
+  payouts,
   history,
   cashUp,
   cards,

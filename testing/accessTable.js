@@ -47,6 +47,8 @@ export const ROUTES = {
   'GET /stores/:id/ledger/days': { roles: TILL },
   'GET /stores/:id/ledger/days/:day': { roles: TILL, url: '/stores/store-1/ledger/days/2026-07-14' },
   'GET /stores/:id/ledger/sale': { roles: TILL, url: '/stores/store-1/ledger/sale?saleId=a-sale' },
+  'GET /stores/:id/unknown-items': { roles: MANAGER },
+  'POST /stores/:id/unknown-items/dismiss': { roles: MANAGER, body: { barcode: '12345670' } },
   'GET /stores/:id/closings': { roles: MANAGER },
   'GET /stores/:id/totals': { roles: MANAGER },
   'POST /payments/card': { roles: TILL, body: { id: 'a-payment', amount: '2.00', storeId: 'store-1' } },
@@ -114,6 +116,7 @@ export const FLAGGED_UNDER_ANOTHER_NAME = [
   'sale',
   'cancellation',
   'return',
+  'payout',
   'cash_move',
   'till_closing',
   'card_slip',
@@ -139,6 +142,24 @@ export const OUTBOX_TYPES = {
         total: '2.00',
         refunds: [{ paymentId: 'a-payment', method: 'cash', amount: '2.00' }],
         lines: [{ saleLine: 0, productId: place.productId, qty: '1', lineTotal: '2.00', restock: true }],
+      }),
+  },
+  payout: {
+    roles: TILL,
+    payload: (cashierId) =>
+      tillRecord(cashierId, {
+        taxMode: 'inclusive',
+        total: '0.20',
+        taxes: [],
+        refunds: [{ paymentId: 'a-payment', method: 'cash', amount: '0.20' }],
+        lines: [
+          {
+            ...each('productId kind', 'deposit'),
+            qty: '1',
+            ...each('unitPrice lineTotal', '0.20'),
+            ...each('taxRate tax', '0'),
+          },
+        ],
       }),
   },
   cash_move: {

@@ -2,6 +2,7 @@ import { ACCESS, hasRole } from '../../rules/index.js';
 import cards from './features/cards.js';
 import cashUp from './features/cashUp.js';
 import core from './features/core.js';
+import goods from './features/goods.js';
 import history from './features/history.js';
 import manage from './features/manage.js';
 import management from './features/management.js';
@@ -25,7 +26,7 @@ import warehouse from './features/warehouse.js';
  *   are `manage.rows.<route>.title` and `.hint`. A lower `rank` comes first.
  * - `words`: by language, one or more files of `locales/`
  */
-export const features = [core, till, history, cashUp, cards, receipts, warehouse, manage, management];
+export const features = [core, till, goods, history, cashUp, cards, receipts, warehouse, manage, management];
 
 const MIDDLE_RANK = 50;
 

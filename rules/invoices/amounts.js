@@ -1,5 +1,7 @@
-import { Decimal, sum, toAmount, toPlain } from '../decimal.js';
-import { unitOf } from '../saleLine.js';
+import { Decimal, isZero, sum, toAmount, toPlain } from '../decimal.js';
+import { lineName } from '../receipt/index.js';
+import { amountsApart, isDeposit, isTurnover, unitOf } from '../saleLine.js';
+import { isMeasured } from '../units.js';
 import { plainText } from './parties.js';
 
 /** The French rules want VAT in euros, and no exchange rate is known here. */
@@ -10,18 +12,38 @@ const DERIVED_PRICE_PLACES = 4;
 const amount = (value) => toAmount(value, INVOICE_CURRENCY);
 
 const toLine = ({ name, sku, productId, qty, taxRate, ...line }, price, discount = 0) => ({
-  name: plainText(name) || plainText(sku) || plainText(productId) || '-',
+  name:
+    plainText(isDeposit(line) ? lineName({ ...line, name }, 'fr') : name) ||
+    plainText(sku) ||
+    plainText(productId) ||
+    '-',
   sku: plainText(sku) || null,
-  unit: unitOf(line) === 'kg' ? 'kg' : null,
+  unit: isMeasured(unitOf(line)) ? line.unit : null,
   qty: toPlain(qty),
-  rate: toPlain(taxRate),
+  rate: isTurnover(line) ? toPlain(taxRate) : '0',
   price: toPlain(price),
   discount: amount(discount),
   net: amount(new Decimal(amount(new Decimal(qty).times(price))).minus(amount(discount))),
 });
 
+const NO_TURNOVER = 'sommes hors du champ de la TVA (consignes, cartes cadeaux)';
+
+// EN 16931 wants every line in the tax table, so what is no turnover joins the row at 0%.
+const withApartAtZero = ({ lines, taxes, total }) => {
+  const apart = amountsApart({ lines, currency: INVOICE_CURRENCY });
+  if (apart.length === 0) return { taxes, total };
+  const atZero = taxes.find(({ rate }) => isZero(rate));
+  const net = sum([atZero?.net ?? 0, ...apart.map((each) => each.amount)]);
+  return {
+    taxes: [{ rate: '0', net, tax: '0' }, ...taxes.filter((row) => row !== atZero)],
+    total,
+    vatExemption: atZero ? undefined : NO_TURNOVER,
+  };
+};
+
 // A receipt rounds once per rate, and EN 16931 once per line. What lies between them is stated for each rate.
-const withTotals = (lines, { taxes, total }, reason) => ({
+const withTotals = (lines, { taxes, total, vatExemption }, reason) => ({
+  ...(vatExemption && { vatExemption }),
   lines,
   adjustments: taxes
     .map(({ rate, net }) => {
@@ -43,11 +65,15 @@ const withTotals = (lines, { taxes, total }, reason) => ({
 export const invoiceAmounts = (sale) => {
   const lines = sale.lines.map((line) => {
     const discount = line.lineDiscount ?? 0;
-    if (sale.taxMode === 'exclusive') return toLine(line, line.unitPrice, discount);
+    if (sale.taxMode === 'exclusive' || !isTurnover(line)) return toLine(line, line.unitPrice, discount);
     const beforeTax = (value) => new Decimal(value).times(100).div(sum([100, line.taxRate]));
     return toLine(line, beforeTax(line.unitPrice).round(DERIVED_PRICE_PLACES), beforeTax(discount));
   });
-  return withTotals(lines, sale, new Decimal(sale.cartDiscount ?? 0).gt(0) ? 'discount' : 'rounding');
+  return withTotals(
+    lines,
+    withApartAtZero(sale),
+    new Decimal(sale.cartDiscount ?? 0).gt(0) ? 'discount' : 'rounding',
+  );
 };
 
 /** The same for what `priceReturn` gives. Its prices are what was really paid, so they hold the discounts. */
@@ -56,5 +82,5 @@ export const creditAmounts = (refund) => {
     const price = new Decimal(line.lineTotal).minus(line.tax).div(line.qty).round(DERIVED_PRICE_PLACES);
     return toLine(line, price.gt(0) ? price : 0);
   });
-  return withTotals(lines, refund, 'rounding');
+  return withTotals(lines, withApartAtZero(refund), 'rounding');
 };

@@ -31,7 +31,7 @@ const beers = [line('goods', '6', '2.50'), line('deposit', '6', '0.20')];
 const sell = (cart) => {
   const priced = priceCart({ store, ...cart });
   const payments = [{ id: 'p', method: 'cash', amount: priced.total, status: 'approved' }];
-  return { id: 'sale', currency: 'EUR', ...priced, payments };
+  return { id: 'sale', currency: 'EUR', taxMode: (cart.store ?? store).taxMode, ...priced, payments };
 };
 
 test('a deposit takes no share of the cart discount', () => {

@@ -1,6 +1,7 @@
 import { atLeastZero, minorPlaces, sum, toDecimal } from '../decimal.js';
-import { amountsApart, exactTotalOf, isTurnover, placesByRate } from '../saleLine.js';
+import { amountsApart, exactTotalOf, placesByRate, takesDiscounts } from '../saleLine.js';
 import { checkTerms } from './checkTerms.js';
+import { shareAmong } from './shareAmong.js';
 import { spread } from './spread.js';
 
 const splitTax = (base, rate, taxMode, places) => {
@@ -23,20 +24,29 @@ export const priceSale = ({ taxMode, currency, lines, cartDiscount }) => {
   const spell = (value) => value.toFixed(places);
 
   const exact = lines.map(exactTotalOf);
-  const turnover = sum(exact.filter((_, place) => isTurnover(lines[place])));
-  const beforeDiscount = round(turnover);
-  const discount = beforeDiscount.minus(round(turnover.minus(toDecimal(cartDiscount))));
+  const lineTotals = exact.map(round);
+  const isDiscounted = lines.map(takesDiscounts);
+  const goods = sum(exact.filter((_, place) => isDiscounted[place]));
+  const beforeDiscount = round(goods);
+  const discount = beforeDiscount.minus(round(goods.minus(toDecimal(cartDiscount))));
+  const undiscounted = (at) =>
+    sum(at.filter((place) => !isDiscounted[place]).map((place) => lineTotals[place]));
 
   const groups = placesByRate(lines);
-  const weights = groups.map((group) => group.places.map((place) => atLeastZero(exact[place])));
-  const bases = spread(beforeDiscount, weights.map(sum), places);
+  const weights = groups.map((group) =>
+    sum(group.places.filter((place) => isDiscounted[place]).map((place) => atLeastZero(exact[place]))),
+  );
+  const bases = spread(beforeDiscount, weights, places);
   const discounts = spread(discount, bases, places);
 
-  const lineTotals = exact.map(round);
   const paid = [...lineTotals];
   const taxes = groups.map((group, row) => {
-    const { net, tax } = splitTax(bases[row].minus(discounts[row]), group.rate, taxMode, places);
-    spread(net.plus(tax), weights[row], places).forEach((share, at) => (paid[group.places[at]] = share));
+    const base = bases[row].minus(discounts[row]).plus(undiscounted(group.places));
+    const { net, tax } = splitTax(base, group.rate, taxMode, places);
+    const ofRate = group.places.map((place) => lines[place]);
+    shareAmong(net.plus(tax), ofRate, taxMode, places).forEach(
+      (share, at) => (paid[group.places[at]] = share),
+    );
     return { rate: group.rate, net, tax };
   });
 
@@ -51,7 +61,7 @@ export const priceSale = ({ taxMode, currency, lines, cartDiscount }) => {
     tax: spell(tax),
     apart,
     subtotal: spell(subtotal),
-    rounding: spell(beforeDiscount.plus(held).minus(subtotal)),
+    rounding: spell(beforeDiscount.plus(undiscounted([...lines.keys()])).minus(subtotal)),
     cartDiscount: spell(discount),
     taxes: taxes.map((row) => ({ rate: row.rate, net: spell(row.net), tax: spell(row.tax) })),
     lines: shown.map(({ lineTotal }, place) => ({ lineTotal, paid: spell(paid[place]) })),

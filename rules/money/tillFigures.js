@@ -25,7 +25,7 @@ export const tillFigures = ({ currency, entries, moves }) => {
     kinds: Object.fromEntries(
       LEDGER_KINDS.flatMap((kind) => {
         const rows = ofKind(booked, kind);
-        if (rows.length === 0 && !ENTRY_KINDS[kind].holdsGoods) return [];
+        if (rows.length === 0 && !ENTRY_KINDS[kind].standard) return [];
         return [[kind, { count: rows.length, total: add(rows, ({ total }) => total) }]];
       }),
     ),

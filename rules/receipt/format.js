@@ -1,5 +1,7 @@
 import { storeTime } from '../businessDay.js';
-import { Decimal, toAmount, toPlain } from '../decimal.js';
+import { Decimal, QUANTITY_PLACES, toAmount, toPlain } from '../decimal.js';
+import { caseCountOf, unitOf } from '../saleLine.js';
+import { isMeasured, UNITS } from '../units.js';
 
 // Intl is no use here: it takes floats, differs between Hermes and browsers, and writes spaces that printers lack.
 
@@ -35,9 +37,20 @@ export const formatPrice = (price, currency, language) => {
   return withCurrency(spell(exact, language), currency, language);
 };
 
-/** `2`, `0,5` or, for weighed goods, `2,750 kg`. */
-export const formatQty = (qty, language, unit) =>
-  unit === 'kg' ? `${spell(new Decimal(qty).toFixed(3), language)} kg` : spell(toPlain(qty), language);
+/** `2`, `0,5` or, for measured goods, `2,750 kg` and `1,50 m`. */
+export const formatQty = (qty, language, unit) => {
+  if (!isMeasured(unit)) return spell(toPlain(qty), language);
+  const { symbol, places } = UNITS[unit];
+  const isFiner = !new Decimal(qty).round(places).eq(qty);
+  return `${spell(new Decimal(qty).toFixed(isFiner ? QUANTITY_PLACES : places), language)} ${symbol}`;
+};
+
+/** How much a line of a cart or a sale holds. Whole cases read `2 × 12`. */
+export const formatLineQty = (line, language, times = '×') => {
+  const cases = caseCountOf(line);
+  const qty = formatQty(cases ? line.packQty : line.qty, language, unitOf(line));
+  return cases ? `${formatQty(cases, language)} ${times} ${qty}` : qty;
+};
 
 /** `5,5 %` or `5.5%`. */
 export const formatPercent = (rate, language) =>

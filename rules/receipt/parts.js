@@ -22,6 +22,7 @@ export const storeHeader = (store, language, { duplicate } = {}) => {
 
 export const taxTable = (taxes, currency, language) => {
   const words = receiptWords(language);
+  if (taxes.length === 0) return [];
   return [
     block.columns([words.rate, words.net, words.vat, words.gross], { bold: true }),
     ...taxes.map(({ rate, net, tax }) =>

@@ -1,10 +1,18 @@
 import { receiptCode } from '../barcodes/index.js';
 import { Decimal, isZero, sum, toAmount } from '../decimal.js';
-import { isPriceLabel, unitOf } from '../saleLine.js';
+import { saleIdOf } from '../ledger.js';
+import { isDeposit, isPriceLabel, isTurnover } from '../saleLine.js';
 import { block, makeDocument } from './document.js';
-import { formatDateTime, formatMoney, formatPercent, formatPrice, formatQty } from './format.js';
+import {
+  formatDateTime,
+  formatLineQty,
+  formatMoney,
+  formatPercent,
+  formatPrice,
+  formatQty,
+} from './format.js';
 import { storeHeader, taxTable } from './parts.js';
-import { receiptWords } from './words.js';
+import { lineName, receiptWords } from './words.js';
 
 const negative = (amount) => new Decimal(amount ?? 0).neg();
 
@@ -19,25 +27,23 @@ const penOf = (currency, language) => {
   };
 };
 
-const nameOf = (line) => line.name || line.sku || line.productId;
-
 const grossOf = (line, currency) => toAmount(new Decimal(line.qty).times(line.unitPrice), currency);
 
 const saleLine = (line, { currency, language, words, row, rowUnlessZero }) => {
   const detail = [
-    `${formatQty(line.qty, language, unitOf(line))} x ${formatPrice(line.unitPrice, currency, language)}`,
+    `${formatLineQty(line, language, 'x')} x ${formatPrice(line.unitPrice, currency, language)}`,
     isPriceLabel(line) && !isZero(line.stockQty) && formatQty(line.stockQty, language, line.unit),
-    `${words.vat} ${formatPercent(line.taxRate ?? 0, language)}`,
+    isTurnover(line) && `${words.vat} ${formatPercent(line.taxRate ?? 0, language)}`,
   ];
   return [
-    row(nameOf(line), grossOf(line, currency)),
+    row(lineName(line, language), grossOf(line, currency)),
     block.text(detail.filter(Boolean).join(', '), { detail: true }),
     rowUnlessZero(words.discount, negative(line.lineDiscount), { detail: true }),
   ];
 };
 
-const tenderLabel = ({ method, terminalRef, reference }, words) =>
-  [words[method] ?? method, terminalRef ?? reference].filter(Boolean).join(' ');
+const tenderLabel = ({ method, terminalRef, reference, payoutId }, words) =>
+  [payoutId ? words.empties : (words[method] ?? method), terminalRef ?? reference].filter(Boolean).join(' ');
 
 const saleBody = (sale, store, pen) => {
   const { currency, words, row, rowUnlessZero } = pen;
@@ -57,6 +63,7 @@ const saleBody = (sale, store, pen) => {
     rowUnlessZero(words.rounding, goods.minus(shown)),
     exclusive && [row(words.netTotal, goods), row(words.vat, tax)],
     row(words.total, sale.total, { bold: true, large: true }),
+    rowUnlessZero(words.deposits, sum(sale.lines.filter(isDeposit).map((line) => grossOf(line, currency)))),
     rowUnlessZero(words.cashRounding, sale.cashRounding),
     sale.payments
       .filter(({ status }) => status === 'approved')
@@ -67,10 +74,13 @@ const saleBody = (sale, store, pen) => {
 
 const refundBody = (entry, { language, words, row, rowUnlessZero }) => [
   entry.saleNumber && block.row(words.original, entry.saleNumber),
-  block.text(`${words.reason} ${entry.cancelReason ?? entry.reason}`),
+  (entry.cancelReason ?? entry.reason) && block.text(`${words.reason} ${entry.cancelReason ?? entry.reason}`),
   block.rule(),
   entry.lines.map((line) =>
-    row(`${formatQty(line.qty, language, line.unit)} x ${nameOf(line)}`, negative(line.lineTotal)),
+    row(
+      `${formatQty(line.qty, language, line.unit)} x ${lineName(line, language)}`,
+      negative(line.lineTotal),
+    ),
   ),
   block.rule(),
   row(words.refund, entry.total, { bold: true, large: true }),
@@ -96,7 +106,7 @@ export const receiptDocument = ({ kind, record, store, language, duplicate }) =>
     isSale ? [block.rule(), saleBody(record, store, pen)] : refundBody(record, pen),
     block.rule(),
     taxTable(taxes, pen.currency, language),
-    block.qr(receiptCode(isSale ? record.id : record.saleId)),
+    block.qr(receiptCode(saleIdOf(kind, record))),
     (store.receiptFooter ?? '')
       .split('\n')
       .filter(Boolean)

@@ -1,9 +1,15 @@
+import { isDeposit } from '../saleLine.js';
+
 // These live beside the builders, not in the app's locales, because the server writes the same receipt in emails.
 const WORDS = {
   en: {
     sale: 'Receipt',
     cancellation: 'Cancellation',
     return: 'Return',
+    payout: 'Empties',
+    deposit: 'Deposit',
+    deposits: 'Of which deposits',
+    empties: 'Empties returned',
     duplicate: 'DUPLICATE',
     demo: 'DEMO - NOT A REAL RECEIPT',
     taxId: 'VAT no.',
@@ -34,6 +40,10 @@ const WORDS = {
     sale: 'Ticket',
     cancellation: 'Annulation',
     return: 'Retour',
+    payout: 'Déconsigne',
+    deposit: 'Consigne',
+    deposits: 'Dont consignes',
+    empties: 'Emballages rendus',
     duplicate: 'DUPLICATA',
     demo: 'DÉMO - TICKET SANS VALEUR',
     taxId: 'N° TVA',
@@ -63,3 +73,9 @@ const WORDS = {
 };
 
 export const receiptWords = (language) => WORDS[language === 'fr' ? 'fr' : 'en'];
+
+/** What a line is called. A deposit bears the name of its goods, so it says what it is. */
+export const lineName = (line, language) =>
+  isDeposit(line)
+    ? [receiptWords(language).deposit, line.name].filter(Boolean).join(' ')
+    : line.name || line.sku || line.productId;

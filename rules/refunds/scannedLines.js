@@ -1,8 +1,9 @@
 import { Decimal } from '../decimal.js';
 import { Refusal } from '../Refusal.js';
 import { isPriceLabel, unitOf } from '../saleLine.js';
+import { isMeasured } from '../units.js';
 
-const isWeighing = ({ product, measured }) => product.unit === 'kg' && measured;
+const isWeighing = ({ product, measured }) => isMeasured(product.unit) && measured;
 
 // A label stands for the one piece that it was stuck on. A plain barcode stands for any line of its product.
 const carries = (line, scan) => {
@@ -12,7 +13,7 @@ const carries = (line, scan) => {
 
 const quantityOf = (line, left, scan) => {
   if (isPriceLabel(line)) return '1';
-  return unitOf(line) === 'kg' && !isWeighing(scan) ? left : scan.qty;
+  return isMeasured(unitOf(line)) && !isWeighing(scan) ? left : scan.qty;
 };
 
 const termsOf = ({ unitPrice, lineDiscount, qty: sold, stockQty }, qty) =>

@@ -1,5 +1,6 @@
-import { Decimal, sum, toAmount, toPlain, ZERO } from '../decimal.js';
+import { Decimal, minorPlaces, sum, toAmount, toPlain, ZERO } from '../decimal.js';
 import { spreadAmount } from '../money/index.js';
+import { shareAmong } from '../money/shareAmong.js';
 import { exactTotalOf, isTurnover, placesByRate } from '../saleLine.js';
 
 const untaxed = (paid, places) => ({ rate: '0', paid, tax: ZERO, places });
@@ -30,8 +31,11 @@ const taxGroups = (sale) => {
 export const paidShares = (sale) => {
   const shares = [];
   for (const { rate, paid, tax, places } of taxGroups(sale)) {
-    const weights = places.map((place) => exactTotalOf(sale.lines[place]));
-    const paidParts = spreadAmount(paid, weights, sale.currency);
+    const lines = places.map((place) => sale.lines[place]);
+    const whole = new Decimal(toAmount(paid, sale.currency));
+    const paidParts = shareAmong(whole, lines, sale.taxMode, minorPlaces(sale.currency)).map((part) =>
+      toAmount(part, sale.currency),
+    );
     const taxParts = spreadAmount(tax, paidParts, sale.currency);
     places.forEach((place, at) => (shares[place] = { rate, paid: paidParts[at], tax: taxParts[at] }));
   }

@@ -18,7 +18,7 @@ const keyedBy = (keys, always, schema) =>
     Object.fromEntries(keys.map((key) => [key, always.includes(key) ? schema : Type.Optional(schema)])),
   );
 
-const WITH_GOODS = LEDGER_KINDS.filter((kind) => ENTRY_KINDS[kind].holdsGoods);
+const STANDARD_KINDS = LEDGER_KINDS.filter((kind) => ENTRY_KINDS[kind].standard);
 
 const signature = {
   id: Id,
@@ -47,7 +47,7 @@ export const payloads = {
     tillCode: Code,
     number: Count,
     openedAt: Instant,
-    kinds: keyedBy(LEDGER_KINDS, WITH_GOODS, Type.Object({ count: Count, total: Sum })),
+    kinds: keyedBy(LEDGER_KINDS, STANDARD_KINDS, Type.Object({ count: Count, total: Sum })),
     total: Sum,
     grandTotal: Sum,
     cashRounding: Sum,

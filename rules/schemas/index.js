@@ -2,6 +2,7 @@ import { Type } from '@sinclair/typebox';
 import { payloads as cards } from './cards.js';
 import { payloads as cashUp } from './cashUp.js';
 import { Code, Id, maybe, Reason } from './common.js';
+import { payloads as payout } from './payout.js';
 import { payloads as receipts } from './receipts.js';
 import { payloads as refunds } from './refunds.js';
 import { payloads as sale } from './sale.js';
@@ -15,6 +16,7 @@ export const PAYLOADS = Object.freeze({
   resolution: Type.Object({ itemId: Id, entityType: Code, note: maybe(Reason) }),
   ...sale,
   ...refunds,
+  ...payout,
   ...cashUp,
   ...cards,
   ...receipts,

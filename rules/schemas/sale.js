@@ -82,6 +82,13 @@ const SaleLine = Type.Object({
   taxRate: maybe(Unsigned),
   // What leaves stock where that is not `qty`: the weight behind a price label.
   stockQty: maybe(Unsigned),
+  keepsStock: maybe(Type.Boolean()),
+  // The units in each case, where the goods were scanned by the case.
+  packQty: maybe(Unsigned),
+  // What was scanned, where the catalog has no such product.
+  barcode: maybe(key(LIMITS.codeLength)),
+  // On a deposit, the place of its goods among the lines.
+  depositOf: maybe(Type.Integer({ minimum: 0, maximum: LIMITS.linesPerSale - 1 })),
   lot: maybe(Code),
   expiry: maybe(Day),
 });
@@ -94,6 +101,8 @@ export const Payment = Type.Object({
   amount: Unsigned,
   status: oneOf(['approved', 'declined', 'pending']),
   terminalRef: maybe(Code),
+  // This cash is what a payout owed for empties, and never left the drawer.
+  payoutId: maybe(Id),
   cardMode: maybe(oneOf(['standalone', 'linked'])),
   reference: maybe(Code),
   approval: maybe(Approval),

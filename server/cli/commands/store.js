@@ -28,6 +28,7 @@ const settingOptions = (command) =>
     .option('--day-start <time>', 'when a business day begins; 00:00 at first')
     .option('--discount-limit <percent>', "deepest discount without a manager's PIN; 20 at first", withPoint)
     .option('--cash-rounding <step>', `such as 0.05, or ${NONE}`, withPoint)
+    .option('--deposit-tax-rate <percent>', `the tax on deposits; ${NONE} at first`, withPoint)
     .option(
       '--scale-rules <rules>',
       `prefix:value[:valueDigits[:itemDigits]],… where value is ${SCALE_VALUES.join(', ')}; or ${NONE}`,
@@ -39,7 +40,15 @@ const settingOptions = (command) =>
     .option('--vat-exemption <reason>', 'why goods at 0% bear no VAT, for invoices; or zero-rated')
     .option('--receipt-footer <text>', 'last line of a receipt');
 
-const CLEARABLE = ['cashRounding', 'address', 'taxId', 'siret', 'vatExemption', 'receiptFooter'];
+const CLEARABLE = [
+  'cashRounding',
+  'depositTaxRate',
+  'address',
+  'taxId',
+  'siret',
+  'vatExemption',
+  'receiptFooter',
+];
 
 const LISTED = 'id name currency taxMode timeZone dayStart discountLimit cashRounding'.split(' ');
 

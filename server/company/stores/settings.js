@@ -18,6 +18,7 @@ const Settings = Type.Object({
   dayStart: Type.String({ pattern: '^([01]\\d|2[0-3]):[0-5]\\d$', description: 'a time such as 04:00' }),
   discountLimit: Unsigned,
   cashRounding: maybe(Unsigned),
+  depositTaxRate: maybe(Unsigned),
   address: maybe(Name),
   taxId: maybe(Code),
   siret: maybe(Type.String({ pattern: '^\\d{14}$', description: '14 digits' })),
@@ -42,6 +43,7 @@ const checkSettings = (store) => {
   checkScaleRules(store.scaleRules);
   if (!isTimeZone(store.timeZone)) refuse('timeZone', 'an IANA name such as Europe/Paris');
   if (new Decimal(store.discountLimit).gt(100)) refuse('discountLimit', 'a percentage from 0 to 100');
+  if (new Decimal(store.depositTaxRate ?? 0).gt(100)) refuse('depositTaxRate', 'a percentage from 0 to 100');
   const step = store.cashRounding && new Decimal(store.cashRounding);
   if (step && (step.eq(0) || !step.eq(toAmount(step, store.currency)))) {
     refuse('cashRounding', `an amount of ${store.currency} above zero, such as 0.05`);

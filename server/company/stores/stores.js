@@ -11,6 +11,7 @@ export const STORE_DEFAULTS = Object.freeze({
   dayStart: '00:00',
   discountLimit: '20',
   cashRounding: null,
+  depositTaxRate: null,
   cardMode: 'none',
   terminalIds: [],
   mail: false,

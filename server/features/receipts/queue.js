@@ -1,4 +1,4 @@
-import { ACCESS, isErasedBy, KEEP_EMAIL_MS, Refusal } from '../../../rules/index.js';
+import { ACCESS, isErasedBy, KEEP_EMAIL_MS, Refusal, saleIdOf } from '../../../rules/index.js';
 import { insertNew, selectInStore } from '../../core/db/bulk.js';
 import { nativeSha256 } from '../../core/digest.js';
 import { findEntry } from '../../core/ledger/entries.js';
@@ -16,10 +16,7 @@ export const mayKeep = async (db, { storeId, nowMs }, address) => {
 export const queueReceipt = async (write, { id, saleId, entryId, email, language, duplicate, createdAt }) => {
   const { trx, store, now, services } = write;
   const entry = await findEntry(trx, entryId ?? saleId);
-  if (
-    entry?.storeId !== store.id ||
-    (entry.kind === 'sale' ? entry.record.id : entry.record.saleId) !== saleId
-  ) {
+  if (entry?.storeId !== store.id || saleIdOf(entry.kind, entry.record) !== saleId) {
     throw new Refusal('receipt_sale_not_found', 'The server does not have this sale', { retry: true });
   }
   const isKept = await mayKeep(trx, { storeId: store.id, nowMs: Date.parse(now) }, { email, createdAt });

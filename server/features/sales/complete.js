@@ -1,4 +1,4 @@
-import { LIMITS, priceSale, Refusal, settle, toAmount, toPlain } from '../../../rules/index.js';
+import { LIMITS, priceSale, Refusal, settle, toAmount, toPlain, toPrice } from '../../../rules/index.js';
 
 const isText = (value) => typeof value === 'string';
 const isTextOrAbsent = (value) => value === undefined || isText(value);
@@ -15,12 +15,6 @@ const isComplete = (sale) =>
   sale.lines.every(isCompleteLine) &&
   sale.payments.every(({ amount }) => isText(amount));
 
-// A unit price may be finer than the currency's minor unit.
-const toPrice = (value, currency) => {
-  const [amount, plain] = [toAmount(value, currency), toPlain(value)];
-  return plain.length > amount.length ? plain : amount;
-};
-
 /** A sale from another system, with what it left out taken from the store and its catalog. */
 const completeSale = (sale, store, products) => {
   const currency = sale.currency ?? store.currency;
@@ -32,6 +26,8 @@ const completeSale = (sale, store, products) => {
       name: line.name ?? product?.name ?? line.productId,
       sku: line.sku ?? product?.sku,
       unit: line.unit ?? product?.unit,
+      kind: line.kind ?? product?.kind,
+      keepsStock: line.keepsStock ?? product?.keepsStock,
       qty: toPlain(line.qty),
       stockQty: line.stockQty ? toPlain(line.stockQty) : undefined,
       unitPrice: toPrice(line.unitPrice, currency),

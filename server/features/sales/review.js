@@ -2,8 +2,12 @@ import {
   Decimal,
   DEFAULT_DISCOUNT_LIMIT,
   discountToApprove,
+  isMeasured,
   isPriceLabel,
   isZero,
+  kindOf,
+  movesStock,
+  takesDiscounts,
   toAmount,
 } from '../../../rules/index.js';
 import { MAX_NAMED_PRODUCTS } from '../../core/audit/record.js';
@@ -14,20 +18,26 @@ import { amountDue, amountPaid, isSame, isSameTaxTable } from '../../core/ledger
 const isLabelTooCheap = (line, product, { discountLimit }) => {
   const stock = new Decimal(line.stockQty);
   // The weight behind a price is rounded to the gram, and a piece is never less than one.
-  const least =
-    product.unit === 'kg' ? stock.minus('0.001') : stock.gt(line.qty) ? stock : new Decimal(line.qty);
+  const least = isMeasured(product.unit)
+    ? stock.minus('0.001')
+    : stock.gt(line.qty)
+      ? stock
+      : new Decimal(line.qty);
   const share = new Decimal(100).minus(discountLimit ?? DEFAULT_DISCOUNT_LIMIT).div(100);
   return new Decimal(line.qty).times(line.unitPrice).lt(least.times(product.price).times(share));
 };
 
-// Where the catalog has no price, the cashier types one.
+// Where the catalog has no price, or an open one, the cashier types it.
 const priceDiffers = (line, product, store) =>
   isPriceLabel(line)
     ? isLabelTooCheap(line, product, store)
-    : !isSame(line.unitPrice, product.price) && !isZero(product.price);
+    : !isSame(line.unitPrice, product.price) && !isZero(product.price) && !product.openPrice;
 
 const LINE_DOUBTS = Object.entries({
-  product_unknown: (line, product) => !product,
+  product_unknown: (line, product) => !product && takesDiscounts(line),
+  // Sold as something else, goods would escape their tax or their stock.
+  kind_differs: (line, product) =>
+    product && (kindOf(line) !== kindOf(product) || movesStock(line) !== movesStock(product)),
   product_retired: (line, product) => product?.active === false,
   price_differs: (line, product, store) => product && priceDiffers(line, product, store),
   weight_unknown: (line) => isPriceLabel(line) && isZero(line.stockQty),

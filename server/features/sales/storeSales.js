@@ -2,6 +2,7 @@ import { canonical, Refusal, saleMovements, toPlain } from '../../../rules/index
 import { flag } from '../../core/audit/record.js';
 import { claimCardPayments } from '../cards/claims.js';
 import { getProducts } from '../../company/products/products.js';
+import { noteUnknownItems } from '../../company/products/unknownItems.js';
 import { selectByKeys } from '../../core/db/bulk.js';
 import { queuePosting } from '../../core/postings/queue.js';
 import { storeEntries } from '../../core/ledger/entries.js';
@@ -87,6 +88,7 @@ export const storeSales = async (write, sent) => {
   const sales = entries.map(({ record }) => record);
   await claimCardPayments(write, sales);
   await spendVouchers(write, sales);
+  await noteUnknownItems(write, sales);
   await queuePosting(
     write,
     documents.map((document) => ({ kind: 'sale', id: document.record.id, document, replay: write.replay })),

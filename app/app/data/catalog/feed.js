@@ -2,7 +2,7 @@ import { IN_LIST, insertRows, keptUntilSwept } from '../db/bulk.js';
 import { addWords, removeWords, wordsToIndex } from './wordIndex.js';
 import { foldWords } from './words.js';
 
-const PRODUCT_COLUMNS = ['key', 'store_id', 'id', 'sku', 'active', 'quick_key', 'words', 'product'];
+const PRODUCT_COLUMNS = 'key store_id id sku active quick_key category deposit words product'.split(' ');
 
 // Where a code is both a pack's and the product's own, the later row stands.
 const codeRows = ({ barcodes, packs }, key) => {
@@ -29,7 +29,7 @@ const insertProducts = async (tx, storeId, products) => {
   const { firstKey } = await tx.get('SELECT coalesce(max(key), 0) + 1 AS firstKey FROM products');
   const wordLists = products.map(({ name, sku }) => foldWords(`${name} ${sku}`).filter(isFirst));
   const rows = products.map((product, index) => {
-    const { id, sku, active, quickKey } = product;
+    const { id, sku, active, quickKey, category, deposit } = product;
     return [
       firstKey + index,
       storeId,
@@ -37,6 +37,8 @@ const insertProducts = async (tx, storeId, products) => {
       sku,
       active,
       Boolean(quickKey),
+      category ?? null,
+      deposit ?? null,
       ` ${wordLists[index].join(' ')}`,
       product,
     ];

@@ -3,6 +3,7 @@ import {
   ACCESS,
   hasRole,
   ledgerFigures,
+  lineName,
   Refusal,
   storeTime,
   sum,
@@ -37,14 +38,14 @@ const asText = (value) => {
 };
 
 /** An entry's line, then one for each correction of it, so that the columns add up to the takings. */
-const linesOf = (row, { store, point, word, nameOf, corrections, methods }) => {
+const linesOf = (row, { store, language, point, word, nameOf, corrections, methods }) => {
   const record = JSON.parse(row.record);
   const { total, taxes, tenders, cashRounding } = ledgerFigures(row.kind, record);
   const figure = (value) => toAmount(value, record.currency).replace('.', point);
   const tax = sum(taxes.map((rate) => rate.tax));
   const { date, time } = storeTime(store, record.createdAt);
-  const items = (record.lines ?? []).map(({ name, productId, qty }) =>
-    `${name ?? productId} × ${qty}`.replace(/\.(?=\d+$)/, point),
+  const items = (record.lines ?? []).map((line) =>
+    `${lineName(line, language)} × ${line.qty}`.replace(/\.(?=\d+$)/, point),
   );
   const cells = [
     date,
@@ -113,7 +114,11 @@ export const exportCsv = async (data, filter, { language, word, nameOf, write, a
   let after = null;
   do {
     const { rows, next } = await readPage(data, filter, { columns: 'kind, record', after, limit: PAGE_ROWS });
-    write(toLines(rows.flatMap((row) => linesOf(row, { store, point, word, nameOf, corrections, methods }))));
+    write(
+      toLines(
+        rows.flatMap((row) => linesOf(row, { store, language, point, word, nameOf, corrections, methods })),
+      ),
+    );
     count += rows.length;
     after = next;
   } while (after);

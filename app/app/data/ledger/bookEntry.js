@@ -3,7 +3,12 @@ import { ensureOpenTill } from './tillSession.js';
 import { readMeta, writeMeta } from '../db/meta.js';
 import { storeEntry } from './storeEntry.js';
 
-const ACTIONS = { sale: 'sale.paid', cancellation: 'sale.cancelled', return: 'sale.returned' };
+const ACTIONS = {
+  sale: 'sale.paid',
+  cancellation: 'sale.cancelled',
+  return: 'sale.returned',
+  payout: 'payout.made',
+};
 
 // Taken inside the entry's own transaction, so the numbers of a till have no gap.
 const nextNumber = async (op) => {

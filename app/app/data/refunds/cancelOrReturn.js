@@ -8,6 +8,7 @@ import {
   Refusal,
   whyNotCancel,
   whyNotReturn,
+  withDeposits,
 } from '../../../../rules/index.js';
 import { queueRefundRequest } from '../cards/refunds.js';
 import { bookEntry } from '../ledger/bookEntry.js';
@@ -17,7 +18,7 @@ import { refreshSale } from '../history/merge.js';
 const quote = async (db, store, { kind, id, saleId, lines, at }) => {
   const found = await readSaleWithLinked(db, store.id, saleId);
   if (!found) throw new Refusal('sale_not_found');
-  const facts = { store, ...found, lines, at };
+  const facts = { store, ...found, lines: lines && withDeposits({ ...found, lines }), at };
   const why = kind === 'return' ? whyNotReturn(facts) : whyNotCancel(facts);
   if (why) throw new Refusal(why);
   const figures = { id, ...(kind === 'return' ? priceReturn(facts) : priceCancellation(facts)) };

@@ -4,7 +4,7 @@ import { IN_LIST } from '../db/bulk.js';
 // it, which covers what is unsent, what a replay needs, and a resolved sale that the server will never have.
 const OLD_SALES = `
   SELECT sale.id FROM history_rows CROSS JOIN ledger AS sale USING (position)
-  WHERE history_rows.business_day < ? AND is_sale
+  WHERE history_rows.business_day < ? AND sale.sale_id = sale.id
     AND NOT EXISTS (SELECT 1 FROM outbox WHERE entity_id = sale.id)
     AND NOT EXISTS (
       SELECT 1 FROM ledger WHERE sale_id = sale.id

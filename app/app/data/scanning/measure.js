@@ -1,6 +1,6 @@
-import { Decimal, QUANTITY_PLACES, toPlain } from '../../../../rules/index.js';
+import { Decimal, isMeasured, QUANTITY_PLACES, toPlain } from '../../../../rules/index.js';
 
-/** How many kilograms or pieces a price pays for. Null when the product has no price to divide it by. */
+/** How many units or pieces a price pays for. Null when the product has no price to divide it by. */
 const amountBehind = (price, product) =>
   new Decimal(product.price).gt(0) ? new Decimal(price).div(product.price) : null;
 
@@ -18,17 +18,18 @@ const piecesBehind = (price, product) => {
  * A price label whose weight can't be known has a `stockQty` of 0, and is not `measured`.
  */
 export const measure = (product, packQty, { weight, price, count, item }) => {
-  const byWeight = product.unit === 'kg';
+  const byWeight = isMeasured(product.unit);
   const isPack = !new Decimal(packQty).eq(1);
   // Twelve hams are not twelve kilograms.
   const units = toPlain(new Decimal(packQty).times(byWeight && !isPack ? 1 : (count ?? 1)));
   // The weight on goods that are sold by the piece is for the carrier.
-  const soldWeight = byWeight ? weight : undefined;
-  if (!price) return { qty: soldWeight ?? units, measured: Boolean(soldWeight) || units !== '1' };
+  const soldWeight = product.unit === 'kg' ? weight : undefined;
+  const ofCase = isPack && !soldWeight && { packQty: toPlain(packQty) };
+  if (!price) return { qty: soldWeight ?? units, measured: Boolean(soldWeight) || units !== '1', ...ofCase };
   const pieces = item ? piecesBehind(price, product) : units;
-  const stockQty = byWeight ? (weight ?? weightBehind(price, product)) : pieces;
+  const stockQty = byWeight ? (soldWeight ?? weightBehind(price, product)) : pieces;
   return { qty: '1', price, stockQty, measured: stockQty !== '0' };
 };
 
-/** Whether somebody must type the weight: the goods are weighed, and no label gave it. */
-export const needsWeight = ({ product, measured }) => product.unit === 'kg' && !measured;
+/** Whether somebody must type a weight, a volume or a length that no label gave. */
+export const needsWeight = ({ product, measured }) => isMeasured(product.unit) && !measured;

@@ -1,28 +1,32 @@
 import {
   checkNonePending,
+  depositLines,
   discountToApprove,
   LIMITS,
   priceCart,
+  priceEmpties,
   Refusal,
-  settle,
 } from '../../../../rules/index.js';
+import { isEmpties, settleAfterEmpties } from './empties.js';
 
 export const emptyCart = (id) => ({ id, lines: [], discount: null, approval: null, payments: [] });
 
 export const hasTenders = (cart) => cart.payments.some(({ status }) => status !== 'declined');
 
-/** All that follows from a cart: its prices, what remains to pay, and the discount that still needs a PIN. */
+/** All that follows from a cart: its prices, its empties, what remains to pay, and the discount that still needs a PIN. */
 export const cartFigures = (cart, store) => {
   const { currency } = store;
-  const priced = priceCart({ store, lines: cart.lines, discount: cart.discount });
+  const goods = cart.lines.filter((line) => !isEmpties(line));
+  const empties = goods.length < cart.lines.length ? priceEmpties(store, cart.lines.filter(isEmpties)) : null;
+  const priced = priceCart({
+    store,
+    lines: [...goods, ...depositLines(store, goods)],
+    discount: cart.discount,
+  });
   return {
     priced,
-    settlement: settle({
-      total: priced.total,
-      currency,
-      payments: cart.payments,
-      cashStep: store.cashRounding,
-    }),
+    empties,
+    settlement: settleAfterEmpties({ total: priced.total, payments: cart.payments }, empties, store),
     toApprove: discountToApprove(
       { id: cart.id, currency, ...priced },
       store.discountLimit,
@@ -38,12 +42,17 @@ export const checkFits = (figure) => {
 };
 
 /** Refuses a change to the goods that the sale's record could not hold, or that its tenders rule out. */
-export const checkGoods = (cart, { priced, settlement }) => {
+export const checkGoods = (cart, { priced, empties, settlement }) => {
   checkNonePending(settlement);
-  if (cart.lines.length > LIMITS.linesPerSale) {
+  if (priced.lines.length + (empties?.lines.length ?? 0) > LIMITS.linesPerSale) {
     throw new Refusal('cart_full', 'The cart is full', { limit: LIMITS.linesPerSale });
   }
-  [priced.subtotal, priced.total, ...priced.lines.map(({ lineDiscount }) => lineDiscount)].forEach(checkFits);
+  [
+    priced.subtotal,
+    priced.total,
+    empties?.total ?? '0',
+    ...priced.lines.map(({ lineDiscount }) => lineDiscount),
+  ].forEach(checkFits);
   if (settlement.isPaid && hasTenders(cart)) {
     throw new Refusal('cart_below_tendered', 'The total would fall to what is already paid');
   }

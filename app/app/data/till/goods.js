@@ -1,6 +1,6 @@
-import { Decimal, isPriceLabel, Refusal } from '../../../../rules/index.js';
+import { caseCountOf, Decimal, isPriceLabel, Refusal } from '../../../../rules/index.js';
 import { checkGoods, emptyCart } from './figures.js';
-import { describeLine, findLine, replaceLine, withItem, withQuantity } from './lines.js';
+import { describeLine, findLine, needsAgeCheck, replaceLine, withItem, withQuantity } from './lines.js';
 
 /** The cart's actions on what is being bought. */
 export const goodsActions = ({ state, inTurn, show, commit, price, today, newId }) => {
@@ -34,22 +34,29 @@ export const goodsActions = ({ state, inTurn, show, commit, price, today, newId 
   };
 
   return {
-    /** `item` is `{ product, qty?, unitPrice?, stockQty?, lot?, expiry? }`. */
+    /** `item` is `{ product, qty?, unitPrice?, stockQty?, packQty?, lot?, expiry?, isAgeChecked? }`. */
     add: (item) =>
       inTurn(({ cart }) => {
         const next = withItem(cart, item, newId());
-        showGoods({ ...next, pricedOn: cart.pricedOn ?? today() }, next.lines.at(-1).id);
+        const [added, markedId] = [{ ...next, pricedOn: cart.pricedOn ?? today() }, next.lines.at(-1).id];
+        if (!needsAgeCheck(cart, item.product)) return showGoods(added, markedId);
+        const { name, ageLimit } = item.product;
+        if (!item.isAgeChecked) throw new Refusal('age_unchecked', 'Check the customer’s age', { name });
+        return commitGoods({ ...added, checkedAge: ageLimit }, markedId, 'cart.age_checked', {
+          name,
+          ageLimit,
+        });
       }),
 
     mark: (lineId) => state.setState({ markedId: lineId }),
 
     setQuantity: (lineId, qty) => inTurn(({ cart }) => changeQuantity(cart, findLine(cart, lineId), qty)),
 
-    /** Stepping down to nothing removes the line, and then answers as `removeLine` does. */
+    /** Whole cases step by a case. Stepping down to nothing removes the line, and then answers as `removeLine` does. */
     stepQuantity: (lineId, step) =>
       inTurn(({ cart }) => {
         const line = findLine(cart, lineId);
-        const qty = new Decimal(line.qty).plus(step);
+        const qty = new Decimal(caseCountOf(line) ? line.packQty : 1).times(step).plus(line.qty);
         return qty.gt(0) ? changeQuantity(cart, line, qty) : remove(cart, line);
       }),
 

@@ -1,4 +1,12 @@
-import { Decimal, isPriceLabel, isZero, QUANTITY_PLACES, Refusal, toPlain } from '../../../../rules/index.js';
+import {
+  Decimal,
+  isMeasured,
+  isPriceLabel,
+  isZero,
+  QUANTITY_PLACES,
+  Refusal,
+  toPlain,
+} from '../../../../rules/index.js';
 import { checkFits } from './figures.js';
 
 // A cart holds what was asked for, and no figure that follows from it: `priceCart` gives those.
@@ -6,6 +14,11 @@ import { checkFits } from './figures.js';
 
 /** A catalog price of 0 means that nobody has set one. */
 export const hasPrice = (product) => !isZero(product.price);
+
+export const asksPrice = (product) => Boolean(product.openPrice) || !hasPrice(product);
+
+/** Whether the customer's age must be checked first. One check covers a sale, up to the age that it was for. */
+export const needsAgeCheck = (cart, { ageLimit }) => ageLimit > (cart.checkedAge ?? 0);
 
 export const findLine = (cart, lineId) => {
   const line = cart.lines.find(({ id }) => id === lineId);
@@ -35,7 +48,7 @@ export const withPrice = (line, unitPrice) => {
   return { ...line, unitPrice, formerPrice, discount: isOvertaken ? null : line.discount };
 };
 
-const newLine = (id, { product, unitPrice, stockQty, lot, expiry }) => ({
+const newLine = (id, { product, unitPrice, stockQty, packQty, lot, expiry }) => ({
   id,
   productId: product.id,
   kind: product.kind ?? undefined,
@@ -47,6 +60,10 @@ const newLine = (id, { product, unitPrice, stockQty, lot, expiry }) => ({
   hasOwnPrice: unitPrice ? true : undefined,
   taxRate: product.taxRate,
   stockQty: stockQty ?? undefined,
+  packQty: packQty ?? undefined,
+  keepsStock: product.keepsStock ?? undefined,
+  barcode: product.barcode,
+  deposit: product.deposit ?? undefined,
   lot: lot ?? undefined,
   expiry: expiry ?? undefined,
   discount: null,
@@ -60,7 +77,9 @@ const canJoin = (line, added) =>
   line.taxRate === added.taxRate &&
   line.lot === added.lot &&
   line.expiry === added.expiry &&
-  line.unit !== 'kg' &&
+  line.packQty === added.packQty &&
+  line.deposit === added.deposit &&
+  !isMeasured(line.unit) &&
   !line.discount &&
   !isPriceLabel(line) &&
   !isPriceLabel(added);

@@ -1,11 +1,11 @@
-import { Decimal, parseTyped, Refusal, toMilli } from '../../../../rules/index.js';
+import { Decimal, isMeasured, parseTyped, Refusal, toMilli } from '../../../../rules/index.js';
 import { readProducts } from '../catalog/index.js';
 
 const isWhole = (qty) => new Decimal(qty).mod(1).eq(0);
 
 /** Whether a quantity is a fraction of goods that come by the piece. A document that asks for a fraction allows one. */
 export const splitsPiece = (qty, { unit, askedQty = 0 }) =>
-  unit !== 'kg' && isWhole(askedQty) && !isWhole(qty);
+  !isMeasured(unit) && isWhole(askedQty) && !isWhole(qty);
 
 /** A product's quantity of zero or more, in thousandths. Anything else is refused before it reaches a draft. */
 export const checkedMilli = async (op, { productId, askedQty }, qty) => {

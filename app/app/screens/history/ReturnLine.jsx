@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, Text, View } from 'react-native';
-import { Decimal, toPlain, unitOf } from '../../../../rules/index.js';
+import { Decimal, isMeasured, toPlain, unitOf } from '../../../../rules/index.js';
 import { useFormat } from '../../hooks/useFormat';
 import { useLargeText } from '../../hooks/useLayout';
 import Chips from '../../components/Chips';
@@ -15,7 +15,7 @@ const ReturnLine = ({ line, paid, held, choice, onChange, onType }) => {
   const unit = unitOf(line);
   const qty = new Decimal(choice.qty);
   // A weighed piece comes back whole, unless a weight is typed.
-  const step = unit === 'kg' ? held : 1;
+  const step = isMeasured(unit) ? held : 1;
   const setQty = (next) =>
     onChange({ ...choice, qty: next.gt(held) ? held : toPlain(next.gt(0) ? next : 0) });
 

@@ -13,6 +13,7 @@ import Receipt from '../../modals/receipt/Receipt';
 import RefundRequests from '../refunds/RefundRequests';
 import CancelOrReturn from './CancelOrReturn';
 import InvoiceAction from './invoice/InvoiceAction';
+import LoneEntry from './LoneEntry';
 import SaleFigures from './SaleFigures';
 import SaleGone from './SaleGone';
 import SaleHeading from './SaleHeading';
@@ -31,7 +32,8 @@ const SaleDetail = ({ saleId, onClose }) => {
   const [copy, setCopy] = useState(null);
   const startCancelling = useAction(async () => setQuote(await quoteCancellation(data, { saleId })));
 
-  if (!detail) return <SaleGone loading={detail === undefined} />;
+  if (detail === undefined) return <SaleGone loading />;
+  if (detail === null) return <LoneEntry id={saleId} onClose={onClose} />;
   const { sale, standing, held, whyNotCancel, whyNotReturn, timeline } = detail;
   const cancellation = timeline.find(({ type }) => type === 'cancellation');
   const handleCancel = (decision) => cancelSale(data, { saleId, ...decision });

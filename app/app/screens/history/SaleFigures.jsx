@@ -23,9 +23,9 @@ const SaleFigures = ({ sale }) => {
       value={format.money(tax)}
     />
   ));
-  const paymentLabel = ({ method, status, reference, terminalRef }) =>
+  const paymentLabel = ({ method, status, reference, terminalRef, payoutId }) =>
     [
-      t(`history.tenders.${method}`),
+      payoutId ? t('goods.empties.title') : t(`history.tenders.${method}`),
       status !== 'approved' && t(`history.payments.${status}`),
       reference ?? terminalRef,
     ]

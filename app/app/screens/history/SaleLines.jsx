@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { Decimal, unitOf } from '../../../../rules/index.js';
+import { Decimal, lineName, unitOf } from '../../../../rules/index.js';
 import { useFormat } from '../../hooks/useFormat';
 import ActionButton from '../../components/ActionButton';
 import Section from '../../components/Section';
@@ -21,9 +21,9 @@ const SaleLines = ({ sale, held }) => {
         return (
           <View key={place} className="flex-row gap-3">
             <View className="flex-1">
-              <Text className="text-base font-semibold text-ink">{line.name}</Text>
+              <Text className="text-base font-semibold text-ink">{lineName(line, format.language)}</Text>
               <Text className="text-sm tabular-nums text-muted">
-                {`${format.qty(line.qty, unitOf(line))} × ${format.price(line.unitPrice)}`}
+                {`${format.lineQty(line)} × ${format.price(line.unitPrice)}`}
               </Text>
               {new Decimal(line.lineDiscount ?? 0).gt(0) && (
                 <Text className="text-sm text-muted">

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import {
   Decimal,
+  followsGoods,
+  isMeasured,
   isPriceLabel,
   isZero,
   paidShares,
@@ -13,6 +15,7 @@ import {
   toPlain,
   unitOf,
   whyNotReturn,
+  withDeposits,
 } from '../../../../rules/index.js';
 import ActionButton from '../../components/ActionButton';
 import Dialog from '../../components/Dialog';
@@ -43,7 +46,7 @@ const usePaidText = (sale) => {
 
   return (place) => {
     const line = sale.lines[place];
-    const isWeighedLabel = isPriceLabel(line) && line.unit === 'kg' && !isZero(line.stockQty);
+    const isWeighedLabel = isPriceLabel(line) && isMeasured(line.unit) && !isZero(line.stockQty);
     return t(isZero(line.lineDiscount) ? 'till.return.paid' : 'till.return.paidDiscounted', {
       qty: isWeighedLabel ? format.qty(line.stockQty, line.unit) : format.qty(line.qty, unitOf(line)),
       amount: format.money(shares[place].paid, sale.currency),
@@ -78,9 +81,10 @@ const ReturnForm = ({ detail: { sale, linked, held, whyNotReturn: closed } }) =>
   const choiceAt = (place) => choices[place] ?? NOTHING;
   const choose = (place, changes) =>
     setChoices((all) => ({ ...all, [place]: { ...(all[place] ?? NOTHING), ...changes } }));
-  const lines = sale.lines
+  const chosen = sale.lines
     .map((_, saleLine) => ({ saleLine, ...choiceAt(saleLine) }))
     .filter(({ qty }) => qty !== '0');
+  const lines = withDeposits({ sale, linked, lines: chosen });
   const why = whyNotReturn({ sale, linked, lines });
   const total = why ? '0' : priceReturn({ store, sale, linked, lines }).total;
 
@@ -139,23 +143,25 @@ const ReturnForm = ({ detail: { sale, linked, held, whyNotReturn: closed } }) =>
         extraData={[choices, held]}
         keyExtractor={(_, place) => String(place)}
         ListHeaderComponent={heading}
-        renderItem={({ item, index }) => (
-          <ReturnLine
-            line={item}
-            paid={paidText(index)}
-            held={held[index]}
-            choice={choiceAt(index)}
-            onChange={(choice) => choose(index, choice)}
-            onType={() => setTyping(index)}
-          />
-        )}
+        renderItem={({ item, index }) =>
+          !followsGoods(item) && (
+            <ReturnLine
+              line={item}
+              paid={paidText(index)}
+              held={held[index]}
+              choice={choiceAt(index)}
+              onChange={(choice) => choose(index, choice)}
+              onType={() => setTyping(index)}
+            />
+          )
+        }
       />
       {typing !== null && (
         <NumberEntry
           title={sale.lines[typing].name}
           subtitle={t('history.return.upTo', { qty: format.qty(held[typing], unitOf(sale.lines[typing])) })}
           initial={choiceAt(typing).qty}
-          places={unitOf(sale.lines[typing]) === 'kg' || held[typing].includes('.') ? QUANTITY_PLACES : 0}
+          places={isMeasured(unitOf(sale.lines[typing])) || held[typing].includes('.') ? QUANTITY_PLACES : 0}
           validate={(qty) => (new Decimal(qty).gt(held[typing]) ? t('errors.return_exceeds_sale') : null)}
           onSubmit={handleTyped}
           onCancel={() => setTyping(null)}

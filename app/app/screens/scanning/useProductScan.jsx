@@ -1,6 +1,6 @@
 import { useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native';
+import { Text, View } from 'react-native';
 import { Refusal } from '../../../../rules/index.js';
 import ActionButton from '../../components/ActionButton';
 import Dialog from '../../components/Dialog';
@@ -10,6 +10,7 @@ import { toast } from '../../components/toast';
 import { searchProducts } from '../../data/catalog/index.js';
 import { resolveScan } from '../../data/scanning/resolveScan.js';
 import { scanFeedback } from '../../devices/scanFeedback';
+import { useAction } from '../../hooks/useAction';
 import { useData } from '../../hooks/useData';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useFormat } from '../../hooks/useFormat';
@@ -45,7 +46,7 @@ const ProductChoice = ({ choices, onAnswer }) => {
 };
 
 /** Says why a scan gave no product. The next scan goes through to the screen, so nobody has to close it first. */
-const ScanProblem = ({ problem, onSearch, onClose }) => {
+const ScanProblem = ({ problem, onSearch, onSell, onClose }) => {
   const { t } = useTranslation();
   const { kind, code, product, location } = problem;
 
@@ -56,11 +57,16 @@ const ScanProblem = ({ problem, onSearch, onClose }) => {
       onClose={onClose}
       onTypedKey={(key) => key === 'Enter' && onClose()}
       footer={
-        onSearch ? (
-          <ActionButton icon="search" label={t('scan.searchByName')} onPress={onSearch} />
-        ) : (
-          <ActionButton label={t('scan.understood')} onPress={onClose} />
-        )
+        <View className="gap-2">
+          {onSell && (
+            <ActionButton variant="secondary" icon="sell" label={t('goods.unknown.sell')} onPress={onSell} />
+          )}
+          {onSearch ? (
+            <ActionButton icon="search" label={t('scan.searchByName')} onPress={onSearch} />
+          ) : (
+            <ActionButton label={t('scan.understood')} onPress={onClose} />
+          )}
+        </View>
       }
     >
       <Text numberOfLines={2} className="text-row font-bold tabular-nums text-ink">
@@ -76,12 +82,14 @@ const ScanProblem = ({ problem, onSearch, onClose }) => {
  *
  * `onProduct(hit)` takes a `product` result of `resolveScan`, and returns false or throws a Refusal to refuse it.
  * `onOther(result)` sees any other result first: true takes it, false refuses it, and nothing leaves it to this hook.
- * `onSearch(text)` opens the screen's search. `takesLocations` is as for `resolveScan`.
+ * `onSearch(text)` opens the screen's search, and `onUnknown(code)` sells what the catalog lacks.
+ * `takesLocations` is as for `resolveScan`.
  */
 export const useProductScan = ({
   onProduct,
   onOther,
   onSearch,
+  onUnknown,
   allowInactive = false,
   takesLocations = false,
   enabled = true,
@@ -165,7 +173,20 @@ export const useProductScan = ({
     setTimeout(() => latest.current.onSearch(problem.typed ? problem.code : ''));
   };
 
+  const sellUnknown = useAction(() => {
+    show(null);
+    return onUnknown(problem.code);
+  });
+  const maySell = onUnknown && problem?.kind === 'notFound' && problem.code !== '';
+
   if (question) return <ProductChoice choices={question.choices} onAnswer={question.answer} />;
   if (!problem) return null;
-  return <ScanProblem problem={problem} onSearch={onSearch && handleSearch} onClose={() => show(null)} />;
+  return (
+    <ScanProblem
+      problem={problem}
+      onSearch={onSearch && handleSearch}
+      onSell={maySell ? sellUnknown.run : undefined}
+      onClose={() => show(null)}
+    />
+  );
 };

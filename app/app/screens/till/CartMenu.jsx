@@ -10,6 +10,7 @@ import TextField from '../../components/TextField';
 import { toast } from '../../components/toast';
 import { useFormat } from '../../hooks/useFormat';
 import Confirm from '../../modals/Confirm';
+import Empties, { EmptiesRow } from './Empties';
 
 const CartMenu = ({ cart, onOpen, onClose }) => {
   const { t } = useTranslation();
@@ -32,6 +33,8 @@ const CartMenu = ({ cart, onOpen, onClose }) => {
     await cart.abandon();
     onClose();
   };
+
+  if (step === 'empties') return <Empties cart={cart} onClose={onClose} />;
 
   if (step === 'park') {
     return (
@@ -94,6 +97,7 @@ const CartMenu = ({ cart, onOpen, onClose }) => {
         onPress={() => handleGo('SalesHistory')}
       />
       <ListRow icon="payments" title={t('cashUp.title')} onPress={() => handleGo('CashUp')} />
+      <EmptiesRow onPress={() => setStep('empties')} />
     </Dialog>
   );
 };

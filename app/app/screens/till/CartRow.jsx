@@ -2,7 +2,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, Text, View } from 'react-native';
 import { useStore } from 'zustand';
-import { isPriceLabel, isZero } from '../../../../rules/index.js';
+import { containersOf, isPriceLabel, isZero } from '../../../../rules/index.js';
+import { isEmpties } from '../../data/till/empties.js';
 import { useFormat } from '../../hooks/useFormat';
 import { useLargeText } from '../../hooks/useLayout';
 import { usePriceText } from './usePriceText';
@@ -11,12 +12,17 @@ import { usePriceText } from './usePriceText';
 const figureOf = (line, name) => (state) =>
   state.priced.lines.find(({ id }) => id === line.id)?.[name] ?? '0';
 
+const lineTotalOf = (line) =>
+  isEmpties(line)
+    ? ({ empties }) => `-${empties?.lines.find(({ id }) => id === line.id)?.lineTotal ?? 0}`
+    : figureOf(line, 'lineTotal');
+
 const CartRow = ({ cart, line }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const largeText = useLargeText();
   const priceText = usePriceText();
-  const lineTotal = useStore(cart.state, figureOf(line, 'lineTotal'));
+  const lineTotal = useStore(cart.state, lineTotalOf(line));
   const lineDiscount = useStore(cart.state, figureOf(line, 'lineDiscount'));
   const marked = useStore(cart.state, ({ markedId }) => markedId === line.id);
 
@@ -24,7 +30,7 @@ const CartRow = ({ cart, line }) => {
     ? isZero(line.stockQty)
       ? t('till.weightUnknown')
       : format.qty(line.stockQty, line.unit)
-    : `${format.qty(line.qty, line.unit)} × ${priceText(line.unitPrice, line.unit)}`;
+    : `${format.lineQty(line)} × ${priceText(line.unitPrice, line.unit)}`;
   const share = line.discount?.kind === 'percent' ? ` ${format.percent(line.discount.value)}` : '';
 
   const size = largeText ? 'text-sm leading-4' : 'text-row';
@@ -50,6 +56,13 @@ const CartRow = ({ cart, line }) => {
           </View>
         ) : (
           figures
+        )}
+        {line.deposit && (
+          <Text className="text-sm tabular-nums text-muted">
+            {t('goods.deposit', {
+              amount: `${format.qty(containersOf(line))} × ${format.money(line.deposit)}`,
+            })}
+          </Text>
         )}
         {line.formerPrice && (
           <Text className="text-sm font-semibold tabular-nums text-warn">

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, Text, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Decimal, isZero } from '../../../../rules/index.js';
+import { Decimal, isDeposit, isMeasured, isZero, sum } from '../../../../rules/index.js';
 import { useFormat } from '../../hooks/useFormat';
 import { useLargeText } from '../../hooks/useLayout';
 import { useSession } from '../../hooks/useData';
@@ -9,16 +9,19 @@ import FigureRow from '../../components/FigureRow';
 
 // A weighing counts as one item, whatever it weighs.
 const countItems = (lines) =>
-  lines.reduce((count, { unit, qty }) => count + (unit === 'kg' ? 1 : Number(qty)), 0);
+  lines.reduce((count, { unit, qty }) => count + (isMeasured(unit) ? 1 : Number(qty)), 0);
 
 const CartTotals = ({ cart, onDiscount }) => {
   const { t } = useTranslation();
   const largeText = useLargeText();
   const format = useFormat();
   const exclusive = useSession((session) => session.store.taxMode === 'exclusive');
-  const { cart: contents, priced, settlement } = useStore(cart.state);
+  const { cart: contents, priced, empties, settlement } = useStore(cart.state);
   const { discount, lines } = contents;
   const share = discount?.kind === 'percent' ? ` ${format.percent(discount.value)}` : '';
+
+  const deposits = sum(priced.lines.filter(isDeposit).map(({ lineTotal }) => lineTotal));
+  const due = new Decimal(priced.total).minus(empties?.total ?? 0);
 
   return (
     <View>
@@ -34,6 +37,9 @@ const CartTotals = ({ cart, onDiscount }) => {
           value={format.money(new Decimal(priced.cartDiscount).neg())}
         />
       )}
+      {!isZero(deposits) && !largeText && (
+        <FigureRow label={t('goods.deposits')} value={format.money(deposits)} />
+      )}
       {exclusive && <FigureRow label={t('till.beforeTax')} value={format.money(priced.net)} />}
       {exclusive && <FigureRow label={t('till.tax')} value={format.money(priced.tax)} />}
       {!isZero(settlement.tendered) && (
@@ -44,9 +50,13 @@ const CartTotals = ({ cart, onDiscount }) => {
       )}
       <View className="flex-row flex-wrap items-center gap-x-2">
         <View>
-          <Text className="text-row font-bold text-ink">{t('till.total')}</Text>
+          <Text className="text-row font-bold text-ink">
+            {t(due.lt(0) ? 'goods.empties.owed' : 'till.total')}
+          </Text>
           {!largeText && (
-            <Text className="text-sm text-muted">{t('till.items', { count: countItems(lines) })}</Text>
+            <Text className="text-sm text-muted">
+              {t('till.items', { count: countItems(priced.lines.filter((line) => !isDeposit(line))) })}
+            </Text>
           )}
         </View>
         {lines.length > 0 && !largeText && (
@@ -64,7 +74,7 @@ const CartTotals = ({ cart, onDiscount }) => {
           aria-live="polite"
           className={`shrink grow text-right font-bold tabular-nums text-ink ${largeText ? 'text-xl leading-6' : 'text-total md:text-hero'}`}
         >
-          {format.money(priced.total)}
+          {format.money(due.lt(0) ? settlement.change : due)}
         </Text>
       </View>
     </View>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, View } from 'react-native';
 import IconButton from '../../components/IconButton';
 import Notice from '../../components/Notice';
+import { sameUnknownItem } from '../../data/till/unknownItem.js';
 import { isFullCountRunning } from '../../data/warehouse/counts.js';
 import { useAction } from '../../hooks/useAction';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
@@ -12,7 +13,7 @@ import CameraPane from '../scanning/CameraPane';
 import ReaderStatus from '../scanning/ReaderStatus';
 import ScanField from '../scanning/ScanField';
 import { useProductScan } from '../scanning/useProductScan';
-import QuickKeys from './QuickKeys';
+import ItemPane from './ItemPane';
 import SearchResults from './SearchResults';
 import { useSelling } from './useSelling';
 
@@ -45,7 +46,9 @@ const ItemFinder = ({ cart, wide, pane, onPane, children }) => {
       setQuery(text);
       field.current?.focus();
     },
-    onOther: ({ kind, saleId }) => {
+    onUnknown: (code) => sell({ code }),
+    onOther: ({ kind, code, saleId }) => {
+      if (kind === 'notFound' && sameUnknownItem(cart.state.getState().cart, code)) return sell({ code });
       if (kind !== 'receipt') return undefined;
       navigation.navigate('SaleDetail', { saleId });
       return true;
@@ -93,7 +96,7 @@ const ItemFinder = ({ cart, wide, pane, onPane, children }) => {
       </View>
       {pane === 'camera' && <CameraPane onClose={() => onPane(null)} />}
       {searching && <SearchResults query={query} onPick={pick.run} onClear={() => setQuery('')} />}
-      {showsKeys && <QuickKeys onPick={pick.run} />}
+      {showsKeys && <ItemPane onPick={pick.run} />}
       {!searching && !showsKeys && children}
       {outcome}
       {question}

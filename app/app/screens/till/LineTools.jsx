@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, Text, View } from 'react-native';
 import { useStore } from 'zustand';
-import { isPriceLabel, QUANTITY_PLACES } from '../../../../rules/index.js';
+import { isMeasured, isPriceLabel, QUANTITY_PLACES, UNITS } from '../../../../rules/index.js';
+import { isEmpties } from '../../data/till/empties.js';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
 import { useTapGuard } from '../../hooks/useTapGuard';
@@ -36,7 +37,7 @@ const LineTools = ({ cart, disabled }) => {
 
   const { qty, unit } = line;
   const fixed = isPriceLabel(line);
-  const weighed = unit === 'kg';
+  const weighed = isMeasured(unit);
   const handleStep = unlessResting((step) => change.run((lineId) => cart.stepQuantity(lineId, step)));
   const handleRemove = unlessResting(() => change.run(cart.removeLine));
   const handleEdit = (what) => setEditing({ what, line });
@@ -81,7 +82,7 @@ const LineTools = ({ cart, disabled }) => {
           <IconButton
             icon="percent"
             label={t('till.lineDiscount')}
-            disabled={disabled}
+            disabled={isEmpties(line) || disabled}
             onPress={() => handleEdit('discount')}
           />
           <IconButton
@@ -95,12 +96,12 @@ const LineTools = ({ cart, disabled }) => {
       </View>
       {editing?.what === 'quantity' && (
         <NumberEntry
-          title={t(weighed ? 'till.weight' : 'till.quantity')}
+          title={t(weighed ? `goods.measure.${unit}` : 'till.quantity')}
           subtitle={editing.line.name}
           initial={editing.line.qty}
           places={weighed ? QUANTITY_PLACES : 0}
-          unit={weighed ? t('till.kg') : null}
-          figure={{ kind: weighed ? 'weight' : 'pieces', unit }}
+          unit={weighed ? UNITS[unit].symbol : null}
+          figure={{ kind: unit === 'kg' ? 'weight' : 'pieces', unit }}
           onSubmit={handleQuantity}
           onCancel={handleClose}
         />

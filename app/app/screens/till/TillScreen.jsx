@@ -137,7 +137,14 @@ const Till = ({ cart }) => {
   return (
     <>
       <Counter cart={cart} onSold={setSale} />
-      {sale && <Receipt kind="sale" record={sale} onScan={scanBehind} onDone={handleDone} />}
+      {sale && (
+        <Receipt
+          kind={sale.refunds ? 'payout' : 'sale'}
+          record={sale}
+          onScan={scanBehind}
+          onDone={handleDone}
+        />
+      )}
     </>
   );
 };

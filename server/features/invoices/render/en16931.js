@@ -1,4 +1,4 @@
-import { Decimal, sum, toAmount } from '../../../../rules/index.js';
+import { Decimal, sum, toAmount, UNITS } from '../../../../rules/index.js';
 import { notesOf, REASONS, termsOf } from './words.js';
 
 const SIREN_SCHEME = '0002';
@@ -60,7 +60,7 @@ export const toEn16931 = (document, format) => {
   const toLine = ({ name, sku, unit, qty, rate, price, discount, net }, index) => ({
     'cbc:ID': String(index + 1),
     'cbc:InvoicedQuantity': qty,
-    'cbc:InvoicedQuantity@unitCode': unit === 'kg' ? 'KGM' : 'C62',
+    'cbc:InvoicedQuantity@unitCode': UNITS[unit]?.code ?? 'C62',
     ...money('LineExtensionAmount', net),
     ...(Number(discount) !== 0 && { 'cac:AllowanceCharge': [toAdjustment(`-${discount}`, 'discount')] }),
     'cac:Item': {

@@ -1,0 +1,51 @@
+export default {
+  goods: {
+    perUnit: '{{price}}/{{unit}}',
+    measure: { kg: 'Weight', l: 'Volume', m: 'Length' },
+    openPrice: 'Open price',
+    tabs: 'Categories',
+    bestSellers: 'Best sellers',
+    noProducts: 'The catalog is empty. Scan an item to sell it at a typed price.',
+    searchForMore: 'Search to find the others.',
+    deposit: 'Deposit {{amount}}',
+    deposits: 'Of which deposits',
+    unknown: {
+      sell: 'Sell it anyway',
+      name: 'Item {{code}}',
+      rate: 'VAT rate',
+      otherRate: 'Another rate',
+      rateTooHigh: 'A rate is 100% at most.',
+      hint: 'A manager will be asked to add it to the catalog.',
+    },
+    age: {
+      title: 'Aged {{years}} or over',
+      born: 'Born on or before {{date}}',
+      ask: 'Ask for proof of age: {{name}}',
+      confirm: 'Age checked',
+      refuse: 'Do not sell',
+    },
+    empties: {
+      title: 'Empties returned',
+      which: 'Which deposit do they bear?',
+      each: '{{amount}} each',
+      count: 'How many?',
+      owed: 'To hand back',
+    },
+  },
+  history: { kinds: { payout: 'Empties' } },
+  cashUp: { kinds: { payout: 'Empties paid back ({{number}})' } },
+  sync: { kinds: { payout: 'Empties paid back' } },
+  errors: { age_unchecked: 'Check the customer’s age before selling {{name}}.' },
+  flags: {
+    kind_differs:
+      'Sold as another kind of item than the catalog says, so its tax or stock may be wrong: {{products}}',
+    payout_amount_wrong: 'The figures of the payout {{number}} for empties do not add up.',
+  },
+  audit: {
+    cart_age_checked: 'Age checked',
+    payout_made: 'Empties paid back',
+    catalog_product_added: 'Product added',
+    catalog_product_changed: 'Product changed',
+    catalog_unknown_dismissed: 'Unknown item dismissed',
+  },
+};

@@ -1,0 +1,51 @@
+export default {
+  goods: {
+    perUnit: '{{price}}/{{unit}}',
+    measure: { kg: 'Poids', l: 'Volume', m: 'Longueur' },
+    openPrice: 'Prix libre',
+    tabs: 'Rayons',
+    bestSellers: 'Meilleures ventes',
+    noProducts: 'Le catalogue est vide. Scannez un article pour le vendre à un prix saisi.',
+    searchForMore: 'Utilisez la recherche pour les autres.',
+    deposit: 'Consigne {{amount}}',
+    deposits: 'Dont consignes',
+    unknown: {
+      sell: 'Vendre quand même',
+      name: 'Article {{code}}',
+      rate: 'Taux de TVA',
+      otherRate: 'Autre taux',
+      rateTooHigh: 'Un taux ne dépasse pas 100 %.',
+      hint: 'Un responsable sera invité à l’ajouter au catalogue.',
+    },
+    age: {
+      title: 'Interdit aux moins de {{years}} ans',
+      born: 'Né(e) le {{date}} ou avant',
+      ask: 'Demandez une pièce d’identité : {{name}}',
+      confirm: 'Âge vérifié',
+      refuse: 'Ne pas vendre',
+    },
+    empties: {
+      title: 'Emballages rendus',
+      which: 'Quelle est leur consigne ?',
+      each: '{{amount}} pièce',
+      count: 'Combien ?',
+      owed: 'À rendre',
+    },
+  },
+  history: { kinds: { payout: 'Déconsigne' } },
+  cashUp: { kinds: { payout: 'Déconsignes ({{number}})' } },
+  sync: { kinds: { payout: 'Déconsigne' } },
+  errors: { age_unchecked: 'Vérifiez l’âge du client avant de vendre {{name}}.' },
+  flags: {
+    kind_differs:
+      'Vendu sous une autre nature que celle du catalogue. Sa TVA ou son stock peuvent être faux : {{products}}',
+    payout_amount_wrong: 'Les montants de la déconsigne {{number}} ne concordent pas.',
+  },
+  audit: {
+    cart_age_checked: 'Âge vérifié',
+    payout_made: 'Emballages remboursés',
+    catalog_product_added: 'Article créé',
+    catalog_product_changed: 'Article modifié',
+    catalog_unknown_dismissed: 'Article inconnu écarté',
+  },
+};
