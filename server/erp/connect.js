@@ -25,17 +25,22 @@ const signInThrough = (services, connector) => async (credentials) => {
   return importUser(services, user);
 };
 
-/** Puts the connector that the flags name, if any, in the place of the built-in ERP. */
-export const connectErp = async (services) => {
-  const { config } = services;
+/** The connector that the flags name, or null. */
+export const openConnector = async (config, services) => {
   const name = config.erp || (config.erpUrl && 'tryton');
-  if (!name) return;
+  if (!name) return null;
   if (config.demo) throw new Refusal('invalid', '--demo has its own accounts and stock, and takes no ERP');
   if (!Object.hasOwn(CONNECTORS, name)) {
     throw new Refusal('invalid', `--erp is one of: ${Object.keys(CONNECTORS).join(', ')}`);
   }
   const { options, connect, ...declared } = CONNECTORS[name];
-  const connector = { ...declared, ...(await connect(settingsFor(name, options, config), services)) };
+  return { ...declared, ...(await connect(settingsFor(name, options, config), services)) };
+};
+
+/** Puts that connector, if any, in the place of the built-in ERP. */
+export const connectErp = async (services) => {
+  const connector = await openConnector(services.config, services);
+  if (!connector) return;
   services.erp.connector = connector;
   if (connector.signsIn) services.erp.authenticate = signInThrough(services, connector);
 };

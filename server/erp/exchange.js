@@ -11,7 +11,7 @@ import { importStock } from './importStock.js';
 import { withLease } from './lease.js';
 import { postQueue } from './post.js';
 
-// Stock and orders are read after posting, when no posting is half done.
+// Stock and orders are read after posting, for the stores where no posting is half done.
 const stagesOf = ({ reads, pull }) =>
   [
     reads.includes('users') && importUsers,
@@ -27,6 +27,9 @@ const openLink = (services, assertHeld) => ({
   services,
   connector: services.erp.connector,
   assertHeld,
+
+  /** The stores whose posting broke off in this exchange, each with its error. */
+  halted: new Map(),
 
   /** One short transaction on a store, which commits only while the lease is ours. */
   change: async (storeId, apply) => {
@@ -48,7 +51,7 @@ const openLink = (services, assertHeld) => ({
 
 /**
  * Gives what went wrong, or null. A read that fails, over access rights or an odd record, stops no other stage.
- * A posting that is left half done stops them all.
+ * Nor does one store's posting that is left half done.
  */
 const runStages = async (link) => {
   let problem = null;
@@ -67,6 +70,7 @@ const runStages = async (link) => {
     }
   };
   await run().catch(note);
+  for (const error of link.halted.values()) note(error);
   return problem;
 };
 

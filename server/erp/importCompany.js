@@ -1,6 +1,7 @@
 import { listUsers, saveUser } from '../company/staff/users.js';
 import { listLocations, saveLocations } from '../company/products/locations.js';
 import { createStore, saveStore } from '../company/stores/stores.js';
+import { getSetting, saveSetting } from '../core/db/settings.js';
 import { getStore } from '../core/db/stores.js';
 import { auditImport } from './auditImport.js';
 
@@ -18,8 +19,22 @@ export const importStores = async ({ services, connector, change, whenChanged })
 
 export const hasAccess = ({ roles, storeIds }) => roles.length > 0 && storeIds.length > 0;
 
-export const importUser = (services, user) =>
-  saveUser(services, { ...user, active: true }, { action: 'user.saved', details: { roles: user.roles } });
+/** A new `passwordStamp` ends the user's sessions, which would otherwise be renewed without the new password. */
+export const importUser = async (services, { passwordStamp, ...user }) => {
+  const { db } = services;
+  const key = `erp.passwordStamp.${user.id}`;
+  const known = await getSetting(db, key);
+  if (passwordStamp && passwordStamp !== known) {
+    if (known)
+      await db.deleteFrom('tokens').where('user_id', '=', user.id).where('revoked', '=', 0).execute();
+    await saveSetting(db, key, passwordStamp);
+  }
+  return saveUser(
+    services,
+    { ...user, active: true },
+    { action: 'user.saved', details: { roles: user.roles } },
+  );
+};
 
 export const importUsers = async ({ services, connector }) => {
   const users = (await connector.readUsers()).filter(hasAccess);

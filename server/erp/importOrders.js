@@ -1,10 +1,11 @@
-import { fitText, LIMITS, Refusal } from '../../rules/index.js';
+import { canonical, fitText, LIMITS, Refusal, stockKey, sum, toPlain } from '../../rules/index.js';
 import { selectByKeys, selectInStore } from '../core/db/bulk.js';
-import { inChunks } from '../core/lists.js';
+import { groupBy, inChunks } from '../core/lists.js';
 import {
   findDocument,
   openDeliveryIds,
   openPickOrderIds,
+  putDocument,
   saveDeliveries,
   savePickOrders,
 } from '../features/warehouse/documents.js';
@@ -45,9 +46,32 @@ const withLocations = async (write, order) => {
     ...line,
     locationId:
       candidates.find((each) => each.productId === line.productId && locationIds.includes(each.locationId))
-        ?.locationId ?? (locationIds.includes(write.store.salesLocationId) ? null : locationIds[0]),
+        ?.locationId ??
+      (locationIds.includes(write.store.salesLocationId) ? write.store.salesLocationId : locationIds[0]),
   }));
   return { ...order, lines };
+};
+
+/** The ERP says what remains of a partly picked order. Its lines here also keep what was picked. */
+const reviseOrder = async (write, stored, order) => {
+  const unheard = postingsOf(write.trx, write.store.id, 'pick').where('subject_id', '=', order.id);
+  if (await unheard.where('state', 'in', UNFINISHED).executeTakeFirst()) return 0;
+  const picked = stored.document.lines.map((line) => ({ ...line, requestedQty: line.pickedQty }));
+  const remaining = order.lines.map((line) => ({ ...line, pickedQty: '0' }));
+  const lines = [...groupBy([...picked, ...remaining], stockKey).values()]
+    .map((same) => ({ ...same[0], requestedQty: toPlain(sum(same.map(({ requestedQty }) => requestedQty))) }))
+    .filter(({ requestedQty }) => requestedQty !== '0');
+  if (!stored.removed && canonical(lines) === canonical(stored.document.lines)) return 0;
+  await putDocument(write, 'pick_orders', { ...stored.document, lines });
+  return 1;
+};
+
+const saveOrder = async (write, row) => {
+  if (row.removed) return savePickOrders(write, [row]);
+  const [stored, order] = [await findDocument(write, 'pick_orders', row.id), await withLocations(write, row)];
+  return stored?.document.status === 'partial'
+    ? reviseOrder(write, stored, order)
+    : savePickOrders(write, [order]);
 };
 
 const withFittingText = (document) => ({
@@ -67,7 +91,7 @@ const KINDS = {
   pick: {
     action: 'pickOrders.imported',
     openIds: openPickOrderIds,
-    save: async (write, row) => savePickOrders(write, [row.removed ? row : await withLocations(write, row)]),
+    save: saveOrder,
   },
 };
 

@@ -7,39 +7,56 @@ import { getSetting, saveSetting } from '../core/db/settings.js';
 import { inChunks } from '../core/lists.js';
 import { PRODUCTS_CURSOR } from '../core/postings/ownership.js';
 import { auditImport } from './auditImport.js';
+import { saveNotices } from './notices.js';
+import { postQueue } from './post.js';
 
 const ROWS_PER_WRITE = 250;
 
-const shelfPrice = ({ taxMode, currency }, { netPrice, taxRate }) => {
-  if (taxMode === 'inclusive')
-    return toAmount(new Decimal(taxRate).plus(100).times(netPrice).div(100), currency);
-  const amount = toAmount(netPrice, currency);
-  return new Decimal(netPrice).eq(amount) ? amount : toPlain(netPrice);
+// Enough for a price without tax to give back the price with it.
+const NET_PRICE_PLACES = 4;
+
+// What an ERP may say of a product, and so takes back by leaving it out. The rest, such as a quick key, is kept here.
+const UNSAID = {
+  unit: undefined,
+  packs: undefined,
+  category: undefined,
+  kind: undefined,
+  keepsStock: undefined,
+  tracksLots: undefined,
 };
 
-// A till could take the money for a negative or outsized price, and then be unable to record the sale.
-const forSale = (store, product) => {
-  const price = shelfPrice(store, product);
-  const fits = [price, toPlain(product.taxRate)].every((figure) => Value.Check(Unsigned, figure));
-  return fits ? { ...product, price } : { ...product, price: '0', taxRate: '0', active: false };
+const shelfPrice = ({ taxMode, currency }, { price, includesTax, taxRate }) => {
+  const gross = new Decimal(taxRate).plus(100).div(100);
+  if (taxMode === 'inclusive') return toAmount(includesTax ? price : gross.times(price), currency);
+  const net = includesTax ? new Decimal(price).div(gross).round(NET_PRICE_PLACES) : new Decimal(price);
+  const amount = toAmount(net, currency);
+  return net.eq(amount) ? amount : toPlain(net);
 };
 
-const saveAndAudit = async (write, products) =>
-  auditImport(write, 'catalog.imported', await saveProducts(write, products));
+const forSale = (store, { netPrice, storePrices, ...product }) => {
+  const own = storePrices?.find(({ storeId }) => storeId === store.id);
+  const taxRate = own?.taxRate ?? product.taxRate;
+  const price = shelfPrice(store, { price: own?.price ?? netPrice, includesTax: own?.includesTax, taxRate });
+  // A till could take the money for a negative or outsized price, and then be unable to record the sale.
+  const fits = [price, toPlain(taxRate)].every((figure) => Value.Check(Unsigned, figure));
+  const unsupported = own?.unsupported ?? product.unsupported ?? (fits ? undefined : { code: 'odd_price' });
+  if (!unsupported) return { ...product, price, taxRate };
+  return { ...product, price: '0', taxRate: '0', active: false, unsupported: product.active && unsupported };
+};
 
-const save = async (write, products) => {
+const save = async (write, given) => {
+  const products = given.map((product) => forSale(write.store, product));
   const stored = await getProducts(
     write.trx,
     write.store.id,
     products.map(({ id }) => id),
   );
-  await saveAndAudit(
+  const count = await saveProducts(
     write,
-    products.map((product) => ({
-      quickKey: stored.get(product.id)?.quickKey,
-      ...forSale(write.store, product),
-    })),
+    products.map((product) => ({ ...stored.get(product.id), ...UNSAID, ...product })),
   );
+  await saveNotices(write, 'product', products);
+  await auditImport(write, 'catalog.imported', count);
 };
 
 const retireOthers = async ({ services, change }, store, seen) => {
@@ -52,6 +69,7 @@ const retireOthers = async ({ services, change }, store, seen) => {
         write,
         products.map((product) => ({ ...product, active: false })),
       );
+      await saveNotices(write, 'product', products);
     });
   }
 };
@@ -67,6 +85,8 @@ export const importProducts = async (link, stores) => {
     save: async (products) => {
       for (const { id } of products) seen.add(id);
       for (const store of stores) await change(store.id, (write) => save(write, products));
+      // A long catalog keeps no sale waiting.
+      await postQueue(link);
     },
   });
   for (const store of complete ? stores : []) await retireOthers(link, store, seen);

@@ -1,9 +1,10 @@
 import { toMilli } from '../../rules/index.js';
 import { selectByKeys, selectInStore } from '../core/db/bulk.js';
 import { getSetting, saveSetting } from '../core/db/settings.js';
+import { groupBy } from '../core/lists.js';
 import { openLevels } from '../core/stock/levels.js';
 import { moveStock } from '../core/stock/moveStock.js';
-import { pendingNotBehind } from './postings.js';
+import { forgetMovements, pendingNotBehind } from './postings.js';
 
 const CURSOR = 'erp.stock';
 const CLOCK_DRIFT_MS = 10 * 60_000;
@@ -78,33 +79,42 @@ const heldAt = async (db, storeId, locationId) => {
   return rows.map((row) => row.product_id);
 };
 
-export const importStock = async ({ services: { db }, connector, change }, stores) => {
-  // The ERP may or may not hold a replay, so its levels say nothing until those have been looked for.
-  const replay = pendingNotBehind(db, ['failed']).where('replay', '=', 1);
-  if (await replay.limit(1).executeTakeFirst()) return;
+/** The stores whose levels say nothing for now, since the ERP may or may not hold one of their postings. */
+const unsettledStores = async ({ services: { db }, halted }) => {
+  const replays = pendingNotBehind(db, ['failed']).where('replay', '=', 1);
+  const rows = await replays.clearSelect().select('store_id').distinct().execute();
+  return new Set([...halted.keys(), ...rows.map((row) => row.store_id)]);
+};
+
+export const importStock = async (link, stores) => {
+  const { services, connector, change } = link;
+  const { db } = services;
+  const unsettled = await unsettledStores(link);
+  const storeIds = stores.map(({ id }) => id);
+  const settled = storeIds.filter((id) => !unsettled.has(id));
+  if (settled.length === 0) return;
 
   const justPosted = await db
     .selectFrom('erp_movements')
     .select(['store_id', 'reference', 'product_id as productId', 'location_id as locationId'])
     .where('posted', '=', 1)
+    .where('store_id', 'in', settled)
     .execute();
-  const storeIds = stores.map(({ id }) => id);
   const last = await getSetting(db, CURSOR);
   const cursor = await connector.pullStock({
     cursor: last?.stores === String(storeIds) ? last.cursor : null,
     doubtful: justPosted,
     heldAt: (storeId, locationId) => heldAt(db, storeId, locationId),
     save: (storeId, locationId, levels) =>
-      storeIds.includes(storeId) && change(storeId, (write) => matchLevels(write, locationId, levels)),
+      settled.includes(storeId) && change(storeId, (write) => matchLevels(write, locationId, levels)),
   });
-  await saveSetting(db, CURSOR, { stores: String(storeIds), cursor });
-  for (const row of new Map(
-    justPosted.map((each) => [`${each.store_id} ${each.reference}`, each]),
-  ).values()) {
-    await db
-      .deleteFrom('erp_movements')
-      .where('store_id', '=', row.store_id)
-      .where('reference', '=', row.reference)
-      .execute();
+  // A store that was left out must find its changes next time.
+  if (unsettled.size === 0) await saveSetting(db, CURSOR, { stores: String(storeIds), cursor });
+  for (const [storeId, rows] of groupBy(justPosted, (row) => row.store_id)) {
+    await forgetMovements(
+      db,
+      storeId,
+      rows.map(({ reference }) => reference),
+    );
   }
 };

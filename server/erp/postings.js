@@ -1,4 +1,6 @@
+import { sql } from 'kysely';
 import { recordAudit } from '../core/audit/record.js';
+import { inChunks } from '../core/lists.js';
 
 // A posting is `pending`, then `posted`, or `failed` until someone retries it or a manager has it `dismissed`.
 export const UNFINISHED = ['pending', 'failed'];
@@ -7,16 +9,36 @@ export const UNFINISHED = ['pending', 'failed'];
 export const roundId = (id, round) => (round === 1 ? id : `${id}~${round}`);
 export const withoutRound = (id) => id.replace(/~\d+$/, '');
 
-const own = (query, { store_id: storeId, reference }) =>
-  query.where('store_id', '=', storeId).where('reference', '=', reference);
+const REFERENCES_PER_UPDATE = 500;
 
-export const updatePosting = (write, row, values) =>
-  own(write.trx.updateTable('erp_postings').set(values), row).execute();
+const update = async ({ trx, store }, table, rows, values) => {
+  const references = rows.map(({ reference }) => reference);
+  for (const chunk of inChunks(references, REFERENCES_PER_UPDATE)) {
+    await trx
+      .updateTable(table)
+      .set(values)
+      .where('store_id', '=', store.id)
+      .where('reference', 'in', chunk)
+      .execute();
+  }
+};
 
-/** From here on the ERP's levels are taken to hold the posting's movements. */
-export const noteGoodsPosted = async (write, row) => {
-  await updatePosting(write, row, { goods_posted: 1 });
-  await own(write.trx.updateTable('erp_movements').set({ posted: 1 }), row).execute();
+export const updatePostings = (write, rows, values) => update(write, 'erp_postings', rows, values);
+
+/** From here on the ERP's levels are taken to hold the postings' movements. */
+export const noteGoodsPosted = async (write, rows) => {
+  await updatePostings(write, rows, { goods_posted: 1 });
+  await update(write, 'erp_movements', rows, { posted: 1 });
+};
+
+export const forgetMovements = async (db, storeId, references) => {
+  for (const chunk of inChunks([...new Set(references)], REFERENCES_PER_UPDATE)) {
+    await db
+      .deleteFrom('erp_movements')
+      .where('store_id', '=', storeId)
+      .where('reference', 'in', chunk)
+      .execute();
+  }
 };
 
 export const auditPosting = (write, row, action, { userId, deviceId, ...details }) =>
@@ -29,7 +51,17 @@ export const auditPosting = (write, row, action, { userId, deviceId, ...details 
     details: { reference: row.reference, ...details },
   });
 
-/** Pending postings that follow none in `states` about the same sale, delivery or order. */
+// As an expression, the state is no way to find these: in a backlog, it is that of them all.
+const others = (selectFrom, states) =>
+  selectFrom('erp_postings as other')
+    .select('other.seq')
+    .whereRef('other.store_id', '=', 'posting.store_id')
+    .where(sql`other.state || ''`, 'in', states);
+
+/**
+ * Pending postings that follow none in `states` about the same sale, delivery or order. A closing follows every entry
+ * of its till session, whenever that arrived.
+ */
 export const pendingNotBehind = (db, states) =>
   db
     .selectFrom('erp_postings as posting')
@@ -38,12 +70,14 @@ export const pendingNotBehind = (db, states) =>
     .where(({ not, exists, selectFrom }) =>
       not(
         exists(
-          selectFrom('erp_postings as earlier')
-            .select('earlier.seq')
-            .whereRef('earlier.store_id', '=', 'posting.store_id')
-            .whereRef('earlier.subject_id', '=', 'posting.subject_id')
-            .whereRef('earlier.seq', '<', 'posting.seq')
-            .where('earlier.state', 'in', states),
+          others(selectFrom, states)
+            .whereRef('other.subject_id', '=', 'posting.subject_id')
+            .whereRef('other.seq', '<', 'posting.seq'),
         ),
+      ),
+    )
+    .where(({ eb, not, exists, selectFrom }) =>
+      eb('kind', '<>', 'closing').or(
+        not(exists(others(selectFrom, states).whereRef('other.session_id', '=', 'posting.subject_id'))),
       ),
     );

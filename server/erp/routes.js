@@ -4,7 +4,8 @@ import { Id, Instant, text } from '../../rules/schemas/common.js';
 import { selectInStore } from '../core/db/bulk.js';
 import { inStore } from '../core/http/access.js';
 import { writeStore } from '../core/db/writeStore.js';
-import { auditPosting, noteGoodsPosted, UNFINISHED, updatePosting } from './postings.js';
+import { readNotices } from './notices.js';
+import { auditPosting, noteGoodsPosted, UNFINISHED, updatePostings } from './postings.js';
 
 export const JOB = 'erp';
 
@@ -13,6 +14,8 @@ const FAILURES_SHOWN = 50;
 const orNull = (schema) => Type.Union([schema, Type.Null()]);
 const Reference = text(250, 1);
 const params = Type.Object({ id: Id });
+
+const Cause = Type.Object({ code: Type.String(), name: Type.Optional(Type.String()) });
 
 const Status = Type.Object({
   name: orNull(Type.String()),
@@ -27,8 +30,12 @@ const Status = Type.Object({
       number: orNull(Type.String()),
       at: Instant,
       reason: Type.String(),
-      cause: Type.Object({ code: Type.String(), name: Type.Optional(Type.String()) }),
+      cause: Cause,
     }),
+  ),
+  unsupported: Type.Integer(),
+  notices: Type.Array(
+    Type.Object({ kind: Type.String(), id: Type.String(), name: Type.String(), cause: Cause }),
   ),
 });
 
@@ -36,11 +43,11 @@ const failedIn = (db, storeId) =>
   selectInStore(db, 'erp_postings', storeId).selectAll().where('state', '=', 'failed');
 
 const toFailure = ({ reference, kind, reason, cause, document }) => {
-  const { at, record, invoice } = JSON.parse(document);
+  const { at, record, invoice, closing } = JSON.parse(document);
   return {
     reference,
     kind,
-    number: (record ?? invoice)?.number ?? null,
+    number: closing ? `${closing.tillCode}-${closing.number}` : ((record ?? invoice)?.number ?? null),
     at,
     reason,
     cause: JSON.parse(cause),
@@ -62,22 +69,27 @@ const readStatus = async ({ db, erp }, storeId) => {
     pending: count('pending'),
     failed: count('failed'),
     failures: (await failedIn(db, storeId).orderBy('seq').limit(FAILURES_SHOWN).execute()).map(toFailure),
+    ...(await readNotices(db, storeId)),
   };
 };
 
 const retry = async (write, who, { reference }) => {
   const failed = failedIn(write.trx, write.store.id);
-  for (const row of await (reference ? failed.where('reference', '=', reference) : failed).execute()) {
-    await updatePosting(write, row, { state: 'pending' });
-    await auditPosting(write, row, 'erp.retried', who);
-  }
+  // Sales that share a document in the ERP were refused alike, and can only go on together.
+  const alike = failed
+    .clearSelect()
+    .select('reason')
+    .where('reference', '=', reference ?? '');
+  const rows = await (reference ? failed.where('reason', 'in', alike) : failed).execute();
+  await updatePostings(write, rows, { state: 'pending' });
+  for (const row of rows) await auditPosting(write, row, 'erp.retried', who);
 };
 
 const dismiss = async (write, who, { reference }) => {
   const row = await failedIn(write.trx, write.store.id).where('reference', '=', reference).executeTakeFirst();
   if (!row) throw new Refusal('posting_not_found', 'No refused posting has this reference');
-  await updatePosting(write, row, { state: 'dismissed' });
-  await noteGoodsPosted(write, row);
+  await updatePostings(write, [row], { state: 'dismissed' });
+  await noteGoodsPosted(write, [row]);
   await auditPosting(write, row, 'erp.dismissed', {
     ...who,
     reason: row.reason,
@@ -104,7 +116,7 @@ export const routes = (api, services) => {
     '/stores/:id/erp/retry',
     {
       schema: schema(
-        'Send one refused posting again, or all',
+        'Send a refused posting again, with those refused for the same reason, or all',
         Type.Object({ reference: Type.Optional(Reference) }),
       ),
       config: inStore(ACCESS.sync),

@@ -45,7 +45,7 @@ export const entriesOfSale = async (db, storeId, saleId) => {
 };
 
 /** The sale that a refund takes from, and the entries that took from it before the position `seq`. */
-const historyOf = async (db, saleId, seq) => ({
+export const historyOf = async (db, saleId, seq) => ({
   sale: (await findEntry(db, saleId))?.record,
   earlier: (await linkedRows(db, [saleId])).filter((row) => row.seq < seq).map(toEntry),
 });

@@ -1,4 +1,4 @@
-import { toMilli } from '../../../rules/index.js';
+import { LEDGER_KINDS, toMilli } from '../../../rules/index.js';
 import { insertRows, selectByKeys, selectInStore } from '../db/bulk.js';
 import { inChunks } from '../lists.js';
 
@@ -17,6 +17,19 @@ const inParts = (posting) =>
 // ERPs hold earlier deliveries under `receipt:`. With another prefix, a replay would be booked there a second time.
 const referenceOf = ({ kind, id }) => `${kind === 'delivery' ? 'receipt' : kind}:${id}`;
 
+/** A closing that was refused before these entries of its session arrived is worth another try. */
+const reopenClosings = async ({ trx, store }, postings) => {
+  for (const sessionId of new Set(postings.flatMap((posting) => posting.session_id ?? []))) {
+    await trx
+      .updateTable('erp_postings')
+      .set({ state: 'pending' })
+      .where('store_id', '=', store.id)
+      .where('reference', '=', referenceOf({ kind: 'closing', id: sessionId }))
+      .where('state', '=', 'failed')
+      .execute();
+  }
+};
+
 const queueParts = async (write, parts, { reads }) => {
   const byReference = new Map(parts.map((part) => [referenceOf(part), part]));
   const queued = selectInStore(write.trx, 'erp_postings', write.store.id).select('reference');
@@ -29,6 +42,7 @@ const queueParts = async (write, parts, { reads }) => {
     seq: write.nextSeq(),
     kind,
     subject_id: document.record?.saleId ?? document.saleId ?? document.deliveryId ?? document.orderId ?? id,
+    session_id: document.record?.tillSessionId ?? null,
     document: JSON.stringify(document),
     replay: Number(Boolean(replay)),
     state: 'pending',
@@ -46,6 +60,7 @@ const queueParts = async (write, parts, { reads }) => {
     })),
   );
   await insertRows(write.trx, 'erp_postings', postings);
+  await reopenClosings(write, postings);
   if (reads.includes('stock')) await insertRows(write.trx, 'erp_movements', movements);
 };
 
@@ -60,7 +75,8 @@ export const queuePosting = async (write, postings) => {
   const { connector } = write.services.erp;
   // The built-in ERP keeps its books in this database, so it has heard already.
   if (!connector) return;
-  // Stock that moved is queued even if the connector can't post it, so that a manager sees the refusal.
-  const isWanted = ({ kind, document }) => connector.posts.includes(kind) || document.movements.length > 0;
+  // Stock or money that moved is queued even if the connector can't post it, so that a manager sees the refusal.
+  const isWanted = ({ kind, document }) =>
+    connector.posts.includes(kind) || LEDGER_KINDS.includes(kind) || document.movements.length > 0;
   await queueParts(write, [postings].flat().filter(isWanted).flatMap(inParts), connector);
 };

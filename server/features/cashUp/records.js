@@ -13,6 +13,7 @@ import { flag, recordAudit } from '../../core/audit/record.js';
 import { selectByKeys, selectInStore } from '../../core/db/bulk.js';
 import { recordOf } from '../../core/ledger/entries.js';
 import { storeSeal } from '../../core/ledger/seals.js';
+import { queuePosting } from '../../core/postings/queue.js';
 import { listStores } from '../../core/db/stores.js';
 import { writeStore } from '../../core/db/writeStore.js';
 
@@ -69,8 +70,11 @@ const agrees = (closing, held) =>
   Object.keys(held).every((figure) => canonical(held[figure]) === canonical(closing[figure]));
 
 /** A closing is a fact. It is worked out again from what the server holds, and any doubt becomes a flag. */
-export const storeClosing = async (write, { payload: closing }) => {
+export const storeClosing = async (write, { payload: closing, replay }) => {
   if (!(await storeRecord(write, 'till_closing', closing, closing.id))) return;
+  const at = toUtc(closing.createdAt);
+  const document = { at, movements: [], closing, businessDay: businessDay(write.store, at) };
+  await queuePosting(write, { kind: 'closing', id: closing.id, document, replay });
   const raise = (code, details) =>
     flag(write, {
       code,

@@ -20,6 +20,12 @@ export default {
     home_one: '{{name}} a refusé {{count}} opération.',
     home_other: '{{name}} a refusé {{count}} opérations.',
     review: 'Voir',
+    unsupported: 'Dans {{name}}, mais inutilisable en caisse',
+    notices: {
+      product: '« {{name}} » n’est pas en vente',
+      priceList: 'Le tarif « {{name}} » n’est pas appliqué',
+      customer: 'Le client « {{name}} » a été écarté',
+    },
     causes: {
       closed: '« {{name}} » n’est plus en cours dans l’ERP.',
       fault: 'Incident technique dans la liaison avec l’ERP. Prévenez l’administrateur du serveur.',
@@ -33,6 +39,10 @@ export default {
       not_salable: '« {{name}} » n’est pas vendable dans l’ERP.',
       order_reduced: 'Dans l’ERP, « {{name}} » demande désormais moins que ce qui a été prélevé.',
       other_currency: 'L’ERP tient ses comptes en {{name}}, et la caisse a encaissé une autre devise.',
+      odd_price: 'Son prix ou son taux de TVA dans l’ERP est négatif, ou a trop de chiffres.',
+      odd_tax: 'Sa taxe dans l’ERP manque, ou n’est pas un simple pourcentage.',
+      odd_rule: 'Une caisse ne peut pas appliquer sa règle « {{name}} ».',
+      sales_awaited: 'Des ventes de cette clôture ne sont pas arrivées au serveur. Elle partira avec elles.',
       own_words:
         'L’ERP a refusé pour un motif qui lui est propre. Transmettez son message à l’administrateur.',
       unknown_kind: 'La liaison avec l’ERP ne sait pas envoyer ce type d’opération ({{name}}).',
@@ -45,6 +55,9 @@ export default {
       delivery: 'Réception',
       pick: 'Préparation',
       count: 'Inventaire',
+      closing: 'Clôture de caisse',
+      payout: 'Consignes remboursées',
+      settlement: 'Règlement de compte',
       invoice: 'Client d’une facture',
     },
   },

@@ -64,7 +64,7 @@ const ErpFailures = () => {
   };
 
   if (!status?.name) return null;
-  const { name, syncedAt, problem, pending, failed, failures } = status;
+  const { name, syncedAt, problem, pending, failed, failures, unsupported, notices } = status;
 
   return (
     <Section title={t('erp.title', { name })} className="pt-4">
@@ -92,6 +92,19 @@ const ErpFailures = () => {
           onDismiss={() => setDismissing(failure.reference)}
         />
       ))}
+      {isManager && unsupported > 0 && (
+        <>
+          <FigureRow label={t('erp.unsupported', { name })} value={format.qty(unsupported)} />
+          {notices.map((notice) => (
+            <Notice
+              key={`${notice.kind} ${notice.id}`}
+              tone="warn"
+              title={t(`erp.notices.${notice.kind}`, { name: notice.name })}
+              message={refusalText(t, notice.cause)}
+            />
+          ))}
+        </>
+      )}
       {dismissing && (
         <Confirm
           danger
