@@ -5,6 +5,7 @@ import { listStores } from '../core/db/stores.js';
 import { nativeSha256 } from '../core/digest.js';
 import { writeStore } from '../core/db/writeStore.js';
 import { importLocations, importStores, importUsers } from './importCompany.js';
+import { importCustomers, importPriceLists } from './importCustomers.js';
 import { importOrders } from './importOrders.js';
 import { importProducts } from './importProducts.js';
 import { importStock } from './importStock.js';
@@ -17,6 +18,8 @@ const stagesOf = ({ reads, pull }) =>
     reads.includes('users') && importUsers,
     reads.includes('locations') && importLocations,
     reads.includes('products') && importProducts,
+    reads.includes('priceLists') && importPriceLists,
+    reads.includes('customers') && importCustomers,
     pull,
     postQueue,
     reads.includes('stock') && importStock,

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { openApi } from '../../testing/api.js';
+import { findCustomer } from '../company/customers/customers.js';
+import { listPriceLists } from '../company/customers/priceLists.js';
 import { getProducts } from '../company/products/products.js';
 
 const open = async (t, connector) => {
@@ -57,4 +59,28 @@ test('a new password in the ERP ends the sessions of that user alone', async (t)
   users[0].passwordStamp = 'second';
   assert.equal((await exchange()).name, 'Notebook');
   assert.equal(await status(), 401);
+});
+
+test('customers and price lists arrive, and a list with a rule that no till has is named instead', async (t) => {
+  const terms = { currency: 'EUR', includesTax: false, prices: [{ productId: 'pen', price: '0.8' }] };
+  const customer = { id: 'mill', name: 'Mill', active: true, creditLimit: '500', daysToPay: 30 };
+  let customers = [customer, { ...customer, id: 'slow', name: 'Slow', daysToPay: 9999 }];
+  const { server, exchange } = await open(t, {
+    reads: ['customers', 'priceLists'],
+    readPriceLists: async () => [
+      { id: 'trade', name: 'Trade', ...terms },
+      { id: 'margin', name: 'Margin', ...terms, unsupported: { code: 'odd_rule', name: 'cost * 2' } },
+    ],
+    pullCustomers: async ({ save }) => save(customers).then(() => ({ cursor: 1, complete: true })),
+  });
+  const { problem, notices } = await exchange();
+  assert.deepEqual([problem, notices.map(({ name }) => name)], [null, ['Slow', 'Margin']]);
+  assert.deepEqual(
+    (await listPriceLists(server.db)).map(({ name }) => name),
+    ['Trade'],
+  );
+  assert.equal((await findCustomer(server.db, 'mill')).creditLimit, '500');
+  customers = [];
+  await exchange();
+  assert.equal((await findCustomer(server.db, 'mill')).active, false);
 });

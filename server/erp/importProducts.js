@@ -19,7 +19,7 @@ const NET_PRICE_PLACES = 4;
 const UNSAID = {
   unit: undefined,
   packs: undefined,
-  category: undefined,
+
   kind: undefined,
   keepsStock: undefined,
   tracksLots: undefined,
@@ -44,6 +44,11 @@ const forSale = (store, { netPrice, storePrices, ...product }) => {
   return { ...product, price: '0', taxRate: '0', active: false, unsupported: product.active && unsupported };
 };
 
+const saveAndAudit = async (write, products) => {
+  await auditImport(write, 'catalog.imported', await saveProducts(write, products));
+  await saveNotices(write, 'product', products);
+};
+
 const save = async (write, given) => {
   const products = given.map((product) => forSale(write.store, product));
   const stored = await getProducts(
@@ -51,12 +56,10 @@ const save = async (write, given) => {
     write.store.id,
     products.map(({ id }) => id),
   );
-  const count = await saveProducts(
+  await saveAndAudit(
     write,
     products.map((product) => ({ ...stored.get(product.id), ...UNSAID, ...product })),
   );
-  await saveNotices(write, 'product', products);
-  await auditImport(write, 'catalog.imported', count);
 };
 
 const retireOthers = async ({ services, change }, store, seen) => {
@@ -69,7 +72,6 @@ const retireOthers = async ({ services, change }, store, seen) => {
         write,
         products.map((product) => ({ ...product, active: false })),
       );
-      await saveNotices(write, 'product', products);
     });
   }
 };

@@ -40,6 +40,7 @@ export default {
       other_currency: 'The ERP keeps its books in {{name}}, and the till took another currency.',
       odd_price: 'Its price or VAT rate in the ERP is negative, or has too many digits.',
       odd_tax: 'Its tax in the ERP is missing, or is not a plain percentage.',
+      odd_value: 'One of its figures in the ERP is out of the range that a till takes.',
       odd_rule: 'A till can’t apply its rule “{{name}}”.',
       sales_awaited: 'Some sales of this closing have not reached the server. It goes when they do.',
       own_words: 'The ERP refused this for a reason of its own. Its administrator will need its message.',

@@ -41,6 +41,7 @@ export default {
       other_currency: 'L’ERP tient ses comptes en {{name}}, et la caisse a encaissé une autre devise.',
       odd_price: 'Son prix ou son taux de TVA dans l’ERP est négatif, ou a trop de chiffres.',
       odd_tax: 'Sa taxe dans l’ERP manque, ou n’est pas un simple pourcentage.',
+      odd_value: 'Une de ses valeurs dans l’ERP sort des limites d’une caisse.',
       odd_rule: 'Une caisse ne peut pas appliquer sa règle « {{name}} ».',
       sales_awaited: 'Des ventes de cette clôture ne sont pas arrivées au serveur. Elle partira avec elles.',
       own_words:
