@@ -7,6 +7,7 @@ export const ACCESS = Object.freeze({
   receiving: ['receiver', 'manager'],
   picking: ['picker', 'manager'],
   counting: ['counter', 'manager'],
+  moving: ['receiver', 'picker', 'counter', 'manager'],
   stock: ROLES,
   sync: ROLES,
   settings: ROLES,

@@ -22,7 +22,7 @@ import warehouse from './features/warehouse/index.js';
  * A feature exports any of:
  *
  * - `routes(api, services)`
- * - `outbox`: by entity type, `{ roles, apply(write, item), applyMany?, storeOf?, authorOf?, action?, privateFields? }`
+ * - `outbox`: by entity type, `{ roles, apply(write, item), applyMany?, storeOf?, otherStores?, authorOf?, action?, privateFields? }`
  * - `feed` and `companyFeed`: sources by key, for each store's feed and for the company's. No key is in both
  * - `feedRoles`: by key, the roles that may read a source that is not for everyone
  * - `jobs`: `[{ name, everyMs, run(services) }]`

@@ -8,6 +8,7 @@ const TILL = ['cashier', 'manager'];
 const RECEIVING = ['receiver', 'manager'];
 const PICKING = ['picker', 'manager'];
 const COUNTING = ['counter', 'manager'];
+const MOVING = ['receiver', 'picker', 'counter', 'manager'];
 
 /** The web app's files and the API's description. */
 export const STATIC_ROUTES = [
@@ -74,6 +75,11 @@ export const ROUTES = {
   'GET /partner/stores/:id/consumer-totals': { roles: 'partner' },
   'GET /deliveries': { roles: RECEIVING, url: '/deliveries?storeId=store-1' },
   'GET /pick-orders': { roles: PICKING, url: '/pick-orders?storeId=store-1' },
+  'GET /counts': { roles: MANAGER, url: '/counts?storeId=store-1' },
+  'GET /stores/:id/counts/:countId': { roles: MANAGER, url: '/stores/store-1/counts/a-count' },
+  'GET /stores/:id/stock': { roles: EVERYONE, url: '/stores/store-1/stock?productId=mai-101' },
+  'GET /stores/:id/lots': { roles: MOVING, url: '/stores/store-1/lots?lot=a-lot' },
+  'GET /stores/:id/expiring': { roles: MOVING },
   'GET /stores/:id/photos/:photoId': { roles: RECEIVING, url: '/stores/store-1/photos/a-photo' },
   'GET /stores/:id/erp': { roles: EVERYONE },
   'POST /stores/:id/erp/retry': { roles: EVERYONE, body: {} },
@@ -226,6 +232,15 @@ export const OUTBOX_TYPES = {
   },
   deliveryProgress: { roles: RECEIVING, payload: progress },
   pickProgress: { roles: PICKING, payload: progress },
+  stockOperation: {
+    roles: MOVING,
+    payload: (madeBy) =>
+      record({ kind: 'receive', madeBy, madeAt: at, lines: [{ productId: place.productId, qty: '1' }] }),
+  },
+  goodsInHand: {
+    roles: MOVING,
+    payload: () => ({ storeId: 'store-1', until: at, lines: [{ ...place, since: at }] }),
+  },
   fullCount: { roles: COUNTING, payload: () => record({ status: 'started', at }) },
   count: {
     roles: COUNTING,

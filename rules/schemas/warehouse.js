@@ -1,11 +1,15 @@
 import { Type } from '@sinclair/typebox';
 import { LIMITS } from '../limits.js';
 import { COUNT_KINDS } from '../warehouse/counting.js';
+import { OPERATION_KINDS } from '../warehouse/operations.js';
 import { PICK_ORDER_TYPES } from '../warehouse/picking.js';
 import { REJECTION_REASONS } from '../warehouse/receiving.js';
-import { Code, Day, Id, Instant, maybe, Name, oneOf, Signed, text, Unsigned } from './common.js';
+import { Code, Day, Id, Instant, maybe, Name, oneOf, Reason, Signed, text, Unsigned } from './common.js';
 
 const lines = (fields) => Type.Array(Type.Object(fields), { minItems: 1, maxItems: LIMITS.linesPerDocument });
+
+const LOT = { lot: maybe(Code), expiry: maybe(Day) };
+const Lots = maybe(Type.Array(Type.Object({ ...LOT, qty: Unsigned }), { maxItems: LIMITS.linesPerDocument }));
 
 /** A delivery as the ERP or a file announces it. */
 export const ExpectedDelivery = Type.Object({
@@ -21,7 +25,7 @@ export const ExpectedDelivery = Type.Object({
   lines: lines({ productId: Id, orderedQty: Unsigned }),
 });
 
-/** An order to pick as the ERP or a file announces it. A missing location is the sales floor. */
+/** An order to pick as the ERP or a file announces it. A missing location is the one that holds most. */
 export const PickOrder = Type.Object({
   id: Id,
   type: oneOf(PICK_ORDER_TYPES),
@@ -47,6 +51,7 @@ const ValidatedDelivery = Type.Object({
     rejectedQty: Unsigned,
     reason: maybe(oneOf(REJECTION_REASONS)),
     photoId: maybe(Id),
+    lots: Lots,
   }),
 });
 
@@ -82,7 +87,7 @@ const Pick = Type.Object({
   revision: Revision,
   pickedBy: Id,
   confirmedAt: Instant,
-  lines: lines({ productId: Id, locationId: Id, pickedQty: Unsigned, pickedAt: maybe(Instant) }),
+  lines: lines({ productId: Id, locationId: Id, pickedQty: Unsigned, pickedAt: maybe(Instant), lots: Lots }),
   earlierTakes: maybe(Type.Array(Take, { maxItems: LIMITS.linesPerDocument })),
 });
 
@@ -114,6 +119,25 @@ const Count = Type.Object({
   }),
 });
 
+// A missing location is the store's usual one.
+const StockOperation = Type.Object({
+  id: Id,
+  storeId: Id,
+  kind: oneOf(OPERATION_KINDS),
+  madeBy: Id,
+  madeAt: Instant,
+  reason: maybe(Reason),
+  toStoreId: maybe(Id),
+  lines: lines({ productId: Id, qty: Unsigned, fromLocationId: maybe(Id), toLocationId: maybe(Id), ...LOT }),
+});
+
+// Goods that were off their shelf for a while, unknown to the books. A count made meanwhile is in doubt.
+const GoodsInHand = Type.Object({
+  storeId: Id,
+  until: Instant,
+  lines: lines({ productId: Id, locationId: Id, since: Instant }),
+});
+
 /** Outbox payload schemas by entity type. The entity of a `delivery` or a `pick` is its delivery or order. */
 export const payloads = {
   delivery: ValidatedDelivery,
@@ -123,4 +147,6 @@ export const payloads = {
   pickProgress: Progress,
   fullCount: FullCount,
   count: Count,
+  stockOperation: StockOperation,
+  goodsInHand: GoodsInHand,
 };

@@ -1,5 +1,6 @@
 import { Decimal, toPlain } from '../decimal.js';
 import { Refusal } from '../Refusal.js';
+import { addLot, checkLots, splitByLot } from './lots.js';
 import { stockKey } from './stockKey.js';
 
 export const PICK_ORDER_TYPES = Object.freeze(['customer', 'internal']);
@@ -47,8 +48,16 @@ export const applyPick = (order, pickLines) => {
       throw new Refusal('pick_order_changed', 'The order has no such line', { productId: picked.productId });
     }
     checkPickedQty(line, picked.pickedQty);
+    checkLots(picked.lots, picked.pickedQty);
     const pickedQty = toPlain(new Decimal(line.pickedQty).plus(picked.pickedQty));
-    lines.set(stockKey(line), { ...line, pickedQty });
+    const lots = (picked.lots ?? []).reduce(addLot, line.lots ?? []);
+    // A delivery note lists what left in one round.
+    const lastRound = {
+      revision: order.revision + 1,
+      qty: toPlain(picked.pickedQty),
+      lots: picked.lots ?? [],
+    };
+    lines.set(stockKey(line), { ...line, pickedQty, lots, lastRound });
   }
   const after = [...lines.values()];
   return { ...order, lines: after, revision: order.revision + 1, status: confirmedStatus(after) };
@@ -62,8 +71,25 @@ export const pickMovements = (store, order, pickLines) => {
   const destination = destinationOf(store, order);
   return pickLines
     .filter(({ pickedQty, locationId }) => new Decimal(pickedQty).gt(0) && locationId !== destination)
-    .flatMap(({ productId, locationId, pickedQty }) => [
-      { productId, locationId, qty: toPlain(new Decimal(pickedQty).neg()) },
-      ...(destination ? [{ productId, locationId: destination, qty: toPlain(pickedQty) }] : []),
+    .flatMap(({ productId, locationId, pickedQty, lots }) => [
+      ...splitByLot({ productId, locationId, qty: toPlain(new Decimal(pickedQty).neg()) }, lots),
+      ...(destination
+        ? splitByLot({ productId, locationId: destination, qty: toPlain(pickedQty) }, lots)
+        : []),
     ]);
+};
+
+/** A quantity as `{ cases, size, loose }` in the product's largest case that it fills, or null. */
+export const inCases = (qty, packs = []) => {
+  const [size] = packs
+    .map((pack) => new Decimal(pack.qty))
+    .filter((each) => each.gt(1) && each.lte(qty))
+    .sort((a, b) => b.cmp(a));
+  if (!size) return null;
+  const loose = new Decimal(qty).mod(size);
+  return {
+    cases: Number(toPlain(new Decimal(qty).minus(loose).div(size))),
+    size: toPlain(size),
+    loose: toPlain(loose),
+  };
 };

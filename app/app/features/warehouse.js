@@ -1,11 +1,14 @@
 import { feed } from '../data/warehouse/feed.js';
+import { migration as lots } from '../data/warehouse/lotsMigration.js';
 import { migration } from '../data/warehouse/migration.js';
 import { migration as scans } from '../data/warehouse/scansMigration.js';
+import enMoves from '../locales/en/moves.js';
 import en from '../locales/en/warehouse.js';
+import frMoves from '../locales/fr/moves.js';
 import fr from '../locales/fr/warehouse.js';
 
 export default {
-  migrations: { '008-warehouse': migration, '010-scans': scans },
+  migrations: { '008-warehouse': migration, '010-scans': scans, '023-lots': lots },
   feed,
   screens: {
     receiving: {
@@ -29,5 +32,5 @@ export default {
     CountSetup: { icon: 'fact-check' },
     StockLookup: { icon: 'inventory-2' },
   },
-  words: { en, fr },
+  words: { en: [en, enMoves], fr: [fr, frMoves] },
 };

@@ -13,6 +13,7 @@ import { databaseBusy, isStorageFailure, noteFailure } from './outages.js';
  * @property {() => number} nextSeq Gives a changed row its position in the feed
  * @property {(callback: Function) => void} afterCommit
  * @property {(part: Function) => Promise} attempt Runs a part that is undone alone if it fails
+ * @property {Write[]} [others] For an outbox item, the stores that its handler's `otherStores` named
  * @property {boolean} [replay] Whether the outbox item in hand is sent again after a restore
  */
 

@@ -38,10 +38,11 @@ const saveNotes = (write, ids) =>
 const numbered = (length) => Array.from({ length }, (_, n) => `note-${1000 + n}`);
 
 const openNotes = async (t, { knowsNotes = true, ...options } = {}) => {
-  const { server, device } = await openShop(t, options);
+  const { server, addDevice } = await openShop(t, { ...options, device: { username: null } });
   await sql`create table notes (id text primary key, seq bigint not null, record text not null)`.execute(
     server.db,
   );
+  const device = await addDevice();
   await device.data.db.transaction((tx) => tx.run('CREATE TABLE notes (id TEXT PRIMARY KEY, stale INTEGER)'));
   if (knowsNotes) device.data.feeds = [...device.data.feeds, NOTES];
   return {
@@ -57,6 +58,7 @@ const openNotes = async (t, { knowsNotes = true, ...options } = {}) => {
 
 test("a row written from one store's transaction reaches a device of another, unless that is undone", async (t) => {
   const { server, pulled } = await openNotes(t);
+  const { seq: before } = await server.db.selectFrom('company').select('seq').executeTakeFirst();
   await writeStore(server.services, 'store-2', async (write) => {
     const save = (id) => inCompany(write, (company) => saveNotes(company, [id]));
     const undone = write.attempt(() => save('undone').then(() => Promise.reject(new Refusal('invalid'))));
@@ -69,14 +71,18 @@ test("a row written from one store's transaction reaches a device of another, un
   });
   assert.deepEqual(await pulled(), ['inner', 'last', 'outer']);
   const rows = await server.db.selectFrom('notes').select('seq').orderBy('seq').execute();
-  assert.deepEqual(rows, [{ seq: 1 }, { seq: 2 }, { seq: 3 }]);
+  assert.deepEqual(
+    rows.map(({ seq }) => seq - before),
+    [1, 2, 3],
+  );
 });
 
 test('a download that was cut between two pages goes on from there', async (t) => {
   const { device, add, pulled } = await openNotes(t);
   await add(...numbered(700));
+  let pages = 0;
   device.network.intercept = (request, send) =>
-    request.params?.companySince ? Promise.reject(new Refusal('offline')) : send(request);
+    request.params?.company && (pages += 1) > 1 ? Promise.reject(new Refusal('offline')) : send(request);
   assert.equal((await pulled()).length, 300);
 
   const sizes = [];

@@ -1,7 +1,8 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LIMITS } from '../../../rules/index.js';
 import { outageOf } from '../db/outages.js';
-import { writeStore } from '../db/writeStore.js';
+import { getStores } from '../db/stores.js';
+import { writeStores } from '../db/writeStore.js';
 import { storeItems } from './storeItems.js';
 
 const MOST_GATHERED = 64;
@@ -15,6 +16,16 @@ const gather = async (queue) => {
     await nextTurn();
     quietTurns = queue.length > length ? 0 : quietTurns + 1;
   } while (quietTurns < 2 && queue.length < MOST_GATHERED);
+};
+
+// An item may change other stores too. Their locks are taken with the store's own, and reach it as `write.others`.
+const storeJobs = async (services, storeId, jobs) => {
+  const named = jobs.flatMap(({ item, handler }) => handler.otherStores?.(item) ?? []);
+  const otherIds = (await getStores(services.db, named)).map(({ id }) => id);
+  await writeStores(services, [storeId, ...otherIds], (writes) => {
+    const own = writes.find(({ store }) => store.id === storeId);
+    return storeItems({ ...own, others: writes.filter((write) => write !== own) }, jobs);
+  });
 };
 
 /**
@@ -36,11 +47,10 @@ export const createGroupCommit = (services) => {
       await gather(queue);
       const group = takeGroup(queue);
       try {
-        await writeStore(services, storeId, (write) =>
-          storeItems(
-            write,
-            group.flatMap(({ jobs }) => jobs),
-          ),
+        await storeJobs(
+          services,
+          storeId,
+          group.flatMap(({ jobs }) => jobs),
         );
         for (const { resolve } of group) resolve();
       } catch (error) {

@@ -17,6 +17,9 @@ export const openLevels = async (write, lines) => {
   const levels = new Map(stored.map((level) => [rowKey(level), level]));
   const touched = new Set();
   const movements = [];
+  const totals = new Map();
+  const addToTotal = ({ product_id: id }, milli) => totals.set(id, (totals.get(id) ?? 0) + milli);
+  for (const level of stored) addToTotal(level, level.quantity_milli);
 
   return {
     of({ productId, locationId }) {
@@ -36,11 +39,15 @@ export const openLevels = async (write, lines) => {
       return levels.get(key);
     },
 
+    /** What the whole store holds of a product, in thousandths. */
+    totalOf: (productId) => totals.get(productId) ?? 0,
+
     move(level, qtyMilli, { kind, sourceId, at }) {
       touched.add(level);
       if (at > level.moved_at) level.moved_at = at;
       if (qtyMilli === 0) return;
       level.quantity_milli += qtyMilli;
+      addToTotal(level, qtyMilli);
       if (!Number.isSafeInteger(level.quantity_milli)) {
         throw new Refusal('figure_too_large', `The stock of ${level.product_id} could no longer be added up`);
       }

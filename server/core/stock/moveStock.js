@@ -1,6 +1,6 @@
 import { fromMilli, toMilli } from '../../../rules/index.js';
 import { queuePosting } from '../postings/queue.js';
-import { askRecount } from './askRecount.js';
+import { flagProducts } from './flagProducts.js';
 import { openLevels } from './levels.js';
 
 /**
@@ -17,7 +17,8 @@ export const correctedTime = (write, item, instant) =>
  * latest count, is booked together with its opposite, and the ERP hears of that as a correction of the count.
  * One from between that count's first scan and its last may have been seen or not, so a recount is asked for.
  *
- * Gives the movements that took a level `belowZero`.
+ * Gives the movements that took a product `belowZero` in the whole store. One level alone says little: a store may sell
+ * straight from its racks.
  */
 export const moveStock = async (write, movements) => {
   const levels = await openLevels(write, movements);
@@ -34,7 +35,8 @@ export const moveStock = async (write, movements) => {
       duringCount.push(movement);
     }
     if (qtyMilli === 0 || level.counted_at === null || at > level.counted_at) {
-      if (level.quantity_milli < 0 && level.quantity_milli >= qtyMilli) belowZero.push(movement);
+      const total = levels.totalOf(productId);
+      if (total < 0 && total >= qtyMilli) belowZero.push(movement);
       continue;
     }
     levels.move(level, -qtyMilli, { kind: 'count_correction', sourceId, at: level.counted_at });
@@ -43,7 +45,7 @@ export const moveStock = async (write, movements) => {
     corrections.get(id).movements.push({ productId, locationId, qty: fromMilli(-qtyMilli) });
   }
   await levels.save();
-  await askRecount(
+  await flagProducts(
     write,
     { code: 'moved_while_counted', entityType: 'count', entityId: write.store.id },
     duringCount,

@@ -1,10 +1,12 @@
-import { ACCESS, checkDistinctLines, Decimal, isZero, Refusal } from '../../../rules/index.js';
+import { ACCESS, checkDistinctLines, Decimal, isZero, sum, toAmount } from '../../../rules/index.js';
 import { insertRows, selectInStore } from '../../core/db/bulk.js';
-import { listLocations } from '../../company/products/locations.js';
 import { queuePosting } from '../../core/postings/queue.js';
-import { askRecount } from '../../core/stock/askRecount.js';
+import { flagProducts } from '../../core/stock/flagProducts.js';
 import { bookCount } from '../../core/stock/bookCount.js';
 import { correctedTime } from '../../core/stock/moveStock.js';
+import { checkLocations } from './checkLocations.js';
+import { flagCountedInHand } from './goodsInHand.js';
+import { flagLargeLoss, withValues } from './losses.js';
 import { flagOverlaps } from './overlaps.js';
 
 const findStatus = async (write, id) => {
@@ -24,21 +26,28 @@ const putCount = (write, document, record = null) => {
     status: document.status,
     document: JSON.stringify(document),
     record: record && JSON.stringify(record),
+    summary: record && JSON.stringify(summaryOf(write.store, record)),
   };
   return insertRows(write.trx, 'counts', [row], { replaceOn: ['store_id', 'id'] });
 };
 
-const checkLocations = async (write, lines) => {
-  const known = new Set((await listLocations(write.trx, write.store.id)).map(({ id }) => id));
-  const stray = lines.find(({ locationId }) => !known.has(locationId));
-  if (stray) {
-    throw new Refusal('location_unknown', `This store has no location ${stray.locationId}`, {
-      field: 'payload.lines',
-    });
-  }
+/** A submitted count without its lines, each of which has the `value` of what it booked. */
+export const summaryOf = ({ currency }, { id, storeId, kind, countedBy, submittedAt, lines }) => {
+  const values = lines.map(({ value }) => new Decimal(value));
+  return {
+    id,
+    storeId,
+    kind,
+    countedBy,
+    submittedAt,
+    lineCount: lines.length,
+    discrepancyCount: lines.filter(({ bookedQty }) => !isZero(bookedQty)).length,
+    value: toAmount(sum(values), currency),
+    lostValue: toAmount(sum(values.filter((value) => value.lt(0))).abs(), currency),
+  };
 };
 
-const markOf = ({ superseded, disturbed }) => {
+export const markOf = ({ superseded, disturbed }) => {
   if (superseded) return 'overtaken';
   return disturbed ? 'count_again' : undefined;
 };
@@ -87,16 +96,24 @@ export const countHandler = {
           mark || !new Decimal(expectedQty).eq(lines[index].expectedQty ?? expectedQty),
       );
     const at = correctedTime(write, item, submittedAt);
-    await putCount(write, { id, status: 'submitted', at, corrections }, { ...item.payload, lines: booked });
+    const valued = await withValues(write.trx, write.store, booked, 'bookedQty');
+    await putCount(write, { id, status: 'submitted', at, corrections }, { ...item.payload, lines: valued });
 
     const movements = booked
       .filter(({ bookedQty }) => !isZero(bookedQty))
       .map(({ productId, locationId, bookedQty }) => ({ productId, locationId, qty: bookedQty }));
     await queuePosting(write, { kind: 'count', id, document: { at, movements }, replay: item.replay });
-    await askRecount(
+    await flagProducts(
       write,
       { code: 'moved_while_counted', entityType: 'count', entityId: id },
       booked.filter(({ disturbed }) => disturbed),
+    );
+    await flagCountedInHand(write, id, booked);
+    const lost = movements.filter(({ qty }) => new Decimal(qty).lt(0));
+    await flagLargeLoss(
+      write,
+      { entityType: 'count', entityId: id },
+      lost.map(({ productId, qty }) => ({ productId, qty: new Decimal(qty).neg() })),
     );
     const found = booked.filter(({ bookedQty }) => new Decimal(bookedQty).gt(0));
     if (found.length > 0) await flagOverlaps(write, found, { from: found.map((line) => line.at).sort()[0] });

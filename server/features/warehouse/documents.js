@@ -1,6 +1,6 @@
-import { canonical, checkShape, fromMilli, stockKey, toMilli } from '../../../rules/index.js';
+import { canonical, checkShape, destinationOf, fromMilli, stockKey, toMilli } from '../../../rules/index.js';
 import { ExpectedDelivery, PickOrder } from '../../../rules/schemas/warehouse.js';
-import { insertRows, selectInStore } from '../../core/db/bulk.js';
+import { insertRows, selectByKeys, selectInStore } from '../../core/db/bulk.js';
 
 /** A stored delivery or pick order as `{ document, removed }`, or undefined. */
 export const findDocument = async (write, table, id) => {
@@ -21,6 +21,7 @@ export const putDocument = async (write, table, document, { removed = false } = 
     document: JSON.stringify(document),
     removed: Number(removed),
     ...(document.type && { type: document.type }),
+    ...(document.transfer && { from_store_id: document.transfer.fromStoreId }),
   };
   await insertRows(write.trx, table, [row], { replaceOn: ['store_id', 'id'] });
 };
@@ -33,6 +34,28 @@ const mergeLines = (lines, field) => {
     merged.set(stockKey(line), { ...line, [field]: fromMilli(toMilli(before) + toMilli(line[field])) });
   }
   return [...merged.values()];
+};
+
+/** Gives a line that names no location the one that holds most. It keeps to that choice, as someone may be picking. */
+const withLocations = async (write, order, stored) => {
+  const levels = await selectByKeys(
+    selectInStore(write.trx, 'stock_levels', write.store.id)
+      .select(['product_id as productId', 'location_id as locationId'])
+      .where('quantity_milli', '>', 0)
+      .orderBy('quantity_milli')
+      .orderBy('location_id', 'desc'),
+    'product_id',
+    order.lines.filter(({ locationId }) => !locationId).map(({ productId }) => productId),
+  );
+  const destination = destinationOf(write.store, order);
+  const candidates = [
+    ...levels.filter(({ locationId }) => locationId !== destination),
+    ...(stored?.lines ?? []),
+  ];
+  const chosen = new Map(candidates.map(({ productId, locationId }) => [productId, locationId]));
+  const locate = ({ productId, locationId }) =>
+    locationId ?? chosen.get(productId) ?? write.store.salesLocationId;
+  return { ...order, lines: order.lines.map((line) => ({ ...line, locationId: locate(line) })) };
 };
 
 const DELIVERIES = {
@@ -62,6 +85,7 @@ const PICK_ORDERS = {
   schema: PickOrder,
   untouched: 'open',
   finished: 'completed',
+  complete: withLocations,
   build: (store, { id, type, reference, customerName, destinationLocationId, lines }) => ({
     id,
     storeId: store.id,
@@ -74,7 +98,7 @@ const PICK_ORDERS = {
     lines: mergeLines(
       lines.map(({ productId, locationId, requestedQty }) => ({
         productId,
-        locationId: locationId ?? store.salesLocationId,
+        locationId,
         requestedQty,
         pickedQty: '0',
       })),
@@ -90,10 +114,15 @@ const saveAll = (kind) => async (write, rows) => {
     if (!removed) checkShape(kind.schema, row, kind.name);
     const stored = await findDocument(write, kind.table, row.id);
     if (stored ? stored.document.status === kind.finished : removed) continue;
+    // Another store announced it, so no ERP and no file has a say.
+    if (stored?.document.transfer) continue;
     const keepsLines = removed || (stored && stored.document.status !== kind.untouched);
     const document = keepsLines
       ? stored.document
-      : { ...kind.build(write.store, row), workers: stored?.document.workers };
+      : {
+          ...kind.build(write.store, (await kind.complete?.(write, row, stored?.document)) ?? row),
+          workers: stored?.document.workers,
+        };
     if (stored && canonical(stored) === canonical({ document, removed })) continue;
     await putDocument(write, kind.table, document, { removed });
     changed += 1;
@@ -106,6 +135,7 @@ const openIds = (kind) => async (db, storeId) => {
     .select('id')
     .where('removed', '=', 0)
     .where('status', '!=', kind.finished)
+    .$if(kind === DELIVERIES, (query) => query.where('from_store_id', 'is', null))
     .execute();
   return rows.map(({ id }) => id);
 };

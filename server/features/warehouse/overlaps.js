@@ -1,13 +1,13 @@
-import { DAY_MS } from '../../../rules/index.js';
+import { DAY_MS, OPERATION_KINDS } from '../../../rules/index.js';
 import { selectByKeys, selectInStore } from '../../core/db/bulk.js';
 import { groupBy } from '../../core/lists.js';
-import { askRecount } from '../../core/stock/askRecount.js';
+import { flagProducts } from '../../core/stock/flagProducts.js';
 import { openLevels } from '../../core/stock/levels.js';
 
 // Goods that came on a Friday may be shelved and counted before anyone does their note on Monday.
 const UNVALIDATED_MS = 3 * DAY_MS;
 const FROM_COUNTS = ['count', 'count_correction'];
-const ARRIVALS = ['delivery', 'pick'];
+const ARRIVALS = ['delivery', 'pick', 'receive', 'move'];
 
 const windowStart = (at) => new Date(Date.parse(at) - UNVALIDATED_MS).toISOString();
 const recordOf = ({ kind, sourceId }) => `${kind} ${sourceId}`;
@@ -30,7 +30,7 @@ const readMovements = (write, productIds, after) =>
     productIds,
   );
 
-/** Each delivery or internal pick that added to one product, and `since` when its goods may have been in sight. */
+/** Each delivery, internal pick or stock operation that added to one product, and `since` when its goods may have been in sight. */
 const arrivalsIn = (movements) =>
   [...groupBy(movements, recordOf).values()].flatMap((rows) => {
     const added = rows.find(({ kind, milli }) => ARRIVALS.includes(kind) && milli > 0);
@@ -66,7 +66,8 @@ export const flagOverlaps = async (write, lines, { from, sourceId }) => {
     }),
   );
   for (const group of groupBy(overlaps, recordOf).values()) {
-    const [{ kind: entityType, sourceId: entityId }] = group;
-    await askRecount(write, { code: 'maybe_counted_twice', entityType, entityId }, group);
+    const [{ kind, sourceId: entityId }] = group;
+    const entityType = OPERATION_KINDS.includes(kind) ? 'stockOperation' : kind;
+    await flagProducts(write, { code: 'maybe_counted_twice', entityType, entityId }, group);
   }
 };

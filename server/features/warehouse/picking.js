@@ -6,12 +6,14 @@ import {
   destinationOf,
   pickMovements,
   Refusal,
+  splitByLot,
   stockKey,
   sum,
 } from '../../../rules/index.js';
 import { selectInStore } from '../../core/db/bulk.js';
 import { queuePosting } from '../../core/postings/queue.js';
 import { groupBy } from '../../core/lists.js';
+import { recordLots } from '../../core/stock/lots.js';
 import { correctedTime, moveStock } from '../../core/stock/moveStock.js';
 import { findDocument, putDocument } from './documents.js';
 import { flagOverlaps } from './overlaps.js';
@@ -67,7 +69,8 @@ export const pickHandler = {
     const movements = pickMovements(write.store, order, lines);
     const takes = takesOf(item.payload);
     // Goods leave their location scan by scan, and reach their destination with Confirm.
-    const timed = movements.flatMap((movement) =>
+    const withoutLots = lines.map((line) => ({ ...line, lots: null }));
+    const timed = pickMovements(write.store, order, withoutLots).flatMap((movement) =>
       new Decimal(movement.qty).gt(0)
         ? { ...movement, at }
         : takes.get(stockKey(movement)).map((take) => ({
@@ -79,6 +82,11 @@ export const pickHandler = {
     await moveStock(
       write,
       timed.map((movement) => ({ ...movement, kind: 'pick', sourceId: id })),
+    );
+    const trace = { kind: 'pick', at, reference: order.reference, party: order.customerName };
+    await recordLots(
+      write,
+      lines.flatMap(({ productId, pickedQty: qty, lots }) => splitByLot({ ...trace, productId, qty }, lots)),
     );
     await write.trx
       .insertInto('picks')

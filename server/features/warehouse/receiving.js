@@ -4,11 +4,16 @@ import {
   checkDistinctLines,
   deliveryLineStatus,
   deliveryMovements,
+  lotsReceived,
   Refusal,
+  rejectionsOf,
   toPlain,
+  transferLosses,
 } from '../../../rules/index.js';
 import { insertNew } from '../../core/db/bulk.js';
 import { queuePosting } from '../../core/postings/queue.js';
+import { flagProducts } from '../../core/stock/flagProducts.js';
+import { recordLots } from '../../core/stock/lots.js';
 import { correctedTime, moveStock } from '../../core/stock/moveStock.js';
 import { findDocument, putDocument } from './documents.js';
 import { flagOverlaps } from './overlaps.js';
@@ -19,23 +24,25 @@ const photoPath = (storeId, photoId) =>
 
 // The note is the authority on what was ordered: it may have changed since the device read it.
 const receivedLines = (delivery, lines) => {
-  const ordered = new Map(delivery.lines.map(({ productId, orderedQty }) => [productId, orderedQty]));
+  const ordered = new Map(delivery.lines.map((line) => [line.productId, line]));
   const received = new Set(lines.map(({ productId }) => productId));
   const missing = delivery.lines.filter(({ productId }) => !received.has(productId));
   return [...lines, ...missing].map((line) => {
     const figures = {
-      orderedQty: ordered.get(line.productId) ?? '0',
+      orderedQty: ordered.get(line.productId)?.orderedQty ?? '0',
       scannedQty: toPlain(line.scannedQty ?? 0),
       acceptedQty: toPlain(line.acceptedQty ?? 0),
       rejectedQty: toPlain(line.rejectedQty ?? 0),
     };
     return {
+      ...ordered.get(line.productId),
       deliveryId: delivery.id,
       productId: line.productId,
       ...figures,
       reason: line.reason ?? null,
       photoId: line.photoId ?? null,
       photoUri: line.photoId ? photoPath(delivery.storeId, line.photoId) : null,
+      lots: lotsReceived({ ...line, ...figures }, ordered.get(line.productId)),
       lineStatus: deliveryLineStatus(figures),
     };
   });
@@ -60,11 +67,19 @@ export const deliveryHandler = {
     lines.forEach(checkDeliveryLine);
 
     const at = correctedTime(write, item, validatedAt);
-    const movements = deliveryMovements(write.store, lines);
+    const received = receivedLines(delivery, lines);
+    const movements = deliveryMovements(write.store, received);
     await moveStock(
       write,
       movements.map((movement) => ({ ...movement, kind: 'delivery', sourceId: id, at })),
     );
+    const { transfer, noteRef: reference, supplierName: party } = delivery;
+    await recordLots(
+      write,
+      movements.map((movement) => ({ ...movement, kind: 'delivery', at, reference, party })),
+    );
+    // They left the sender's stock when they were sent, and never go back by themselves.
+    const losses = transfer && transferLosses(received);
     await putDocument(write, 'deliveries', {
       ...delivery,
       status: 'validated',
@@ -72,10 +87,18 @@ export const deliveryHandler = {
       validationId: id,
       validatedBy,
       validatedAt,
-      lines: receivedLines(delivery, lines),
+      lines: received,
+      losses,
     });
-    const document = { at, deliveryId, movements };
-    await queuePosting(write, { kind: 'delivery', id, document, replay: item.replay });
+    const document = { at, deliveryId, movements, rejections: rejectionsOf(lines), transfer, losses };
+    // No ERP closes a transfer, so after a restore someone may validate it anew. Under its own id it is posted once.
+    await queuePosting(write, {
+      kind: 'delivery',
+      id: transfer ? deliveryId : id,
+      document,
+      replay: item.replay,
+    });
+    await flagProducts(write, { code: 'transfer_short', entityType: 'delivery', entityId: id }, losses ?? []);
     await flagOverlaps(write, movements, { from: at, sourceId: id });
   },
 };

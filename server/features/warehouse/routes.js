@@ -10,6 +10,8 @@ import { Id, oneOf } from '../../../rules/schemas/common.js';
 import { selectInStore } from '../../core/db/bulk.js';
 import { inStore, storesOf } from '../../core/http/access.js';
 import { pageOf, pageQuery, readPage, whereGiven } from '../../core/http/paging.js';
+import { countRoutes } from './countRoutes.js';
+import { stockRoutes } from './stockRoutes.js';
 
 const Document = Type.Object({ id: Id, storeId: Id, status: Type.String() }, { additionalProperties: true });
 
@@ -71,4 +73,6 @@ const photoRoute = (api, { db }) => {
 export const routes = (api, services) => {
   for (const list of LISTS) listRoute(api, services, list);
   photoRoute(api, services);
+  countRoutes(api, services);
+  stockRoutes(api, services);
 };

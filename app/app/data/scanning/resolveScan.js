@@ -1,10 +1,10 @@
 import {
   codeVariants,
+  dateWarning,
   gtinBeforeAddOn,
   gtinSpellings,
   readBarcode,
   readScaleLabel,
-  storeTime,
 } from '../../../../rules/index.js';
 import { findByCodes, findBySku, listLocations } from '../catalog/index.js';
 import { measure } from './measure.js';
@@ -53,7 +53,7 @@ const describe = (data, store, { code, lot, expiry }, { product, qty, label = {}
   ...measure(product, qty ?? '1', label),
   ...(lot && { lot }),
   ...(expiry && { expiry }),
-  expired: Boolean(expiry) && expiry < storeTime(store, data.clock.now()).date,
+  expired: dateWarning(store, expiry, data.clock.now()) === 'expired',
 });
 
 const choose = (code, hits) => {

@@ -42,14 +42,17 @@ export const findDeliveries = async (data, text) => {
   return unfinished.length > 0 ? unfinished : found;
 };
 
-const uncheckedLine = ({ productId, orderedQty }) => ({
+const uncheckedLine = ({ productId, orderedQty, sentName, sentLots }) => ({
   productId,
   orderedQty,
+  sentName,
+  sentLots,
   scannedQty: orderedQty,
   acceptedQty: '0',
   rejectedQty: '0',
   reason: null,
   photoId: null,
+  lots: [],
   checked: false,
 });
 
@@ -68,13 +71,13 @@ const draftLines = async (db, storeId, delivery) => {
   const lines = new Map(delivery.lines.map((line) => [line.productId, uncheckedLine(line)]));
   for (const row of rows) {
     lines.set(row.product_id, {
-      productId: row.product_id,
-      orderedQty: lines.get(row.product_id)?.orderedQty ?? '0',
+      ...(lines.get(row.product_id) ?? { productId: row.product_id, orderedQty: '0' }),
       scannedQty: fromMilli(row.scanned_milli),
       acceptedQty: fromMilli(row.accepted_milli),
       rejectedQty: fromMilli(row.rejected_milli),
       reason: row.reason,
       photoId: row.photo_id,
+      lots: JSON.parse(row.lots),
       checked: true,
     });
   }
@@ -84,7 +87,7 @@ const draftLines = async (db, storeId, delivery) => {
 /** A delivery's lines with their figures. A line is `checked` once somebody has scanned or typed it. */
 export const readDeliveryLines = async (db, storeId, delivery) =>
   delivery.status === 'validated'
-    ? delivery.lines.map((line) => ({ ...line, checked: true }))
+    ? delivery.lines.map((line) => ({ lots: [], ...line, checked: true }))
     : draftLines(db, storeId, delivery);
 
 export const getDelivery = (data, id) =>

@@ -1,3 +1,4 @@
+import { hasDiscrepancy } from '../../../../rules/index.js';
 import { insertRows } from '../db/bulk.js';
 import { UNSENT } from '../outbox/queue.js';
 import { isPassing } from '../api/api.js';
@@ -20,7 +21,11 @@ export const putDocuments = async (tx, { storeId, kind, source, itemId = null },
     itemId,
     revisionOf(head),
     head.status,
-    JSON.stringify({ ...head, lineCount: lines.length }),
+    JSON.stringify({
+      ...head,
+      lineCount: lines.length,
+      problemCount: head.status === 'validated' ? lines.filter(hasDiscrepancy).length : undefined,
+    }),
     JSON.stringify(lines),
   ]);
   await insertRows(tx, 'documents', COLUMNS, rows, { replace: true });

@@ -1,5 +1,5 @@
 import { toMilli } from '../../../../rules/index.js';
-import { IN_LIST } from '../db/bulk.js';
+import { IN_LIST, insertRows } from '../db/bulk.js';
 import { DELIVERY, PICK, putDocuments } from './documents.js';
 
 // Finished documents are kept for looking back at recent work. The server has them all.
@@ -53,6 +53,15 @@ const correctReview = (tx, countId, corrections) =>
 export const feed = {
   deliveries: documentFeed(DELIVERY, 'validated'),
   pickOrders: documentFeed(PICK, 'completed'),
+  storeNames: {
+    company: true,
+    apply: async (tx, _storeId, stores) => {
+      const rows = stores.map((store) => [store.id, JSON.stringify(store)]);
+      await insertRows(tx, 'store_names', ['id', 'store'], rows, { replace: true });
+      tx.touch('catalog');
+    },
+    reset: (tx) => tx.run('DELETE FROM store_names'),
+  },
   counts: {
     apply: async (tx, storeId, counts) => {
       for (const { id, status, at, corrections } of counts) {

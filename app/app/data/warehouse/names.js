@@ -16,7 +16,7 @@ export const readLocations = async (db, storeId) =>
 
 export const listLocationsInOrder = (data) => readLocations(data.db, data.storeId());
 
-/** Adds each line's product name, SKU and unit, which are missing for a product that the catalog lacks. */
+/** Adds each line's product name, SKU, unit and packs, which are missing for a product that the catalog lacks. */
 export const withProducts = async (db, storeId, lines) => {
   const products = await readProducts(
     db,
@@ -24,8 +24,8 @@ export const withProducts = async (db, storeId, lines) => {
     lines.map(({ productId }) => productId),
   );
   return lines.map((line) => {
-    const { name, sku, unit } = products.get(line.productId) ?? {};
-    return { ...line, name, sku, unit };
+    const { name = line.sentName, sku, unit, packs } = products.get(line.productId) ?? {};
+    return { ...line, name, sku, unit, packs };
   });
 };
 

@@ -44,14 +44,14 @@ export const findPickOrder = async (data, text) => {
 };
 
 /**
- * The run through an order. Its lines are in walking order, each with `roundQty` (picked in this run), its `takes`,
+ * The run through an order. Its lines are in walking order, each with `roundQty` (picked in this run), its `takes` and `roundLots`,
  * `pickedQty` (earlier rounds included) and `leftQty`. `current` is the line to do next, and `atLocationId` the last location
  * that was scanned for it.
  */
 export const readRun = async (db, storeId, order) => {
   const key = [storeId, order.id];
   const rows = await db.all(
-    `SELECT product_id AS productId, location_id AS locationId, takes FROM pick_lines
+    `SELECT product_id AS productId, location_id AS locationId, takes, lots FROM pick_lines
      WHERE store_id = ? AND order_id = ?`,
     key,
   );
@@ -65,6 +65,7 @@ export const readRun = async (db, storeId, order) => {
       ...line,
       roundQty,
       takes,
+      roundLots: JSON.parse(round.get(stockKey(line))?.lots ?? '[]'),
       pickedQty: toPlain(new Decimal(line.pickedQty).plus(roundQty)),
     };
     return { ...picked, leftQty: leftToPick(picked) };

@@ -1,8 +1,12 @@
 import {
   ACCESS,
+  addLot,
   applyPick,
   checkPickedQty,
   Decimal,
+  fitLots,
+  lotOf,
+  openLots,
   pickMovements,
   Refusal,
   retake,
@@ -10,6 +14,7 @@ import {
 } from '../../../../rules/index.js';
 import { stockOf } from '../stock/levels.js';
 import { announceProgress, bareDocument, dropDraft, PICK, putDocuments, readDocument } from './documents.js';
+import { reportInHand } from './goodsInHand.js';
 import { isPickable, readRun } from './pickOrders.js';
 import { checkedMilli } from './quantities.js';
 
@@ -64,26 +69,40 @@ const checkHeld = async (op, line, qty) => {
   }
 };
 
-const saveRoundQty = async (op, order, line, { qty, insists }) => {
+/** Reports the goods that go back on the shelf when each of `lines` is lowered to `qty`. */
+const reportPutBack = (op, lines, qty) =>
+  reportInHand(
+    op,
+    lines.flatMap((line) => {
+      const kept = retake(line.takes, qty, op.now);
+      const firstUndone = line.takes.find((take, index) => !new Decimal(take.qty).eq(kept[index]?.qty ?? 0));
+      return firstUndone ? { ...line, since: firstUndone.at } : [];
+    }),
+  );
+
+const saveRoundQty = async (op, order, line, { qty, lots, insists }) => {
   await checkedMilli(op, { productId: line.productId, askedQty: line.requestedQty }, qty);
   checkPickedQty(findLine(order.lines, line), qty);
   if (!insists) await checkHeld(op, line, qty);
-  await op.db.run('INSERT OR REPLACE INTO pick_lines VALUES (?, ?, ?, ?, ?)', [
+  await reportPutBack(op, [line], qty);
+  await op.db.run('INSERT OR REPLACE INTO pick_lines VALUES (?, ?, ?, ?, ?, ?)', [
     op.store.id,
     order.id,
     line.productId,
     line.locationId,
     JSON.stringify(retake(line.takes, qty, op.now)),
+    JSON.stringify(fitLots(lots, qty)),
   ]);
   await savePlace(op, order, { atLocationId: line.locationId, line });
 };
 
 const figuresOf = ({ lines }) =>
-  lines.map(({ productId, locationId, roundQty, takes }) => ({
+  lines.map(({ productId, locationId, roundQty, takes, roundLots }) => ({
     productId,
     locationId,
     pickedQty: roundQty,
     pickedAt: takes.at(-1)?.at,
+    lots: roundLots,
   }));
 
 const earlierTakesOf = ({ lines }) =>
@@ -135,24 +154,38 @@ const whyNotPicked = (current, atLocationId) => {
 };
 
 /** Picks `qty` more of an item, at the location that was scanned last. */
-export const scanPickItem = (data, { orderId, productId, qty = '1', insists }) =>
+export const scanPickItem = (data, { orderId, productId, qty = '1', insists, ...label }) =>
   changeRun(data, orderId, async (op, order, { lines, current, atLocationId }) => {
     const scanned = { productId, locationId: atLocationId };
     const line = findLine(lines, scanned);
     if (!line) throw whyNotPicked(current, atLocationId);
-    await saveRoundQty(op, order, line, { qty: new Decimal(line.roundQty).plus(qty).toFixed(), insists });
-    op.audit('pick.item_scanned', PICK, orderId, { reference: order.reference, ...scanned, qty });
+    const lots = addLot(line.roundLots, { ...lotOf(label), qty });
+    await saveRoundQty(op, order, line, {
+      qty: new Decimal(line.roundQty).plus(qty).toFixed(),
+      lots,
+      insists,
+    });
+    op.audit('pick.item_scanned', PICK, orderId, {
+      reference: order.reference,
+      ...scanned,
+      qty,
+      ...lotOf(label),
+    });
   });
 
-/** Replaces what this run picked of a line. */
-export const setPickedQty = (data, { orderId, qty, insists, ...wanted }) =>
+/** Replaces what this run picked of a line. `lots` are as a form has them. */
+export const setPickedQty = (data, { orderId, qty, lots, insists, ...wanted }) =>
   changeRun(data, orderId, async (op, order, { lines, atLocationId }) => {
     const line = findLine(lines, wanted);
     if (!line) throw new Refusal('pick_order_changed');
     if (line.locationId !== atLocationId) {
       throw new Refusal('location_first', 'Scan the location first', { location: line.locationCode });
     }
-    await saveRoundQty(op, order, line, { qty, insists });
+    await saveRoundQty(op, order, line, {
+      qty,
+      lots: lots ?? openLots(line.roundLots, line.roundQty),
+      insists,
+    });
     op.audit('pick.line_changed', PICK, orderId, { reference: order.reference, ...wanted, qty });
   });
 
@@ -161,6 +194,7 @@ export const discardPick = (data, { orderId }) =>
     if (order.status !== 'in_progress') return;
     await closeRun(op, orderId);
     await announceProgress(op, PICK, order, 'abandoned');
+    await reportPutBack(op, run.lines, '0');
     op.audit('pick.discarded', PICK, orderId, { reference: order.reference, lines: figuresOf(run) });
   });
 

@@ -1,4 +1,13 @@
-import { ACCESS, checkDeliveryLine, deliveryMovements, Refusal } from '../../../../rules/index.js';
+import {
+  ACCESS,
+  addLot,
+  checkDeliveryLine,
+  deliveryMovements,
+  fitLots,
+  lotOf,
+  openLots,
+  Refusal,
+} from '../../../../rules/index.js';
 import { readDeliveryLines } from './deliveries.js';
 import {
   announceProgress,
@@ -44,24 +53,33 @@ const goodsOf = ({ lines }, productId) => ({
   askedQty: lines.find((line) => line.productId === productId)?.orderedQty,
 });
 
-/** Counts a scanned item as delivered and accepted. An item that is not on the note gets a line of its own. */
-export const scanDeliveryItem = (data, { deliveryId, productId, qty = '1' }) =>
+/**
+ * Counts a scanned item as delivered and accepted, with the `lot` and `expiry` of its label. An item that is not on the
+ * note gets a line of its own.
+ */
+export const scanDeliveryItem = (data, { deliveryId, productId, qty = '1', ...label }) =>
   changeDraft(data, deliveryId, async (op, delivery) => {
     const { noteRef } = delivery;
     const milli = await checkedMilli(op, goodsOf(delivery, productId), qty);
-    await op.db.run(
-      `INSERT INTO delivery_lines (store_id, delivery_id, product_id, scanned_milli, accepted_milli)
-       VALUES (?, ?, ?, ?, ?)
-       ON CONFLICT DO UPDATE SET scanned_milli = scanned_milli + excluded.scanned_milli,
-         accepted_milli = accepted_milli + excluded.accepted_milli`,
-      [op.store.id, deliveryId, productId, milli, milli],
+    const key = [op.store.id, deliveryId, productId];
+    const before = await op.db.get(
+      'SELECT lots FROM delivery_lines WHERE store_id = ? AND delivery_id = ? AND product_id = ?',
+      key,
     );
-    op.audit('delivery.item_scanned', DELIVERY, deliveryId, { noteRef, productId, qty });
+    const lots = addLot(JSON.parse(before?.lots ?? '[]'), { ...lotOf(label), qty });
+    await op.db.run(
+      `INSERT INTO delivery_lines (store_id, delivery_id, product_id, scanned_milli, accepted_milli, lots)
+       VALUES (?, ?, ?, ?, ?, ?)
+       ON CONFLICT DO UPDATE SET scanned_milli = scanned_milli + excluded.scanned_milli,
+         accepted_milli = accepted_milli + excluded.accepted_milli, lots = excluded.lots`,
+      [...key, milli, milli, JSON.stringify(lots)],
+    );
+    op.audit('delivery.item_scanned', DELIVERY, deliveryId, { noteRef, productId, qty, ...lotOf(label) });
   });
 
 /**
  * Saves typed figures. Without `scannedQty` the line keeps its scanned total, which starts as the note's quantity.
- * `photo` is `{ jpegBase64 }` for a new one, `{ id }` for the one that the line has, or null.
+ * `photo` is `{ jpegBase64 }` for a new one, `{ id }` for the one that the line has, or null. `lots` are as a form has them.
  */
 export const saveDeliveryLine = (data, { deliveryId, productId, photo, ...typed }) =>
   changeDraft(data, deliveryId, async (op, delivery) => {
@@ -74,15 +92,20 @@ export const saveDeliveryLine = (data, { deliveryId, productId, photo, ...typed 
     }
     const reason = typed.reason || null;
     if (reason && millis[2] === 0) throw new Refusal('reason_needs_rejection');
-    const figures = { productId, scannedQty, acceptedQty, rejectedQty, reason };
+    const lots = fitLots(
+      typed.lots ?? (before ? openLots(before.lots, before.acceptedQty) : []),
+      acceptedQty,
+    );
+    const figures = { productId, scannedQty, acceptedQty, rejectedQty, reason, lots };
     checkDeliveryLine(figures);
 
     const photoId = photo?.jpegBase64 ? await sendPhoto(op, { deliveryId, productId, ...photo }) : photo?.id;
     await op.db.run(
-      `INSERT INTO delivery_lines VALUES (?, ?, ?, ?, ?, ?, ?, ?)
+      `INSERT INTO delivery_lines VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)
        ON CONFLICT DO UPDATE SET scanned_milli = excluded.scanned_milli, accepted_milli = excluded.accepted_milli,
-         rejected_milli = excluded.rejected_milli, reason = excluded.reason, photo_id = excluded.photo_id`,
-      [op.store.id, deliveryId, productId, ...millis, reason, photoId ?? null],
+         rejected_milli = excluded.rejected_milli, reason = excluded.reason, photo_id = excluded.photo_id,
+         lots = excluded.lots`,
+      [op.store.id, deliveryId, productId, ...millis, reason, photoId ?? null, JSON.stringify(lots)],
     );
     op.audit('delivery.line_changed', DELIVERY, deliveryId, { noteRef: delivery.noteRef, ...figures });
   });
