@@ -36,7 +36,7 @@ export const toPlain = (value) =>
 /** A unit price as the wire spells it: as an amount, unless it is finer than the minor unit. */
 export const toPrice = (value, currency) => {
   const [amount, plain] = [toAmount(value, currency), toPlain(value)];
-  return plain.length > amount.length ? plain : amount;
+  return toPlain(amount) === plain ? amount : plain;
 };
 
 const toScaled = (value, places) => Number(new Decimal(value).toFixed(places).replace('.', ''));

@@ -168,3 +168,15 @@ test('a label does not hide a price far under the catalog’s', async (t) => {
   assert.deepEqual(await flagsFor('cav-010', '100.00', '1'), []);
   assert.deepEqual(await flagsFor('fra-101', '0.02', '0.001'), []);
 });
+
+test("another system's unit price keeps the places that are finer than a cent", async (t) => {
+  const { server, flagsAfter } = await openSales(t);
+  const lines = ['9.999', '99.996', 2.5].map((unitPrice) => ({ productId: 'mai-101', qty: 1, unitPrice }));
+  const sale = { ...bareSale(), lines };
+  await flagsAfter(sale);
+  const { record } = await findEntry(server.db, sale.id);
+  assert.deepEqual(
+    record.lines.map(({ unitPrice }) => unitPrice),
+    ['9.999', '99.996', '2.50'],
+  );
+});
