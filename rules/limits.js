@@ -12,6 +12,9 @@ export const LIMITS = Object.freeze({
   idLength: 64,
   codeLength: 128,
   nameLength: 250,
+  // Printed on a receipt under each line that it touches.
+  promotionNameLength: 60,
+  productsPerPromotion: 1000,
   reasonLength: 500,
   emailLength: 254,
   linesPerSale: 2000,

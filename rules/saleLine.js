@@ -40,7 +40,7 @@ export const placesByRate = (lines) => {
 };
 
 /** Why a line costs less. Only what is `manual` counts towards the store's discount limit. */
-export const ADJUSTMENT_KINDS = Object.freeze(['customerPrice', 'promotion', 'manual']);
+export const ADJUSTMENT_KINDS = Object.freeze(['customerPrice', 'promotion', 'markdown', 'manual']);
 
 /** What was taken off a line, as `[{ kind, id?, name?, amount }]`. A `lineDiscount` that they don't add up to is manual. */
 export const adjustmentsOf = ({ adjustments, lineDiscount }) => {

@@ -6,14 +6,14 @@ export const TAX_MODES = Object.freeze(['inclusive', 'exclusive']);
 
 const FIGURE = new RegExp(`^\\d+(\\.\\d{1,${LIMITS.decimalPlaces}}0*)?$`);
 
-const isFigure = (value) =>
+export const isFigure = (value) =>
   typeof value === 'string' ? FIGURE.test(value) : Number.isFinite(value) && value >= 0;
 
-const refuse = (field, expected) => {
+export const refuse = (field, expected) => {
   throw new Refusal('invalid', `${field} must be ${expected}`, { field });
 };
 
-const refuseFigure = (field) =>
+export const refuseFigure = (field) =>
   refuse(field, `a decimal of zero or more, with ${LIMITS.decimalPlaces} places at most, such as "12.50"`);
 
 /** Refuses what would otherwise be priced wrongly. By hand, since a schema's check costs more than the pricing. */
@@ -38,11 +38,13 @@ const checkDiscount = (discount, field, kinds) => {
 /** The same for a cart. */
 export const checkCart = ({ store, lines, discount, promotions }) => {
   checkTerms({ ...store, lines });
-  if (promotions?.length > 0) refuse('promotions', 'empty, as none can be applied yet');
+  if (!Array.isArray(promotions ?? [])) refuse('promotions', 'a list');
   checkDiscount(discount, 'discount', ['percent', 'amount']);
   lines.forEach((line, index) => {
     if (line.kind && line.kind !== kindOf(line))
       refuse(`lines.${index}.kind`, 'a kind of line, such as goods');
-    checkDiscount(line.discount, `lines.${index}.discount`, ['percent', 'amount', 'price']);
+    if (line.customerPrice && !isFigure(line.customerPrice)) refuseFigure(`lines.${index}.customerPrice`);
+    if (line.discount)
+      checkDiscount(line.discount, `lines.${index}.discount`, ['percent', 'amount', 'price', 'markdown']);
   });
 };

@@ -5,12 +5,12 @@ const amountOff = (base, { kind, value }, currency, qty) => {
   const figure = toDecimal(value);
   if (kind === 'price') return toAmount(atLeastZero(base.minus(figure.times(toDecimal(qty)))), currency);
   return toAmount(
-    atLeastZero(least(kind === 'percent' ? base.times(figure).div(100) : figure, base)),
+    atLeastZero(least(kind === 'amount' ? figure : base.times(figure).div(100), base)),
     currency,
   );
 };
 
-/** What `{ kind: 'percent' | 'amount' | 'price', value }` takes off what a line still costs. `price` is a lower unit price. */
+/** What `{ kind, value }` takes off what a line still costs. A `price` is a lower unit price, a `markdown` a percentage. */
 export const lineDiscountAmount = (line, discount, currency) =>
   amountOff(exactTotalOf(line), discount, currency, line.qty);
 

@@ -3,6 +3,7 @@ export * from './discountLimit.js';
 export { cartDiscountAmount, lineDiscountAmount } from './discounts.js';
 export * from './priceCart.js';
 export * from './priceSale.js';
+export * from './promotions.js';
 export * from './settlement.js';
 export { spreadAmount } from './spread.js';
 export * from './tillFigures.js';

@@ -2,6 +2,7 @@ import { isZero, sum, toAmount } from '../decimal.js';
 import { takesDiscounts } from '../saleLine.js';
 import { checkCart } from './checkTerms.js';
 import { cartDiscountAmount, lineDiscountAmount } from './discounts.js';
+import { lowestPrices } from './lowestPrices.js';
 import { priceSale } from './priceSale.js';
 
 const adjust = (line, adjustment, currency) => {
@@ -10,21 +11,24 @@ const adjust = (line, adjustment, currency) => {
   return { ...line, adjustments: [...line.adjustments, adjustment], lineDiscount };
 };
 
-const manualDiscounts = (lines, { store: { currency } }) =>
-  lines.map((line) =>
-    line.discount
-      ? adjust(line, { kind: 'manual', amount: lineDiscountAmount(line, line.discount, currency) }, currency)
-      : line,
-  );
+const causeOf = ({ kind, id, revision, name }) =>
+  kind === 'markdown' ? { kind, id, revision, name } : { kind: 'manual' };
 
-// Each stage is `(lines, cart) => lines`, and takes from what the stages before it left. A customer's price or a
-// promotion comes before what the cashier takes off.
-const STAGES = [manualDiscounts];
+const lineDiscounts = (lines, { store: { currency } }) =>
+  lines.map((line) => {
+    if (!line.discount) return line;
+    const amount = lineDiscountAmount(line, line.discount, currency);
+    return adjust(line, { ...causeOf(line.discount), amount }, currency);
+  });
+
+// Each stage is `(lines, cart) => lines`, and takes from what the stages before it left.
+const STAGES = [lowestPrices, lineDiscounts];
 
 /**
- * Prices `{ store: { taxMode, currency }, lines, discount? }` from its list prices down. A `discount`, on the cart or
- * on a line, is `{ kind: 'percent' | 'amount' | 'price', value }`. Answers as `priceSale` does, but with whole lines:
- * each gains its `adjustments`, their sum as `lineDiscount`, `lineTotal` and `paid`.
+ * Prices `{ store: { taxMode, currency, timeZone }, startedAt, lines, promotions?, discount? }` from its list prices
+ * down. A line may carry a `customerPrice`. A `discount` is `{ kind: 'percent' | 'amount', value }`, and on a line also
+ * a lower `price` or a `markdown` key's percentage. Answers as `priceSale` does, but with whole lines: each gains its
+ * `adjustments`, their sum as `lineDiscount`, `lineTotal` and `paid`.
  */
 export const priceCart = (cart) => {
   checkCart(cart);

@@ -99,7 +99,7 @@ test('a cart that could only be priced wrongly is refused by its field', () => {
     'lines.0.kind': { lines: [line('giftcard', '1', '5')] },
     'lines.0.discount.value': { lines: [line('goods', '1', '5', { discount: percent('5%') })] },
     'discount.kind': { lines: [], discount: { kind: 'price', value: '1' } },
-    promotions: { lines: [], promotions: [{ id: 'a', kind: 'percent', percent: '25' }] },
+    'lines.0.customerPrice': { lines: [line('goods', '1', '5', { customerPrice: '-1' })] },
   };
   for (const [field, cart] of Object.entries(cases)) assert.throws(() => sell(cart), { details: { field } });
 });

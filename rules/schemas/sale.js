@@ -61,7 +61,8 @@ export const LineKind = oneOf(Object.keys(LINE_KINDS));
 const Adjustment = Type.Object({
   kind: oneOf(ADJUSTMENT_KINDS),
   id: maybe(Id),
-  name: maybe(Code),
+  revision: maybe(Type.Integer({ minimum: 1, maximum: 2 ** 31 - 1 })),
+  name: maybe(text(LIMITS.promotionNameLength)),
   amount: Unsigned,
 });
 
@@ -71,6 +72,8 @@ const SaleLine = Type.Object({
   category: maybe(Name),
   qty: Unsigned,
   unitPrice: Unsigned,
+  hasOwnPrice: maybe(Type.Boolean()),
+  customerPrice: maybe(Unsigned),
   lineDiscount: maybe(Unsigned),
   adjustments: maybe(Type.Array(Adjustment, { maxItems: LIMITS.adjustmentsPerLine })),
   lineTotal: maybe(Signed),
@@ -114,6 +117,8 @@ export const Sale = Type.Object({
   cashierId: Id,
   cashierName: maybe(Name),
   customerId: maybe(Id),
+  // When the cart began, which is the moment that it is priced at.
+  startedAt: maybe(Instant),
   createdAt: Instant,
   status: maybe(oneOf(['open', 'paid', 'cancelled'])),
   // Another system's sale may arrive cancelled already. A till sends a cancellation of its own.
