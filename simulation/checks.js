@@ -1,5 +1,6 @@
 import { listQueue } from '../app/app/data/outbox/queue.js';
 import { checkBank } from './cardChecks.js';
+import { expectedPayouts, isEmpties } from './containers.js';
 import { cents, expectedStock, levelKey } from './model.js';
 import { CONFLICTS } from './steps/mishaps.js';
 import { STORE_ID } from './till.js';
@@ -21,6 +22,7 @@ function* checkLedger({ model, tills }, { ledger, tenders, saleIds }) {
   const expected = new Map([
     ...saleIds.map((id) => [id, model.carts.get(id).total]),
     ...[...model.takeBacks].map(([id, takeBack]) => [id, -takeBack.total]),
+    ...expectedPayouts(model),
   ]);
   const stored = new Map(ledger.map((row) => [row.id, row]));
   for (const id of expected.keys()) if (!stored.has(id)) yield `lost: ${id} is not on the server`;
@@ -98,7 +100,9 @@ function* checkAudit({ tills }, { ledger, audit }) {
     }
   }
   const numbers = new Set(
-    audit.filter(({ action }) => action.startsWith('sale.')).map(({ details }) => JSON.parse(details).number),
+    audit
+      .filter(({ action }) => /^(sale|payout)\./.test(action))
+      .map(({ details }) => JSON.parse(details).number),
   );
   for (const { id, number } of ledger) if (!numbers.has(number)) yield `audit: ${id} has no entry`;
 }
@@ -125,7 +129,10 @@ export async function* checkWorld(world) {
   const { server, model } = world;
   const inHistory = (id, { till }) => till.disk.read('SELECT 1 FROM ledger WHERE id = ?', id).length > 0;
   const facts = {
-    saleIds: [...model.carts].filter(([id, cart]) => cart.shownPaid || inHistory(id, cart)).map(([id]) => id),
+    saleIds: [...model.carts]
+      .filter(([, { lines }]) => !lines.every(isEmpties))
+      .filter(([id, cart]) => cart.shownPaid || inHistory(id, cart))
+      .map(([id]) => id),
     ledger: await rowsOf(server, 'ledger'),
     tenders: await server.db.selectFrom('ledger_tenders').selectAll().execute(),
     audit: await server.db.selectFrom('audit_entries').selectAll().execute(),

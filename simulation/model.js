@@ -1,11 +1,15 @@
+import { depositsOf, isEmpties, leavesShelf } from './containers.js';
+
 export const cents = (amount) => Math.round(Number(amount) * 100);
 
 export const levelKey = (productId, locationId) => `${productId} at ${locationId}`;
 
 /** What a cart of whole units comes to, worked out in integers and without the product's own rules. */
 export const totalOf = ({ lines, discount }) => {
-  const gross = lines.reduce((total, { qty, unitPrice }) => total + Number(qty) * cents(unitPrice), 0);
-  return gross - Math.floor((gross * Number(discount?.value ?? 0) + 50) / 100);
+  const gross = lines
+    .filter((line) => !isEmpties(line))
+    .reduce((total, { qty, unitPrice }) => total + Number(qty) * cents(unitPrice), 0);
+  return gross - Math.floor((gross * Number(discount?.value ?? 0) + 50) / 100) + depositsOf(lines);
 };
 
 /** What people really did, by the true time. It shares no code with the device or the server. */
@@ -46,7 +50,7 @@ const restocks = (model, floorId, takeBackIds) => {
 export const expectedStock = (model, { floorId, saleIds, takeBackIds, winners }) => {
   const sold = saleIds.flatMap((id) => {
     const { at, lines } = model.carts.get(id);
-    return lines.map(({ productId, qty }) => ({
+    return lines.filter(leavesShelf).map(({ productId, qty }) => ({
       at,
       key: levelKey(productId, floorId),
       change: -Number(qty),

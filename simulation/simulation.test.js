@@ -14,6 +14,7 @@ for (const seed of [1, 2, 3]) {
       'done.return',
       'done.labelReturn',
       'scan.pieceLabel',
+      'done.containers',
       'done.count',
       'card.lateAnswer',
       'mishap.killed',

@@ -1,3 +1,4 @@
+import { sellContainers } from './containers.js';
 import * as mishaps from './mishaps.js';
 import * as refunding from './refunding.js';
 import * as selling from './selling.js';
@@ -10,6 +11,7 @@ const deliverLate = ({ network }) => network.deliverOneLate();
 /** What can happen next, by weight. Each step is `(world, till)`. */
 export const STEPS = [
   [3000, selling.sell],
+  [300, sellContainers],
   [150, selling.outwaitTerminal],
   [150, selling.parkOrResume],
   [80, selling.moveSomeCash],

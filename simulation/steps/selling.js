@@ -86,6 +86,7 @@ const payOnce = async (world, till, cart) => {
   const pending = shown.payments.find(({ status }) => status === 'pending');
   if (pending) return finishCard(world, till, cart, pending);
   if (toApprove) await cart.approveDiscounts(till.approve(toApprove));
+  if (settlement.isPaid) return tender(world, till, cart, cart.complete);
 
   const amount = dice.oneIn(4) && Number(settlement.remaining) > 1 ? '1.00' : settlement.remaining;
   const method = dice.pick(['cash', 'cash', 'card', 'voucher']);

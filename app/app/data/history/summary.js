@@ -31,6 +31,7 @@ const matchingTotals = (storeId, filter) => {
 const sumByHour = (db, [source, ...params]) =>
   db.all(
     `SELECT hour, method, sum(entries) AS entry_count, sum(is_sale * entries) AS sale_count,
+       sum((NOT is_sale AND status <> 'paid') * entries) AS refund_count,
        sum(total_minor) AS takings, sum(is_sale * total_minor) AS sold, sum(tender_minor) AS tendered
      FROM ${source} GROUP BY hour, method HAVING entry_count > 0 OR tendered <> 0`,
     params,
@@ -102,7 +103,7 @@ export const summarize = async (data, filter, signal) => {
   const tendered = sums.filter(({ method }) => method).map((row) => [row.method, row.tendered]);
   return {
     saleCount: total('sale_count'),
-    refundCount: total('entry_count') - total('sale_count'),
+    refundCount: total('refund_count'),
     sold: amount(total('sold')),
     refunded: amount(total('takings') - total('sold') - total('corrected')),
     corrected: amount(total('corrected')),

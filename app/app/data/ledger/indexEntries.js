@@ -1,4 +1,4 @@
-import { ledgerTenders, saleStanding, takesGoodsBack } from '../../../../rules/index.js';
+import { ENTRY_KINDS, ledgerTenders, saleStanding, takesGoodsBack } from '../../../../rules/index.js';
 import { foldWords } from '../catalog/words.js';
 import { insertRows } from '../db/bulk.js';
 import { readSaleWithLinked } from './readSaleWithLinked.js';
@@ -7,11 +7,14 @@ const ADD_ROWS = `
   INSERT INTO history_rows (position, store_id, business_day, created_at, hour, cashier_id, status, tenders, is_sale,
     serial, total_minor, amounts, words)
   SELECT position, store_id, business_day, created_at, hour, cashier_id,
-    CASE kind WHEN 'cancellation' THEN 'cancelled' WHEN 'return' THEN 'returned' ELSE 'paid' END,
+    entry.value ->> 4,
     entry.value ->> 2, kind = 'sale',
     nullif(CAST(substr(number, instr(number, '-') + 1) AS INTEGER), 0),
     total_minor, entry.value ->> 3, entry.value ->> 1
   FROM json_each(?) AS entry CROSS JOIN ledger ON ledger.id = entry.value ->> 0`;
+
+const statusOf = (kind) =>
+  kind === 'cancellation' ? 'cancelled' : ENTRY_KINDS[kind].sign < 0 ? 'returned' : 'paid';
 
 const addRows = async (tx, store, entries) => {
   const sold = new Map();
@@ -22,7 +25,13 @@ const addRows = async (tx, store, entries) => {
   };
   const rows = entries.map(({ kind, record }) => {
     const tenders = ledgerTenders(store, kind, record);
-    return [record.id, (record.lines ?? []).map(textOf), Object.keys(tenders), Object.values(tenders)];
+    return [
+      record.id,
+      (record.lines ?? []).map(textOf),
+      Object.keys(tenders),
+      Object.values(tenders),
+      statusOf(kind),
+    ];
   });
   await tx.run(ADD_ROWS, [JSON.stringify(rows)]);
   await insertRows(tx, 'history_words', ['word', 'product_id'], [...sold.values()], { ignore: true });

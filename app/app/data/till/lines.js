@@ -64,6 +64,7 @@ const newLine = (id, { product, unitPrice, stockQty, packQty, lot, expiry }) => 
   keepsStock: product.keepsStock ?? undefined,
   barcode: product.barcode,
   deposit: product.deposit ?? undefined,
+  mealVoucher: product.mealVoucher ?? undefined,
   lot: lot ?? undefined,
   expiry: expiry ?? undefined,
   discount: null,

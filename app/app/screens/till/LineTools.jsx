@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, Text, View } from 'react-native';
 import { useStore } from 'zustand';
-import { isMeasured, isPriceLabel, QUANTITY_PLACES, UNITS } from '../../../../rules/index.js';
+import { isMeasured, isPriceLabel, QUANTITY_PLACES, takesDiscounts, UNITS } from '../../../../rules/index.js';
 import { isEmpties } from '../../data/till/empties.js';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
@@ -36,7 +36,7 @@ const LineTools = ({ cart, disabled }) => {
   if (!line) return null;
 
   const { qty, unit } = line;
-  const fixed = isPriceLabel(line);
+  const fixed = isPriceLabel(line) || !takesDiscounts(line);
   const weighed = isMeasured(unit);
   const handleStep = unlessResting((step) => change.run((lineId) => cart.stepQuantity(lineId, step)));
   const handleRemove = unlessResting(() => change.run(cart.removeLine));
@@ -82,7 +82,7 @@ const LineTools = ({ cart, disabled }) => {
           <IconButton
             icon="percent"
             label={t('till.lineDiscount')}
-            disabled={isEmpties(line) || disabled}
+            disabled={disabled || isEmpties(line) || !takesDiscounts(line)}
             onPress={() => handleEdit('discount')}
           />
           <IconButton
