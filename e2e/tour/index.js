@@ -1,4 +1,5 @@
 import { cards } from './cards.js';
+import { specialGoods } from './goods.js';
 import { managing, settings } from './managing.js';
 import { cart, cashUp, history, oddScans, till } from './selling.js';
 import { counting, picking, receiving } from './warehouse.js';
@@ -11,6 +12,7 @@ export const WALKS = [
   { username: 'cashier', walk: till, twoPanes: true },
   { username: 'cashier', walk: cart },
   { username: 'cashier', walk: oddScans },
+  { username: 'cashier', walk: specialGoods, twoPanes: true },
   { username: 'cashier', walk: cards },
   { username: 'cashier', walk: cashUp },
   { username: 'manager', walk: history, twoPanes: true },

@@ -1,7 +1,7 @@
 import { IN_LIST } from '../db/bulk.js';
 import { compareText } from './words.js';
 
-const QUICK_KEYS = 120;
+export const MOST_KEYS = 120;
 
 export const productOf = (row) => JSON.parse(row.product);
 
@@ -36,7 +36,7 @@ export const getProducts = ({ db, storeId }, ids) => readProducts(db, storeId(),
 
 export const listQuickKeys = async ({ db, storeId }) => {
   const rows = await db.all(
-    `SELECT product FROM products WHERE quick_key AND active AND store_id = ? LIMIT ${QUICK_KEYS}`,
+    `SELECT product FROM products WHERE quick_key AND active AND store_id = ? LIMIT ${MOST_KEYS}`,
     [storeId()],
   );
   return rows.map(productOf).sort(byName);

@@ -1,9 +1,8 @@
 // What the till's item pane offers, and what the catalog says of deposits and tax rates.
 import { Decimal } from '../../../../rules/index.js';
-import { productOf } from './products.js';
+import { MOST_KEYS, productOf } from './products.js';
 import { compareText } from './words.js';
 
-export const MOST_KEYS = 120;
 const BEST_SELLERS = 24;
 const SALES_READ = 300;
 const MOST_CATEGORIES = 60;

@@ -2,8 +2,8 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, Text, View } from 'react-native';
 import EmptyState from '../../components/EmptyState';
-import { listQuickKeys } from '../../data/catalog/index.js';
-import { listBestSellers, listCategories, listCategory, MOST_KEYS } from '../../data/catalog/shelves.js';
+import { listQuickKeys, MOST_KEYS } from '../../data/catalog/products.js';
+import { listBestSellers, listCategories, listCategory } from '../../data/catalog/shelves.js';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import ItemKey from './ItemKey';
 
