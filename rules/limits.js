@@ -23,6 +23,8 @@ export const LIMITS = Object.freeze({
   linesPerDocument: 20000,
   auditEntriesPerItem: 1000,
   photoBytes: 1024 * 1024,
+  // Of a file that is imported on screen.
+  uploadBytes: 8 * 1024 * 1024,
   importRows: 250_000,
   importBytes: 64 * 1024 * 1024,
   importUnpackedBytes: 96 * 1024 * 1024,

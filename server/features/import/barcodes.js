@@ -26,7 +26,10 @@ const withoutGrouping = (text) => {
   const mayBeList = /^\d{3},/.test(grouped);
   if (isBarcode && !mayBeList) return digits;
   if (mark !== ',') return text;
-  throw new BadCell('is one code or several. Write one without its commas, or part several with |.');
+  throw new BadCell(
+    'is one code or several. Write one without its commas, or part several with |.',
+    'severalCodes',
+  );
 };
 
 const splitCodes = (part) => {
@@ -52,9 +55,11 @@ export const readCodes = (cell) =>
 /**
  * The barcodes to store for a cell. A number whose check digit holds gets back the zeros that a spreadsheet
  * dropped. One in ten of a shop's own numbers passes that check by chance, so with `ownBarcodes` both are kept.
+ * A code that the store has already is taken as it is.
  */
-export const readBarcodes = (cell, { ownBarcodes }) =>
+export const readBarcodes = (cell, { ownBarcodes, storedCodes }) =>
   readCodes(cell).flatMap((code) => {
+    if (storedCodes?.has(code)) return [code];
     const isShort = SHORT_OF_ZEROS.test(code);
     if (!isShort && !GTIN.test(code)) return [code];
     if (toGtin(isShort ? withZeros(code) : code))
@@ -63,6 +68,7 @@ export const readBarcodes = (cell, { ownBarcodes }) =>
     throw new BadCell(
       `has a wrong check digit${isShort ? ' or a missing digit' : ''}${code === textOf(cell) ? '' : ` in ${code}`}. ` +
         'Compare it with the label, or add --own-barcodes if the shop numbers its own labels.',
+      'checkDigit',
     );
   });
 

@@ -23,7 +23,10 @@ const noteSharedBarcodes = (table, products, items) => {
   const written = new Set(items.flatMap(({ changes }) => codesOf(changes)));
   const shared = [...written].filter((code) => owners(barcodeKey(code)).length > 1);
   if (shared.length === 0) return;
-  table.notes.push(`Several products have the barcode ${someOf(shared)}. The till will ask which one.`);
+  const value = someOf(shared);
+  table.note(`Several products have the barcode ${value}. The till will ask which one.`, 'sharedBarcodes', {
+    value,
+  });
 };
 
 /** Gives each stock line its `locationId`, and returns the locations that the store lacks. */
@@ -65,9 +68,14 @@ const sortOutStock = async (db, storeId, items) => {
   return { opening, keptCount: stocked.length - opening.length };
 };
 
+export const STOCK_OUTCOMES = {
+  opened: 'with opening stock booked',
+  kept: 'whose stock is already kept, and changes by a count only',
+};
+
 const countStock = ({ opening, keptCount }, count) => {
-  count('with opening stock booked', opening.length);
-  count('whose stock is already kept, and changes by a count only', keptCount);
+  count(STOCK_OUTCOMES.opened, opening.length);
+  count(STOCK_OUTCOMES.kept, keptCount);
 };
 
 const bookOpeningStock = async (write, { opening, keptCount }, count) => {
@@ -85,18 +93,27 @@ const bookOpeningStock = async (write, { opening, keptCount }, count) => {
   return opening.length;
 };
 
-// A stored product leaves out an empty list, a piece's unit and a quick key that is off.
-const isSame = (a, b) => {
+// A stored product leaves out an empty list and whatever is off, but for stock that is not kept.
+const isSame = (field, a, b) => {
   const spell = (value) => canonical(!value || value.length === 0 ? null : value);
-  return spell(a) === spell(b);
+  return field === 'keepsStock' ? (a === false) === (b === false) : spell(a) === spell(b);
 };
 
 const toRecord = ({ stored, changes }) => {
   const differences = Object.entries(changes)
-    .filter(([field, to]) => !['id', 'sku'].includes(field) && !isSame(stored?.[field], to))
+    .filter(
+      ([field, to]) =>
+        !['id', 'sku'].includes(field) &&
+        !isSame(field, stored ? stored[field] : field === 'active' && !to, to),
+    )
     .map(([field, to]) => ({ field, from: stored?.[field] ?? null, to: to ?? null }));
   const outcome = differences.length > 0 ? 'changed' : 'unchanged';
-  return { outcome: stored ? outcome : 'added', key: changes.sku, changes: differences };
+  return {
+    outcome: stored ? outcome : 'added',
+    key: changes.sku,
+    name: changes.name ?? stored.name,
+    changes: differences,
+  };
 };
 
 const isPriceJump = ({ stored, changes }) => {
@@ -114,8 +131,8 @@ export const catalog = {
     const items = readCatalog(table, store, products, options);
     noteSharedBarcodes(table, products, items);
     const locations = placeStock(store, await listLocations(db, store.id), items);
-    if (locations.length > 0)
-      table.notes.push(`New locations: ${someOf(locations.map(({ code }) => code))}.`);
+    const value = someOf(locations.map(({ code }) => code));
+    if (value) table.note(`New locations: ${value}.`, 'newLocations', { value });
     // All in one step: a rerun that found only "01" stored would take "1" for the same place.
     return [{ locations, stock: [] }, ...items];
   },
@@ -138,7 +155,7 @@ export const catalog = {
 
   weigh: ({ stock }) => 1 + stock.length,
 
-  async save(write, step, count) {
+  async save(write, step, count, by) {
     const locations = step.flatMap((item) => item.locations ?? []);
     const placed = locations.length > 0 ? await saveLocations(write, locations) : 0;
     const items = step.filter(({ changes }) => changes);
@@ -146,6 +163,7 @@ export const catalog = {
     const counts = await changeProducts(
       write,
       items.map(({ changes }) => changes),
+      by,
     );
     for (const [outcome, number] of Object.entries(counts)) count(outcome, number);
     return placed + counts.added + counts.changed + (await bookOpeningStock(write, stock, count)) > 0;

@@ -104,7 +104,10 @@ test('what could overwrite a product or double its stock is refused', async () =
   assert.match(await causeOf('sku,stock\nOLD,1 kg'), /not a number of pieces/);
   assert.match(await causeOf('sku,case barcode\nOLD,96385074'), /needs a "case quantity"/);
   assert.match(await causeOf('sku,barcode,case barcode,pcb\nOLD,96385074,96385074,6'), /two quantities/);
-  assert.match(await causeOf('sku,unit\nOLD,litre'), /"litre" is not understood. Write kg or piece/);
+  assert.match(
+    await causeOf('sku,unit\nOLD,gallon'),
+    /"gallon" is not understood. Write kg or l or m or piece/,
+  );
 });
 
 test("a shop's own numbers need --own-barcodes, and a shared barcode is pointed out", async () => {

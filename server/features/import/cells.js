@@ -2,8 +2,13 @@ import { LIMITS } from '../../../rules/index.js';
 
 // A cell is its text, or `{ text, number, shownPlaces }` where a workbook holds a number, which no spelling blurs.
 
-/** Why a cell can't be read, as the end of a sentence that starts with its heading and its value. */
-export class BadCell extends Error {}
+/** Why a cell can't be read, as the end of a sentence that starts with its heading and its value. The app translates `code`. */
+export class BadCell extends Error {
+  constructor(message, code = 'notUnderstood') {
+    super(message);
+    this.code = code;
+  }
+}
 
 export const textOf = (cell = '') => cell.text ?? cell;
 
@@ -26,11 +31,15 @@ export const quote = (text) => `"${text.length > 60 ? `${text.slice(0, 60)}…` 
 export const withoutZeros = (code) => code.replace(/^0+(?=\d+$)/, '');
 
 const limited = (text, maxLength) => {
-  if (text.length > maxLength) throw new BadCell(`is longer than ${maxLength} characters. Shorten it.`);
+  if (text.length > maxLength)
+    throw new BadCell(`is longer than ${maxLength} characters. Shorten it.`, 'tooLong');
   return text;
 };
 
-export const readName = (cell) => limited(textOf(cell), LIMITS.nameLength);
+// Exports keep text such as 0012 from Excel by writing ="0012".
+const unwrapped = (text) => /^="(.+)"$/.exec(text)?.[1].replaceAll('""', '"') ?? text;
+
+export const readName = (cell) => limited(unwrapped(textOf(cell)), LIMITS.nameLength);
 
 const EXACT_DIGITS = 15;
 
@@ -38,11 +47,13 @@ const EXACT_DIGITS = 15;
 export const readCode = (cell, maxLength = LIMITS.idLength) => {
   const retype = 'Format the column as Text, then enter the codes again from their source.';
   if (/^\d([.,]\d+)?E\+\d+$/i.test(textOf(cell)) || cell.number?.length > EXACT_DIGITS) {
-    throw new BadCell(`lost digits when a spreadsheet such as Excel took it for a number. ${retype}`);
+    throw new BadCell(
+      `lost digits when a spreadsheet such as Excel took it for a number. ${retype}`,
+      'lostDigits',
+    );
   }
-  if (cell.isDate) throw new BadCell(`was turned into a date by the spreadsheet. ${retype}`);
-  // Exports keep a code's zeros from Excel by writing ="0012" or '0012.
-  return limited(textOf(cell).replace(/^="(.+)"$|^'(\d+)$/, '$1$2'), maxLength);
+  if (cell.isDate) throw new BadCell(`was turned into a date by the spreadsheet. ${retype}`, 'becameDate');
+  return limited(unwrapped(textOf(cell)).replace(/^'(?=\d+$)/, ''), maxLength);
 };
 
 /** A reader for a column of set words: `[[value, 'word, other word'], …]`. */

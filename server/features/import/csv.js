@@ -24,6 +24,7 @@ const refuseUnreadable = (text, encoding) => {
     'invalid',
     `Row ${lines.length}: ${quote(tidy(lines.at(-1).slice(-40)))} is not ${encoding} text. For Excel's plain "CSV", ` +
       'add --encoding windows-1252 (macintosh on a Mac). Or save the file as "CSV UTF-8" or xlsx.',
+    { ask: 'encoding', sample: tidy(lines.at(-1).slice(-40)) },
   );
 };
 
@@ -46,7 +47,10 @@ export const readCsv = (bytes, kind, { encoding, columns }) => {
     const lines = [...new Set(errors.map(({ row }) => row + 1))];
     const problem =
       'a quotation mark opens a value and does not close it. Remove it, or save from a spreadsheet.';
-    throw new Refusal('invalid', lines.map((line) => `Row ${line}: ${problem}`).join('\n'));
+    throw new Refusal('invalid', lines.map((line) => `Row ${line}: ${problem}`).join('\n'), {
+      unreadable: 'quote',
+      line: lines[0],
+    });
   }
   return rows.map(({ line, cells }) => ({ line, cells: cells.map(tidy), isText: true }));
 };

@@ -22,15 +22,15 @@ const LINE = {
 
 export const COLUMNS = {
   catalog: {
-    sku: [SKU, 'reference, réf', 'code'],
-    barcode: [BARCODE],
+    sku: [`${SKU}, variant sku`, 'reference, réf', 'code'],
+    barcode: [`${BARCODE}, variant barcode`],
     name: [
       "name, product name, item name, nom, nom du produit, nom produit, nom de l'article, désignation, libellé, libellé article, libellé produit, intitulé",
       'product, produit, item, article, title, label',
       'description',
     ],
     price: [
-      'selling price, regular price, prix de vente, prix vente, pv',
+      'selling price, regular price, prix de vente, prix vente, pv, variant price',
       'price, sales price, retail price, unit price, prix, prix unitaire, pu, tarif',
       // Beside another price, this is a promotion's.
       'sale price',
@@ -41,10 +41,12 @@ export const COLUMNS = {
     exclusivePrice: [
       'price excl tax, price excl vat, price ex vat, price excluding tax, price before tax, price tax excluded, net price, prix ht, prix hors taxes, prix de vente ht, prix vente ht, prix unitaire ht, pv ht, pu ht, tarif ht',
     ],
-    taxRate: ['tax rate, vat rate, taux de tva, taux tva, taux de taxe', 'taux', TAX],
+    taxRate: ['tax rate, vat rate, taux de tva, taux tva, taux de taxe, tax 1 percent', 'taux', TAX],
+    taxTick: ['tax yes or no'],
     unit: ['unit, sold by, unit of measure, uom, unité, unité de vente, unité de mesure'],
+    byWeight: ['sold by weight, vendu au poids'],
     quickKey: ['quick key, favorite, favourite, touche rapide, raccourci, favori'],
-    active: ['active, enabled, actif, en vente'],
+    active: ['active, enabled, actif, en vente, active (0/1), actif (0/1), available for sale'],
     caseBarcode: [
       'case barcode, pack barcode, case ean, case gtin, code-barres colis, code-barres carton, ean colis, ean carton',
     ],
@@ -53,10 +55,32 @@ export const COLUMNS = {
     ],
     stock: [
       "opening stock, initial stock, stock initial, stock de départ, stock d'ouverture",
-      'stock, in stock, on hand, quantity on hand, stock quantity, stock qty, en stock, stock actuel, quantité en stock, qté en stock, qté stock',
+      'stock, in stock, on hand, quantity on hand, stock quantity, stock qty, en stock, stock actuel, quantité en stock, qté en stock, qté stock, variant inventory qty',
       QUANTITY,
     ],
     location: [LOCATION],
+    kind: ['product type, type de produit'],
+    category: [
+      'category, categories, categories (x y z), catégorie, catégories, catégories (x y z), rayon, famille, department',
+      'product category, catégorie de produits',
+      'type',
+    ],
+    supplier: ['supplier, supplier name, fournisseur', 'vendor'],
+    cost: [
+      "cost, cost price, unit cost, cost per item, purchase price, purchase cost, coût, prix d'achat, prix achat, prix d'achat ht, prix achat ht, pa, pa ht",
+      'wholesale price',
+    ],
+    minStock: [
+      "minimum stock, min stock, low stock, low stock amount, reorder level, reorder point, stock minimum, stock mini, stock min, seuil d'alerte",
+    ],
+    deposit: ['deposit, consigne'],
+    ageLimit: ['age limit, minimum age, âge minimum, âge mini'],
+    mealVoucher: ['meal voucher, titre-restaurant'],
+    netContent: ['net content, contenance'],
+    keepsStock: ['track stock, suivi du stock'],
+    openPrice: ['open price, prix libre'],
+    handle: ['handle'],
+    variant: ['variant, variante, option 1 value, option 2 value, option 3 value'],
   },
   deliveries: {
     reference: [
@@ -87,7 +111,7 @@ export const COLUMNS = {
 };
 
 // These may come in several columns: "barcode 1", "barcode 2".
-const REPEATABLE = ['barcode', 'sscc'];
+export const REPEATABLE = ['barcode', 'sscc', 'variant', 'taxTick'];
 
 export const headingOf = (kind, field) => COLUMNS[kind][field][0].split(', ')[0];
 
@@ -101,10 +125,19 @@ export const fieldHeaded = (kind, heading) =>
 const UNIT =
   /\b(?:(?:en|in) )?(?:euros?|eur|usd|chf|gbp)\b|\b(?:en|in) ?[€$£%]|\((?:kg|pcs|units|unités)\)/gi;
 
-const headingKey = (cell) => fold(textOf(cell).slice(0, 100).replace(UNIT, ''));
+// Loyverse ends a heading with the [store] that it is about, and gives each tax a column of Y and N.
+const STORE_NAME = /(?<=\S) \[[^\]]*\]$/;
+export const TAX_TICK = /^taxe? - ".*" \((\d+(?:[.,]\d+)? ?%)\)$/i;
 
-// These often head something else: a web page's text, or an amount of tax.
-const VAGUE = new Set(`description, ${TAX}`.split(', '));
+const headingKey = (cell) => {
+  const text = textOf(cell).slice(0, 100);
+  return fold(
+    TAX_TICK.test(text) ? headingOf('catalog', 'taxTick') : text.replace(STORE_NAME, '').replace(UNIT, ''),
+  );
+};
+
+// These often head something else: a web page's text, a price per kilogram, or an amount of tax.
+const VAGUE = new Set(`description, unit price, ${TAX}`.split(', ').map(fold));
 
 const namesColumn = (name, cell, place) =>
   Boolean(cell) && (name === String(place + 1) || tidy(name).toLowerCase() === textOf(cell).toLowerCase());

@@ -110,8 +110,9 @@ const previewOf = async (services, kind, { store, items, ...checked }) => {
  *
  * - `columns`: `[{ number, heading, field, samples }]`. `options.columns` overrules them: it maps a heading or a
  *   number to a field of `COLUMNS[kind]`, or to null for a column to leave out.
- * - `question`: `{ field, text }` where a column is missing or could mean two things. Then only `columns` comes with it.
- * - `problems`: `[{ line, text }]`, the bad rows. While there are any, `counts` and `records` are empty.
+ * - `question`: `{ ask, field, text }` where the encoding or the sheet is in doubt, or a column is missing or could mean
+ *   two things. Then at most `columns` comes with it.
+ * - `problems`: `[{ line, text, code }]`, the bad rows. While there are any, `counts` and `records` are empty.
  * - `records`: `[{ outcome, key, changes: [{ field, from, to }] }]`; `counts` has the number of each outcome.
  * - `priceJumps`: `[{ line, key, name, from, to }]`, which only `options.acceptPriceJumps` lets through.
  */
@@ -119,14 +120,14 @@ export const previewImport = async (services, kind, file, options) => {
   try {
     return await previewOf(services, kind, await checkFile(services, kind, file, options));
   } catch (error) {
-    const { columns, field = null } = error.details ?? {};
-    if (!columns) throw error;
-    return { columns, question: { field, text: error.message } };
+    const { columns, field = null, ...about } = error.details ?? {};
+    if (!about.ask) throw error;
+    return { columns, question: { field, text: error.message, ...about } };
   }
 };
 
 /**
- * Checks a whole file, then saves it. Gives the sentences that say what happened.
+ * Checks a whole file, then saves it. Gives the sentences that say what happened. `options.by` is its author.
  *
  * A sale waits while another write holds its store, so the file is saved in short steps. Each is safe to
  * repeat: an import that was cut short is finished by running it again.
@@ -152,12 +153,12 @@ export const importFile = async (services, kind, file, options, onProgress = () 
   let isLogged = false;
   let done = 0;
   const saveStep = async (write, step) => {
-    const hasChanged = await save(write, step, count);
+    const hasChanged = await save(write, step, count, options.by);
     const isLast = step === steps.at(-1);
     if (isLast || (hasChanged && !isLogged)) await markUnfinished(write, { name }, !isLast);
     if (!hasChanged || isLogged) return;
     const details = { name, lineCount };
-    await recordAudit(write, { action, entityType: 'store', entityId: store.id, details });
+    await recordAudit(write, { ...options.by, action, entityType: 'store', entityId: store.id, details });
     isLogged = true;
   };
   if (steps.length > 1) onProgress('Saving in steps. If this stops before 100%, run the same command again.');
@@ -171,5 +172,9 @@ export const importFile = async (services, kind, file, options, onProgress = () 
     // SQLite has no queue for its lock, so pause for as long as the step took, to let the server's sales in.
     if (done < items.length) await sleep(performance.now() - started);
   }
-  return [...describeUnread(checked.columns), ...checked.notes, describeCounts(noun, counts)];
+  return [
+    ...describeUnread(checked.columns),
+    ...checked.notes.map(({ text }) => text),
+    describeCounts(noun, counts),
+  ];
 };

@@ -74,11 +74,13 @@ test("a promotion's price never replaces the price beside it", async () => {
   }
 });
 
-test('an empty price column does not hide prices of the other tax mode', async () => {
-  const [cause] = await (
-    await stockedShop()
-  ).refusal('catalog', 'sku;Price tax excluded;Unit price\nBOL;55;');
-  assert.match(cause, /"Price tax excluded" is the other kind/);
+test('prices before tax get their tax, whatever a unit price beside them says', async () => {
+  for (const unitPrice of ['', '110']) {
+    const shop = await stockedShop();
+    const report = await shop.load('catalog', `sku;Price tax excluded;Unit price\nBOL;55;${unitPrice}`);
+    assert.match(report, /the tax is added to "Price tax excluded"/);
+    assert.equal((await shop.products()).BOL.price, '66.00');
+  }
 });
 
 test('a barcode shown as a number is one barcode, and what may be a list is asked about', async () => {
@@ -131,16 +133,17 @@ test('a wild price stops the import until it is accepted, and the log keeps ever
 test('a preview gives the columns and each change as data, and saves nothing', async () => {
   const shop = await stockedShop();
   const before = await shop.version();
-  const content = 'sku,nom,prix,cost,stock,unit\nCAFE,Café,420,1,3,\nTHE,Thé,2.50,1,,\nSEL,Sel,1,,,kg';
+  const content = 'sku,nom,prix,colour,stock,unit\nCAFE,Café,420,1,3,\nTHE,Thé,2.50,1,,\nSEL,Sel,1,,,kg';
   const preview = await shop.preview('catalog', content, { taxRate: '5.5' });
   assert.deepEqual(preview.columns.slice(2, 4), [
     { number: 3, heading: 'prix', field: 'price', samples: ['420', '2.50', '1'] },
-    { number: 4, heading: 'cost', field: null, samples: ['1', '1', ''] },
+    { number: 4, heading: 'colour', field: null, samples: ['1', '1', ''] },
   ]);
   assert.deepEqual(preview.counts, { added: 1, changed: 1, unchanged: 1, 'with opening stock booked': 1 });
   assert.deepEqual(preview.records[0], {
     outcome: 'changed',
     key: 'CAFE',
+    name: 'Café',
     changes: [{ field: 'price', from: '4.20', to: '420.00' }],
   });
   assert.deepEqual(preview.priceJumps, [{ line: 2, key: 'CAFE', name: 'Café', from: '4.20', to: '420.00' }]);

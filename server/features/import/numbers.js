@@ -47,6 +47,13 @@ const currencyWords = (currency) =>
     }),
   );
 
+const QUANTITIES = {
+  piece: [/^(u|pcs?|pi[eè]ces?|unit[eé]?s?)$/, 'a number of pieces'],
+  kg: [/^kgs?$/, 'a weight in kg'],
+  l: [/^(l|litres?)$/, 'a volume in litres'],
+  m: [/^(m|m[eè]tres?)$/, 'a length in metres'],
+};
+
 const placesOf = (value) => value.toFixed().split('.')[1]?.length ?? 0;
 
 /** Readers for the figures of one file, whose `cells` settle what 1.234 means unless `decimal` does. */
@@ -66,6 +73,7 @@ export const numberReaders = (cells, { currency, taxMode }, decimal) => {
     throw new BadCell(
       `is ambiguous: ${byPoint} with a decimal point, ${byComma} with a decimal comma. ` +
         'Add --decimal point or --decimal comma.',
+      'decimalMark',
     );
   };
 
@@ -73,30 +81,38 @@ export const numberReaders = (cells, { currency, taxMode }, decimal) => {
     const { digits, unit, isNegative } = split(textOf(cell));
     const value = cell.number ? new Decimal(cell.number) : readDigits(digits);
     if (!value || (unit && !isUnit(unit))) {
-      throw new BadCell(`is not ${example}${decimal ? `, with the decimal ${decimal} of --decimal` : ''}.`);
+      throw new BadCell(
+        `is not ${example}${decimal ? `, with the decimal ${decimal} of --decimal` : ''}.`,
+        'notNumber',
+      );
     }
-    if (isNegative && !value.eq(0)) throw new BadCell('is negative. Write 0 or more.');
+    if (isNegative && !value.eq(0)) throw new BadCell('is negative. Write 0 or more.', 'negative');
     if (value.gte(LARGEST))
-      throw new BadCell(`has more than ${LIMITS.wholeDigits} digits. Check the column.`);
+      throw new BadCell(`has more than ${LIMITS.wholeDigits} digits. Check the column.`, 'tooLarge');
     return { value, unit };
   };
 
   const withPlaces = (value, places) => {
-    if (placesOf(value) > places) throw new BadCell(`has more than ${places} decimals. Round it.`);
+    if (placesOf(value) > places)
+      throw new BadCell(`has more than ${places} decimals. Round it.`, 'decimals');
     return value;
+  };
+
+  const moneyReader = (mostPlaces) => (cell) => {
+    const places = minorPlaces(currency);
+    const { value } = readFigure(cell, (unit) => moneyUnits.has(unit), `a price in ${currency}`);
+    // A formula's result is meant as the sheet shows it.
+    if (placesOf(value) <= places || cell.shownPlaces === places) return toAmount(value, currency);
+    return withPlaces(value, mostPlaces).toFixed();
   };
 
   return {
     figure: (cell) => readFigure(cell, () => true, 'a number').value,
 
-    price(cell) {
-      const places = minorPlaces(currency);
-      const { value } = readFigure(cell, (unit) => moneyUnits.has(unit), `a price in ${currency}`);
-      // A formula's result is meant as the sheet shows it.
-      if (placesOf(value) <= places || cell.shownPlaces === places) return toAmount(value, currency);
-      // A price before tax may need more decimals to come out round with it.
-      return withPlaces(value, taxMode === 'exclusive' ? LIMITS.decimalPlaces : places).toFixed();
-    },
+    // Screws sell by the tenth of a cent. A price before tax may need more decimals to come out round with it.
+    price: moneyReader(taxMode === 'exclusive' ? LIMITS.decimalPlaces : minorPlaces(currency) + 1),
+    cost: moneyReader(LIMITS.decimalPlaces),
+    amount: moneyReader(minorPlaces(currency)),
 
     taxRate(cell) {
       const { value, unit } = readFigure(cell, (sign) => sign === '%', 'a percentage such as 20 or 5.5');
@@ -104,15 +120,17 @@ export const numberReaders = (cells, { currency, taxMode }, decimal) => {
         const [large, small] = [`${value.times(100)}%`, `${value}%`];
         throw new BadCell(
           `is ambiguous: ${large} or ${small}. Write the one that is meant, or format the column as a percentage.`,
+          'rateSign',
         );
       }
-      if (value.gt(100)) throw new BadCell('is more than 100%. Write a percentage such as 20 or 5.5.');
+      if (value.gt(100))
+        throw new BadCell('is more than 100%. Write a percentage such as 20 or 5.5.', 'tooLarge');
       return withPlaces(value, LIMITS.decimalPlaces).toFixed();
     },
 
     quantity(cell, { unit } = {}) {
-      const isUnit = (word) => (unit === 'kg' ? /^kgs?$/ : /^(u|pcs?|pi[eè]ces?|unit[eé]?s?)$/).test(word);
-      const { value } = readFigure(cell, isUnit, unit === 'kg' ? 'a weight in kg' : 'a number of pieces');
+      const [words, example] = QUANTITIES[unit ?? 'piece'];
+      const { value } = readFigure(cell, (word) => words.test(word), example);
       return withPlaces(value, QUANTITY_PLACES).toFixed();
     },
   };

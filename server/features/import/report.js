@@ -6,7 +6,7 @@ const SHOWN_RECORDS = 50;
 const spell = (value) => {
   if (Array.isArray(value))
     return value.map((each) => (each.barcode ? `${each.barcode} × ${each.qty}` : each)).join(' | ') || 'none';
-  return String(value ?? 'none');
+  return value?.unit ? `${value.qty} ${value.unit}` : String(value ?? 'none');
 };
 
 const describeRecord = ({ outcome, key, changes }) => {
@@ -41,7 +41,7 @@ export const describePreview = (noun, { columns, notes, counts, records }, nameO
   return [
     `Columns read: ${read.join(', ')}.`,
     ...describeUnread(columns),
-    ...notes,
+    ...notes.map(({ text }) => text),
     describeCounts(`${noun}, once imported`, counts),
     ...listed.slice(0, SHOWN_RECORDS).map(describeRecord),
     ...(listed.length > SHOWN_RECORDS ? [`  and ${listed.length - SHOWN_RECORDS} more`] : []),

@@ -13,15 +13,19 @@ const SPREADSHEET_ERROR = /^#(N\/A|UNCALCULATED|[A-Z/0]+[!?]|#+)$/;
 const TOTAL = /^((sous|sub|grand)[ -]?)?(total|totals|totaux|somme|sum)( (g[ée]n[ée]ral|ht|ttc))? ?:?$/i;
 const WORDS_OF_A_ROW = ['sku', 'barcode', 'name', 'reference'];
 
+const readBytes = async (path) => {
+  const found = await stat(path).catch(() => null);
+  if (!found || found.isDirectory()) throw new Refusal('invalid', `There is no file ${path}`);
+  refuseSize('The file has', found.size, LIMITS.importBytes);
+  return readFile(path);
+};
+
 const readRows = async (file, kind, options) => {
   const extension = extname(file).toLowerCase();
   if (OTHER_FORMATS.includes(extension)) {
     throw new Refusal('invalid', `${extension} files are not read. Save it as xlsx or CSV.`);
   }
-  const found = await stat(file).catch(() => null);
-  if (!found || found.isDirectory()) throw new Refusal('invalid', `There is no file ${file}`);
-  refuseSize('The file has', found.size, LIMITS.importBytes);
-  const bytes = await readFile(file);
+  const bytes = options.bytes ?? (await readBytes(file));
   return (WORKBOOKS.includes(extension) ? readWorkbook : readCsv)(bytes, kind, options);
 };
 
@@ -41,14 +45,14 @@ const listColumns = (heading, places, body) =>
     .filter((column) => column.heading);
 
 const noHeadings = (kind, [first, ...body]) => {
-  if (!first) return new Refusal('invalid', 'The file is empty.');
+  if (!first) return new Refusal('invalid', 'The file is empty.', { unreadable: 'empty' });
   const known = Object.keys(COLUMNS[kind]).map((field) => headingOf(kind, field));
   return new Refusal(
     'invalid',
     `None of the first ${HEADING_ROWS} rows has two known headings. Row ${first.line} reads ` +
       `${quote(filled(first.cells).join(', '))}. Add a row of headings from these: ${known.join(', ')}. ` +
       'Or say what your own headings mean, with --column.',
-    { columns: listColumns(first, {}, body) },
+    { ask: 'headings', columns: listColumns(first, {}, body) },
   );
 };
 
@@ -70,6 +74,7 @@ const asideTest = (heading, places, body) => {
 /**
  * The table in a CSV file or a workbook. Reading it gathers `problems`, which name rows and stop the import,
  * and `notes`, which say what was left out. A refusal that has `details.columns` is a question about them.
+ * An uploaded file comes as `options.bytes`. Each problem and note has a `code` and values, for the app's own words.
  */
 export const readTable = async (file, kind, options) => {
   const all = (await readRows(file, kind, options)).filter(({ cells }) => cells.some(Boolean));
@@ -79,13 +84,14 @@ export const readTable = async (file, kind, options) => {
   const body = all.slice(index + 1);
   if (body.length > LIMITS.importRows) throw tooManyRows();
   const columns = () => listColumns(heading, places, body);
-  const question = (field, text) => new Refusal('invalid', text, { field, columns: columns() });
+  const question = (ask, field, text) => new Refusal('invalid', text, { ask, field, columns: columns() });
   const doubt = findDoubt(kind, heading, places, options.columns);
-  if (doubt) throw question(doubt.field, doubt.text);
+  if (doubt) throw question('rivals', doubt.field, doubt.text);
 
   const problems = [];
   const notes = [];
-  const complain = ({ line }, text) => void problems.push({ line, text });
+  const complain = ({ line }, text, code, values) => void problems.push({ line, text, code, ...values });
+  const note = (text, code, values) => void notes.push({ text, code, ...values });
   const headingAt = (place) => textOf(heading.cells[place]);
 
   // An unquoted comma in 3,49 pushes every later value one column along.
@@ -102,27 +108,37 @@ export const readTable = async (file, kind, options) => {
   const isAside = asideTest(heading, places, body);
   const rows = body.filter((row) => {
     const shown = () => quote(filled(row.cells).join(', '));
-    if (isAside(row)) return void notes.push(`Row ${row.line} is not data, and was left out: ${shown()}.`);
+    if (isAside(row))
+      return note(`Row ${row.line} is not data, and was left out: ${shown()}.`, 'aside', {
+        line: row.line,
+        value: shown(),
+      });
     if (!isShifted(row)) return true;
     const counts = `${row.cells.length} values under ${width} headings`;
     return complain(
       row,
       `${shown()} has ${counts}. Put quotation marks around a value that holds the separator.`,
+      'shifted',
     );
   });
-  if (rows.length + problems.length === 0) throw new Refusal('invalid', 'The file has headings and no rows.');
+  if (rows.length + problems.length === 0)
+    throw new Refusal('invalid', 'The file has headings and no rows.', { unreadable: 'empty' });
 
   const readAt = (row, place, reader) => {
     const cell = row.cells[place];
     if (!cell) return undefined;
     try {
       if (SPREADSHEET_ERROR.test(textOf(cell))) {
-        throw new BadCell('is a formula without a result. Mend it in the spreadsheet, and save again.');
+        throw new BadCell(
+          'is a formula without a result. Mend it in the spreadsheet, and save again.',
+          'formula',
+        );
       }
-      return reader(cell);
+      return reader(cell, headingAt(place));
     } catch (error) {
       if (!(error instanceof BadCell)) throw error;
-      return complain(row, `${headingAt(place)} ${quote(textOf(cell))} ${error.message}`);
+      const [heading, value] = [headingAt(place), quote(textOf(cell))];
+      return complain(row, `${heading} ${value} ${error.message}`, error.code, { heading, value });
     }
   };
 
@@ -132,8 +148,16 @@ export const readTable = async (file, kind, options) => {
     problems,
     notes,
     complain,
+    note,
     columns,
     question,
+    keepRows(isKept) {
+      this.rows = this.rows.filter(isKept);
+    },
+    /** Puts a cell in a row, where the file has the column. */
+    fill(row, field, cell) {
+      if (places[field]) row.cells[places[field][0]] = cell;
+    },
     /** Stops reading a field's column, because another has the better claim. */
     leaveOut: (field) => delete places[field],
     /** Whether only a heading that often means something else stands for this field. */
@@ -161,6 +185,7 @@ export const readTable = async (file, kind, options) => {
       const wanted = fields.map((field) => quote(headingOf(kind, field))).join(' or ');
       const found = filled(heading.cells).map(quote).join(', ');
       throw question(
+        'missing',
         fields[0],
         `Row ${heading.line}: a column ${wanted} is needed. The headings are ${found}. If it is one of them, say which with --column.`,
       );
@@ -178,8 +203,13 @@ export const agree = (table, row, record, field, value) => {
     record.values[field] = value;
     record.givenOn[field] = row.line;
   } else if (record.values[field] !== value) {
-    const shown = table.peek(row, field);
+    const shown = table.has(field) ? table.peek(row, field) : String(value);
     const where = `row ${record.givenOn[field]}, which is also about ${quote(record.label)}`;
-    table.complain(row, `${table.headingOf(field)} ${quote(shown)} differs from ${where}. Make them agree.`);
+    table.complain(
+      row,
+      `${table.headingOf(field)} ${quote(shown)} differs from ${where}. Make them agree.`,
+      'differs',
+      { heading: table.headingOf(field), value: quote(shown), other: record.givenOn[field] },
+    );
   }
 };

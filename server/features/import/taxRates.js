@@ -1,5 +1,6 @@
 import { Decimal } from '../../../rules/index.js';
-import { BadCell, quote, textOf } from './cells.js';
+import { BadCell, quote, readYesNo, textOf } from './cells.js';
+import { TAX_TICK } from './headings.js';
 
 // Those of mainland France, Corsica and the overseas departments.
 const FRENCH_RATES = ['0', '1.05', '1.75', '2.1', '5.5', '8.5', '10', '13', '20'];
@@ -39,9 +40,21 @@ export const askIfNotRates = (table, numbers, products) => {
   if (!row) return;
   const heading = table.headingOf('taxRate');
   throw table.question(
+    'rates',
     'taxRate',
     `Row ${row.line}: ${heading} ${quote(table.peek(row, 'taxRate'))} may be a rate, an amount or a code. ` +
       `If the column holds percentages, add --column "${heading}=tax rate". ` +
       `If not, add --column "${heading}=ignore", with --tax-rate or a column "tax rate" for new products.`,
   );
+};
+
+/** The rate of the one tax that a row ticks, where each tax has a column whose heading holds its rate. */
+export const tickedRate = (table, row, numbers) => {
+  const rates = table.readAll(row, 'taxTick', (cell, heading) => {
+    const [, rate] = TAX_TICK.exec(heading) ?? [];
+    if (!rate) throw new BadCell('is under a heading that holds no rate.');
+    return readYesNo(cell) ? [numbers.taxRate(rate)] : [];
+  });
+  if (rates.length > 1) table.complain(row, 'several taxes are ticked. Keep one.', 'twoTaxes');
+  return rates[0];
 };

@@ -44,6 +44,7 @@ export const readWorkbook = async (bytes, kind, { sheet: wanted, columns, limits
     throw new Refusal(
       'invalid',
       `The sheets ${namesOf(tables)} each have headings. Choose one with --sheet.`,
+      { ask: 'sheet', choices: tables.map(({ name }) => name) },
     );
   }
   return (tables[0] ?? sheets[0])?.rows ?? [];
