@@ -51,13 +51,15 @@ test('the table names every route and every outbox type', () => {
 });
 
 describe('routes', () => {
-  for (const [route, { roles, url, body, outsider: outsiderStatus = 403 }] of Object.entries(ROUTES)) {
+  for (const [route, { roles, url, body, status = 200, outsider: outsiderStatus = 403 }] of Object.entries(
+    ROUTES,
+  )) {
     const [method, pattern] = route.split(' ');
     const call = (token) =>
       server.request({ method, url: url ?? pattern.replace('/stores/:id', '/stores/store-1'), body, token });
 
     test(route, async () => {
-      if (roles === 'public') return assert.equal((await call()).status, 200);
+      if (roles === 'public') return assert.equal((await call()).status, status);
       for (const [kind, token] of Object.entries(deadTokens))
         assert.equal((await call(token)).status, 401, `${kind} token`);
       if (roles === 'partner') return assert.equal((await call(staff.manager.token)).status, 401);

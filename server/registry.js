@@ -8,7 +8,9 @@ import devices from './company/devices/index.js';
 import erp from './erp/index.js';
 import feed from './core/feed/index.js';
 import history from './features/history/index.js';
+import imports from './features/import/routes.js';
 import invoices from './features/invoices/index.js';
+import manage from './features/manage/index.js';
 import outbox from './core/outbox/index.js';
 import payouts from './features/payouts/index.js';
 import receipts from './features/receipts/index.js';
@@ -26,6 +28,7 @@ import warehouse from './features/warehouse/index.js';
  * - `feed` and `companyFeed`: sources by key, for each store's feed and for the company's. No key is in both
  * - `feedRoles`: by key, the roles that may read a source that is not for everyone
  * - `jobs`: `[{ name, everyMs, run(services) }]`
+ * - `health(services)`: more fields for the answer of `/health`
  * - `options`: flags of `serve`, which arrive in `services.config`
  * - `start(services)` and `stop(services)`, around the life of the services
  * - `restored(write)`, for each store, when the database is found to be a restored backup
@@ -43,6 +46,8 @@ const features = [
   sales,
   audit,
   devices,
+  manage,
+  imports,
   refunds,
   payouts,
   history,

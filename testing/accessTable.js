@@ -21,12 +21,13 @@ export const STATIC_ROUTES = [
   '/docs/static/swagger-initializer.js',
 ].map((url) => `GET ${url}`);
 
+const upload = { name: 'catalog.csv', base64: btoa('sku,name,price,vat\nTEA,Tea,2,20') };
 const email = 'customer@example.test';
 
 /**
  * Each request concerns store-1, which has `a-sale` and `a-device`. Someone with every role at another store gets
  * a 403, or the status in `outsider`: 200 where the request names no store, and so acts on their own.
- * `roles` may be `public`, or `partner` for a route with a token of its own.
+ * `roles` may be `public`, or `partner` for a route with a token of its own. A public route answers `status`.
  */
 export const ROUTES = {
   'GET /health': { roles: 'public' },
@@ -35,6 +36,35 @@ export const ROUTES = {
   'POST /auth/renew': { roles: EVERYONE, body: {}, outsider: 200 },
   'POST /stores/:id/pin-check': { roles: EVERYONE, body: { approverId: 'manager', pin: '246810' } },
   'GET /stores/:id/catalog': { roles: EVERYONE },
+  // The demo has accounts, so its set-up is closed.
+  'POST /set-up': { roles: 'public', body: { code: '', store: { name: 'A' }, manager: {} }, status: 409 },
+  'GET /staff': { roles: MANAGER, outsider: 200 },
+  'POST /staff': {
+    roles: MANAGER,
+    body: { username: 'new', password: 'long enough', roles: [], storeIds: ['store-1'] },
+  },
+  'PATCH /staff/:userId': { roles: MANAGER, url: '/staff/cashier', body: { version: 'old' }, outsider: 404 },
+  'GET /stores': { roles: MANAGER, outsider: 200 },
+  'POST /stores': { roles: MANAGER, body: { name: 'New' }, outsider: 200 },
+  'PATCH /stores/:id': { roles: MANAGER, body: { version: 'old' } },
+  'GET /stores/:id/locations': { roles: MANAGER },
+  'PUT /stores/:id/locations': { roles: MANAGER, body: { code: 'Z-9' } },
+  'GET /stores/:id/terminals': { roles: MANAGER },
+  'PUT /stores/:id/terminals': {
+    roles: MANAGER,
+    body: { id: 'a-terminal', address: '127.0.0.1', version: 'old' },
+  },
+  'DELETE /stores/:id/terminals/:terminalId': { roles: MANAGER, url: '/stores/store-1/terminals/a-terminal' },
+  'GET /stores/:id/products': { roles: MANAGER },
+  'GET /stores/:id/products/:productId': { roles: MANAGER, url: '/stores/store-1/products/mai-101' },
+  'PUT /stores/:id/products/:productId': {
+    roles: MANAGER,
+    url: '/stores/store-1/products/mai-101',
+    body: {},
+  },
+  'POST /stores/:id/import/preview': { roles: MANAGER, body: upload },
+  'POST /stores/:id/import': { roles: MANAGER, body: { ...upload, version: 'old' } },
+  'GET /stores/:id/export': { roles: MANAGER },
   'POST /sync/outbox': { roles: EVERYONE, body: [], outsider: 200 },
   'GET /backups': { roles: MANAGER, outsider: 200 },
   'GET /audit': { roles: MANAGER, url: '/audit?storeId=store-1' },

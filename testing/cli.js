@@ -20,7 +20,14 @@ export const runCommand = (args, env) =>
 export const spawnServer = async (flags, { env, nodeFlags = [], main = MAIN } = {}) => {
   const child = spawn(process.execPath, [...nodeFlags, main, 'serve', '--port', '0', ...flags], {
     env: { ...process.env, ...env },
-    stdio: ['ignore', 'pipe', 'inherit'],
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
+  const setUpCode = new Promise((resolve) => {
+    createInterface({ input: child.stderr }).on('line', (line) => {
+      const [, code] = /enter the code (\S+)/.exec(line) ?? [];
+      if (code) resolve(code);
+      else if (line) console.error(line);
+    });
   });
   const exited = once(child, 'close');
   const logLines = [];
@@ -52,5 +59,5 @@ export const spawnServer = async (flags, { env, nodeFlags = [], main = MAIN } = 
     return (await exited)[0];
   };
 
-  return { url, pid: child.pid, logLines, call, kill };
+  return { url, pid: child.pid, logLines, setUpCode, call, kill };
 };

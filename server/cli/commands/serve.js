@@ -3,6 +3,7 @@ import { setFlagsFromString } from 'node:v8';
 import { InvalidArgumentError } from 'commander';
 import { Refusal } from '../../../rules/index.js';
 import { buildApp } from '../../buildApp.js';
+import { newSetUpCode } from '../../features/manage/setUp.js';
 import { registry } from '../../registry.js';
 import { openServices } from '../../services.js';
 import { subcommand } from '../context.js';
@@ -34,7 +35,11 @@ const serve = async (options) => {
   });
   try {
     const app = await buildApp(services);
-    await app.listen({ port: options.port, host: options.host });
+    const address = await app.listen({ port: options.port, host: options.host });
+    // Only once the port is ours: a second start by mistake must not replace the code that the first one printed.
+    const code = await newSetUpCode(services);
+    // Apart from the log, whose lines are JSON and may be kept where others read them.
+    if (code) console.error(`\nTo set up your shop, open ${address} and enter the code ${code}\n`);
     services.jobs.start();
     await stopAsked;
     await app.close();

@@ -1,7 +1,7 @@
 import { Type } from '@sinclair/typebox';
 import { checkShape, LIMITS, Refusal } from '../../../rules/index.js';
 import { Name, text } from '../../../rules/schemas/common.js';
-import { oldValues, recordAudit } from '../../core/audit/record.js';
+import { beforeAndAfter, recordAudit } from '../../core/audit/record.js';
 import { insertRows, selectInStore } from '../../core/db/bulk.js';
 
 const rowsOf = (db, storeId) =>
@@ -50,7 +50,7 @@ export const changeLocation = async (write, { code, zone, barcode }, by) => {
       throw new Refusal('invalid', `A scan could not tell this from the location ${twin.code}`, { field });
   }
   await saveLocations(write, [location]);
-  const details = { code, before: stored && oldValues(stored, location) };
+  const details = { code, ...beforeAndAfter(stored, location) };
   await recordAudit(write, {
     ...by,
     action: 'location.saved',

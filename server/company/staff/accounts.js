@@ -7,7 +7,7 @@ import { findUser, foldUsername, getUser, Pin, saveUser } from './users.js';
 
 export const MIN_PASSWORD_LENGTH = 8;
 
-const Account = Type.Partial(
+export const Account = Type.Partial(
   Type.Object({
     username: text(LIMITS.idLength, 1),
     displayName: text(LIMITS.nameLength, 1),
@@ -24,14 +24,14 @@ const Account = Type.Partial(
   }),
 );
 
-const saveAccount = async (services, changes, roles, by) => {
+const saveAccount = async (services, changes, roles, by, check) => {
   checkShape(Account, changes, '');
   for (const id of changes.storeIds ?? []) await namedStore(services.db, id, 'storeIds');
   if (changes.pin && !roles.includes('manager'))
     throw new Refusal('invalid', 'Only a manager has a PIN', { field: 'pin' });
   const details = { roles, newPassword: Boolean(changes.password), newPin: Boolean(changes.pin) };
   const action = changes.active === false ? 'user.disabled' : 'user.saved';
-  return saveUser(services, changes, { ...by, action, details });
+  return saveUser(services, changes, { ...by, action, details }, check);
 };
 
 /** Checks, creates and audits an account of a shop that has no ERP. */
@@ -43,11 +43,11 @@ export const addAccount = async (services, account, by) => {
   return saveAccount(services, { ...account, id: services.newId() }, account.roles, by);
 };
 
-/** Checks, saves and audits what is given of an account. Its username stays. */
-export const changeAccount = async (services, { username, ...changes }, by) => {
+/** Checks, saves and audits what is given of an account. Its username stays. `check` is as for `saveUser`. */
+export const changeAccount = async (services, { username, ...changes }, by, check) => {
   const user = await findUser(services.db, username);
   if (!user) throw new Refusal('user_not_found', `There is no user ${username}`, { field: 'username' });
-  return saveAccount(services, { ...changes, id: user.id }, changes.roles ?? user.roles, by);
+  return saveAccount(services, { ...changes, id: user.id }, changes.roles ?? user.roles, by, check);
 };
 
 /** Signs in where there is no ERP. Gives the user, or null for wrong credentials. */

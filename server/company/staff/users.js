@@ -10,7 +10,7 @@ import {
   stretch,
   STRETCH_ROUNDS,
 } from '../../../rules/index.js';
-import { oldValues, recordAudit } from '../../core/audit/record.js';
+import { beforeAndAfter, recordAudit } from '../../core/audit/record.js';
 import { insertRows } from '../../core/db/bulk.js';
 import { announceStore } from '../stores/stores.js';
 import { getStores } from '../../core/db/stores.js';
@@ -112,9 +112,10 @@ const storeUser = async (trx, user, { passwordHash, pinKey }) => {
  * What is left out stays as it is. A new password, or `active: false`, ends the user's sessions.
  *
  * It locks each of the user's stores, to update their feeds and audit `entry` (`{ action, userId?, deviceId?, details? }`)
- * in the same transaction. So it can't be called inside `writeStore`.
+ * in the same transaction. So it can't be called inside `writeStore`. `check(before)` may refuse the very record that
+ * would be replaced.
  */
-export const saveUser = async (services, { password, pin, ...changes }, entry) => {
+export const saveUser = async (services, { password, pin, ...changes }, entry, check) => {
   const { db, config } = services;
   const secrets = {
     passwordHash: password && (await hashPassword(password, config.passwordCost)),
@@ -122,6 +123,7 @@ export const saveUser = async (services, { password, pin, ...changes }, entry) =
   };
   for (;;) {
     const before = await getUser(db, changes.id);
+    check?.(before);
     const user = withChanges(before, changes);
     if (!password && !pin && canonical(user) === canonical(before)) return user;
     const stores = await getStores(db, [...user.storeIds, ...(before?.storeIds ?? [])]);
@@ -138,7 +140,7 @@ export const saveUser = async (services, { password, pin, ...changes }, entry) =
           const details = {
             name: user.displayName,
             ...entry.details,
-            before: before && oldValues(before, user),
+            ...beforeAndAfter(before, user),
           };
           await recordAudit(write, { ...entry, entityType: 'user', entityId: user.id, details });
         }

@@ -51,7 +51,7 @@ const checkSettings = (store) => {
 };
 
 // The card mode follows the terminals, and `demo` and `mail` follow the server, so nobody sets those.
-const SETTABLE = [...Object.keys(Type.Omit(Settings, ['id']).properties), 'timeZone', 'scaleRules'];
+export const SETTABLE = [...Object.keys(Type.Omit(Settings, ['id']).properties), 'timeZone', 'scaleRules'];
 
 const settingsIn = (given) =>
   Object.fromEntries(

@@ -1,6 +1,7 @@
 import { checkShape, Refusal } from '../../../rules/index.js';
 import { insertNew, selectInStore } from '../../core/db/bulk.js';
 import { Id } from '../../../rules/schemas/common.js';
+import { beforeAndAfter, recordAudit } from '../../core/audit/record.js';
 import { updateStore } from './settings.js';
 
 const CAISSE_AP_PORT = 8888;
@@ -16,6 +17,9 @@ export const parseAddress = (text) => {
   }
   return { host: (ipv6 ?? name).toLowerCase(), port: Number(port) };
 };
+
+/** The other way round. The demo's terminal has no address. */
+export const spellAddress = ({ host, port }) => host && `${host.includes(':') ? `[${host}]` : host}:${port}`;
 
 export const listTerminals = (db, storeId) =>
   selectInStore(db, 'terminals', storeId).selectAll().orderBy('id').execute();
@@ -36,6 +40,7 @@ const ofStore = (write) => write.trx.deleteFrom('terminals').where('store_id', '
 /** Adds a terminal or changes its address. A real one takes the place of the demo's. */
 export const linkTerminal = async (write, { id, protocol = 'caisse-ap', host = null, port = null }, by) => {
   checkShape(Id, id, 'id');
+  const old = (await listTerminals(write.trx, write.store.id)).find((terminal) => terminal.id === id);
   await ofStore(write)
     .where((where) => where('id', '=', id).or('protocol', '=', 'demo'))
     .execute();
@@ -51,6 +56,11 @@ export const linkTerminal = async (write, { id, protocol = 'caisse-ap', host = n
     throw new Refusal('invalid', `Another terminal already has the address ${host}:${port}`, {
       field: 'address',
     });
+  if (old) {
+    const change = beforeAndAfter({ address: spellAddress(old) }, { address: spellAddress({ host, port }) });
+    const entry = { action: 'store.terminal_moved', entityType: 'store', entityId: write.store.id };
+    await recordAudit(write, { ...by, ...entry, details: { name: id, ...change } });
+  }
   await announce(write, by);
 };
 

@@ -41,6 +41,13 @@ export const oldValues = (record, changes) =>
       .map(([field]) => [field, record[field] ?? null]),
   );
 
+/** For an audit entry's details: the old and the new value of each field that `changes` alters. Nothing for a new record. */
+export const beforeAndAfter = (record, changes) => {
+  if (!record) return {};
+  const before = oldValues(record, changes);
+  return { before, after: Object.fromEntries(Object.keys(before).map((field) => [field, changes[field]])) };
+};
+
 /** Shows the manager one doubt about a stored record, or a list of them. */
 export const flag = (write, flags) =>
   insertRows(

@@ -33,7 +33,9 @@ export const serveHealth = (api, services) =>
       await checkAnswers(services.db);
       const free = await freeBytes(services);
       if (free < LIMITS.bodyBytes || failedLately(services)) throw storageFailing();
+      const more = await Promise.all(services.registry.features.map(({ health }) => health?.(services)));
       return {
+        ...Object.assign({}, ...more),
         status: 'ok',
         demo: Boolean(services.config.demo),
         ...(free < LOW_DISK_BYTES && { diskLow: true }),
