@@ -62,6 +62,7 @@ const check = () =>
 const testErps = async () => {
   await installDebianPackages([...missingChromium(), ...missingPostgres()]);
   await step('Tryton test company', () => runNode(['testing/prepareTryton.js']));
+  await step('Odoo test company', () => runNode(['testing/prepareOdoo.js']));
   await step('Web build', buildWeb);
   await step('Real ERPs', () => runNode(nodeTest(erpTests)));
   await step('Real ERPs, with the server on PostgreSQL', () =>

@@ -9,7 +9,7 @@ const VERSIONS = '/usr/lib/postgresql';
 
 export const hasPostgres = existsSync(VERSIONS);
 
-const freePort = async () => {
+export const freePort = async () => {
   const probe = createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
   const { port } = probe.address();
@@ -20,9 +20,14 @@ const freePort = async () => {
 // PostgreSQL refuses to run as root.
 const idOf = (flag) => Number(execFileSync('id', [flag, 'postgres'], { encoding: 'utf8' }));
 
-/** A throwaway PostgreSQL from Debian's binaries: `{ url, stop() }`. It waits for the disk only when `durable`. */
-export const startPostgres = async ({ durable = false } = {}) => {
-  const binaries = join(VERSIONS, String(Math.max(...readdirSync(VERSIONS).map(Number))), 'bin');
+export const postgresVersion = () => Math.max(...readdirSync(VERSIONS).map(Number));
+
+/**
+ * A throwaway PostgreSQL from Debian's binaries: `{ url, stop(), saveAs(folder) }`. It waits for the disk only when
+ * `durable`. `saveAs` stops it and keeps its data, and another can then start `from` a copy of that.
+ */
+export const startPostgres = async ({ durable = false, from } = {}) => {
+  const binaries = join(VERSIONS, String(postgresVersion()), 'bin');
   const owner = process.getuid() === 0 ? { uid: idOf('-u'), gid: idOf('-g') } : {};
 
   const folder = mkdtempSync(join(tmpdir(), 'warehouse-pos-pg-'));
@@ -39,7 +44,16 @@ export const startPostgres = async ({ durable = false } = {}) => {
   const settings = `-c port=${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories= -c max_connections=300 -c fsync=${durable}`;
   const remove = () => rmSync(folder, { recursive: true });
   try {
-    run('initdb', '--auth=trust', '--username=postgres', '--encoding=UTF8', '--locale=C.UTF-8', '--no-sync');
+    if (from) execFileSync('cp', ['-a', from, cluster]);
+    else
+      run(
+        'initdb',
+        '--auth=trust',
+        '--username=postgres',
+        '--encoding=UTF8',
+        '--locale=C.UTF-8',
+        '--no-sync',
+      );
     run('pg_ctl', 'start', '--wait', '--log', join(folder, 'log'), '-o', settings);
   } catch (error) {
     remove();
@@ -49,5 +63,10 @@ export const startPostgres = async ({ durable = false } = {}) => {
     run('pg_ctl', 'stop', '--mode=immediate');
     remove();
   };
-  return { url: `postgres://postgres@127.0.0.1:${port}/postgres`, stop };
+  const saveAs = (target) => {
+    run('pg_ctl', 'stop', '--mode=fast');
+    execFileSync('cp', ['-a', cluster, target]);
+    remove();
+  };
+  return { url: `postgres://postgres@127.0.0.1:${port}/postgres`, stop, saveAs };
 };
