@@ -44,6 +44,21 @@ export default {
       odd_value: 'Une de ses valeurs dans l’ERP sort des limites d’une caisse.',
       odd_rule: 'Une caisse ne peut pas appliquer sa règle « {{name}} ».',
       sales_awaited: 'Des ventes de cette clôture ne sont pas arrivées au serveur. Elle partira avec elles.',
+      closing_differs: 'Les ventes de l’ERP ne correspondent pas à la clôture {{name}}.',
+      combo: 'C’est un menu composé, que la caisse ne sait pas vendre.',
+      foreign_price: 'Son prix dans l’ERP est dans une autre devise.',
+      formula_price:
+        'Le prix vient d’une formule de la liste de prix « {{name}} ». Utilisez un prix fixe ou une remise.',
+      invoiced_twice:
+        'L’ERP a aussi facturé la vente de la facture {{name}}. Annulez la facture de l’ERP par un avoir.',
+      no_debt_account:
+        'Il faut dans l’ERP un service de référence {{name}}, comptabilisé dans un compte de passif.',
+      no_sales_tax: 'L’ERP n’a aucune taxe de vente active à {{name}} %.',
+      no_till: 'Aucun point de vente de l’ERP ne prend son stock dans « {{name}} ».',
+      other_company: 'Dans l’ERP, il appartient à une autre société que ce magasin.',
+      quantity_price: 'Dans la liste de prix du magasin, « {{name}} », son prix dépend de la quantité.',
+      replaced_tax: 'Dans l’ERP, la position fiscale de la caisse remplace sa taxe « {{name}} ».',
+      unbalanced: 'Ses paiements ne correspondent pas à son total.',
       own_words:
         'L’ERP a refusé pour un motif qui lui est propre. Transmettez son message à l’administrateur.',
       unknown_kind: 'La liaison avec l’ERP ne sait pas envoyer ce type d’opération ({{name}}).',
@@ -66,6 +81,8 @@ export default {
     erp_unavailable: 'L’ERP est injoignable. Réessayez dans un instant.',
     erp_locked: 'L’ERP a bloqué ce compte après trop d’essais. Patientez cinq minutes.',
     erp_no_access: 'Ce compte n’a aucun rôle ou aucun magasin. Voyez avec l’administrateur de l’ERP.',
+    erp_two_factor:
+      'Ce compte utilise la double authentification, que la caisse ne sait pas demander. Utilisez un compte qui ne l’a pas.',
     erp_refused: 'L’ERP a refusé cette opération. Voyez avec son administrateur.',
     posting_not_found: 'Quelqu’un s’en est déjà occupé.',
   },
