@@ -47,6 +47,7 @@ test('a page reloaded in the middle of a payment comes back with its tenders', a
   await scan(page, 'GIFT-004512');
   await expect(page.getByRole('textbox', { name: 'Reference' })).toHaveValue('GIFT-004512');
   await tap(page, 'till.voucher.take');
+  await tap(page, 'receipts.preview');
   await expect(await receipt(page)).toContainText('GIFT-004512');
 
   await scan(page, '4006381333931');

@@ -3,23 +3,38 @@ import { Refusal } from './Refusal.js';
 
 /**
  * The ways to pay, in the order that screens and reports list them. A new one is a row here, and its words.
- * - `standard`: every store has it, so reports show it even at zero. Any other shows only where it was used.
+ * - `standard`: a store starts with it, and reports show it even at zero. Any other shows only where it was used.
  * - `givesChange`: it is coins and notes, rounded to the store's step, and what is too much comes back.
  * - `losesExcess`: it may be worth more than what remains, and the rest is not given back.
  * - `usesTerminal`: it stays pending until the card terminal answers.
  * - `needsNetwork`: it can't be taken offline.
  * - `needsReference`: the cashier scans or types its number.
+ * - `paysOnce`: its reference names one piece of paper, which can't pay twice.
  * - `refundOrder`: the lowest is refunded first. Cash comes last, so that buying with a voucher and a coin, then
  *   returning, never turns the voucher into cash.
  */
 const TABLE = {
   cash: { standard: true, givesChange: true, refundOrder: 30 },
   card: { standard: true, usesTerminal: true, needsNetwork: true, refundOrder: 20 },
-  voucher: { standard: true, losesExcess: true, needsReference: true, refundOrder: 10 },
+  voucher: { standard: true, losesExcess: true, needsReference: true, paysOnce: true, refundOrder: 10 },
+  mealVoucher: { losesExcess: true, paysOnce: true, refundOrder: 5 },
+  cheque: { needsReference: true, refundOrder: 22 },
+  transfer: { needsReference: true, refundOrder: 24 },
 };
 
 export const TENDERS = Object.freeze(Object.keys(TABLE));
 export const STANDARD_TENDERS = Object.freeze(TENDERS.filter((method) => TABLE[method].standard));
+
+/** What a store's `tenders` setting may list. Every store takes cash. */
+export const SWITCHABLE_TENDERS = Object.freeze(TENDERS.filter((method) => method !== 'cash'));
+
+/** The tenders that a store takes, in the table's order. */
+export const tendersOf = ({ tenders }) => [
+  'cash',
+  ...SWITCHABLE_TENDERS.filter((method) => (tenders ?? STANDARD_TENDERS).includes(method)),
+];
+
+export const paysOnce = (method) => Boolean(TABLE[method]?.paysOnce);
 
 /** A tender's row. Throws a Refusal for one that only a newer version knows. */
 export const tenderOf = (method) => {

@@ -7,6 +7,7 @@ import history from './features/history.js';
 import manage from './features/manage.js';
 import management from './features/management.js';
 import receipts from './features/receipts.js';
+import tenders from './features/tenders.js';
 import till from './features/till.js';
 import warehouse from './features/warehouse.js';
 
@@ -26,7 +27,19 @@ import warehouse from './features/warehouse.js';
  *   are `manage.rows.<route>.title` and `.hint`. A lower `rank` comes first.
  * - `words`: by language, one or more files of `locales/`
  */
-export const features = [core, till, goods, history, cashUp, cards, receipts, warehouse, manage, management];
+export const features = [
+  core,
+  till,
+  tenders,
+  goods,
+  history,
+  cashUp,
+  cards,
+  receipts,
+  warehouse,
+  manage,
+  management,
+];
 
 const MIDDLE_RANK = 50;
 

@@ -6,5 +6,6 @@ export * from './priceSale.js';
 export * from './promotions.js';
 export * from './settlement.js';
 export { spreadAmount } from './spread.js';
+export * from './tenderLimits.js';
 export * from './tillFigures.js';
 export * from './vouchers.js';

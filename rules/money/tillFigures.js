@@ -1,6 +1,7 @@
 import { Decimal, sum, toAmount, toPlain } from '../decimal.js';
 import { ENTRY_KINDS, LEDGER_KINDS, ledgerFigures } from '../ledger.js';
 import { sumByTender } from '../tenders.js';
+import { mealVouchersHeld } from './tenderLimits.js';
 
 /**
  * The figures of an X or a Z report, from a till session's ledger `entries` (`{ kind, record }`) and cash `moves`.
@@ -17,6 +18,7 @@ export const tillFigures = ({ currency, entries, moves }) => {
     booked.flatMap((row) => Object.entries(row.tenders)),
     (total) => toAmount(total, currency),
   );
+  const mealVouchers = mealVouchersHeld(entries, currency);
   const [float, cashIn, cashOut] = ['float', 'in', 'out'].map((kind) =>
     add(ofKind(moves, kind), ({ amount }) => amount),
   );
@@ -32,6 +34,7 @@ export const tillFigures = ({ currency, entries, moves }) => {
     total: add(booked, ({ total }) => total),
     cashRounding: add(booked, ({ cashRounding }) => cashRounding),
     tenders,
+    ...(mealVouchers && { mealVouchers }),
     taxes: rates.map((rate) => {
       const rows = taxRows.filter((row) => toPlain(row.rate) === rate);
       return { rate, net: add(rows, ({ net }) => net), tax: add(rows, ({ tax }) => tax) };

@@ -1,4 +1,5 @@
 import { sum } from '../decimal.js';
+import { paysOnce } from '../tenders.js';
 
 /** One spelling of a voucher's reference, scanned or typed. Only a to z are raised, as SQLite's `upper` does. */
 export const voucherKey = (reference) => reference.trim().replace(/[a-z]/g, (letter) => letter.toUpperCase());
@@ -6,9 +7,7 @@ export const voucherKey = (reference) => reference.trim().replace(/[a-z]/g, (let
 /** The vouchers with a reference that paid, each with its `key`. */
 export const vouchersOf = (payments) =>
   payments
-    .filter(
-      ({ method, status, reference }) => method === 'voucher' && status === 'approved' && reference?.trim(),
-    )
+    .filter(({ method, status, reference }) => paysOnce(method) && status === 'approved' && reference?.trim())
     .map((payment) => ({ ...payment, key: voucherKey(payment.reference) }));
 
 /** Whether a sale still holds that voucher. One that a cancellation or returns handed back whole can pay again. */

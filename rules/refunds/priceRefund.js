@@ -1,4 +1,5 @@
 import { atLeastZero, Decimal, fromMilli, sum, toAmount, toMilli, toPlain } from '../decimal.js';
+import { suitsMealVouchers } from '../money/tenderLimits.js';
 import { isPriceLabel, kindOf, placesByRate, unitOf } from '../saleLine.js';
 import { paidShares } from './shares.js';
 import { heldQuantities } from './standing.js';
@@ -60,7 +61,9 @@ export const priceReturn = ({ store, sale: sold, linked, lines: chosen }) => {
   const withThis = [...linked, { record: { lines } }];
   const total = sum(lines.map(({ lineTotal }) => lineTotal));
   const isLast = sum(heldQuantities(sale, withThis)).eq(0);
-  const refunds = planRefunds({ sale, linked, total, isLast, cashStep: store.cashRounding });
+  const meals = lines.filter(({ saleLine }) => suitsMealVouchers(store, sale.lines[saleLine]));
+  const forMeals = sum(meals.map(({ lineTotal }) => lineTotal));
+  const refunds = planRefunds({ sale, linked, total, forMeals, isLast, cashStep: store.cashRounding });
   return {
     saleId: sale.id,
     saleNumber: sale.number ?? null,

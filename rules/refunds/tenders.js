@@ -4,6 +4,7 @@ import { tenderOf } from '../tenders.js';
 
 const amountOf = (list) => sum(list.map(({ amount }) => amount));
 const isCash = ({ method }) => tenderOf(method).givesChange;
+const isMealVoucher = ({ method }) => method === 'mealVoucher';
 
 /** Each tender of a sale with what it has `left` to give back, in the order of refunds. All of its cash counts as one. */
 const refundableTenders = (sale, linked) => {
@@ -22,22 +23,30 @@ const refundableTenders = (sale, linked) => {
       const paid = inCash ? amountOf(cash).minus(change) : new Decimal(payment.amount);
       const given = earlier.filter((each) => each.method === method && (inCash || each.paymentId === id));
       const reference = inCash ? null : (payment.reference ?? payment.terminalRef ?? null);
-      return { paymentId: id, method, reference, left: atLeastZero(paid.minus(amountOf(given))) };
+      const paper = payment.faceValue && { faceValue: payment.faceValue };
+      return { paymentId: id, method, reference, ...paper, left: atLeastZero(paid.minus(amountOf(given))) };
     });
 };
 
 /**
  * Where `total` goes back. Cash is rounded to the store's step with the earlier roundings carried over, and the
  * refund that empties the sale (`isLast`) takes all that is left, so the refunds add up to what was paid.
+ * Meal vouchers get back `forMeals`, the part of the total that they could have paid, and what no other tender can.
  */
-export const planRefunds = ({ sale, linked, total, isLast, cashStep }) => {
+export const planRefunds = ({ sale, linked, total, forMeals, isLast, cashStep }) => {
   const carried = sum(linked.map(({ record }) => record.cashRounding ?? 0));
   const inCoins = (due) => roundToStep(atLeastZero(due.minus(carried)), cashStep);
   let due = new Decimal(total);
-  return refundableTenders(sale, linked).flatMap(({ left, ...tender }) => {
-    const amount = isLast ? left : least(left, isCash(tender) ? inCoins(due) : due);
+  const tenders = refundableTenders(sale, linked);
+  const othersLeft = sum(tenders.filter((tender) => !isMealVoucher(tender)).map(({ left }) => left));
+  const keptForOthers = least(due.minus(forMeals ?? 0), othersLeft);
+  const dueTo = (tender) =>
+    isCash(tender) ? inCoins(due) : due.minus(isMealVoucher(tender) ? keptForOthers : 0);
+  return tenders.flatMap(({ left, faceValue, ...tender }) => {
+    const amount = isLast ? left : least(left, dueTo(tender));
     due = due.minus(amount);
-    return amount.gt(0) ? [{ ...tender, amount: toAmount(amount, sale.currency) }] : [];
+    const paper = faceValue && amount.eq(left) && { faceValue };
+    return amount.gt(0) ? [{ ...tender, amount: toAmount(amount, sale.currency), ...paper }] : [];
   });
 };
 

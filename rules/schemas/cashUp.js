@@ -53,6 +53,7 @@ export const payloads = {
     cashRounding: Sum,
     tenders: keyedBy(TENDERS, STANDARD_TENDERS, Sum),
     taxes: Type.Array(Type.Object({ rate: Unsigned, net: Sum, tax: Sum }), { maxItems: TaxTable.maxItems }),
+    mealVouchers: maybe(Type.Object({ count: Type.Integer(), faceValue: Sum })),
     float: Sum,
     cashIn: Sum,
     cashOut: Sum,

@@ -28,6 +28,8 @@ export const Refund = Type.Object({
   method: oneOf(TENDERS),
   amount: Unsigned,
   reference: maybe(Code),
+  // Set where a meal voucher leaves the drawer again.
+  faceValue: maybe(Unsigned),
 });
 
 const Refunds = Type.Array(Refund, { maxItems: LIMITS.paymentsPerSale });

@@ -92,6 +92,7 @@ const SaleLine = Type.Object({
   barcode: maybe(key(LIMITS.codeLength)),
   // On a deposit, the place of its goods among the lines.
   depositOf: maybe(Type.Integer({ minimum: 0, maximum: LIMITS.linesPerSale - 1 })),
+  mealVoucher: maybe(Code),
   lot: maybe(Code),
   expiry: maybe(Day),
 });
@@ -102,6 +103,8 @@ export const Payment = Type.Object({
   method: oneOf(TENDERS),
   // Cash is what the customer handed over; the sale's `change` is what went back.
   amount: Unsigned,
+  // What a meal voucher is worth, which may be more than it paid.
+  faceValue: maybe(Unsigned),
   status: oneOf(['approved', 'declined', 'pending']),
   terminalRef: maybe(Code),
   // This cash is what a payout owed for empties, and never left the drawer.

@@ -1,4 +1,4 @@
-import { SCALE_VALUES } from '../../../rules/index.js';
+import { SCALE_VALUES, SWITCHABLE_TENDERS } from '../../../rules/index.js';
 import { changeLocation } from '../../company/products/locations.js';
 import { addStore, changeStore } from '../../company/stores/settings.js';
 import { SALES_FLOOR } from '../../company/stores/stores.js';
@@ -34,6 +34,14 @@ const settingOptions = (command) =>
       `prefix:value[:valueDigits[:itemDigits]],… where value is ${SCALE_VALUES.join(', ')}; or ${NONE}`,
       parseScaleRules,
     )
+    .option(
+      '--tenders <list>',
+      `what the till takes besides cash, among ${SWITCHABLE_TENDERS.join(',')}; or ${NONE}`,
+      (text) => (text === NONE ? [] : text.split(',').map((method) => method.trim())),
+    )
+    .option('--meal-voucher-cap <amount>', 'most that meal vouchers pay of a sale; 25 at first', withPoint)
+    .option('--meal-voucher-goods <class>', 'ready (at first): food that is ready to eat; or food: all food')
+    .option('--cash-ceiling <amount>', `most cash in a sale, or ${NONE}; 1000 at first in France`, withPoint)
     .option('--address <text>', 'for receipts and invoices')
     .option('--tax-id <number>', 'VAT number')
     .option('--siret <number>', 'French establishment number')
@@ -42,6 +50,7 @@ const settingOptions = (command) =>
 
 const CLEARABLE = [
   'cashRounding',
+  'cashCeiling',
   'depositTaxRate',
   'address',
   'taxId',

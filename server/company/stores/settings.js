@@ -1,5 +1,14 @@
 import { Type } from '@sinclair/typebox';
-import { checkScaleRules, checkShape, Decimal, Refusal, toAmount, TAX_MODES } from '../../../rules/index.js';
+import {
+  checkScaleRules,
+  checkShape,
+  Decimal,
+  Refusal,
+  toAmount,
+  TAX_MODES,
+  MEAL_VOUCHER_GOODS,
+  SWITCHABLE_TENDERS,
+} from '../../../rules/index.js';
 import { Code, Currency, maybe, Name, oneOf, Unsigned } from '../../../rules/schemas/common.js';
 import { selectInStore } from '../../core/db/bulk.js';
 import { oldValues, recordAudit } from '../../core/audit/record.js';
@@ -19,12 +28,18 @@ const Settings = Type.Object({
   discountLimit: Unsigned,
   cashRounding: maybe(Unsigned),
   depositTaxRate: maybe(Unsigned),
+  tenders: maybe(Type.Array(oneOf(['cash', ...SWITCHABLE_TENDERS]))),
+  mealVoucherCap: maybe(Unsigned),
+  mealVoucherGoods: maybe(oneOf(Object.keys(MEAL_VOUCHER_GOODS))),
+  cashCeiling: maybe(Unsigned),
   address: maybe(Name),
   taxId: maybe(Code),
   siret: maybe(Type.String({ pattern: '^\\d{14}$', description: '14 digits' })),
   vatExemption: maybe(Name),
   receiptFooter: maybe(Name),
 });
+
+const FRENCH_CASH_CEILING = '1000';
 
 const refuse = (field, expectation) => {
   throw new Refusal('invalid', `${field} must be ${expectation}`, { field });
@@ -82,6 +97,10 @@ export const updateStore = async (write, changes, by) => {
 /** Checks, creates and audits a store. `salesLocation` is the code of its sales floor. */
 export const addStore = async (services, { id, salesLocation, ...given }, by) => {
   const settings = { id, name: id, ...settingsIn(given) };
+  const { currency, timeZone } = { ...STORE_DEFAULTS, ...settings };
+  if (currency === 'EUR' && timeZone === 'Europe/Paris' && !('cashCeiling' in settings)) {
+    settings.cashCeiling = FRENCH_CASH_CEILING;
+  }
   checkSettings({ ...STORE_DEFAULTS, ...settings });
   const store = await createStore(services, { ...settings, demo: services.config.demo }, salesLocation);
   await writeStore(services, id, (write) => audit(write, 'store.created', settings, by));

@@ -13,6 +13,7 @@ import {
 import { MAX_NAMED_PRODUCTS } from '../../core/audit/record.js';
 import { checkApproval } from '../../company/staff/approvals.js';
 import { amountDue, amountPaid, isSame, isSameTaxTable } from '../../core/ledger/saleFigures.js';
+import { tenderDoubts } from './tenderDoubts.js';
 
 // A label has a price of its own, which may lie under the catalog's as far as a discount that needs no PIN.
 const isLabelTooCheap = (line, product, { discountLimit }) => {
@@ -97,5 +98,6 @@ export const reviewSale = async (write, { record: sale, priced }, products) =>
   [
     ...catalogDoubts(sale, products, write.store),
     ...figureDoubts(sale, priced, write.store),
+    ...tenderDoubts(sale, write.store),
     ...(await discountDoubts(write, sale)),
   ].map((doubt) => ({ ...doubt, entityType: 'sale', entityId: sale.id }));

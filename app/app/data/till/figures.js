@@ -7,6 +7,7 @@ import {
   priceEmpties,
   Refusal,
 } from '../../../../rules/index.js';
+import { outgrowsMealVouchers } from './tenderLimits.js';
 import { isEmpties, settleAfterEmpties } from './empties.js';
 
 export const emptyCart = (id) => ({ id, lines: [], discount: null, approval: null, payments: [] });
@@ -27,6 +28,7 @@ export const cartFigures = (cart, store) => {
     priced,
     empties,
     settlement: settleAfterEmpties({ total: priced.total, payments: cart.payments }, empties, store),
+    hasTooManyMealVouchers: outgrowsMealVouchers(store, cart, priced),
     toApprove: discountToApprove(
       { id: cart.id, currency, ...priced },
       store.discountLimit,
@@ -42,7 +44,7 @@ export const checkFits = (figure) => {
 };
 
 /** Refuses a change to the goods that the sale's record could not hold, or that its tenders rule out. */
-export const checkGoods = (cart, { priced, empties, settlement }) => {
+export const checkGoods = (cart, { priced, empties, settlement, hasTooManyMealVouchers }) => {
   checkNonePending(settlement);
   if (priced.lines.length + (empties?.lines.length ?? 0) > LIMITS.linesPerSale) {
     throw new Refusal('cart_full', 'The cart is full', { limit: LIMITS.linesPerSale });
@@ -53,6 +55,7 @@ export const checkGoods = (cart, { priced, empties, settlement }) => {
     empties?.total ?? '0',
     ...priced.lines.map(({ lineDiscount }) => lineDiscount),
   ].forEach(checkFits);
+  if (hasTooManyMealVouchers) throw new Refusal('mealVoucher_outgrown');
   if (settlement.isPaid && hasTenders(cart)) {
     throw new Refusal('cart_below_tendered', 'The total would fall to what is already paid');
   }

@@ -1,14 +1,26 @@
-import { acceptTender, checkNonePending, LIMITS, Refusal, tenderOf } from '../../../../rules/index.js';
+import {
+  acceptTender,
+  checkNonePending,
+  isZero,
+  LIMITS,
+  paysOnce,
+  Refusal,
+  tenderOf,
+  tendersOf,
+  toAmount,
+} from '../../../../rules/index.js';
 import { openSlips } from '../cards/payments.js';
 import { requestCartRefund } from '../cards/refunds.js';
 import { bookSale } from './bookSale.js';
 import { cardFollowing } from './cardFollowing.js';
 import { checkApproved, checkFits, emptyCart } from './figures.js';
+import { checkCashCeiling, roomFor } from './tenderLimits.js';
 import { checkVoucherIsNew } from './vouchers.js';
 
 /** Why a tender can't be taken now, as a refusal code; null when it can. */
 export const tenderObstacle = (method, store, online) => {
   const { usesTerminal, needsNetwork } = tenderOf(method);
+  if (!tendersOf(store).includes(method)) return 'tender_off';
   if (usesTerminal && !['standalone', 'linked'].includes(store.cardMode)) return 'card_not_set_up';
   return needsNetwork && !online ? `${method}_offline` : null;
 };
@@ -52,11 +64,14 @@ export const tenderActions = (data, core) => {
     once((now) => {
       checkPayable(now);
       const { cart, settlement } = now;
-      const { amount } = acceptTender(settlement, tender, store().currency);
+      const remaining = roomFor(tender.method, store(), now);
+      const { amount } = acceptTender({ ...settlement, remaining }, tender, store().currency);
       checkFits(amount);
-      if (tender.method === 'voucher') checkVoucherIsNew(cart, tender.reference);
+      if (paysOnce(tender.method) && tender.reference) checkVoucherIsNew(cart, tender.reference);
+      if (tender.method === 'mealVoucher' && isZero(amount)) throw new Refusal('mealVoucher_no_room');
       const payment = { id: newId(), saleId: cart.id, method: tender.method, amount, ...fields };
       const next = { ...cart, payments: [...cart.payments, payment] };
+      if (tender.method === 'cash') checkCashCeiling(store(), next, price(next).settlement);
       // The last place is kept for the tender that finishes the sale.
       if (next.payments.length >= LIMITS.paymentsPerSale && !price(next).settlement.isPaid) {
         throw new Refusal('too_many_tenders', 'Pay all that remains with one tender');
@@ -89,7 +104,9 @@ export const tenderActions = (data, core) => {
     checkAvailable(method);
     if (tenderOf(method).usesTerminal) return startOnTerminal({ method, amount });
     const noted = reference && { reference: reference.trim() };
-    return take({ method, amount, reference }, { status: 'approved', ...noted });
+    const paper = method === 'mealVoucher' && { faceValue: toAmount(amount, store().currency) };
+    if (paper) checkFits(paper.faceValue);
+    return take({ method, amount, reference }, { status: 'approved', ...noted, ...paper });
   };
 
   return {

@@ -14,7 +14,7 @@ export const salePaidByVoucher = async (data, reference) => {
   await refreshSale(data, { voucher: key });
   const rows = await data.db.all(
     `SELECT ledger.id FROM history_rows AS h CROSS JOIN ledger USING (position)
-     WHERE h.store_id = ? AND instr(h.tenders, '"voucher"') AND h.is_sale AND EXISTS (
+     WHERE h.store_id = ? AND instr(lower(h.tenders), 'voucher"') AND h.is_sale AND EXISTS (
        SELECT 1 FROM json_each(record, '$.payments') WHERE upper(trim(value ->> 'reference')) = ?)`,
     [storeId, key],
   );

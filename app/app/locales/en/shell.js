@@ -142,7 +142,12 @@ export default {
       PickingList: 'Pick an order',
       CountSetup: 'Count the stock',
     },
-    demo: 'Demo store: card payments and emails are simulated.',
+    demo: {
+      both: 'Demo store: card payments and emails are simulated.',
+      cards: 'Demo store: card payments are simulated.',
+      mail: 'Demo store: emails are simulated.',
+      nothing: 'Demo store.',
+    },
     openRefunds: '{{count}} to do',
     inDemo: '{{name}} · Demo',
   },

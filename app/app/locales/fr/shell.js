@@ -145,7 +145,12 @@ export default {
       PickingList: 'Préparer une commande',
       CountSetup: 'Compter le stock',
     },
-    demo: 'Magasin de démonstration : les paiements par carte et les e-mails sont simulés.',
+    demo: {
+      both: 'Magasin de démonstration : les paiements par carte et les e-mails sont simulés.',
+      cards: 'Magasin de démonstration : les paiements par carte sont simulés.',
+      mail: 'Magasin de démonstration : les e-mails sont simulés.',
+      nothing: 'Magasin de démonstration.',
+    },
     openRefunds: '{{count}} à faire',
     inDemo: '{{name}} · Démo',
   },

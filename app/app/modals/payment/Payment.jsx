@@ -2,16 +2,26 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { useStore } from 'zustand';
-import { minorPlaces, parseTyped, settle, tenderOf, TENDERS } from '../../../../rules/index.js';
+import {
+  Decimal,
+  isZero,
+  minorPlaces,
+  parseTyped,
+  readMealVoucher,
+  settle,
+  tenderOf,
+} from '../../../../rules/index.js';
 import ActionButton from '../../components/ActionButton';
 import Dialog from '../../components/Dialog';
 import Notice from '../../components/Notice';
 import NumberPad from '../../components/NumberPad';
 import { toast } from '../../components/toast';
 import { pendingCard } from '../../data/till/cardFollowing.js';
+import { roomFor } from '../../data/till/tenderLimits.js';
 import { tenderObstacle } from '../../data/till/tenders.js';
+import { salePaidByVoucher } from '../../data/till/vouchers.js';
 import { useAction } from '../../hooks/useAction';
-import { useSession, useSync } from '../../hooks/useData';
+import { useData, useSession, useSync } from '../../hooks/useData';
 import { useFormat } from '../../hooks/useFormat';
 import { useLargeText, useSideways, useWide } from '../../hooks/useLayout';
 import { useTapGuard } from '../../hooks/useTapGuard';
@@ -19,29 +29,11 @@ import { useFigureCheck } from '../useFigureCheck';
 import Balance from './Balance';
 import CardProgress from './CardProgress';
 import CashKeys from './CashKeys';
-import ReferenceEntry from './ReferenceEntry';
 import StandaloneSlip from './StandaloneSlip';
 import TakenTenders from './TakenTenders';
+import { entryOf, offeredTenders } from './tenderLooks';
+import TenderTiles from './TenderTiles';
 import { useLateAnswerText } from './useCardFollowing';
-
-/** The commonest tender comes last, under the thumb. One that asks for a reference first is the quieter. */
-const TenderButtons = ({ obstacleOf, onPick }) => {
-  const { t } = useTranslation();
-  return (
-    <View className="flex-row flex-wrap gap-2">
-      {[...TENDERS].reverse().map((method) => (
-        <ActionButton
-          key={method}
-          {...(tenderOf(method).needsReference ? { variant: 'secondary' } : { large: true })}
-          className="grow"
-          label={t(`till.tenders.${method}`)}
-          disabled={Boolean(obstacleOf(method))}
-          onPress={() => onPick(method)}
-        />
-      ))}
-    </View>
-  );
-};
 
 const TypedAmount = ({ typed }) => {
   const { t } = useTranslation();
@@ -49,7 +41,7 @@ const TypedAmount = ({ typed }) => {
   const largeText = useLargeText();
   const [words, figure] = largeText ? ['text-xs', 'text-base'] : ['text-base', 'text-2xl'];
   return (
-    <View role="status" className="min-h-12 flex-row items-center gap-2 rounded border border-edge px-3">
+    <View role="status" className="min-h-10 flex-row items-center gap-2 rounded border border-edge px-3">
       <Text className={`text-muted ${words}`}>{t('till.payment.amount')}</Text>
       <Text
         className={`flex-1 text-right tabular-nums ${typed ? `font-bold text-ink ${figure}` : `text-muted ${words}`}`}
@@ -64,13 +56,15 @@ const TypedAmount = ({ typed }) => {
 const Payment = ({ cart, onPaid, onScan, onClose }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const data = useData();
   const lateText = useLateAnswerText();
   const largeText = useLargeText();
   const sideways = useSideways();
   const wide = useWide() && !sideways;
   const store = useSession((session) => session.store);
   const online = useSync((sync) => sync.online);
-  const { cart: contents, priced, settlement } = useStore(cart.state);
+  const now = useStore(cart.state);
+  const { cart: contents, priced, settlement } = now;
   const [typed, setTyped] = useState('');
   const [problem, setProblem] = useState(null);
   const [entering, setEntering] = useState(null);
@@ -80,6 +74,7 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
 
   const { currency, cashRounding: cashStep } = store;
   const { payments } = contents;
+  const methods = offeredTenders(store, contents);
   const pending = pendingCard(contents);
   const isPartlyPaid = payments.some(({ status }) => status === 'approved');
   const amount = parseTyped(typed);
@@ -114,7 +109,12 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
     // Any other tender refuses too large a figure outright, so there is nothing to ask.
     return givesChange || losesExcess ? payIfMeant(method, value) : tender.run(() => cart.pay(method, value));
   });
-  const handlePick = (method) => (tenderOf(method).needsReference ? setEntering : payAtOnce)(method);
+  const handlePick = (method) => {
+    if (!entryOf(method)) return payAtOnce(method);
+    const room = roomFor(method, store, now);
+    if (method === 'mealVoucher' && isZero(room)) return setProblem(t('errors.mealVoucher_no_room'));
+    return setEntering({ method, initial: amount ?? room });
+  };
   const handleSettled = (state) =>
     tender.run(async () => {
       const settled = await cart.settleCard(state);
@@ -134,12 +134,27 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
     setAttempt(attempt + 1);
   };
 
+  // A meal voucher pays at once, unless the cashier must first hear of its excess or of an earlier use.
+  const takePaper = useAction(async ({ reference, amount: value }) => {
+    const room = roomFor('mealVoucher', store, cart.state.getState());
+    const isRefused = isZero(room) || payments.some((payment) => payment.reference === reference);
+    const mustTell =
+      !isRefused && (new Decimal(value).gt(room) || (await salePaidByVoucher(data, reference)));
+    if (mustTell) return setEntering({ method: 'mealVoucher', scanned: reference, initial: value });
+    return tender.run(() => cart.pay('mealVoucher', value, reference));
+  });
+
   // A late item goes back to the cart. The camera, though, sees whatever lies on the counter.
-  const handleScan = (text, source) => source !== 'camera' && onScan(text, source);
+  const handleScan = (text, source) => {
+    if (source === 'camera') return undefined;
+    const paper = methods.includes('mealVoucher') && readMealVoucher(text);
+    return paper ? takePaper.run(paper) : onScan(text, source);
+  };
 
   const CardOutcome = pending?.cardMode === 'standalone' ? StandaloneSlip : CardProgress;
   const obstacleOf = (method) => tenderObstacle(method, store, online);
-  const obstacle = TENDERS.map(obstacleOf).find(Boolean);
+  const obstacle = methods.map(obstacleOf).find(Boolean);
+  const Entry = entering && entryOf(entering.method);
   const keypad = !pending && (
     <View style={guard} className="gap-2">
       <TypedAmount typed={typed} />
@@ -165,7 +180,7 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
     </View>
   ) : (
     <View style={guard}>
-      <TenderButtons obstacleOf={obstacleOf} onPick={handlePick} />
+      <TenderTiles methods={methods} wide={wide} obstacleOf={obstacleOf} onPick={handlePick} />
     </View>
   );
 
@@ -206,12 +221,12 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
             />
           )}
           {!wide && outcome}
+          {payments.length > 0 && <TakenTenders payments={payments} onRemove={cart.removePayment} />}
           {obstacle && !pending && (
             <Text role="status" className="text-sm leading-4 text-warn">
               {t(`errors.${obstacle}`)}
             </Text>
           )}
-          {payments.length > 0 && <TakenTenders payments={payments} onRemove={cart.removePayment} />}
         </View>
         {wide && (
           <View className="w-80 gap-2">
@@ -220,12 +235,13 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
           </View>
         )}
       </View>
-      {entering && (
-        <ReferenceEntry
-          method={entering}
-          initial={amount ?? settlement.remaining}
-          remaining={settlement.remaining}
-          onSubmit={(value, reference) => payIfMeant(entering, value, reference)}
+      {Entry && (
+        <Entry
+          {...entering}
+          cart={cart}
+          remaining={roomFor(entering.method, store, now)}
+          onSubmit={(value, reference) => payIfMeant(entering.method, value, reference)}
+          onTender={tender.run}
           onCancel={() => setEntering(null)}
         />
       )}

@@ -3,7 +3,7 @@ import Joi from 'joi';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Decimal, LIMITS, parseTyped, tenderOf } from '../../../../rules/index.js';
+import { Decimal, LIMITS, parseTyped, paysOnce, readMealVoucher, tenderOf } from '../../../../rules/index.js';
 import ActionButton from '../../components/ActionButton';
 import Dialog from '../../components/Dialog';
 import FormField from '../../components/FormField';
@@ -15,17 +15,18 @@ import { useData, useSession } from '../../hooks/useData';
 import { useFormat } from '../../hooks/useFormat';
 import Confirm from '../Confirm';
 
+const REFERENCE = Joi.string().trim().max(LIMITS.codeLength);
+
 const schemaFor = (method, currency) =>
   Joi.object({
-    reference: Joi.string()
-      .trim()
-      .max(LIMITS.codeLength)
-      .required()
-      .messages({ '*': `errors.${method}_reference_missing` }),
+    reference: tenderOf(method).needsReference
+      ? REFERENCE.required().messages({ '*': `errors.${method}_reference_missing` })
+      : REFERENCE.empty(''),
     amount: amountRule(currency),
   });
 
-const ReferenceEntry = ({ method, initial, remaining, onSubmit, onCancel }) => {
+/** Asks for a tender's reference and value. `scanned` is a reference that was read already. */
+const ReferenceEntry = ({ method, scanned = '', initial, remaining, onSubmit, onCancel }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const data = useData();
@@ -33,20 +34,28 @@ const ReferenceEntry = ({ method, initial, remaining, onSubmit, onCancel }) => {
   const currency = useSession((session) => session.store.currency);
   const { control, handleSubmit, setValue } = useForm({
     resolver: joiResolver(schemaFor(method, currency)),
-    defaultValues: { reference: '', amount: format.typed(initial) },
+    defaultValues: { reference: scanned, amount: format.typed(initial) },
   });
   const excess = new Decimal(parseTyped(useWatch({ control, name: 'amount' })) ?? 0).minus(remaining);
   const check = useAction(async ({ amount, reference }) => {
-    const sale = method === 'voucher' && (await salePaidByVoucher(data, reference));
+    const sale = paysOnce(method) && reference && (await salePaidByVoucher(data, reference));
     return sale ? setSpent({ amount, reference, sale }) : onSubmit(amount, reference);
   });
   const submit = handleSubmit((values) => check.run(values));
+  const isMealVoucher = method === 'mealVoucher';
+
+  const handleScan = (text) => {
+    setValue('reference', text, { shouldValidate: true });
+    const paper = isMealVoucher && readMealVoucher(text);
+    if (paper) setValue('amount', format.typed(paper.amount), { shouldValidate: true });
+  };
 
   return (
     <Dialog
       title={t(`till.${method}.title`)}
+      subtitle={isMealVoucher && t('tenders.mealVoucherRoom', { amount: format.money(remaining) })}
       footer={<ActionButton label={t(`till.${method}.take`)} busy={check.busy} onPress={submit} />}
-      onScan={(text) => setValue('reference', text, { shouldValidate: true })}
+      onScan={handleScan}
       onClose={check.busy ? undefined : onCancel}
     >
       <FormField

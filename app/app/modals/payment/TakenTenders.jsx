@@ -1,19 +1,73 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
+import { Pressable, Text, View } from 'react-native';
+import { sum } from '../../../../rules/index.js';
+import Icon from '../../components/Icon';
+import { TONES } from '../../components/tones';
 import { useFormat } from '../../hooks/useFormat';
+import { useLargeText } from '../../hooks/useLayout';
 import Confirm from '../Confirm';
-import IconButton from '../../components/IconButton';
-import StatusBadge from '../../components/StatusBadge';
 
-const TONES = { approved: 'ok', pending: 'warn', declined: 'bad' };
+const TONE_OF = { approved: 'ok', pending: 'warn', declined: 'bad' };
 
+// A small phone has room for one row. Beyond it, payments that are alike share a place.
+const IN_A_ROW = 4;
+
+const groupsOf = (payments) => {
+  const keyOf = ({ id, method, status }) => (payments.length > IN_A_ROW ? `${method}/${status}` : id);
+  return [...new Set(payments.map(keyOf))].map((key) => payments.filter((each) => keyOf(each) === key));
+};
+
+const Taken = ({ payments, label, hasRoom, onPress }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const largeText = useLargeText();
+  const [{ method, status }] = payments;
+  const { ground, text } = TONES[TONE_OF[status]];
+  const name = status === 'approved' ? t(`till.tenders.${method}`) : t(`till.payment.status.${status}`);
+  const layout = `min-h-12 flex-row items-center justify-center gap-2 rounded px-0.5 ${ground}`;
+  const content = (
+    <>
+      <View className="shrink items-center">
+        <Text numberOfLines={1} className={`text-xs ${text}`}>
+          {payments.length > 1 ? `${payments.length} × ${name}` : name}
+        </Text>
+        <Text className={`text-sm font-bold tabular-nums ${text}`}>
+          {format.money(sum(payments.map(({ amount }) => amount)))}
+        </Text>
+      </View>
+      {onPress && hasRoom && <Icon name="undo" size={20} tone="ok" />}
+    </>
+  );
+  return (
+    <View testID="tender" className={largeText ? 'grow' : 'min-w-14 flex-1'}>
+      {onPress ? (
+        <Pressable
+          role="button"
+          aria-label={label}
+          onPress={onPress}
+          className={`${layout} active:opacity-60`}
+        >
+          {content}
+        </Pressable>
+      ) : (
+        <View className={layout}>{content}</View>
+      )}
+    </View>
+  );
+};
+
+/** What the customer has handed over so far. A tap on one offers to give it back. */
 const TakenTenders = ({ payments, onRemove }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const [removing, setRemoving] = useState(null);
   const isPending = payments.some(({ status }) => status === 'pending');
-  const nameOf = ({ method, amount }) => `${t(`till.tenders.${method}`)} ${format.money(amount)}`;
+  const groups = groupsOf(payments);
+  const offerOf = ({ method, amount, faceValue }) =>
+    t('till.payment.giveBack', {
+      tender: `${t(`till.tenders.${method}`)} ${format.money(faceValue ?? amount)}`,
+    });
 
   const handleRemove = async () => {
     await onRemove(removing.id);
@@ -21,29 +75,24 @@ const TakenTenders = ({ payments, onRemove }) => {
   };
 
   return (
-    <View>
-      {payments.map((payment) => (
-        <View
-          key={payment.id}
-          testID="tender"
-          className="min-h-12 flex-row items-center gap-2 border-t border-line"
-        >
-          <Text className="flex-1 text-base font-bold tabular-nums text-ink">{nameOf(payment)}</Text>
-          <StatusBadge tone={TONES[payment.status]} label={t(`till.payment.status.${payment.status}`)} />
-          {payment.status === 'approved' && !isPending && (
-            <IconButton
-              icon="undo"
-              tone="muted"
-              label={t('till.payment.giveBack', { tender: nameOf(payment) })}
-              onPress={() => setRemoving(payment)}
-            />
-          )}
-        </View>
-      ))}
+    <View className="flex-row flex-wrap gap-1">
+      {groups.map((group) => {
+        const last = group.at(-1);
+        const canGoBack = last.status === 'approved' && !isPending;
+        return (
+          <Taken
+            key={group[0].id}
+            payments={group}
+            label={offerOf(last)}
+            hasRoom={groups.length < IN_A_ROW}
+            onPress={canGoBack ? () => setRemoving(last) : undefined}
+          />
+        );
+      })}
       {removing && (
         <Confirm
           danger
-          title={t('till.payment.giveBack', { tender: nameOf(removing) })}
+          title={offerOf(removing)}
           message={t(`till.payment.givingBack.${removing.method}`)}
           onConfirm={handleRemove}
           onCancel={() => setRemoving(null)}

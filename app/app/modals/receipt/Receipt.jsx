@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { Decimal, ledgerFigures, receiptDocument } from '../../../../rules/index.js';
+import { Decimal, ledgerFigures, receiptDocument, Refusal } from '../../../../rules/index.js';
 import ActionButton from '../../components/ActionButton';
 import BigFigure from '../../components/BigFigure';
 import Dialog from '../../components/Dialog';
@@ -16,7 +16,7 @@ import { usePrinter } from '../../hooks/usePrinter';
 import { useTapGuard } from '../../hooks/useTapGuard';
 import EmailReceipt from './EmailReceipt';
 
-// Drawing a trolley of hundreds of lines would hold up the next customer, so it waits to be asked for.
+// A sale ends on its change, and hundreds of lines are slow to draw: their paper waits to be asked for.
 const PREVIEW_LINES = 40;
 
 /** Hands over a record that is already saved: nothing that fails here can undo it. */
@@ -28,7 +28,9 @@ const Receipt = ({ kind = 'sale', record, duplicate = false, onScan, onDone }) =
   const store = useSession((session) => session.store);
   const [fault, setFault] = useState(null);
   const [emailing, setEmailing] = useState(false);
-  const [previewed, setPreviewed] = useState(record.lines.length <= PREVIEW_LINES);
+  const [previewed, setPreviewed] = useState(
+    (duplicate || kind !== 'sale') && record.lines.length <= PREVIEW_LINES,
+  );
   const printer = usePrinter({ onFault: setFault });
   const [guard] = useTapGuard(true);
   const finished = useRef(false);
@@ -72,6 +74,7 @@ const Receipt = ({ kind = 'sale', record, duplicate = false, onScan, onDone }) =
     onScan(text, source);
   };
 
+  const canEmailInstead = fault && store.mail;
   const footer = (
     <View style={guard} className="gap-2">
       {fault && (
@@ -89,17 +92,16 @@ const Receipt = ({ kind = 'sale', record, duplicate = false, onScan, onDone }) =
         <ActionButton
           label={t('receipts.email.action')}
           icon="mail-outline"
-          variant={fault ? 'primary' : 'secondary'}
+          variant={canEmailInstead ? 'primary' : 'secondary'}
           className="grow"
-          disabled={!store.mail}
-          onPress={() => setEmailing(true)}
+          onPress={() => (store.mail ? setEmailing(true) : setFault(new Refusal('no_mail_server')))}
         />
       </View>
       {!duplicate && (
         <ActionButton
           large
           label={t('receipts.none')}
-          variant={fault ? 'secondary' : 'primary'}
+          variant={canEmailInstead ? 'secondary' : 'primary'}
           onPress={handleNone}
         />
       )}
@@ -131,7 +133,6 @@ const Receipt = ({ kind = 'sale', record, duplicate = false, onScan, onDone }) =
             )}
           </View>
         )}
-        {!store.mail && <Text className="text-sm text-muted">{t('errors.no_mail_server')}</Text>}
         {previewed ? (
           <DocumentView document={document} />
         ) : (

@@ -40,6 +40,11 @@ export const tillReport = (report, { store, tillCode, language, t, duplicate, bl
     inTenderOrder(Object.keys(report.tenders)).map((method) =>
       row(`history.tenders.${method}`, report.tenders[method]),
     ),
+    report.mealVouchers &&
+      block.row(
+        t('tenders.mealVouchersHeld', { number: report.mealVouchers.count }),
+        money(report.mealVouchers.faceValue),
+      ),
     report.taxes.length > 0 && [block.rule(), taxTable(report.taxes, report.currency, language)],
     block.rule(),
     row('cashUp.float', report.float),

@@ -64,6 +64,12 @@ const OpenTill = ({ report, onMove }) => {
             value={format.money(report.tenders[method])}
           />
         ))}
+        {report.mealVouchers && (
+          <FigureRow
+            label={t('tenders.mealVouchersHeld', { number: report.mealVouchers.count })}
+            value={format.money(report.mealVouchers.faceValue)}
+          />
+        )}
       </Section>
       {report.moves.length > 0 && (
         <Section title={t('cashUp.drawer')}>

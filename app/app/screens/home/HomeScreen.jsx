@@ -15,6 +15,12 @@ import { BackupWarning, ErpWarning, ServerWarning } from './Warnings';
 
 const SWITCH_STORE = { route: 'SwitchStore', icon: 'storefront' };
 
+// A demo may be given a real terminal or a real mail server.
+const simulatedIn = ({ demoTerminal, demoMail }) => {
+  if (demoTerminal) return demoMail ? 'both' : 'cards';
+  return demoMail ? 'mail' : 'nothing';
+};
+
 /** The module that this user opens most, as the largest thing on Home. */
 const LeadTile = ({ icon, label, hint, onPress, testID }) => (
   <Pressable
@@ -110,7 +116,7 @@ const HomeScreen = ({ navigation }) => {
           </View>
         ))}
       </View>
-      {store.demo && <Notice message={t('home.demo')} />}
+      {store.demo && <Notice message={t(`home.demo.${simulatedIn(store)}`)} />}
       {cramped && footer}
     </Screen>
   );
