@@ -148,7 +148,7 @@ describe('what goes back', () => {
       const balances = [
         all.map(({ total }) => total),
         all.map((figures) => figures.cashRounding),
-        ...TENDERS.map((method) => all.map((figures) => figures.tenders[method])),
+        ...TENDERS.map((method) => all.map((figures) => figures.tenders[method] ?? 0)),
         ...sale.taxes.map(({ rate }) => taxes.filter((row) => row.rate === rate).map(({ tax }) => tax)),
       ];
       for (const amounts of balances) assert.equal(sum(amounts).abs().toFixed(2), '0.00');

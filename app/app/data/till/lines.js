@@ -53,7 +53,6 @@ const newLine = (id, { product, unitPrice, stockQty, packQty, lot, expiry }) => 
   productId: product.id,
   kind: product.kind ?? undefined,
   category: product.category ?? undefined,
-  mealVoucher: product.mealVoucher ?? undefined,
   name: product.name,
   sku: product.sku,
   unit: product.unit ?? undefined,

@@ -65,6 +65,8 @@ test('an upgraded server knows the vouchers of the sales that it already held', 
   await sellForVoucher(till, 'GIFT-001');
   await till.device.data.sync.once();
   await sql`drop table voucher_uses`.execute(till.server.db);
+  // The migration reads a column that a later one drops.
+  await sql`alter table ledger add column voucher_minor bigint default 1`.execute(till.server.db);
   await up(till.server.db);
   await sellForVoucher(till, 'GIFT-001');
   assert.deepEqual(await voucherFlags(till), ['voucher_reused']);
