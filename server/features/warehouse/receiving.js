@@ -111,12 +111,15 @@ export const deliveryProgressHandler = progressHandler({
 
 export const photoHandler = {
   roles: ACCESS.receiving,
-  apply: (write, { payload }) =>
-    insertNew(write.trx, 'delivery_photos', {
+  async apply(write, { payload: { id, deliveryId, productId, jpegBase64 } }) {
+    await insertNew(write.trx, 'delivery_photos', {
       store_id: write.store.id,
-      id: payload.id,
-      delivery_id: payload.deliveryId,
-      product_id: payload.productId,
-      jpeg_base64: payload.jpegBase64,
-    }),
+      id,
+      delivery_id: deliveryId,
+      product_id: productId,
+      jpeg_base64: jpegBase64,
+    });
+    const document = { at: write.now, movements: [], photo: { id, deliveryId, productId } };
+    await queuePosting(write, { kind: 'photo', id, document });
+  },
 };

@@ -65,6 +65,7 @@ export default {
       cancellation: 'Cancellation',
       return: 'Return',
       delivery: 'Delivery',
+      photo: 'Delivery photo',
       pick: 'Pick',
       count: 'Count',
       closing: 'Till closing',

@@ -69,6 +69,7 @@ export default {
       cancellation: 'Annulation',
       return: 'Retour client',
       delivery: 'Réception',
+      photo: 'Photo de livraison',
       pick: 'Préparation',
       count: 'Inventaire',
       closing: 'Clôture de caisse',

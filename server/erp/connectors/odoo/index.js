@@ -7,7 +7,7 @@ import { checkAccess, checkCompany } from './check.js';
 import { LOCATIONS, mapPlaces, readCompany, readUsers, toStore } from './company.js';
 import { createPriceListReader, pullCustomers } from './customers.js';
 import { missing } from './names.js';
-import { postRejections } from './notes.js';
+import { postPhoto, postRejections } from './notes.js';
 import { createOrderReader } from './orders.js';
 import { postClosing } from './postClosing.js';
 import { postInvoice } from './postInvoice.js';
@@ -31,6 +31,7 @@ const receive = (warehouse, posting) =>
 const STEPS = new Map([
   ...LEDGER_KINDS.map((kind) => [kind, { goods: postSoldGoods, money: postOrders }]),
   ['delivery', { goods: alone(receive), money: alone(postRejections) }],
+  ['photo', { money: alone(postPhoto) }],
   ['pick', { goods: alone(postPick) }],
   ['count', { goods: alone(postCount) }],
   ['stockOperation', { goods: alone(postOperation) }],
