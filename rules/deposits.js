@@ -1,4 +1,4 @@
-import { Decimal, isZero, toAmount, toPlain } from './decimal.js';
+import { atLeastZero, Decimal, isZero, toAmount, toPlain } from './decimal.js';
 import { priceSale, roundToStep } from './money/index.js';
 import { heldQuantities, paidShares } from './refunds/index.js';
 import { isMeasured } from './units.js';
@@ -63,3 +63,7 @@ export const inCoins = (owed, { currency, cashRounding }) => {
   const cash = roundToStep(new Decimal(owed), cashRounding);
   return { cash: toAmount(cash, currency), rounding: toAmount(cash.minus(owed), currency) };
 };
+
+/** What the customer paid for a sale, beyond the empties that they brought. */
+export const totalAfterEmpties = ({ total, payments }) =>
+  atLeastZero(new Decimal(total).minus(payments.find(({ payoutId }) => payoutId)?.amount ?? 0));

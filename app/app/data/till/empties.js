@@ -11,6 +11,9 @@ export const emptiesItem = ({ name, deposit, qty }) => ({
   qty,
 });
 
+/** What the customer has to pay for a cart's figures. Below zero, it is owed to them. */
+export const dueAfterEmpties = ({ priced, empties }) => new Decimal(priced.total).minus(empties?.total ?? 0);
+
 /** As `settle`, after the empties have paid their part. What they are worth beyond the `total` is the change. */
 export const settleAfterEmpties = ({ total, payments }, empties, store) => {
   const owed = new Decimal(total).minus(empties?.total ?? 0);

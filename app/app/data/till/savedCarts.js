@@ -1,3 +1,5 @@
+import { toAmount } from '../../../../rules/index.js';
+import { dueAfterEmpties } from './empties.js';
 import { cartFigures, hasTenders } from './figures.js';
 
 export const loadOpenCart = async (db, storeId) => {
@@ -51,7 +53,7 @@ export const listParkedCarts = async (data) => {
       label: row.label,
       parkedAt: row.parked_at,
       names: cart.lines.map(({ name }) => name),
-      total: cartFigures(cart, store).priced.total,
+      total: toAmount(dueAfterEmpties(cartFigures(cart, store)), store.currency),
     };
   });
 };

@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { documentText, receiptDocument } from '../../../../rules/index.js';
+import { documentText, receiptDocument, totalAfterEmpties } from '../../../../rules/index.js';
 import { changeProducts } from '../../../../server/company/products/products.js';
 import { changeStore } from '../../../../server/company/stores/settings.js';
 import { writeStore } from '../../../../server/core/db/writeStore.js';
 import { flagsStarting } from '../../../../testing/cardShop.js';
+import { startDevice } from '../../../../testing/device.js';
 import { cancelWithPin, returnWithPin } from '../../../../testing/history.js';
+import { askInvoice } from '../../../../testing/invoices.js';
 import { bareSale, toItem } from '../../../../testing/sales.js';
 import { startTill } from '../../../../testing/till.js';
 import { closeTill } from '../cashUp/operations.js';
@@ -14,7 +16,6 @@ import { listBestSellers, listCategories, listCategory, listDeposits } from '../
 import { mergeOtherTills } from '../history/merge.js';
 import { summarize } from '../history/summary.js';
 import { resolveScan } from '../scanning/resolveScan.js';
-import { startDevice } from '../../../../testing/device.js';
 import { emptiesItem } from './empties.js';
 import { unknownItem } from './unknownItem.js';
 
@@ -145,6 +146,24 @@ test('services and unkept goods move no stock, and litres are priced finer than 
     ['vra-001', 2.5],
   ]);
   await assertSound(till);
+});
+
+test('an invoice counts litres as such, and holds the deposit outside VAT', async (t) => {
+  const till = await startTill(t);
+  await till.add('vra-001', { qty: '2.5' });
+  await till.add('con-002');
+  await bringBack(till, '2', '0.20');
+  const sale = await payExact(till);
+  assert.equal(totalAfterEmpties(sale).toFixed(2), '11.65');
+  await till.device.data.sync.once();
+
+  const cashier = await till.server.signIn('cashier');
+  const [{ number, net, tax, total }] = await askInvoice(cashier, sale);
+  assert.deepEqual([net, tax, total], ['10.46', '1.59', '12.05']);
+  const { base64 } = (await cashier.get(`/stores/store-1/invoices/${number}/ubl`)).data;
+  const ubl = Buffer.from(base64, 'base64').toString();
+  assert.match(ubl, /unitCode="LTR">2.5</);
+  assert.match(ubl, /TaxExemptionReason>sommes hors du champ/);
 });
 
 test('cases stay on a line of their own, which steps by a case', async (t) => {

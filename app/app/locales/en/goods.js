@@ -8,7 +8,7 @@ export default {
     noProducts: 'The catalog is empty. Scan an item to sell it at a typed price.',
     searchForMore: 'Search to find the others.',
     deposit: 'Deposit {{amount}}',
-    deposits: 'Of which deposits',
+    deposits: 'Deposits',
     unknown: {
       sell: 'Sell it anyway',
       name: 'Item {{code}}',

@@ -8,7 +8,7 @@ export default {
     noProducts: 'Le catalogue est vide. Scannez un article pour le vendre à un prix saisi.',
     searchForMore: 'Utilisez la recherche pour les autres.',
     deposit: 'Consigne {{amount}}',
-    deposits: 'Dont consignes',
+    deposits: 'Consignes',
     unknown: {
       sell: 'Vendre quand même',
       name: 'Article {{code}}',

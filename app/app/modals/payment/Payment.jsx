@@ -20,6 +20,7 @@ import { pendingCard } from '../../data/till/cardFollowing.js';
 import { roomFor } from '../../data/till/tenderLimits.js';
 import { tenderObstacle } from '../../data/till/tenders.js';
 import { salePaidByVoucher } from '../../data/till/vouchers.js';
+import { dueAfterEmpties } from '../../data/till/empties.js';
 import { useAction } from '../../hooks/useAction';
 import { useData, useSession, useSync } from '../../hooks/useData';
 import { useFormat } from '../../hooks/useFormat';
@@ -64,7 +65,7 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
   const store = useSession((session) => session.store);
   const online = useSync((sync) => sync.online);
   const now = useStore(cart.state);
-  const { cart: contents, priced, settlement } = now;
+  const { cart: contents, settlement } = now;
   const [typed, setTyped] = useState('');
   const [problem, setProblem] = useState(null);
   const [entering, setEntering] = useState(null);
@@ -193,7 +194,7 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
       subtitle={
         !largeText &&
         t(isPartlyPaid ? 'till.payment.totalAndPaid' : 'till.payment.total', {
-          total: format.money(priced.total),
+          total: format.money(dueAfterEmpties(now)),
           paid: format.money(settlement.tendered),
         })
       }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, Text, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Decimal, isDeposit, isMeasured, isZero, sum } from '../../../../rules/index.js';
+import { dueAfterEmpties } from '../../data/till/empties.js';
 import { useFormat } from '../../hooks/useFormat';
 import { useLargeText } from '../../hooks/useLayout';
 import { useSession } from '../../hooks/useData';
@@ -21,12 +22,16 @@ const CartTotals = ({ cart, onDiscount }) => {
   const share = discount?.kind === 'percent' ? ` ${format.percent(discount.value)}` : '';
 
   const deposits = sum(priced.lines.filter(isDeposit).map(({ lineTotal }) => lineTotal));
-  const due = new Decimal(priced.total).minus(empties?.total ?? 0);
+  const areDepositsTaxed = priced.lines.some(({ kind }) => kind === 'taxedDeposit');
+  const depositRow = !isZero(deposits) && !largeText && (
+    <FigureRow label={t('goods.deposits')} value={format.money(deposits)} />
+  );
+  const due = dueAfterEmpties({ priced, empties });
 
   return (
     <View>
       {discount && !largeText && (
-        <FigureRow label={t('till.subtotal')} value={format.money(priced.subtotal)} />
+        <FigureRow label={t('till.subtotal')} value={format.money(deposits.neg().plus(priced.subtotal))} />
       )}
       {!isZero(priced.rounding) && (
         <FigureRow label={t('till.rounding')} value={format.money(priced.rounding)} />
@@ -37,11 +42,13 @@ const CartTotals = ({ cart, onDiscount }) => {
           value={format.money(new Decimal(priced.cartDiscount).neg())}
         />
       )}
-      {!isZero(deposits) && !largeText && (
-        <FigureRow label={t('goods.deposits')} value={format.money(deposits)} />
-      )}
+      {areDepositsTaxed && depositRow}
       {exclusive && <FigureRow label={t('till.beforeTax')} value={format.money(priced.net)} />}
       {exclusive && <FigureRow label={t('till.tax')} value={format.money(priced.tax)} />}
+      {!areDepositsTaxed && depositRow}
+      {empties && (discount || exclusive) && (
+        <FigureRow label={t('goods.empties.title')} value={format.money(`-${empties.total}`)} />
+      )}
       {!isZero(settlement.tendered) && (
         <FigureRow label={t('till.payment.paid')} value={format.money(settlement.tendered)} />
       )}
