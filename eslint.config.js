@@ -39,7 +39,7 @@ const DATA_FLOORS = [
   ['outbox'],
   ['session', 'sync'],
   ['approvals', 'ledger', 'scanning'],
-  ['cards'],
+  ['cards', 'customers'],
   ['history'],
   ['till'],
 ];
@@ -59,8 +59,8 @@ const dataZones = readdirSync(DATA, { withFileTypes: true })
 // The server's rooms from the bottom up: each imports only those before it. A room that is not named goes last on its floor.
 const SERVER_FLOORS = {
   core: 'digest.js lists.js db http audit postings feed stock ledger seals outbox',
-  company: 'products stores devices staff',
-  features: 'warehouse receipts cards invoices refunds payouts sales',
+  company: 'products stores devices staff customers',
+  features: 'warehouse receipts cards invoices refunds payouts sales balances',
   '.': 'core company features erp demo registry.js services.js buildApp.js cli',
 };
 const serverZones = Object.entries(SERVER_FLOORS).flatMap(([floor, named]) => {

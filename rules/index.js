@@ -1,5 +1,6 @@
 export * from './ageLimit.js';
 export * from './approvals.js';
+export * from './balances/index.js';
 export * from './barcodes/index.js';
 export * from './businessDay.js';
 export * from './cards/index.js';

@@ -6,12 +6,14 @@ import { sumByTender } from './tenders.js';
  * The kinds of ledger entry. With `sign` 1 money comes in, through the record's `payments`; with -1 it goes out,
  * through its `refunds`. Only one that `holdsGoods` has lines and taxes: any other just moves money. One that is
  * `ofSale` takes back the goods of its `saleId`. Reports show a `standard` kind even where there was none.
+ * One that `settlesAccount` is no takings: the sale counted already, and its money only changes tender.
  */
 export const ENTRY_KINDS = Object.freeze({
   sale: { sign: 1, holdsGoods: true, standard: true },
   cancellation: { sign: -1, holdsGoods: true, ofSale: true, standard: true },
   return: { sign: -1, holdsGoods: true, ofSale: true, standard: true },
   payout: { sign: -1, holdsGoods: true },
+  settlement: { sign: 1, settlesAccount: true },
 });
 
 export const LEDGER_KINDS = Object.freeze(Object.keys(ENTRY_KINDS));
@@ -26,14 +28,18 @@ export const saleIdOf = (kind, record) => (takesGoodsBack(kind) ? record.saleId 
  * Cash is net of change, so the tenders add up to `total + cashRounding`.
  */
 export const ledgerFigures = (kind, record) => {
-  const { sign, holdsGoods } = ENTRY_KINDS[kind];
+  const { sign, holdsGoods, settlesAccount } = ENTRY_KINDS[kind];
   const signed = (value) => toAmount(new Decimal(value).times(sign), record.currency);
   const moved = sign > 0 ? record.payments.filter(({ status }) => status === 'approved') : record.refunds;
   const change = ['cash', new Decimal(record.change ?? 0).neg()];
+  const settled = settlesAccount ? [['account', new Decimal(record.total).neg()]] : [];
   return {
-    total: signed(record.total),
+    total: signed(settlesAccount ? 0 : record.total),
     cashRounding: signed(record.cashRounding ?? 0),
-    tenders: sumByTender([...moved.map(({ method, amount }) => [method, amount]), change], signed),
+    tenders: sumByTender(
+      [...moved.map(({ method, amount }) => [method, amount]), change, ...settled],
+      signed,
+    ),
     taxes: holdsGoods
       ? record.taxes.map(({ rate, net, tax }) => ({ rate, net: signed(net), tax: signed(tax) }))
       : [],

@@ -10,6 +10,8 @@ export const LINE_KINDS = Object.freeze({
   deposit: { movesStock: false, takesDiscounts: false, isTurnover: false },
   taxedDeposit: { movesStock: false, takesDiscounts: false, isTurnover: true },
   giftCard: { movesStock: false, takesDiscounts: false, isTurnover: false },
+  // Only in a cart, which is then booked as a settlement and not as a sale.
+  settlement: { movesStock: false, takesDiscounts: false, isTurnover: false },
 });
 
 // Sales stored before lines had kinds may hold another system's own `kind`.

@@ -20,6 +20,10 @@ const TABLE = {
   mealVoucher: { losesExcess: true, paysOnce: true, refundOrder: 5 },
   cheque: { needsReference: true, refundOrder: 22 },
   transfer: { needsReference: true, refundOrder: 24 },
+  // These three draw on a balance: see rules/balances.
+  giftCard: { refundOrder: 3 },
+  storeCredit: { refundOrder: 2 },
+  account: { refundOrder: 1 },
 };
 
 export const TENDERS = Object.freeze(Object.keys(TABLE));

@@ -1,9 +1,11 @@
 import audit from './core/audit/index.js';
 import auth from './company/staff/index.js';
 import backups from './features/backups/index.js';
+import balances from './features/balances/index.js';
 import cards from './features/cards/index.js';
 import cashUp from './features/cashUp/index.js';
 import catalog from './company/products/index.js';
+import customers from './company/customers/index.js';
 import devices from './company/devices/index.js';
 import erp from './erp/index.js';
 import feed from './core/feed/index.js';
@@ -33,6 +35,7 @@ import warehouse from './features/warehouse/index.js';
  * - `start(services)` and `stop(services)`, around the life of the services
  * - `restored(write)`, for each store, when the database is found to be a restored backup
  * - `demo(write, { index, products, locations, users })`, once for each demo store
+ * - `booked(write, kind, records)`, for new ledger entries, in the transaction that stores them
  * - `sealed`: by entity type, `(db, storeId, ids)` gives a Map of the records as they were passed to `storeSeal`
  * - `cardCorrections(db, store)`: by business day, the card refunds that were booked and are never made
  * - `verify(services)`: sentences that say what doesn't add up
@@ -48,6 +51,8 @@ const features = [
   devices,
   manage,
   imports,
+  customers,
+  balances,
   refunds,
   payouts,
   history,

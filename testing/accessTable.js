@@ -80,6 +80,40 @@ export const ROUTES = {
   'GET /stores/:id/ledger/sale': { roles: TILL, url: '/stores/store-1/ledger/sale?saleId=a-sale' },
   'GET /stores/:id/unknown-items': { roles: MANAGER },
   'POST /stores/:id/unknown-items/dismiss': { roles: MANAGER, body: { barcode: '12345670' } },
+  'GET /stores/:id/customers': { roles: MANAGER },
+  'GET /stores/:id/customers/:recordId': { roles: MANAGER, url: '/stores/store-1/customers/bistrot' },
+  'PUT /stores/:id/customers/:recordId': {
+    roles: MANAGER,
+    url: '/stores/store-1/customers/a-customer',
+    body: { name: 'A customer', active: true, creditLimit: '0', daysToPay: 0 },
+  },
+  'GET /stores/:id/price-lists': { roles: MANAGER },
+  'GET /stores/:id/price-lists/:recordId': { roles: MANAGER, url: '/stores/store-1/price-lists/a-list' },
+  'PUT /stores/:id/price-lists/:recordId': {
+    roles: MANAGER,
+    url: '/stores/store-1/price-lists/a-list',
+    body: { name: 'A list', currency: 'EUR', includesTax: true, prices: [] },
+  },
+  'POST /stores/:id/price-lists/:recordId/remove': {
+    roles: MANAGER,
+    url: '/stores/store-1/price-lists/a-list/remove',
+    body: {},
+  },
+  'POST /stores/:id/holds': {
+    roles: TILL,
+    body: { id: 'a-payment', saleId: 'a-cart', method: 'account', balanceId: 'bistrot', amount: '2.00' },
+  },
+  'POST /stores/:id/gift-cards/:balanceId/refund-hold': {
+    roles: TILL,
+    url: '/stores/store-1/gift-cards/a-card/refund-hold',
+  },
+  'GET /stores/:id/gift-cards': { roles: MANAGER },
+  'PUT /stores/:id/gift-cards/:balanceId': {
+    roles: MANAGER,
+    url: '/stores/store-1/gift-cards/a-card',
+    body: { blocked: true },
+  },
+  'GET /stores/:id/balances/:balanceId': { roles: MANAGER, url: '/stores/store-1/balances/bistrot' },
   'GET /stores/:id/closings': { roles: MANAGER },
   'GET /stores/:id/totals': { roles: MANAGER },
   'POST /payments/card': { roles: TILL, body: { id: 'a-payment', amount: '2.00', storeId: 'store-1' } },
@@ -153,6 +187,7 @@ export const FLAGGED_UNDER_ANOTHER_NAME = [
   'cancellation',
   'return',
   'payout',
+  'settlement',
   'cash_move',
   'till_closing',
   'card_slip',
@@ -198,6 +233,18 @@ export const OUTBOX_TYPES = {
         ],
       }),
   },
+  settlement: {
+    roles: TILL,
+    payload: (cashierId) =>
+      tillRecord(cashierId, {
+        customerId: 'bistrot',
+        total: '5.00',
+        payments: [{ id: nextId('payment'), method: 'cash', amount: '5.00', status: 'approved' }],
+        lines: [],
+        taxes: [],
+      }),
+  },
+  hold_release: { roles: TILL, payload: () => ({ paymentIds: [nextId('payment')] }) },
   cash_move: {
     roles: TILL,
     payload: (cashierId) => tillRecord(cashierId, { tillSessionId: 'a-session', kind: 'in', amount: '5.00' }),

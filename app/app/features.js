@@ -1,4 +1,5 @@
 import { ACCESS, hasRole } from '../../rules/index.js';
+import balances from './features/balances.js';
 import cards from './features/cards.js';
 import cashUp from './features/cashUp.js';
 import core from './features/core.js';
@@ -32,6 +33,7 @@ export const features = [
   till,
   tenders,
   goods,
+  balances,
   history,
   cashUp,
   cards,

@@ -6,6 +6,7 @@ import { mealVouchersHeld } from './tenderLimits.js';
 /**
  * The figures of an X or a Z report, from a till session's ledger `entries` (`{ kind, record }`) and cash `moves`.
  * Cancellations and returns are negative throughout. The tenders add up to `total + cashRounding`.
+ * Settlements show what was paid in, and are no part of `total`.
  */
 export const tillFigures = ({ currency, entries, moves }) => {
   const add = (rows, pick) => toAmount(sum(rows.map(pick)), currency);
@@ -28,7 +29,9 @@ export const tillFigures = ({ currency, entries, moves }) => {
       LEDGER_KINDS.flatMap((kind) => {
         const rows = ofKind(booked, kind);
         if (rows.length === 0 && !ENTRY_KINDS[kind].standard) return [];
-        return [[kind, { count: rows.length, total: add(rows, ({ total }) => total) }]];
+        const paidIn = ({ tenders: { account } }) => new Decimal(account ?? 0).neg();
+        const figure = ENTRY_KINDS[kind].settlesAccount ? paidIn : ({ total }) => total;
+        return [[kind, { count: rows.length, total: add(rows, figure) }]];
       }),
     ),
     total: add(booked, ({ total }) => total),

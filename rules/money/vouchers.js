@@ -12,7 +12,7 @@ export const vouchersOf = (payments) =>
 
 /** Whether a sale still holds that voucher. One that a cancellation or returns handed back whole can pay again. */
 export const holdsVoucher = ({ sale, linked }, key) => {
-  const refunds = linked.flatMap(({ record }) => record.refunds);
+  const refunds = linked.flatMap(({ record }) => record.refunds).filter(({ insteadOf }) => !insteadOf);
   const givenBack = (id) =>
     sum(refunds.filter(({ paymentId }) => paymentId === id).map(({ amount }) => amount));
   return vouchersOf(sale.payments).some(

@@ -1,3 +1,4 @@
+export * from './card.js';
 export * from './document.js';
 export * from './erasure.js';
 export * from './format.js';

@@ -5,6 +5,7 @@ import { isDeposit, isPriceLabel, isTurnover } from '../saleLine.js';
 import { block, makeDocument } from './document.js';
 import {
   formatDateTime,
+  formatDay,
   formatLineQty,
   formatMoney,
   formatPercent,
@@ -45,6 +46,24 @@ const saleLine = (line, { currency, language, words, row, rowUnlessZero }) => {
 const tenderLabel = ({ method, terminalRef, reference, payoutId }, words) =>
   [payoutId ? words.empties : (words[method] ?? method), terminalRef ?? reference].filter(Boolean).join(' ');
 
+const paymentRows = ({ payments, cashRounding, change }, { language, words, row, rowUnlessZero }) => [
+  rowUnlessZero(words.cashRounding, cashRounding),
+  payments
+    .filter(({ status }) => status === 'approved')
+    .map((payment) => [
+      row(tenderLabel(payment, words), payment.amount),
+      payment.dueDate && block.row(words.dueDate, formatDay(payment.dueDate, language), { detail: true }),
+      payment.left && row(words.left, payment.left, { detail: true }),
+    ]),
+  rowUnlessZero(words.change, change, { bold: true }),
+];
+
+const settlementBody = (settlement, pen) => [
+  block.rule(),
+  pen.row(pen.words.settlement, settlement.total, { bold: true }),
+  paymentRows(settlement, pen),
+];
+
 const saleBody = (sale, store, pen) => {
   const { currency, words, row, rowUnlessZero } = pen;
   const exclusive = (sale.taxMode ?? store.taxMode) === 'exclusive';
@@ -64,11 +83,7 @@ const saleBody = (sale, store, pen) => {
     exclusive && [row(words.netTotal, goods), row(words.vat, tax)],
     row(words.total, sale.total, { bold: true, large: true }),
     rowUnlessZero(words.deposits, sum(sale.lines.filter(isDeposit).map((line) => grossOf(line, currency)))),
-    rowUnlessZero(words.cashRounding, sale.cashRounding),
-    sale.payments
-      .filter(({ status }) => status === 'approved')
-      .map((payment) => row(tenderLabel(payment, words), payment.amount)),
-    rowUnlessZero(words.change, sale.change, { bold: true }),
+    paymentRows(sale, pen),
   ];
 };
 
@@ -103,9 +118,14 @@ export const receiptDocument = ({ kind, record, store, language, duplicate }) =>
     block.text(title, { bold: true }),
     block.text(formatDateTime(store, record.createdAt, language)),
     record.cashierName && block.text(`${pen.words.cashier} ${record.cashierName}`),
-    isSale ? [block.rule(), saleBody(record, store, pen)] : refundBody(record, pen),
-    block.rule(),
-    taxTable(taxes, pen.currency, language),
+    record.customerName && block.text(`${pen.words.customer} ${record.customerName}`),
+    kind === 'settlement'
+      ? settlementBody(record, pen)
+      : [
+          isSale ? [block.rule(), saleBody(record, store, pen)] : refundBody(record, pen),
+          block.rule(),
+          taxTable(taxes, pen.currency, language),
+        ],
     block.qr(receiptCode(saleIdOf(kind, record))),
     (store.receiptFooter ?? '')
       .split('\n')

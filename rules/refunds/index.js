@@ -4,3 +4,4 @@ export * from './restock.js';
 export * from './scannedLines.js';
 export { paidShares } from './shares.js';
 export { exceedsTenders } from './tenders.js';
+export * from './storeCredit.js';

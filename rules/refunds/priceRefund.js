@@ -20,6 +20,7 @@ const priceLine = (sale, share, earlier, { saleLine, qty, restock }) => {
     saleLine,
     productId: sold.productId,
     ...(kindOf(sold) !== 'goods' && { kind: sold.kind }),
+    ...(sold.kind === 'giftCard' && sold.balanceId && { balanceId: sold.balanceId }),
     name: sold.name ?? null,
     sku: sold.sku ?? null,
     unit: unitOf(sold),

@@ -21,10 +21,20 @@ const refundableTenders = (sale, linked) => {
       const { id, method } = payment;
       const inCash = isCash(payment);
       const paid = inCash ? amountOf(cash).minus(change) : new Decimal(payment.amount);
-      const given = earlier.filter((each) => each.method === method && (inCash || each.paymentId === id));
+      const given = earlier.filter(
+        (each) => (each.insteadOf ?? each.method) === method && (inCash || each.paymentId === id),
+      );
       const reference = inCash ? null : (payment.reference ?? payment.terminalRef ?? null);
       const paper = payment.faceValue && { faceValue: payment.faceValue };
-      return { paymentId: id, method, reference, ...paper, left: atLeastZero(paid.minus(amountOf(given))) };
+      const balance = payment.balanceId && { balanceId: payment.balanceId };
+      return {
+        paymentId: id,
+        method,
+        reference,
+        ...paper,
+        ...balance,
+        left: atLeastZero(paid.minus(amountOf(given))),
+      };
     });
 };
 

@@ -1,9 +1,8 @@
 import { Type } from '@sinclair/typebox';
+import { MAX_DAYS_TO_PAY } from '../balances/spending.js';
 import { LIMITS } from '../limits.js';
 import { Code, Currency, Id, Instant, key, maybe, Name, Unsigned } from './common.js';
 import { Payment, tillFields } from './sale.js';
-
-export const MAX_DAYS_TO_PAY = 365;
 
 const Title = Type.String({ ...Name, pattern: '^(?=\\s*\\S)[^\\u0000]*$', description: 'filled in' });
 

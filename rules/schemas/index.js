@@ -1,4 +1,5 @@
 import { Type } from '@sinclair/typebox';
+import { payloads as balances } from './balances.js';
 import { payloads as cards } from './cards.js';
 import { payloads as cashUp } from './cashUp.js';
 import { Code, Id, maybe, Reason } from './common.js';
@@ -18,6 +19,7 @@ export const PAYLOADS = Object.freeze({
   ...refunds,
   ...payout,
   ...cashUp,
+  ...balances,
   ...cards,
   ...receipts,
   ...warehouse,

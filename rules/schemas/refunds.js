@@ -20,6 +20,7 @@ const RefundLine = Type.Object({
   unitPrice: maybe(Unsigned),
   taxRate: maybe(Unsigned),
   tax: maybe(Signed),
+  balanceId: maybe(Id),
 });
 
 /** Money that goes back to one payment of the sale. */
@@ -28,6 +29,9 @@ export const Refund = Type.Object({
   method: oneOf(TENDERS),
   amount: Unsigned,
   reference: maybe(Code),
+  balanceId: maybe(Id),
+  // The tender that paid, where the money goes back another way.
+  insteadOf: maybe(oneOf(TENDERS)),
   // Set where a meal voucher leaves the drawer again.
   faceValue: maybe(Unsigned),
 });

@@ -56,7 +56,7 @@ const DiscountApproval = Type.Object({
   }),
 });
 
-export const LineKind = oneOf(Object.keys(LINE_KINDS));
+export const LineKind = oneOf(Object.keys(LINE_KINDS).filter((kind) => kind !== 'settlement'));
 
 const Adjustment = Type.Object({
   kind: oneOf(ADJUSTMENT_KINDS),
@@ -95,6 +95,8 @@ const SaleLine = Type.Object({
   mealVoucher: maybe(Code),
   lot: maybe(Code),
   expiry: maybe(Day),
+  // On a gift card, the digest of its code.
+  balanceId: maybe(Id),
 });
 
 export const Payment = Type.Object({
@@ -109,6 +111,10 @@ export const Payment = Type.Object({
   terminalRef: maybe(Code),
   // This cash is what a payout owed for empties, and never left the drawer.
   payoutId: maybe(Id),
+  // The customer's id, or the digest of a card's code. The receipt shows what is `left` on a card.
+  balanceId: maybe(Id),
+  left: maybe(Unsigned),
+  dueDate: maybe(Day),
   cardMode: maybe(oneOf(['standalone', 'linked'])),
   reference: maybe(Code),
   approval: maybe(Approval),
@@ -120,6 +126,7 @@ export const Sale = Type.Object({
   cashierId: Id,
   cashierName: maybe(Name),
   customerId: maybe(Id),
+  customerName: maybe(Name),
   // When the cart began, which is the moment that it is priced at.
   startedAt: maybe(Instant),
   createdAt: Instant,

@@ -26,6 +26,7 @@ const Settings = Type.Object({
   taxMode: oneOf(TAX_MODES),
   dayStart: Type.String({ pattern: '^([01]\\d|2[0-3]):[0-5]\\d$', description: 'a time such as 04:00' }),
   discountLimit: Unsigned,
+  offlineCardLimit: maybe(Unsigned),
   cashRounding: maybe(Unsigned),
   depositTaxRate: maybe(Unsigned),
   tenders: maybe(Type.Array(oneOf(['cash', ...SWITCHABLE_TENDERS]))),

@@ -95,6 +95,8 @@ export const storeEntries = async (write, kind, list) => {
   }
   await extendChain(write, kind, bookings);
   await addToTotals(write, bookings);
+  const records = list.map(({ record }) => record);
+  for (const { booked } of write.services.registry.features) await booked?.(write, kind, records);
   await storeSeals(
     write,
     kind,

@@ -2,6 +2,7 @@ import { DAY_MS } from '../../../rules/index.js';
 import { insertRows, selectByKeys, selectInStore } from '../../core/db/bulk.js';
 import { selectCounters } from '../../core/feed/counters.js';
 import { noteLostEpoch } from '../../core/feed/restores.js';
+import { carryBalancesOver, readBalanceTables } from '../balances/carryOver.js';
 import { eraseCovered } from '../receipts/erase.js';
 import { announceStore } from '../../company/stores/stores.js';
 import { listStores } from '../../core/db/stores.js';
@@ -39,6 +40,7 @@ export const readCarried = async (db, madeAt) => {
   const numbers = invoices.filter(isRecent).map(({ number }) => number);
   return {
     access,
+    balances: await readBalanceTables(db),
     invoices,
     invoiceFiles: await selectByKeys(db.selectFrom('invoice_files').selectAll(), 'number', numbers),
     erasures: await readAll(db, 'erasures'),
@@ -57,9 +59,10 @@ const addMissing = async (write, table, key, rows, fields) => {
 };
 
 /** Writes what `readCarried` gave into the restored database. Gives how many `{ invoices, erasures }` it lacked. */
-export const carryOver = async (services, { access, invoices, invoiceFiles, erasures, epochs }) => {
+export const carryOver = async (services, { access, balances, invoices, invoiceFiles, erasures, epochs }) => {
   const storeIds = (await listStores(services.db)).map(({ id }) => id);
   const kept = new Map((await readEpochs(services.db)).map((row) => [row.epoch, row.last_seq]));
+  await carryBalancesOver(services, balances);
   return writeStores(services, storeIds, async (writes, trx) => {
     for (const [table, rows] of Object.entries(access)) {
       await trx.deleteFrom(table).execute();

@@ -81,7 +81,9 @@ export const restore = async ({ force, ...storage }, file, { log, say, withServi
   await withServices(async (services) => {
     if (replaced && (await recognises(services, replaced.marks))) {
       const { invoices, erasures } = await carryOver(services, replaced);
-      say(`Carried over: accounts, devices and revocations, invoices (${invoices}), erasures (${erasures}).`);
+      say(
+        `Carried over: accounts, devices and revocations, customers and balances, invoices (${invoices}), erasures (${erasures}).`,
+      );
     } else {
       await eraseAll(services.db);
       say(

@@ -11,6 +11,7 @@ import {
   Refusal,
   saleStanding,
   storeTime,
+  sum,
   toAmount,
   toSeller,
   vatExemptionOf,
@@ -115,6 +116,19 @@ export const creditLastEntry = async (write, { sale, linked }) => {
   if (invoice) await issueCredits(write, invoice, { sale, linked }, linked.length - 1);
 };
 
+export const paymentsOnAccount = ({ payments }) =>
+  payments.filter(({ method, status }) => method === 'account' && status === 'approved');
+
+/** What the till did not take, as `{ amount, dueDate }`. Undefined for a sale that was paid in full. */
+const stillDue = (store, sale) => {
+  const payments = paymentsOnAccount(sale);
+  if (payments.length === 0) return undefined;
+  return {
+    amount: toAmount(sum(payments.map(({ amount }) => amount)), INVOICE_CURRENCY),
+    dueDate: payments[0].dueDate ?? dateOf(store, sale.createdAt),
+  };
+};
+
 const checkFigures = (sale) => {
   if (sale.currency !== INVOICE_CURRENCY) throw new Refusal('invoice_currency', 'Invoices are in euros only');
   const { total, taxes } = priceSale(sale);
@@ -162,6 +176,7 @@ export const issueInvoice = async (write, { saleId, buyer, neverInvoiced, author
     vatExemption: vatExemptionOf(store),
     deliveryDate: dateOf(store, sale.createdAt),
     cashRounding: cashRoundingOf(sale),
+    onAccount: stillDue(store, sale),
   };
   const invoice = await storeDocument(write, sold, { ...content, ...invoiceAmounts(sale) }, author);
   await issueCredits(write, invoice, { sale, linked }, 0);

@@ -22,6 +22,7 @@ export const Summary = Type.Object({
   issueDate: Day,
   businessDay: Day,
   invoice: Type.Optional(Type.Object({ number: Type.String(), issueDate: Day })),
+  onAccount: Type.Optional(Type.Object({ amount: Type.String(), dueDate: Day })),
   buyer: Party,
   taxes: Taxes,
   demo: Type.Boolean(),

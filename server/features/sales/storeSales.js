@@ -1,6 +1,7 @@
 import { canonical, Refusal, saleMovements, toPlain } from '../../../rules/index.js';
 import { flag } from '../../core/audit/record.js';
 import { claimCardPayments } from '../cards/claims.js';
+import { invoiceSalesOnAccount } from '../invoices/onAccount.js';
 import { getProducts } from '../../company/products/products.js';
 import { noteUnknownItems } from '../../company/products/unknownItems.js';
 import { selectByKeys } from '../../core/db/bulk.js';
@@ -93,4 +94,5 @@ export const storeSales = async (write, sent) => {
     write,
     documents.map((document) => ({ kind: 'sale', id: document.record.id, document, replay: write.replay })),
   );
+  await invoiceSalesOnAccount(write, sales);
 };

@@ -1,4 +1,5 @@
 import { saleIdOf } from '../../../../rules/index.js';
+import { noteBalanceEntries } from './balances.js';
 import { ensureOpenTill } from './tillSession.js';
 import { readMeta, writeMeta } from '../db/meta.js';
 import { storeEntry } from './storeEntry.js';
@@ -8,6 +9,7 @@ const ACTIONS = {
   cancellation: 'sale.cancelled',
   return: 'sale.returned',
   payout: 'payout.made',
+  settlement: 'account.settled',
 };
 
 // Taken inside the entry's own transaction, so the numbers of a till have no gap.
@@ -40,6 +42,7 @@ export const bookEntry = async (op, kind, fields, { movements, audit } = {}) => 
   const saleId = saleIdOf(kind, record);
   await storeEntry(op.db, op.store, kind, record);
   op.audit(ACTIONS[kind], 'sale', saleId, { number: record.number, total: record.total, ...audit });
-  await op.send({ entityType: kind, entityId: saleId, payload: record, movements });
+  const itemId = await op.send({ entityType: kind, entityId: saleId, payload: record, movements });
+  await noteBalanceEntries(op, kind, record, itemId);
   return record;
 };

@@ -3,6 +3,7 @@ import {
   canonical,
   priceCancellation,
   priceReturn,
+  priceReturnToCredit,
   refundMovements,
   refundSubject,
   Refusal,
@@ -11,18 +12,22 @@ import {
   withDeposits,
 } from '../../../../rules/index.js';
 import { queueRefundRequest } from '../cards/refunds.js';
+import { reserveCardsForRefund } from '../customers/balances.js';
+import { newCard } from '../ledger/balances.js';
 import { bookEntry } from '../ledger/bookEntry.js';
 import { readSaleWithLinked } from '../ledger/readSaleWithLinked.js';
 import { refreshSale } from '../history/merge.js';
 
-const quote = async (db, store, { kind, id, saleId, lines, at }) => {
+const quote = async (db, store, { kind, id, saleId, lines, toStoreCredit, at }) => {
   const found = await readSaleWithLinked(db, store.id, saleId);
   if (!found) throw new Refusal('sale_not_found');
   const facts = { store, ...found, lines: lines && withDeposits({ ...found, lines }), at };
   const why = kind === 'return' ? whyNotReturn(facts) : whyNotCancel(facts);
   if (why) throw new Refusal(why);
-  const figures = { id, ...(kind === 'return' ? priceReturn(facts) : priceCancellation(facts)) };
-  return { ...found, figures, subject: refundSubject(kind, figures) };
+  const price = kind === 'return' ? (toStoreCredit && priceReturnToCredit) || priceReturn : priceCancellation;
+  const figures = { id, ...price(facts) };
+  const asCredit = kind === 'return' && priceReturnToCredit(facts).refunds;
+  return { ...found, figures, asCredit, subject: refundSubject(kind, figures) };
 };
 
 const quoteNow = async (data, request) => {
@@ -37,11 +42,23 @@ export const quoteCancellation = (data, { saleId }) => quoteNow(data, { kind: 'c
 /** The same for a return of `lines`: `[{ saleLine, qty, restock }]`. */
 export const quoteReturn = (data, { saleId, lines }) => quoteNow(data, { kind: 'return', saleId, lines });
 
-const takeBack = async (data, { kind, id, saleId, lines, reason, approval }, describe) => {
+const isNewCredit = ({ method, balanceId }) => method === 'storeCredit' && !balanceId;
+
+/** All that goes to store credit goes on one new card. */
+const withNewCredit = async (op, refunds) => {
+  const card = refunds.some(isNewCredit) && (await newCard(op, 'storeCredit'));
+  return refunds.map((refund) => (isNewCredit(refund) ? { ...refund, ...card } : refund));
+};
+
+const takeBack = async (data, { kind, id, saleId, lines, toStoreCredit, reason, approval }, describe) => {
   if (!reason?.trim()) throw new Refusal('refund_reason_missing', 'A reason is needed', { field: 'reason' });
   if (!approval) throw new Refusal('refund_approval_missing');
   // Another till may have taken the sale back while the manager was being fetched.
   await refreshSale(data, { saleId });
+  if (!(await data.db.get('SELECT 1 FROM ledger WHERE id = ?', [id]))) {
+    const { figures } = await quote(data.db, data.store(), { kind, id, saleId, lines, at: data.clock.now() });
+    await reserveCardsForRefund(data, figures.lines);
+  }
 
   return data.operateAs(ACCESS.history, async (op) => {
     const booked = await op.db.get('SELECT record FROM ledger WHERE id = ?', [id]);
@@ -52,6 +69,7 @@ const takeBack = async (data, { kind, id, saleId, lines, reason, approval }, des
       id,
       saleId,
       lines,
+      toStoreCredit,
       at: op.now,
     });
     if (canonical(approval.subject) !== canonical(subject)) throw new Refusal('refund_changed');
@@ -60,6 +78,7 @@ const takeBack = async (data, { kind, id, saleId, lines, reason, approval }, des
       kind,
       {
         ...figures,
+        refunds: await withNewCredit(op, figures.refunds),
         ...describe(op, reason.trim()),
         currency: sale.currency,
         cashierName: op.user.displayName,
@@ -87,9 +106,17 @@ export const cancelSale = (data, { saleId, reason, approval }) =>
   );
 
 /** Takes goods back in one operation. The approval names the return, so a second try gives the first record. */
-export const returnGoods = (data, { saleId, lines, reason, approval }) =>
+export const returnGoods = (data, { saleId, lines, toStoreCredit, reason, approval }) =>
   takeBack(
     data,
-    { kind: 'return', id: approval?.subject.returnId ?? data.newId(), saleId, lines, reason, approval },
+    {
+      kind: 'return',
+      id: approval?.subject.returnId ?? data.newId(),
+      saleId,
+      lines,
+      toStoreCredit,
+      reason,
+      approval,
+    },
     (_op, text) => ({ reason: text }),
   );

@@ -1,4 +1,6 @@
+import { releaseUnusedHolds } from './balanceTenders.js';
 import { openCartState } from './cartState.js';
+import { customerActions } from './customer.js';
 import { discountActions } from './discounts.js';
 import { goodsActions } from './goods.js';
 import { parkingActions } from './parking.js';
@@ -11,18 +13,37 @@ const createCart = async (data, store) => {
   const core = await openCartState(data, store);
   const parking = parkingActions(core);
   const reprice = repricing(data, core);
+  const goods = goodsActions(core);
+  const tenders = tenderActions(data, core);
+  const { readPriceOf, renewCustomer, ...customer } = customerActions(data, core);
+  // Both take their turns at once, so nothing comes between a price's reading and its use.
+  const priced = (productId, action) =>
+    Promise.all([readPriceOf(productId), action()]).then(([, outcome]) => outcome);
+  // A release that fails is tried again with the next payment.
+  const releaseHolds = () => core.inTurn(() => releaseUnusedHolds(data, store.id)).catch(() => {});
+  core.state.subscribe(({ cart }, { cart: before }) => {
+    if (before.payments.some((payment) => payment.balanceId && !cart.payments.includes(payment)))
+      releaseHolds();
+  });
+  await releaseHolds();
+  await renewCustomer();
   await reprice({ isTakenUp: true });
   // A read that fails leaves the prices as they are, and the next change or scan tries again.
   data.db.subscribe(['catalog'], () => reprice({ isTakenUp: false }).catch(() => {}));
   return {
     state: core.state,
     saved: core.saved,
-    ...goodsActions(core),
+    ...goods,
+    add: (item) => priced(item.product.id, () => goods.add(item)),
+    restoreLine: (removed) => priced(removed.line.productId, () => goods.restoreLine(removed)),
+    ...customer,
     ...discountActions(core),
-    ...tenderActions(data, core),
+    ...tenders,
+    payFromBalance: (tender) => tenders.payFromBalance(tender).finally(releaseHolds),
     ...parking,
     resume: async (cartId) => {
       const outcome = await parking.resume(cartId);
+      await renewCustomer();
       await reprice({ isTakenUp: true });
       return outcome;
     },

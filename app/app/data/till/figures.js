@@ -8,6 +8,7 @@ import {
   Refusal,
 } from '../../../../rules/index.js';
 import { outgrowsMealVouchers } from './tenderLimits.js';
+import { checkMoneyLines, withCustomerPrices } from './customerCart.js';
 import { isEmpties, settleAfterEmpties } from './empties.js';
 
 export const emptyCart = (id) => ({ id, lines: [], discount: null, approval: null, payments: [] });
@@ -21,7 +22,7 @@ export const cartFigures = (cart, store) => {
   const empties = goods.length < cart.lines.length ? priceEmpties(store, cart.lines.filter(isEmpties)) : null;
   const priced = priceCart({
     store,
-    lines: [...goods, ...depositLines(store, goods)],
+    lines: [...withCustomerPrices(goods, cart, store), ...depositLines(store, goods)],
     discount: cart.discount,
   });
   return {
@@ -46,6 +47,7 @@ export const checkFits = (figure) => {
 /** Refuses a change to the goods that the sale's record could not hold, or that its tenders rule out. */
 export const checkGoods = (cart, { priced, empties, settlement, hasTooManyMealVouchers }) => {
   checkNonePending(settlement);
+  checkMoneyLines(cart);
   if (priced.lines.length + (empties?.lines.length ?? 0) > LIMITS.linesPerSale) {
     throw new Refusal('cart_full', 'The cart is full', { limit: LIMITS.linesPerSale });
   }

@@ -1,6 +1,7 @@
 import {
   acceptTender,
   checkNonePending,
+  drawsOnBalance,
   isZero,
   LIMITS,
   paysOnce,
@@ -11,8 +12,10 @@ import {
 } from '../../../../rules/index.js';
 import { openSlips } from '../cards/payments.js';
 import { requestCartRefund } from '../cards/refunds.js';
+import { secureBalance } from './balanceTenders.js';
 import { bookSale } from './bookSale.js';
 import { cardFollowing } from './cardFollowing.js';
+import { tenderFits } from './customerCart.js';
 import { checkApproved, checkFits, emptyCart } from './figures.js';
 import { checkCashCeiling, roomFor } from './tenderLimits.js';
 import { checkVoucherIsNew } from './vouchers.js';
@@ -61,15 +64,18 @@ export const tenderActions = (data, core) => {
   const { followSlips, followCards } = cardFollowing(data, core, putPayment);
 
   const take = (tender, fields, seen) =>
-    once((now) => {
+    once(async (now) => {
       checkPayable(now);
       const { cart, settlement } = now;
+      if (!tenderFits(cart, tender.method)) throw new Refusal('tender_unfit');
       const remaining = roomFor(tender.method, store(), now);
       const { amount } = acceptTender({ ...settlement, remaining }, tender, store().currency);
       checkFits(amount);
       if (paysOnce(tender.method) && tender.reference) checkVoucherIsNew(cart, tender.reference);
       if (tender.method === 'mealVoucher' && isZero(amount)) throw new Refusal('mealVoucher_no_room');
       const payment = { id: newId(), saleId: cart.id, method: tender.method, amount, ...fields };
+      if (drawsOnBalance(tender))
+        Object.assign(payment, await secureBalance(data, cart, { ...tender, ...payment }));
       const next = { ...cart, payments: [...cart.payments, payment] };
       if (tender.method === 'cash') checkCashCeiling(store(), next, price(next).settlement);
       // The last place is kept for the tender that finishes the sale.
@@ -114,6 +120,12 @@ export const tenderActions = (data, core) => {
     payCash: (amount) => pay('cash', amount),
     startCard: (amount) => pay('card', amount),
     followCards,
+
+    /** `tender` is `{ method, amount, approval? }`, and for a card also what `readCardCode` gives. */
+    payFromBalance: async (tender) => {
+      checkAvailable(tender.method);
+      return take(tender, { status: 'approved' });
+    },
 
     /** Takes a card's final state from the terminal, or from a slip. A state that is known already does nothing. */
     settleCard: ({ id, status, terminalRef, approval }) =>

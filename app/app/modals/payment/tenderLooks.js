@@ -1,9 +1,11 @@
 import { tenderOf, tendersOf } from '../../../../rules/index.js';
+import { tenderFits } from '../../data/till/customerCart.js';
+import BalanceEntry from './BalanceEntry';
 import ReferenceEntry from './ReferenceEntry';
 
 /**
  * How each tender shows on the payment sheet. An `Entry` is its own dialog, which gets `{ method, cart, initial,
- * remaining, onTender(take), onCancel }`. `isOffered(contents)` hides it from a cart that has no use for it.
+ * remaining, onTender(take), onCancel }`.
  */
 const LOOKS = {
   cash: { icon: 'payments' },
@@ -12,6 +14,9 @@ const LOOKS = {
   mealVoucher: { icon: 'restaurant', Entry: ReferenceEntry },
   cheque: { icon: 'edit-note' },
   transfer: { icon: 'account-balance' },
+  giftCard: { icon: 'card-giftcard', Entry: BalanceEntry },
+  storeCredit: { icon: 'replay', Entry: BalanceEntry },
+  account: { icon: 'person', Entry: BalanceEntry },
 };
 
 export const iconOf = (method) => LOOKS[method]?.icon ?? 'wallet';
@@ -21,4 +26,4 @@ export const entryOf = (method) =>
   LOOKS[method]?.Entry ?? (tenderOf(method).needsReference && ReferenceEntry);
 
 export const offeredTenders = (store, contents) =>
-  tendersOf(store).filter((method) => LOOKS[method]?.isOffered?.(contents) ?? true);
+  tendersOf(store).filter((method) => tenderFits(contents, method));

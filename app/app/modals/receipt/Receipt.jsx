@@ -1,11 +1,12 @@
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { Decimal, ledgerFigures, receiptDocument, Refusal } from '../../../../rules/index.js';
+import { Decimal, ENTRY_KINDS, ledgerFigures, receiptDocument, Refusal } from '../../../../rules/index.js';
 import ActionButton from '../../components/ActionButton';
 import BigFigure from '../../components/BigFigure';
 import Dialog from '../../components/Dialog';
 import Notice from '../../components/Notice';
+import CardHandOver from './CardHandOver';
 import DocumentView from './DocumentView';
 import { recordReceipt } from '../../data/receipts/receipts';
 import { useAction } from '../../hooks/useAction';
@@ -40,10 +41,11 @@ const Receipt = ({ kind = 'sale', record, duplicate = false, onScan, onDone }) =
     [kind, record, store, language, duplicate],
   );
   const cash = new Decimal(ledgerFigures(kind, record).tenders.cash);
-  const handBack = kind === 'sale' ? new Decimal(record.change ?? 0) : cash.neg();
+  const comesIn = ENTRY_KINDS[kind].sign > 0;
+  const handBack = comesIn ? new Decimal(record.change ?? 0) : cash.neg();
   const [headline, figure] = handBack.gt(0)
-    ? [kind === 'sale' ? 'change' : 'handBack', handBack]
-    : [kind === 'sale' ? 'paid' : 'refund', record.total];
+    ? [comesIn ? 'change' : 'handBack', handBack]
+    : [comesIn ? 'paid' : 'refund', record.total];
 
   const handleShown = useEffectEvent(() => !duplicate && !cash.eq(0) && printer.openDrawer());
   useEffect(() => void handleShown(), []);
@@ -139,6 +141,7 @@ const Receipt = ({ kind = 'sale', record, duplicate = false, onScan, onDone }) =
           <ActionButton label={t('receipts.preview')} variant="quiet" onPress={() => setPreviewed(true)} />
         )}
       </Dialog>
+      <CardHandOver kind={kind} record={record} />
       {emailing && (
         <EmailReceipt
           kind={kind}

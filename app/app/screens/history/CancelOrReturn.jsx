@@ -11,6 +11,7 @@ import Dialog from '../../components/Dialog';
 import FigureRow from '../../components/FigureRow';
 import FormField from '../../components/FormField';
 import { toast } from '../../components/toast';
+import { useSession } from '../../hooks/useData';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useFormat } from '../../hooks/useFormat';
 import Approval from '../../modals/Approval';
@@ -52,9 +53,9 @@ const USUAL_REASONS = {
 
 /**
  * A quoted cancellation or return, from its reason through the manager's PIN to its slip.
- * `onBook({ reason, approval })` gives the record, and `onClose(booked)` says whether there is one.
+ * `onBook({ reason, approval, toStoreCredit })` gives the record, and `onClose(booked)` says whether there is one.
  */
-const CancelOrReturn = ({ kind, quote: { figures, subject }, onBook, onClose }) => {
+const CancelOrReturn = ({ kind, quote: { figures, asCredit, subject }, onBook, onClose }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const errorText = useErrorText();
@@ -62,12 +63,15 @@ const CancelOrReturn = ({ kind, quote: { figures, subject }, onBook, onClose }) 
   const typed = useWatch({ control, name: 'reason' });
   const [reason, setReason] = useState(null);
   const [record, setRecord] = useState(null);
+  const [toStoreCredit, setToStoreCredit] = useState(false);
+  const givesCredit = useSession(({ store }) => store.tenders?.includes('storeCredit'));
+  const mayChoose = givesCredit && asCredit && asCredit.some(({ insteadOf }) => insteadOf);
 
   const handleReason = handleSubmit((values) => setReason(values.reason));
 
   const handleApproved = async (approval) => {
     try {
-      setRecord(await onBook({ reason, approval }));
+      setRecord(await onBook({ reason, approval, toStoreCredit }));
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       // The sale changed under the quote, so no PIN can make it pass.
@@ -97,7 +101,18 @@ const CancelOrReturn = ({ kind, quote: { figures, subject }, onBook, onClose }) 
       onClose={() => onClose(false)}
       footer={<ActionButton label={t('history.askManager')} icon="lock" onPress={handleReason} />}
     >
-      <HandBack refunds={figures.refunds} />
+      {mayChoose && (
+        <Chips
+          label={t('balances.refundTo')}
+          options={[
+            { value: false, label: t('balances.toTenders') },
+            { value: true, label: t('balances.toStoreCredit') },
+          ]}
+          value={toStoreCredit}
+          onChange={setToStoreCredit}
+        />
+      )}
+      <HandBack refunds={toStoreCredit ? asCredit : figures.refunds} />
       <FormField
         control={control}
         name="reason"

@@ -47,7 +47,7 @@ const SaleDetail = ({ saleId, onClose }) => {
         label={t('history.receiptCopy')}
         onPress={() => setCopy({ kind: 'sale', record: sale })}
       />
-      <InvoiceAction saleId={saleId} syncState={detail.syncState} />
+      <InvoiceAction saleId={saleId} customerId={sale.customerId} syncState={detail.syncState} />
       {!whyNotReturn && (
         <>
           <ActionButton

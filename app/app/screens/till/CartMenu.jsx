@@ -10,6 +10,7 @@ import TextField from '../../components/TextField';
 import { toast } from '../../components/toast';
 import { useFormat } from '../../hooks/useFormat';
 import Confirm from '../../modals/Confirm';
+import { BalanceMenuRows } from './BalanceDialogs';
 import Empties, { EmptiesRow } from './Empties';
 
 const CartMenu = ({ cart, onOpen, onClose }) => {
@@ -97,6 +98,7 @@ const CartMenu = ({ cart, onOpen, onClose }) => {
         onPress={() => handleGo('SalesHistory')}
       />
       <ListRow icon="payments" title={t('cashUp.title')} onPress={() => handleGo('CashUp')} />
+      <BalanceMenuRows onOpen={onOpen} />
       <EmptiesRow onPress={() => setStep('empties')} />
     </Dialog>
   );

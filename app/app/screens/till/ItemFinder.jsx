@@ -7,12 +7,14 @@ import Notice from '../../components/Notice';
 import { sameUnknownItem } from '../../data/till/unknownItem.js';
 import { isFullCountRunning } from '../../data/warehouse/counts.js';
 import { useAction } from '../../hooks/useAction';
+import { useData } from '../../hooks/useData';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useTypedKeys } from '../../hooks/useScan';
 import CameraPane from '../scanning/CameraPane';
 import ReaderStatus from '../scanning/ReaderStatus';
 import ScanField from '../scanning/ScanField';
 import { useProductScan } from '../scanning/useProductScan';
+import { takeBalanceCode } from './BalanceDialogs';
 import ItemPane from './ItemPane';
 import SearchResults from './SearchResults';
 import { useSelling } from './useSelling';
@@ -24,9 +26,10 @@ const FullCountWarning = () => {
 };
 
 /** Every way to get an item into the cart. On a phone, `children` is the cart, which a search covers. */
-const ItemFinder = ({ cart, wide, pane, onPane, children }) => {
+const ItemFinder = ({ cart, wide, pane, onPane, onOpen, children }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const data = useData();
   const field = useRef(null);
   const [query, setQuery] = useState('');
   const [putInCart, question] = useSelling(cart);
@@ -49,6 +52,7 @@ const ItemFinder = ({ cart, wide, pane, onPane, children }) => {
     onUnknown: (code) => sell({ code }),
     onOther: ({ kind, code, saleId }) => {
       if (kind === 'notFound' && sameUnknownItem(cart.state.getState().cart, code)) return sell({ code });
+      if (kind === 'notFound' || kind === 'misread') return takeBalanceCode(data, cart, code, onOpen);
       if (kind !== 'receipt') return undefined;
       navigation.navigate('SaleDetail', { saleId });
       return true;

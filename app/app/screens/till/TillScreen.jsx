@@ -6,6 +6,7 @@ import Screen from '../../components/Screen';
 import Spinner from '../../components/Spinner';
 import { dismissFailure } from '../../components/toast';
 import { SCREENS } from '../../data/scanning/scanStream.js';
+import { kindOfBooked } from '../../data/till/bookSale.js';
 import { openCart } from '../../data/till/cart.js';
 import { noteChangeGiven, readChangeDue } from '../../data/till/changeDue.js';
 import { hasTenders } from '../../data/till/figures.js';
@@ -17,9 +18,11 @@ import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSoftKeyboard } from '../../hooks/useSoftKeyboard';
 import Payment from '../../modals/payment/Payment';
 import Receipt from '../../modals/receipt/Receipt';
+import BalanceDialogs from './BalanceDialogs';
 import CartFooter from './CartFooter';
 import CartLines from './CartLines';
 import CartMenu from './CartMenu';
+import CustomerBar from './CustomerBar';
 import DiscountEntry from './DiscountEntry';
 import ItemFinder from './ItemFinder';
 import LineTools from './LineTools';
@@ -92,8 +95,9 @@ const Counter = memo(({ cart, onSold }) => {
         onPaid={handlePaid}
         onResumed={() => setDialog('payment')}
       />
+      <CustomerBar cart={cart} onPress={() => setDialog('customer')} />
       <View className="flex-1 flex-row">
-        <ItemFinder cart={cart} wide={wide} pane={pane} onPane={setPane}>
+        <ItemFinder cart={cart} wide={wide} pane={pane} onPane={setPane} onOpen={setDialog}>
           {wide ? null : lines}
         </ItemFinder>
         {wide && (
@@ -106,6 +110,13 @@ const Counter = memo(({ cart, onSold }) => {
       {dialog === 'menu' && <CartMenu cart={cart} onOpen={setDialog} onClose={handleClose} />}
       {dialog === 'parked' && <ParkedCarts cart={cart} onClose={handleClose} />}
       {dialog === 'discount' && <DiscountEntry cart={cart} onClose={handleClose} />}
+      <BalanceDialogs
+        cart={cart}
+        dialog={dialog}
+        onPay={() => setDialog('payment')}
+        onPaid={handlePaid}
+        onClose={handleClose}
+      />
       {dialog === 'payment' && (
         <Payment cart={cart} onPaid={handlePaid} onScan={handleLateScan} onClose={handleClose} />
       )}
@@ -137,14 +148,7 @@ const Till = ({ cart }) => {
   return (
     <>
       <Counter cart={cart} onSold={setSale} />
-      {sale && (
-        <Receipt
-          kind={sale.refunds ? 'payout' : 'sale'}
-          record={sale}
-          onScan={scanBehind}
-          onDone={handleDone}
-        />
-      )}
+      {sale && <Receipt kind={kindOfBooked(sale)} record={sale} onScan={scanBehind} onDone={handleDone} />}
     </>
   );
 };

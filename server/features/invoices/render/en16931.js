@@ -74,14 +74,16 @@ export const toEn16931 = (document, format) => {
     sum(
       adjustments.map(({ amount }) => amount).filter((amount) => new Decimal(amount).cmp(0) === sign),
     ).abs();
-  const isPaid = kind === 'invoice';
+  const { onAccount } = document;
+  const payable = kind === 'invoice' ? (onAccount?.amount ?? 0) : total;
 
   return {
     'ubl:Invoice': {
       ...KINDS[kind],
+      ...(onAccount && { 'cbc:ProfileID': 'B1' }),
       'cbc:ID': document.number,
       'cbc:IssueDate': document.issueDate,
-      ...(isPaid && { 'cbc:DueDate': document.receiptDate }),
+      ...(kind === 'invoice' && { 'cbc:DueDate': onAccount?.dueDate ?? document.receiptDate }),
       ...toNotes([['BAR', 'B2B'], ...notesOf(document)], format),
       'cbc:DocumentCurrencyCode': currency,
       ...(invoice && {
@@ -117,8 +119,8 @@ export const toEn16931 = (document, format) => {
         ...money('TaxInclusiveAmount', total),
         ...money('AllowanceTotalAmount', adjusted(-1)),
         ...money('ChargeTotalAmount', adjusted(1)),
-        ...money('PrepaidAmount', isPaid ? total : 0),
-        ...money('PayableAmount', isPaid ? 0 : total),
+        ...money('PrepaidAmount', new Decimal(total).minus(payable)),
+        ...money('PayableAmount', payable),
       },
       'cac:InvoiceLine': document.lines.map(toLine),
     },

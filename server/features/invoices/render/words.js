@@ -12,10 +12,15 @@ export const kindOf = ({ kind }) => (kind === 'invoice' ? 'Facture' : 'Avoir');
 
 export const titleOf = (document) => `${kindOf(document)} ${document.number}`;
 
-export const termsOf = ({ kind, receiptDate, receiptNumber }) =>
-  kind === 'invoice'
+export const termsOf = ({ kind, receiptDate, receiptNumber, onAccount, currency }) => {
+  if (onAccount) {
+    const amount = formatMoney(onAccount.amount, currency, 'fr');
+    return `Reste à payer : ${amount}, à l’échéance du ${day(onAccount.dueDate)} (ticket ${receiptNumber}).`;
+  }
+  return kind === 'invoice'
     ? `Facture acquittée en caisse le ${day(receiptDate)} (ticket ${receiptNumber}).`
     : `Remboursement sur les moyens de paiement d’origine (ticket ${receiptNumber} du ${day(receiptDate)}).`;
+};
 
 /** `[code, text]` pairs, by the subject codes of UNTDID 4451. The French rules ask for the last three. */
 export const notesOf = ({ demo, cashRounding, currency, footer, taxes, vatExemption }) =>

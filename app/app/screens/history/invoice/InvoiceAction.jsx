@@ -10,6 +10,7 @@ import ErrorNotice from '../../../components/ErrorNotice';
 import FormField from '../../../components/FormField';
 import Notice from '../../../components/Notice';
 import Spinner from '../../../components/Spinner';
+import { findCustomer } from '../../../data/customers/customers.js';
 import { fetchPdf, listInvoices, requestInvoice } from '../../../data/invoices/invoices.js';
 import { saveFile } from '../../../devices/saveFile';
 import { useAction } from '../../../hooks/useAction';
@@ -135,11 +136,18 @@ const Invoice = ({ saleId, syncState, form, onClose }) => {
   );
 };
 
-/** Holds the form, so that closing the dialog loses nothing that was typed. */
-const InvoiceAction = ({ saleId, syncState }) => {
+/** Holds the form, so that closing the dialog loses nothing that was typed. A sale's customer fills it in. */
+const InvoiceAction = ({ saleId, customerId, syncState }) => {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
+  const data = useData();
   const form = useForm(BUYER_FORM);
+  const start = useAction(async () => {
+    const customer = customerId && !form.getValues('name') && (await findCustomer(data.db, customerId));
+    const fields = Object.keys(BUYER_FORM.defaultValues);
+    if (customer) form.reset(Object.fromEntries(fields.map((field) => [field, customer[field] ?? ''])));
+    setOpen(true);
+  });
   return (
     <>
       <ActionButton
@@ -147,7 +155,7 @@ const InvoiceAction = ({ saleId, syncState }) => {
         variant="secondary"
         icon="description"
         label={t('invoices.kinds.invoice')}
-        onPress={() => setOpen(true)}
+        onPress={start.run}
       />
       {open && <Invoice saleId={saleId} syncState={syncState} form={form} onClose={() => setOpen(false)} />}
     </>
