@@ -16,13 +16,26 @@ const divide = (dividend, divisor, mode) => {
   return dividend < 0n === divisor < 0n ? quotient : -quotient;
 };
 
-const parse = (value) => {
+const parseAnew = (value) => {
   const parts = NUMBER.exec(value);
   if (!parts) throw new Error(`${value} is not a decimal number`);
   const fraction = parts[2] ?? '';
   const places = fraction.length - (parts[3] ?? 0);
   const units = BigInt(parts[1] + fraction);
   return places < 0 ? new Decimal(shift(units, -places)) : new Decimal(units, places);
+};
+
+// Each scan reads the same few hundred figures again, and a Decimal never changes.
+const MOST_REMEMBERED = 4096;
+const parsed = new Map();
+
+const parse = (value) => {
+  const known = parsed.get(value);
+  if (known) return known;
+  const decimal = parseAnew(value);
+  if (parsed.size === MOST_REMEMBERED) parsed.clear();
+  parsed.set(value, decimal);
+  return decimal;
 };
 
 const read = (value) => (value instanceof Decimal ? value : parse(value));
@@ -44,10 +57,12 @@ export class Decimal {
 
   plus(value) {
     const other = read(value);
+    if (this.places === other.places) return new Decimal(this.units + other.units, this.places);
     return new Decimal(aligned(this, other) + aligned(other, this), Math.max(this.places, other.places));
   }
   minus(value) {
     const other = read(value);
+    if (this.places === other.places) return new Decimal(this.units - other.units, this.places);
     return new Decimal(aligned(this, other) - aligned(other, this), Math.max(this.places, other.places));
   }
   times(value) {
@@ -78,8 +93,10 @@ export class Decimal {
 
   cmp(value) {
     const other = read(value);
-    const gap = aligned(this, other) - aligned(other, this);
-    return gap === 0n ? 0 : gap < 0n ? -1 : 1;
+    const isAligned = this.places === other.places || other.units === 0n;
+    const mine = isAligned ? this.units : aligned(this, other);
+    const theirs = isAligned ? other.units : aligned(other, this);
+    return mine === theirs ? 0 : mine < theirs ? -1 : 1;
   }
   eq(value) {
     return this.cmp(value) === 0;

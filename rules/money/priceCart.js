@@ -3,7 +3,7 @@ import { takesDiscounts } from '../saleLine.js';
 import { checkCart } from './checkTerms.js';
 import { cartDiscountAmount, lineDiscountAmount } from './discounts.js';
 import { lowestPrices } from './lowestPrices.js';
-import { priceSale } from './priceSale.js';
+import { priceChecked } from './priceSale.js';
 
 const adjust = (line, adjustment, currency) => {
   if (!takesDiscounts(line) || isZero(adjustment.amount)) return line;
@@ -37,6 +37,6 @@ export const priceCart = (cart) => {
   const listed = cart.lines.map((line) => Object.assign({}, line, { adjustments: [], lineDiscount }));
   const lines = STAGES.reduce((adjusted, stage) => stage(adjusted, cart), listed);
   const cartDiscount = cart.discount ? cartDiscountAmount(lines, cart.discount, currency) : '0';
-  const priced = priceSale({ taxMode, currency, lines, cartDiscount });
+  const priced = priceChecked({ taxMode, currency, lines, cartDiscount });
   return { ...priced, lines: lines.map((line, place) => Object.assign(line, priced.lines[place])) };
 };

@@ -10,15 +10,8 @@ const splitTax = (base, rate, taxMode, places) => {
   return { net: isOnTop ? base : base.minus(tax), tax };
 };
 
-/**
- * Every figure of a sale, as decimal strings:
- * - `taxes` has one row per rate of the turnover, lowest first, and `net` and `tax` are their sums;
- * - `apart` is what is no turnover, which takes no share of the cart discount; `net + tax + apart` is the `total`;
- * - `subtotal + rounding - cartDiscount` is the `total`, before its tax in an exclusive store;
- * - `lines[i].lineTotal` is what the customer is shown, and `lines[i].paid` is that line's share of `total`.
- */
-export const priceSale = ({ taxMode, currency, lines, cartDiscount }) => {
-  checkTerms({ taxMode, currency, lines, cartDiscount });
+/** `priceSale` of terms that have been checked. */
+export const priceChecked = ({ taxMode, currency, lines, cartDiscount }) => {
   const places = minorPlaces(currency);
   const round = (value) => atLeastZero(value).round(places);
   const spell = (value) => value.toFixed(places);
@@ -66,4 +59,16 @@ export const priceSale = ({ taxMode, currency, lines, cartDiscount }) => {
     taxes: taxes.map((row) => ({ rate: row.rate, net: spell(row.net), tax: spell(row.tax) })),
     lines: shown.map(({ lineTotal }, place) => ({ lineTotal, paid: spell(paid[place]) })),
   };
+};
+
+/**
+ * Every figure of a sale, as decimal strings:
+ * - `taxes` has one row per rate of the turnover, lowest first, and `net` and `tax` are their sums;
+ * - `apart` is what is no turnover, which takes no share of the cart discount; `net + tax + apart` is the `total`;
+ * - `subtotal + rounding - cartDiscount` is the `total`, before its tax in an exclusive store;
+ * - `lines[i].lineTotal` is what the customer is shown, and `lines[i].paid` is that line's share of `total`.
+ */
+export const priceSale = (terms) => {
+  checkTerms(terms);
+  return priceChecked(terms);
 };
