@@ -15,6 +15,7 @@ export const LIMITS = Object.freeze({
   // Printed on a receipt under each line that it touches.
   promotionNameLength: 60,
   productsPerPromotion: 1000,
+  shortestPassword: 8,
   reasonLength: 500,
   emailLength: 254,
   linesPerSale: 2000,

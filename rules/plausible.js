@@ -21,3 +21,12 @@ export const isImplausible = ({ kind, value, expected = 0, currency }) => {
     : QUANTITY_MARGINS[kind];
   return new Decimal(value).minus(new Decimal(expected).gt(0) ? expected : 0).gt(margin);
 };
+
+// A slipped decimal mark is tenfold, and a price rarely triples or falls by two thirds.
+const JUMP_FACTOR = 3;
+
+/** Whether a catalog price's change is more likely a slip than meant. */
+export const isPriceJump = (oldPrice, newPrice) => {
+  const [from, to] = [new Decimal(oldPrice), new Decimal(newPrice)];
+  return from.gt(0) && (to.gt(from.times(JUMP_FACTOR)) || from.gt(to.times(JUMP_FACTOR)));
+};

@@ -1,7 +1,7 @@
 import { Option } from 'commander';
 import { nanoid } from 'nanoid';
-import { Refusal, ROLES } from '../../../rules/index.js';
-import { addAccount, changeAccount, MIN_PASSWORD_LENGTH } from '../../company/staff/accounts.js';
+import { LIMITS, Refusal, ROLES } from '../../../rules/index.js';
+import { addAccount, changeAccount } from '../../company/staff/accounts.js';
 import { listUsers } from '../../company/staff/users.js';
 import { listStores } from '../../core/db/stores.js';
 import { setting } from '../../core/setting.js';
@@ -17,7 +17,7 @@ const accountOptions = (command) =>
     .option('--roles <roles>', `comma-separated: ${ROLES.join(', ')}`, parseList)
     .option('--stores <ids>', 'comma-separated', parseList)
     .addOption(new Option('--locale <locale>', 'language; fr at first').choices(['fr', 'en']))
-    .addOption(setting('--password <password>', `at least ${MIN_PASSWORD_LENGTH} characters`))
+    .addOption(setting('--password <password>', `at least ${LIMITS.shortestPassword} characters`))
     .addOption(setting('--pin <pin>', "a manager's PIN: 6 to 12 digits, and no run or repeat"));
 
 const changesIn = ({ name, roles, stores, locale, password, pin }) => ({

@@ -5,8 +5,6 @@ import { namedStore } from '../../core/db/stores.js';
 import { hashPassword, matchesPassword } from './passwords.js';
 import { findUser, foldUsername, getUser, Pin, saveUser } from './users.js';
 
-export const MIN_PASSWORD_LENGTH = 8;
-
 export const Account = Type.Partial(
   Type.Object({
     username: text(LIMITS.idLength, 1),
@@ -16,9 +14,9 @@ export const Account = Type.Partial(
     locale: oneOf(['fr', 'en']),
     active: Type.Boolean(),
     password: Type.String({
-      minLength: MIN_PASSWORD_LENGTH,
+      minLength: LIMITS.shortestPassword,
       maxLength: LIMITS.nameLength,
-      description: `${MIN_PASSWORD_LENGTH} to ${LIMITS.nameLength} characters long`,
+      description: `${LIMITS.shortestPassword} to ${LIMITS.nameLength} characters long`,
     }),
     pin: Pin,
   }),

@@ -1,4 +1,4 @@
-import { canonical, Decimal } from '../../../rules/index.js';
+import { canonical, isPriceJump } from '../../../rules/index.js';
 import { labelLocation, listLocations, saveLocations } from '../../company/products/locations.js';
 import { changeProducts, getProducts, listProducts } from '../../company/products/products.js';
 import { selectByKeys, selectInStore } from '../../core/db/bulk.js';
@@ -8,8 +8,6 @@ import { caseBarcodesOf, codeKey, indexBy, indexLocations, stableId } from './lo
 import { readCatalog } from './readCatalog.js';
 
 const SHOWN = 10;
-// A slipped decimal mark is tenfold, and a price rarely triples or falls by two thirds.
-const JUMP_FACTOR = 3;
 
 const someOf = (codes) =>
   codes.slice(0, SHOWN).join(', ') + (codes.length > SHOWN ? ` and ${codes.length - SHOWN} more` : '');
@@ -116,11 +114,7 @@ const toRecord = ({ stored, changes }) => {
   };
 };
 
-const isPriceJump = ({ stored, changes }) => {
-  if (!stored || !changes.price) return false;
-  const [from, to] = [new Decimal(stored.price), new Decimal(changes.price)];
-  return from.gt(0) && (to.gt(from.times(JUMP_FACTOR)) || from.gt(to.times(JUMP_FACTOR)));
-};
+const jumps = ({ stored, changes }) => stored && changes.price && isPriceJump(stored.price, changes.price);
 
 export const catalog = {
   noun: 'Products',
@@ -138,7 +132,7 @@ export const catalog = {
   },
 
   priceJumps: (items) =>
-    items.filter(isPriceJump).map(({ line, stored, changes }) => ({
+    items.filter(jumps).map(({ line, stored, changes }) => ({
       line,
       key: stored.sku,
       name: stored.name,

@@ -76,14 +76,14 @@ const readUpload = async (services, request) => {
 const versionOf = ({ records }) => nativeSha256(canonical(records ?? []));
 
 // Bad rows that one answer mends are that question.
-const questionOf = ({ question, problems = [] }, { taxRate }) => {
+const questionOf = ({ question, problems = [] }, { taxRate, ownBarcodes }) => {
   if (question) return question.ask === 'encoding' ? { ...question, choices: ENCODINGS } : question;
   const about = (ask, problem) => problem && { ask, line: problem.line, value: problem.value };
   const first = (code) => problems.find((problem) => problem.code === code);
   const lacksRate = !taxRate && problems.some(({ field }) => field === 'taxRate');
   return (
     about('decimal', first('decimalMark')) ??
-    about('ownBarcodes', first('checkDigit')) ??
+    about('ownBarcodes', ownBarcodes === undefined ? first('checkDigit') : undefined) ??
     (lacksRate ? { ask: 'missing', field: 'taxRate' } : undefined)
   );
 };

@@ -6,6 +6,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import Dialog from '../../components/Dialog';
 import FigureRow from '../../components/FigureRow';
+import OldValues from './OldValues';
 import { detailsOf, useEntryWords } from './useEntryWords';
 
 const LINES_SHOWN = 200;
@@ -31,6 +32,7 @@ const EntryDetail = ({ entry, onClose }) => {
       {words.facts(named(details)).map(({ key, label, value }) => (
         <FigureRow key={key} label={label} value={value} />
       ))}
+      <OldValues entry={entry} />
       {lines.map((line, index) => (
         <View key={index} className="border-t border-line pt-2">
           <Text className="text-sm text-ink">

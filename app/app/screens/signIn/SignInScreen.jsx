@@ -14,6 +14,8 @@ import { ASKS_FOR_SERVER, getServerUrl } from '../../devices/server';
 import { useAction } from '../../hooks/useAction';
 import { useData, useSession } from '../../hooks/useData';
 import { useErrorText } from '../../hooks/useErrorText';
+import { checkFirstRun } from '../manage/setUp/firstRun';
+import ScanDialog from '../scanning/ScanDialog';
 import Logo from './Logo';
 import OtherServerNotice from './OtherServerNotice';
 import { signInAt } from './signInAt';
@@ -53,12 +55,21 @@ const SignInScreen = ({ navigation }) => {
   const endedBy = useSession((session) => session.endedBy);
   const [failure, setFailure] = useState(null);
   const [revealed, setRevealed] = useState(false);
-  const { control, handleSubmit, setFocus } = useForm({
+  const [isScanning, setScanning] = useState(false);
+  const { control, handleSubmit, setFocus, setValue } = useForm({
     resolver,
     defaultValues: { serverUrl: getServerUrl(), username: '', password: '' },
   });
 
   useEffect(() => navigation.setOptions({ title: t('shell.appName') }), [navigation, t]);
+
+  // A server is set up from a browser.
+  useEffect(() => void (ASKS_FOR_SERVER || checkFirstRun(data)), [data]);
+
+  const handleAddress = (address) => {
+    setScanning(false);
+    setValue('serverUrl', address, { shouldValidate: true });
+  };
 
   const signIn = useAction(
     (fields) => {
@@ -94,6 +105,14 @@ const SignInScreen = ({ navigation }) => {
             inputMode="url"
             enterKeyHint="next"
             onSubmitEditing={() => setFocus('username')}
+            trailing={
+              <IconButton
+                icon="photo-camera"
+                tone="brand"
+                label={t('signIn.scanServer')}
+                onPress={() => setScanning(true)}
+              />
+            }
             {...VERBATIM}
           />
         )}
@@ -127,6 +146,13 @@ const SignInScreen = ({ navigation }) => {
         <ActionButton large label={t('signIn.submit')} busy={signIn.busy} onPress={handleSignIn} />
         <LanguageSwitch className="justify-center" />
       </View>
+      {isScanning && (
+        <ScanDialog
+          title={t('signIn.scanServer')}
+          onScan={handleAddress}
+          onClose={() => setScanning(false)}
+        />
+      )}
     </ScrollView>
   );
 };

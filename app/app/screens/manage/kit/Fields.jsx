@@ -86,7 +86,7 @@ const OneField = ({ control, name, field, words }) => {
     error: fieldState.error && words.problemOf(field, fieldState.error),
   };
 
-  if (kind in TEXT_INPUTS) {
+  if (kind in TEXT_INPUTS && !field.Input) {
     return (
       <TextField
         ref={bound.ref}

@@ -9,12 +9,15 @@ import { LIMITS, parseTyped } from '../../../../../rules/index.js';
  * @property {boolean} [required] Otherwise, what is left empty is saved as null
  * @property {(values: object) => boolean} [shown] By the form's values as typed. A hidden field is not saved
  * @property {(rule: object) => object} [rule] Narrows the kind's joi rule
+ * @property {(stored: *) => *} [from] Turns the stored value into one of its kind
+ * @property {string} [words] Where its own words lie, if not with the form's
  * @property {string} [section] Starts a section, headed `<words>.sections.<section>`
  * @property {boolean} [readOnly]
  * @property {number} [places] Of a `decimal`; 2 by default
  * @property {{ value: *, label: string }[]} [options] Of a `choice`, or of `choices`
  * @property {Field[]} [fields] Of each of the `rows`. Their button is `<words>.add.<name>`
- * @property {Function} [Input] Of a `custom` field. It gets `{ label, value, onChange }`, and `spell(value)` is its text
+ * @property {Function} [Input] Replaces the kind's input, as a `custom` field must. It gets `{ label, value, onChange }`
+ * @property {(value: *) => string} [spell] The text of a `custom` field
  * @property {object} [input] More props for a text input
  */
 
@@ -96,15 +99,22 @@ const KINDS = {
 
 const kindOf = ({ kind = 'text' }) => KINDS[kind];
 
+const valueOf = ({ from }, stored) => (from ? from(stored) : stored);
+
 export const shownAmong = (fields, values) => fields.filter(({ shown }) => shown?.(values) ?? true);
 
 export const toForm = (fields, record, words) =>
   Object.fromEntries(
-    fields.map((field) => [field.name, kindOf(field).toForm(record[field.name], field, words)]),
+    fields.map((field) => [
+      field.name,
+      kindOf(field).toForm(valueOf(field, record[field.name]), field, words),
+    ]),
   );
 
-export const spell = (field, value, words) =>
-  String((kindOf(field).spell ? kindOf(field).spell(value, field, words) : value) ?? '');
+export const spell = (field, value, words) => {
+  const { spell: toText = (same) => same } = kindOf(field);
+  return String(toText(valueOf(field, value), field, words) ?? '');
+};
 
 const MESSAGES = {
   '*': 'common.invalid',

@@ -2,5 +2,6 @@
 export { default as FormScreen } from './FormScreen';
 export { default as ListScreen } from './ListScreen';
 export { default as RecordForm } from './RecordForm';
+export { optionsOf, percentage } from './options.js';
 export { usePanes } from './panes';
 export { useManaged, useStoreUrl } from './useManaged';

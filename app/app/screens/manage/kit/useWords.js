@@ -5,19 +5,19 @@ import { useFormat } from '../../../hooks/useFormat';
 export const useWords = (prefix) => {
   const { t } = useTranslation();
   const { typed, date } = useFormat();
-  const at = (part, name) => `${prefix}.${part}.${name}`;
+  const at = (part, name, words = prefix) => `${words}.${part}.${name}`;
   return {
     t,
     typed,
     date,
     at,
-    labelOf: (field) => field.label ?? t(at('fields', field.name)),
-    hintOf: (field) => field.hint ?? t(at('hints', field.name), ''),
+    labelOf: (field) => field.label ?? t(at('fields', field.name, field.words)),
+    hintOf: (field) => field.hint ?? t(at('hints', field.name, field.words), ''),
     /** An error holds a locale key, but for the sentence of a server's refusal. */
     problemOf: (field, { type, message }) => {
       if (type === 'refused') return message;
       const isGeneral = ['common.invalid', 'common.enterNumber'].includes(message);
-      return t([...(isGeneral ? [at('wrong', field.name)] : []), message, 'common.invalid']);
+      return t([...(isGeneral ? [at('wrong', field.name, field.words)] : []), message, 'common.invalid']);
     },
   };
 };
