@@ -14,6 +14,9 @@ export const goBack = (page) => page.getByTestId('back').filter({ visible: true 
 export const goHome = async (page) => {
   const backButtons = page.getByTestId('back');
   for (let depth = await backButtons.count(); depth > 0; depth -= 1) {
+    // On a phone, an open form stands in the place of its list, and going back closes it first.
+    const coversList = (await page.getByTestId('form-alone').count()) > 0;
+    if (coversList) await goBack(page);
     await goBack(page);
     await expect(backButtons).toHaveCount(depth - 1);
   }

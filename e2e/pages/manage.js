@@ -29,3 +29,17 @@ export const saveForm = async (page) => {
   await pressSave(page);
   await expect(page.getByText(t('manage.saved'), { exact: true }).filter({ visible: true })).toBeVisible();
 };
+
+/** Gives the import screen a file. `content` is its text or its bytes. */
+export const chooseFile = async (page, content, name = 'catalog.csv') => {
+  const t = await wordsOf(page);
+  const chooser = page.waitForEvent('filechooser');
+  const button = (key) => page.getByRole('button', { name: t(key), exact: true });
+  await button('imports.choose').or(button('imports.chooseAnother')).click();
+  await (await chooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
+};
+
+export const searchProduct = async (page, text) => {
+  await (await field(page, 'products.search')).fill(text);
+  await recordRow(page, text).first().click();
+};

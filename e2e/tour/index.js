@@ -1,5 +1,6 @@
 import { cards } from './cards.js';
 import { specialGoods } from './goods.js';
+import { company, products } from './manage.js';
 import { managing, settings } from './managing.js';
 import { cart, cashUp, history, oddScans, till } from './selling.js';
 import { counting, picking, receiving } from './warehouse.js';
@@ -20,5 +21,7 @@ export const WALKS = [
   { username: 'picker', walk: picking },
   { username: 'counter', walk: counting },
   { username: 'manager', walk: managing },
+  { username: 'manager', walk: products, twoPanes: true },
+  { username: 'manager', walk: company, twoPanes: true },
   { username: 'manager', walk: settings },
 ];

@@ -102,7 +102,7 @@ export default {
       discountLimit: 'Deepest discount without a PIN (%)',
       depositTaxRate: 'Tax on deposits (%)',
       promotionCap: 'Legal cap on promotions (%)',
-      offlineLimit: 'Most that a gift card pays offline',
+      offlineCardLimit: 'Most that a gift card pays offline',
       scaleRules: 'Scale labels',
       prefix: 'First digits',
       value: 'The label holds',
@@ -114,6 +114,7 @@ export default {
     hints: {
       dayStart: 'With 04:00, a sale at 02:00 belongs to the day before',
       mealVoucherCap: '25 if empty',
+      offlineCardLimit: '50 if empty',
       cashRounding: 'The smallest coin, such as 0.05. None if empty',
       cashCeiling: 'No ceiling if empty',
       depositTaxRate: 'None if empty',

@@ -105,7 +105,7 @@ export default {
       discountLimit: 'Remise maximale sans code PIN (%)',
       depositTaxRate: 'TVA sur les consignes (%)',
       promotionCap: 'Plafond légal des promotions (%)',
-      offlineLimit: 'Plafond d’une carte cadeau hors ligne',
+      offlineCardLimit: 'Plafond d’une carte cadeau hors ligne',
       scaleRules: 'Étiquettes de balance',
       prefix: 'Premiers chiffres',
       value: 'L’étiquette contient',
@@ -117,6 +117,7 @@ export default {
     hints: {
       dayStart: 'Avec 04:00, une vente à 02:00 compte pour la veille',
       mealVoucherCap: '25 si vide',
+      offlineCardLimit: '50 si vide',
       cashRounding: 'La plus petite pièce, par exemple 0,05. Aucun si vide',
       cashCeiling: 'Aucun plafond si vide',
       depositTaxRate: 'Aucune si vide',

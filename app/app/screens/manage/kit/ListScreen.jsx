@@ -71,7 +71,7 @@ const ListScreen = ({
           </View>
         )}
         {(wide || record) && (
-          <View className={`flex-1 ${record ? '' : 'bg-ground'}`}>
+          <View testID={wide ? undefined : 'form-alone'} className={`flex-1 ${record ? '' : 'bg-ground'}`}>
             <PanesContext value={panes}>
               {record ? (
                 <Fragment key={panes.turn}>{form(record)}</Fragment>

@@ -71,10 +71,16 @@ export const storeFields = (t, store, codes) => {
       options: optionsOf(t, 'stores.voucherGoods', ['ready', 'food']),
       shown: takes('mealVoucher'),
     },
+    {
+      name: 'offlineCardLimit',
+      ...money,
+      shown: (values) => ['giftCard', 'storeCredit'].some((method) => takes(method)(values)),
+    },
     { name: 'cashRounding', ...money },
     { name: 'cashCeiling', ...money },
 
     { name: 'discountLimit', ...percentage, required: true, section: 'prices' },
+    { name: 'promotionCap', ...percentage },
     { name: 'depositTaxRate', ...percentage },
 
     {
