@@ -36,7 +36,7 @@ const SCREEN_FLOORS = {
 const DATA_FLOORS = [
   ['db'],
   ['api', 'catalog', 'stock'],
-  ['outbox'],
+  ['outbox', 'promotions'],
   ['session', 'sync'],
   ['approvals', 'ledger', 'scanning'],
   ['cards', 'customers'],

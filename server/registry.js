@@ -15,6 +15,7 @@ import invoices from './features/invoices/index.js';
 import manage from './features/manage/index.js';
 import outbox from './core/outbox/index.js';
 import payouts from './features/payouts/index.js';
+import promotions from './company/promotions/index.js';
 import receipts from './features/receipts/index.js';
 import refunds from './features/refunds/index.js';
 import sales from './features/sales/index.js';
@@ -44,6 +45,7 @@ const features = [
   auth,
   feed,
   catalog,
+  promotions,
   stock,
   outbox,
   sales,

@@ -2,6 +2,7 @@ import { listQueue } from '../app/app/data/outbox/queue.js';
 import { checkBank } from './cardChecks.js';
 import { expectedPayouts, isEmpties } from './containers.js';
 import { cents, expectedStock, levelKey } from './model.js';
+import { checkSavings } from './promotions.js';
 import { CONFLICTS } from './steps/mishaps.js';
 import { STORE_ID } from './till.js';
 
@@ -140,7 +141,7 @@ export async function* checkWorld(world) {
     itemIds: new Set((await rowsOf(server, 'outbox_items')).map(({ id }) => id)),
     levels: await serverLevels(server),
   };
-  for (const check of [checkLedger, checkCards, checkBank, checkStock, checkAudit])
+  for (const check of [checkLedger, checkCards, checkBank, checkSavings, checkStock, checkAudit])
     yield* check(world, facts);
   for (const { verify } of server.services.registry.features) {
     for (const problem of (await verify?.(server.services)) ?? []) yield `verify: ${problem}`;

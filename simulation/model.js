@@ -1,4 +1,5 @@
 import { depositsOf, isEmpties, leavesShelf } from './containers.js';
+import { savingsOf } from './promotions.js';
 
 export const cents = (amount) => Math.round(Number(amount) * 100);
 
@@ -8,7 +9,7 @@ export const levelKey = (productId, locationId) => `${productId} at ${locationId
 export const totalOf = ({ lines, discount }) => {
   const gross = lines
     .filter((line) => !isEmpties(line))
-    .reduce((total, { qty, unitPrice }) => total + Number(qty) * cents(unitPrice), 0);
+    .reduce((total, { qty, unitPrice }) => total + Number(qty) * cents(unitPrice), -savingsOf(lines));
   return gross - Math.floor((gross * Number(discount?.value ?? 0) + 50) / 100) + depositsOf(lines);
 };
 

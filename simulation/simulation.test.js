@@ -15,6 +15,7 @@ for (const seed of [1, 2, 3]) {
       'done.labelReturn',
       'scan.pieceLabel',
       'done.containers',
+      'done.promotions',
       'done.count',
       'card.lateAnswer',
       'mishap.killed',

@@ -66,6 +66,28 @@ export const ROUTES = {
   'POST /stores/:id/import': { roles: MANAGER, body: { ...upload, version: 'old' } },
   'GET /stores/:id/export': { roles: MANAGER },
   'POST /sync/outbox': { roles: EVERYONE, body: [], outsider: 200 },
+  'GET /stores/:id/promotions': { roles: MANAGER },
+  'PUT /stores/:id/promotions/:recordId': {
+    roles: MANAGER,
+    url: '/stores/store-1/promotions/a-promotion',
+    body: { name: 'Tea', kind: 'percent', percent: '10', categories: ['Tea'] },
+  },
+  'POST /stores/:id/promotions/:recordId/remove': {
+    roles: MANAGER,
+    url: '/stores/store-1/promotions/gone/remove',
+    body: {},
+  },
+  'GET /stores/:id/markdown-keys': { roles: MANAGER },
+  'PUT /stores/:id/markdown-keys/:recordId': {
+    roles: MANAGER,
+    url: '/stores/store-1/markdown-keys/a-key',
+    body: { name: 'Damaged', percent: '50' },
+  },
+  'POST /stores/:id/markdown-keys/:recordId/remove': {
+    roles: MANAGER,
+    url: '/stores/store-1/markdown-keys/gone/remove',
+    body: {},
+  },
   'GET /backups': { roles: MANAGER, outsider: 200 },
   'GET /audit': { roles: MANAGER, url: '/audit?storeId=store-1' },
   'GET /flags': { roles: MANAGER, url: '/flags?storeId=store-1' },

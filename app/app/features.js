@@ -7,6 +7,7 @@ import goods from './features/goods.js';
 import history from './features/history.js';
 import manage from './features/manage.js';
 import management from './features/management.js';
+import promotions from './features/promotions.js';
 import receipts from './features/receipts.js';
 import tenders from './features/tenders.js';
 import till from './features/till.js';
@@ -33,6 +34,7 @@ export const features = [
   till,
   tenders,
   goods,
+  promotions,
   balances,
   history,
   cashUp,

@@ -1,5 +1,6 @@
-import { Decimal, isZero, sum, toPlain } from '../decimal.js';
+import { Decimal, isZero, sum, toPlain, ZERO } from '../decimal.js';
 import { LIMITS } from '../limits.js';
+import { takesPromotions } from '../money/promotions.js';
 
 const CONVERTED_PLACES = 4;
 
@@ -24,4 +25,26 @@ export const listPriceOf = ({ store, list, rows = [], qty, unitPrice, taxRate })
   if (isZero(list.percentOff)) return undefined;
   const lowered = new Decimal(100).minus(list.percentOff).times(unitPrice).div(100);
   return toPlain(lowered.round(LIMITS.decimalPlaces));
+};
+
+/** `lines`, each with its `customerPrice` where the cart's price list gives one. Units of a product count together. */
+export const withCustomerPrices = (lines, { priceList: list }, store) => {
+  if (!list) return lines;
+  const quantities = new Map();
+  for (const { productId, qty } of lines.filter(takesPromotions))
+    quantities.set(productId, (quantities.get(productId) ?? ZERO).plus(qty));
+  return lines.map((line) => {
+    if (!takesPromotions(line)) return line;
+    const { productId, unitPrice, taxRate } = line;
+    const rows = Object.hasOwn(list.prices, productId) ? list.prices[productId] : [];
+    const customerPrice = listPriceOf({
+      store,
+      list,
+      rows,
+      qty: quantities.get(productId),
+      unitPrice,
+      taxRate,
+    });
+    return customerPrice ? { ...line, customerPrice } : line;
+  });
 };

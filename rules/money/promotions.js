@@ -59,3 +59,6 @@ export const amountSaved = (lines) =>
       .filter(({ kind }) => kind !== 'manual')
       .map(({ amount }) => toDecimal(amount)),
   );
+
+/** A markdown key is a percentage that a manager set up, and that a cashier takes off a line. */
+export const isMarkdownKey = ({ kind }) => kind === 'markdown';

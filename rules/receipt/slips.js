@@ -1,7 +1,8 @@
 import { receiptCode } from '../barcodes/index.js';
 import { Decimal, isZero, sum, toAmount } from '../decimal.js';
 import { saleIdOf } from '../ledger.js';
-import { isDeposit, isPriceLabel, isTurnover } from '../saleLine.js';
+import { amountSaved } from '../money/index.js';
+import { adjustmentsOf, isDeposit, isPriceLabel, isTurnover } from '../saleLine.js';
 import { block, makeDocument } from './document.js';
 import {
   formatDateTime,
@@ -13,7 +14,7 @@ import {
   formatQty,
 } from './format.js';
 import { storeHeader, taxTable } from './parts.js';
-import { lineName, receiptWords } from './words.js';
+import { adjustmentName, lineName, receiptWords } from './words.js';
 
 const negative = (amount) => new Decimal(amount ?? 0).neg();
 
@@ -39,7 +40,9 @@ const saleLine = (line, { currency, language, words, row, rowUnlessZero }) => {
   return [
     row(lineName(line, language), grossOf(line, currency)),
     block.text(detail.filter(Boolean).join(', '), { detail: true }),
-    rowUnlessZero(words.discount, negative(line.lineDiscount), { detail: true }),
+    adjustmentsOf(line).map((each) =>
+      rowUnlessZero(adjustmentName(each, language), negative(each.amount), { detail: true }),
+    ),
   ];
 };
 
@@ -82,6 +85,7 @@ const saleBody = (sale, store, pen) => {
     rowUnlessZero(words.rounding, goods.minus(shown)),
     exclusive && [row(words.netTotal, goods), row(words.vat, tax)],
     row(words.total, sale.total, { bold: true, large: true }),
+    rowUnlessZero(words.saved, amountSaved(sale.lines)),
     rowUnlessZero(words.deposits, sum(sale.lines.filter(isDeposit).map((line) => grossOf(line, currency)))),
     paymentRows(sale, pen),
   ];

@@ -17,6 +17,8 @@ const WORDS = {
     original: 'Original receipt',
     reason: 'Reason:',
     discount: 'Discount',
+    customerPrice: "Customer's price",
+    saved: 'Total saved',
     cartDiscount: 'Cart discount',
     rounding: 'Rounding',
     cashRounding: 'Cash rounding',
@@ -62,6 +64,8 @@ const WORDS = {
     original: "Ticket d'origine",
     reason: 'Motif :',
     discount: 'Remise',
+    customerPrice: 'Tarif client',
+    saved: 'Total des économies',
     cartDiscount: 'Remise sur le panier',
     rounding: 'Arrondi',
     cashRounding: 'Arrondi espèces',
@@ -101,3 +105,7 @@ export const lineName = (line, language) =>
   isDeposit(line)
     ? [receiptWords(language).deposit, line.name].filter(Boolean).join(' ')
     : line.name || line.sku || line.productId;
+
+/** What a receipt and a cart call something that was taken off a line. */
+export const adjustmentName = ({ kind, name }, language) =>
+  name || receiptWords(language)[kind === 'customerPrice' ? kind : 'discount'];

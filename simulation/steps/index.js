@@ -1,5 +1,6 @@
 import { sellContainers } from './containers.js';
 import * as mishaps from './mishaps.js';
+import { sellPromoted } from './promotions.js';
 import * as refunding from './refunding.js';
 import * as selling from './selling.js';
 import * as warehouse from './warehouse.js';
@@ -12,6 +13,7 @@ const deliverLate = ({ network }) => network.deliverOneLate();
 export const STEPS = [
   [3000, selling.sell],
   [300, sellContainers],
+  [300, sellPromoted],
   [150, selling.outwaitTerminal],
   [150, selling.parkOrResume],
   [80, selling.moveSomeCash],

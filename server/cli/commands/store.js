@@ -28,6 +28,11 @@ const settingOptions = (command) =>
     .option('--day-start <time>', 'when a business day begins; 00:00 at first')
     .option('--discount-limit <percent>', "deepest discount without a manager's PIN; 20 at first", withPoint)
     .option('--cash-rounding <step>', `such as 0.05, or ${NONE}`, withPoint)
+    .option(
+      '--promotion-cap <percent>',
+      'the depth above which a promotion gets a warning; 34 at first',
+      withPoint,
+    )
     .option('--deposit-tax-rate <percent>', `the tax on deposits; ${NONE} at first`, withPoint)
     .option(
       '--scale-rules <rules>',
@@ -52,6 +57,7 @@ const CLEARABLE = [
   'cashRounding',
   'cashCeiling',
   'depositTaxRate',
+  'promotionCap',
   'address',
   'taxId',
   'siret',

@@ -13,6 +13,7 @@ import {
 import { Product } from '../../../rules/schemas/product.js';
 import { oldValues, recordAudit } from '../../core/audit/record.js';
 import { insertRows, selectByKeys, selectInStore } from '../../core/db/bulk.js';
+import { keepFormerPrices } from './formerPrices.js';
 import { clearUnknownItems } from './unknownItems.js';
 
 const inStore = (db, storeId) => selectInStore(db, 'products', storeId).select('record');
@@ -68,6 +69,7 @@ export const saveProducts = async (write, products) => {
     record: JSON.stringify({ ...record, updatedAt: write.now }),
   }));
   await insertRows(write.trx, 'products', rows, { replaceOn: ['store_id', 'id'] });
+  await keepFormerPrices(write, stored, [...records.values()]);
   await clearUnknownItems(write, [...records.values()]);
   return rows.length;
 };

@@ -29,6 +29,7 @@ const Settings = Type.Object({
   offlineCardLimit: maybe(Unsigned),
   cashRounding: maybe(Unsigned),
   depositTaxRate: maybe(Unsigned),
+  promotionCap: maybe(Unsigned),
   tenders: maybe(Type.Array(oneOf(['cash', ...SWITCHABLE_TENDERS]))),
   mealVoucherCap: maybe(Unsigned),
   mealVoucherGoods: maybe(oneOf(Object.keys(MEAL_VOUCHER_GOODS))),
@@ -60,6 +61,7 @@ const checkSettings = (store) => {
   if (!isTimeZone(store.timeZone)) refuse('timeZone', 'an IANA name such as Europe/Paris');
   if (new Decimal(store.discountLimit).gt(100)) refuse('discountLimit', 'a percentage from 0 to 100');
   if (new Decimal(store.depositTaxRate ?? 0).gt(100)) refuse('depositTaxRate', 'a percentage from 0 to 100');
+  if (new Decimal(store.promotionCap ?? 0).gt(100)) refuse('promotionCap', 'a percentage from 0 to 100');
   const step = store.cashRounding && new Decimal(store.cashRounding);
   if (step && (step.eq(0) || !step.eq(toAmount(step, store.currency)))) {
     refuse('cashRounding', `an amount of ${store.currency} above zero, such as 0.05`);

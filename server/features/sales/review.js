@@ -11,8 +11,11 @@ import {
   toAmount,
 } from '../../../rules/index.js';
 import { MAX_NAMED_PRODUCTS } from '../../core/audit/record.js';
+import { formerPrices } from '../../company/products/formerPrices.js';
 import { checkApproval } from '../../company/staff/approvals.js';
 import { amountDue, amountPaid, isSame, isSameTaxTable } from '../../core/ledger/saleFigures.js';
+import { correctedTime } from '../../core/stock/moveStock.js';
+import { savingDoubts, startOf } from './savings.js';
 import { tenderDoubts } from './tenderDoubts.js';
 
 // A label has a price of its own, which may lie under the catalog's as far as a discount that needs no PIN.
@@ -40,14 +43,26 @@ const LINE_DOUBTS = Object.entries({
   kind_differs: (line, product) =>
     product && (kindOf(line) !== kindOf(product) || movesStock(line) !== movesStock(product)),
   product_retired: (line, product) => product?.active === false,
-  price_differs: (line, product, store) => product && priceDiffers(line, product, store),
+  price_differs: (line, product, store, former) =>
+    product &&
+    [product, ...(former.get(product.id) ?? [])].every(({ price }) =>
+      priceDiffers(line, { ...product, price }, store),
+    ),
   weight_unknown: (line) => isPriceLabel(line) && isZero(line.stockQty),
   tax_rate_differs: (line, product) => product && !isSame(line.taxRate, product.taxRate),
 });
 
-const catalogDoubts = (sale, products, store) =>
+/** The prices that the catalog has replaced `since` the cart began. Most sales need no such lookup. */
+const pricesReplaced = ({ trx, store }, { lines }, products, since) => {
+  const differs = (line) =>
+    products.has(line.productId) && priceDiffers(line, products.get(line.productId), store);
+  const ids = lines.filter(differs).map(({ productId }) => productId);
+  return ids.length > 0 ? formerPrices(trx, store.id, ids, since) : new Map();
+};
+
+const catalogDoubts = (sale, products, store, former) =>
   LINE_DOUBTS.flatMap(([code, applies]) => {
-    const lines = sale.lines.filter((line) => applies(line, products.get(line.productId), store));
+    const lines = sale.lines.filter((line) => applies(line, products.get(line.productId), store, former));
     if (lines.length === 0) return [];
     return {
       code,
@@ -94,10 +109,14 @@ const discountDoubts = async (write, sale) => {
 };
 
 /** The flags of a complete sale. None of them refuses it: money was taken. */
-export const reviewSale = async (write, { record: sale, priced }, products) =>
-  [
-    ...catalogDoubts(sale, products, write.store),
+export const reviewSale = async (write, { item, record: sale, priced }, products) => {
+  const since = correctedTime(write, item, startOf(sale));
+  const former = await pricesReplaced(write, sale, products, since);
+  return [
+    ...catalogDoubts(sale, products, write.store, former),
+    ...(await savingDoubts(write, sale, products, since)),
     ...figureDoubts(sale, priced, write.store),
     ...tenderDoubts(sale, write.store),
     ...(await discountDoubts(write, sale)),
   ].map((doubt) => ({ ...doubt, entityType: 'sale', entityId: sale.id }));
+};

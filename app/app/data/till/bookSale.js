@@ -6,16 +6,7 @@ import { isSettling } from './customerCart.js';
 import { bookPayout, emptiesPayment } from './empties.js';
 
 // What only the open cart needs to know of a line stays out of the record.
-const saleLine = ({
-  discount,
-  hasOwnPrice,
-  formerPrice,
-  isRetired,
-  deposit,
-  paid,
-  adjustments,
-  ...line
-}) => ({
+const saleLine = ({ discount, formerPrice, isRetired, deposit, paid, adjustments, ...line }) => ({
   ...line,
   adjustments: adjustments.length > 0 ? adjustments : undefined,
   discountPercent: discount?.kind === 'percent' ? discount.value : undefined,
@@ -58,6 +49,7 @@ export const bookSale = async (op, cart, { priced, empties, settlement }) => {
     cashierName: op.user.displayName,
     customerId: cart.customer?.id,
     customerName: cart.customer?.name,
+    startedAt: cart.startedAt,
     createdAt: op.now,
     status: 'paid',
     taxMode: store.taxMode,

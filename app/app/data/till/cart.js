@@ -4,13 +4,15 @@ import { customerActions } from './customer.js';
 import { discountActions } from './discounts.js';
 import { goodsActions } from './goods.js';
 import { parkingActions } from './parking.js';
+import { markdownActions, openPromotions } from './promotions.js';
 import { repricing } from './repricing.js';
 import { tenderActions } from './tenders.js';
 
 const opened = new WeakMap();
 
 const createCart = async (data, store) => {
-  const core = await openCartState(data, store);
+  const cartState = await openCartState(data, store);
+  const core = { ...cartState, promotions: openPromotions(data, cartState) };
   const parking = parkingActions(core);
   const reprice = repricing(data, core);
   const goods = goodsActions(core);
@@ -26,10 +28,17 @@ const createCart = async (data, store) => {
       releaseHolds();
   });
   await releaseHolds();
-  await renewCustomer();
+  await core.promotions.load();
   await reprice({ isTakenUp: true });
+  await renewCustomer();
   // A read that fails leaves the prices as they are, and the next change or scan tries again.
   data.db.subscribe(['catalog'], () => reprice({ isTakenUp: false }).catch(() => {}));
+  data.db.subscribe(['promotions'], () =>
+    core
+      .inTurn(core.promotions.load)
+      .then(() => reprice({ isTakenUp: false }))
+      .catch(() => {}),
+  );
   return {
     state: core.state,
     saved: core.saved,
@@ -38,13 +47,14 @@ const createCart = async (data, store) => {
     restoreLine: (removed) => priced(removed.line.productId, () => goods.restoreLine(removed)),
     ...customer,
     ...discountActions(core),
+    ...markdownActions(core),
     ...tenders,
     payFromBalance: (tender) => tenders.payFromBalance(tender).finally(releaseHolds),
     ...parking,
     resume: async (cartId) => {
       const outcome = await parking.resume(cartId);
-      await renewCustomer();
       await reprice({ isTakenUp: true });
+      await renewCustomer();
       return outcome;
     },
   };

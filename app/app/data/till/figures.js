@@ -6,9 +6,10 @@ import {
   priceCart,
   priceEmpties,
   Refusal,
+  withCustomerPrices,
 } from '../../../../rules/index.js';
 import { outgrowsMealVouchers } from './tenderLimits.js';
-import { checkMoneyLines, withCustomerPrices } from './customerCart.js';
+import { checkMoneyLines } from './customerCart.js';
 import { isEmpties, settleAfterEmpties } from './empties.js';
 
 export const emptyCart = (id) => ({ id, lines: [], discount: null, approval: null, payments: [] });
@@ -24,6 +25,8 @@ export const cartFigures = (cart, store) => {
     store,
     lines: [...withCustomerPrices(goods, cart, store), ...depositLines(store, goods)],
     discount: cart.discount,
+    startedAt: cart.startedAt,
+    promotions: cart.promotions,
   });
   return {
     priced,

@@ -3,7 +3,7 @@ import { checkGoods, emptyCart } from './figures.js';
 import { describeLine, findLine, needsAgeCheck, replaceLine, withItem, withQuantity } from './lines.js';
 
 /** The cart's actions on what is being bought. */
-export const goodsActions = ({ state, inTurn, show, commit, price, today, newId }) => {
+export const goodsActions = ({ state, inTurn, show, commit, price, today, newId, promotions }) => {
   const showGoods = (cart, markedId) => {
     const figures = price(cart);
     checkGoods(cart, figures);
@@ -37,7 +37,8 @@ export const goodsActions = ({ state, inTurn, show, commit, price, today, newId 
     /** `item` is `{ product, qty?, unitPrice?, stockQty?, packQty?, lot?, expiry?, isAgeChecked? }`. */
     add: (item) =>
       inTurn(({ cart }) => {
-        const next = withItem(cart, item, newId());
+        const scanned = withItem({ ...cart, formerTotal: undefined }, item, newId());
+        const next = promotions.hold(scanned, scanned.lines.slice(-1));
         const [added, markedId] = [{ ...next, pricedOn: cart.pricedOn ?? today() }, next.lines.at(-1).id];
         if (!needsAgeCheck(cart, item.product)) return showGoods(added, markedId);
         const { name, ageLimit } = item.product;

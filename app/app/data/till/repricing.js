@@ -14,20 +14,24 @@ const follow = (line, product, isNewDay) => {
 };
 
 /**
- * Gives `reprice({ isTakenUp })`, which brings the open cart up to date with the catalog. A price that fell applies; one that rose
- * waits until the cart is taken up on a later business day. A label's price and a typed one never move, and nothing
- * does once the customer has begun to pay.
+ * Gives `reprice({ isTakenUp })`, which brings the open cart up to date with the catalog and the promotions. What lowers
+ * a price applies; what raises one waits until the cart is taken up on a later business day. A label's price and a
+ * typed one never move, and nothing does once the customer has begun to pay.
  */
 export const repricing =
-  (data, { inTurn, show, price, store, today }) =>
+  (data, { inTurn, show, price, store, today, promotions }) =>
   ({ isTakenUp }) =>
-    inTurn(async ({ cart }) => {
+    inTurn(async ({ cart, priced }) => {
       if (cart.lines.length === 0 || hasTenders(cart)) return;
       const isNewDay = isTakenUp && cart.pricedOn < today();
       const ids = cart.lines.map(({ productId }) => productId);
       const products = await readProducts(data.db, store().id, ids);
       const lines = cart.lines.map((line) => follow(line, products.get(line.productId), isNewDay));
-      if (!isNewDay && lines.every((line, place) => line === cart.lines[place])) return;
-      const next = { ...cart, lines, pricedOn: isNewDay ? today() : cart.pricedOn };
+      const isSame = lines.every((line, place) => line === cart.lines[place]);
+      const followed = isSame ? cart : { ...cart, lines };
+      const next = isNewDay
+        ? { ...promotions.beginAgain(followed), pricedOn: today(), formerTotal: priced.total }
+        : promotions.hold(followed, lines);
+      if (next === cart) return;
       show({ cart: next, ...price(next) });
     });

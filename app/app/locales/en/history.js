@@ -52,7 +52,6 @@ export default {
     closeSale: 'Close this sale',
     items: 'Items',
     moreItems: 'Show more items',
-    lineDiscount: 'Discount {{amount}}',
     returnedQty: 'Returned: {{qty}}',
     rounding: 'Rounding',
     cashRounding: 'Cash rounding',

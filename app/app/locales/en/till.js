@@ -21,7 +21,6 @@ export default {
     restoreLine: 'Undo',
     lineDiscount: 'Line discount',
     cartDiscount: 'Cart discount',
-    lineDiscounted: 'Discount{{share}}: -{{amount}}',
     cartDiscounted: 'Discount{{share}}',
     items_one: '{{count}} item',
     items_other: '{{count}} items',

@@ -57,7 +57,6 @@ export default {
     closeSale: 'Fermer cette vente',
     items: 'Articles',
     moreItems: 'Voir plus d’articles',
-    lineDiscount: 'Remise {{amount}}',
     returnedQty: 'Retourné : {{qty}}',
     rounding: 'Arrondi',
     cashRounding: 'Arrondi espèces',

@@ -21,7 +21,6 @@ export default {
     restoreLine: 'Rétablir',
     lineDiscount: 'Remise sur la ligne',
     cartDiscount: 'Remise sur le panier',
-    lineDiscounted: 'Remise{{share}} : -{{amount}}',
     cartDiscounted: 'Remise{{share}}',
     items_one: '{{count}} article',
     items_other: '{{count}} articles',

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { Decimal, lineName, unitOf } from '../../../../rules/index.js';
+import { adjustmentsOf, Decimal, lineName, unitOf } from '../../../../rules/index.js';
 import { useFormat } from '../../hooks/useFormat';
 import ActionButton from '../../components/ActionButton';
+import LineAdjustments from '../../components/LineAdjustments';
 import Section from '../../components/Section';
 
 const LINES_AT_ONCE = 50;
@@ -25,11 +26,7 @@ const SaleLines = ({ sale, held }) => {
               <Text className="text-sm tabular-nums text-muted">
                 {`${format.lineQty(line)} × ${format.price(line.unitPrice)}`}
               </Text>
-              {new Decimal(line.lineDiscount ?? 0).gt(0) && (
-                <Text className="text-sm text-muted">
-                  {t('history.lineDiscount', { amount: format.money(line.lineDiscount) })}
-                </Text>
-              )}
+              <LineAdjustments adjustments={adjustmentsOf(line)} />
               {returned.gt(0) && (
                 <Text className="text-sm font-semibold text-warn">
                   {t('history.returnedQty', { qty: format.qty(returned, unitOf(line)) })}

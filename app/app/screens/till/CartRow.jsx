@@ -3,19 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, Text, View } from 'react-native';
 import { useStore } from 'zustand';
 import { containersOf, isPriceLabel, isZero } from '../../../../rules/index.js';
+import LineAdjustments from '../../components/LineAdjustments';
 import { isEmpties } from '../../data/till/empties.js';
 import { useFormat } from '../../hooks/useFormat';
 import { useLargeText } from '../../hooks/useLayout';
 import { usePriceText } from './usePriceText';
 
 // A line that was just removed is no longer priced, but its row is still asked once.
-const figureOf = (line, name) => (state) =>
-  state.priced.lines.find(({ id }) => id === line.id)?.[name] ?? '0';
+const pricedOf = (line, { priced }) => priced.lines.find(({ id }) => id === line.id);
+
+// As text, so that a row is drawn again only when they change.
+const adjustmentsText = (line) => (state) => {
+  const adjustments = pricedOf(line, state)?.adjustments;
+  return adjustments?.length > 0 && JSON.stringify(adjustments);
+};
 
 const lineTotalOf = (line) =>
   isEmpties(line)
     ? ({ empties }) => `-${empties?.lines.find(({ id }) => id === line.id)?.lineTotal ?? 0}`
-    : figureOf(line, 'lineTotal');
+    : (state) => pricedOf(line, state)?.lineTotal ?? '0';
 
 const CartRow = ({ cart, line }) => {
   const { t } = useTranslation();
@@ -23,7 +29,7 @@ const CartRow = ({ cart, line }) => {
   const largeText = useLargeText();
   const priceText = usePriceText();
   const lineTotal = useStore(cart.state, lineTotalOf(line));
-  const lineDiscount = useStore(cart.state, figureOf(line, 'lineDiscount'));
+  const adjustments = useStore(cart.state, adjustmentsText(line));
   const marked = useStore(cart.state, ({ markedId }) => markedId === line.id);
 
   const detail = isPriceLabel(line)
@@ -31,7 +37,7 @@ const CartRow = ({ cart, line }) => {
       ? t('till.weightUnknown')
       : format.qty(line.stockQty, line.unit)
     : `${format.lineQty(line)} × ${priceText(line.unitPrice, line.unit)}`;
-  const share = line.discount?.kind === 'percent' ? ` ${format.percent(line.discount.value)}` : '';
+  const percent = line.discount?.kind === 'percent' && line.discount.value;
 
   const size = largeText ? 'text-sm leading-4' : 'text-row';
   const total = <Text className={`font-bold tabular-nums text-ink ${size}`}>{format.money(lineTotal)}</Text>;
@@ -72,11 +78,7 @@ const CartRow = ({ cart, line }) => {
         {line.isRetired && (
           <Text className="text-sm font-semibold text-bad">{t('till.catalog.notSold')}</Text>
         )}
-        {line.discount && (
-          <Text className="text-sm font-semibold tabular-nums text-brand-dark">
-            {t('till.lineDiscounted', { share, amount: format.money(lineDiscount) })}
-          </Text>
-        )}
+        {adjustments && <LineAdjustments adjustments={JSON.parse(adjustments)} percent={percent} />}
       </View>
       {!largeText && total}
     </Pressable>

@@ -30,6 +30,11 @@ const CartTotals = ({ cart, onDiscount }) => {
 
   return (
     <View>
+      {contents.formerTotal && (
+        <Text role="alert" className="pb-1 text-sm font-semibold text-warn">
+          {t('promotions.pricedAgain', { total: format.money(contents.formerTotal) })}
+        </Text>
+      )}
       {discount && !largeText && (
         <FigureRow label={t('till.subtotal')} value={format.money(deposits.neg().plus(priced.subtotal))} />
       )}

@@ -9,6 +9,7 @@ import { useSession } from '../../hooks/useData';
 import { useFormat } from '../../hooks/useFormat';
 import Approval from '../../modals/Approval';
 import NumberEntry from '../../modals/NumberEntry';
+import MarkdownKeys from './MarkdownKeys';
 
 const PERCENT_PLACES = 2;
 
@@ -28,7 +29,8 @@ const DiscountEntry = ({ cart, line, onClose }) => {
   const format = useFormat();
   const store = useSession((session) => session.store);
   const [current] = useState(() => (line ?? cart.state.getState().cart).discount);
-  const [kind, setKind] = useState(current?.kind ?? 'percent');
+  const kinds = line ? ['percent', 'amount', 'price'] : ['percent', 'amount'];
+  const [kind, setKind] = useState(kinds.includes(current?.kind) ? current.kind : 'percent');
   const [asked, setAsked] = useState(null);
 
   const apply = useAction(async (discount, approval) => {
@@ -44,7 +46,6 @@ const DiscountEntry = ({ cart, line, onClose }) => {
     else await apply.run(discount);
   };
 
-  const kinds = line ? ['percent', 'amount', 'price'] : ['percent', 'amount'];
   const limit = format.percent(store.discountLimit ?? DEFAULT_DISCOUNT_LIMIT);
 
   return (
@@ -59,6 +60,7 @@ const DiscountEntry = ({ cart, line, onClose }) => {
         onSubmit={handleSubmit}
         onCancel={onClose}
       >
+        {line && <MarkdownKeys cart={cart} line={line} onDone={onClose} />}
         <View className="flex-row">
           <Chips
             className="flex-1"
