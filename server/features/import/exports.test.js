@@ -130,7 +130,7 @@ test("a web shop's sizes take their name from the first row, and its pictures ar
   const rows = [
     'Handle,Title,Option1 Value,Option2 Value,Variant SKU,Variant Price,Image Src',
     'tee,Tee,S,Red,,9,',
-    'tee,,M,Red,TEE-M,11,',
+    'Tee,,M,Red,TEE-M,11,',
     'tee,,,,,,back.jpg',
   ];
   await shop.load('catalog', rows.join('\n'), { taxRate: '20' });
@@ -142,7 +142,7 @@ test("a web shop's sizes take their name from the first row, and its pictures ar
 
 test('a row that ticks two taxes is refused, and one that ticks none gets no rate by itself', async () => {
   const shop = await imports.openShop();
-  const headings = 'SKU,Name,Price [A],"Tax - ""Low"" (5.5%)","Tax - ""High"" (20%)"';
+  const headings = 'SKU,Name,Price [A],"Tax - ""Low"" (5.5%)","Tax ""High"" （20%）"';
   const causes = await shop.refusal('catalog', `${headings}\nA,Tea,1,Y,Y\nB,Mug,2,N,N`);
   assert.match(causes.join('\n'), /Row 2: several taxes[^]*Row 3: the new product "B" has no tax rate/);
 });

@@ -127,12 +127,14 @@ const UNIT =
 
 // Loyverse ends a heading with the [store] that it is about, and gives each tax a column of Y and N.
 const STORE_NAME = /(?<=\S) \[[^\]]*\]$/;
-export const TAX_TICK = /^taxe? - ".*" \((\d+(?:[.,]\d+)? ?%)\)$/i;
+const TAX_TICK = /^taxe?\W+".*" ?\((\d+(?:[.,]\d+)? ?%)\)$/i;
+
+export const rateInHeading = (heading) => TAX_TICK.exec(heading.normalize('NFKC'))?.[1];
 
 const headingKey = (cell) => {
   const text = textOf(cell).slice(0, 100);
   return fold(
-    TAX_TICK.test(text) ? headingOf('catalog', 'taxTick') : text.replace(STORE_NAME, '').replace(UNIT, ''),
+    rateInHeading(text) ? headingOf('catalog', 'taxTick') : text.replace(STORE_NAME, '').replace(UNIT, ''),
   );
 };
 

@@ -20,7 +20,7 @@ const readMealVoucher = choice([
 const readKind = (cell) => (/^(services?|prestations?)$/.test(fold(textOf(cell))) ? 'service' : null);
 
 const readAge = (cell) => {
-  const [, years] = /^(\d{1,2}) ?(\+|ans|years)?$/i.exec(textOf(cell)) ?? [];
+  const [, years] = /^(\d{1,2})(?:[.,]0+)? ?(\+|ans|years)?$/i.exec(textOf(cell)) ?? [];
   if (!years) throw new BadCell('is not an age in years, such as 18.', 'notNumber');
   return Number(years) || null;
 };

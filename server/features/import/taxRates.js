@@ -1,6 +1,6 @@
 import { Decimal } from '../../../rules/index.js';
 import { BadCell, quote, readYesNo, textOf } from './cells.js';
-import { TAX_TICK } from './headings.js';
+import { rateInHeading } from './headings.js';
 
 // Those of mainland France, Corsica and the overseas departments.
 const FRENCH_RATES = ['0', '1.05', '1.75', '2.1', '5.5', '8.5', '10', '13', '20'];
@@ -51,7 +51,7 @@ export const askIfNotRates = (table, numbers, products) => {
 /** The rate of the one tax that a row ticks, where each tax has a column whose heading holds its rate. */
 export const tickedRate = (table, row, numbers) => {
   const rates = table.readAll(row, 'taxTick', (cell, heading) => {
-    const [, rate] = TAX_TICK.exec(heading) ?? [];
+    const rate = rateInHeading(heading);
     if (!rate) throw new BadCell('is under a heading that holds no rate.');
     return readYesNo(cell) ? [numbers.taxRate(rate)] : [];
   });

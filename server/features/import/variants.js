@@ -13,7 +13,7 @@ export const spreadVariants = (table) => {
   if (!table.has('handle')) return;
   const firstRows = new Map();
   table.keepRows((row) => {
-    const handle = table.peek(row, 'handle');
+    const handle = table.peek(row, 'handle').toLowerCase();
     if (!handle) return true;
     if (firstRows.has(handle) && !OWN.some((field) => table.isFilled(row, field))) return false;
     if (!firstRows.has(handle)) firstRows.set(handle, { cells: [...row.cells] });
