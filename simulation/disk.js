@@ -26,7 +26,8 @@ export const createDisk = ({ hasTransactions = true } = {}) => {
     driver: { exec: mortal('exec'), run: mortal('run'), all: mortal('all'), close: real.close },
     /** What the disk holds, whatever state the app is in. */
     read: (sql, ...params) => connection.prepare(sql).all(params),
-    killIn: (moments) => (momentsLeft = moments),
+    // A later kill must not revive an app that is dead already.
+    killIn: (moments) => (momentsLeft = Math.min(momentsLeft, moments)),
     isKilled: () => momentsLeft <= 0,
     fill: () => connection.pragma('max_page_count = 1'),
     makeRoom: () => connection.pragma(`max_page_count = ${NO_PAGE_LIMIT}`),
