@@ -13,6 +13,7 @@ export const ENTRY_KINDS = Object.freeze({
   cancellation: { sign: -1, holdsGoods: true, ofSale: true, standard: true },
   return: { sign: -1, holdsGoods: true, ofSale: true, standard: true },
   payout: { sign: -1, holdsGoods: true },
+  looseReturn: { sign: -1, holdsGoods: true },
   settlement: { sign: 1, settlesAccount: true },
 });
 

@@ -10,6 +10,7 @@ import { Refusal } from './Refusal.js';
  * - `needsNetwork`: it can't be taken offline.
  * - `needsReference`: the cashier scans or types its number.
  * - `paysOnce`: its reference names one piece of paper, which can't pay twice.
+ * - `isInternal`: the till takes it by itself, and no store switches it on. See refunds/exchange.js.
  * - `refundOrder`: the lowest is refunded first. Cash comes last, so that buying with a voucher and a coin, then
  *   returning, never turns the voucher into cash.
  */
@@ -24,13 +25,16 @@ const TABLE = {
   giftCard: { refundOrder: 3 },
   storeCredit: { refundOrder: 2 },
   account: { refundOrder: 1 },
+  exchange: { isInternal: true },
 };
 
 export const TENDERS = Object.freeze(Object.keys(TABLE));
 export const STANDARD_TENDERS = Object.freeze(TENDERS.filter((method) => TABLE[method].standard));
 
 /** What a store's `tenders` setting may list. Every store takes cash. */
-export const SWITCHABLE_TENDERS = Object.freeze(TENDERS.filter((method) => method !== 'cash'));
+export const SWITCHABLE_TENDERS = Object.freeze(
+  TENDERS.filter((method) => method !== 'cash' && !TABLE[method].isInternal),
+);
 
 /** The tenders that a store takes, in the table's order. */
 export const tendersOf = ({ tenders }) => [

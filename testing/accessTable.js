@@ -208,6 +208,7 @@ export const FLAGGED_UNDER_ANOTHER_NAME = [
   'sale',
   'cancellation',
   'return',
+  'looseReturn',
   'payout',
   'settlement',
   'cash_move',
@@ -235,6 +236,19 @@ export const OUTBOX_TYPES = {
         total: '2.00',
         refunds: [{ paymentId: 'a-payment', method: 'cash', amount: '2.00' }],
         lines: [{ saleLine: 0, productId: place.productId, qty: '1', lineTotal: '2.00', restock: true }],
+      }),
+  },
+  looseReturn: {
+    roles: TILL,
+    payload: (cashierId) =>
+      tillRecord(cashierId, {
+        reason: 'No receipt',
+        total: '2.00',
+        taxes: [{ rate: '0', net: '2.00', tax: '0.00' }],
+        refunds: [{ paymentId: 'a-payment', method: 'storeCredit', amount: '2.00' }],
+        lines: [
+          { productId: 'mai-101', qty: '1', lineTotal: '2.00', restock: true, ...each('taxRate tax', '0') },
+        ],
       }),
   },
   payout: {

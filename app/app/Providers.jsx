@@ -23,7 +23,10 @@ const Providers = ({ data, initialState, children }) => {
 
   // What one user read from the server is not for the next one.
   useEffect(
-    () => data.session.state.subscribe(({ user }, before) => before.user && !user && client.clear()),
+    () =>
+      data.session.state.subscribe(
+        ({ user }, before) => before.user && user?.id !== before.user.id && client.clear(),
+      ),
     [client, data],
   );
 

@@ -61,6 +61,16 @@ const paymentRows = ({ payments, cashRounding, change }, { language, words, row,
   rowUnlessZero(words.change, change, { bold: true }),
 ];
 
+const refundLabel = (refund, words) => words[`${refund.method}Refund`] ?? tenderLabel(refund, words);
+
+const exchangeRows = ({ returnNumber, total, refunds }, { words, row }) => [
+  block.rule(),
+  row(`${words.return} ${returnNumber}`, negative(total)),
+  refunds.map((refund) =>
+    row(`${words.handedBack} ${refundLabel(refund, words)}`, refund.amount, { bold: true }),
+  ),
+];
+
 const settlementBody = (settlement, pen) => [
   block.rule(),
   pen.row(pen.words.settlement, settlement.total, { bold: true }),
@@ -88,6 +98,7 @@ const saleBody = (sale, store, pen) => {
     rowUnlessZero(words.saved, amountSaved(sale.lines)),
     rowUnlessZero(words.deposits, sum(sale.lines.filter(isDeposit).map((line) => grossOf(line, currency)))),
     paymentRows(sale, pen),
+    sale.exchange && exchangeRows(sale.exchange, pen),
   ];
 };
 
@@ -104,9 +115,7 @@ const refundBody = (entry, { language, words, row, rowUnlessZero }) => [
   block.rule(),
   row(words.refund, entry.total, { bold: true, large: true }),
   rowUnlessZero(words.cashRounding, entry.cashRounding),
-  entry.refunds.map((refund) =>
-    row(words[`${refund.method}Refund`] ?? tenderLabel(refund, words), refund.amount),
-  ),
+  entry.refunds.map((refund) => row(refundLabel(refund, words), refund.amount)),
 ];
 
 /** The receipt of a sale, or the slip of a cancellation or a return. Its QR code finds the sale again. */

@@ -1,4 +1,6 @@
 export * from './standing.js';
+export * from './exchange.js';
+export * from './looseReturn.js';
 export * from './priceRefund.js';
 export * from './restock.js';
 export * from './scannedLines.js';

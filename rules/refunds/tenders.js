@@ -6,10 +6,14 @@ const amountOf = (list) => sum(list.map(({ amount }) => amount));
 const isCash = ({ method }) => tenderOf(method).givesChange;
 const isMealVoucher = ({ method }) => method === 'mealVoucher';
 
+// Goods that an exchange paid for go back as what first paid: cash as cash, and anything else as a voucher.
+const asRefundable = (payment) =>
+  payment.method === 'exchange' ? { ...payment, method: payment.refundsAs ?? 'voucher' } : payment;
+
 /** Each tender of a sale with what it has `left` to give back, in the order of refunds. All of its cash counts as one. */
 const refundableTenders = (sale, linked) => {
   const earlier = linked.flatMap(({ record }) => record.refunds);
-  const approved = sale.payments.filter(({ status }) => status === 'approved');
+  const approved = sale.payments.filter(({ status }) => status === 'approved').map(asRefundable);
   const cash = approved.filter(isCash);
   const owed = sum([sale.total, sale.cashRounding ?? 0]);
   const change = sale.change ?? atLeastZero(amountOf(approved).minus(owed));

@@ -1,8 +1,8 @@
 import { Type } from '@sinclair/typebox';
 import { LIMITS } from '../limits.js';
 import { TENDERS } from '../tenders.js';
-import { Code, Id, Instant, maybe, Name, oneOf, Reason, Signed, Unsigned } from './common.js';
-import { LineKind, tillFields } from './sale.js';
+import { Code, Currency, Id, Instant, maybe, Name, oneOf, Reason, Signed, Unsigned } from './common.js';
+import { LineKind, TaxTable, tillFields } from './sale.js';
 
 /** Goods that come back. `saleLine` is the line's place in the sale; `lineTotal` is what was really paid for `qty`. */
 const RefundLine = Type.Object({
@@ -36,7 +36,8 @@ export const Refund = Type.Object({
   faceValue: maybe(Unsigned),
 });
 
-const Refunds = Type.Array(Refund, { maxItems: LIMITS.paymentsPerSale });
+// An exchange may split one refund in two.
+const Refunds = Type.Array(Refund, { maxItems: LIMITS.paymentsPerSale + 1 });
 const lines = (minItems) => Type.Array(RefundLine, { minItems, maxItems: LIMITS.linesPerSale });
 
 export const Cancellation = Type.Object({
@@ -64,8 +65,26 @@ export const Return = Type.Object({
   total: Unsigned,
   refunds: Refunds,
   lines: lines(1),
+  exchangeSaleId: maybe(Id),
   saleNumber: maybe(Code),
   ...tillFields,
 });
 
-export const payloads = { cancellation: Cancellation, return: Return };
+const LooseLine = Type.Object({
+  ...Type.Omit(RefundLine, ['saleLine']).properties,
+  taxRate: Unsigned,
+  tax: Signed,
+});
+
+/** Goods that came back without a receipt, for store credit. */
+const LooseReturn = Type.Object({
+  ...Type.Omit(Return, ['saleId', 'saleNumber', 'exchangeSaleId']).properties,
+  currency: Currency,
+  taxes: TaxTable,
+  lines: Type.Array(LooseLine, { minItems: 1, maxItems: LIMITS.linesPerSale }),
+  refunds: Type.Array(Type.Object({ ...Refund.properties, method: Type.Literal('storeCredit') }), {
+    maxItems: 1,
+  }),
+});
+
+export const payloads = { cancellation: Cancellation, return: Return, looseReturn: LooseReturn };

@@ -107,6 +107,8 @@ export const Payment = Type.Object({
   amount: Unsigned,
   // What a meal voucher is worth, which may be more than it paid.
   faceValue: maybe(Unsigned),
+  // How the `exchange` tender goes back.
+  refundsAs: maybe(oneOf(['cash', 'voucher'])),
   status: oneOf(['approved', 'declined', 'pending']),
   terminalRef: maybe(Code),
   // This cash is what a payout owed for empties, and never left the drawer.
@@ -118,6 +120,17 @@ export const Payment = Type.Object({
   cardMode: maybe(oneOf(['standalone', 'linked'])),
   reference: maybe(Code),
   approval: maybe(Approval),
+});
+
+/** The return that a sale was exchanged for, with the `refunds` that were left to hand back. */
+const Exchange = Type.Object({
+  returnId: Id,
+  returnNumber: Code,
+  saleId: Id,
+  total: Unsigned,
+  refunds: Type.Array(Type.Object({ paymentId: Id, method: oneOf(TENDERS), amount: Unsigned }), {
+    maxItems: LIMITS.paymentsPerSale,
+  }),
 });
 
 export const Sale = Type.Object({
@@ -140,6 +153,7 @@ export const Sale = Type.Object({
   payments: Type.Array(Payment, { maxItems: LIMITS.paymentsPerSale }),
   taxMode: maybe(oneOf(TAX_MODES)),
   change: maybe(Unsigned),
+  exchange: maybe(Exchange),
   ...tillFields,
   approval: maybe(DiscountApproval),
 });

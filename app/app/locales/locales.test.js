@@ -69,7 +69,7 @@ test('every refusal of the app and of the rules has a sentence', () => {
 });
 
 test('every tender has all the words that its row calls for', () => {
-  for (const method of TENDERS) {
+  for (const method of TENDERS.filter((each) => !tenderOf(each).isInternal)) {
     const { givesChange, losesExcess, needsNetwork, needsReference } = tenderOf(method);
     const form = ['title', 'reference', 'hint', 'value', 'take', ...(losesExcess ? ['excess'] : [])];
     const keys = [

@@ -1,48 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
+import { Text } from 'react-native';
 import { PIN_DIGITS, PIN_PATTERN, Refusal } from '../../../rules/index.js';
 import ActionButton from '../components/ActionButton';
 import Chips from '../components/Chips';
 import Dialog from '../components/Dialog';
 import Notice from '../components/Notice';
 import NumberPad from '../components/NumberPad';
+import PinReadout from '../components/PinReadout';
 import { approve, listApprovers } from '../data/approvals/index.js';
 import { useAction } from '../hooks/useAction';
 import { useData, useSession } from '../hooks/useData';
 import { useLargeText } from '../hooks/useLayout';
-
-/** A dot for each digit of `name`'s PIN typed so far, or what was wrong with the last one. */
-const PinReadout = ({ name, length, problem }) => {
-  const { t } = useTranslation();
-  return (
-    <View
-      className={`min-h-16 items-center justify-center gap-1 rounded border-2 px-2 py-1 ${problem ? 'border-bad' : 'border-brand'}`}
-    >
-      <Text numberOfLines={1} className="text-center text-sm text-muted">
-        {t('approval.pinOf', { name })}
-      </Text>
-      {problem ? (
-        <Text role="alert" className="text-center text-sm font-bold text-bad">
-          {problem}
-        </Text>
-      ) : (
-        <View
-          role="status"
-          aria-label={t('approval.digits', { count: length })}
-          className="h-5 flex-row items-center gap-2"
-        >
-          {Array.from({ length: Math.max(length, PIN_DIGITS.fewest) }, (_dot, place) => (
-            <View
-              key={place}
-              className={`h-3 w-3 rounded-full border ${place < length ? 'border-ink bg-ink' : 'border-edge bg-surface'}`}
-            />
-          ))}
-        </View>
-      )}
-    </View>
-  );
-};
 
 /** A manager picks their name and signs `subject` with their PIN. `message` tells them what they sign. */
 const Approval = ({ subject, message, onApproved, onCancel }) => {
@@ -99,7 +68,16 @@ const Approval = ({ subject, message, onApproved, onCancel }) => {
     <Dialog
       title={t('approval.title')}
       onClose={() => submit.busy || onCancel()}
-      readout={approver && <PinReadout name={approver.displayName} length={pin.length} problem={problem} />}
+      readout={
+        approver && (
+          <PinReadout
+            label={t('approval.pinOf', { name: approver.displayName })}
+            fewest={PIN_DIGITS.fewest}
+            length={pin.length}
+            problem={problem}
+          />
+        )
+      }
       keypad={keypad}
       footer={footer}
     >

@@ -5,7 +5,7 @@ import { restoredAt } from '../feed/restores.js';
 
 // The money has already changed hands, so these items are stored and flagged even when their author is in doubt.
 const MOVED_MONEY = new Set(
-  'sale cancellation return payout settlement cash_move till_closing card_slip cart_refund refund_settlement'.split(
+  'sale cancellation return looseReturn payout settlement cash_move till_closing card_slip cart_refund refund_settlement'.split(
     ' ',
   ),
 );

@@ -7,16 +7,9 @@ import { queuePosting } from '../../core/postings/queue.js';
 import { creditLastEntry } from '../invoices/issue.js';
 import { entriesOfSale, findEntry, storeEntry } from '../../core/ledger/entries.js';
 import { correctedTime, moveStock } from '../../core/stock/moveStock.js';
+import { isStored } from './isStored.js';
 import { judgeCancellation, judgeReturn } from './judge.js';
-
-/** Whether this very entry came before, under another outbox id. */
-const isStored = async ({ trx }, id, payload) => {
-  const row = await trx.selectFrom('ledger').select('record').where('id', '=', id).executeTakeFirst();
-  if (row && canonical(JSON.parse(row.record)) !== canonical(payload)) {
-    throw new Refusal('id_reused', 'This id was already used for other content', { field: 'payload.id' });
-  }
-  return Boolean(row);
-};
+import { storeLooseReturn } from './looseReturns.js';
 
 const takeBack = (kind, judge) => async (write, item) => {
   const { store } = write;
@@ -92,6 +85,12 @@ export default {
       action: 'sale.returned',
       authorOf: ({ payload }) => payload.cashierId,
       apply: takeBack('return', judgeReturn),
+    },
+    looseReturn: {
+      roles: ACCESS.till,
+      action: 'return.loose',
+      authorOf: ({ payload }) => payload.cashierId,
+      apply: storeLooseReturn,
     },
   },
 };

@@ -8,6 +8,7 @@ const ACTIONS = {
   sale: 'sale.paid',
   cancellation: 'sale.cancelled',
   return: 'sale.returned',
+  looseReturn: 'return.loose',
   payout: 'payout.made',
   settlement: 'account.settled',
 };

@@ -4,18 +4,16 @@ import {
   priceCancellation,
   priceReturn,
   priceReturnToCredit,
-  refundMovements,
   refundSubject,
   Refusal,
   whyNotCancel,
   whyNotReturn,
   withDeposits,
 } from '../../../../rules/index.js';
-import { queueRefundRequest } from '../cards/refunds.js';
 import { reserveCardsForRefund } from '../customers/balances.js';
 import { newCard } from '../ledger/balances.js';
-import { bookEntry } from '../ledger/bookEntry.js';
 import { readSaleWithLinked } from '../ledger/readSaleWithLinked.js';
+import { bookRefund } from '../history/bookRefund.js';
 import { refreshSale } from '../history/merge.js';
 
 const quote = async (db, store, { kind, id, saleId, lines, toStoreCredit, at }) => {
@@ -73,24 +71,9 @@ const takeBack = async (data, { kind, id, saleId, lines, toStoreCredit, reason, 
       at: op.now,
     });
     if (canonical(approval.subject) !== canonical(subject)) throw new Refusal('refund_changed');
-    const record = await bookEntry(
-      op,
-      kind,
-      {
-        ...figures,
-        refunds: await withNewCredit(op, figures.refunds),
-        ...describe(op, reason.trim()),
-        currency: sale.currency,
-        cashierName: op.user.displayName,
-        approval,
-      },
-      {
-        movements: refundMovements(op.store, sale, linked, figures.lines),
-        audit: { saleNumber: figures.saleNumber, reason: reason.trim(), approverId: approval.approverId },
-      },
-    );
-    await queueRefundRequest(op, kind, record);
-    return record;
+    const refunds = await withNewCredit(op, figures.refunds);
+    const fields = { ...figures, refunds, ...describe(op, reason.trim()), approval };
+    return bookRefund(op, kind, { sale, linked }, fields);
   });
 };
 

@@ -1,4 +1,5 @@
 import { sha256Hex, stretch, STRETCH_ROUNDS, verifierOf } from '../../../../rules/index.js';
+import { createShortCodes } from './shortCodes.js';
 
 // Secure storage takes few characters in a key and little in a value, so only the secrets go there.
 const vaultKey = (userId) => `account.${sha256Hex(userId)}`;
@@ -7,11 +8,13 @@ const nameKey = (username) => username.trim().toLowerCase();
 
 /** The people who signed in online on this device, with what it takes to let them in again offline. */
 export const createAccounts = ({ db, vault, newId, digest }) => {
+  const codes = createShortCodes({ vault, newId, digest });
   const verifierFor = async (password, recipe) => verifierOf(await stretch(password, recipe), digest);
 
   const forget = async (userId) => {
     await db.run('DELETE FROM accounts WHERE user_id = ?', [userId]);
     await vault.remove(vaultKey(userId));
+    await codes.forget(userId);
   };
 
   const load = async (column, value) => {
@@ -23,6 +26,7 @@ export const createAccounts = ({ db, vault, newId, digest }) => {
   const users = async () => (await db.all('SELECT user FROM accounts')).map(({ user }) => JSON.parse(user));
 
   return {
+    codes,
     forget,
     users,
     forgetAll: async () => {

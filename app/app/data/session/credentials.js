@@ -20,13 +20,18 @@ const deviceSecretOf = async (db) =>
     return secret;
   });
 
-const checkOffline = async (data, accounts, { username, password }) => {
-  const account = await accounts.byUsername(username);
-  if (!account || account.expiresMs <= data.clock.now()) throw new Refusal('connection_needed');
+/** Checks a saved account's password on this device, with limited tries. */
+export const checkPassword = async (data, accounts, account, password) => {
   const lock = { name: `password.${account.user.id}`, lockedCode: 'sign_in_locked' };
   if (!(await tryWithLockout(data, lock, () => accounts.hasPassword(account, password)))) {
     throw new Refusal('wrong_credentials');
   }
+};
+
+const checkOffline = async (data, accounts, { username, password }) => {
+  const account = await accounts.byUsername(username);
+  if (!account || account.expiresMs <= data.clock.now()) throw new Refusal('connection_needed');
+  await checkPassword(data, accounts, account, password);
   return { ...account, offline: true };
 };
 

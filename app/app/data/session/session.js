@@ -3,6 +3,7 @@ import { DAY_MS, Refusal } from '../../../../rules/index.js';
 import { readMeta, writeMeta } from '../db/meta.js';
 import { runOperation } from '../outbox/operation.js';
 import { createAccounts } from './accounts.js';
+import { cashierActions } from './cashiers.js';
 import { checkCredentials, forgetEveryone, renewAccount } from './credentials.js';
 import { readStaff, readStores, saveStoreAndStaff } from './stores.js';
 
@@ -30,10 +31,10 @@ export const openSession = async (data) => {
   const nearEnd = ({ expiresMs }) =>
     expiresMs - clock.now() <= WARNING_MS ? new Date(expiresMs).toISOString() : null;
 
-  const show = async (opened) => {
+  const show = async (opened, { byCode = false } = {}) => {
     const view = await viewOf(opened.user);
     account = opened;
-    state.setState({ ...view, endsAt: nearEnd(opened) });
+    state.setState({ ...view, endsAt: nearEnd(opened), byCode });
   };
 
   const record = (actor, action, details, write) =>
@@ -52,6 +53,16 @@ export const openSession = async (data) => {
         await writeMeta(tx, `storeId.${opened.user.id}`, store.id);
       },
     );
+
+  const takeOver = async (opened, store) => {
+    const { user } = opened;
+    await record({ user, store }, 'session.took_over', {}, async (tx) => {
+      await writeMeta(tx, `storeId.${user.id}`, store.id);
+      await writeMeta(tx, 'userId', user.id);
+    });
+    renewedMs = null;
+    await show(opened, { byCode: true });
+  };
 
   const end = async (endedBy) => {
     account = null;
@@ -92,9 +103,11 @@ export const openSession = async (data) => {
     state,
     checkExpiry,
     token: () => account?.token,
+    ...cashierActions(data, { accounts, state, record, takeOver, end }),
 
     signIn: async (credentials) => {
       const opened = await checkCredentials(data, accounts, credentials);
+      await accounts.codes.revive(opened.user.id);
       const { store } = await viewOf(opened.user);
       if (store) await enter(opened, store);
       await writeMeta(db, 'userId', opened.user.id);
@@ -111,6 +124,7 @@ export const openSession = async (data) => {
 
     signOut: async () => {
       const actor = state.getState();
+      if (actor.user) await accounts.codes.suspend(actor.user.id);
       await end(null);
       if (actor.store) await record(actor, 'session.signed_out', {}, () => {});
     },

@@ -4,6 +4,7 @@ import { bookEntry } from '../ledger/bookEntry.js';
 import { noteChangeDue } from './changeDue.js';
 import { isSettling } from './customerCart.js';
 import { bookPayout, emptiesPayment } from './empties.js';
+import { bookExchange } from './exchange.js';
 
 // What only the open cart needs to know of a line stays out of the record.
 const saleLine = ({ discount, formerPrice, isRetired, deposit, paid, adjustments, ...line }) => ({
@@ -42,6 +43,9 @@ export const bookSale = async (op, cart, { priced, empties, settlement }) => {
   if (priced.lines.length === 0) return bookPayout(op, cart, empties);
   if (isSettling(cart)) return bookSettlement(op, cart, priced, settlement);
   const { store } = op;
+  const { exchange, payments: exchanged = [] } = cart.exchange
+    ? await bookExchange(op, cart, priced.total)
+    : {};
   const sale = {
     id: cart.id,
     storeId: store.id,
@@ -57,7 +61,8 @@ export const bookSale = async (op, cart, { priced, empties, settlement }) => {
     cartDiscount: priced.cartDiscount,
     total: priced.total,
     taxes: priced.taxes,
-    payments: empties ? [emptiesPayment(cart, empties), ...cart.payments] : cart.payments,
+    payments: [...exchanged, ...(empties ? [emptiesPayment(cart, empties)] : []), ...cart.payments],
+    exchange,
     change: settlement.change,
     cashRounding: settlement.cashRounding,
     approval: cart.approval ?? undefined,

@@ -2,7 +2,9 @@ import { releaseUnusedHolds } from './balanceTenders.js';
 import { openCartState } from './cartState.js';
 import { customerActions } from './customer.js';
 import { discountActions } from './discounts.js';
+import { exchangeActions } from './exchange.js';
 import { goodsActions } from './goods.js';
+import { looseReturnActions } from './looseReturn.js';
 import { parkingActions } from './parking.js';
 import { markdownActions, openPromotions } from './promotions.js';
 import { repricing } from './repricing.js';
@@ -50,6 +52,8 @@ const createCart = async (data, store) => {
     ...markdownActions(core),
     ...tenders,
     payFromBalance: (tender) => tenders.payFromBalance(tender).finally(releaseHolds),
+    ...exchangeActions(core),
+    ...looseReturnActions(core),
     ...parking,
     resume: async (cartId) => {
       const outcome = await parking.resume(cartId);

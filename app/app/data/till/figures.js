@@ -11,6 +11,7 @@ import {
 import { outgrowsMealVouchers } from './tenderLimits.js';
 import { checkMoneyLines } from './customerCart.js';
 import { isEmpties, settleAfterEmpties } from './empties.js';
+import { dueAfterExchange } from './exchange.js';
 
 export const emptyCart = (id) => ({ id, lines: [], discount: null, approval: null, payments: [] });
 
@@ -31,7 +32,11 @@ export const cartFigures = (cart, store) => {
   return {
     priced,
     empties,
-    settlement: settleAfterEmpties({ total: priced.total, payments: cart.payments }, empties, store),
+    settlement: settleAfterEmpties(
+      { total: dueAfterExchange(cart, priced.total), payments: cart.payments },
+      empties,
+      store,
+    ),
     hasTooManyMealVouchers: outgrowsMealVouchers(store, cart, priced),
     toApprove: discountToApprove(
       { id: cart.id, currency, ...priced },

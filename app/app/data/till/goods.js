@@ -15,7 +15,13 @@ export const goodsActions = ({ state, inTurn, show, commit, price, today, newId,
     return commit((op) => {
       op.audit(action, 'sale', cart.id, details);
       // The next customer must not inherit an emptied cart's discount, approval or declined cards.
-      return { cart: cart.lines.length > 0 ? cart : emptyCart(newId()), markedId };
+      return {
+        cart:
+          cart.lines.length > 0
+            ? cart
+            : { ...emptyCart(newId()), ...(cart.exchange && { exchange: cart.exchange }) },
+        markedId,
+      };
     });
   };
 
@@ -70,7 +76,7 @@ export const goodsActions = ({ state, inTurn, show, commit, price, today, newId,
         if (cart.id !== cartId) throw new Refusal('line_gone', 'That line belongs to another cart');
         const index = before.lines.indexOf(line);
         const lines = [...cart.lines.slice(0, index), line, ...cart.lines.slice(index)];
-        const next = cart.lines.length === 0 ? before : { ...cart, lines };
+        const next = cart.lines.length === 0 ? { ...before, exchange: cart.exchange } : { ...cart, lines };
         await commitGoods(next, line.id, 'cart.line_restored', describeLine(line));
       }),
   };

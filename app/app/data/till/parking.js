@@ -34,7 +34,7 @@ export const parkingActions = ({ inTurn, commit, newId }) => {
         await commit(async (op) => {
           const cart = await takeParkedCart(op, cartId);
           if (!cart) throw new Refusal('parked_cart_gone', 'That cart is no longer parked');
-          if (now.cart.lines.length > 0) await park(op, now);
+          if (now.cart.lines.length > 0 || now.cart.exchange) await park(op, now);
           op.audit('cart.resumed', 'sale', cart.id, {});
           return { cart };
         });

@@ -16,6 +16,7 @@ import { secureBalance } from './balanceTenders.js';
 import { bookSale } from './bookSale.js';
 import { cardFollowing } from './cardFollowing.js';
 import { tenderFits } from './customerCart.js';
+import { checkExchange } from './exchange.js';
 import { checkApproved, checkFits, emptyCart } from './figures.js';
 import { checkCashCeiling, roomFor } from './tenderLimits.js';
 import { checkVoucherIsNew } from './vouchers.js';
@@ -36,9 +37,10 @@ const describePayment = ({ id, method, amount, terminalRef, reference, approval 
   approverId: approval?.approverId,
 });
 
-const checkPayable = (now) => {
+const checkPayable = async (data, now) => {
   if (now.cart.lines.length === 0) throw new Refusal('cart_empty', 'The cart is empty');
   checkApproved(now);
+  await checkExchange(data, now);
 };
 
 /** The cart's actions on money. Each answers `{ payment?, sale? }`, with the sale once it is paid in full. */
@@ -65,7 +67,7 @@ export const tenderActions = (data, core) => {
 
   const take = (tender, fields, seen) =>
     once(async (now) => {
-      checkPayable(now);
+      await checkPayable(data, now);
       const { cart, settlement } = now;
       if (!tenderFits(cart, tender.method)) throw new Refusal('tender_unfit');
       const remaining = roomFor(tender.method, store(), now);
@@ -79,7 +81,8 @@ export const tenderActions = (data, core) => {
       const next = { ...cart, payments: [...cart.payments, payment] };
       if (tender.method === 'cash') checkCashCeiling(store(), next, price(next).settlement);
       // The last place is kept for the tender that finishes the sale.
-      if (next.payments.length >= LIMITS.paymentsPerSale && !price(next).settlement.isPaid) {
+      const places = LIMITS.paymentsPerSale - (cart.exchange ? 2 : 0);
+      if (next.payments.length >= places && !price(next).settlement.isPaid) {
         throw new Refusal('too_many_tenders', 'Pay all that remains with one tender');
       }
       return commitPayment(next, payment);
@@ -144,8 +147,8 @@ export const tenderActions = (data, core) => {
 
     /** Finishes a sale that needs no tender, such as one given away. */
     complete: () =>
-      once((now) => {
-        checkPayable(now);
+      once(async (now) => {
+        await checkPayable(data, now);
         if (!now.settlement.isPaid) throw new Refusal('sale_unpaid', 'The sale is not paid in full');
         return commitPayment(now.cart);
       }),

@@ -21,6 +21,7 @@ import { roomFor } from '../../data/till/tenderLimits.js';
 import { tenderObstacle } from '../../data/till/tenders.js';
 import { salePaidByVoucher } from '../../data/till/vouchers.js';
 import { dueAfterEmpties } from '../../data/till/empties.js';
+import { dueAfterExchange } from '../../data/till/exchange.js';
 import { useAction } from '../../hooks/useAction';
 import { useData, useSession, useSync } from '../../hooks/useData';
 import { useFormat } from '../../hooks/useFormat';
@@ -194,7 +195,7 @@ const Payment = ({ cart, onPaid, onScan, onClose }) => {
       subtitle={
         !largeText &&
         t(isPartlyPaid ? 'till.payment.totalAndPaid' : 'till.payment.total', {
-          total: format.money(dueAfterEmpties(now)),
+          total: format.money(dueAfterExchange(contents, dueAfterEmpties(now))),
           paid: format.money(settlement.tendered),
         })
       }

@@ -1,7 +1,15 @@
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { Decimal, ENTRY_KINDS, ledgerFigures, receiptDocument, Refusal } from '../../../../rules/index.js';
+import {
+  Decimal,
+  ENTRY_KINDS,
+  exchangeRefunds,
+  ledgerFigures,
+  receiptDocument,
+  Refusal,
+  sum,
+} from '../../../../rules/index.js';
 import ActionButton from '../../components/ActionButton';
 import BigFigure from '../../components/BigFigure';
 import Dialog from '../../components/Dialog';
@@ -16,12 +24,13 @@ import { useFormat } from '../../hooks/useFormat';
 import { usePrinter } from '../../hooks/usePrinter';
 import { useTapGuard } from '../../hooks/useTapGuard';
 import EmailReceipt from './EmailReceipt';
+import HandBack from './HandBack';
 
 // A sale ends on its change, and hundreds of lines are slow to draw: their paper waits to be asked for.
 const PREVIEW_LINES = 40;
 
 /** Hands over a record that is already saved: nothing that fails here can undo it. */
-const Receipt = ({ kind = 'sale', record, duplicate = false, onScan, onDone }) => {
+const Receipt = ({ kind = 'sale', record, duplicate = false, onScan, onDone, children }) => {
   const { t } = useTranslation();
   const data = useData();
   const errorText = useErrorText();
@@ -42,12 +51,17 @@ const Receipt = ({ kind = 'sale', record, duplicate = false, onScan, onDone }) =
   );
   const cash = new Decimal(ledgerFigures(kind, record).tenders.cash);
   const comesIn = ENTRY_KINDS[kind].sign > 0;
-  const handBack = comesIn ? new Decimal(record.change ?? 0) : cash.neg();
+  const exchanged = exchangeRefunds(record);
+  const exchangedCash = sum(exchanged.filter(({ method }) => method === 'cash').map(({ amount }) => amount));
+  const otherRefunds = exchanged.filter(({ method }) => method !== 'cash');
+  const handBack = comesIn ? exchangedCash.plus(record.change ?? 0) : cash.neg();
   const [headline, figure] = handBack.gt(0)
     ? [comesIn ? 'change' : 'handBack', handBack]
     : [comesIn ? 'paid' : 'refund', record.total];
 
-  const handleShown = useEffectEvent(() => !duplicate && !cash.eq(0) && printer.openDrawer());
+  const handleShown = useEffectEvent(
+    () => !duplicate && (!cash.eq(0) || handBack.gt(0)) && printer.openDrawer(),
+  );
   useEffect(() => void handleShown(), []);
 
   const { run: saveChoice } = useAction((channel) =>
@@ -135,6 +149,8 @@ const Receipt = ({ kind = 'sale', record, duplicate = false, onScan, onDone }) =
             )}
           </View>
         )}
+        {!duplicate && otherRefunds.length > 0 && <HandBack refunds={otherRefunds} />}
+        {children}
         {previewed ? (
           <DocumentView document={document} />
         ) : (

@@ -11,7 +11,7 @@ import { useData } from '../../hooks/useData';
 import { useLargeText } from '../../hooks/useLayout';
 import Receipt from '../../modals/receipt/Receipt';
 import RefundRequests from '../refunds/RefundRequests';
-import CancelOrReturn from './CancelOrReturn';
+import CancelOrReturn from '../../modals/CancelOrReturn';
 import InvoiceAction from './invoice/InvoiceAction';
 import LoneEntry from './LoneEntry';
 import SaleFigures from './SaleFigures';

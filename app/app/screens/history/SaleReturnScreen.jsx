@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import {
   Decimal,
+  exchangeCredit,
   followsGoods,
   isMeasured,
   isPriceLabel,
@@ -25,13 +26,14 @@ import LongList from '../../components/LongList';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import { quoteReturn, returnGoods } from '../../data/refunds/cancelOrReturn.js';
+import { openCart } from '../../data/till/cart.js';
 import { useAction } from '../../hooks/useAction';
 import { useData, useSession } from '../../hooks/useData';
 import { useFormat } from '../../hooks/useFormat';
 import { useQuestion } from '../../hooks/useQuestion';
 import NumberEntry from '../../modals/NumberEntry';
 import { useProductScan } from '../scanning/useProductScan';
-import CancelOrReturn from './CancelOrReturn';
+import CancelOrReturn from '../../modals/CancelOrReturn';
 import ReturnLine from './ReturnLine';
 import SaleGone from './SaleGone';
 import { useSaleDetail } from './useSaleDetail';
@@ -88,8 +90,8 @@ const ReturnForm = ({ detail: { sale, linked, held, whyNotReturn: closed } }) =>
   const why = whyNotReturn({ sale, linked, lines });
   const total = why ? '0' : priceReturn({ store, sale, linked, lines }).total;
 
-  const start = useAction(async () =>
-    setQuote({ lines, ...(await quoteReturn(data, { saleId: sale.id, lines })) }),
+  const start = useAction(async (kind) =>
+    setQuote({ kind, lines, ...(await quoteReturn(data, { saleId: sale.id, lines })) }),
   );
 
   const outcome = useProductScan({
@@ -103,6 +105,11 @@ const ReturnForm = ({ detail: { sale, linked, held, whyNotReturn: closed } }) =>
       return true;
     },
   });
+
+  const handleExchange = async (decision) => {
+    await (await openCart(data)).startExchange({ quote, ...decision });
+    navigation.reset({ index: 1, routes: [{ name: 'Home' }, { name: 'Till' }] });
+  };
 
   const handleTyped = (qty) => {
     choose(typing, { qty: toPlain(qty) });
@@ -126,13 +133,24 @@ const ReturnForm = ({ detail: { sale, linked, held, whyNotReturn: closed } }) =>
     <>
       {why === 'return_exceeds_sale' && !quote && <Notice tone="warn" message={t(`errors.${why}`)} />}
       <FigureRow strong testID="return-total" label={t('history.return.total')} value={format.money(total)} />
-      <ActionButton
-        large
-        label={t('history.return.continue')}
-        disabled={Boolean(why)}
-        busy={start.busy}
-        onPress={start.run}
-      />
+      <View className="flex-row flex-wrap gap-2">
+        <ActionButton
+          variant="secondary"
+          className="grow"
+          icon="swap-horiz"
+          label={t('exchange.action')}
+          disabled={Boolean(why)}
+          onPress={() => start.run('exchange')}
+        />
+        <ActionButton
+          large
+          className="grow-[3]"
+          label={t('history.return.continue')}
+          disabled={Boolean(why)}
+          busy={start.busy}
+          onPress={() => start.run('return')}
+        />
+      </View>
     </>
   );
 
@@ -167,7 +185,17 @@ const ReturnForm = ({ detail: { sale, linked, held, whyNotReturn: closed } }) =>
           onCancel={() => setTyping(null)}
         />
       )}
-      {quote && (
+      {quote?.kind === 'exchange' && (
+        <CancelOrReturn kind="exchange" quote={quote} onBook={handleExchange} onClose={() => setQuote(null)}>
+          <FigureRow
+            strong
+            label={t('exchange.credit')}
+            value={format.money(exchangeCredit(quote.figures))}
+          />
+          <Text className="text-sm text-muted">{t('exchange.next')}</Text>
+        </CancelOrReturn>
+      )}
+      {quote?.kind === 'return' && (
         <CancelOrReturn
           kind="return"
           quote={quote}

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, Text, View } from 'react-native';
 import Icon from '../../components/Icon';
@@ -85,6 +86,10 @@ const HomeScreen = ({ navigation }) => {
   const otherServerId = useSync((sync) => sync.otherServerId);
   const columns = (useWide() ? 3 : 2) - (largeText ? 1 : 0);
   const [lead, ...others] = useTiles(user, store);
+
+  // Home mounts anew for each user. One who came by their code has a customer waiting.
+  const byCode = useSession((session) => session.byCode);
+  useEffect(() => void (byCode && navigation.navigate('Till')), [byCode, navigation]);
 
   const tile = ({ route, icon, waiting, count }) => ({
     icon,

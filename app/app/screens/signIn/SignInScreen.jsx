@@ -18,6 +18,7 @@ import { checkFirstRun } from '../manage/setUp/firstRun';
 import ScanDialog from '../scanning/ScanDialog';
 import Logo from './Logo';
 import OtherServerNotice from './OtherServerNotice';
+import ReturningCashiers from './ReturningCashiers';
 import { signInAt } from './signInAt';
 
 const ADDRESS = /^(https?):\/\/(\[[\da-f:]+\]|[a-z\d.-]+)(:\d{1,5})?(\/[\w./~-]*)?$/i;
@@ -96,6 +97,7 @@ const SignInScreen = ({ navigation }) => {
           <Notice tone="bad" title={errorText(failure)} message={t(`signIn.advice.${failure.code}`, '')} />
         )}
         {!failure && endedBy && <Notice tone="warn" message={t(`signIn.endedBy.${endedBy}`)} />}
+        <ReturningCashiers />
         {ASKS_FOR_SERVER && (
           <FormField
             control={control}

@@ -12,6 +12,7 @@ import { useLargeText } from '../../hooks/useLayout';
 import { useTypedKeys } from '../../hooks/useScan';
 import CartTotals from './CartTotals';
 import { DiscountApproval } from './DiscountEntry';
+import ExchangeNotice from './ExchangeNotice';
 
 // Tab would have to pass every quick key and every line. No browser keeps this key for itself.
 const PAY_KEY = 'F2';
@@ -75,6 +76,7 @@ const CartFooter = ({ cart, onPay, onPaid, onDiscount }) => {
           message={t('till.discount.outgrown', { percent: format.percent(state.toApprove.percent) })}
         />
       )}
+      {state.cart.exchange && <ExchangeNotice cart={cart} />}
       <CatalogNotice cart={cart} />
       <CartTotals cart={cart} onDiscount={onDiscount} />
       <View className="flex-row flex-wrap gap-2">

@@ -12,6 +12,7 @@ import { useFormat } from '../../hooks/useFormat';
 import Confirm from '../../modals/Confirm';
 import { BalanceMenuRows } from './BalanceDialogs';
 import Empties, { EmptiesRow } from './Empties';
+import LooseReturn, { LooseReturnRow } from './LooseReturn';
 
 const CartMenu = ({ cart, onOpen, onClose }) => {
   const { t } = useTranslation();
@@ -20,6 +21,7 @@ const CartMenu = ({ cart, onOpen, onClose }) => {
   const { lines, payments } = useStore(cart.state, (state) => state.cart);
   const [step, setStep] = useState('menu');
   const [label, setLabel] = useState('');
+  const [returning, setReturning] = useState(null);
 
   const handleGo = (screen) => {
     onClose();
@@ -80,6 +82,8 @@ const CartMenu = ({ cart, onOpen, onClose }) => {
     );
   }
 
+  if (returning) return <LooseReturn cart={cart} quote={returning} onClose={onClose} />;
+
   const hasLines = lines.length > 0;
   return (
     <Dialog rows title={t('till.menu')} onClose={onClose}>
@@ -100,6 +104,8 @@ const CartMenu = ({ cart, onOpen, onClose }) => {
       <ListRow icon="payments" title={t('cashUp.title')} onPress={() => handleGo('CashUp')} />
       <BalanceMenuRows onOpen={onOpen} />
       <EmptiesRow onPress={() => setStep('empties')} />
+      <LooseReturnRow cart={cart} hasLines={hasLines} onQuote={setReturning} />
+      <ListRow icon="switch-account" title={t('cashiers.change')} onPress={() => onOpen('cashier')} />
     </Dialog>
   );
 };

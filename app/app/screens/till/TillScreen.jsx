@@ -12,12 +12,15 @@ import { noteChangeGiven, readChangeDue } from '../../data/till/changeDue.js';
 import { hasTenders } from '../../data/till/figures.js';
 import { scanStream } from '../../devices/scanStream';
 import { useAction } from '../../hooks/useAction';
-import { useData } from '../../hooks/useData';
+import { useCashiers } from '../../hooks/useCashiers';
+import { useData, useSession } from '../../hooks/useData';
 import { useSideways, useWide } from '../../hooks/useLayout';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSoftKeyboard } from '../../hooks/useSoftKeyboard';
+import ChangeCashier from '../../modals/cashiers/ChangeCashier';
 import Payment from '../../modals/payment/Payment';
 import Receipt from '../../modals/receipt/Receipt';
+import RefundRequests from '../refunds/RefundRequests';
 import BalanceDialogs from './BalanceDialogs';
 import CartFooter from './CartFooter';
 import CartLines from './CartLines';
@@ -33,6 +36,16 @@ import UnsettledCards from './UnsettledCards';
 const CLEAR_OF_PAY = 'mr-[50%]';
 
 const scanBehind = (text, source) => void scanStream.scan(text, source, SCREENS);
+
+/** Shown only where someone else could take the till with their code. */
+const CashierButton = ({ onPress }) => {
+  const { t } = useTranslation();
+  const userId = useSession(({ user }) => user?.id);
+  const isShared = useCashiers().some(({ id }) => id !== userId);
+  return isShared ? (
+    <IconButton icon="switch-account" label={t('cashiers.change')} onPress={onPress} />
+  ) : null;
+};
 
 // Drawing all this again as a receipt opens and closes costs a quarter more per payment, and a third for the next scan.
 const Counter = memo(({ cart, onSold }) => {
@@ -57,6 +70,7 @@ const Counter = memo(({ cart, onSold }) => {
 
   const actions = (
     <>
+      <CashierButton onPress={() => setDialog('cashier')} />
       <ParkedButton onPress={() => setDialog('parked')} />
       <IconButton icon="more-vert" label={t('till.menu')} onPress={() => setDialog('menu')} />
     </>
@@ -108,6 +122,7 @@ const Counter = memo(({ cart, onSold }) => {
         )}
       </View>
       {dialog === 'menu' && <CartMenu cart={cart} onOpen={setDialog} onClose={handleClose} />}
+      {dialog === 'cashier' && <ChangeCashier onClose={handleClose} />}
       {dialog === 'parked' && <ParkedCarts cart={cart} onClose={handleClose} />}
       {dialog === 'discount' && <DiscountEntry cart={cart} onClose={handleClose} />}
       <BalanceDialogs
@@ -148,7 +163,11 @@ const Till = ({ cart }) => {
   return (
     <>
       <Counter cart={cart} onSold={setSale} />
-      {sale && <Receipt kind={kindOfBooked(sale)} record={sale} onScan={scanBehind} onDone={handleDone} />}
+      {sale && (
+        <Receipt kind={kindOfBooked(sale)} record={sale} onScan={scanBehind} onDone={handleDone}>
+          {sale.exchange && <RefundRequests saleId={sale.exchange.saleId} />}
+        </Receipt>
+      )}
     </>
   );
 };

@@ -3,39 +3,18 @@ import Joi from 'joi';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
-import { LIMITS, Refusal, tenderOf } from '../../../../rules/index.js';
-import ActionButton from '../../components/ActionButton';
-import Chips from '../../components/Chips';
-import Dialog from '../../components/Dialog';
-import FigureRow from '../../components/FigureRow';
-import FormField from '../../components/FormField';
-import { toast } from '../../components/toast';
-import { useSession } from '../../hooks/useData';
-import { useErrorText } from '../../hooks/useErrorText';
-import { useFormat } from '../../hooks/useFormat';
-import Approval from '../../modals/Approval';
-import Receipt from '../../modals/receipt/Receipt';
-
-/** What goes back to the customer, tender by tender. */
-const HandBack = ({ refunds }) => {
-  const { t } = useTranslation();
-  const format = useFormat();
-  return (
-    <View testID="hand-back" className="gap-2 rounded bg-ground p-3">
-      <Text className="text-sm font-bold uppercase text-muted">{t('history.handBack.title')}</Text>
-      {refunds.length === 0 && <Text className="text-base text-ink">{t('history.handBack.nothing')}</Text>}
-      {refunds.map(({ paymentId, method, amount, reference }) => (
-        <View key={paymentId}>
-          <FigureRow strong label={t(`history.tenders.${method}`)} value={format.money(amount)} />
-          {!tenderOf(method).givesChange && (
-            <Text className="text-sm text-muted">{t(`history.handBack.${method}`, { reference })}</Text>
-          )}
-        </View>
-      ))}
-    </View>
-  );
-};
+import { LIMITS, Refusal } from '../../../rules/index.js';
+import ActionButton from '../components/ActionButton';
+import Chips from '../components/Chips';
+import Dialog from '../components/Dialog';
+import FormField from '../components/FormField';
+import { toast } from '../components/toast';
+import { useSession } from '../hooks/useData';
+import { useErrorText } from '../hooks/useErrorText';
+import { useFormat } from '../hooks/useFormat';
+import Approval from './Approval';
+import HandBack from './receipt/HandBack';
+import Receipt from './receipt/Receipt';
 
 const resolver = joiResolver(
   Joi.object({
@@ -54,8 +33,9 @@ const USUAL_REASONS = {
 /**
  * A quoted cancellation or return, from its reason through the manager's PIN to its slip.
  * `onBook({ reason, approval, toStoreCredit })` gives the record, and `onClose(booked)` says whether there is one.
+ * An `exchange` has no record yet: its `onBook` leads on to the till.
  */
-const CancelOrReturn = ({ kind, quote: { figures, asCredit, subject }, onBook, onClose }) => {
+const CancelOrReturn = ({ kind, quote: { figures, asCredit, subject }, onBook, onClose, children }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const errorText = useErrorText();
@@ -65,7 +45,8 @@ const CancelOrReturn = ({ kind, quote: { figures, asCredit, subject }, onBook, o
   const [record, setRecord] = useState(null);
   const [toStoreCredit, setToStoreCredit] = useState(false);
   const givesCredit = useSession(({ store }) => store.tenders?.includes('storeCredit'));
-  const mayChoose = givesCredit && asCredit && asCredit.some(({ insteadOf }) => insteadOf);
+  const mayChoose =
+    kind === 'return' && givesCredit && asCredit && asCredit.some(({ insteadOf }) => insteadOf);
 
   const handleReason = handleSubmit((values) => setReason(values.reason));
 
@@ -93,7 +74,7 @@ const CancelOrReturn = ({ kind, quote: { figures, asCredit, subject }, onBook, o
     );
   }
 
-  const reasons = USUAL_REASONS[kind].map((key) => t(`history.reasons.${key}`));
+  const reasons = (USUAL_REASONS[kind] ?? USUAL_REASONS.return).map((key) => t(`history.reasons.${key}`));
   return (
     <Dialog
       title={t(`history.${kind}.confirm`)}
@@ -112,7 +93,8 @@ const CancelOrReturn = ({ kind, quote: { figures, asCredit, subject }, onBook, o
           onChange={setToStoreCredit}
         />
       )}
-      <HandBack refunds={toStoreCredit ? asCredit : figures.refunds} />
+      {kind !== 'exchange' && <HandBack refunds={toStoreCredit ? asCredit : figures.refunds} />}
+      {children}
       <FormField
         control={control}
         name="reason"
