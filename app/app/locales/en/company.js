@@ -102,7 +102,7 @@ export default {
       discountLimit: 'Deepest discount without a PIN (%)',
       depositTaxRate: 'Tax on deposits (%)',
       promotionCap: 'Legal cap on promotions (%)',
-      offlineCardLimit: 'Most that a gift card pays offline',
+      offlineCardLimit: 'Most of one card that an offline till takes',
       scaleRules: 'Scale labels',
       prefix: 'First digits',
       value: 'The label holds',

@@ -105,7 +105,7 @@ export default {
       discountLimit: 'Remise maximale sans code PIN (%)',
       depositTaxRate: 'TVA sur les consignes (%)',
       promotionCap: 'Plafond légal des promotions (%)',
-      offlineCardLimit: 'Plafond d’une carte cadeau hors ligne',
+      offlineCardLimit: 'Plafond par carte hors ligne',
       scaleRules: 'Étiquettes de balance',
       prefix: 'Premiers chiffres',
       value: 'L’étiquette contient',
