@@ -45,7 +45,8 @@ test('the manual leads from an empty folder to a sale, and on through imports wh
       .stdout;
   };
 
-  const [catalog, firstSteps, ...laterSteps] = blocksOf('store-setup.md');
+  // The page starts with the set-up on screen, which a browser test follows.
+  const [, firstSteps, catalog, ...laterSteps] = blocksOf('store-setup.md');
   writeFileSync(join(home, 'catalog.csv'), catalog.text);
   const printed = await type(firstSteps.text.replace(/^warehouse-pos serve$/m, ''));
   const [, password] = /\btill\b.* (\S+)$/m.exec(printed);
