@@ -1,13 +1,7 @@
-// Installs Debian's Tryton where it is missing, and builds the test company ahead of the tests that use it.
-import { spawnSync } from 'node:child_process';
-import { installDebianPackages } from '../scripts/install.js';
+// Unpacks Debian's Trytons where they are missing, and builds the test company ahead of the tests that use it.
 import { prepareTryton } from './tryton.js';
+import { installTryton, SERIES } from './tryton/install.js';
 
-const PACKAGES = [
-  'tryton-server',
-  'python3-bcrypt',
-  ...['stock', 'sale', 'purchase'].map((name) => `tryton-modules-${name}`),
-];
-
-if (spawnSync('dpkg', ['-s', ...PACKAGES]).status !== 0) await installDebianPackages(PACKAGES);
-await prepareTryton();
+// In turn, since apt may have to install their libraries.
+for (const series of SERIES) await installTryton(series);
+await Promise.all(SERIES.map(prepareTryton));

@@ -11,6 +11,7 @@ import { promisify } from 'node:util';
 import { sha256Hex } from '../rules/index.js';
 import { createRpc } from '../server/erp/connectors/tryton/rpc.js';
 import { BARCODES, createCompany, fillCompany, PASSWORD } from './tryton/company.js';
+import { installTryton, MODULES, SERIES } from './tryton/install.js';
 
 const run = promisify(execFile);
 const here = (path) => fileURLToPath(new URL(path, import.meta.url));
@@ -23,7 +24,8 @@ const freePort = async () => {
   return port;
 };
 
-const createInstance = async () => {
+const createInstance = async (series) => {
+  const { python, program, env } = await installTryton(series);
   const folder = await mkdtemp(join(tmpdir(), 'tryton-'));
   const port = await freePort();
   const config = join(folder, 'trytond.conf');
@@ -42,15 +44,32 @@ const createInstance = async () => {
 
   return {
     url,
-    args,
     folder,
     database: join(folder, 'erp.sqlite'),
     connect: (username) => createRpc({ url, username, password: PASSWORD }),
     stop,
+    activate: (modules, passwordFile) =>
+      run(
+        python,
+        [
+          program('trytond-admin'),
+          ...args,
+          '--email',
+          'admin@example.test',
+          '-u',
+          ...modules,
+          '--activate-dependencies',
+        ],
+        {
+          env: { ...env, TRYTONPASSFILE: passwordFile },
+        },
+      ),
     /** With `losingTasks` it leaves its queued tasks to a worker that never comes, as a crash would. */
     start: async ({ losingTasks = false } = {}) => {
-      const env = { ...process.env, TRYTOND_QUEUE__WORKER: String(losingTasks) };
-      child = spawn('trytond', args, { stdio: 'ignore', env });
+      child = spawn(python, [program('trytond'), ...args], {
+        stdio: 'ignore',
+        env: { ...env, TRYTOND_QUEUE__WORKER: String(losingTasks) },
+      });
       process.on('exit', kill);
       while (!(await answers())) {
         if (child.exitCode !== null) throw new Error(`trytond ${args.join(' ')} ended at start-up`);
@@ -64,19 +83,13 @@ const createInstance = async () => {
   };
 };
 
-const buildDatabase = async (target, year) => {
-  const tryton = await createInstance();
+/** Gives the path of a database in .cache, which `build(tryton)` makes once for each series and `key`. */
+const cachedDatabase = async (series, key, build) => {
+  const target = here(`../.cache/tryton/${series}-${sha256Hex(JSON.stringify(key)).slice(0, 16)}.sqlite`);
+  if (existsSync(target)) return target;
+  const tryton = await createInstance(series);
   try {
-    const passwordFile = join(tryton.folder, 'password');
-    await writeFile(passwordFile, PASSWORD);
-    await writeFile(tryton.database, '');
-    const modules = ['-u', 'stock', 'sale', 'purchase', '--activate-dependencies'];
-    await run('trytond-admin', [...tryton.args, '--email', 'admin@example.test', ...modules], {
-      env: { ...process.env, TRYTONPASSFILE: passwordFile },
-    });
-    await tryton.start();
-    await createCompany(tryton.connect('admin'));
-    await fillCompany(tryton.connect('admin'), year);
+    await build(tryton);
     await tryton.stop();
     await mkdir(dirname(target), { recursive: true });
     // Test files that run side by side may each be building it.
@@ -85,27 +98,36 @@ const buildDatabase = async (target, year) => {
   } finally {
     await tryton.close();
   }
+  return target;
 };
 
-/** The test company's database, built once for each version of Tryton and of the company, and each year. */
-export const prepareTryton = async () => {
-  const { stdout: version } = await run('trytond', ['--version']);
+const prepareModules = (series) =>
+  cachedDatabase(series, [MODULES, PASSWORD], async (tryton) => {
+    const passwordFile = join(tryton.folder, 'password');
+    await writeFile(passwordFile, PASSWORD);
+    await writeFile(tryton.database, '');
+    await tryton.activate(MODULES, passwordFile);
+  });
+
+/** The test company's database, built once for each series of Tryton, version of the company, and year. */
+export const prepareTryton = async (series) => {
   const year = new Date().getFullYear();
-  const key = sha256Hex(
-    JSON.stringify([version, year, PASSWORD, BARCODES, await readFile(here('tryton/company.js'), 'utf8')]),
-  ).slice(0, 16);
-  const target = here(`../.cache/tryton/${key}.sqlite`);
-  if (!existsSync(target)) await buildDatabase(target, year);
-  return target;
+  const key = [MODULES, year, PASSWORD, BARCODES, await readFile(here('tryton/company.js'), 'utf8')];
+  return cachedDatabase(series, key, async (tryton) => {
+    await copyFile(await prepareModules(series), tryton.database);
+    await tryton.start();
+    await createCompany(tryton.connect('admin'));
+    await fillCompany(tryton.connect('admin'), year);
+  });
 };
 
 /**
  * A real Tryton on loopback, with a fresh copy of the test company. `stop` and `start` keep its data and address.
  * `admin` is for arranging and checking; the server gets `settings`, which name an ordinary account.
  */
-export const startTryton = async () => {
-  const tryton = await createInstance();
-  await copyFile(await prepareTryton(), tryton.database);
+export const startTryton = async (series = process.env.TRYTON_SERIES ?? SERIES.at(-1)) => {
+  const tryton = await createInstance(series);
+  await copyFile(await prepareTryton(series), tryton.database);
   await tryton.start();
   const { url, start, stop, close } = tryton;
   const settings = { erpUrl: url, erpUser: 'pos', erpPassword: PASSWORD };

@@ -49,6 +49,17 @@ test('waiting sales go in one run, each once though the answer to every write is
   );
 });
 
+test('a backlog is one sale and one accounting move, which both list its sales', async () => {
+  const sales = [];
+  while (sales.length < 25) sales.push(await shop.sell({ APPLES: '0.1', COFFEE: '1' }));
+  await assertSettled(erp, shop);
+  const { admin } = erp.tryton;
+  const names = (field) => sales.map(({ id }) => [field, 'like', `%${id}%`]);
+  const [sale, ...others] = await admin.find('sale.sale', names('comment'), ['lines.quantity']);
+  assert.deepEqual([sale['lines.'].map(({ quantity }) => quantity), others], [[2.5, 25], []]);
+  assert.equal(await admin.run('account.move', 'search_count', names('lines.description')), 1);
+});
+
 test('a refused sale leaves the rest of its run to pass', async () => {
   const setSalable = (salable) => erp.edit('product.template', [['name', '=', 'Apples']], { salable });
   await shop.sell({ APPLES: '1' }, { number: 'refused' });
@@ -85,7 +96,7 @@ test('so it is when the count comes from a device that was offline too', async (
   assert.equal((await shop.stock())['SOAP at FLOOR'], '25');
 });
 
-test("Tryton's invoice and credit note each name the buyer and our number, once", async () => {
+test("Tryton's sale and its refund each name the buyer and our document, once", async () => {
   const seller = { address: '1 rue Neuve, 69001 Lyon', taxId: 'FR00000000000' };
   await writeStore(erp.server.services, shop.store.id, (write) => saveStore(write, seller));
   const sale = await shop.sell({ SOAP: '1' }, { number: 'invoiced' });

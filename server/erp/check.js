@@ -15,7 +15,7 @@ export const checkErp = async (config) => {
     if (!(error instanceof Refusal)) throw error;
     const mend =
       error.code === 'erp_unavailable' ? UNREACHABLE : 'Put that right in the ERP, then check again.';
-    return [{ problem: error.message, mend }];
+    return [{ problem: error.message, mend: error.details.mend ?? mend }];
   });
   return { name: connector.name, findings };
 };

@@ -7,6 +7,7 @@ import { assertSettled } from '../../testing/tryton/assertions.js';
 import { PASSWORD } from '../../testing/tryton/company.js';
 import { saveStore } from '../company/stores/stores.js';
 import { writeStore } from '../core/db/writeStore.js';
+import { shipmentLocations } from './connectors/tryton/company.js';
 import { day, decimal } from './connectors/tryton/rpc.js';
 
 let erp;
@@ -84,15 +85,24 @@ test('a sale that comes in days late keeps its date, and a gift is done with no 
   assert.equal(sale.sale_date, businessDay(shop.store, createdAt));
 });
 
-test("what Tryton's own rules refuse comes with Tryton's words", async () => {
+test("a closed period is named, and what Tryton's own rules refuse comes with Tryton's words", async () => {
+  const retry = async () => {
+    await post(shop.client, 'retry', {});
+    await erp.exchange();
+    return (await shop.erp()).failures[0];
+  };
   const periods = await admin.search('account.period', []);
-  await erp.edit('account.period', [], { state: 'close' });
+  const drawer = [['name', '=', 'POS Cash']];
+  await erp.edit('account.period', [], { state: admin.series() === '6.0' ? 'close' : 'closed' });
   await shop.sell({ COFFEE: '1' });
-  await erp.exchange();
-  const [{ reason, cause }] = (await shop.erp()).failures;
-  assert.match(reason, /period/);
-  assert.deepEqual(cause, { code: 'own_words' });
+  assert.equal((await retry()).cause.code, 'no_period');
   await admin.run('account.period', 'reopen', periods);
+
+  await erp.edit('account.account', drawer, { party_required: true });
+  const { reason, cause } = await retry();
+  assert.match(reason, /party/i);
+  assert.deepEqual(cause, { code: 'own_words' });
+  await erp.edit('account.account', drawer, { party_required: false });
   await post(shop.client, 'retry', {});
   await assertSettled(erp, shop);
 });
@@ -143,13 +153,14 @@ test("a supplier's shipment that is announced in cases is received in units", as
   });
   const priced = { unit_price: decimal('10'), currency: await idOf('currency.currency', 'code', 'EUR') };
   const moves = [
-    { ...(await erp.move('SOAP', 2, 'SUP', 'IN')), ...priced, uom },
+    { ...(await erp.move('SOAP', 2, 'SUP', 'IN')), ...priced, [admin.unitField()]: uom },
     { ...(await erp.move('COFFEE', 3, 'SUP', 'IN')), ...priced },
   ];
   const id = await admin.create('stock.shipment.in', {
     reference: 'BL-1002',
     supplier: await idOf('party.party', 'name', 'Test supplier'),
     warehouse: await erp.place('WH'),
+    ...(await shipmentLocations(admin, await erp.place('WH'), 'input')),
     moves: [['create', moves]],
   });
   await erp.exchange();

@@ -28,10 +28,10 @@ const addUp = (rows, keyOf, toSum) =>
   [...groupBy(rows, (row) => JSON.stringify(keyOf(row))).values()].map((same) => toSum(same[0], same));
 
 /** Of a return, what came back unfit for sale. What an earlier entry took back is not among the booked `rows`. */
-const damagedMilli = ({ kind, document }, productId, rows) => {
-  if (kind !== 'return') return 0;
+const damagedMilli = ({ document }, productId, rows) => {
   const ofProduct = (lines) => lines.filter((line) => line.productId === productId);
-  const unfit = ofProduct(document.record.lines).filter(({ restock }) => !restock);
+  const unfit = ofProduct(document.record.lines).filter(({ restock }) => restock === false);
+  if (unfit.length === 0) return 0;
   const restocked = toMilli(sum(ofProduct(document.movements).map(({ qty }) => qty)));
   const asked = toMilli(sum(unfit.map(({ stockQty, qty }) => stockQty ?? qty)));
   return Math.max(0, Math.min(asked, -total(rows, 'quantity_milli') - restocked));

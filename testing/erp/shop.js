@@ -1,6 +1,15 @@
 import assert from 'node:assert/strict';
 import { nanoid } from 'nanoid';
-import { fromMilli, fromMinor, priceCancellation, priceReturn, priceSale } from '../../rules/index.js';
+import {
+  CHAIN_START,
+  sealRecord,
+  tillFigures,
+  fromMilli,
+  fromMinor,
+  priceCancellation,
+  priceReturn,
+  priceSale,
+} from '../../rules/index.js';
 
 export const serverView = (server, storeId) => {
   const rows = (table) => server.db.selectFrom(table).selectAll().where('store_id', '=', storeId).execute();
@@ -35,10 +44,10 @@ export const serverView = (server, storeId) => {
   };
 };
 
-/** A signed-in client of the user's first store that sends what a device would, naming products by SKU. */
-export const openShop = async (server, username, password) => {
+/** A signed-in client of one store that sends what a device would, naming products by SKU. */
+export const openShop = async (server, username, password, storeName = 'Shop') => {
   const client = await server.signIn(username, { password });
-  const store = client.stores.find(({ name }) => name === 'Shop');
+  const store = client.stores.find(({ name }) => name === storeName);
   const who = client.user.id;
   const now = () => new Date(server.clock.now()).toISOString();
   const feed = async () => (await client.get(`/stores/${store.id}/catalog`)).data;
@@ -96,22 +105,38 @@ export const openShop = async (server, username, password) => {
       });
     },
 
-    cancel: (sale) =>
+    cancel: (sale, fields) =>
       send('cancellation', sale.id, {
         ...entry(),
+        ...fields,
         ...priceCancellation({ store, sale, linked: [] }),
         cancelReason: 'Changed their mind',
         cancelledBy: who,
       }),
 
-    takeBack: (sale, lines) =>
+    takeBack: (sale, lines, fields) =>
       send('return', sale.id, {
         ...entry(),
+        ...fields,
         ...priceReturn({ store, sale, linked: [], lines }),
         reason: 'Unwanted',
       }),
 
-    receive: async (delivery, accepted) =>
+    /** Sends the Z report of what was sent in a till session. */
+    close({ tillSessionId: id, createdAt }, fields) {
+      const entries = sent
+        .filter(({ payload }) => payload.tillSessionId === id)
+        .map(({ entityType, payload }) => ({ kind: entityType, record: payload }));
+      const figures = tillFigures({ currency: store.currency, entries, moves: [] });
+      const till = { deviceId: `${id}-till`, tillCode: 'T1', number: 1, openedAt: createdAt, createdAt };
+      const counted = { grandTotal: figures.total, countedCash: figures.expectedCash, difference: '0.00' };
+      const closing = { ...entry(), id, ...till, ...figures, ...counted, ...fields };
+      return send('till_closing', id, sealRecord('till_closing', closing, CHAIN_START));
+    },
+
+    send,
+
+    receive: async (delivery, accepted, lineFields) =>
       send('delivery', delivery.id, {
         ...header(),
         deliveryId: delivery.id,
@@ -123,10 +148,11 @@ export const openShop = async (server, username, password) => {
           scannedQty: qty,
           acceptedQty: qty,
           rejectedQty: '0',
+          ...lineFields,
         })),
       }),
 
-    pick: async (order, picked) =>
+    pick: async (order, picked, lineFields) =>
       send('pick', order.id, {
         ...header(),
         orderId: order.id,
@@ -137,6 +163,7 @@ export const openShop = async (server, username, password) => {
           productId: id,
           locationId: order.lines.find(({ productId }) => productId === id).locationId,
           pickedQty,
+          ...lineFields,
         })),
       }),
 

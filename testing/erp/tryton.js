@@ -4,8 +4,8 @@ import { trytonBooks } from '../tryton/books.js';
 import { startLinkedServer } from './linkedServer.js';
 
 /** `through(url)` may give another address for the server to reach Tryton by. */
-export const startWithTryton = async ({ through = (url) => url, ...options } = {}) => {
-  const tryton = await startTryton();
+export const startWithTryton = async ({ series, through = (url) => url, ...options } = {}) => {
+  const tryton = await startTryton(series);
   const config = { ...tryton.settings, erpUrl: await through(tryton.url) };
   const { server, exchange } = await startLinkedServer(config, options);
   const edit = async (model, domain, values) => {
@@ -16,7 +16,7 @@ export const startWithTryton = async ({ through = (url) => url, ...options } = {
   const move = async (sku, quantity, from, to) => {
     const [product] = await tryton.admin.find('product.product', [['code', '=', sku]], ['default_uom']);
     const route = { from_location: await place(from), to_location: await place(to) };
-    return { product: product.id, uom: product.default_uom, quantity, ...route };
+    return { product: product.id, [tryton.admin.unitField()]: product.default_uom, quantity, ...route };
   };
 
   return {
@@ -35,6 +35,29 @@ export const startWithTryton = async ({ through = (url) => url, ...options } = {
     disableUser: (login) => edit('res.user', [['login', '=', login]], { active: false }),
     sellSoapAtThreeEuros: () =>
       edit('product.template', [['name', '=', 'Soap']], { list_price: decimal('2.5') }),
+    changePassword: (login, password) => edit('res.user', [['login', '=', login]], { password }),
+    addToCustomerOrder: async (qty) => {
+      const { admin } = tryton;
+      const [order] = await admin.find(
+        'stock.shipment.out',
+        [['state', '=', 'waiting']],
+        ['outgoing_moves.quantity'],
+      );
+      const [{ id, quantity }] = order['outgoing_moves.'];
+      await admin.run('stock.shipment.out', 'draft', [order.id]);
+      await admin.run('stock.move', 'write', [id], { quantity: quantity + Number(qty) });
+      await admin.run('stock.shipment.out', 'wait', [order.id]);
+    },
+    addCustomer: async () => {
+      const [product] = await tryton.admin.search('product.product', [['code', '=', 'SOAP']]);
+      const lines = [['create', [{ product, formula: '1.80' }]]];
+      return tryton.admin.create('party.party', {
+        name: 'Trade customer',
+        addresses: [['create', [{ city: 'Lyon' }]]],
+        credit_limit_amount: decimal('500'),
+        sale_price_list: await tryton.admin.create('product.price_list', { name: 'Trade', lines }),
+      });
+    },
     stop: async () => {
       await server.stop();
       await tryton.close();

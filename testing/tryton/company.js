@@ -28,9 +28,20 @@ const createChart = async (rpc, company) => {
     default_account_receivable: accounts.receivable,
     default_account_payable: accounts.payable,
     default_category_account_revenue: accounts.revenue,
+    default_category_account_expense: accounts.expense,
   });
   const journal = await findId(rpc, 'account.journal', 'type', 'cash');
-  for (const name of ['POS Cash', 'POS Card', 'POS Voucher']) {
+  const tenders = [
+    'Cash',
+    'Card',
+    'Voucher',
+    'Cheque',
+    'Transfer',
+    'Meal Voucher',
+    'Store Credit',
+    'Exchange',
+  ];
+  for (const name of [...tenders, 'Gift Card', 'Deposit'].map((each) => `POS ${each}`)) {
     const [account] = await rpc.run('account.account', 'copy', [accounts.cash], { name });
     await rpc.create('account.invoice.payment.method', {
       name,
@@ -59,7 +70,17 @@ const createFiscalYear = async (rpc, year) => {
       ['create', [Object.fromEntries(kinds.map((kind) => [`${kind}_sequence`, invoices]))]],
     ],
   });
-  await rpc.run('account.fiscalyear', 'create_period', [id]);
+  for (let month = 1; month <= 12; month += 1) {
+    const [first, last] = [Date.UTC(year, month - 1, 1), Date.UTC(year, month, 0)].map((time) =>
+      new Date(time).toISOString().slice(0, 10),
+    );
+    await rpc.create('account.period', {
+      name: first,
+      fiscalyear: id,
+      start_date: day(first),
+      end_date: day(last),
+    });
+  }
 };
 
 const createProducts = async (rpc, accounts) => {
@@ -156,7 +177,7 @@ const createUsers = async (rpc, company, warehouse) => {
   await user('cashier', ['POS Cashier', 'POS Store WH'], { warehouse });
   await user('manager', [...roles, ...stores]);
   await user('accountant', ['Account'], { warehouse });
-  await user('pos', ['Sales', 'Sales Administrator', 'Stock', 'Stock Force Assignment', 'Account']);
+  await user('pos', ['Sales', 'Stock', 'Stock Force Assignment', 'Account']);
 };
 
 const createOrder = async (rpc, model, values, lines) => {
@@ -182,7 +203,7 @@ const createOrder = async (rpc, model, values, lines) => {
   await rpc.run(model, 'confirm', [id]);
 };
 
-/** A small company, set up as docs/erp.md asks, with stock, a purchase, a customer's order and an internal one. */
+/** A small company, set up as docs/erp-tryton.md asks, with stock, a purchase, a customer's order and an internal one. */
 export const fillCompany = async (rpc, year) => {
   const company = await rpc.companyId();
   const accounts = await createChart(rpc, company);
@@ -192,7 +213,13 @@ export const fillCompany = async (rpc, year) => {
   await createUsers(rpc, company, warehouse);
   await createParty(rpc, { name: 'Till customers', code: 'POS' });
 
-  const move = (item, quantity, from, to) => ({ ...item, quantity, from_location: from, to_location: to });
+  const move = ({ product, uom }, quantity, from, to) => ({
+    product,
+    [rpc.unitField()]: uom,
+    quantity,
+    from_location: from,
+    to_location: to,
+  });
   const opening = await rpc.run('stock.move', 'create', [
     move(coffee, 12, lost, floor),
     move(soap, 20, lost, floor),

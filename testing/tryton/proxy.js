@@ -3,7 +3,9 @@ import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 
 export const isWrite = (method) =>
-  !/\.(search|read|search_read|today|get_preferences|login|logout)$/.test(method);
+  !/\.(search|read|search_read|search_count|fields_get|version|today|get_preferences|login|logout)$/.test(
+    method,
+  );
 
 /**
  * Stands between the server and Tryton, and lists the `calls`. `intercept(method, forward)` gives the answer to
@@ -15,7 +17,7 @@ export const createProxy = () => {
     calls: [],
     intercept: null,
     async listen(url) {
-      target = `${url}/`;
+      target = url;
       await once(server.listen(0, '127.0.0.1'), 'listening');
       return `http://127.0.0.1:${server.address().port}/erp`;
     },
@@ -32,7 +34,7 @@ export const createProxy = () => {
     const { authorization } = request.headers;
     const headers = { 'content-type': 'application/json', ...(authorization && { authorization }) };
     const forward = () =>
-      fetch(target, { method: 'POST', headers, body }).then(
+      fetch(new URL(request.url, target), { method: 'POST', headers, body }).then(
         async (answer) => ({ status: answer.status, body: await answer.text() }),
         () => undefined,
       );

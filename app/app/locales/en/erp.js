@@ -33,6 +33,7 @@ export default {
       no_customer: 'The ERP needs a customer with the code {{name}} and an address, for till sales.',
       no_loss_location: 'The warehouse “{{name}}” has no Lost and Found location in the ERP.',
       no_payment_method: 'The ERP has no payment method named “{{name}}”.',
+      no_period: 'The ERP has no open accounting period for {{name}}.',
       no_revenue_account: 'The ERP has no default revenue account.',
       no_tax: 'No product category in the ERP has a VAT rate of {{name}}%.',
       not_salable: '“{{name}}” is not for sale in the ERP.',

@@ -34,6 +34,7 @@ export default {
         'Pour les ventes en caisse, il faut dans l’ERP un client de code {{name}}, avec une adresse.',
       no_loss_location: 'L’entrepôt « {{name}} » n’a pas d’emplacement de pertes et surplus dans l’ERP.',
       no_payment_method: 'Le mode de règlement « {{name}} » n’existe pas dans l’ERP.',
+      no_period: 'L’ERP n’a pas de période comptable ouverte pour le {{name}}.',
       no_revenue_account: 'L’ERP n’a pas de compte de produits par défaut.',
       no_tax: 'Aucune catégorie d’articles de l’ERP n’a une TVA à {{name}} %.',
       not_salable: '« {{name}} » n’est pas vendable dans l’ERP.',

@@ -20,6 +20,17 @@ export const readWarehouse = async (rpc, store) => {
   return (await rpc.read('stock.location', [trytonId('warehouse', store.id)], fields))[0];
 };
 
+/** The locations that a new shipment must name from 7.0 on. In 6.0, they follow from its warehouse. */
+export const shipmentLocations = async (rpc, warehouseId, side) => {
+  if (rpc.series() === '6.0') return {};
+  const fields = ['storage_location', 'picking_location', `${side}_location`];
+  const [warehouse] = await rpc.read('stock.location', [warehouseId], fields);
+  return {
+    [`warehouse_${side}`]: warehouse[`${side}_location`],
+    warehouse_storage: (side === 'output' && warehouse.picking_location) || warehouse.storage_location,
+  };
+};
+
 export const lostAndFound = (warehouse) => {
   if (warehouse.lost_found_location) return warehouse.lost_found_location;
   throw refused(`The warehouse "${warehouse.name}" has no Lost and Found location in Tryton.`, {
@@ -52,7 +63,7 @@ export const readUsers = async (rpc, domain, options) => {
   const users = await rpc.find(
     'res.user',
     [...domain, ['companies', '=', await rpc.companyId(options)]],
-    ['name', 'login', 'language.code', 'groups.name'],
+    ['name', 'login', 'language.code', 'groups.name', 'create_date', 'write_date'],
     {},
     options,
   );
@@ -67,6 +78,8 @@ export const readUsers = async (rpc, domain, options) => {
       displayName: user.name || user.login,
       roles: [...ROLE_GROUPS].filter(([name]) => groups.includes(name)).map(([, role]) => role),
       storeIds: warehouses.filter(worksAt).map(({ id }) => idOf('warehouse', id)),
+      // Tryton shows neither a password's hash nor when it was set, so any edit of the user counts as a new one.
+      passwordStamp: user.write_date ?? user.create_date,
       locale: user['language.']?.code.startsWith('fr') ? 'fr' : 'en',
     };
   });

@@ -1,4 +1,5 @@
 import { Decimal } from '../../../../rules/index.js';
+import { hasLots } from './lots.js';
 import { furthestOf } from './records.js';
 import { PRICE_PLACES, toFloat, toQuantity, trytonId } from './names.js';
 import { decimal } from './rpc.js';
@@ -15,13 +16,18 @@ const FIELDS = [
   'currency',
 ];
 
-export const readMoves = (rpc, domain) =>
-  rpc.find('stock.move', [...domain, ['state', '!=', 'cancelled']], FIELDS);
+export const readMoves = async (rpc, domain) =>
+  rpc.find(
+    'stock.move',
+    [...domain, ['state', '!=', 'cancelled']],
+    [...FIELDS, ...((await hasLots(rpc)) ? ['lot'] : [])],
+  );
 
 /** Our movements in one direction (1 or -1), in Tryton's ids and without their sign. */
-export const goodsOf = ({ document }, sign) =>
-  document.movements
-    .map(({ productId, locationId, qty }) => ({
+export const goodsOf = (movements, sign) =>
+  movements
+    .map(({ productId, locationId, qty, lot }) => ({
+      lotCode: lot,
       product: trytonId('product', productId),
       location: trytonId('location', locationId),
       qty: new Decimal(qty).times(sign),
@@ -30,7 +36,7 @@ export const goodsOf = ({ document }, sign) =>
 
 /**
  * Shares `goods` out over the moves of their product, oldest first. Each share is `{ move, pieces, taken, left }`,
- * with a piece for each location; `surplus` is what no move had room for.
+ * with a piece for each location and lot; `surplus` is what no move had room for.
  */
 export const allocate = (moves, goods) => {
   const shares = moves.map((move) => ({
@@ -42,10 +48,12 @@ export const allocate = (moves, goods) => {
   const surplus = [];
   for (const item of goods) {
     let rest = item.qty;
-    for (const share of shares.filter(({ move }) => move['product.'].id === item.product)) {
+    const ofProduct = shares.filter(({ move }) => move['product.'].id === item.product);
+    const ofLot = ofProduct.filter(({ move }) => move.lot === item.lot);
+    for (const share of new Set([...ofLot, ...ofProduct])) {
       const qty = rest.lt(share.left) ? rest : share.left;
       if (qty.eq(0)) continue;
-      share.pieces.push({ location: item.location, qty });
+      share.pieces.push({ location: item.location, lot: item.lot, qty });
       share.taken = share.taken.plus(qty);
       share.left = share.left.minus(qty);
       rest = rest.minus(qty);
@@ -56,9 +64,10 @@ export const allocate = (moves, goods) => {
 };
 
 /** A move's values for `qty` in the product's own unit: part of a case may be no whole number of cases. */
-export const resized = (move, qty) => ({
+export const resized = (rpc, move, { qty, lot }) => ({
+  ...(lot && { lot }),
   quantity: toFloat(qty),
-  uom: move['product.'].default_uom,
+  [rpc.unitField()]: move['product.'].default_uom,
   ...(move.unit_price !== null && {
     unit_price: decimal(
       new Decimal(move.unit_price).times(move.quantity).div(move.internal_quantity).toFixed(PRICE_PLACES),
@@ -66,23 +75,23 @@ export const resized = (move, qty) => ({
   }),
 });
 
-export const copyOf = (move, qty) => ({
+export const copyOf = (rpc, move, piece) => ({
   product: move['product.'].id,
   from_location: move.from_location,
   to_location: move.to_location,
   origin: move.origin,
   currency: move.currency,
-  ...resized(move, qty),
+  ...resized(rpc, move, piece),
 });
 
-/** The changes to a shipment's `moves` that put each of `goods` at its own location; none once they are there. */
-export const placing = (moves, goods, side) =>
+/** The changes to a shipment's `moves` that put each of `goods` at its own location and lot; none once they are there. */
+export const placing = (rpc, moves, goods, side) =>
   allocate(moves, goods).shares.flatMap(({ move, pieces: [first, ...others] }) =>
-    !first || (first.location === move[side] && others.length === 0)
+    !first || (first.location === move[side] && (!first.lot || first.lot === move.lot) && others.length === 0)
       ? []
       : [
-          ['write', [move.id], { ...resized(move, first.qty), [side]: first.location }],
-          ['create', others.map(({ qty, location }) => ({ ...copyOf(move, qty), [side]: location }))],
+          ['write', [move.id], { ...resized(rpc, move, first), [side]: first.location }],
+          ['create', others.map((piece) => ({ ...copyOf(rpc, move, piece), [side]: piece.location }))],
         ],
   );
 

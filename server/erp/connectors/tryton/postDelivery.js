@@ -1,5 +1,9 @@
+import { sum } from '../../../../rules/index.js';
+import { groupBy } from '../../../core/lists.js';
 import { refused } from '../../errors.js';
-import { allocate, findTagged, goodsOf, placing, readMoves, resized, withTag } from './moves.js';
+import { shipmentLocations } from './company.js';
+import { withLots } from './lots.js';
+import { allocate, copyOf, findTagged, goodsOf, placing, readMoves, resized, withTag } from './moves.js';
 import { findTrytonId, isTagged, tagOf, toFloat, trytonId } from './names.js';
 import { advance, dayOf, readOne, writeUnchanged } from './records.js';
 import { day, decimal } from './rpc.js';
@@ -10,11 +14,12 @@ const FIELDS = ['reference', 'moves', 'supplier_location', 'warehouse_input', 'c
 const unordered = async (rpc, shipment, goods) => {
   const ids = goods.map(({ product }) => product);
   const products = await rpc.read('product.product', ids, ['default_uom', 'cost_price']);
-  return goods.map(({ product, qty }) => {
+  return goods.map(({ product, qty, lot }) => {
     const { default_uom: uom, cost_price: cost } = products.find(({ id }) => id === product);
     return {
       product,
-      uom,
+      [rpc.unitField()]: uom,
+      ...(lot && { lot }),
       quantity: toFloat(qty),
       from_location: shipment.supplier_location,
       to_location: shipment.warehouse_input,
@@ -24,21 +29,34 @@ const unordered = async (rpc, shipment, goods) => {
   });
 };
 
+/** The changes that make a move one for each lot that was accepted of it. */
+const byLot = (rpc, { move, pieces }) => {
+  const [first, ...others] = [...groupBy(pieces, ({ lot }) => lot)].map(([lot, same]) => ({
+    lot,
+    qty: sum(same.map(({ qty }) => qty)),
+  }));
+  if (!first.lot && first.qty.eq(move.internal_quantity)) return [];
+  return [
+    ['write', [move.id], resized(rpc, move, first)],
+    ['create', others.map((piece) => copyOf(rpc, move, piece))],
+  ];
+};
+
 /** Makes `moves` what was accepted. Tryton orders the rest again by itself. */
 const fill = async (rpc, posting, shipment, moves, values) => {
-  const { shares, surplus } = allocate(moves, goodsOf(posting, 1));
+  const { shares, surplus } = allocate(moves, await withLots(rpc, goodsOf(posting.document.movements, 1)));
   const extra = surplus.filter((item) => {
     const share = shares.findLast(({ move }) => move['product.'].id === item.product);
-    if (share) share.taken = share.taken.plus(item.qty);
+    share?.pieces.push(item);
     return !share;
   });
-  const received = shares.filter(({ taken }) => taken.gt(0));
-  const missing = shares.filter(({ move, taken }) => taken.eq(0) && shipment.moves.includes(move.id));
+  const received = shares.filter(({ pieces }) => pieces.length > 0);
+  const missing = shares.filter(
+    ({ move, pieces }) => pieces.length === 0 && shipment.moves.includes(move.id),
+  );
   const changes = [
     ['add', received.map(({ move }) => move.id)],
-    ...received
-      .filter(({ move, taken }) => !taken.eq(move.internal_quantity))
-      .map(({ move, taken }) => ['write', [move.id], resized(move, taken)]),
+    ...received.flatMap((share) => byLot(rpc, share)),
     ['delete', missing.map(({ move }) => move.id)],
     ['create', await unordered(rpc, shipment, extra)],
   ];
@@ -67,6 +85,7 @@ const fromPurchase = async (rpc, posting, purchaseId, claimed) => {
       reference: withTag(purchase.reference, tagOf(posting)),
       supplier: purchase.party,
       warehouse: purchase.warehouse,
+      ...(await shipmentLocations(rpc, purchase.warehouse, 'input')),
     }));
   await fill(rpc, posting, shipment || (await readOne(rpc, MODEL, id, FIELDS)), moves, {});
   return id;
@@ -98,7 +117,7 @@ export const postDelivery = async (rpc, posting) => {
   const shipment = await readOne(rpc, MODEL, id, ['inventory_moves']);
   if (shipment.state === 'done') return;
   const moves = await readMoves(rpc, [['id', 'in', shipment.inventory_moves]]);
-  const changes = placing(moves, goodsOf(posting, 1), 'to_location');
+  const changes = placing(rpc, moves, await withLots(rpc, goodsOf(movements, 1)), 'to_location');
   if (changes.length > 0) await writeUnchanged(rpc, MODEL, [shipment, { moves: changes }]);
   await advance(rpc, MODEL, [id], { received: 'done' }, ['done']);
 };

@@ -1,72 +1,141 @@
-import { postPayments } from './postPayments.js';
-import { findSales } from './postSale.js';
-import { advance, readAll, writeUnchanged } from './records.js';
-import { day } from './rpc.js';
+import { Decimal, spreadAmount, sum } from '../../../../rules/index.js';
+import { groupBy } from '../../../core/lists.js';
+import { refused } from '../../errors.js';
+import { findOpenPeriod, methodAccount, readAccounts, revenueAccount } from './accounts.js';
+import { holdAll, listOf, MOVES, SALES } from './holders.js';
+import { tagOf } from './names.js';
+import { advance } from './records.js';
+import { day, decimal } from './rpc.js';
+import { readSaleFacts, taxesFor } from './saleFacts.js';
 
-const SALE = 'sale.sale';
-const INVOICE = 'account.invoice';
+// The money is one accounting move and no invoice. An invoice would have Tryton work out the tax again, would be
+// dated no earlier than the last one, and would be a second legal document for the sale.
 
-const idsOf = (rows) => rows.map(({ id }) => id);
+const debit = (account, amount, values) => ({ account, amount: new Decimal(amount), ...values });
+const credit = (account, amount, values) => debit(account, new Decimal(amount).neg(), values);
 
-const newestInvoiceDate = async (rpc) => {
-  const numbered = [
-    ['type', '=', 'out'],
-    ['number', '!=', null],
-    ['invoice_date', '!=', null],
-  ];
-  const order = [['invoice_date', 'DESC']];
-  const [newest] = await rpc.run(INVOICE, 'search_read', numbered, 0, 1, order, ['invoice_date']);
-  return newest?.invoice_date ?? '';
-};
+// Tryton's tax codes, and so the VAT return, add up these.
+const taxLines = (type, taxes, amount) => ({
+  tax_lines: [['create', taxes.map(({ id }) => ({ type, tax: id, amount: decimal(amount.toFixed()) }))]],
+});
 
-const postInvoices = async (rpc, saleDates) => {
-  const ids = [...saleDates.keys()];
-  const drafts = (await readAll(rpc, INVOICE, ids, ['invoice_date'])).filter(
-    ({ state }) => state === 'draft',
-  );
-  // Tryton numbers invoices in date order, so a sale that was made offline can't go before the newest one.
-  const newest = drafts.length > 0 && (await newestInvoiceDate(rpc));
-  const dated = drafts.flatMap((invoice) => {
-    const date = [saleDates.get(invoice.id), newest].sort()[1];
-    return invoice.invoice_date === date ? [] : [[invoice, { invoice_date: day(date) }]];
+const takingsOf = (facts, accounts, { lines, currency }) => {
+  const rows = lines
+    .filter(({ rate }) => rate !== null)
+    .map((line) => ({
+      ...line,
+      taxes: taxesFor(facts, line),
+      account:
+        facts.categories.get(facts.products.get(line.productId)?.account_category)?.revenue ??
+        revenueAccount(accounts),
+    }));
+  const alike = groupBy(rows, ({ account, taxes }) => String([account, ...taxes.map(({ id }) => id)]));
+  return [...alike.values()].flatMap((same) => {
+    const [{ account, taxes }] = same;
+    const [net, tax] = ['net', 'tax'].map((field) => sum(same.map((row) => row[field])));
+    const shares = spreadAmount(
+      tax.abs(),
+      taxes.map(({ rate }) => rate),
+      currency,
+    );
+    return [
+      credit(account, net, taxLines('base', taxes, net)),
+      ...taxes.map((each, index) => {
+        const share = new Decimal(shares[index]).times(tax.lt(0) ? -1 : 1);
+        return credit(
+          tax.lt(0) ? each.credit_note_account : each.invoice_account,
+          share,
+          taxLines('tax', [each], share),
+        );
+      }),
+    ];
   });
-  await writeUnchanged(rpc, INVOICE, ...dated);
-  await advance(rpc, INVOICE, ids, { draft: 'post', validated: 'post' }, ['posted', 'paid']);
 };
 
-/** Posts each ledger entry's invoice, and pays it. */
+/** Deposits and gift cards are debts, each in the account of the payment method that is named after it. */
+const debtsOf = (accounts, { lines }) =>
+  lines
+    .filter(({ rate }) => rate === null)
+    .map(({ kind, net }) => credit(methodAccount(accounts, kind, new Decimal(net).lt(0)), net));
+
+const owedBy = (accounts, party, amount, values) =>
+  debit(party.account_receivable ?? accounts.receivable, amount, { party: party.id, ...values });
+
+const tendersOf = (facts, accounts, { tenders, customerId, postings }) =>
+  Object.entries(tenders).map(([method, amount]) => {
+    if (method !== 'account')
+      return debit(methodAccount(accounts, method, new Decimal(amount).gt(0)), amount);
+    const customer = facts.customers.get(customerId);
+    if (!customer)
+      throw refused(`Tryton has no party "${customerId}".`, { code: 'missing', name: String(customerId) });
+    const dueDate = postings[0].document.record.payments?.find((payment) => payment.dueDate)?.dueDate;
+    return owedBy(accounts, customer, amount, dueDate && { maturity_date: day(dueDate) });
+  });
+
+const linesOf = (facts, accounts, group) => {
+  const unlessZero = (amount, toLine) => (new Decimal(amount).eq(0) ? [] : [toLine(amount)]);
+  const known = [
+    ...tendersOf(facts, accounts, group),
+    ...takingsOf(facts, accounts, group),
+    ...debtsOf(accounts, group),
+    ...unlessZero(group.cashRounding, (amount) =>
+      credit(revenueAccount(accounts), amount, { description: 'Cash rounding' }),
+    ),
+    ...unlessZero(group.refundedTwice, (amount) =>
+      debit(accounts.expense ?? revenueAccount(accounts), amount, { description: 'Refunded twice' }),
+    ),
+  ];
+  // A sale that was stored with too little paid leaves the rest owed, for the accountant to see.
+  const unpaid = sum(known.map(({ amount }) => amount)).neg();
+  const lines = [...known, owedBy(accounts, facts.tillParty, unpaid)].filter(({ amount }) => !amount.eq(0));
+  const list = listOf(group);
+  if (list && lines.length > 0) lines.push(debit(revenueAccount(accounts), 0, { description: list }));
+  return lines.map(({ amount, ...values }) => ({
+    ...values,
+    debit: decimal(amount.gt(0) ? amount.toFixed() : 0),
+    credit: decimal(amount.lt(0) ? amount.abs().toFixed() : 0),
+  }));
+};
+
+const drawMoves = async (rpc, groups) => {
+  const [facts, accounts] = [await readSaleFacts(rpc, groups), await readAccounts(rpc)];
+  const periods = new Map();
+  for (const date of new Set(groups.map(facts.dateOf))) {
+    periods.set(date, await findOpenPeriod(rpc, date));
+    if (!periods.get(date))
+      throw refused(`Tryton has no open period for ${date}.`, { code: 'no_period', name: date });
+  }
+  return groups.map((group) => {
+    const [date, lines] = [facts.dateOf(group), linesOf(facts, accounts, group)];
+    return lines.length > 0
+      ? { head: { journal: accounts.journal, period: periods.get(date), date: day(date) }, lines }
+      : null;
+  });
+};
+
+/** Leaves out the entries whose money Tryton has through an invoice, as version 0.1.0 posted it. */
+const withoutInvoiced = async (rpc, postings) => {
+  const domain = [
+    ['reference', 'in', postings.map(tagOf)],
+    ['invoice_method', '=', 'order'],
+    ['state', '!=', 'draft'],
+  ];
+  const sales = await rpc.find(SALES.model, domain, ['reference', 'rec_name', 'state']);
+  const open = sales.find(({ state }) => state !== 'done');
+  if (open) {
+    throw refused(`"${open.rec_name}" has an invoice in Tryton, which must be posted and paid there.`, {
+      code: 'wrong_state',
+      name: open.rec_name,
+    });
+  }
+  const invoiced = new Set(sales.map(({ reference }) => reference));
+  return postings.filter((posting) => !invoiced.has(tagOf(posting)));
+};
+
+/** Writes the takings, taxes and tenders of ledger entries as the tills counted them, on their business day. */
 export const postMoney = async (rpc, postings) => {
-  const all = await readAll(rpc, SALE, await findSales(rpc, postings), ['invoices', 'sale_date']);
-  // A refund of nothing, with no lines, has no invoice.
-  const sales = all
-    .map((sale, index) => ({ ...sale, posting: postings[index] }))
-    .filter(({ invoices }) => invoices.length > 0);
-  const saleDates = new Map(sales.map((sale) => [sale.invoices[0], sale.sale_date]));
-  await postInvoices(rpc, saleDates);
-
-  const ids = [...saleDates.keys()];
-  const invoices = await readAll(rpc, INVOICE, ids, ['account', 'party', 'move', 'invoice_date']);
-  await postPayments(
-    rpc,
-    invoices
-      .map((invoice, index) => ({ invoice, posting: sales[index].posting }))
-      .filter(({ invoice }) => invoice.state !== 'paid'),
+  const ids = await holdAll(rpc, MOVES, await withoutInvoiced(rpc, postings), (groups) =>
+    drawMoves(rpc, groups),
   );
-
-  // Tryton moves both on through queued tasks, which a crash loses. Posting again queues the invoice's anew.
-  const waiting = await rpc.find(
-    INVOICE,
-    [
-      ['id', 'in', ids],
-      ['state', '=', 'posted'],
-    ],
-    ['reconciled'],
-  );
-  const settled = waiting.filter(({ reconciled }) => reconciled);
-  if (settled.length > 0) await rpc.run(INVOICE, 'post', idsOf(settled));
-  const open = await rpc.search(SALE, [
-    ['id', 'in', idsOf(sales)],
-    ['state', '!=', 'done'],
-  ]);
-  if (open.length > 0) await rpc.run(SALE, 'process', open);
+  await advance(rpc, MOVES.model, ids, { draft: 'post' }, ['posted']);
 };

@@ -1,4 +1,6 @@
 import { refused } from '../../errors.js';
+import { shipmentLocations } from './company.js';
+import { withLots } from './lots.js';
 import { allocate, copyOf, findTagged, goodsOf, placing, readMoves, resized, withTag } from './moves.js';
 import { findTrytonId, isTagged, tagOf, trytonId } from './names.js';
 import { advance, dayOf, readOne, writeUnchanged } from './records.js';
@@ -35,7 +37,7 @@ const shareOut = async (rpc, posting, order) => {
   // An internal shipment that goes through transit has its outgoing moves only once it waits.
   const ids = order.outgoing_moves.length > 0 ? order.outgoing_moves : order.moves;
   const moves = await readMoves(rpc, [['id', 'in', ids]]);
-  const { shares, surplus } = allocate(moves, goodsOf(posting, -1));
+  const { shares, surplus } = allocate(moves, goodsOf(posting.document.movements, -1));
   if (surplus.length > 0)
     throw refused(`"${order.rec_name}" now asks for less in Tryton than was picked.`, {
       code: 'order_reduced',
@@ -72,17 +74,21 @@ const claim = async (rpc, kind, posting, orderId, splitId) => {
     ...kind.header.map((field) => [field, order[field]]),
     ...kind.dates.map((field) => [field, order[field] && day(order[field])]),
   ]);
-  const id = splitId ?? (await rpc.create(kind.model, { ...header, ...claimed }));
+  const locations = kind === OUTGOING && (await shipmentLocations(rpc, order.warehouse, 'output'));
+  const id = splitId ?? (await rpc.create(kind.model, { ...header, ...locations, ...claimed }));
   const picked = (await shareOut(rpc, posting, order)).filter(({ taken }) => taken.gt(0));
   const inPart = picked.filter(({ left }) => left.gt(0));
   const taken = [
     ['add', picked.filter(({ left }) => left.eq(0)).map(({ move }) => move.id)],
-    ['create', inPart.map((share) => copyOf(share.move, share.taken))],
+    ['create', inPart.map((share) => copyOf(rpc, share.move, { qty: share.taken }))],
   ];
   await writeUnchanged(
     rpc,
     kind.model,
-    [order, { moves: inPart.map(({ move, left }) => ['write', [move.id], resized(move, left)]) }],
+    [
+      order,
+      { moves: inPart.map(({ move, left }) => ['write', [move.id], resized(rpc, move, { qty: left })]) },
+    ],
     [await readShipment(rpc, kind, id), { moves: taken }],
   );
   return id;
@@ -109,7 +115,7 @@ export const postPick = async (rpc, posting) => {
   const shipment = await readShipment(rpc, kind, id);
   if (shipment.state === 'waiting') {
     const moves = await readMoves(rpc, [['id', 'in', kind.offShelves(shipment)]]);
-    const changes = placing(moves, goodsOf(posting, -1), 'from_location');
+    const changes = placing(rpc, moves, await withLots(rpc, goodsOf(movements, -1)), 'from_location');
     if (changes.length > 0) await writeUnchanged(rpc, kind.model, [shipment, { moves: changes }]);
   }
   await advance(rpc, kind.model, [id], ...kind.finish(shipment));

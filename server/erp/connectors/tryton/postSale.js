@@ -1,107 +1,112 @@
-import { Decimal, ledgerFigures } from '../../../../rules/index.js';
+import { Decimal } from '../../../../rules/index.js';
+import { groupBy } from '../../../core/lists.js';
 import { refused } from '../../errors.js';
-import { tagOf, trytonId } from './names.js';
-import { advance, datedBy, findEachOwn, readAll, writeUnchanged } from './records.js';
+import { lostAndFound, readWarehouse } from './company.js';
+import { findHolders, holdAll, listOf, SALES } from './holders.js';
+import { withLots } from './lots.js';
+import { goodsOf } from './moves.js';
+import { PRICE_PLACES, toFloat, trytonId } from './names.js';
+import { advance } from './records.js';
 import { day, decimal } from './rpc.js';
-import { readSaleFacts, saleLines } from './saleLines.js';
+import { readSaleFacts, taxesFor } from './saleFacts.js';
 
-const MODEL = 'sale.sale';
-const PARTY_CODE = 'POS';
+/** What the group moved, by Tryton's product: `route(customer)` gives each move's two locations. */
+const readGoods = async (rpc, { store, lines, movements }) => {
+  const damaged = lines.filter(({ damagedQty }) => damagedQty !== '0');
+  const lost = damaged.length > 0 && lostAndFound(await readWarehouse(rpc, store));
+  const comesBack = [
+    ...goodsOf(movements, 1),
+    ...damaged.map(({ productId, damagedQty }) => ({
+      product: trytonId('product', productId),
+      location: lost,
+      qty: new Decimal(damagedQty),
+    })),
+  ];
+  const goods = await withLots(rpc, [
+    ...goodsOf(movements, -1).map((item) => ({ ...item, leaves: true })),
+    ...comesBack,
+  ]);
+  return groupBy(goods, ({ product }) => product);
+};
 
-/** The id of each posting's sale, where Tryton has one. */
-export const findSales = (rpc, postings) =>
-  findEachOwn(rpc, MODEL, { field: 'reference', values: postings.map(tagOf), content: 'lines' });
-
-const createDrafts = async (rpc, postings) => {
-  if (postings.length === 0) return [];
-  const [party] = await rpc.find('party.party', [['code', '=', PARTY_CODE]], ['addresses']);
-  if (!party?.addresses.length)
-    throw refused(`Tryton has no party with the code ${PARTY_CODE} and an address.`, {
-      code: 'no_customer',
-      name: PARTY_CODE,
+const toLine = (rpc, facts, line, { goods, party, date }) => {
+  const price = decimal(new Decimal(line.net).div(line.qty).toFixed(PRICE_PLACES));
+  const values = {
+    description: line.name ?? line.productId ?? `${line.rate}%`,
+    quantity: toFloat(line.qty),
+    unit_price: price,
+    taxes: [['add', taxesFor(facts, line).map(({ id }) => id)]],
+  };
+  const product = facts.products.get(line.productId);
+  // Deposits, gift cards, items unknown to the catalog and labels of an unknown weight name no product.
+  if (!product || line.stockQty === '0') return values;
+  // Tryton would refuse this too, without saying which product it means.
+  if (!product.salable) {
+    throw refused(`"${product.rec_name}" is not salable in Tryton.`, {
+      code: 'not_salable',
+      name: product.rec_name,
     });
-  const refunds = postings.filter(({ kind }) => kind !== 'sale');
-  const originals = await findSales(
-    rpc,
-    refunds.map(({ store, document }) => ({ store, reference: `sale:${document.record.saleId}` })),
-  );
-  const dayOf = await datedBy(rpc);
-  const drafts = postings.map((posting) => {
-    const original = originals[refunds.indexOf(posting)];
-    return {
-      reference: tagOf(posting),
-      description: posting.document.record.number,
-      origin: original ? `${MODEL},${original}` : null,
+  }
+  const moves = (product.type === 'service' ? [] : (goods.get(product.id) ?? [])).map((item) => ({
+    product: product.id,
+    [rpc.unitField()]: product.default_uom,
+    ...(item.lot && { lot: item.lot }),
+    quantity: toFloat(item.qty),
+    from_location: item.leaves ? item.location : party.customer_location,
+    to_location: item.leaves ? party.customer_location : item.location,
+    effective_date: day(date),
+    unit_price: price,
+    currency: facts.currency,
+  }));
+  // A product that was sold at two rates has its moves on the first line.
+  goods.delete(product.id);
+  return { ...values, product: product.id, unit: product.default_uom, moves: [['create', moves]] };
+};
+
+const drawSale = async (rpc, facts, group) => {
+  const { store, postings, lines } = group;
+  if (lines.length === 0) return null;
+  const [{ record, history }] = postings.map(({ document }) => document);
+  const [original] = history
+    ? await findHolders(rpc, SALES, [{ store, reference: `sale:${record.saleId}` }])
+    : [];
+  const customer = facts.customers.get(group.customerId);
+  const party = customer?.addresses.length > 0 ? customer : facts.tillParty;
+  const about = { goods: await readGoods(rpc, group), party, date: facts.dateOf(group) };
+  return {
+    head: {
+      description: postings.length > 1 ? `${postings.length} till sales` : record.number,
+      comment: listOf(group),
+      origin: original ? `${SALES.model},${original}` : null,
       party: party.id,
       invoice_address: party.addresses[0],
       shipment_address: party.addresses[0],
-      warehouse: trytonId('warehouse', posting.store.id),
-      sale_date: day(dayOf(posting)),
-      invoice_method: 'order',
+      warehouse: trytonId('warehouse', store.id),
+      sale_date: day(about.date),
+      // The receipt, or the invoice that this server issues, is the sale's one legal document.
+      invoice_method: 'manual',
       // The goods left over the counter, so the lines bring their own moves and need no shipment.
       shipment_method: 'manual',
-    };
-  });
-  return rpc.run(MODEL, 'create', drafts);
+    },
+    lines: lines.map((line) => toLine(rpc, facts, line, about)),
+  };
 };
 
-const checkCurrency = (sale, { document: { record } }) => {
-  const { code } = sale['currency.'];
-  if (code === record.currency) return;
-  throw refused(`The till took ${record.currency}, and Tryton's company trades in ${code}.`, {
-    code: 'other_currency',
-    name: code,
-  });
-};
-
-/** Gives the drafts among `postingOf`, a Map by Tryton's id, their lines and the till's totals. */
-const fill = async (rpc, postingOf) => {
-  const fields = ['lines', 'sale_date', 'currency.code', 'party.customer_location'];
-  const sales = await readAll(rpc, MODEL, [...postingOf.keys()], fields);
-  const drafts = sales.filter(({ state }) => state === 'draft');
-  for (const sale of drafts) checkCurrency(sale, postingOf.get(sale.id));
-
-  const empty = drafts.filter(({ lines }) => lines.length === 0);
-  if (empty.length > 0) {
-    const facts = await readSaleFacts(
-      rpc,
-      empty.map(({ id }) => postingOf.get(id)),
-    );
-    const filled = empty.map((sale) => {
-      const lines = saleLines(facts, postingOf.get(sale.id), {
-        customer: sale['party.'].customer_location,
-        currency: sale['currency.'].id,
-        date: sale.sale_date,
-      });
-      return [sale, { lines: [['create', lines]] }];
-    });
-    await writeUnchanged(rpc, MODEL, ...filled);
-  }
-
-  // Tryton adds tax to net prices, and cannot reach every total that a till can.
-  const ids = drafts.map(({ id }) => id);
-  const rounded = (await readAll(rpc, MODEL, ids, ['total_amount'])).flatMap((sale) => {
-    const { kind, document } = postingOf.get(sale.id);
-    const gap = new Decimal(ledgerFigures(kind, document.record).total).minus(sale.total_amount);
-    const rounding = { description: 'Rounding', quantity: 1, unit_price: decimal(gap.toFixed()) };
-    return gap.eq(0) ? [] : [[sale, { lines: [['create', [rounding]]] }]];
-  });
-  await writeUnchanged(rpc, MODEL, ...rounded);
-};
-
-/** Sales, and cancellations and returns as sales of negative quantities: confirmed, with their goods moved. */
+/** Sales, and refunds as sales of negative quantities: confirmed, with their goods moved. */
 export const postSales = async (rpc, postings) => {
-  const found = await findSales(rpc, postings);
-  const created = await createDrafts(
-    rpc,
-    postings.filter((_, index) => !found[index]),
-  );
-  const ids = found.map((id) => id ?? created.shift());
-  await fill(rpc, new Map(ids.map((id, index) => [id, postings[index]])));
-  // Confirming only queues the task that invoices, which a crash of Tryton loses and a worker may run late.
-  const buttons = { draft: 'quote', quotation: 'confirm', confirmed: 'process' };
-  await advance(rpc, MODEL, ids, buttons, ['processing', 'done']);
-  const sales = await rpc.read(MODEL, ids, ['moves']);
+  const ids = await holdAll(rpc, SALES, postings, async (groups) => {
+    const facts = await readSaleFacts(rpc, groups);
+    const drawn = [];
+    for (const group of groups) drawn.push(await drawSale(rpc, facts, group));
+    return drawn;
+  });
+  if (ids.length === 0) return;
+  await advance(rpc, SALES.model, ids, { draft: 'quote', quotation: 'confirm' }, [
+    'confirmed',
+    'processing',
+    'done',
+  ]);
+  const sales = await rpc.read(SALES.model, ids, ['moves']);
   const open = await rpc.search('stock.move', [
     ['id', 'in', sales.flatMap(({ moves }) => moves)],
     ['state', 'in', ['draft', 'assigned']],

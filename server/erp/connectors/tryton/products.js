@@ -1,6 +1,7 @@
 import { canonical, sha256Hex, sum, toPlain } from '../../../../rules/index.js';
 import { inChunks } from '../../../core/lists.js';
 import { openWindow, ROWS_PER_READ } from './changes.js';
+import { hasLots } from './lots.js';
 import { idOf, WITH_INACTIVE } from './names.js';
 
 const FIELDS = [
@@ -8,24 +9,42 @@ const FIELDS = [
   'active',
   'identifiers.code',
   'template.name',
+  'template.type',
+  'template.categories.name',
   'template.salable',
   'template.list_price',
   'template.account_category',
   'template.default_uom.symbol',
 ];
 
-/** Each accounting category's customer taxes and their rate: null where one of them is no plain percentage. */
-export const readTaxes = async (rpc) => {
-  const categories = await rpc.find(
+const UNITS = ['kg', 'l', 'm'];
+
+const TAX_FIELDS = ['type', 'rate', 'childs', 'invoice_account', 'credit_note_account'];
+
+/**
+ * By id, each accounting category's `revenue` account, its customer `taxes` and their `rate`, which is null where
+ * one of them is no plain percentage.
+ */
+export const readCategories = async (rpc) => {
+  const rows = await rpc.find(
     'product.category',
     [['accounting', '=', true]],
-    ['type', 'rate', 'childs'].map((field) => `customer_taxes_used.${field}`),
+    [
+      'parent',
+      'account_parent',
+      'account_revenue',
+      ...TAX_FIELDS.map((field) => `customer_taxes_used.${field}`),
+    ],
   );
+  const byId = new Map(rows.map((row) => [row.id, row]));
+  const revenueOf = (row) =>
+    row?.account_parent ? revenueOf(byId.get(row.parent)) : (row?.account_revenue ?? null);
   return new Map(
-    categories.map(({ id, 'customer_taxes_used.': taxes }) => [
-      id,
+    rows.map(({ 'customer_taxes_used.': taxes, ...row }) => [
+      row.id,
       {
-        ids: taxes.map((tax) => tax.id),
+        taxes,
+        revenue: revenueOf(row),
         rate: taxes.every(({ type, childs }) => type === 'percentage' && childs.length === 0)
           ? toPlain(sum(taxes.map(({ rate }) => rate)).times(100))
           : null,
@@ -34,9 +53,10 @@ export const readTaxes = async (rpc) => {
   );
 };
 
-const toProduct = (row, taxes) => {
+const toProduct = (row, categories) => {
   const template = row['template.'];
-  const rate = taxes.get(template.account_category)?.rate ?? null;
+  const rate = categories.get(template.account_category)?.rate ?? null;
+  const { symbol } = template['default_uom.'];
   return {
     id: idOf('product', row.id),
     sku: row.code || idOf('product', row.id),
@@ -44,19 +64,24 @@ const toProduct = (row, taxes) => {
     name: template.name,
     netPrice: template.list_price ?? '0',
     taxRate: rate ?? '0',
-    active: Boolean(row.active && template.salable) && template.list_price !== null && rate !== null,
-    ...(template['default_uom.'].symbol === 'kg' && { unit: 'kg' }),
+    active: Boolean(row.active && template.salable) && template.list_price !== null,
+    category: template['categories.'][0]?.name,
+    ...(UNITS.includes(symbol) && { unit: symbol }),
+    ...(template.type === 'service' && { kind: 'service' }),
+    ...(template.lot_required?.length > 0 && { tracksLots: true }),
+    ...(rate === null && { unsupported: { code: 'odd_tax' } }),
   };
 };
 
 export const pullProducts = async (rpc, { cursor, save }) => {
-  const taxes = await readTaxes(rpc);
+  const categories = await readCategories(rpc);
+  const fields = [...FIELDS, ...((await hasLots(rpc)) ? ['template.lot_required'] : [])];
   // A tax that changes touches no product's row, and changes many prices.
-  const window = openWindow(rpc.now(), cursor, sha256Hex(canonical([...taxes])));
+  const window = openWindow(rpc.now(), cursor, sha256Hex(canonical([fields, ...categories])));
   const changed = window.full ? [] : window.changed('template.', 'template.list_prices.', 'identifiers.');
   for (const ids of inChunks(await rpc.search('product.product', changed, WITH_INACTIVE), ROWS_PER_READ)) {
-    const rows = await rpc.find('product.product', [['id', 'in', ids]], FIELDS, WITH_INACTIVE);
-    await save(rows.map((row) => toProduct(row, taxes)));
+    const rows = await rpc.find('product.product', [['id', 'in', ids]], fields, WITH_INACTIVE);
+    await save(rows.map((row) => toProduct(row, categories)));
   }
   return { cursor: window.next, complete: window.full };
 };

@@ -24,18 +24,6 @@ export const readOne = async (rpc, model, id, fields) => (await readAll(rpc, mod
 export const furthestOf = (rows, content) =>
   (rows.find(({ state }) => state !== 'draft') ?? rows.find((row) => row[content].length > 0) ?? rows[0])?.id;
 
-/** `furthestOf` the records whose `field` holds each of `values`. */
-export const findEachOwn = async (rpc, model, { field, values, content, domain = [] }) => {
-  if (values.length === 0) return [];
-  const rows = await rpc.find(model, [...domain, [field, 'in', values]], ['state', field, content]);
-  return values.map((value) =>
-    furthestOf(
-      rows.filter((row) => row[field] === value),
-      content,
-    ),
-  );
-};
-
 // On SQLite, Tryton's time stamps count whole seconds.
 const TIMESTAMP_STEP_MS = 1000;
 
@@ -77,10 +65,8 @@ export const advance = async (rpc, model, ids, buttons, until) => {
   }
 };
 
-/** Gives a posting's business day. Tryton leaves moves that are dated after its own today out of stock. */
-export const datedBy = async (rpc) => {
-  const today = await rpc.run('ir.date', 'today');
-  return ({ store, document }) => [businessDay(store, document.at), today].sort()[0];
-};
+export const readToday = (rpc) => rpc.run('ir.date', 'today');
 
-export const dayOf = async (rpc, posting) => (await datedBy(rpc))(posting);
+/** A posting's business day. Tryton leaves moves that are dated after its own today out of stock. */
+export const dayOf = async (rpc, { store, document }) =>
+  [businessDay(store, document.at), await readToday(rpc)].sort()[0];

@@ -6,6 +6,9 @@ const MAX_WARNINGS = 5;
 // Tryton reports a busy or lost database like any other exception, so only its words tell them apart.
 const PASSING_FAULT = /ConcurrencyException|database is locked|could not (serialize|obtain lock)|connection/i;
 
+// The series that the tests run against. Each renames fields and buttons, so another would fail halfway through a sale.
+const TESTED_SERIES = ['6.0', '7.0'];
+
 export const decimal = (value) => ({ __class__: 'Decimal', decimal: String(value) });
 
 export const day = (text) => {
@@ -40,9 +43,15 @@ const failure = ([name, details]) => {
 export const createRpc = ({ url, username, password, signal }) => {
   const endpoint = url.replace(/\/?$/, '/');
   let session;
+  let series;
+  const knownFields = new Map();
   let clockAheadMs = 0;
 
-  const send = async (method, params, { as, deadline = Date.now() + CALL_TIMEOUT_MS } = {}) => {
+  const send = async (
+    method,
+    params,
+    { as, to = endpoint, deadline = Date.now() + CALL_TIMEOUT_MS } = {},
+  ) => {
     // AbortSignal.any would leave a trace of every call on the server's own signal, which lives for months.
     const request = new AbortController();
     const giveUp = () => request.abort(new Error('no answer in time'));
@@ -50,7 +59,7 @@ export const createRpc = ({ url, username, password, signal }) => {
     signal?.addEventListener('abort', giveUp);
     try {
       signal?.throwIfAborted();
-      const response = await fetch(endpoint, {
+      const response = await fetch(to, {
         method: 'POST',
         headers: { 'Content-Type': 'application/json', ...(as && { Authorization: as.header }) },
         body: JSON.stringify({ id: 1, method, params }),
@@ -62,11 +71,31 @@ export const createRpc = ({ url, username, password, signal }) => {
       clockAheadMs = Date.parse(response.headers.get('date')) - Date.now();
       return JSON.parse(text, revive);
     } catch (error) {
+      // Tryton may come back upgraded, or with other modules.
+      series = undefined;
+      knownFields.clear();
       throw unavailable(error.cause?.code ?? error.message);
     } finally {
       clearTimeout(timer);
       signal?.removeEventListener('abort', giveUp);
     }
+  };
+
+  const askSeries = async (options) => {
+    const { result } = await send('common.server.version', [], { ...options, to: new URL('..', endpoint) });
+    if (typeof result !== 'string') throw unavailable('it does not tell its version');
+    const found = result.split('.').slice(0, 2).join('.');
+    if (TESTED_SERIES.includes(found)) return found;
+    const message = `Tryton ${result} is not supported: this server links to Tryton ${TESTED_SERIES.join(' and ')}.`;
+    throw new Refusal('erp_unavailable', message, {
+      status: 503,
+      mend: 'Run one of those, or upgrade warehouse-pos.',
+    });
+  };
+
+  const knownSeries = () => {
+    if (!series) throw unavailable('its version is not known');
+    return series;
   };
 
   const logIn = async (login, secret, options) => {
@@ -93,6 +122,7 @@ export const createRpc = ({ url, username, password, signal }) => {
 
   const call = async (method, params, context = {}, options = {}) => {
     for (let attempt = 0; ; attempt += 1) {
+      series ??= await askSeries(options);
       const as = (session ??= await openSession(options));
       const answer = await send(method, [...params, { ...as.context, ...context }], { ...options, as });
       if (answer.status) {
@@ -100,7 +130,10 @@ export const createRpc = ({ url, username, password, signal }) => {
         if (attempt > 0) throw unavailable(`HTTP ${answer.status}`);
       } else if (answer.error?.[0] === 'UserWarning' && attempt < MAX_WARNINGS) {
         // A warning asks "are you sure?" about something that has already happened in the shop.
-        await call('model.res.user.warning.create', [[{ user: as.userId, name: answer.error[1][0] }]]);
+        const [name] = answer.error[1];
+        if (knownSeries() === '6.0')
+          await call('model.res.user.warning.create', [[{ user: as.userId, name }]]);
+        else await call('model.res.user.warning.skip', [name]);
       } else if (answer.error) {
         throw failure(answer.error);
       } else {
@@ -121,6 +154,16 @@ export const createRpc = ({ url, username, password, signal }) => {
     create: async (model, values) => (await call(`model.${model}.create`, [[values]]))[0],
     companyId: async (options) => (session ??= await openSession(options)).context.company,
     userId: async () => (session ??= await openSession()).userId,
+    /** These two answer once Tryton has answered a call. */
+    series: knownSeries,
+    unitField: () => (knownSeries() === '6.0' ? 'uom' : 'unit'),
+    /** Whether the module that brings this field is active. */
+    hasField: async (model, field) => {
+      const key = `${model} ${field}`;
+      if (!knownFields.has(key))
+        knownFields.set(key, field in (await call(`model.${model}.fields_get`, [[field]])));
+      return knownFields.get(key);
+    },
     /** Tryton's clock as of its last answer, at most a second behind. */
     now: () => Date.now() + clockAheadMs,
 
