@@ -165,3 +165,22 @@ test('a customer with no SIREN still buys on account, and the manager is asked f
   await till.sync();
   assert.deepEqual(await flags(), ['account_not_invoiced']);
 });
+
+test('a manager’s adjustment counts once, reaches the tills, and needs a reason', async (t) => {
+  const { till, manager, balance, server } = await openAccount(t);
+  const adjust = (body) =>
+    manager.post('/stores/store-1/balances/firm/adjustments', { id: 'bounced', ...body });
+  assert.equal((await adjust({ amount: '-70.00', reason: ' ' })).data.field, 'reason');
+  for (let tries = 0; tries < 2; tries += 1) await adjust({ amount: '-70.00', reason: 'Cheque bounced' });
+  assert.equal((await adjust({ amount: '-7.00', reason: 'Cheque bounced' })).data.code, 'id_reused');
+  await till.sync();
+  assert.deepEqual(
+    [await balance(), (await till.balance('account', 'firm')).available],
+    ['-70.00', '430.00'],
+  );
+  const logged = server.db
+    .selectFrom('audit_entries')
+    .select('user_id')
+    .where('action', '=', 'customer.adjusted');
+  assert.deepEqual(await logged.execute(), [{ user_id: 'manager' }]);
+});

@@ -1,40 +1,18 @@
 import { Type } from '@sinclair/typebox';
-import { ACCESS, BALANCE_KINDS, CARD_KINDS, fromMinor, Refusal } from '../../../rules/index.js';
-import { Approval, Code, Id, maybe, oneOf, Unsigned } from '../../../rules/schemas/common.js';
-import { recordAudit } from '../../core/audit/record.js';
+import { ACCESS, BALANCE_KINDS, fromMinor } from '../../../rules/index.js';
+import { Approval, Code, Id, maybe, oneOf, Reason, Signed, Unsigned } from '../../../rules/schemas/common.js';
 import { getStore } from '../../core/db/stores.js';
 import { writeStore } from '../../core/db/writeStore.js';
-import { inCompany } from '../../core/feed/writeCompany.js';
 import { inStore } from '../../core/http/access.js';
 import { authorOf } from '../../core/http/editing.js';
 import { pageOf, pageQuery, readPage, whereGiven } from '../../core/http/paging.js';
-import { describeCard, findBalance, saveBalance, toBalance } from './balances.js';
+import { describeCard, findBalance, toBalance } from './balances.js';
 import { reserve, reserveForRefund } from './holds.js';
+import { adjustBalance, setBlocked } from './managing.js';
 
 const Record = Type.Object({}, { additionalProperties: true });
 const StoreParams = Type.Object({ id: Id });
 const BalanceParams = Type.Object({ id: Id, balanceId: Id });
-
-const setBlocked = (write, id, blocked, by) =>
-  inCompany(write, async (company) => {
-    const card = await findBalance(write.trx, id, write.store.currency);
-    if (!CARD_KINDS.includes(card?.kind)) throw new Refusal('gift_card_unknown', 'No such card was issued');
-    if (card.blocked !== blocked) {
-      await saveBalance(company, { ...card, blocked });
-      await recordAudit(write, {
-        ...by,
-        action: blocked ? 'giftCard.blocked' : 'giftCard.unblocked',
-        entityType: 'balance',
-        entityId: id,
-        details: {
-          method: card.kind,
-          reference: card.reference,
-          amount: fromMinor(card.minor, card.currency),
-        },
-      });
-    }
-    return describeCard({ ...card, blocked });
-  });
 
 const toEntry = (row) => ({
   id: row.id,
@@ -111,6 +89,20 @@ export const routes = (api, services) => {
       writeStore(services, request.params.id, (write) =>
         setBlocked(write, request.params.balanceId, request.body.blocked, authorOf(request)),
       ),
+  );
+
+  api.post(
+    '/stores/:id/balances/:balanceId/adjustments',
+    options(ACCESS.management, "Credit a card or a customer's account, or debit it with a negative amount", {
+      body: Type.Object({ id: Id, amount: Signed, reason: Reason }),
+    }),
+    async (request) => {
+      const { params, body } = request;
+      await writeStore(services, params.id, (write) =>
+        adjustBalance(write, params.balanceId, body, authorOf(request)),
+      );
+      return {};
+    },
   );
 
   api.get(

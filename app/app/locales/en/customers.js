@@ -59,6 +59,16 @@ export default {
     more: 'Not shown: {{number}}. Search to see them.',
     priceCount: 'Prices: {{number}}',
   },
+  adjustment: {
+    title: 'Adjust the balance',
+    entry: 'Adjustment',
+    message:
+      'For what no till saw, such as a cheque that bounced or a debt from before. It is in the activity log, and in no till’s figures.',
+    way: 'Debit or credit',
+    debit: 'Debit the holder',
+    credit: 'Credit the holder',
+  },
+  audit: { customer_adjusted: 'Account adjusted', giftCard_adjusted: 'Card adjusted' },
   giftCards: {
     search: 'Code, or its last 4 digits',
     empty: 'No card found',

@@ -59,6 +59,16 @@ export default {
     more: 'Non affichés : {{number}}. Cherchez pour les voir.',
     priceCount: 'Prix : {{number}}',
   },
+  adjustment: {
+    title: 'Ajuster le solde',
+    entry: 'Ajustement',
+    message:
+      'Pour ce qu’aucune caisse n’a vu, comme un chèque impayé ou une dette antérieure. Il figure au journal d’activité, et dans les chiffres d’aucune caisse.',
+    way: 'Débit ou crédit',
+    debit: 'Débiter le titulaire',
+    credit: 'Créditer le titulaire',
+  },
+  audit: { customer_adjusted: 'Compte ajusté', giftCard_adjusted: 'Carte ajustée' },
   giftCards: {
     search: 'Code, ou ses 4 derniers chiffres',
     empty: 'Aucune carte trouvée',
