@@ -129,6 +129,11 @@ export const ROUTES = {
     roles: TILL,
     url: '/stores/store-1/gift-cards/a-card/refund-hold',
   },
+  'POST /stores/:id/balances/:balanceId/adjustments': {
+    roles: MANAGER,
+    url: '/stores/store-1/balances/bistrot/adjustments',
+    body: { id: 'an-adjustment', amount: '1.00', reason: 'A mistake' },
+  },
   'GET /stores/:id/gift-cards': { roles: MANAGER },
   'PUT /stores/:id/gift-cards/:balanceId': {
     roles: MANAGER,

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { enterNumber, frontDialog } from './keypad.js';
+import { payBy } from './payment.js';
 import { chooseFromMenu, tap } from './till.js';
 
 export const cartCustomer = (page) => page.getByTestId('cart-customer');
@@ -30,7 +31,7 @@ export const takeCard = async (page) => {
 
 /** From the payment sheet, as far as the amount. */
 export const presentCard = async (page, method, code) => {
-  await tap(page, `till.tenders.${method}`);
+  await payBy(page, method);
   await frontDialog(page).getByRole('textbox').fill(code);
   await tap(page, 'balances.pay.next');
   await expect(page.getByTestId('number-entry')).toBeVisible();

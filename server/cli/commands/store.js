@@ -47,6 +47,11 @@ const settingOptions = (command) =>
     .option('--meal-voucher-cap <amount>', 'most that meal vouchers pay of a sale; 25 at first', withPoint)
     .option('--meal-voucher-goods <class>', 'ready (at first): food that is ready to eat; or food: all food')
     .option('--cash-ceiling <amount>', `most cash in a sale, or ${NONE}; 1000 at first in France`, withPoint)
+    .option(
+      '--offline-card-limit <amount>',
+      'most that an offline till takes of one gift card; 50 at first',
+      withPoint,
+    )
     .option('--address <text>', 'for receipts and invoices')
     .option('--tax-id <number>', 'VAT number')
     .option('--siret <number>', 'French establishment number')

@@ -1,6 +1,8 @@
 import Papa from 'papaparse';
 import {
   ACCESS,
+  amountsApart,
+  ENTRY_KINDS,
   hasRole,
   ledgerFigures,
   lineName,
@@ -43,6 +45,9 @@ const linesOf = (row, { store, language, point, word, nameOf, corrections, metho
   const { total, taxes, tenders, cashRounding } = ledgerFigures(row.kind, record);
   const figure = (value) => toAmount(value, record.currency).replace('.', point);
   const tax = sum(taxes.map((rate) => rate.tax));
+  // Gift cards and deposits are in the total, and are no turnover.
+  const apart = sum(amountsApart({ lines: [], ...record }).map(({ amount }) => amount));
+  const net = tax.neg().plus(total).minus(apart.times(ENTRY_KINDS[row.kind].sign));
   const { date, time } = storeTime(store, record.createdAt);
   const items = (record.lines ?? []).map((line) =>
     `${lineName(line, language)} × ${line.qty}`.replace(/\.(?=\d+$)/, point),
@@ -55,13 +60,7 @@ const linesOf = (row, { store, language, point, word, nameOf, corrections, metho
     row.kind === 'sale' ? word(`standings.${standingOfRow(row)}`) : '',
     asText(record.saleNumber),
     asText(nameOf(record.cashierId, record.cashierName)),
-    ...[
-      total,
-      tax.neg().plus(total),
-      tax,
-      ...methods.map((method) => tenders[method] ?? 0),
-      cashRounding,
-    ].map(figure),
+    ...[total, net, tax, ...methods.map((method) => tenders[method] ?? 0), cashRounding].map(figure),
     record.currency,
     asText(items.join(' | ')),
     asText(record.cancelReason ?? record.reason),

@@ -27,7 +27,8 @@ export const readPage = async (data, filter, { columns, after, limit, signal }) 
 export const standingOfRow = (row) => (row.is_partial ? 'partly_returned' : row.status);
 
 const LIST_COLUMNS = `id, kind, sale_id, number, h.cashier_id, h.total_minor, tenders,
-  record ->> 'cashierName' AS cashier_name,
+  record ->> 'cashierName' AS cashier_name, record ->> 'customerName' AS customer_name,
+  iif(kind = 'settlement', record ->> 'total', NULL) AS settled,
   record ->> 'saleNumber' AS sale_number, record ->> '$.lines[0].name' AS first_name,
   json_array_length(record, '$.lines') AS line_count, ${syncStateSql('ledger.sale_id')} AS sync_state`;
 
@@ -50,9 +51,10 @@ export const listEntries = async (data, filter, after = null, signal) => {
     day: row.business_day,
     cashierId: row.cashier_id,
     cashierName: row.cashier_name,
-    firstName: row.first_name,
+    firstName: row.first_name ?? row.customer_name,
     lineCount: row.line_count,
-    total: fromMinor(row.total_minor, currency),
+    // A settlement adds nothing to the takings, so its row shows what was paid in.
+    total: row.settled ?? fromMinor(row.total_minor, currency),
     tenders: inTenderOrder(JSON.parse(row.tenders)),
     standing: standingOfRow(row),
     syncState: row.sync_state,

@@ -24,6 +24,7 @@ const SaleHeading = ({ detail: { sale, standing, syncState }, onClose }) => {
           </BigFigure>
         </View>
         <Text className="text-sm text-muted">{`${format.dateTime(sale.createdAt)} · ${nameOf(sale.cashierId, sale.cashierName)}`}</Text>
+        {sale.customerName ? <Text className="text-base font-bold text-ink">{sale.customerName}</Text> : null}
         <View className="flex-row flex-wrap gap-2 pt-1">
           <StatusBadge tone={STANDING_TONES[standing]} label={t(`history.standings.${standing}`)} />
           <StatusBadge {...SYNC_BADGES[syncState]} label={t(`history.sync.${syncState}`)} />
