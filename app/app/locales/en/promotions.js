@@ -26,7 +26,7 @@ export default {
     since: 'from {{day}}',
     through: 'until {{day}}',
     kinds: {
-      percent: 'Percentage off',
+      percent: 'Percentage',
       price: 'Special price',
       nth: '3 for 2, second half price…',
       bundle: 'Bundle',
@@ -35,7 +35,7 @@ export default {
       percent: '{{percent}} off',
       price: '{{price}} each',
       priceFrom: '{{price}} each, from {{minQty}}',
-      nth: '{{percent}} off 1 in {{nth}}',
+      nth: '{{percent}} off the cheapest of {{nth}}',
       bundle: '{{qty}} for {{price}}',
     },
     scopes: { some: 'Chosen goods', all: 'The whole shop' },

@@ -38,7 +38,7 @@ export default {
       percent: '-{{percent}}',
       price: '{{price}} l’unité',
       priceFrom: '{{price}} l’unité, dès {{minQty}}',
-      nth: '-{{percent}} sur 1 article sur {{nth}}',
+      nth: '-{{percent}} sur le moins cher de {{nth}} articles',
       bundle: '{{qty}} pour {{price}}',
     },
     scopes: { some: 'Une sélection', all: 'Tout le magasin' },
