@@ -77,10 +77,12 @@ export const caseCountOf = ({ qty, packQty }) => {
   return cases.times(packQty).eq(qty) ? toPlain(cases) : null;
 };
 
-/** What a sale takes off the shelf, as `[{ productId, locationId, qty }]` with one negative movement a line. */
+/** What a sale takes off the shelf, as `[{ productId, locationId, qty }]` with one negative movement a line, and its lot. */
 export const saleMovements = (store, { lines }) =>
-  lines.filter(movesStock).map(({ productId, qty, stockQty }) => ({
+  lines.filter(movesStock).map(({ productId, qty, stockQty, lot, expiry }) => ({
     productId,
+    ...(lot && { lot }),
+    ...(expiry && { expiry }),
     locationId: store.salesLocationId,
     qty: toPlain(new Decimal(stockQty ?? qty).neg()),
   }));

@@ -27,7 +27,7 @@ after(() => erp.stop());
 
 test('an account with no role is told so, and a group that is given or taken counts at once', async () => {
   const signIn = () => erp.server.signIn('accountant', { password: PASSWORD });
-  const group = [await idOf('res.group', 'name', 'POS Counter')];
+  const group = await admin.search('res.group', [['name', 'in', ['POS Counter', 'POS Store WH']]]);
   await assert.rejects(signIn(), { code: 'erp_no_access' });
   await erp.edit('res.user', [['login', '=', 'accountant']], { groups: [['add', group]] });
   const counter = await signIn();
@@ -178,6 +178,21 @@ test("a supplier's shipment that is announced in cases is received in units", as
   );
 });
 
+test('a label of an unknown weight is posted for its money, and moves no stock', async () => {
+  const { id, name, taxRate } = await shop.product('COFFEE');
+  const label = {
+    productId: id,
+    name,
+    qty: '1',
+    unitPrice: '5.98',
+    lineDiscount: '0',
+    taxRate,
+    stockQty: '0',
+  };
+  await shop.sell({}, { lines: [label] });
+  await assertSettled(erp, shop);
+});
+
 test('goods for another warehouse leave the store, and wait in transit', async () => {
   const line = await erp.move('SOAP', 8, 'STO', 'DEPOT');
   const today = await admin.run('ir.date', 'today');
@@ -225,6 +240,7 @@ test('a product deleted in Tryton is retired by the next full read', async () =>
     [await idOf('product.template', 'name', 'Soap')],
     { name: 'Mistake', products: null },
   );
+  await admin.run('product.template', 'write', [template], { list_price: decimal('1') });
   await admin.create('product.product', { template, suffix_code: 'MISTAKE' });
   await erp.exchange();
   assert.equal((await shop.product('MISTAKE')).active, true);
@@ -232,19 +248,4 @@ test('a product deleted in Tryton is retired by the next full read', async () =>
   await erp.server.db.deleteFrom('settings').where('key', '=', 'erp.products').execute();
   await erp.exchange();
   assert.equal((await shop.product('MISTAKE')).active, false);
-});
-
-test('a label of an unknown weight is posted for its money, and moves no stock', async () => {
-  const { id, name, taxRate } = await shop.product('COFFEE');
-  const label = {
-    productId: id,
-    name,
-    qty: '1',
-    unitPrice: '5.98',
-    lineDiscount: '0',
-    taxRate,
-    stockQty: '0',
-  };
-  await shop.sell({}, { lines: [label] });
-  await assertSettled(erp, shop);
 });

@@ -52,7 +52,7 @@ export const createOrderReader = (rpc) => {
   const readPurchases = mirror(
     rpc,
     'purchase.purchase',
-    [['shipment_state', '=', 'waiting']],
+    [['shipment_state', 'in', ['waiting', 'partially shipped']]],
     [...HEADER, 'warehouse', 'party.name', 'delivery_date'],
   );
   const shipments = (model, domain, fields) => {
