@@ -9,6 +9,7 @@ import {
   receiptDocument,
   Refusal,
   sum,
+  totalAfterEmpties,
 } from '../../../../rules/index.js';
 import ActionButton from '../../components/ActionButton';
 import BigFigure from '../../components/BigFigure';
@@ -57,7 +58,7 @@ const Receipt = ({ kind = 'sale', record, duplicate = false, onScan, onDone, chi
   const handBack = comesIn ? exchangedCash.plus(record.change ?? 0) : cash.neg();
   const [headline, figure] = handBack.gt(0)
     ? [comesIn ? 'change' : 'handBack', handBack]
-    : [comesIn ? 'paid' : 'refund', record.total];
+    : [comesIn ? 'paid' : 'refund', comesIn ? totalAfterEmpties(record) : record.total];
 
   const handleShown = useEffectEvent(
     () => !duplicate && (!cash.eq(0) || handBack.gt(0)) && printer.openDrawer(),
