@@ -5,10 +5,11 @@ import { test as base, expect, expectAccessible } from '../fixtures.js';
 import { startCount, typeCount } from '../pages/counting.js';
 import { giveReason, openHistory, openSale, saleHeading } from '../pages/history.js';
 import { expectSynced, goHome, openModule } from '../pages/home.js';
-import { approveWithPin, frontDialog } from '../pages/keypad.js';
+import { approveWithPin } from '../pages/keypad.js';
 import { openOrder, pickStatus, pickStep } from '../pages/picking.js';
 import { scanAll } from '../pages/reader.js';
 import { editLine, openDelivery, saveLine, validateDelivery } from '../pages/receiving.js';
+import { setPin } from '../pages/settings.js';
 import { enterCredentials } from '../pages/signIn.js';
 import { openTill, sellForCash, skipReceipt, tap } from '../pages/till.js';
 
@@ -28,16 +29,6 @@ const test = base.extend({
   server: ({ erp }, use) => use(erp.server),
 });
 
-const setPin = async (page) => {
-  await openModule(page, 'Settings');
-  await page.getByRole('button', { name: 'Set my PIN' }).click();
-  await frontDialog(page).getByLabel('Password').fill(PASSWORD);
-  await frontDialog(page).getByLabel('New PIN').fill(PIN);
-  await frontDialog(page).getByLabel('Repeat the PIN').fill(PIN);
-  await tap(page, 'common.save');
-  await expect(page.getByText('PIN saved')).toBeVisible();
-};
-
 const figure = (page, label) => page.getByText(label, { exact: true }).locator('..');
 
 test("a day's work reaches Tryton exactly, though it is stopped for part of it", async ({ page, erp }) => {
@@ -45,7 +36,7 @@ test("a day's work reaches Tryton exactly, though it is stopped for part of it",
   await page.goto('/');
   await enterCredentials(page, 'manager', PASSWORD);
   await page.getByTestId('store').filter({ hasText: 'Shop' }).click();
-  await setPin(page);
+  await setPin(page, PASSWORD, PIN);
 
   await openTill(page);
   await sellForCash(page, BARCODES.coffee, BARCODES.soap);
