@@ -4,7 +4,8 @@ import json
 company = env.company
 company.write({'name': 'Test company', 'country_id': env.ref('base.fr').id})
 env['account.chart.template'].try_loading('fr', company, install_demo=False)
-company.partner_id.tz = 'Europe/Paris'
+company.partner_id.write({'tz': 'Europe/Paris', 'street': '2 rue du Test', 'zip': '75011', 'city': 'Paris',
+                          'vat': 'FR11123456782'})
 env.ref('uom.decimal_product_uom').digits = 3
 features = ['stock.group_stock_multi_locations', 'stock.group_production_lot', 'uom.group_uom',
             'product.group_product_pricelist', 'product.group_product_variant']

@@ -42,7 +42,9 @@ export const readCompany = async (api) => {
     ['name', 'company_id', 'partner_id', 'lot_stock_id'],
   );
   const among = (field) => [['id', 'in', distinct(warehouses.map((warehouse) => warehouse[field]))]];
-  const companies = byId(await odoo.find('res.company', among('company_id'), ['currency_id', 'parent_path']));
+  const companies = byId(
+    await odoo.find('res.company', among('company_id'), ['currency_id', 'parent_path', 'vat']),
+  );
   const addresses = byId(
     await odoo.find('res.partner', among('partner_id'), ['street', 'street2', 'zip', 'city', 'tz']),
   );
@@ -77,6 +79,7 @@ export const readCompany = async (api) => {
         companyIds: distinct(
           companies.get(warehouse.company_id).parent_path.split('/').map(Number),
         ).reverse(),
+        taxId: companies.get(warehouse.company_id).vat,
         address: addresses.get(warehouse.partner_id) ?? {},
         currencyId,
         currency: currencies.get(currencyId).name,
@@ -94,6 +97,7 @@ export const toStore = ({
   name,
   currency,
   floorId,
+  taxId,
   address: { street, street2, zip, city, tz },
 }) => {
   const address = distinct([street, street2, distinct([zip, city]).join(' ')]).join('\n');
@@ -104,6 +108,7 @@ export const toStore = ({
     salesLocationId: idOf('location', floorId),
     ...(tz && { timeZone: tz }),
     ...(address && { address }),
+    ...(taxId && { taxId }),
   };
 };
 

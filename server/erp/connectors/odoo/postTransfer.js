@@ -104,8 +104,9 @@ const finish = async (warehouse, posting, id, prepare) => {
     const unordered = legs.filter(({ product }) => !moves.some((move) => move.product_id === product));
     if (unordered.length > 0) {
       const route = { location_id: transfer.location_id, location_dest_id: transfer.location_dest_id };
+      // An additional move is confirmed at once. Any other would make the whole transfer a draft again.
       const empty = distinct(unordered.map(({ product }) => product)).map((product) =>
-        added({ product_id: product, product_uom_qty: 0, ...route }),
+        added({ product_id: product, product_uom_qty: 0, additional: true, ...route }),
       );
       await writeWhileOpen(warehouse, transfer, { move_ids: empty });
       moves = await readMoves(warehouse, transfer);

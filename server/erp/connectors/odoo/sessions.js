@@ -57,11 +57,11 @@ const redate = async ({ odoo }, session) => {
   const day = dayIn(session);
   const [{ move_id: sales }] = await odoo.find(MODEL, [['id', '=', session.id]], ['move_id']);
   const own = [['pos_session_id', '=', session.id]];
-  const takings = [
-    ...(await odoo.find('account.bank.statement.line', own, ['move_id'])),
-    ...(await odoo.find('account.payment', own, ['move_id'])),
-  ];
-  const ids = distinct([sales, ...takings.map((row) => row.move_id)]);
+  const cash = await odoo.find('account.bank.statement.line', own, ['move_id']);
+  const payments = await odoo.find('account.payment', own, ['move_id', 'date']);
+  const misdated = payments.filter(({ date }) => date !== day).map(({ id }) => id);
+  if (misdated.length > 0) await odoo.write('account.payment', misdated, { date: day });
+  const ids = distinct([sales, ...[...cash, ...payments].map((row) => row.move_id)]);
   const moves = await odoo.find(
     'account.move',
     [['id', 'in', ids], '|', ['date', '!=', day], ['state', '=', 'draft']],
@@ -109,10 +109,9 @@ const cashTakenIn = async ({ odoo }, { id }) => {
 /** `drawer` is what a Z report says of the cash: `{ counted, expected, note }`. Odoo books their difference. */
 export const closeSession = async (warehouse, store, session, drawer) => {
   if (session.opening_notes === FINISHED) return;
-  // With its day as the default, Odoo dates the bank payments right by itself.
   const odoo = warehouse.odoo.with({
     tz: store.timeZone,
-    default_date: dayIn(session),
+
     tracking_disable: true,
   });
   const ids = [session.id];

@@ -76,6 +76,7 @@ const toTransfers = async (warehouse, { postings, origin, legs }) => {
     const route = ({ from, to }) => ({ picking_type_id: type, location_id: from, location_dest_id: to });
     const toMove = (leg) => ({
       ...route(leg),
+      origin,
       product_id: leg.product,
       product_uom: leg.unit,
       product_uom_qty: toFloat(leg.qty),
