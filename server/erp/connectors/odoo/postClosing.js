@@ -1,6 +1,6 @@
-import { isZero, sum, toAmount } from '../../../../rules/index.js';
+import { isZero, toAmount } from '../../../../rules/index.js';
 import { refused } from '../../errors.js';
-import { distinct, tagOf, toFloat, toPrice } from './names.js';
+import { tagOf, toFloat, toPrice } from './names.js';
 import { ordersByTag } from './postOrders.js';
 import { closeSession, openSession, sessionName, sessionsOfTill } from './sessions.js';
 import { findMethod, readMethods } from './tillSetUp.js';
@@ -10,20 +10,18 @@ const findDifference = async (warehouse, sessions, { store, document: { closing,
   const { odoo } = warehouse;
   const inSessions = [['session_id', 'in', sessions.map(({ id }) => id)]];
   const held = await ordersByTag(warehouse, inSessions);
-  const orders = distinct([...held.values()]);
   const lacking = entryReferences.find((reference) => !held.has(tagOf({ store, reference })));
   if (lacking) return `it lacks ${lacking}`;
 
-  const methods = orders.length > 0 ? await readMethods(warehouse) : [];
+  const methods = held.size > 0 ? await readMethods(warehouse) : [];
   const paid = await odoo.total('pos.payment', inSessions, ['payment_method_id'], ['amount:sum']);
   const paidBy = (tender) =>
     paid.find((row) => row.payment_method_id[0] === findMethod(methods, tender)?.id)?.['amount:sum'] ?? 0;
-  const figures = [
-    ['tax', sum(closing.taxes.map(({ tax }) => tax)), sum(orders.map((order) => toPrice(order.amount_tax)))],
-    ...Object.entries(closing.tenders).map(([tender, amount]) => [tender, amount, toPrice(paidBy(tender))]),
-  ].map(([name, ...amounts]) => [name, ...amounts.map((amount) => toAmount(amount, closing.currency))]);
-  const odd = figures.find(([, ours, theirs]) => ours !== theirs);
-  return odd && `its ${odd[0]} is ${odd[2]}, not ${odd[1]}`;
+  // The taxes are each entry's own. A sale that was refunded twice is reversed once, so they may differ from the report.
+  for (const [tender, amount] of Object.entries(closing.tenders)) {
+    const theirs = toAmount(toPrice(paidBy(tender)), closing.currency);
+    if (theirs !== toAmount(amount, closing.currency)) return `its ${tender} is ${theirs}, not ${amount}`;
+  }
 };
 
 /** Closes the sessions of a Z report, once they agree with it. That of its own day books what the drawer lacks. */

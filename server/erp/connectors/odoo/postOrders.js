@@ -30,7 +30,6 @@ export const ordersByTag = async ({ odoo }, domain) => {
     'session_id',
     'account_move',
     'session_move_id',
-    'amount_tax',
   ]);
   return new Map(
     orders.flatMap((order) => [order.uuid, ...listedIn(order.internal_note)].map((tag) => [tag, order])),

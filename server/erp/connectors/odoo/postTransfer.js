@@ -50,6 +50,30 @@ const readMoves = ({ odoo }, transfer) =>
 const writeWhileOpen = ({ odoo }, transfer, values) =>
   odoo.write(MODEL, [transfer.id], { picking_type_id: transfer.picking_type_id, ...values });
 
+/** Left to add a purchase's line by itself, Odoo would also plan to send those goods back to the vendor. */
+const addToPurchase = async ({ odoo }, transfer, products) => {
+  if (!(await odoo.hasField(MODEL, 'purchase_id'))) return;
+  const [{ purchase_id: order }] = await odoo.find(MODEL, [['id', '=', transfer.id]], ['purchase_id']);
+  if (!order) return;
+  const lines = await odoo.find('purchase.order.line', [['order_id', '=', order]], ['product_id']);
+  const lacking = products.filter((product) => !lines.some((line) => line.product_id === product));
+  if (lacking.length === 0) return;
+  await odoo.create(
+    'purchase.order.line',
+    lacking.map((product) => ({ order_id: order, product_id: product, product_qty: 0 })),
+  );
+};
+
+const addUnordered = async (warehouse, transfer, products) => {
+  await addToPurchase(warehouse, transfer, products);
+  const route = { location_id: transfer.location_id, location_dest_id: transfer.location_dest_id };
+  // An additional move is confirmed at once. Any other would make the whole transfer a draft again.
+  const moves = products.map((product) =>
+    added({ product_id: product, product_uom_qty: 0, additional: true, ...route }),
+  );
+  await writeWhileOpen(warehouse, transfer, { move_ids: moves });
+};
+
 /** Shares a product's lines among its moves, in order. The last takes any surplus. */
 const share = (moves, lines) => {
   const waiting = lines.map((line) => ({ line, left: new Decimal(toQuantity(line.quantity)) }));
@@ -101,14 +125,11 @@ const finish = async (warehouse, posting, id, prepare) => {
     let moves = await readMoves(warehouse, transfer);
     const legs = await prepare(transfer, moves);
     if (legs.length === 0) return;
-    const unordered = legs.filter(({ product }) => !moves.some((move) => move.product_id === product));
+    const unordered = distinct(legs.map(({ product }) => product)).filter(
+      (product) => !moves.some((move) => move.product_id === product),
+    );
     if (unordered.length > 0) {
-      const route = { location_id: transfer.location_id, location_dest_id: transfer.location_dest_id };
-      // An additional move is confirmed at once. Any other would make the whole transfer a draft again.
-      const empty = distinct(unordered.map(({ product }) => product)).map((product) =>
-        added({ product_id: product, product_uom_qty: 0, additional: true, ...route }),
-      );
-      await writeWhileOpen(warehouse, transfer, { move_ids: empty });
+      await addUnordered(warehouse, transfer, unordered);
       moves = await readMoves(warehouse, transfer);
     }
     const placed = moves.map((move) => ({ ...move, picking_id: transfer.id }));
