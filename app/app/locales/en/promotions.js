@@ -74,8 +74,7 @@ export default {
     drop: 'Remove {{name}}',
     overCap: {
       title: 'Above the legal cap',
-      message:
-        'This takes up to {{depth}} off. Promotions on everyday goods sold to consumers are capped at {{cap}}. You can still save it.',
+      message: 'Up to {{depth}} off, for a cap of {{cap}} on everyday goods.',
     },
     remove: 'Delete',
     removing: { title: 'Delete {{name}}?', message: 'Tills stop using it from their next cart.' },

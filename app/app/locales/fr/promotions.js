@@ -77,8 +77,7 @@ export default {
     drop: 'Retirer {{name}}',
     overCap: {
       title: 'Au-delà du plafond légal',
-      message:
-        'Cette offre retire jusqu’à {{depth}}. Les promotions sur les produits de grande consommation vendus aux particuliers sont plafonnées à {{cap}}. Vous pouvez tout de même l’enregistrer.',
+      message: 'Jusqu’à -{{depth}}, pour un plafond de {{cap}} sur les produits courants.',
     },
     remove: 'Supprimer',
     removing: {

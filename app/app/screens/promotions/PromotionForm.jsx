@@ -65,13 +65,9 @@ const PromotionForm = ({ url, record, children }) => {
       fields={fieldsIn(t)}
       record={withScope(record)}
       onSave={handleSave}
+      warning={(typed) => <CapWarning typed={typed} />}
     >
-      {(typed) => (
-        <>
-          <CapWarning typed={typed} />
-          {children}
-        </>
-      )}
+      {children}
     </RecordForm>
   );
 };
