@@ -143,3 +143,18 @@ test('a list’s prices are turned to the store’s tax mode, and ignored in ano
     ['14.4', '10', '12', undefined],
   );
 });
+
+test('a list of thousands of prices is saved, and one changed price alone goes to the tills', async (t) => {
+  const prices = Array.from({ length: 3000 }, (_, place) => ({
+    productId: `product-${place}`,
+    price: '1.00',
+  }));
+  const { saved, setList, manager } = await withList(t, { prices });
+  const read = async (companySince) =>
+    (await manager.get('/stores/store-1/catalog', { company: true, companySince })).data.company;
+  const { cursor } = await read();
+  await setList({ prices: prices.with(7, { productId: 'product-7', price: '0.90' }) }, saved.version);
+  assert.deepEqual((await read(cursor)).listPrices, [
+    { listId: 'trade', productId: 'product-7', rows: [{ price: '0.9', minQty: '0' }] },
+  ]);
+});

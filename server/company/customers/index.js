@@ -1,5 +1,5 @@
 import { Type } from '@sinclair/typebox';
-import { ACCESS, Refusal } from '../../../rules/index.js';
+import { ACCESS, LIMITS, Refusal } from '../../../rules/index.js';
 import { Customer, PriceList } from '../../../rules/schemas/balances.js';
 import { Id } from '../../../rules/schemas/common.js';
 import { writeStore } from '../../core/db/writeStore.js';
@@ -68,7 +68,10 @@ const routes = (api, services) => {
   );
   api.put(
     '/stores/:id/price-lists/:recordId',
-    options('Add or replace a price list', { body: withItsVersion(PriceList) }),
+    {
+      ...options('Add or replace a price list', { body: withItsVersion(PriceList) }),
+      bodyLimit: LIMITS.pageBytes,
+    },
     changing(changePriceList),
   );
   api.post(

@@ -17,7 +17,7 @@ const Chosen = ({ customer, onPress }) => {
       role="button"
       testID="cart-customer"
       onPress={() => onPress()}
-      className="min-h-12 flex-row flex-wrap items-center gap-x-2 border-b border-line bg-ground px-4 py-1 active:bg-line"
+      className="min-h-12 flex-row flex-wrap content-center items-center gap-x-2 border-b border-line bg-ground px-4 py-1 active:bg-line"
     >
       <Icon name="person" size={20} tone="brand" />
       <Text numberOfLines={1} className="min-w-24 flex-1 text-base font-bold text-ink">
