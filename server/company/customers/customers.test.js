@@ -4,6 +4,8 @@ import { findByCard, searchCustomers } from '../../../app/app/data/customers/cus
 import { DAY_MS, listPriceOf } from '../../../rules/index.js';
 import { openBalanceShop } from '../../../testing/balances.js';
 import { PEN, productByCode } from '../../../testing/shop.js';
+import { writeCompany } from '../../core/feed/writeCompany.js';
+import { saveCustomers } from './customers.js';
 
 const names = async (data, text) => (await searchCustomers(data, text)).map(({ name }) => name);
 
@@ -157,4 +159,23 @@ test('a list of thousands of prices is saved, and one changed price alone goes t
   assert.deepEqual((await read(cursor)).listPrices, [
     { listId: 'trade', productId: 'product-7', rows: [{ price: '0.9', minQty: '0' }] },
   ]);
+});
+
+test('a new till can sell before it has every customer', async (t) => {
+  const { server, firm, addTill } = await openBalanceShop(t);
+  const many = Array.from({ length: 5400 }, (_, place) => ({
+    ...firm,
+    id: `c${place}`,
+    name: `Firm ${place}`,
+  }));
+  await writeCompany(server.services, (company) => saveCustomers(company, many));
+  const { device } = await addTill({ username: null });
+  const couldSell = [];
+  device.network.intercept = (request, send) => {
+    if (request.params?.limit) couldSell.push(device.data.sync.state.getState().catalogReady);
+    return send(request);
+  };
+  await device.signIn('cashier');
+  assert.deepEqual(couldSell, [true, true]);
+  assert.deepEqual(await names(device.data, 'firm 5399'), ['Firm 5399']);
 });

@@ -115,7 +115,9 @@ export const pullFeed = async (data, storeId, { waitSeconds, signal, onProgress 
     if (!(await applyPage(data, storeId, { place, isSelling: cursors.catalogReady }, page))) break;
     if (!hasMore) return;
     place = next;
-    onProgress(seqOf(page.cursor) / (seqOf(page.cursor) + page.remaining));
+    onProgress(seqOf(page.cursor) / (seqOf(page.cursor) + page.remaining), !page.hasMore);
+    // The till can sell now, so the rest of the company's feed follows in small pages.
+    if (!page.hasMore && !cursors.catalogReady) break;
   }
   await pullFeed(data, storeId, { signal, onProgress });
 };

@@ -76,7 +76,8 @@ export const openSync = async (data, { random, onError }) => {
     if (!storeId) return false;
     const show = (changes) => storeId === currentStoreId() && state.setState(changes);
     try {
-      await pullFeed(data, storeId, { ...options, onProgress: (progress) => show({ progress }) });
+      const onProgress = (progress, canSell) => show({ progress, ...(canSell && { catalogReady: true }) });
+      await pullFeed(data, storeId, { ...options, onProgress });
       await session.renew();
       show({ catalogReady: true, progress: 1, error: null, lastSyncAt: new Date(clock.now()).toISOString() });
       return true;
