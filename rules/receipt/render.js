@@ -1,5 +1,5 @@
 const ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;', "'": '&#39;' };
-const escapeHtml = (text) => text.replace(/[&<>"']/g, (character) => ENTITIES[character]);
+export const escapeHtml = (text) => text.replace(/[&<>"']/g, (character) => ENTITIES[character]);
 
 // Tables and inline styles, since that is all that mail readers agree on.
 const styleOf = ({ bold, large, center, detail }) =>

@@ -4,4 +4,5 @@ export * from './lots.js';
 export * from './operations.js';
 export * from './picking.js';
 export * from './receiving.js';
+export * from './shelfLabel.js';
 export * from './stockKey.js';

@@ -21,14 +21,17 @@ export const dateWarning = (store, expiry, now) => {
   return daysLeft <= SHORT_DATE_DAYS ? 'short' : null;
 };
 
+export const hasExpired = (store, lots, now) =>
+  lots.some(({ expiry }) => dateWarning(store, expiry, now) === 'expired');
+
+const isSameLot = (a, b) => (a.lot || '') === (b.lot || '') && (a.expiry || '') === (b.expiry || '');
+
 const totalOf = (lots) => sum(lots.map(({ qty }) => qty ?? 0));
 
 /** The lots once `added`, a scan or another line's lot, has joined them. */
 export const addLot = (lots, added) => {
   if (!hasLot(added) || new Decimal(added.qty).eq(0)) return lots;
-  const same = lots.find(
-    ({ lot, expiry }) => lot === (added.lot || undefined) && expiry === (added.expiry || undefined),
-  );
+  const same = lots.find((each) => isSameLot(each, added));
   const joined = { ...lotOf(added), qty: toPlain(new Decimal(added.qty).plus(same?.qty ?? 0)) };
   return same ? lots.map((each) => (each === same ? joined : each)) : [...lots, joined];
 };
@@ -39,9 +42,14 @@ export const checkLots = (lots, qty) => {
   }
 };
 
-/** Lots as a form shows them. Where they make up the whole `qty`, the last has no quantity: it takes the rest. */
-export const openLots = (lots, qty) =>
-  lots.length > 0 && totalOf(lots).eq(qty) ? [...lots.slice(0, -1), lotOf(lots.at(-1))] : lots;
+/**
+ * Lots as a form shows them. The last has no quantity, and takes the rest, where they make up the whole `qty` or where
+ * it is the `label` just scanned, whose quantity is about to be typed.
+ */
+export const openLots = (lots, qty, label = {}) => {
+  if (hasLot(label)) return [...lots.filter((each) => !isSameLot(each, label)), lotOf(label)];
+  return lots.length > 0 && totalOf(lots).eq(qty) ? [...lots.slice(0, -1), lotOf(lots.at(-1))] : lots;
+};
 
 /** The lots of a line of `qty`, from a form's. Refuses those that don't fit, since only a person knows which to cut. */
 export const fitLots = (typed, qty) => {

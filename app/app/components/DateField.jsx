@@ -11,12 +11,12 @@ import Dialog from './Dialog';
 import Icon from './Icon';
 
 /** A day as `YYYY-MM-DD`, chosen in the platform's own picker. `value` may be empty. */
-const DateField = ({ label, value, onChange, max, className = '' }) => {
+const DateField = ({ label, value, onChange, max, placeholder, className = '' }) => {
   const { t } = useTranslation();
   const format = useFormat();
   // iOS reports a turn of the month wheel as a choice, and a tap on the day that it opened on as nothing.
   const [draft, setDraft] = useState(null);
-  const shown = value ? format.date(value) : t('common.anyDate');
+  const shown = value ? format.date(value) : (placeholder ?? t('common.anyDate'));
   const picker = { mode: 'date', maximumDate: max ? parseISO(max) : undefined };
 
   const choose = (date) => {

@@ -7,7 +7,7 @@ import Icon from './Icon';
  * A day as `YYYY-MM-DD`, chosen in the browser's own picker. `value` may be empty.
  * The input lies unseen over the text, because it would spell the day in the browser's language, not the app's.
  */
-const DateField = ({ label, value, onChange, max, className = '' }) => {
+const DateField = ({ label, value, onChange, max, placeholder, className = '' }) => {
   const { t } = useTranslation();
   const format = useFormat();
   return (
@@ -15,7 +15,9 @@ const DateField = ({ label, value, onChange, max, className = '' }) => {
       className={`min-h-12 flex-row items-center gap-2 rounded border border-edge px-3 focus-within:outline focus-within:outline-2 ${className}`}
     >
       <Icon name="event" size={20} tone="muted" />
-      <Text className="shrink text-base text-ink">{value ? format.date(value) : t('common.anyDate')}</Text>
+      <Text className="shrink text-base text-ink">
+        {value ? format.date(value) : (placeholder ?? t('common.anyDate'))}
+      </Text>
       <input
         type="date"
         aria-label={label}

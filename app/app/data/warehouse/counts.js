@@ -1,5 +1,6 @@
 import { DAY_MS, fromMilli, isDiscrepancy, varianceOf } from '../../../../rules/index.js';
 import { isRefused, unsentErrorSql } from './documents.js';
+import { askStore } from './lookup.js';
 import { readLocations, withLocations, withProducts } from './names.js';
 
 export const COUNT_TOPICS = ['counts', 'outbox'];
@@ -108,6 +109,12 @@ export const countLineOf = (row) => ({
   lastScannedAt: row.last_scanned_at,
 });
 
+const reviewOf = async (db, storeId, figures) => {
+  const named = await withLocations(db, storeId, await withProducts(db, storeId, figures));
+  const lines = named.map((line) => ({ ...line, variance: varianceOf(line) }));
+  return { lines, discrepancies: lines.filter((line) => isDiscrepancy(line) && line.mark !== 'overtaken') };
+};
+
 /**
  * A submitted count with its `discrepancies`, and the `lines` to show: those and the marked ones. Null for a draft,
  * whose expected quantities are still hidden.
@@ -125,11 +132,22 @@ export const getCountReview = (data, countId) =>
       [countId],
     );
     const figures = rows.map((row) => ({ ...countLineOf(row), mark: row.mark }));
-    const named = await withLocations(tx, storeId, await withProducts(tx, storeId, figures));
-    const lines = named.map((line) => ({ ...line, variance: varianceOf(line) }));
-    const discrepancies = lines.filter((line) => isDiscrepancy(line) && line.mark !== 'overtaken');
-    return { ...count, lineCount, lines, discrepancies };
+    return { ...count, lineCount, ...(await reviewOf(tx, storeId, figures)) };
   });
+
+/** The same for a count of any device, from the server. It and each line have the `value` of their variances. */
+export const getStoreCount = async (data, countId) => {
+  const count = await askStore(data, `counts/${encodeURIComponent(countId)}`);
+  return { ...count, status: 'synced', ...(await reviewOf(data.db, data.storeId(), count.lines)) };
+};
+
+/** The first `pages` of the store's counts, from the server, as `{ counts, hasMore }`. */
+export const listStoreCounts = async (data, pages, cursor) => {
+  const page = await data.api({ url: '/counts', params: { storeId: data.storeId(), cursor } });
+  if (pages === 1 || !page.hasMore) return page;
+  const older = await listStoreCounts(data, pages - 1, page.cursor);
+  return { ...older, counts: [...page.counts, ...older.counts] };
+};
 
 /** Whether this device or another is taking a full count of the store. */
 export const isFullCountRunning = async ({ db, storeId, clock }) => {

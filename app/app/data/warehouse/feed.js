@@ -69,7 +69,7 @@ export const feed = {
         if (status === 'started') await tx.run('INSERT INTO full_counts VALUES (?, ?, ?)', [id, storeId, at]);
         if (corrections?.length > 0) await correctReview(tx, id, corrections);
       }
-      tx.touch('counts');
+      tx.touch('counts', 'storeCounts');
     },
     reset: async (tx, storeId) => {
       await tx.run('DELETE FROM full_counts WHERE store_id = ?', [storeId]);

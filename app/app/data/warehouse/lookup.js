@@ -14,3 +14,7 @@ export const lookUpStock = async ({ db, storeId }, productId) => {
   ]);
   return { total: toPlain(sum(levels.map(({ quantity }) => quantity))), levels, provisional: Boolean(own) };
 };
+
+/** Reads one of the server's routes under this store. */
+export const askStore = (data, path, params) =>
+  data.api({ url: `/stores/${encodeURIComponent(data.storeId())}/${path}`, params });

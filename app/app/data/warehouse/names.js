@@ -8,6 +8,9 @@ export const compareCodes = (a, b) => {
   return Number(first > second) - Number(first < second);
 };
 
+/** A warehouse can have thousands of bins. A choice lists this many, and the rest are scanned or typed. */
+export const SHOWN_LOCATIONS = 60;
+
 const byPlace = (a, b) => compareCodes(a.zone, b.zone) || compareCodes(a.code, b.code);
 
 /** The store's locations in the order that one walks past them: by zone, then by code. */

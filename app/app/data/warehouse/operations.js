@@ -29,7 +29,7 @@ import { withLocations, withProducts } from './names.js';
 import { checkedMilli } from './quantities.js';
 
 const OPERATION = 'stockOperation';
-export const OPERATION_TOPICS = [OPERATION, 'outbox', 'catalog', 'stock'];
+export const OPERATION_TOPICS = [OPERATION, 'catalog'];
 
 const RECENT = 20;
 const ACTIONS = {
@@ -115,24 +115,24 @@ export const discardOperation = (data, { kind }) =>
     return null;
   });
 
+const operationOf = (store, { lines, toLocationId, toStoreId, reason }, head) =>
+  completeOperation(store, {
+    ...head,
+    storeId: store.id,
+    reason: reason?.trim(),
+    toStoreId,
+    lines: lines.flatMap(({ productId, locationId: fromLocationId, qty, lots }) =>
+      splitByLot({ productId, qty, fromLocationId, toLocationId }, lots),
+    ),
+  });
+
 /** Moves the stock and queues the operation. Gives it, or nothing if the draft is empty, as it is at a second tap. */
 export const saveOperation = async (data, { kind }) => {
   let payload;
   await changeDraft(data, kind, async (op, draft) => {
-    const { lines, toLocationId, toStoreId, reason } = draft;
+    const { lines, toStoreId } = draft;
     if (lines.length === 0) return draft;
-    payload = completeOperation(op.store, {
-      id: op.newId(),
-      storeId: op.store.id,
-      kind,
-      madeBy: op.user.id,
-      madeAt: op.now,
-      reason: reason?.trim(),
-      toStoreId,
-      lines: lines.flatMap(({ productId, locationId: fromLocationId, qty, lots }) =>
-        splitByLot({ productId, qty, fromLocationId, toLocationId }, lots),
-      ),
-    });
+    payload = operationOf(op.store, draft, { id: op.newId(), kind, madeBy: op.user.id, madeAt: op.now });
     await op.send({
       entityType: OPERATION,
       entityId: payload.id,
@@ -163,15 +163,20 @@ export const getOperationDraft = (data, kind) =>
     return { ...draft, kind, lines: await withProducts(tx, store.id, lines) };
   });
 
-/** Those of a draft's `lines` that take more than their location has on record, each with that `heldQty`. */
-export const findOverdrawn = async (data, lines) => {
+/**
+ * Refuses a draft that can't be saved. Gives its `lines`, and as `overdrawn` those that take more than their location
+ * has on record, each with that `heldQty`.
+ */
+export const checkOperation = async (data, kind) => {
+  const { lines, ...fields } = await getOperationDraft(data, kind);
+  operationOf(data.store(), { ...fields, lines }, { kind });
   const overdrawn = [];
   for (const line of taken(lines)) {
     const levels = await stockOf(data.db, data.storeId(), line.productId);
     const heldQty = levels.find(({ locationId }) => locationId === line.locationId)?.quantity ?? '0';
     if (new Decimal(line.qty).gt(heldQty)) overdrawn.push({ ...line, heldQty });
   }
-  return overdrawn;
+  return { lines, overdrawn };
 };
 
 /** This device's latest operations of a kind, for as long as its outbox keeps them. */

@@ -1,3 +1,5 @@
+import { askStore } from './lookup.js';
+
 /** Queues a photo as an item of its own, and returns its id. The outbox is also where this device keeps it. */
 export const sendPhoto = async (op, { deliveryId, productId, jpegBase64 }) => {
   const id = op.newId();
@@ -13,6 +15,6 @@ export const readPhoto = async (data, id) => {
      WHERE entity_id = ? AND entity_type = 'deliveryPhoto'`,
     [id],
   );
-  const url = `/stores/${encodeURIComponent(data.storeId())}/photos/${encodeURIComponent(id)}`;
-  return (own ?? (await data.api({ url, params: { encoding: 'base64' } }))).jpegBase64;
+  return (own ?? (await askStore(data, `photos/${encodeURIComponent(id)}`, { encoding: 'base64' })))
+    .jpegBase64;
 };

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Refusal } from '../../../../rules/index.js';
+import { lotOf, Refusal } from '../../../../rules/index.js';
 import Dialog from '../../components/Dialog';
 import ErrorNotice from '../../components/ErrorNotice';
 import IconButton from '../../components/IconButton';
@@ -34,8 +34,9 @@ const ItemSearch = ({ initial, onChoose, onClose }) => {
 
 /**
  * Takes items and locations from a reader, the camera, the keyboard or a search. `onItem` gets
- * `{ product, qty, searched, unweighed }`, where `unweighed` says that `qty` must be typed, and `onUnknown` a code
- * that names nothing. A handler refuses by throwing a Refusal, which stays on screen until the next scan: a clerk
+ * `{ product, qty, searched, unweighed, label }`, where `unweighed` says that `qty` must be typed and `label` has any
+ * lot and expiry. `onUnknown` gets a code that names nothing.
+ * A handler refuses by throwing a Refusal, which stays on screen until the next scan: a clerk
  * looks at the shelf, and would miss a toast.
  */
 const ItemScanner = ({ label, onItem, onLocation, onUnknown }) => {
@@ -61,7 +62,12 @@ const ItemScanner = ({ label, onItem, onLocation, onUnknown }) => {
     allowInactive: true,
     takesLocations: Boolean(onLocation),
     onProduct: (hit) =>
-      offer(onItem, { product: hit.product, qty: hit.stockQty ?? hit.qty, unweighed: needsWeight(hit) }),
+      offer(onItem, {
+        product: hit.product,
+        qty: hit.stockQty ?? hit.qty,
+        unweighed: needsWeight(hit),
+        label: lotOf(hit),
+      }),
     onOther: ({ kind, code, location }) => {
       if (kind === 'location' && onLocation) return offer(onLocation, location);
       return kind === 'notFound' && onUnknown ? offer(onUnknown, code) : undefined;

@@ -14,6 +14,7 @@ const TONES = {
   in_progress: 'warn',
   draft: 'warn',
   submitted: 'warn',
+  unsent: 'warn',
   count_again: 'warn',
   rejected: 'bad',
   discrepancy: 'bad',

@@ -6,28 +6,50 @@ import IconButton from '../../../components/IconButton';
 import ListRow from '../../../components/ListRow';
 import Notice from '../../../components/Notice';
 import Section from '../../../components/Section';
-import { listLocationsInOrder } from '../../../data/warehouse/names.js';
+import { listLocationsInOrder, SHOWN_LOCATIONS } from '../../../data/warehouse/names.js';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
 import ItemScanner from '../ItemScanner';
-
-// A warehouse can have thousands of bins. The rest are reached by scanning or typing their code.
-const SHOWN = 60;
 
 const LocationChips = ({ chosen, onChange }) => {
   const { t } = useTranslation();
   const { data: locations = [] } = useLocalQuery(['locationsInOrder'], listLocationsInOrder, ['catalog']);
   const chosenIds = chosen.map(({ id }) => id);
-  const shown = locations.filter(({ id }, index) => index < SHOWN || chosenIds.includes(id));
+  const shown = locations.filter(({ id }, index) => index < SHOWN_LOCATIONS || chosenIds.includes(id));
+
+  const inZone = (zone) => locations.filter((location) => location.zone === zone);
+  const zones = [...new Set(locations.map(({ zone }) => zone))]
+    .filter((zone) => zone && inZone(zone).length > 1)
+    .slice(0, SHOWN_LOCATIONS);
+  const wholeZones = zones.filter((zone) => inZone(zone).every(({ id }) => chosenIds.includes(id)));
+
+  const handleZones = (next) =>
+    onChange(
+      locations.filter(
+        ({ id, zone }) => next.includes(zone) || (chosenIds.includes(id) && !wholeZones.includes(zone)),
+      ),
+    );
 
   return (
-    <Chips
-      multiple
-      className="px-4 pt-2"
-      label={t('warehouse.counting.locations')}
-      options={shown.map(({ id, code }) => ({ value: id, label: code }))}
-      value={chosenIds}
-      onChange={(ids) => onChange(locations.filter(({ id }) => ids.includes(id)))}
-    />
+    <>
+      {zones.length > 0 && (
+        <Chips
+          multiple
+          className="px-4 pt-2"
+          label={t('warehouse.counting.zones')}
+          options={zones.map((zone) => ({ value: zone, label: t('warehouse.zone', { zone }) }))}
+          value={wholeZones}
+          onChange={handleZones}
+        />
+      )}
+      <Chips
+        multiple
+        className="px-4 pt-2"
+        label={t('warehouse.counting.locations')}
+        options={shown.map(({ id, code }) => ({ value: id, label: code }))}
+        value={chosenIds}
+        onChange={(ids) => onChange(locations.filter(({ id }) => ids.includes(id)))}
+      />
+    </>
   );
 };
 

@@ -3,25 +3,40 @@ import { Text, View } from 'react-native';
 import { stockKey } from '../../../../../rules/index.js';
 import ActionButton from '../../../components/ActionButton';
 import EmptyState from '../../../components/EmptyState';
+import ErrorNotice from '../../../components/ErrorNotice';
+import FigureRow from '../../../components/FigureRow';
 import ListRow from '../../../components/ListRow';
 import LongList from '../../../components/LongList';
 import Screen from '../../../components/Screen';
 import DocumentGone from '../DocumentGone';
+import { signedQty } from '../signedQty';
 import { NotAccepted, WorkStatus } from '../status';
-import { COUNT_TOPICS, getCountReview } from '../../../data/warehouse/counts.js';
+import { COUNT_TOPICS, getCountReview, getStoreCount } from '../../../data/warehouse/counts.js';
 import { useFormat } from '../../../hooks/useFormat';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
 
 const CountReviewScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { countId } = route.params;
-  const { data: review, isPending } = useLocalQuery(
-    ['countReview', countId],
-    (data) => getCountReview(data, countId),
-    COUNT_TOPICS,
+  const { countId, ofStore = false } = route.params;
+  const {
+    data: review,
+    isPending,
+    error,
+    refetch,
+  } = useLocalQuery(
+    ['countReview', countId, ofStore],
+    (data) => (ofStore ? getStoreCount : getCountReview)(data, countId),
+    ofStore ? [] : COUNT_TOPICS,
+    { throwOnError: !ofStore },
   );
   const title = t('warehouse.counting.review');
+  if (error)
+    return (
+      <Screen title={title}>
+        <ErrorNotice className="m-4" error={error} onRetry={refetch} />
+      </Screen>
+    );
   if (!review) return <DocumentGone title={title} loading={isPending} />;
 
   const header = (
@@ -32,6 +47,12 @@ const CountReviewScreen = ({ navigation, route }) => {
         </Text>
         <WorkStatus status={review.refused ? 'error' : review.status} />
       </View>
+      {ofStore && (
+        <View>
+          <FigureRow label={t('warehouse.counting.lostValue')} value={format.money(review.lostValue)} />
+          <FigureRow strong label={t('warehouse.counting.value')} value={format.money(review.value)} />
+        </View>
+      )}
       {review.refused && <NotAccepted />}
       <ActionButton variant="secondary" label={t('common.done')} onPress={navigation.goBack} />
     </View>
@@ -43,14 +64,14 @@ const CountReviewScreen = ({ navigation, route }) => {
       expected: qty(item.expectedQty),
       counted: qty(item.countedQty),
     });
-    const short = item.variance.startsWith('-');
-    const signed = short ? `−${qty(item.variance.slice(1))}` : `+${qty(item.variance)}`;
     return (
       <ListRow
         testID="count-discrepancy"
         title={item.name ?? t('warehouse.unknownItem')}
-        subtitle={`${item.locationCode} · ${figures}`}
-        value={item.mark === 'overtaken' ? undefined : signed}
+        subtitle={[item.locationCode, figures, item.value && format.money(item.value)]
+          .filter(Boolean)
+          .join(' · ')}
+        value={item.mark === 'overtaken' ? undefined : signedQty(format, item.variance, item.unit)}
         trailing={<WorkStatus status={item.mark ?? 'discrepancy'} />}
       >
         {item.mark && (

@@ -8,11 +8,12 @@ import Notice from '../../../components/Notice';
 import Screen from '../../../components/Screen';
 import Section from '../../../components/Section';
 import CountForm from './CountForm';
+import StoreCounts from './StoreCounts';
 import { WorkStatus } from '../status';
 import { startCount } from '../../../data/warehouse/counting.js';
 import { COUNT_TOPICS, listCounts } from '../../../data/warehouse/counts.js';
 import { useAction } from '../../../hooks/useAction';
-import { useData } from '../../../hooks/useData';
+import { useData, useIsManager } from '../../../hooks/useData';
 import { useFormat } from '../../../hooks/useFormat';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
 
@@ -22,6 +23,7 @@ const CountSetupScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const data = useData();
   const format = useFormat();
+  const isManager = useIsManager();
   const [plan, setPlan] = useState(NEW_PLAN);
   const counts = useLocalQuery(['counts'], listCounts, COUNT_TOPICS);
   const draft = counts.data?.find(({ status }) => status === 'draft');
@@ -49,7 +51,8 @@ const CountSetupScreen = ({ navigation }) => {
       ) : (
         <CountForm plan={plan} onChange={setPlan} />
       )}
-      <Section title={t('warehouse.counting.earlier')} className="px-4" />
+      {isManager && <StoreCounts />}
+      <Section title={t('warehouse.counting.earlier')} className="px-4 pt-4" />
     </>
   );
   const footer = draft ? (

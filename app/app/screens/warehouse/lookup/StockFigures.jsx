@@ -1,17 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
+import { UNITS } from '../../../../../rules/index.js';
 import { lookUpStock } from '../../../data/warehouse/lookup.js';
 import { useFormat } from '../../../hooks/useFormat';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
-import { useSync } from '../../../hooks/useData';
+import { useSession, useSync } from '../../../hooks/useData';
 import BigFigure from '../../../components/BigFigure';
 import EmptyState from '../../../components/EmptyState';
 import ListRow from '../../../components/ListRow';
 import LongList from '../../../components/LongList';
 import Notice from '../../../components/Notice';
 import { zoneText } from '../zoneText';
+import StockActions from './StockActions';
+import StockElsewhere from './StockElsewhere';
 
-const StockFigures = ({ product }) => {
+const StockFigures = ({ product, mayMove }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const online = useSync((sync) => sync.online && !sync.error);
@@ -23,12 +26,21 @@ const StockFigures = ({ product }) => {
 
   const fresh = online && !stock.data?.provisional;
 
+  const addsTax = useSession((session) => session.store?.taxMode === 'exclusive');
+  const price = [format.price(product.price), UNITS[product.unit]?.symbol].filter(Boolean).join(' / ');
+  const shownPrice = addsTax ? t('paper.beforeTax', { price }) : price;
+
   const header = (
     <View className="gap-2 border-b border-line px-4 pb-3">
       <Text role="heading" aria-level={2} className="text-xl font-bold text-ink">
         {product.name}
       </Text>
-      <Text className="text-sm text-muted">{product.sku}</Text>
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+        <Text className="text-sm text-muted">{product.sku}</Text>
+        <Text testID="stock-price" className="text-xl font-bold tabular-nums text-ink">
+          {shownPrice}
+        </Text>
+      </View>
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <Text className="text-base text-muted">{t('warehouse.stock.total')}</Text>
         <BigFigure testID="stock-total">
@@ -43,6 +55,7 @@ const StockFigures = ({ product }) => {
           })}
         />
       )}
+      {mayMove && stock.data && <StockActions product={product} levels={stock.data.levels} />}
     </View>
   );
 
@@ -68,6 +81,7 @@ const StockFigures = ({ product }) => {
       keyExtractor={({ locationId }) => locationId}
       ListHeaderComponent={header}
       renderItem={renderLevel}
+      ListFooterComponent={stock.data ? <StockElsewhere product={product} stock={stock.data} /> : null}
       empty={<EmptyState message={t('warehouse.stock.none')} />}
     />
   );

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { addLot } from '../../../../../rules/index.js';
 import { useFormat } from '../../../hooks/useFormat';
 import ListRow from '../../../components/ListRow';
 import StatusBadge from '../../../components/StatusBadge';
+import LotNotes from '../lots/LotNotes';
 import { zoneText } from '../zoneText';
 
 const PickLineRow = ({ line, selected, refused, onPress }) => {
@@ -30,7 +32,9 @@ const PickLineRow = ({ line, selected, refused, onPress }) => {
       selected={selected}
       trailing={!refused && badge}
       onPress={onPress}
-    />
+    >
+      <LotNotes lots={line.roundLots.reduce(addLot, line.lots ?? [])} unit={line.unit} />
+    </ListRow>
   );
 };
 

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
-import { Decimal, isZero, QUANTITY_PLACES, stockKey, toPlain } from '../../../../../rules/index.js';
+import { Decimal, isZero, openLots, stockKey, toPlain } from '../../../../../rules/index.js';
 import ActionButton from '../../../components/ActionButton';
 import LongList from '../../../components/LongList';
 import Notice from '../../../components/Notice';
@@ -19,33 +18,12 @@ import { useAction } from '../../../hooks/useAction';
 import { useData } from '../../../hooks/useData';
 import { useFormat } from '../../../hooks/useFormat';
 import Confirm from '../../../modals/Confirm';
-import NumberEntry from '../../../modals/NumberEntry';
 import DiscardDraft from '../DiscardDraft';
 import ItemScanner from '../ItemScanner';
+import QuantityAndLots from '../lots/QuantityAndLots';
 import PickLineRow from './PickLineRow';
+import PickStep from './PickStep';
 import { usePickSubtitle } from './usePickSubtitle';
-
-/** What the picker does next: go to `line`'s location, or take its item. */
-const PickStep = ({ line, arrived, onType }) => {
-  const { t } = useTranslation();
-  const format = useFormat();
-  if (!line) return <Notice tone="ok" className="mx-4 mb-2" message={t('warehouse.picking.allPicked')} />;
-
-  return (
-    <View testID="pick-step" className="mx-4 mb-2 gap-1 rounded bg-ground p-3">
-      <Text role="status" className="text-xl font-bold text-ink">
-        {t(arrived ? 'warehouse.picking.pickAt' : 'warehouse.picking.goTo', { location: line.locationCode })}
-      </Text>
-      <Text className="text-base text-ink">{line.name ?? t('warehouse.unknownItem')}</Text>
-      <Text className="text-xl font-bold tabular-nums text-brand-dark">
-        {t('warehouse.picking.toPick', { qty: format.qty(line.leftQty, line.unit) })}
-      </Text>
-      {arrived && (
-        <ActionButton variant="secondary" label={t('warehouse.picking.typeQty')} onPress={onType} />
-      )}
-    </View>
-  );
-};
 
 const PickRun = ({ order }) => {
   const { t } = useTranslation();
@@ -83,12 +61,18 @@ const PickRun = ({ order }) => {
       setDoubt({ figures, insist: () => take(save, { ...goods, insists: true }, unit) });
     }
   };
-  const handleItem = ({ product: { id: productId, unit }, qty, unweighed }) => {
+  const handleItem = ({ product: { id: productId, unit }, qty, unweighed, label }) => {
     const line = order.lines.find((each) => each.productId === productId && each.locationId === atLocationId);
-    return unweighed && line ? setTyping(line) : take(scanPickItem, { productId, qty }, unit);
+    return unweighed && line
+      ? setTyping({ ...line, label })
+      : take(scanPickItem, { productId, qty, ...label }, unit);
   };
-  const handleTyped = (qty) =>
-    take(setPickedQty, { productId: typing.productId, locationId: typing.locationId, qty }, typing.unit);
+  const handleTyped = (figures) =>
+    take(
+      setPickedQty,
+      { productId: typing.productId, locationId: typing.locationId, ...figures },
+      typing.unit,
+    );
   const handleDiscard = async () => {
     await discardPick(data, { orderId });
     navigation.goBack();
@@ -110,7 +94,13 @@ const PickRun = ({ order }) => {
       {order.overtaken && (
         <Notice tone="warn" className="mx-4 mb-2" message={t('warehouse.picking.overtaken')} />
       )}
-      <PickStep line={current} arrived={arrived} onType={() => setTyping(current)} />
+      <PickStep
+        line={current}
+        arrived={arrived}
+        done={order.lines.length - shortCount}
+        total={order.lines.length}
+        onType={() => setTyping(current)}
+      />
     </>
   );
 
@@ -151,13 +141,12 @@ const PickRun = ({ order }) => {
         }
       />
       {typing ? (
-        <NumberEntry
+        <QuantityAndLots
           title={t('warehouse.picking.qtyTitle')}
           subtitle={typing.name}
           initial={typing.roundQty}
-          places={QUANTITY_PLACES}
+          rows={openLots(typing.roundLots, typing.roundQty, typing.label)}
           unit={typing.unit}
-          confirmLabel={t('common.save')}
           onSubmit={handleTyped}
           onCancel={() => setTyping(null)}
         >
@@ -167,7 +156,7 @@ const PickRun = ({ order }) => {
             />
           )}
           {question}
-        </NumberEntry>
+        </QuantityAndLots>
       ) : (
         question
       )}

@@ -11,6 +11,8 @@ import { useAction } from '../../../hooks/useAction';
 import { useData } from '../../../hooks/useData';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
 import DocumentGone from '../DocumentGone';
+import { pickNote } from '../paper/documents';
+import { usePaper } from '../paper/usePaper';
 import { NotAccepted, WorkStatus } from '../status';
 import PickLineRow from './PickLineRow';
 import PickRun from './PickRun';
@@ -21,6 +23,7 @@ const PickSummary = ({ order }) => {
   const navigation = useNavigation();
   const data = useData();
   const subtitle = usePickSubtitle();
+  const note = usePaper(pickNote);
   const pickRest = useAction(() => startPick(data, { orderId: order.id }));
 
   const header = (
@@ -37,6 +40,15 @@ const PickSummary = ({ order }) => {
           label={t('common.done')}
           onPress={navigation.goBack}
         />
+        {!order.refused && (
+          <ActionButton
+            variant="secondary"
+            className="grow"
+            label={t('paper.printNote')}
+            busy={note.busy}
+            onPress={() => note.run(order)}
+          />
+        )}
         {order.pickable && (
           <ActionButton
             variant="secondary"

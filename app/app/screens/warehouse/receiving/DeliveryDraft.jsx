@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native';
+import { Text, View } from 'react-native';
 import ActionButton from '../../../components/ActionButton';
+import ChoiceField from '../../../components/ChoiceField';
 import LongList from '../../../components/LongList';
 import Notice from '../../../components/Notice';
 import Screen from '../../../components/Screen';
@@ -21,9 +22,14 @@ import { useData } from '../../../hooks/useData';
 import ChoiceDialog from '../ChoiceDialog';
 import DiscardDraft from '../DiscardDraft';
 import ItemScanner from '../ItemScanner';
+import { useExpiredCheck } from '../lots/useExpiredCheck';
 import { useLastScanned } from '../useLastScanned';
 import DeliveryLineEditor from './DeliveryLineEditor';
 import DeliveryLineRow from './DeliveryLineRow';
+
+const FILTERS = ['all', 'unchecked', 'accepted', 'partial', 'rejected', 'not_ordered'];
+
+const statusOf = ({ checked, lineStatus }) => (checked ? lineStatus : 'unchecked');
 
 /** If the app was ended during a photo for this delivery, calls `onResume` with that line and its `keptValues`. */
 const useKeptForm = (deliveryId, onResume) => {
@@ -49,19 +55,29 @@ const DeliveryDraft = ({ delivery }) => {
   const data = useData();
   const [editing, setEditing] = useState(null);
   const [asking, setAsking] = useState(false);
+  const [filter, setFilter] = useState('all');
+  const [mayReceive, expiredCheck] = useExpiredCheck();
   const { listRef, lines, lastId, setLastId } = useLastScanned(delivery.lines);
   const deliveryId = delivery.id;
   useKeptForm(deliveryId, setEditing);
   const uncheckedCount = lines.filter(({ checked }) => !checked).length;
 
-  const handleValidate = (unchecked) => validateDelivery(data, { deliveryId, unchecked });
+  // A scan always shows, whatever the filter.
+  const shown = lines.filter((line) => ['all', statusOf(line)].includes(filter) || line.productId === lastId);
+
+  const handleValidate = async (unchecked) => {
+    const asSent = (line) => ({ ...line, lots: (unchecked === 'accept' && line.sentLots) || [] });
+    if (await mayReceive(lines.map((line) => (line.checked ? line : asSent(line))))) {
+      await validateDelivery(data, { deliveryId, unchecked });
+    }
+  };
   const validate = useAction(() => (uncheckedCount > 0 ? setAsking(true) : handleValidate()));
 
-  const handleItem = async ({ product, qty, searched, unweighed }) => {
+  const handleItem = async ({ product, qty, searched, unweighed, label }) => {
     const listed = lines.find(({ productId }) => productId === product.id);
-    if (listed && (searched || unweighed)) setEditing(listed);
-    else if (unweighed) setEditing(unlistedLine(product));
-    else await scanDeliveryItem(data, { deliveryId, productId: product.id, qty });
+    if (listed && (searched || unweighed)) setEditing({ ...listed, label });
+    else if (unweighed) setEditing({ ...unlistedLine(product), label });
+    else await scanDeliveryItem(data, { deliveryId, productId: product.id, qty, ...label });
     setLastId(product.id);
   };
   const handleSave = async (figures) => {
@@ -94,9 +110,28 @@ const DeliveryDraft = ({ delivery }) => {
       {delivery.overtaken && (
         <Notice tone="warn" className="mx-4 mb-2" message={t('warehouse.receiving.overtaken')} />
       )}
+      <View className="flex-row flex-wrap items-center gap-x-3 px-4 pb-2">
+        <Text testID="delivery-progress" className="grow text-row font-bold tabular-nums text-ink">
+          {t('warehouse.receiving.progress', { checked: lines.length - uncheckedCount, total: lines.length })}
+        </Text>
+        <ChoiceField
+          className="w-40"
+          label={t('warehouse.receiving.filter')}
+          options={FILTERS.map((value) => ({
+            value,
+            label: t(value === 'all' ? 'warehouse.receiving.allLines' : `warehouse.status.${value}`),
+          }))}
+          value={filter}
+          onChange={(chosen) => {
+            setFilter(chosen);
+            setLastId(null);
+          }}
+        />
+      </View>
       <LongList
         ref={listRef}
-        data={lines}
+        data={shown}
+        empty={<Text className="p-4 text-base text-muted">{t('warehouse.receiving.noLine')}</Text>}
         extraData={lastId}
         keyExtractor={({ productId }) => productId}
         renderItem={({ item }) => (
@@ -133,6 +168,7 @@ const DeliveryDraft = ({ delivery }) => {
           <Text className="text-base text-ink">{t('warehouse.receiving.uncheckedMessage')}</Text>
         </ChoiceDialog>
       )}
+      {expiredCheck}
     </Screen>
   );
 };

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
-import { isZero, REJECTION_REASONS } from '../../../../../rules/index.js';
+import { isZero, openLots, REJECTION_REASONS } from '../../../../../rules/index.js';
 import ActionButton from '../../../components/ActionButton';
 import Chips from '../../../components/Chips';
 import Dialog from '../../../components/Dialog';
@@ -16,6 +16,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useLargeText } from '../../../hooks/useLayout';
 import Confirm from '../../../modals/Confirm';
 import { useFigureCheck } from '../../../modals/useFigureCheck';
+import LotFields, { typedLots } from '../lots/LotFields';
 import { deliveryLineSchema, restOf } from './deliveryLineForm';
 import DeliveryPhoto from './DeliveryPhoto';
 
@@ -76,11 +77,15 @@ const DeliveryLineEditor = ({ deliveryId, line, onSave, onRemove, onClose }) => 
       rejectedQty: format.typed(line.rejectedQty),
       reason: line.reason,
       photo: line.photoId && { id: line.photoId },
+      lots: line.checked
+        ? openLots(line.lots, line.acceptedQty, line.label)
+        : openLots(line.sentLots ?? [], line.orderedQty, line.label),
     },
   });
   const { isDirty, isSubmitted } = formState;
   const reason = useController({ control, name: 'reason' });
   const photo = useController({ control, name: 'photo' });
+  const lots = useController({ control, name: 'lots' });
   const save = useAction(
     handleSubmit(async (figures) => {
       const delivered = {
@@ -89,7 +94,7 @@ const DeliveryLineEditor = ({ deliveryId, line, onSave, onRemove, onClose }) => 
         expected: line.orderedQty,
         unit: line.unit,
       };
-      if (await isMeant(delivered)) await onSave(figures);
+      if (await isMeant(delivered)) await onSave({ ...figures, lots: typedLots(figures.lots ?? []) });
     }),
   );
   const remove = useAction(onRemove);
@@ -163,6 +168,7 @@ const DeliveryLineEditor = ({ deliveryId, line, onSave, onRemove, onClose }) => 
           photo={photo.field.value}
           onChange={photo.field.onChange}
         />
+        <LotFields rows={lots.field.value ?? []} onChange={lots.field.onChange} />
         {line.lineStatus === 'not_ordered' && (
           <ActionButton variant="quiet" label={t('warehouse.receiving.removeLine')} onPress={remove.run} />
         )}

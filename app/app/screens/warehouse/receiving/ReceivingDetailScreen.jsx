@@ -2,15 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { hasDiscrepancy, hasExpired } from '../../../../../rules/index.js';
 import ActionButton from '../../../components/ActionButton';
 import Dialog from '../../../components/Dialog';
 import LongList from '../../../components/LongList';
 import Notice from '../../../components/Notice';
 import Screen from '../../../components/Screen';
 import { DELIVERY_TOPICS, getDelivery } from '../../../data/warehouse/deliveries.js';
+import { useSession } from '../../../hooks/useData';
 import { useFormat } from '../../../hooks/useFormat';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
 import DocumentGone from '../DocumentGone';
+import { discrepancyReport } from '../paper/documents';
+import { usePaper } from '../paper/usePaper';
 import { NotAccepted } from '../status';
 import DeliveryDraft from './DeliveryDraft';
 import DeliveryLineRow from './DeliveryLineRow';
@@ -21,10 +25,23 @@ const DeliverySummary = ({ delivery }) => {
   const navigation = useNavigation();
   const format = useFormat();
   const [shown, setShown] = useState(null);
+  const store = useSession((session) => session.store);
+  const report = usePaper(discrepancyReport);
+  const count = delivery.lines.filter(hasDiscrepancy).length;
+  const isProblem = (line) => hasDiscrepancy(line) || hasExpired(store, line.lots, delivery.validatedAt);
+  const lines = [...delivery.lines.filter(isProblem), ...delivery.lines.filter((line) => !isProblem(line))];
 
   // Done sits above the lines: in the footer, the second tap of a double tap on Validate would land on it.
   const header = (
     <View className="gap-3 p-4">
+      {count > 0 && (
+        <Notice
+          tone="warn"
+          title={t('warehouse.receiving.problems', { count })}
+          actionLabel={t('paper.printReport')}
+          onAction={() => report.run(delivery)}
+        />
+      )}
       {delivery.refused ? (
         <NotAccepted />
       ) : (
@@ -43,11 +60,15 @@ const DeliverySummary = ({ delivery }) => {
   return (
     <Screen title={delivery.noteRef} subtitle={delivery.supplierName}>
       <LongList
-        data={delivery.lines}
+        data={lines}
         keyExtractor={({ productId }) => productId}
         ListHeaderComponent={header}
         renderItem={({ item }) => (
-          <DeliveryLineRow line={item} onPress={item.photoId ? () => setShown(item) : undefined} />
+          <DeliveryLineRow
+            line={item}
+            validatedAt={delivery.validatedAt}
+            onPress={item.photoId ? () => setShown(item) : undefined}
+          />
         )}
       />
       {shown && (

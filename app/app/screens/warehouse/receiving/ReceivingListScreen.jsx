@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import ActionButton from '../../../components/ActionButton';
 import Dialog from '../../../components/Dialog';
 import EmptyState from '../../../components/EmptyState';
 import ListRow from '../../../components/ListRow';
 import LongList from '../../../components/LongList';
 import Screen from '../../../components/Screen';
+import StatusBadge from '../../../components/StatusBadge';
 import { DELIVERY_TOPICS, findDeliveries, listDeliveries } from '../../../data/warehouse/deliveries.js';
 import { useData } from '../../../hooks/useData';
 import { useFormat } from '../../../hooks/useFormat';
@@ -25,7 +27,17 @@ const DeliveryRow = ({ delivery, onPress }) => {
     <ListRow
       title={delivery.supplierName || delivery.noteRef}
       subtitle={facts.filter(Boolean).join(' · ')}
-      trailing={<WorkStatus status={delivery.refused ? 'error' : delivery.status} />}
+      trailing={
+        <>
+          {delivery.problemCount > 0 && (
+            <StatusBadge
+              tone="warn"
+              label={t('warehouse.counting.discrepancies', { count: delivery.problemCount })}
+            />
+          )}
+          <WorkStatus status={delivery.refused ? 'error' : delivery.status} />
+        </>
+      }
       onPress={onPress}
     >
       <StartedBy userIds={delivery.startedBy} />
@@ -55,12 +67,20 @@ const ReceivingListScreen = ({ navigation }) => {
     <Screen
       title={t('warehouse.receiving.title')}
       footer={
-        <ActionButton
-          large
-          icon="qr-code-scanner"
-          label={t('warehouse.receiving.scanNote')}
-          onPress={() => setCamera(true)}
-        />
+        <View className="flex-row flex-wrap gap-2">
+          <ActionButton
+            variant="secondary"
+            label={t('moves.receiveWithoutNote')}
+            onPress={() => navigation.navigate('StockOperation', { kind: 'receive' })}
+          />
+          <ActionButton
+            large
+            className="grow"
+            icon="qr-code-scanner"
+            label={t('warehouse.receiving.scanNote')}
+            onPress={() => setCamera(true)}
+          />
+        </View>
       }
     >
       <CodeScanner

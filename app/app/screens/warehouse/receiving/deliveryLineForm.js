@@ -41,6 +41,7 @@ export const deliveryLineSchema = Joi.object({
   rejectedQty: quantity,
   reason: Joi.any().custom(obeysLineRules('reason')).custom(hasRejection),
   photo: Joi.any(),
+  lots: Joi.any(),
 });
 
 /** What is left of the typed total after a typed part of it, or null while the figures make no sense. */
