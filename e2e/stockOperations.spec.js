@@ -11,10 +11,25 @@ import { enterNumber, frontDialog } from './pages/keypad.js';
 import { decode, printed } from './pages/paper.js';
 import { openOrder, pickStep } from './pages/picking.js';
 import { scan, scanAll } from './pages/reader.js';
-import { deliveryLines, deliveryRow, editLine, openDelivery, saveLine, takePhoto, validateDelivery } from './pages/receiving.js';
+import {
+  deliveryLines,
+  deliveryRow,
+  editLine,
+  openDelivery,
+  saveLine,
+  takePhoto,
+  validateDelivery,
+} from './pages/receiving.js';
 import { signIn } from './pages/signIn.js';
 import { lookUp, stockAt } from './pages/stockLookup.js';
-import { chooseChip, chooseInField, openOperation, operationLines, recentOperations, saveOperation } from './pages/stockOperation.js';
+import {
+  chooseChip,
+  chooseInField,
+  openOperation,
+  operationLines,
+  recentOperations,
+  saveOperation,
+} from './pages/stockOperation.js';
 import { tap } from './pages/till.js';
 
 const FLOUR = '9520000010010';
@@ -30,7 +45,10 @@ const startOffline = async (page, username, options) => {
   await goOffline(page);
 };
 
-test('a delivery of 200 lines is checked offline, with a restart midway, and its problems come first', async ({ page, server }) => {
+test('a delivery of 200 lines is checked offline, with a restart midway, and its problems come first', async ({
+  page,
+  server,
+}) => {
   test.slow();
   const products = Array.from({ length: 200 }, (_, n) => ({
     id: `long-${n}`,
@@ -81,8 +99,14 @@ test('a delivery of 200 lines is checked offline, with a restart midway, and its
   await expect(deliveryRow(page, 'BL-200')).toContainText('2 discrepancies');
 });
 
-test('a transfer is sent and received offline, with a restart midway on each side, and its note opens it', async ({ page, server }) => {
-  const levels = async () => [await levelOf(server, 'mai-101'), await levelOf(server, 'mai-101', 'store-2-magasin')];
+test('a transfer is sent and received offline, with a restart midway on each side, and its note opens it', async ({
+  page,
+  server,
+}) => {
+  const levels = async () => [
+    await levelOf(server, 'mai-101'),
+    await levelOf(server, 'mai-101', 'store-2-magasin'),
+  ];
   const [there, here] = await levels();
   await startOffline(page, 'receiver');
   await openOperation(page, 'send');
@@ -123,7 +147,10 @@ test('a transfer is sent and received offline, with a restart midway on each sid
   expect(await levels()).toEqual([there - 20, here + 16]);
 });
 
-test('printed shelf and location labels are read back by the app’s decoder, and name the right thing', async ({ page, server }) => {
+test('printed shelf and location labels are read back by the app’s decoder, and name the right thing', async ({
+  page,
+  server,
+}) => {
   const jam = { id: 'jam', sku: 'JAM-1', name: 'Confiture <b>fraise</b>', price: '2.35', taxRate: '5.5' };
   await write(server, async (store) => {
     await saveProducts(store, [{ ...jam, netContent: { qty: '375', unit: 'g' } }]);
@@ -146,7 +173,11 @@ test('printed shelf and location labels are read back by the app’s decoder, an
   expect(read.slice(10)).toEqual([FLOUR, 'JAM-1']);
 
   await openOperation(page, 'move');
-  await scanAll(page, [read.find((text) => text.endsWith('A-01')), read[10], read.find((text) => text.endsWith('C-02'))]);
+  await scanAll(page, [
+    read.find((text) => text.endsWith('A-01')),
+    read[10],
+    read.find((text) => text.endsWith('C-02')),
+  ]);
   await page.getByRole('button', { name: 'To, To C-02' }).waitFor();
   await saveOperation(page, 'move');
   await lookUp(page, read[10]);
@@ -154,7 +185,10 @@ test('printed shelf and location labels are read back by the app’s decoder, an
   await expect(stockAt(page, 'A-01')).toContainText(/11$/);
 });
 
-test('an expired case is asked about, and its lot is traced to the order that took it', async ({ page, server }) => {
+test('an expired case is asked about, and its lot is traced to the order that took it', async ({
+  page,
+  server,
+}) => {
   server.clock.set('2026-07-14T08:00:00Z');
   await signIn(page, 'manager');
   await openOperation(page, 'receive');

@@ -4,6 +4,7 @@ import { expectedPayouts, isEmpties } from './containers.js';
 import { cents, expectedStock, levelKey } from './model.js';
 import { checkSavings } from './promotions.js';
 import { CONFLICTS } from './steps/mishaps.js';
+import { checkTransfers } from './steps/moving.js';
 import { STORE_ID } from './till.js';
 
 const total = (values) => values.reduce((sum, value) => sum + value, 0);
@@ -141,7 +142,7 @@ export async function* checkWorld(world) {
     itemIds: new Set((await rowsOf(server, 'outbox_items')).map(({ id }) => id)),
     levels: await serverLevels(server),
   };
-  for (const check of [checkLedger, checkCards, checkBank, checkSavings, checkStock, checkAudit])
+  for (const check of [checkLedger, checkCards, checkBank, checkSavings, checkStock, checkTransfers, checkAudit])
     yield* check(world, facts);
   for (const { verify } of server.services.registry.features) {
     for (const problem of (await verify?.(server.services)) ?? []) yield `verify: ${problem}`;

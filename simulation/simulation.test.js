@@ -17,6 +17,7 @@ for (const seed of [1, 2, 3]) {
       'done.containers',
       'done.promotions',
       'done.count',
+      ...['receive', 'move', 'writeOff', 'send'].map((kind) => `done.${kind}`),
       'card.lateAnswer',
       'mishap.killed',
       'request.replyLost',

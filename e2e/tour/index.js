@@ -2,6 +2,7 @@ import { cards } from './cards.js';
 import { specialGoods } from './goods.js';
 import { company, products } from './manage.js';
 import { managing, settings } from './managing.js';
+import { moving } from './moving.js';
 import { promotions } from './promotions.js';
 import { cart, cashUp, history, oddScans, till } from './selling.js';
 import { counting, picking, receiving } from './warehouse.js';
@@ -21,6 +22,7 @@ export const WALKS = [
   { username: 'receiver', walk: receiving },
   { username: 'picker', walk: picking },
   { username: 'counter', walk: counting },
+  { username: 'manager', walk: moving },
   { username: 'manager', walk: promotions, twoPanes: true },
   { username: 'manager', walk: managing },
   { username: 'manager', walk: products, twoPanes: true },

@@ -8,7 +8,14 @@ import { enterNumber, frontDialog } from '../pages/keypad.js';
 import { openOrder } from '../pages/picking.js';
 import { scan, scanAll } from '../pages/reader.js';
 import { lookUp } from '../pages/stockLookup.js';
-import { chooseChip, chooseInField, openOperation, operationLines, recentOperations, saveOperation } from '../pages/stockOperation.js';
+import {
+  chooseChip,
+  chooseInField,
+  openOperation,
+  operationLines,
+  recentOperations,
+  saveOperation,
+} from '../pages/stockOperation.js';
 import { tap } from '../pages/till.js';
 
 const FLOUR = '9520000010010';
@@ -69,7 +76,12 @@ export const moving = async (page, look, server) => {
   await expect(page.getByTestId('label-line')).toHaveCount(2);
   await look('stock-labels');
 
-  const order = { id: 'pens', reference: 'CMD-2001', type: 'customer', lines: [{ productId: 'mai-101', requestedQty: 23 }] };
+  const order = {
+    id: 'pens',
+    reference: 'CMD-2001',
+    type: 'customer',
+    lines: [{ productId: 'mai-101', requestedQty: 23 }],
+  };
   await writeStore(server.services, 'store-1', (write) => savePickOrders(write, [order]));
   await openOrder(page, order.reference);
   await expect(page.getByTestId('pick-step')).toContainText(/2 \w+ \w+ 10 \+ 3/);

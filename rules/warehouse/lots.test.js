@@ -20,24 +20,36 @@ test('a movement splits into its lots and a rest, with its sign', () => {
 });
 
 test('a short transfer of two lots is given neither', () => {
-  const sent = { orderedQty: '4', sentLots: [{ ...A, qty: '2' }, { ...B, qty: '2' }] };
+  const sent = {
+    orderedQty: '4',
+    sentLots: [
+      { ...A, qty: '2' },
+      { ...B, qty: '2' },
+    ],
+  };
   assert.deepEqual(lotsReceived({ acceptedQty: '4' }, sent), sent.sentLots);
   assert.deepEqual(lotsReceived({ acceptedQty: '3' }, sent), []);
 });
 
 test('a quantity is spelt in the largest case that it fills', () => {
   const packs = [{ qty: '6' }, { qty: '24' }, { qty: '1' }];
-  assert.deepEqual(['5', '12', '51'].map((qty) => inCases(qty, packs)), [
-    null,
-    { cases: 2, size: '6', loose: '0' },
-    { cases: 2, size: '24', loose: '3' },
-  ]);
+  assert.deepEqual(
+    ['5', '12', '51'].map((qty) => inCases(qty, packs)),
+    [null, { cases: 2, size: '6', loose: '0' }, { cases: 2, size: '24', loose: '3' }],
+  );
 });
 
 test('a shelf label has the price with tax, and that of a kilogram or a litre', () => {
   const label = (taxMode, price, qty, unit) =>
     shelfPrices({ taxMode, currency: 'EUR' }, { price, taxRate: '20', netContent: { qty, unit } });
-  assert.deepEqual(label('inclusive', '2.35', '375', 'g'), { price: '2.35', perUnit: { price: '6.27', unit: 'kg' } });
+  assert.deepEqual(label('inclusive', '2.35', '375', 'g'), {
+    price: '2.35',
+    perUnit: { price: '6.27', unit: 'kg' },
+  });
   assert.deepEqual(label('inclusive', '4.50', '198', 'cl').perUnit, { price: '2.27', unit: 'l' });
-  assert.deepEqual(label('exclusive', '2.50', '500', 'ml'), { price: '3.00', beforeTax: '2.50', perUnit: { price: '6.00', unit: 'l' } });
+  assert.deepEqual(label('exclusive', '2.50', '500', 'ml'), {
+    price: '3.00',
+    beforeTax: '2.50',
+    perUnit: { price: '6.00', unit: 'l' },
+  });
 });

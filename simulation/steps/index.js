@@ -1,5 +1,6 @@
 import { sellContainers } from './containers.js';
 import * as mishaps from './mishaps.js';
+import { operate } from './moving.js';
 import { sellPromoted } from './promotions.js';
 import * as refunding from './refunding.js';
 import * as selling from './selling.js';
@@ -26,6 +27,7 @@ export const STEPS = [
   [200, warehouse.receive],
   [250, warehouse.pick],
   [200, warehouse.count],
+  [300, operate],
   [1500, push],
   [1200, pull],
   [500, deliverLate],

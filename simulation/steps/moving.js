@@ -30,7 +30,10 @@ export const operate = async (world, till) => {
   if (!item) return;
   world.count(`done.${kind}`);
   const at = server.clock.now();
-  const ends = [[fields.fromLocationId, -qty], [fields.toLocationId, qty]].filter(([locationId]) => locationId);
+  const ends = [
+    [fields.fromLocationId, -qty],
+    [fields.toLocationId, qty],
+  ].filter(([locationId]) => locationId);
   const moves = ends.map(([locationId, change]) => ({ at, key: levelKey(productId, locationId), change }));
   const sent = kind === 'send' ? `${qty} of ${productId}` : null;
   model.entries.push({ till, itemId: item.id, entityId: item.entityId, contest: item.entityId, moves, sent });
@@ -38,9 +41,16 @@ export const operate = async (world, till) => {
 
 /** The other store must expect each send exactly once, whatever was lost, repeated or restored. */
 export async function* checkTransfers({ model, server }) {
-  const rows = await server.db.selectFrom('deliveries').select('document').where('store_id', '=', OTHER_STORE_ID).execute();
+  const rows = await server.db
+    .selectFrom('deliveries')
+    .select('document')
+    .where('store_id', '=', OTHER_STORE_ID)
+    .execute();
   const transfers = rows.map(({ document }) => JSON.parse(document)).filter(({ transfer }) => transfer);
-  const expected = transfers.map(({ transfer, lines: [line] }) => `${transfer.operationId}: ${line.orderedQty} of ${line.productId}`);
+  const expected = transfers.map(
+    ({ transfer, lines: [line] }) => `${transfer.operationId}: ${line.orderedQty} of ${line.productId}`,
+  );
   const sent = model.entries.filter((entry) => entry.sent).map((entry) => `${entry.entityId}: ${entry.sent}`);
-  if (String(expected.sort()) !== String(sent.sort())) yield `stock: the other store expects ${expected}, and was sent ${sent}`;
+  if (String(expected.sort()) !== String(sent.sort()))
+    yield `stock: the other store expects ${expected}, and was sent ${sent}`;
 }

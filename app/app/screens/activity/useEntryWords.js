@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { WRITE_OFF_REASONS } from '../../../../rules/index.js';
 import { tillCodeOf } from '../../data/ids.js';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useFormat } from '../../hooks/useFormat';
@@ -36,6 +37,7 @@ const DETAILS = {
   paper: 'qty',
   language: 'language',
   reason: 'reason',
+  writeOffReason: 'writeOffReason',
   note: 'text',
   error: 'error',
   authorId: 'user',
@@ -70,6 +72,7 @@ export const useEntryWords = () => {
       if (noteRef) return t(`warehouse.receiving.reasons.${reason}`, '');
       return cause ? refusalText(t, cause) : reason;
     },
+    writeOffReason: (reason) => (WRITE_OFF_REASONS.includes(reason) ? t(`moves.reasons.${reason}`) : reason),
     language: (lng) => t('shell.languageName', { lng }),
     user: nameOf,
     error: (code) => errorText({ code }),
