@@ -142,7 +142,15 @@ export async function* checkWorld(world) {
     itemIds: new Set((await rowsOf(server, 'outbox_items')).map(({ id }) => id)),
     levels: await serverLevels(server),
   };
-  for (const check of [checkLedger, checkCards, checkBank, checkSavings, checkStock, checkTransfers, checkAudit])
+  for (const check of [
+    checkLedger,
+    checkCards,
+    checkBank,
+    checkSavings,
+    checkStock,
+    checkTransfers,
+    checkAudit,
+  ])
     yield* check(world, facts);
   for (const { verify } of server.services.registry.features) {
     for (const problem of (await verify?.(server.services)) ?? []) yield `verify: ${problem}`;

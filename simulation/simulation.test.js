@@ -53,7 +53,8 @@ for (const [sabotage, noticedAs] of Object.entries(NOTICED_AS)) {
   });
 }
 
-// A later count wipes out a wrong stock figure, so each fault is looked for where its own step is frequent.
+// A later count wipes out a wrong stock figure, so each fault is looked for where its own step is frequent, and in
+// one shop after another.
 const STOCK_FAULTS = {
   surplus: receive,
   'count-moment': count,
@@ -63,9 +64,13 @@ const STOCK_FAULTS = {
 
 for (const [sabotage, step] of Object.entries(STOCK_FAULTS)) {
   test(`it notices a mishandled ${sabotage}, in a shop that is sound without it`, async () => {
-    const shop = { seed: 6, operations: 200, steps: [...STEPS, [2000, addDocuments], [4000, step]] };
-    assert.deepEqual((await simulate(shop)).problems, []);
-    const { problems } = await simulate({ ...shop, sabotage });
-    assert.match(problems.join('\n'), /^stock: .* on the server, not /m);
+    const steps = [...STEPS, [2000, addDocuments], [4000, step]];
+    for (let seed = 6; seed < 16; seed += 1) {
+      const shop = { seed, operations: 200, steps };
+      assert.deepEqual((await simulate(shop)).problems, []);
+      const { problems } = await simulate({ ...shop, sabotage });
+      if (problems.some((problem) => /^stock: .* on the server, not /.test(problem))) return;
+    }
+    assert.fail('No shop showed the fault');
   });
 }

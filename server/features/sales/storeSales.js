@@ -8,6 +8,7 @@ import { selectByKeys } from '../../core/db/bulk.js';
 import { queuePosting } from '../../core/postings/queue.js';
 import { storeEntries } from '../../core/ledger/entries.js';
 import { amountDue, amountPaid } from '../../core/ledger/saleFigures.js';
+import { recordLots } from '../../core/stock/lots.js';
 import { correctedTime, moveStock } from '../../core/stock/moveStock.js';
 import { completeAndPrice } from './complete.js';
 import { reviewSale } from './review.js';
@@ -58,7 +59,7 @@ const bookingOf = (write, item, record) => {
   return { at, record, movements };
 };
 
-// One flag for the sale that takes a level below zero, and none for those that follow it.
+// One flag for the sale that takes the store's stock below zero, and none for those that follow it.
 const negativeStockFlags = (belowZero, products) =>
   belowZero.map(({ productId, sourceId }) => ({
     code: 'stock_negative',
@@ -82,6 +83,12 @@ export const storeSales = async (write, sent) => {
   const { belowZero } = await moveStock(
     write,
     documents.flatMap(({ movements }) => movements),
+  );
+  await recordLots(
+    write,
+    documents.flatMap(({ record, movements }) =>
+      movements.filter(hasLot).map((movement) => ({ ...movement, reference: record.number })),
+    ),
   );
   const flags = negativeStockFlags(belowZero, products);
   for (const entry of entries) flags.push(...(await reviewSale(write, entry, products)));

@@ -243,3 +243,17 @@ test('a lookup gives the latest movements, and only the other stores where the u
   assert.deepEqual(otherStores, [{ storeId: 'store-2', name: 'Halle des Pros', quantity: '52' }]);
   assert.deepEqual((await lookUp(await server.signIn('cashier'))).otherStores, []);
 });
+
+test('a lot is traced through a transfer to its sale, in the stores where the user works', async (t) => {
+  const { server, manager, item, operation, send } = await open(t);
+  const lines = [{ productId: FLOUR, qty: '2', lot: 'L9' }];
+  await send(
+    operation('receive', lines, { storeId: 'store-2' }),
+    operation('send', lines, { storeId: 'store-2', toStoreId: storeId }),
+    item('sale', createTill()({ lines })),
+  );
+  const trace = async (client) =>
+    (await client.get(`/stores/${storeId}/lots`, { lot: 'L9' })).data.lots.map(({ kind }) => kind).sort();
+  assert.deepEqual(await trace(manager), ['receive', 'sale', 'send']);
+  assert.deepEqual(await trace(await server.signIn('picker')), ['sale']);
+});

@@ -67,6 +67,7 @@ const Labels = ({ labels, onChange }) => {
         <View className="flex-row flex-wrap gap-2 border-t border-line px-4 py-3">
           <ActionButton
             variant="secondary"
+            className="grow"
             label={t('paper.clearLabels')}
             onPress={() => onChange(() => [])}
           />

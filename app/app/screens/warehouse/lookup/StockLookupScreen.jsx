@@ -1,13 +1,13 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ACCESS, hasRole } from '../../../../../rules/index.js';
-import Chips from '../../../components/Chips';
 import EmptyState from '../../../components/EmptyState';
 import { useProductScan } from '../../scanning/useProductScan';
 import Screen from '../../../components/Screen';
 import { useSession } from '../../../hooks/useData';
 import ItemResults from '../ItemResults';
 import ScanBar from '../ScanBar';
+import Tabs from '../Tabs';
 import Labels from './Labels';
 import { Expiring, LotSearch } from './LotViews';
 import StockFigures from './StockFigures';
@@ -65,8 +65,7 @@ const StockLookupScreen = () => {
   return (
     <Screen title={t('warehouse.stock.title')}>
       {mayMove && (
-        <Chips
-          className="px-4 pb-1 pt-3"
+        <Tabs
           label={t('warehouse.stock.view')}
           options={VIEWS.map((value) => ({ value, label: t(`warehouse.stock.views.${value}`) }))}
           value={view}

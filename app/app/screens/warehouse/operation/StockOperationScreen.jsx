@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 import { OPERATION_KINDS, operationReference } from '../../../../../rules/index.js';
 import ActionButton from '../../../components/ActionButton';
-import Chips from '../../../components/Chips';
 import Screen from '../../../components/Screen';
 import { toast } from '../../../components/toast';
 import {
@@ -20,6 +19,7 @@ import { useLocalQuery } from '../../../hooks/useLocalQuery';
 import { useQuestion } from '../../../hooks/useQuestion';
 import Confirm from '../../../modals/Confirm';
 import { useExpiredCheck } from '../lots/useExpiredCheck';
+import Tabs from '../Tabs';
 import OperationDraft from './OperationDraft';
 
 const OverdrawnQuestion = ({ overdrawn, onAnswer }) => {
@@ -82,8 +82,7 @@ const StockOperationScreen = ({ route }) => {
         />
       }
     >
-      <Chips
-        className="px-4 pt-3"
+      <Tabs
         label={t('moves.kind')}
         options={kinds.map((value) => ({ value, label: t(`moves.kinds.${value}`) }))}
         value={kind}

@@ -13,7 +13,7 @@ const press = async (name, role = 'button') => {
 test('goods scanned with a Bluetooth reader are sent offline, and their note reaches the system’s print dialog', async () => {
   await renderApp({ device: await openDevice({ username: 'receiver' }), route: 'StockOperation' });
   await press('Send', 'radio');
-  await press('To, Choose a store');
+  await press('To, Store…');
   await press('To Halle des Pros');
   await act(() => scanStream.scan('14006381333938', 'serial'));
   expect(await screen.findByTestId('operation-line')).toHaveTextContent(/Surligneur.*10$/);

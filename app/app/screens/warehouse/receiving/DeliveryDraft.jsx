@@ -111,7 +111,10 @@ const DeliveryDraft = ({ delivery }) => {
         <Notice tone="warn" className="mx-4 mb-2" message={t('warehouse.receiving.overtaken')} />
       )}
       <View className="flex-row flex-wrap items-center gap-x-3 px-4 pb-2">
-        <Text testID="delivery-progress" className="grow text-row font-bold tabular-nums text-ink">
+        <Text
+          testID="delivery-progress"
+          className="min-w-32 flex-1 text-base font-bold tabular-nums text-ink"
+        >
           {t('warehouse.receiving.progress', { checked: lines.length - uncheckedCount, total: lines.length })}
         </Text>
         <ChoiceField

@@ -70,6 +70,7 @@ const ReceivingListScreen = ({ navigation }) => {
         <View className="flex-row flex-wrap gap-2">
           <ActionButton
             variant="secondary"
+            className="grow"
             label={t('moves.receiveWithoutNote')}
             onPress={() => navigation.navigate('StockOperation', { kind: 'receive' })}
           />
