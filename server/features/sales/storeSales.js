@@ -1,4 +1,4 @@
-import { canonical, Refusal, saleMovements, toPlain } from '../../../rules/index.js';
+import { hasLot, canonical, Refusal, saleMovements, toPlain } from '../../../rules/index.js';
 import { flag } from '../../core/audit/record.js';
 import { claimCardPayments } from '../cards/claims.js';
 import { invoiceSalesOnAccount } from '../invoices/onAccount.js';
