@@ -12,6 +12,7 @@ import feed from './core/feed/index.js';
 import history from './features/history/index.js';
 import imports from './features/import/routes.js';
 import invoices from './features/invoices/index.js';
+import journal from './features/journal/index.js';
 import manage from './features/manage/index.js';
 import outbox from './core/outbox/index.js';
 import payouts from './features/payouts/index.js';
@@ -65,6 +66,7 @@ const features = [
   erp,
   seals,
   invoices,
+  journal,
   backups,
 ];
 

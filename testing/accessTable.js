@@ -134,6 +134,7 @@ export const ROUTES = {
     url: '/stores/store-1/balances/bistrot/adjustments',
     body: { id: 'an-adjustment', amount: '1.00', reason: 'A mistake' },
   },
+  'GET /stores/:id/journal': { roles: MANAGER, url: '/stores/store-1/journal?from=2027-01-01&to=2027-01-31' },
   'GET /stores/:id/gift-cards': { roles: MANAGER },
   'PUT /stores/:id/gift-cards/:balanceId': {
     roles: MANAGER,

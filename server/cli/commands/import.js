@@ -33,7 +33,7 @@ const columnParser = (kind) => (text, earlier) => {
 export default (program) => {
   const group = program
     .command('import')
-    .description('read a catalog, deliveries or pick orders from CSV, xlsx, xls or ods');
+    .description('read a catalog, customers, deliveries or pick orders from CSV, xlsx, xls or ods');
   const command = (kind, description) =>
     subcommand(group, `${kind} <file>`, description)
       .requiredOption('--store <id>', 'the store')
@@ -65,6 +65,7 @@ export default (program) => {
     .option('--own-barcodes', 'accept numbers that have no GS1 check digit')
     .option('--tax-rate <percent>', 'for new products to which the file gives none', parseTaxRate)
     .option('--accept-price-jumps', 'save prices that more than triple, or fall by more than two thirds');
+  command('customers', "add and change the company's trade customers");
   command('deliveries', 'announce deliveries, one row for each line').addOption(
     new Option('--dates <order>', 'settles what 01/02/2027 means').choices(DATE_ORDERS),
   );

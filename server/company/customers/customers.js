@@ -17,7 +17,7 @@ import { refuseIfChanged, refuseIfOwned } from '../../core/http/editing.js';
 import { findPriceList } from './priceLists.js';
 
 /** The fields of a customer, and no other: an email that a source sends along is dropped here. */
-const fieldsOf = (given) => ({
+export const fieldsOf = (given) => ({
   name: plainText(given.name),
   active: given.active,
   creditLimit: toPlain(given.creditLimit),
@@ -62,7 +62,9 @@ const refuse = (field, expectation) => {
   throw new Refusal('invalid', `${field} must be ${expectation}`, { field });
 };
 
-const checkCustomer = async (trx, id, { siren, vatNumber, cardNumber, priceListId }) => {
+export const checkCustomer = async (trx, id, fields) => {
+  checkShape(Customer, fields, '');
+  const { siren, vatNumber, cardNumber, priceListId } = fields;
   if (siren && !isSiren(siren)) refuse('siren', '9 digits with a right check digit');
   if (
     vatNumber?.startsWith('FR') &&

@@ -7,6 +7,7 @@ const SERVER_SUBJECTS = new Set(
   ),
 );
 const SERVER_ACTIONS = new Set([
+  'customers.imported',
   'deliveries.imported',
   'pickOrders.imported',
   'sale.received',

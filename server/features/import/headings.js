@@ -97,6 +97,23 @@ export const COLUMNS = {
     sscc: ['sscc, pallet, palette'],
     ...LINE,
   },
+  customers: {
+    code: [
+      'customer code, customer number, code client, n° client, numéro client, code tiers, n° compte tiers',
+      'code, reference, réf, id',
+    ],
+    name: ['name, customer name, company, nom, raison sociale, intitulé, société', 'customer, client'],
+    street: ['street, address, address 1, adresse, adresse 1, rue'],
+    postcode: ['postcode, postal code, zip, code postal, cp'],
+    city: ['city, town, ville, commune'],
+    siren: ['siren'],
+    vatNumber: ['vat number, n° tva, numéro de tva, tva intracommunautaire, n° tva intracommunautaire'],
+    cardNumber: ['card number, card, carte, n° de carte, numéro de carte'],
+    creditLimit: ['credit limit, encours autorisé, encours maximum, plafond, limite de crédit'],
+    daysToPay: ['days to pay, délai de paiement, délai de règlement'],
+    priceListId: ['price list, tarif, liste de prix, catégorie tarifaire'],
+    active: ['active, actif'],
+  },
   'pick-orders': {
     reference: [
       'order, order number, order no, order id, order ref, order reference, pick order, commande, n° commande, no commande, n° de commande, numéro de commande, bon de préparation',

@@ -6,6 +6,7 @@ import { erpOwnsCatalog } from '../../core/postings/ownership.js';
 import { getStore, listStores } from '../../core/db/stores.js';
 import { writeStore } from '../../core/db/writeStore.js';
 import { catalog } from './catalog.js';
+import { customers } from './customers.js';
 import { deliveries } from './deliveries.js';
 import { headingOf } from './headings.js';
 import { pickOrders } from './pickOrders.js';
@@ -17,7 +18,7 @@ import { readTable } from './table.js';
  * `preview(services, store, items, count)`, which says what saving would do to each, maybe `priceJumps(items)`,
  * `weigh(item)`, about the rows that one writes, and `save(write, items, count)`, which tells whether any changed.
  */
-const KINDS = { catalog, deliveries, 'pick-orders': pickOrders };
+const KINDS = { catalog, customers, deliveries, 'pick-orders': pickOrders };
 
 const STEP_WEIGHT = 500;
 const UNFINISHED = 'import_unfinished';

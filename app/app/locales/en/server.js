@@ -33,6 +33,7 @@ export default {
     store_restored: 'Server restored from a backup',
     location_saved: 'Location added or changed',
     catalog_imported: 'Catalog imported',
+    customers_imported: 'Customers imported',
     deliveries_imported: 'Deliveries imported',
     pickOrders_imported: 'Pick orders imported',
     device_revoked: 'Device revoked',
@@ -54,6 +55,8 @@ export default {
       'A count had already found exactly these goods, so they were added to stock once: {{products}}',
     maybe_counted_twice:
       'A count found a surplus before this was booked, and may have included these goods. Count again: {{products}}',
+    file_refused:
+      'The ERP’s file {{name}} was not imported. It is in the “refused” folder, with the reasons.',
     import_unfinished: 'The import of {{name}} is not finished. If it was cut short, run it again.',
     total_differs: 'The total does not match the lines',
     taxes_differ: 'The taxes do not match the lines',

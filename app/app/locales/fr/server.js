@@ -34,6 +34,7 @@ export default {
     store_restored: 'Serveur restauré depuis une sauvegarde',
     location_saved: 'Emplacement ajouté ou modifié',
     catalog_imported: 'Catalogue importé',
+    customers_imported: 'Clients importés',
     deliveries_imported: 'Livraisons importées',
     pickOrders_imported: 'Commandes à préparer importées',
     device_revoked: 'Appareil révoqué',
@@ -55,6 +56,8 @@ export default {
       'Un inventaire avait déjà trouvé exactement cette marchandise, entrée en stock une seule fois : {{products}}',
     maybe_counted_twice:
       'Un inventaire a trouvé un excédent avant cette entrée, et comptait peut-être cette marchandise. À recompter : {{products}}',
+    file_refused:
+      'Le fichier {{name}} de l’ERP n’a pas été importé. Il est dans le dossier « refused », avec les raisons.',
     import_unfinished: 'L’import de {{name}} n’est pas terminé. S’il a été interrompu, relancez-le.',
     total_differs: 'Le total ne correspond pas aux lignes',
     taxes_differ: 'La TVA ne correspond pas aux lignes',
