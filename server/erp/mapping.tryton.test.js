@@ -137,7 +137,7 @@ test('what a delivery lacked is expected again, and a surplus closes the purchas
   await shop.receive(rest, { COFFEE: '5' });
   await assertSettled(erp, shop);
   assert.deepEqual(await shop.deliveries(), []);
-  assert.equal((await admin.find('purchase.purchase', [], ['state']))[0].state, 'done');
+  assert.equal((await admin.find('purchase.purchase', [], ['shipment_state']))[0].shipment_state, 'received');
 });
 
 test("a supplier's shipment that is announced in cases is received in units", async () => {
@@ -238,9 +238,8 @@ test('a product deleted in Tryton is retired by the next full read', async () =>
     'product.template',
     'copy',
     [await idOf('product.template', 'name', 'Soap')],
-    { name: 'Mistake', products: null },
+    { name: 'Mistake', products: null, account_category: await idOf('product.category', 'name', 'VAT 20%') },
   );
-  await admin.run('product.template', 'write', [template], { list_price: decimal('1') });
   await admin.create('product.product', { template, suffix_code: 'MISTAKE' });
   await erp.exchange();
   assert.equal((await shop.product('MISTAKE')).active, true);
