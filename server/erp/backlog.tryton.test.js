@@ -55,8 +55,13 @@ test('a backlog is one sale and one accounting move, which both list its sales',
   await assertSettled(erp, shop);
   const { admin } = erp.tryton;
   const names = (field) => sales.map(({ id }) => [field, 'like', `%${id}%`]);
-  const [sale, ...others] = await admin.find('sale.sale', names('comment'), ['lines.quantity']);
-  assert.deepEqual([sale['lines.'].map(({ quantity }) => quantity), others], [[2.5, 25], []]);
+  const [sale, ...others] = await admin.find('sale.sale', names('comment'), [
+    'total_amount',
+    'lines.product',
+    'lines.quantity',
+  ]);
+  const sold = sale['lines.'].filter(({ product }) => product).map(({ quantity }) => quantity);
+  assert.deepEqual([sold, Number(sale.total_amount), others], [[2.5, 25], 112.5, []]);
   assert.equal(await admin.run('account.move', 'search_count', names('lines.description')), 1);
 });
 

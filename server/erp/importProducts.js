@@ -22,7 +22,6 @@ const UNSAID = {
 
   kind: undefined,
   keepsStock: undefined,
-  tracksLots: undefined,
 };
 
 const shelfPrice = ({ taxMode, currency }, { price, includesTax, taxRate }) => {

@@ -97,16 +97,20 @@ const openDrafts = async (rpc, { model, tagField }, documents) => {
 };
 
 /**
- * Gives the ids of the records that hold `postings`, and makes those that are missing. `draw(groups)` gives each
- * group's `{ head, lines }`, or null where it needs no record.
+ * Gives the postings by the id of the record that holds them, and makes the records that are missing. `draw(groups)`
+ * gives each group's `{ head, lines }`, or null where it needs no record.
  */
 export const holdAll = async (rpc, holder, postings, draw) => {
   const found = await findHolders(rpc, holder, postings);
-  const ids = [...new Set(found.filter(Boolean))];
-  const groups = mergeEntries(postings.filter((_, index) => !found[index]));
+  const idOf = new Map(postings.map((posting, index) => [posting, found[index]]));
+  const held = groupBy(postings, (posting) => idOf.get(posting));
+  const groups = mergeEntries(held.get(undefined) ?? []);
+  held.delete(undefined);
   const drawn = groups.length > 0 ? await draw(groups) : [];
-  const documents = drawn.flatMap((each, index) => (each ? { ...each, tag: tagOfGroup(groups[index]) } : []));
-  if (documents.length === 0) return ids;
+  const documents = groups.flatMap((group, index) =>
+    drawn[index] ? { ...drawn[index], group, tag: tagOfGroup(group) } : [],
+  );
+  if (documents.length === 0) return held;
 
   const drafts = await readAll(rpc, holder.model, await openDrafts(rpc, holder, documents), ['lines']);
   // A late request filled one of them just now, perhaps with other sales.
@@ -116,5 +120,6 @@ export const holdAll = async (rpc, holder, postings, draw) => {
     { ...head, lines: [['create', lines]] },
   ]);
   await writeUnchanged(rpc, holder.model, ...filled);
-  return [...ids, ...drafts.map(({ id }) => id)];
+  documents.forEach(({ group }, index) => held.set(drafts[index].id, group.postings));
+  return held;
 };

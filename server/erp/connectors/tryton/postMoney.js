@@ -134,8 +134,8 @@ const withoutInvoiced = async (rpc, postings) => {
 
 /** Writes the takings, taxes and tenders of ledger entries as the tills counted them, on their business day. */
 export const postMoney = async (rpc, postings) => {
-  const ids = await holdAll(rpc, MOVES, await withoutInvoiced(rpc, postings), (groups) =>
+  const held = await holdAll(rpc, MOVES, await withoutInvoiced(rpc, postings), (groups) =>
     drawMoves(rpc, groups),
   );
-  await advance(rpc, MOVES.model, ids, { draft: 'post' }, ['posted']);
+  await advance(rpc, MOVES.model, [...held.keys()], { draft: 'post' }, ['posted']);
 };

@@ -1,16 +1,17 @@
-import { Decimal } from '../../../../rules/index.js';
+import { Decimal, sum } from '../../../../rules/index.js';
 import { groupBy } from '../../../core/lists.js';
 import { refused } from '../../errors.js';
+import { mergeEntries } from '../../merge.js';
 import { lostAndFound, readWarehouse } from './company.js';
 import { findHolders, holdAll, listOf, SALES } from './holders.js';
 import { withLots } from './lots.js';
 import { goodsOf } from './moves.js';
 import { PRICE_PLACES, toFloat, trytonId } from './names.js';
-import { advance } from './records.js';
+import { advance, readAll, writeUnchanged } from './records.js';
 import { day, decimal } from './rpc.js';
 import { readSaleFacts, taxesFor } from './saleFacts.js';
 
-/** What the group moved, by Tryton's product: `route(customer)` gives each move's two locations. */
+/** What the group moved, by Tryton's product. An item `leaves` its location, or else comes back to it. */
 const readGoods = async (rpc, { store, lines, movements }) => {
   const damaged = lines.filter(({ damagedQty }) => damagedQty !== '0');
   const lost = damaged.length > 0 && lostAndFound(await readWarehouse(rpc, store));
@@ -92,15 +93,34 @@ const drawSale = async (rpc, facts, group) => {
   };
 };
 
+/** Tryton adds tax to net prices, and cannot reach every total that a till can. */
+const roundDrafts = async (rpc, held) => {
+  const drafts = await rpc.search(SALES.model, [
+    ['id', 'in', [...held.keys()]],
+    ['state', '=', 'draft'],
+  ]);
+  const rounded = (await readAll(rpc, SALES.model, drafts, ['total_amount', 'comment'])).flatMap((sale) => {
+    const postings = held.get(sale.id);
+    // After a restore, the till's total is unknown until all of a draft's sales are back.
+    if ((sale.comment || null) !== listOf({ postings })) return [];
+    const gap = sum(mergeEntries(postings).map(({ total }) => total)).minus(sale.total_amount);
+    const rounding = { description: 'Rounding', quantity: 1, unit_price: decimal(gap.toFixed()) };
+    return gap.eq(0) ? [] : [[sale, { lines: [['create', [rounding]]] }]];
+  });
+  await writeUnchanged(rpc, SALES.model, ...rounded);
+};
+
 /** Sales, and refunds as sales of negative quantities: confirmed, with their goods moved. */
 export const postSales = async (rpc, postings) => {
-  const ids = await holdAll(rpc, SALES, postings, async (groups) => {
+  const held = await holdAll(rpc, SALES, postings, async (groups) => {
     const facts = await readSaleFacts(rpc, groups);
     const drawn = [];
     for (const group of groups) drawn.push(await drawSale(rpc, facts, group));
     return drawn;
   });
+  const ids = [...held.keys()];
   if (ids.length === 0) return;
+  await roundDrafts(rpc, held);
   await advance(rpc, SALES.model, ids, { draft: 'quote', quotation: 'confirm' }, [
     'confirmed',
     'processing',

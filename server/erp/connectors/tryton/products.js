@@ -1,7 +1,6 @@
 import { canonical, sha256Hex, sum, toPlain } from '../../../../rules/index.js';
 import { inChunks } from '../../../core/lists.js';
 import { openWindow, ROWS_PER_READ } from './changes.js';
-import { hasLots } from './lots.js';
 import { idOf, WITH_INACTIVE } from './names.js';
 
 const FIELDS = [
@@ -68,19 +67,17 @@ const toProduct = (row, categories) => {
     category: template['categories.'][0]?.name,
     ...(UNITS.includes(symbol) && { unit: symbol }),
     ...(template.type === 'service' && { kind: 'service' }),
-    ...(template.lot_required?.length > 0 && { tracksLots: true }),
     ...(rate === null && { unsupported: { code: 'odd_tax' } }),
   };
 };
 
 export const pullProducts = async (rpc, { cursor, save }) => {
   const categories = await readCategories(rpc);
-  const fields = [...FIELDS, ...((await hasLots(rpc)) ? ['template.lot_required'] : [])];
   // A tax that changes touches no product's row, and changes many prices.
-  const window = openWindow(rpc.now(), cursor, sha256Hex(canonical([fields, ...categories])));
+  const window = openWindow(rpc.now(), cursor, sha256Hex(canonical([FIELDS, ...categories])));
   const changed = window.full ? [] : window.changed('template.', 'template.list_prices.', 'identifiers.');
   for (const ids of inChunks(await rpc.search('product.product', changed, WITH_INACTIVE), ROWS_PER_READ)) {
-    const rows = await rpc.find('product.product', [['id', 'in', ids]], fields, WITH_INACTIVE);
+    const rows = await rpc.find('product.product', [['id', 'in', ids]], FIELDS, WITH_INACTIVE);
     await save(rows.map((row) => toProduct(row, categories)));
   }
   return { cursor: window.next, complete: window.full };
