@@ -76,6 +76,7 @@ export default {
   },
   stores: {
     new: 'New store',
+    figuresStay: 'Changing this keeps the catalog’s figures, so customers would pay other amounts',
     sections: {
       receipts: 'Receipts and invoices',
       payments: 'Payments',

@@ -79,6 +79,7 @@ export default {
   },
   stores: {
     new: 'Nouveau magasin',
+    figuresStay: 'Changer ceci garde les chiffres du catalogue : les clients paieraient d’autres montants',
     sections: {
       receipts: 'Tickets et factures',
       payments: 'Paiements',

@@ -12,7 +12,6 @@ const toNetContent = (text, { error }) => {
 };
 
 const isGoods = ({ kind }) => kind !== 'service';
-const isPiece = (values) => isGoods(values) && !values.unit;
 
 export const productFields = (t, { currency, taxMode }, { severalStores }) => {
   const places = minorPlaces(currency);
@@ -41,10 +40,9 @@ export const productFields = (t, { currency, taxMode }, { severalStores }) => {
       name: 'netContent',
       from: (content) => content && `${content.qty} ${content.unit}`,
       rule: (rule) => rule.custom(toNetContent),
-      shown: isPiece,
       input: VERBATIM,
     },
-    { name: 'deposit', kind: 'decimal', places, shown: isGoods },
+    { name: 'deposit', kind: 'decimal', places },
     { name: 'ageLimit', kind: 'whole', rule: (rule) => rule.min(1).max(OLDEST_AGE) },
     { name: 'mealVoucher', kind: 'choice', options: options('mealVouchers', [null, 'ready', 'food']) },
 
@@ -60,7 +58,6 @@ export const productFields = (t, { currency, taxMode }, { severalStores }) => {
     {
       name: 'packs',
       kind: 'rows',
-      shown: isGoods,
       fields: [
         { name: 'barcode', required: true, input: VERBATIM },
         { name: 'qty', kind: 'decimal', places: QUANTITY_PLACES, required: true },

@@ -56,9 +56,11 @@ const SetUpScreen = () => {
       await data.api({ method: 'POST', url: '/set-up', anonymous: true, data: { code, store, manager } });
       useFirstRun.setState({ isNew: true });
       await data.session.signIn({ username, password });
-    } finally {
+      useFirstRun.setState({ isEmpty: false });
+    } catch (error) {
       // Whatever became of the answer, a server that is set up now shows its sign-in.
       await checkFirstRun(data);
+      throw error;
     }
   };
 

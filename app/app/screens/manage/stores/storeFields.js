@@ -38,7 +38,9 @@ export const storeFields = (t, store, codes) => {
   };
   const cardModes = ['none', 'standalone', ...(store.cardMode === 'linked' ? ['linked'] : [])];
   return [
-    ...firstStoreFields(t),
+    ...firstStoreFields(t).map((field) =>
+      field.name === 'taxMode' ? { ...field, hint: t('stores.figuresStay') } : field,
+    ),
     { name: 'dayStart', required: true, rule: (rule) => rule.pattern(/^([01]\d|2[0-3]):[0-5]\d$/) },
 
     { name: 'taxId', section: 'receipts', input: VERBATIM },
