@@ -35,10 +35,11 @@ const saveAccount = async (services, changes, roles, by, check) => {
 /** Checks, creates and audits an account of a shop that has no ERP. */
 export const addAccount = async (services, account, by) => {
   checkShape(Type.Required(Type.Pick(Account, ['username', 'roles', 'storeIds', 'password'])), account, '');
-  if (await findUser(services.db, account.username)) {
+  const refuseTaken = async (before, trx) => {
+    if (!(await findUser(trx, account.username))) return;
     throw new Refusal('user_exists', `There is already a user ${account.username}`, { field: 'username' });
-  }
-  return saveAccount(services, { ...account, id: services.newId() }, account.roles, by);
+  };
+  return saveAccount(services, { ...account, id: services.newId() }, account.roles, by, refuseTaken);
 };
 
 /** Checks, saves and audits what is given of an account. Its username stays. `check` is as for `saveUser`. */

@@ -112,8 +112,8 @@ const storeUser = async (trx, user, { passwordHash, pinKey }) => {
  * What is left out stays as it is. A new password, or `active: false`, ends the user's sessions.
  *
  * It locks each of the user's stores, to update their feeds and audit `entry` (`{ action, userId?, deviceId?, details? }`)
- * in the same transaction. So it can't be called inside `writeStore`. `check(before)` may refuse the very record that
- * would be replaced.
+ * in the same transaction. So it can't be called inside `writeStore`. `check(before, trx)` runs under those locks,
+ * and may refuse.
  */
 export const saveUser = async (services, { password, pin, ...changes }, entry, check) => {
   const { db, config } = services;
@@ -123,7 +123,6 @@ export const saveUser = async (services, { password, pin, ...changes }, entry, c
   };
   for (;;) {
     const before = await getUser(db, changes.id);
-    check?.(before);
     const user = withChanges(before, changes);
     if (!password && !pin && canonical(user) === canonical(before)) return user;
     const stores = await getStores(db, [...user.storeIds, ...(before?.storeIds ?? [])]);
@@ -133,6 +132,7 @@ export const saveUser = async (services, { password, pin, ...changes }, entry, c
       async (writes, trx) => {
         // Another process changed the account meanwhile, perhaps to disable it.
         if (canonical(await getUser(trx, user.id)) !== canonical(before)) return false;
+        await check?.(before, trx);
         await storeUser(trx, user, secrets);
         for (const write of writes) {
           await announceStore(write);

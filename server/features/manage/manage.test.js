@@ -156,6 +156,12 @@ test('a manager grants only their own stores, and reaches into no other through 
   assert.deepEqual(fault(await change(self, { active: false })), ['own_access', 'active']);
 });
 
+test('of two accounts added at once under one username, the second is refused', async (t) => {
+  const { call, callAsLocal } = await open(t);
+  const answers = await Promise.all([call('POST /staff', CLERK), callAsLocal('POST /staff', CLERK)]);
+  assert.deepEqual(answers.map(({ code, username }) => code ?? username).sort(), ['clerk', 'user_exists']);
+});
+
 test('a new store belongs to the manager who added it', async (t) => {
   const { call, callAsLocal } = await open(t);
   const { id } = await callAsLocal('POST /stores', { name: 'Store 1', id: 'store-2', taxMode: 'exclusive' });
