@@ -3,7 +3,8 @@ import { listProducts } from '../server/company/products/products.js';
 import { getStore } from '../server/core/db/stores.js';
 import { expect, goOffline, goOnline, TABLET, test } from './fixtures.js';
 import { logEntries } from './pages/activityLog.js';
-import { goBack, openModule, signOut } from './pages/home.js';
+import { sellAnyway } from './pages/goods.js';
+import { expectSynced, goBack, openModule, signOut } from './pages/home.js';
 import {
   chooseFile,
   field,
@@ -16,7 +17,7 @@ import {
 } from './pages/manage.js';
 import { scan } from './pages/reader.js';
 import { enterCredentials, signIn } from './pages/signIn.js';
-import { addItems, button, cartTotal, openTill, tap } from './pages/till.js';
+import { addItems, button, cartTotal, openTill, payExactCash, skipReceipt, tap } from './pages/till.js';
 
 const NEW_BARCODE = '9520000009991';
 
@@ -53,6 +54,26 @@ test('a scanned product is created for all stores, and sells at once', async ({ 
   await openTill(page);
   await addItems(page, NEW_BARCODE);
   await expect(cartTotal(page)).toHaveText('€3.60');
+});
+
+test('an item sold as unknown waits at the top of the list, until it is made a product', async ({
+  page,
+  server,
+}) => {
+  await signIn(page, 'manager');
+  await openTill(page);
+  await scan(page, NEW_BARCODE);
+  await sellAnyway(page, '3.20', '5.5');
+  await payExactCash(page);
+  await skipReceipt(page);
+  await expectSynced(page);
+  await openManage(page, 'Products');
+  await recordRow(page, 'Sold as unknown, once').click();
+  await fillForm(page, 'products', { name: 'Jam' });
+  await saveForm(page);
+  await expect(recordRow(page, '').first()).toContainText('Jam');
+  await expect(recordRow(page, 'Sold as unknown')).toHaveCount(0);
+  expect(await productOn(server, NEW_BARCODE)).toMatchObject({ price: '3.20', taxRate: '5.5' });
 });
 
 test('what is typed outlives another manager, a lost network and a slip of the back button', async ({

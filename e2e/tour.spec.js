@@ -1,6 +1,7 @@
 import { expect, expectAccessible, TABLET, test } from './fixtures.js';
 import { signIn } from './pages/signIn.js';
 import { WALKS } from './tour/index.js';
+import { setUp } from './tour/manage.js';
 
 const SMALLEST_TARGET = 48;
 const CONTROLS = '[role=button], [role=radio], [role=checkbox], input:not([type=file])';
@@ -28,7 +29,7 @@ const check = ({ username, walk }) =>
         await expectAccessible(page);
         expect(await smallTargets(page)).toEqual([]);
       });
-    await signIn(page, username);
+    if (username) await signIn(page, username);
     await walk(page, look, server);
   });
 
@@ -41,3 +42,10 @@ test.describe('on a tablet', () => {
   test.use({ viewport: TABLET });
   WALKS.filter(({ twoPanes }) => twoPanes).forEach(check);
 });
+
+for (const [size, options] of Object.entries({ phone: { language: 'fr' }, tablet: { viewport: TABLET } })) {
+  test.describe(`on a ${size}, with an empty server`, () => {
+    test.use({ ...options, serverOptions: { demo: false } });
+    check({ walk: setUp });
+  });
+}

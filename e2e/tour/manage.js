@@ -1,6 +1,8 @@
+import { newSetUpCode } from '../../server/features/manage/setUp.js';
 import { goBack, openModule } from '../pages/home.js';
 import { chooseFile, fillForm, openManage, pressSave, recordRow, searchProduct } from '../pages/manage.js';
 import { button, tap } from '../pages/till.js';
+import { wordsOf } from '../pages/words.js';
 
 const CATALOG = 'Référence;Désignation;Prix;Couleur\nMAI-101;;25;\nBOL;Bol en grès;12,00;bleu';
 
@@ -50,4 +52,21 @@ export const company = async (page, look) => {
   await openManage(page, 'Join');
   await page.getByText(new URL(page.url()).origin).waitFor();
   await look('join');
+};
+
+export const setUp = async (page, look, server) => {
+  const password = 'long enough';
+  await page.goto('/');
+  await tap(page, 'setUp.submit');
+  await look('set-up');
+  await fillForm(page, 'stores', { name: 'Épicerie du coin', timeZone: 'Europe/Paris' });
+  const manager = { displayName: 'Responsable', username: 'boss', password, again: password, pin: '135790' };
+  await fillForm(page, 'setUp', { code: await newSetUpCode(server.services), ...manager });
+  await tap(page, 'setUp.submit');
+  const oneByOne = page.getByRole('button', { name: (await wordsOf(page))('setUp.catalog.Products.title') });
+  await oneByOne.waitFor();
+  await look('first-catalog');
+  await oneByOne.click();
+  await (await button(page, 'products.new')).waitFor();
+  await look('no-products');
 };

@@ -9,7 +9,11 @@ export default {
   screens: { management: { Manage: () => require('../screens/manage/ManageScreen') } },
   tiles: { Manage: { icon: 'tune' } },
   manage: {
-    Products: { icon: 'sell', rank: 10, load: () => import('../screens/manage/products/ProductsScreen') },
+    Products: {
+      icon: 'inventory-2',
+      rank: 10,
+      load: () => import('../screens/manage/products/ProductsScreen'),
+    },
     Import: { icon: 'upload-file', rank: 70, load: () => import('../screens/manage/import/ImportScreen') },
     Staff: { icon: 'badge', rank: 80, load: () => import('../screens/manage/StaffScreen') },
     Stores: { icon: 'storefront', rank: 81, load: () => import('../screens/manage/stores/StoresScreen') },

@@ -1,7 +1,7 @@
 export default {
   home: { modules: { Manage: 'Manage' } },
   manage: {
-    rows: { Join: { title: 'Add a phone or tablet', hint: 'A QR code of this server’s address' } },
+    rows: { Join: { title: 'Add a device', hint: 'A QR code of this server’s address' } },
     join: {
       steps:
         'On the app’s sign-in screen, tap the camera beside the server’s address and scan this code. Without the app, scan it with the camera to open the till in a browser.',

@@ -8,6 +8,7 @@ export default {
   products: {
     new: 'New product',
     search: 'Scan or search',
+    latest: 'Changed last. Search for the others.',
     noMatch: 'No product matches',
     retired: 'Not on sale',
     unknown_one: 'Sold as unknown, once',

@@ -2,7 +2,7 @@ export default {
   home: { modules: { Manage: 'Gestion' } },
   manage: {
     rows: {
-      Join: { title: 'Ajouter un téléphone ou une tablette', hint: 'Le QR code de l’adresse de ce serveur' },
+      Join: { title: 'Ajouter un appareil', hint: 'Le QR code de l’adresse de ce serveur' },
     },
     join: {
       steps:

@@ -11,6 +11,7 @@ export default {
   products: {
     new: 'Nouveau produit',
     search: 'Scanner ou chercher',
+    latest: 'Derniers modifiés. Cherchez les autres.',
     noMatch: 'Aucun produit ne correspond',
     retired: 'Retiré de la vente',
     unknown_one: 'Vendu comme inconnu, une fois',

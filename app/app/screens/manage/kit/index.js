@@ -1,5 +1,4 @@
 // The one way to write a manager's list and form. docs/development.md has an example.
-export { default as FormScreen } from './FormScreen';
 export { default as ListScreen } from './ListScreen';
 export { default as RecordForm } from './RecordForm';
 export { optionsOf, percentage } from './options.js';

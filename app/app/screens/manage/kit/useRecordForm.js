@@ -64,7 +64,7 @@ export const useRecordForm = ({ fields, record, words, onSave, onSaved }) => {
   return {
     control: form.control,
     stored,
-    trouble,
+    trouble: trouble?.inFields && Object.keys(form.formState.errors).length === 0 ? null : trouble,
     isDirty: form.formState.isDirty,
     busy: save.busy,
     submit: form.handleSubmit(

@@ -1,6 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native';
 import ActionButton from '../../../components/ActionButton';
 import EmptyState from '../../../components/EmptyState';
 import IconButton from '../../../components/IconButton';
@@ -114,13 +115,18 @@ const ProductsScreen = ({ navigation }) => {
         />
       }
       header={
-        <ScanBar
-          label={t('products.search')}
-          text={text}
-          onText={setText}
-          camera={camera}
-          onCamera={setCamera}
-        />
+        <>
+          <ScanBar
+            label={t('products.search')}
+            text={text}
+            onText={setText}
+            camera={camera}
+            onCamera={setCamera}
+          />
+          {!text.trim() && rows.length > 0 && (
+            <Text className="px-4 text-sm text-muted">{t('products.latest')}</Text>
+          )}
+        </>
       }
       empty={
         text.trim() ? (
