@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import { businessDay, DAY_MS, priceSale } from '../../rules/index.js';
+import { businessDay, DAY_MS, priceReturn, priceSale } from '../../rules/index.js';
 import { createDice } from '../../simulation/dice.js';
 import { PASSWORD } from '../../testing/erp/company.js';
 import { startWithOdoo } from '../../testing/erp/odoo.js';
@@ -176,6 +176,51 @@ test("a sale on account is its customer's debt until they pay, and has the till'
   assert.equal((await admin.search('mail.message', logged)).length, 1);
   await admin.call('pos.order', 'action_pos_order_invoice', { ids: [order] });
   assert.equal(await erp.books.invoiceCount(), 0);
+});
+
+test('an exchange nets to zero, and goods that come back without a receipt become store credit', async () => {
+  const till = tillOf(4);
+  const sold = await shop.sell({ SOAP: '1' }, till);
+  const refund = (method) => [{ paymentId: sold.payments[0].id, method, amount: '2.49' }];
+  const goods = priceReturn({
+    store: shop.store,
+    sale: sold,
+    linked: [],
+    lines: [{ saleLine: 0, qty: '1', restock: true }],
+  });
+  await shop.send('return', sold.id, {
+    ...entry('back', till),
+    ...goods,
+    reason: 'Size',
+    refunds: refund('exchange'),
+  });
+  await shop.sell({ COFFEE: '1' }, { ...till, paid: { exchange: '2.49', cash: '1.71' } });
+  const loose = {
+    lines: goods.lines,
+    total: '2.49',
+    taxes: goods.taxes,
+    taxMode: 'inclusive',
+    reason: 'Gift',
+  };
+  await shop.send('looseReturn', 'loose', {
+    ...entry('loose', till),
+    ...loose,
+    refunds: refund('storeCredit'),
+  });
+  const report = await shop.close(till);
+  await assertSettled(erp, shop);
+  await assertBooksEqual(till, report);
+  assert.deepEqual([await balanceOn(till, '411'), await balanceOn(till, '4191')], ['0.00', '-2.49']);
+});
+
+test('weighed goods are booked to the cent though Odoo keeps quantities to two decimals, as it does at first', async () => {
+  const till = tillOf(6);
+  await erp.edit('decimal.precision', 'name', 'Product Unit', { digits: 2 });
+  for (const weight of ['0.435', '0.004', '1.996']) await shop.sell({ APPLES: weight }, till);
+  const report = await shop.close(till);
+  await erp.exchange();
+  await assertBooksEqual(till, report);
+  assert.deepEqual(await shop.stock(), await erp.books.stock());
 });
 
 test('a Z report that Odoo does not add up to is refused, and its day is closed all the same once it is quiet', async () => {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+import { toPlain } from '../../rules/index.js';
 import { PASSWORD } from '../../testing/erp/company.js';
 import { startWithOdoo } from '../../testing/erp/odoo.js';
 import { openShop } from '../../testing/erp/shop.js';
@@ -182,10 +183,10 @@ test('a price or a tax that a till has no word for takes the product off sale, a
 });
 
 test('a trade customer comes with their terms and price list, and a private person stays out', async () => {
-  const soap = await erp.productId('SOAP');
+  const milk = await erp.productId('MILK');
   const list = await addList('Cafés', [
     percentOff(5),
-    onProduct(soap, { min_quantity: 12, fixed_price: 1.99 }),
+    onProduct(milk, { min_quantity: 12, fixed_price: 8.99 }),
   ]);
   await erp.add('res.partner', { name: 'Private person', customer_rank: 1 });
   await erp.add('res.partner', {
@@ -216,13 +217,13 @@ test('a trade customer comes with their terms and price list, and a private pers
     await erp.server.services.erp.connector.readPriceLists();
   assert.deepEqual([id, includesTax, off], [priceListId, true, '5']);
   assert.deepEqual(prices, [
-    { productId: `product-${soap}`, price: await quoted(list, soap, 11) },
-    { productId: `product-${soap}`, price: await quoted(list, soap, 12), minQty: '12' },
+    { productId: `product-${milk}`, price: toPlain(await quoted(list, milk, 11)) },
+    { productId: `product-${milk}`, price: toPlain(await quoted(list, milk, 12)), minQty: '12' },
   ]);
 
   await erp.add(
     'product.pricelist.item',
-    onProduct(soap, { pricelist_id: list, compute_price: 'formula', price_round: 1 }),
+    onProduct(milk, { pricelist_id: list, compute_price: 'formula', price_round: 1 }),
   );
   await erp.exchange();
   assert.deepEqual(await notices(), [['Cafés', 'formula_price']]);
@@ -238,4 +239,47 @@ test('stock that is scrapped in Odoo down to nothing, and a product that is dele
   await erp.exchange();
   assert.equal((await shop.stock())['APPLES at FLOOR'], undefined);
   assert.equal((await shop.product('GONE')).active, false);
+});
+
+test('an account that needs a second factor is refused, and told why', async () => {
+  await admin.call('ir.config_parameter', 'set_param', { key: 'auth_totp.policy', value: 'all_required' });
+  await assert.rejects(erp.server.signIn('cashier', { password: PASSWORD }), { code: 'erp_two_factor' });
+  await admin.call('ir.config_parameter', 'set_param', { key: 'auth_totp.policy', value: false });
+});
+
+test("a second company's warehouse has its own staff and taxes, and doesn't sell the first one's own products", async () => {
+  const [first] = await admin.search('res.company', []);
+  const second = await erp.add('res.company', {
+    name: 'Second',
+    currency_id: await admin.builtIn('base.EUR'),
+  });
+  const there = admin.with({ allowed_company_ids: [second, first] });
+  await there.create('stock.warehouse', [{ name: 'Outlet', code: 'OUTL', company_id: second }]);
+  const country = await admin.builtIn('base.fr');
+  const [group] = await there.create('account.tax.group', [
+    { name: 'VAT', company_id: second, country_id: country },
+  ]);
+  const [tax] = await there.create('account.tax', [
+    { name: 'VAT 10', amount: 10, company_id: second, tax_group_id: group, country_id: country },
+  ]);
+  await there.write('product.product', [await erp.productId('COFFEE')], { taxes_id: [[4, tax]] });
+  await addProduct('OURS', { company_id: first });
+  for (const login of ['pos', 'keeper'])
+    await erp.edit('res.users', 'login', login, { company_ids: [[4, second]] });
+  await erp.exchange();
+
+  const keeper = await erp.server.signIn('keeper', { password: PASSWORD });
+  const outlet = keeper.stores.find(({ name }) => name === 'Outlet');
+  const { products } = (await keeper.get(`/stores/${outlet.id}/catalog`)).data;
+  const terms = (product) => [product.price, product.taxRate, product.active];
+  const inOutlet = (wanted) => terms(products.find(({ sku }) => sku === wanted));
+  assert.deepEqual([inOutlet('COFFEE'), inOutlet('OURS')[2]], [['4.38', '10', true], false]);
+  assert.deepEqual(
+    [terms(await shop.product('COFFEE')), terms(await shop.product('OURS'))],
+    [
+      ['4.20', '5.5', true],
+      ['10.00', '20', true],
+    ],
+  );
+  assert.equal((await shop.client.get(`/stores/${outlet.id}/catalog`)).status, 403);
 });

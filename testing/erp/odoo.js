@@ -29,7 +29,7 @@ export const startWithOdoo = async ({ through = (url) => url, ...options } = {})
     startErp: () => odoo.start(),
     disableUser: (login) => edit('res.users', 'login', login, { active: false }),
     changePassword: (login, password) => edit('res.users', 'login', login, { password }),
-    sellSoapAtThreeEuros: () => edit('product.template', 'name', 'Soap', { list_price: 3 }),
+    sellSoapAtThreeEuros: () => edit('product.template', 'name', 'Soap', { list_price: 2.5 }),
     addToCustomerOrder: async (qty) => {
       const [line] = await admin.find('sale.order.line', [], ['product_uom_qty']);
       await admin.write('sale.order.line', [line.id], {
@@ -37,11 +37,10 @@ export const startWithOdoo = async ({ through = (url) => url, ...options } = {})
       });
     },
     addCustomer: async () => {
-      // The soap's tax is included in its prices: this is 1.80 before tax.
       const soap = {
         applied_on: '0_product_variant',
         product_id: await productId('SOAP'),
-        fixed_price: 2.16,
+        fixed_price: 1.8,
       };
       const list = await add('product.pricelist', { name: 'Trade', sequence: 99, item_ids: [[0, 0, soap]] });
       const terms = { credit_limit: 500, specific_property_product_pricelist: list };

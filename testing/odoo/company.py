@@ -52,7 +52,8 @@ def product(key, name, price, sale_tax, unit='uom.product_uom_unit'):
 
 env.ref('uom.product_uom_kgm').active = True
 coffee = product('coffee', 'Coffee 250 g', 3.98, tax(5.5, False))
-soap = product('soap', 'Soap', 2.49, tax(20, True))
+soap = product('soap', 'Soap', 2.075, tax(20, False))
+tax(20, True)
 apples = product('apples', 'Apples', 2.99, tax(5.5, True), 'uom.product_uom_kgm')
 for goods, place, quantity in [(coffee, floor, 12), (soap, floor, 20), (apples, floor, 8.5), (soap, rack, 40)]:
     env['stock.quant']._update_available_quantity(goods, place, quantity)
