@@ -42,7 +42,7 @@ const WithValues = ({ control, render }) => render(useWatch({ control }));
  * `onSave({ values, changes, version })` calls the server, and gives the saved record with its new `version`. `values`
  * has every shown field, and `changes` those that were edited. A refusal shows beside the field that it names.
  * `ownedBy`, an ERP's name, makes `ownedFields` read-only, or else all. `children` follow the fields, and may be a
- * function of the values as typed. `warning` is such a function too, and stays in view above the Save button. `warning(values)` stays in view above the button.
+ * function of the values as typed. `warning(values)` stays in view above the button.
  */
 const RecordForm = ({ title, words: prefix, record, ownedBy, ownedFields, onSave, saveLabel, ...given }) => {
   const words = useWords(prefix);
@@ -90,7 +90,6 @@ const RecordForm = ({ title, words: prefix, record, ownedBy, ownedFields, onSave
       </ScrollView>
       {fields.some(({ readOnly }) => !readOnly) && (
         <View className="gap-2 border-t border-line px-4 py-3">
-          {given.warning && <WithValues control={control} render={given.warning} />}
           {given.warning && <WithValues control={control} render={given.warning} />}
           {online ? (
             <Trouble form={form} words={words} />
