@@ -107,6 +107,33 @@ test("a closed period is named, and what Tryton's own rules refuse comes with Tr
   await assertSettled(erp, shop);
 });
 
+test('a sale that Tryton holds with an invoice, from before an upgrade, is not booked a second time', async () => {
+  const [party] = await admin.find('party.party', [['code', '=', 'POS']], ['addresses']);
+  const id = await admin.create('sale.sale', {
+    reference: `POS:${shop.store.id}:sale:earlier`,
+    party: party.id,
+    invoice_address: party.addresses[0],
+    shipment_address: party.addresses[0],
+    invoice_method: 'order',
+    lines: [['create', [{ description: 'Gift', quantity: 1, unit_price: decimal('0') }]]],
+  });
+  await admin.run('sale.sale', 'quote', [id]);
+  const line = {
+    productId: 'unknown:1',
+    name: 'Gift',
+    qty: '1',
+    unitPrice: '0.01',
+    lineDiscount: '0',
+    taxRate: '0',
+  };
+  const before = await erp.books.balances();
+  await shop.sell({}, { id: 'earlier', lines: [{ ...line, keepsStock: false }], paid: { cheque: '0.01' } });
+  await erp.exchange();
+  const [{ cause, reference }] = (await shop.erp()).failures;
+  assert.deepEqual([cause.code, await erp.books.balances()], ['wrong_state', before]);
+  await post(shop.client, 'dismiss', { reference });
+});
+
 test('a pick that Tryton no longer wants is refused, and once dismissed our stock follows its own', async () => {
   const order = (await shop.orders()).find(({ type }) => type === 'customer');
   await shop.pick(order, { SOAP: '2' });

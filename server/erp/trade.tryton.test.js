@@ -95,6 +95,42 @@ const describeTrade = (series) => {
     assert.equal(await owed(), 5.5);
   });
 
+  test('empties that are paid out, and goods taken back without a receipt, are booked as refunds', async () => {
+    const before = await erp.books.balances();
+    const refund = (kind, method, line, taxes) => {
+      const [id, total] = [nanoid(), line.unitPrice];
+      return shop.send(kind, id, {
+        id,
+        storeId: shop.store.id,
+        cashierId: shop.client.user.id,
+        createdAt: now(),
+        reason: 'Unwanted',
+        currency: 'EUR',
+        taxMode: 'inclusive',
+        total,
+        taxes,
+        cashRounding: '0.00',
+        lines: [{ qty: '1', lineTotal: total, ...line }],
+        refunds: [{ paymentId: nanoid(), method, amount: total }],
+      });
+    };
+    const empties = { productId: 'deposit', kind: 'deposit', unitPrice: '0.20', taxRate: '0', tax: '0.00' };
+    await refund('payout', 'cash', empties, []);
+    const { id: productId, name } = await shop.product('COFFEE');
+    const coffee = { productId, name, unitPrice: '4.20', taxRate: '5.5', tax: '0.22', restock: true };
+    await refund('looseReturn', 'storeCredit', coffee, [{ rate: '5.5', net: '3.98', tax: '0.22' }]);
+    await assertSettled(erp, shop);
+    assert.deepEqual(await erp.books.balances(), {
+      ...before,
+      'POS Cash': '59.80',
+      'POS Deposit': '-0.30',
+      'POS Store Credit': '0.80',
+      'Main Revenue': '-46.02',
+      'Main Tax': '-9.78',
+    });
+    assert.equal((await erp.books.stock())['COFFEE at FLOOR'], '13');
+  });
+
   test('goods that come without an order, are moved or are written off change the same levels', async () => {
     const [floor, bin] = [`location-${await erp.place('FLOOR')}`, `location-${await erp.place('A-01')}`];
     await operate('receive', 'APPLES', { qty: '1.5' });
