@@ -71,7 +71,7 @@ test('an item sold as unknown waits at the top of the list, until it is made a p
   await recordRow(page, 'Sold as unknown, once').click();
   await fillForm(page, 'products', { name: 'Jam' });
   await saveForm(page);
-  await expect(recordRow(page, '').first()).toContainText('Jam');
+  await expect(recordRow(page, 'Jam').filter({ hasText: NEW_BARCODE })).toBeInViewport();
   await expect(recordRow(page, 'Sold as unknown')).toHaveCount(0);
   expect(await productOn(server, NEW_BARCODE)).toMatchObject({ price: '3.20', taxRate: '5.5' });
 });
