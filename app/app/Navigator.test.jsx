@@ -7,7 +7,7 @@ afterEach(() => jest.restoreAllMocks());
 test('every tile of a manager’s Home opens its screen offline, and Back returns', async () => {
   await renderApp({ username: 'manager', language: 'fr' });
   const tiles = screen.getAllByTestId(/^open-/).map(({ props }) => props.testID);
-  expect(tiles).toHaveLength(13);
+  expect(tiles).toHaveLength(14);
 
   for (const tile of tiles) {
     fireEvent.press(screen.getByTestId(tile));
