@@ -163,6 +163,11 @@ test('carts left by the release are paid, its sales returned and invoiced, and i
     [4, '75.06'],
     [9, '153.49'],
   ]);
+  const { days } = await askAsManager(server, '/reports/sales', { storeId: 'store-1' });
+  assert.deepEqual(
+    days.map(({ total }) => total),
+    ['75.06', '153.49'],
+  );
   // The half-paid cart held 20 pens where 8 were in stock. No seal or approval is doubted.
   assert.deepEqual(await flagCodes(server), ['stock_negative', 'cash_difference', 'cash_difference']);
   await verify(server);

@@ -19,6 +19,7 @@ import payouts from './features/payouts/index.js';
 import promotions from './company/promotions/index.js';
 import receipts from './features/receipts/index.js';
 import refunds from './features/refunds/index.js';
+import reports from './features/reports/index.js';
 import sales from './features/sales/index.js';
 import seals from './core/seals/index.js';
 import stock from './core/stock/index.js';
@@ -67,6 +68,7 @@ const features = [
   seals,
   invoices,
   journal,
+  reports,
   backups,
 ];
 

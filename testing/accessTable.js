@@ -135,6 +135,11 @@ export const ROUTES = {
     body: { id: 'an-adjustment', amount: '1.00', reason: 'A mistake' },
   },
   'GET /stores/:id/journal': { roles: MANAGER, url: '/stores/store-1/journal?from=2027-01-01&to=2027-01-31' },
+  'GET /reports/sales': { roles: MANAGER, url: '/reports/sales?storeId=store-1' },
+  'GET /reports/products': { roles: MANAGER, url: '/reports/products?storeId=store-1' },
+  'GET /reports/closings': { roles: MANAGER, url: '/reports/closings?storeId=store-1' },
+  'GET /reports/owed': { roles: MANAGER, url: '/reports/owed?storeId=store-1' },
+  'GET /reports/reorder': { roles: MANAGER, url: '/reports/reorder?storeId=store-1' },
   'GET /stores/:id/gift-cards': { roles: MANAGER },
   'PUT /stores/:id/gift-cards/:balanceId': {
     roles: MANAGER,

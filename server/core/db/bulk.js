@@ -13,16 +13,17 @@ const insertText = (postgres, table, columns, rowCount, tail) => {
   return `insert into ${table} (${names}) values ${Array.from({ length: rowCount }, tuple)} ${tail}`;
 };
 
-const conflictClause = (columns, { skipDuplicates, replaceOn }) => {
+const conflictClause = (table, columns, { skipDuplicates, replaceOn, adding = [] }) => {
   if (skipDuplicates) return 'on conflict do nothing';
   if (!replaceOn) return '';
   const updates = columns.filter((column) => !replaceOn.includes(column));
-  return `on conflict (${replaceOn}) do update set ${updates.map((name) => `"${name}" = excluded."${name}"`)}`;
+  const valueOf = (name) => `${adding.includes(name) ? `${table}."${name}" + ` : ''}excluded."${name}"`;
+  return `on conflict (${replaceOn}) do update set ${updates.map((name) => `"${name}" = ${valueOf(name)}`)}`;
 };
 
 /**
  * Inserts any number of rows that have the same keys. `skipDuplicates` leaves rows that exist alone;
- * `replaceOn` names the unique columns by which they are overwritten.
+ * `replaceOn` names the unique columns by which they are overwritten, and `adding` the columns that grow instead.
  *
  * The text is written here because the query builder takes longer over many rows than SQLite does. Chunks are
  * powers of two, so that a table needs only a few prepared statements.
@@ -30,7 +31,7 @@ const conflictClause = (columns, { skipDuplicates, replaceOn }) => {
 export const insertRows = async (db, table, rows, onConflict = {}) => {
   if (rows.length === 0) return;
   const columns = Object.keys(rows[0]);
-  const tail = conflictClause(columns, onConflict);
+  const tail = conflictClause(table, columns, onConflict);
   const postgres = isPostgres(db);
   for (let start = 0, size = ROWS_PER_INSERT; start < rows.length; start += size) {
     while (size > rows.length - start) size /= 2;

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { Decimal, Refusal, sum, TENDERS, toAmount } from '../../../../rules/index.js';
+import { Decimal, Refusal, STANDARD_TENDERS, sum, toAmount } from '../../../../rules/index.js';
 import { DEMO_PRODUCTS } from '../../../../server/demo/catalog.js';
 import { saveStore } from '../../../../server/company/stores/stores.js';
 import { writeStore } from '../../../../server/core/db/writeStore.js';
@@ -116,17 +116,21 @@ for (const [seed, storeId, cashRounding] of [
     for (let step = 0; step < STEPS; step += 1) {
       server.clock.advance(5 * 60_000);
       await pick(ACTS)(pick(tills), pick);
+      if (step % 7 === 0) await server.services.jobs.run('report-sums');
     }
     for (const act of [close, connect, connect]) for (const each of tills) await act(each);
 
     const reports = (await Promise.all(tills.map(({ data }) => listClosings(data)))).flat();
     const added = (read) => toAmount(sum(reports.map(read)), 'EUR');
     const counted = (kind) => reports.reduce((count, { kinds }) => count + kinds[kind].count, 0);
-    const tenders = Object.fromEntries(TENDERS.map((method) => [method, added((z) => z.tenders[method])]));
+    const tenders = Object.fromEntries(
+      STANDARD_TENDERS.map((method) => [method, added((z) => z.tenders[method])]),
+    );
     const [total, rounding] = [added((z) => z.total), added((z) => z.cashRounding)];
     assert.ok(counted('cancellation') > 2 && counted('return') > 2, 'the day takes sales back both ways');
 
-    const { totals } = (await (await server.signIn('manager')).get(`/stores/${storeId}/totals`)).data;
+    const manager = await server.signIn('manager');
+    const { totals } = (await manager.get(`/stores/${storeId}/totals`)).data;
     assert.deepEqual(totals, [
       {
         period: DAY.from,
@@ -142,6 +146,28 @@ for (const [seed, storeId, cashRounding] of [
         refundedTwice: '0.00',
       },
     ]);
+    const report = (await manager.get('/reports/sales', DAY)).data;
+    const ofRate = (rate, figure) => added((z) => z.taxes.find((row) => row.rate === rate)?.[figure] ?? 0);
+    const rates = [...new Set(reports.flatMap((z) => z.taxes.map(({ rate }) => rate)))].sort((a, b) => a - b);
+    assert.deepEqual(
+      [report.sales, report.total, report.tillTotal, report.tenders, report.cashRounding, report.taxes],
+      [
+        counted('sale'),
+        total,
+        total,
+        tenders,
+        rounding,
+        rates.map((rate) => ({ rate, net: ofRate(rate, 'net'), tax: ofRate(rate, 'tax') })),
+      ],
+    );
+    const { categories } = (await manager.get('/reports/products', DAY)).data;
+    const { closings } = (await manager.get('/reports/closings', DAY)).data;
+    for (const rows of [report.hours, report.days, closings])
+      assert.equal(toAmount(sum(rows.map((row) => row.total)), 'EUR'), total);
+    assert.equal(
+      toAmount(sum(categories.map(({ net }) => net)), 'EUR'),
+      added((z) => sum(z.taxes.map(({ net }) => net))),
+    );
     for (const { data } of tills) {
       const summary = await summarize(data, DAY);
       assert.deepEqual(
