@@ -16,7 +16,7 @@ import { cents } from '../model.js';
 // Few enough that two tills often go for the same one.
 const RECENT_SALES = 8;
 
-const pickRecentSale = ({ dice, model, goodsFor }, till) => {
+export const pickRecentSale = ({ dice, model, goodsFor }, till) => {
   const rows = till.disk.read(
     `SELECT id FROM ledger WHERE kind = 'sale' ORDER BY rowid DESC LIMIT ${RECENT_SALES}`,
   );

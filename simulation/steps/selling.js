@@ -43,7 +43,7 @@ const ringUp = async (world, till, cart) => {
 };
 
 /** Notes what the cart holds, since the app may die with the sale on its disk and not yet on its screen. */
-const tender = async ({ model, server, count }, till, cart, pay) => {
+export const tender = async ({ model, server, count }, till, cart, pay) => {
   const shown = cart.state.getState().cart;
   const lines = shown.lines.map((line) => model.weighed.get(line.id) ?? line);
   const noted = {

@@ -88,7 +88,7 @@ export default {
     },
     looseReturn: {
       roles: ACCESS.till,
-      action: 'return.loose',
+      action: 'sale.loose_return',
       authorOf: ({ payload }) => payload.cashierId,
       apply: storeLooseReturn,
     },

@@ -8,7 +8,7 @@ const ACTIONS = {
   sale: 'sale.paid',
   cancellation: 'sale.cancelled',
   return: 'sale.returned',
-  looseReturn: 'return.loose',
+  looseReturn: 'sale.loose_return',
   payout: 'payout.made',
   settlement: 'account.settled',
 };

@@ -43,7 +43,7 @@ export default {
     exchange_till_busy: 'The till is in the middle of a payment or of another exchange. Finish that first.',
   },
   audit: {
-    return_loose: 'Return without a receipt',
+    sale_loose_return: 'Return without a receipt',
     exchange_dropped: 'Exchange stopped',
     exchange_started: 'Exchange started',
   },

@@ -43,7 +43,7 @@ export default {
     exchange_till_busy: 'Un paiement ou un autre échange est en cours en caisse. Terminez-le d’abord.',
   },
   audit: {
-    return_loose: 'Retour sans ticket',
+    sale_loose_return: 'Retour sans ticket',
     exchange_dropped: 'Échange arrêté',
     exchange_started: 'Échange commencé',
   },
