@@ -70,6 +70,7 @@ test('a store that switched nothing on sees three tenders, its cash ceiling, and
   await payBy(page, 'voucher', '10');
   await scan(page, 'BON-0001');
   await tap(page, 'till.voucher.take');
+  await expect(tenders(page)).toHaveCount(1);
   await payBy(page, 'cash');
   await expect(await receipt(page)).not.toContainText('messagerie');
   await tap(page, 'receipts.email.action');

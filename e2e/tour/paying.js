@@ -36,7 +36,9 @@ export const tenderFourWays = async (page, look) => {
   await scan(page, MEAL_VOUCHER);
   await expect(tenders(page)).toHaveCount(1);
   await payByReference(page, 'cheque', '20', look);
+  await expect(tenders(page)).toHaveCount(2);
   await payByReference(page, 'transfer', '10', look);
+  await expect(tenders(page)).toHaveCount(3);
   await payBy(page, 'cash', '5.5');
   await expect(tenders(page)).toHaveCount(4);
   await look('four-tenders');
@@ -71,6 +73,7 @@ export const paying = async (page, look) => {
   await payBy(page, 'mealVoucher');
   await look('meal-voucher');
   await tap(page, 'till.mealVoucher.take');
+  await expect(tenders(page).first()).toContainText('2 ×');
   await payBy(page, 'cash', '20');
   await expect(await receipt(page)).toBeVisible();
   await look('change-due');

@@ -9,10 +9,11 @@ export const DEFAULT_MEAL_VOUCHER_CAP = '25.00';
 /** By the store's `mealVoucherGoods`, the products' `mealVoucher` classes that a meal voucher may pay. */
 export const MEAL_VOUCHER_GOODS = Object.freeze({ ready: ['ready'], food: ['ready', 'food'] });
 
+// The cash of empties never left the drawer.
 const amountBy = (payments, wanted) =>
   sum(
     payments
-      .filter(({ method, status }) => method === wanted && status === 'approved')
+      .filter(({ method, status, payoutId }) => method === wanted && status === 'approved' && !payoutId)
       .map(({ amount }) => amount),
   );
 

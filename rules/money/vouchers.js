@@ -10,7 +10,10 @@ export const vouchersOf = (payments) =>
     .filter(({ method, status, reference }) => paysOnce(method) && status === 'approved' && reference?.trim())
     .map((payment) => ({ ...payment, key: voucherKey(payment.reference) }));
 
-/** Whether a sale still holds that voucher. One that a cancellation or returns handed back whole can pay again. */
+/**
+ * Whether a sale still holds that voucher. One that a cancellation or returns handed back whole can pay again,
+ * unless its worth went to an exchange or to store credit.
+ */
 export const holdsVoucher = ({ sale, linked }, key) => {
   const refunds = linked.flatMap(({ record }) => record.refunds).filter(({ insteadOf }) => !insteadOf);
   const givenBack = (id) =>

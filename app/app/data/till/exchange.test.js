@@ -10,6 +10,7 @@ import { readOpenTill } from '../cashUp/reports.js';
 import { cardsToHandOver } from '../ledger/balances.js';
 import { quoteReturn, returnGoods } from '../refunds/cancelOrReturn.js';
 import { readChangeDue } from './changeDue.js';
+import { salePaidByVoucher } from './vouchers.js';
 
 const GOODS = Object.entries({ coat: '50.00', scarf: '25.00', boots: '70.00' }).map(([id, price]) => ({
   ...{ id, price, sku: id, name: id },
@@ -82,6 +83,7 @@ test('dearer goods leave only the difference to pay, and a voucher never comes b
   assert.equal(till.now().settlement.remaining, '30.00');
   const { sale } = await till.cart.payCash('50.00');
   assert.deepEqual([sale.change, spelled(sale.payments)], ['20.00', ['exchange 40.00', 'cash 50.00']]);
+  assert.ok(await salePaidByVoucher(till.device.data, 'V-1'), 'the voucher stays spent');
   assert.deepEqual(spelled((await giveBack(till, sale)).refunds), ['voucher 40.00', 'cash 30.00']);
   assert.deepEqual(await flagsOf(till), []);
 });

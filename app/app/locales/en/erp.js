@@ -72,6 +72,7 @@ export default {
       closing: 'Till closing',
       payout: 'Empties paid out',
       settlement: 'Account payment',
+      looseReturn: 'Return without a receipt',
       invoice: 'Invoice’s buyer',
     },
   },

@@ -76,6 +76,7 @@ export default {
       closing: 'Clôture de caisse',
       payout: 'Consignes remboursées',
       settlement: 'Règlement de compte',
+      looseReturn: 'Retour sans ticket',
       invoice: 'Client d’une facture',
     },
   },
