@@ -18,7 +18,13 @@ import {
   skipReceipt,
   tap,
 } from './pages/till.js';
-import { MEAL_VOUCHER, returnWithoutReceipt, shareTill, startExchange, tenderFourWays } from './tour/paying.js';
+import {
+  MEAL_VOUCHER,
+  returnWithoutReceipt,
+  shareTill,
+  startExchange,
+  tenderFourWays,
+} from './tour/paying.js';
 
 test.use({ language: 'fr' });
 
@@ -39,7 +45,10 @@ const syncedLedger = async (page, { db }) => {
   return db.selectFrom('ledger').select(['kind', 'total_minor', 'cashier_id']).orderBy('seq').execute();
 };
 
-test('a meal voucher, a cheque, a transfer and cash stay in view, and reach the cash-up', async ({ page, server }) => {
+test('a meal voucher, a cheque, a transfer and cash stay in view, and reach the cash-up', async ({
+  page,
+  server,
+}) => {
   await openOffline(page);
   await tenderFourWays(page, unseen);
   for (const tender of await tenders(page).all()) await expect(tender).toBeInViewport({ ratio: 1 });
@@ -58,7 +67,10 @@ test('a meal voucher, a cheque, a transfer and cash stay in view, and reach the 
   expect(await syncedLedger(page, server)).toMatchObject([{ total_minor: 6360 }]);
 });
 
-test('a store that switched nothing on sees three tenders, its cash ceiling, and no word of mail', async ({ page, server }) => {
+test('a store that switched nothing on sees three tenders, its cash ceiling, and no word of mail', async ({
+  page,
+  server,
+}) => {
   const settings = { tenders: null, cashCeiling: '40', mail: false };
   await writeStore(server.services, 'store-1', (write) => saveStore(write, settings));
   await openOffline(page);

@@ -1,6 +1,7 @@
 import { listQueue } from '../app/app/data/outbox/queue.js';
 import { checkBank } from './cardChecks.js';
 import { expectedPayouts, isEmpties } from './containers.js';
+import { checkExchanges, noteFinishedExchanges } from './exchanges.js';
 import { cents, expectedStock, levelKey } from './model.js';
 import { checkSavings } from './promotions.js';
 import { CONFLICTS } from './steps/mishaps.js';
@@ -130,6 +131,7 @@ export async function* checkQueues({ tills, model, server }) {
 export async function* checkWorld(world) {
   const { server, model } = world;
   const inHistory = (id, { till }) => till.disk.read('SELECT 1 FROM ledger WHERE id = ?', id).length > 0;
+  noteFinishedExchanges(world);
   const facts = {
     saleIds: [...model.carts]
       .filter(([, { lines }]) => !lines.every(isEmpties))
@@ -149,6 +151,7 @@ export async function* checkWorld(world) {
     checkSavings,
     checkStock,
     checkTransfers,
+    checkExchanges,
     checkAudit,
   ])
     yield* check(world, facts);

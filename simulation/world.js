@@ -62,6 +62,8 @@ const openWorld = async (seed, sabotage) => {
     problems: [],
     model: createModel(openingStock(demoLocations(STORE_ID))),
     documents: new Map(),
+    /** By the id of its return, each exchange that was begun: a take-back, with the `cartId` of its sale. */
+    exchanges: new Map(),
     backup: { folder: `${server.storage.config.data}.backup` },
     floorId: store.salesLocationId,
     binId: (await listLocations(server.db, STORE_ID)).find(({ id }) => id !== store.salesLocationId).id,

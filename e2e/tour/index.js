@@ -3,6 +3,7 @@ import { specialGoods } from './goods.js';
 import { company, products } from './manage.js';
 import { managing, settings } from './managing.js';
 import { moving } from './moving.js';
+import { cashiers, paying } from './paying.js';
 import { promotions } from './promotions.js';
 import { cart, cashUp, history, oddScans, till } from './selling.js';
 import { counting, picking, receiving } from './warehouse.js';
@@ -17,6 +18,8 @@ export const WALKS = [
   { username: 'cashier', walk: oddScans },
   { username: 'cashier', walk: specialGoods, twoPanes: true },
   { username: 'cashier', walk: cards },
+  { username: 'cashier', walk: paying, twoPanes: true },
+  { username: 'cashier', walk: cashiers },
   { username: 'cashier', walk: cashUp },
   { username: 'manager', walk: history, twoPanes: true },
   { username: 'receiver', walk: receiving },

@@ -52,7 +52,7 @@ export const exchange = async (world, till) => {
     const cart = await freshCart(world, till);
     if (!cart) return;
     const { id, total } = quote.figures;
-    model.exchanges.set(id, { till, cartId: contentsOf(cart).id, saleId, lines, total: cents(total) });
+    world.exchanges.set(id, { till, cartId: contentsOf(cart).id, saleId, lines, total: cents(total) });
     await cart.startExchange({ quote, reason: 'Wrong item', approval: till.approve(quote.subject) });
     if ((await finishCart(world, till))?.exchange) count('done.exchange');
   });

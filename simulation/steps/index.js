@@ -1,4 +1,5 @@
 import { sellContainers } from './containers.js';
+import { exchange, payByPaper, returnLoose } from './exchanging.js';
 import * as mishaps from './mishaps.js';
 import { operate } from './moving.js';
 import { sellPromoted } from './promotions.js';
@@ -15,6 +16,9 @@ export const STEPS = [
   [3000, selling.sell],
   [300, sellContainers],
   [300, sellPromoted],
+  [150, payByPaper],
+  [200, exchange],
+  [100, returnLoose],
   [150, selling.outwaitTerminal],
   [150, selling.parkOrResume],
   [80, selling.moveSomeCash],

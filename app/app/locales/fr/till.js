@@ -137,7 +137,7 @@ export default {
   },
   errors: {
     card_not_set_up: 'Aucun TPE n’est configuré pour ce magasin.',
-    card_offline: 'Hors ligne : espèces ou bon d’achat seulement.',
+    card_offline: 'Hors ligne : pas de paiement par carte.',
     card_overpayment: 'Une carte ne peut pas régler plus que le reste à payer.',
     cart_below_tendered: 'Le total ne dépasserait plus ce qui est déjà réglé. Annulez d’abord un règlement.',
     cart_empty: 'Le panier est vide.',
