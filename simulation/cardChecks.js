@@ -25,8 +25,10 @@ async function* checkCharges({ bank, server }, { paidIds, refundRequests }) {
 /** The reported card takings are what the bank charged for sales, less what was asked back of each charge, once. */
 async function* checkTakings({ bank, server }, { paidIds, records }) {
   const kept = new Map(bank.moves.filter(({ id }) => paidIds.has(id)).map((move) => [move.id, move.cents]));
-  for (const { paymentId, amount } of records.flatMap(({ refunds }) => refunds ?? [])) {
-    if (kept.has(paymentId)) kept.set(paymentId, Math.max(0, kept.get(paymentId) - cents(amount)));
+  for (const { paymentId, method, amount } of records.flatMap(({ refunds }) => refunds ?? [])) {
+    // What an exchange spends of a charge is not asked back of the card.
+    if (method === 'card' && kept.has(paymentId))
+      kept.set(paymentId, Math.max(0, kept.get(paymentId) - cents(amount)));
   }
   const expected = [...kept.values()].reduce((sum, amount) => sum + amount, 0);
   const { totals } = (await (await server.signIn('manager')).get(`/stores/${STORE_ID}/totals`)).data;

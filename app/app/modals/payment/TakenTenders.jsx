@@ -25,11 +25,11 @@ const Taken = ({ payments, label, hasRoom, onPress }) => {
   const [{ method, status }] = payments;
   const { ground, text } = TONES[TONE_OF[status]];
   const name = status === 'approved' ? t(`till.tenders.${method}`) : t(`till.payment.status.${status}`);
-  const layout = `min-h-12 flex-row items-center justify-center gap-2 rounded px-0.5 ${ground}`;
+  const layout = `min-h-12 grow flex-row items-center justify-center gap-2 rounded px-0.5 ${ground}`;
   const content = (
     <>
       <View className="shrink items-center">
-        <Text numberOfLines={1} className={`text-xs ${text}`}>
+        <Text numberOfLines={2} className={`text-center text-xs ${text}`}>
           {payments.length > 1 ? `${payments.length} × ${name}` : name}
         </Text>
         <Text className={`text-sm font-bold tabular-nums ${text}`}>

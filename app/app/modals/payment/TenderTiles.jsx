@@ -25,7 +25,10 @@ const Tile = ({ icon, label, look, onPress }) => {
       className={`min-h-14 items-center justify-center rounded border px-1 md:min-h-16 ${largeText ? 'grow' : 'flex-1'} ${box}`}
     >
       {!largeText && <Icon name={icon} tone={tone} />}
-      <Text numberOfLines={1} className={`text-xs font-bold ${largeText ? '' : 'md:text-sm'} ${text}`}>
+      <Text
+        numberOfLines={2}
+        className={`text-center text-xs font-bold ${largeText ? '' : 'md:text-sm'} ${text}`}
+      >
         {label}
       </Text>
     </Pressable>
