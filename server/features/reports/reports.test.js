@@ -64,8 +64,9 @@ test('a manager’s stores are added together, unless their currencies differ', 
   assertHolds(await ask('sales', { storeId: 'store-1' }), { total: '2.00', currency: 'EUR' });
 
   const same = await open(t);
-  await same.send([bareSale(), bareSale({ storeId: 'store-2', cashierId: 'manager' })]);
-  assertHolds(await same.ask('sales'), { total: '4.00', taxes: [{ rate: '20', net: '3.34', tax: '0.66' }] });
+  // The second store's prices are before tax.
+  await same.send([bareSale(), bareSale({ storeId: 'store-2', cashierId: 'manager', total: 2.4 })]);
+  assertHolds(await same.ask('sales'), { total: '4.40', taxes: [{ rate: '20', net: '3.67', tax: '0.73' }] });
 });
 
 test('a gift card sold is takings and a debt, and no turnover', async (t) => {
