@@ -242,3 +242,13 @@ test('a Z report that Odoo does not add up to is refused, and its day is closed 
   });
   assert.deepEqual(await admin.search('pos.session', [['state', '!=', 'closed']]), []);
 });
+
+test('a sale that someone invoiced in Odoo before the till did is named to the manager', async () => {
+  const sale = await shop.sell({ COFFEE: '1' }, { customerId: `customer-${customer}` });
+  await erp.exchange();
+  const order = await erp.one('pos.order', 'uuid', `POS:${shop.store.id}:sale:${sale.id}`);
+  await admin.with({ generate_pdf: false }).call('pos.order', 'action_pos_order_invoice', { ids: [order] });
+  const [{ number }] = await askInvoice(shop.client, sale);
+  await erp.exchange();
+  assert.deepEqual((await shop.erp()).failures.at(-1).cause, { code: 'invoiced_twice', name: number });
+});
