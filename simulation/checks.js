@@ -1,4 +1,5 @@
 import { listQueue } from '../app/app/data/outbox/queue.js';
+import { checkBalances } from './balanceChecks.js';
 import { checkBank } from './cardChecks.js';
 import { expectedPayouts, isEmpties } from './containers.js';
 import { checkExchanges, noteFinishedExchanges } from './exchanges.js';
@@ -104,7 +105,7 @@ function* checkAudit({ tills }, { ledger, audit }) {
   }
   const numbers = new Set(
     audit
-      .filter(({ action }) => /^(sale|payout)\./.test(action))
+      .filter(({ action }) => /^(sale|account|payout)\./.test(action))
       .map(({ details }) => JSON.parse(details).number),
   );
   for (const { id, number } of ledger) if (!numbers.has(number)) yield `audit: ${id} has no entry`;
@@ -151,6 +152,7 @@ export async function* checkWorld(world) {
     checkSavings,
     checkStock,
     checkTransfers,
+    checkBalances,
     checkExchanges,
     checkAudit,
   ])

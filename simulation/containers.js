@@ -6,7 +6,9 @@ export const SERVICE = 'com-001';
 export const isEmpties = ({ kind }) => kind === 'empties';
 
 export const leavesShelf = (line) =>
-  !isEmpties(line) && line.productId !== SERVICE && !line.productId.startsWith('unknown:');
+  !['empties', 'giftCard', 'settlement'].includes(line.kind) &&
+  line.productId !== SERVICE &&
+  !line.productId.startsWith('unknown:');
 
 export const depositsOf = (lines) =>
   lines.reduce((total, { productId, qty }) => total + (DEPOSITS[productId] ?? 0) * Number(qty), 0);

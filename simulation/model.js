@@ -8,7 +8,7 @@ export const levelKey = (productId, locationId) => `${productId} at ${locationId
 /** What a cart of whole units comes to, worked out in integers and without the product's own rules. */
 export const totalOf = ({ lines, discount }) => {
   const gross = lines
-    .filter((line) => !isEmpties(line))
+    .filter((line) => !isEmpties(line) && line.kind !== 'settlement')
     .reduce((total, { qty, unitPrice }) => total + Number(qty) * cents(unitPrice), -savingsOf(lines));
   return gross - Math.floor((gross * Number(discount?.value ?? 0) + 50) / 100) + depositsOf(lines);
 };
@@ -25,6 +25,10 @@ export const createModel = (openingStock) => ({
   /** Validations and picks: `{ till, itemId, entityId, contest, moves: [{ at, key, change }] }`.
    * Of those in one contest, one must win. */
   entries: [],
+  /** By cart id, what it is to do to a balance: `{ kind: 'issue' | 'spend' | 'settle', balanceId?, minor }`. */
+  balanceMoves: new Map(),
+  /** The gift cards that customers were handed, by digest. */
+  wallet: new Map(),
   /** `{ at, key, qty }` */
   counts: [],
 });

@@ -19,6 +19,8 @@ for (const seed of [1, 2, 3]) {
       'done.paper',
       'done.exchange',
       'done.looseReturn',
+      'balance.giftCard',
+      'balance.account',
       'done.count',
       ...['receive', 'move', 'writeOff', 'send'].map((kind) => `done.${kind}`),
       'card.lateAnswer',

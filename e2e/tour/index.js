@@ -1,3 +1,4 @@
+import { balances } from './balances.js';
 import { cards } from './cards.js';
 import { specialGoods } from './goods.js';
 import { company, products } from './manage.js';
@@ -21,6 +22,7 @@ export const WALKS = [
   { username: 'cashier', walk: paying, twoPanes: true },
   { username: 'cashier', walk: cashiers },
   { username: 'cashier', walk: cashUp },
+  { username: 'manager', walk: balances, twoPanes: true },
   { username: 'manager', walk: history, twoPanes: true },
   { username: 'receiver', walk: receiving },
   { username: 'picker', walk: picking },

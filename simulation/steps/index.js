@@ -1,3 +1,4 @@
+import { sellGiftCard, settleAccount, spendBalance } from './balances.js';
 import { sellContainers } from './containers.js';
 import { exchange, payByPaper, returnLoose } from './exchanging.js';
 import * as mishaps from './mishaps.js';
@@ -15,6 +16,9 @@ const deliverLate = ({ network }) => network.deliverOneLate();
 export const STEPS = [
   [3000, selling.sell],
   [300, sellContainers],
+  [100, sellGiftCard],
+  [350, spendBalance],
+  [50, settleAccount],
   [300, sellPromoted],
   [150, payByPaper],
   [200, exchange],
