@@ -9,6 +9,7 @@ import manage from './features/manage.js';
 import management from './features/management.js';
 import promotions from './features/promotions.js';
 import receipts from './features/receipts.js';
+import reports from './features/reports.js';
 import tenders from './features/tenders.js';
 import till from './features/till.js';
 import warehouse from './features/warehouse.js';
@@ -42,6 +43,7 @@ export const features = [
   receipts,
   warehouse,
   manage,
+  reports,
   management,
 ];
 

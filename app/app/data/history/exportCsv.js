@@ -1,4 +1,3 @@
-import Papa from 'papaparse';
 import {
   ACCESS,
   amountsApart,
@@ -14,30 +13,14 @@ import {
 import { readCardCorrections } from '../cards/corrections.js';
 import { listTenders, readPage, standingOfRow } from './list.js';
 import { mergeOtherTills } from './merge.js';
+import { asText, BYTE_ORDER_MARK, DIALECTS, toCsvLines } from './spreadsheet.js';
 
 // Each page holds the database and then the screen, so a small one keeps both answering.
 const PAGE_ROWS = 250;
 
-// Excel reads a file by its own regional settings, and takes it for UTF-8 only after a byte order mark.
-const DIALECTS = { en: { delimiter: ',', point: '.' }, fr: { delimiter: ';', point: ',' } };
-const BYTE_ORDER_MARK = '\ufeff';
-
 const columnsOf = (methods) =>
   `date time number kind status saleNumber cashier total net tax ${methods.join(' ')} cashRounding currency
   items reason approver`.split(/\s+/);
-
-// What Excel would turn into a number, a date, a truth value or a formula.
-const CONVERTED = /^[^a-zà-ÿ]|^(true|false|vrai|faux)$|^[a-zà-ÿ]{3,9}\.?[-/ ]*\d[-/, \d]*$/i;
-
-// Excel allows 255 characters in one string of a formula.
-const asText = (value) => {
-  const text = (value ?? '').replace(/\s+/g, ' ').trim();
-  if (!CONVERTED.test(text)) return text;
-  return `=${text
-    .match(/.{1,120}/gu)
-    .map((part) => `"${part.replaceAll('"', '""')}"`)
-    .join('&')}`;
-};
 
 /** An entry's line, then one for each correction of it, so that the columns add up to the takings. */
 const linesOf = (row, { store, language, point, word, nameOf, corrections, methods }) => {
@@ -103,10 +86,10 @@ export const exportCsv = async (data, filter, { language, word, nameOf, write, a
   const { user } = data.session.state.getState();
   if (!hasRole(user, ACCESS.management)) throw new Refusal('forbidden');
   if (!allowPartial && !(await isMerged(data, filter))) return null;
-  const { delimiter, point } = DIALECTS[language];
+  const { point } = DIALECTS[language];
   const corrections = await readCardCorrections(data);
   const methods = await listTenders(data);
-  const toLines = (rows) => (rows.length > 0 ? `${Papa.unparse(rows, { delimiter })}\r\n` : '');
+  const toLines = (rows) => toCsvLines(rows, language);
 
   write(BYTE_ORDER_MARK + toLines([columnsOf(methods).map((column) => word(`csv.${column}`))]));
   let count = 0;

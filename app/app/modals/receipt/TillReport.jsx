@@ -9,7 +9,9 @@ import { usePrinter } from '../../hooks/usePrinter';
 const TillReport = ({ report, duplicate, blind, onClose }) => {
   const { t, i18n } = useTranslation();
   const { tillCode } = useData();
-  const store = useSession((session) => session.store);
+  const store = useSession(
+    (session) => session.stores.find(({ id }) => id === report.storeId) ?? session.store,
+  );
   const printer = usePrinter();
   const document = tillReport(report, { store, tillCode, language: i18n.language, t, duplicate, blind });
 
