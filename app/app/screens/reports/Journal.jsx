@@ -20,7 +20,7 @@ const Journal = ({ days, scope, filters }) => {
   });
 
   return (
-    <ScrollView tabIndex={0} contentContainerClassName="gap-3 p-4">
+    <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} contentContainerClassName="gap-3 p-4">
       {filters}
       <Text className="text-sm text-muted">{t('reports.notes.journal')}</Text>
       {!online && <Notice tone="warn" message={t('manage.needsNetwork')} />}
