@@ -4,7 +4,8 @@ import { join } from 'node:path';
 import { spawnServer } from '../testing/cli.js';
 import { expect, expectAccessible, test as base } from './fixtures.js';
 import { expectSynced } from './pages/home.js';
-import { chooseFile, field, fillForm } from './pages/manage.js';
+import { chooseFile, field, fillForm, openManage } from './pages/manage.js';
+import { openReport, reportRows, saveWith } from './pages/reports.js';
 import { addItems, cartTotal, payExactCash, skipReceipt, tap } from './pages/till.js';
 import { wordsOf } from './pages/words.js';
 
@@ -24,7 +25,10 @@ test.use({ language: 'fr', timezoneId: 'Europe/Paris' });
 const PASSWORD = 'un long secret';
 const CATALOG = 'Référence;Désignation;Prix TTC;TVA\nCAFE;Café moulu;4,22;5,5\nSAVON;Savon;2,40;20\n';
 
-test('an empty database gets to a sale with no command but serve', async ({ page, server }) => {
+test('an empty database gets to a sale and a VAT report with no command but serve', async ({
+  page,
+  server,
+}) => {
   const t = await wordsOf(await page.goto('/').then(() => page));
   await fillForm(page, 'stores', { name: 'Épicerie du coin' });
   const manager = { displayName: 'Responsable', username: 'chef', password: PASSWORD, again: PASSWORD };
@@ -54,4 +58,16 @@ test('an empty database gets to a sale with no command but serve', async ({ page
   await expect
     .poll(async () => (await server.call('/sales', { token })).data.sales.map(({ total }) => total))
     .toEqual(['6.62']);
+
+  await openManage(page, 'Reports');
+  await openReport(page, 'taxes');
+  await expect(reportRows(page)).toHaveText([
+    /^5,5\s%HT\s:\s4,00\s€.*0,22\s€$/,
+    /^20\s%HT\s:\s2,00\s€.*0,40\s€$/,
+  ]);
+  await expect(page.getByTestId('report-figures')).toContainText(/TVA0,62\s€/);
+  await tap(page, 'history.export.title');
+  expect(await saveWith(page, 'history.export.save')).toContain(
+    '5,5;4,00;0,22;4,22;EUR\r\n20;2,00;0,40;2,40;EUR',
+  );
 });
