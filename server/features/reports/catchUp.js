@@ -1,13 +1,19 @@
-import { setImmediate as yieldTurn } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
-import { adjustmentsOf, minorInStore, sum } from '../../../rules/index.js';
+import { adjustmentsOf, fitText, LIMITS, minorInStore, sum } from '../../../rules/index.js';
 import { insertRows, selectByKeys, selectInStore } from '../../core/db/bulk.js';
 import { listStores } from '../../core/db/stores.js';
 import { recordOf, selectEntries } from '../../core/ledger/entries.js';
 import { dayNumber, FIGURES, SPANS } from './sums.js';
 
 // A till's request waits for one page at most.
-const PAGE_ENTRIES = 500;
+const PAGE_ENTRIES = 250;
+// Nobody waits for the job, so it leaves about half of the time to the tills.
+const JOB_PAUSE_MS = 40;
+
+// PostgreSQL bounds a key's size, and the first release set no limit to another system's `category`.
+const categoryOf = ({ category }) => fitText(category ?? '', LIMITS.nameLength);
+
 const KEY = ['store_id', 'topic', 'span', 'first_day', 'name', 'detail'];
 
 const entriesAfter = (db, store, seq) =>
@@ -26,9 +32,18 @@ const partsOf = async (db, store, entries, table) =>
         and part.entry_id = ledger.id`.execute(db)
   ).rows;
 
+const manualParts = (line) => {
+  try {
+    return adjustmentsOf(line).filter(({ kind }) => kind === 'manual');
+  } catch {
+    // The first release stored another system's own `adjustments`, whatever they held.
+    return [{ amount: line.lineDiscount }];
+  }
+};
+
 /** What the cashier took off a sale. Promotions, markdown keys and customers' prices are the store's doing. */
 const manualDiscount = (store, sale) => {
-  const manual = sale.lines.flatMap(adjustmentsOf).filter(({ kind }) => kind === 'manual');
+  const manual = sale.lines.flatMap(manualParts);
   return minorInStore(store, sale, sum(manual.map(({ amount }) => amount)).plus(sale.cartDiscount ?? 0));
 };
 
@@ -52,7 +67,7 @@ const sharesOf = async (db, store, entries) => {
     else
       shares.push(
         [day, 'rate', rate, '', net, tax],
-        [day, 'product', line.product_id ?? '', line.category ?? '', net, tax, quantity],
+        [day, 'product', line.product_id ?? '', categoryOf(line), net, tax, quantity],
       );
   }
   for (const row of await selectByKeys(selectEntries(db).select('cashier_id'), 'id', discounted)) {
@@ -113,14 +128,14 @@ const highestSeq = async (db, table, store) =>
  * Adds to a store's sums the ledger entries that they lack. Entries are never edited and commit in the order of
  * their `seq`, so one mark tells which those are. Storing a sale therefore does no work for the reports.
  */
-export const catchUp = async ({ db, signal }, store) => {
+export const catchUp = async ({ db, signal }, store, pauseMs = 0) => {
   const last = await highestSeq(db, 'ledger', store);
   while (!signal.aborted && (await highestSeq(db, 'report_marks', store)) < last) {
     await db.transaction().execute((trx) => addPage(trx, store));
-    await yieldTurn();
+    await sleep(pauseMs);
   }
 };
 
 export const catchUpAll = async (services) => {
-  for (const store of await listStores(services.db)) await catchUp(services, store);
+  for (const store of await listStores(services.db)) await catchUp(services, store, JOB_PAUSE_MS);
 };

@@ -12,6 +12,7 @@ import { startServer } from '../../../testing/server.js';
 import { sellForCash } from '../../../testing/shop.js';
 import { changeProducts } from '../../company/products/products.js';
 import { saveStore } from '../../company/stores/stores.js';
+import { insertRows } from '../../core/db/bulk.js';
 import { writeStore } from '../../core/db/writeStore.js';
 
 const askOf = async (server) => {
@@ -145,6 +146,17 @@ test('a cashier answers for their own discounts, and not for promotions', async 
     sales: { count: 2, total: '18.50' },
     discounts: { count: 1, total: '1.50' },
   });
+});
+
+test('a sale that the first release stored with another system’s own adjustments is still reported', async (t) => {
+  const { server, send, ask } = await open(t);
+  await send([createTill()({ lines: [{ productId: 'mai-101', lineDiscount: '0.50' }] })]);
+  const row = await server.db.selectFrom('ledger').selectAll().executeTakeFirst();
+  const line = await server.db.selectFrom('ledger_lines').selectAll().executeTakeFirst();
+  const record = row.record.replace('"lineDiscount"', '"adjustments":[{"amount":"half"}],"lineDiscount"');
+  await insertRows(server.db, 'ledger', [{ ...row, id: 'old', seq: row.seq + 100, record, completed: null }]);
+  await insertRows(server.db, 'ledger_lines', [{ ...line, entry_id: 'old' }]);
+  assert.deepEqual((await ask('sales')).cashiers[0].discounts, { count: 2, total: '1.00' });
 });
 
 test('the margin covers the products that have a cost, and low stock is listed by supplier', async (t) => {

@@ -4,8 +4,7 @@ import { COLUMN_KINDS } from './reports.js';
 
 /** A report's table as CSV for Excel in `language`, with its figures underneath. */
 export const toCsv = (table, report, { language, t, storeName }) => {
-  const { currency } = report;
-  const cellOf = (name, value) => {
+  const cellOf = (name, value, { currency } = report) => {
     const kind = COLUMN_KINDS[name];
     if (value == null) return '';
     if (kind === 'text') return asText(value);
@@ -17,13 +16,14 @@ export const toCsv = (table, report, { language, t, storeName }) => {
   const figures = (table.figures?.(report) ?? []).map(([name, amount]) => [
     t(`reports.figures.${name}`),
     cellOf('amount', amount),
-    currency,
+    report.currency,
   ]);
   const lines = [
     [...columns, 'currency'].map(headingOf),
     ...table
       .rows(report, { t, storeName })
-      .map((row) => [...columns.map((name) => cellOf(name, row[name])), currency]),
+      .map((row) => ({ currency: report.currency, ...row }))
+      .map((row) => [...columns.map((name) => cellOf(name, row[name], row)), row.currency]),
     ...(figures.length > 0 ? [[], ...figures] : []),
   ];
   return BYTE_ORDER_MARK + toCsvLines(lines, language);
