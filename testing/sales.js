@@ -40,8 +40,9 @@ const toLine = ({ productId, ...changes }) => {
   return { productId, name, qty: '1', unitPrice: price, lineDiscount: '0.00', taxRate, ...changes };
 };
 
-/** Gives `sell(changes)`, which makes complete sales and seals each after the last, as a till does. */
-export const createTill = (deviceId = nextId('device')) => {
+/** Gives `sell(changes)`, which makes complete sales and seals each after the last, as a till does. By default it is
+ * the device that the test server gives the demo's cashier. */
+export const createTill = (deviceId = 'cashier-device') => {
   let last = CHAIN_START;
   return ({ lines: asked = [{ productId: 'mai-101' }], cartDiscount = '0.00', ...changes } = {}) => {
     const terms = { taxMode: 'inclusive', currency: 'EUR', lines: asked.map(toLine), cartDiscount };

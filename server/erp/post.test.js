@@ -52,7 +52,7 @@ test('a few sales each get a document of their own', async (t) => {
 
 test("a backlog is summed by product for each till's session, but for a named customer's sale", async (t) => {
   const { erp, send } = await open(t);
-  const tills = [createTill(), createTill()];
+  const tills = [createTill(), createTill('second-till')];
   const lines = [
     { productId: 'mai-101', unitPrice: '1.99', qty: '3', taxRate: '20' },
     { productId: 'mai-102', unitPrice: '0.35', taxRate: '5.5' },

@@ -71,7 +71,10 @@ export const openAuthorCheck = async (write, jobs) => {
         }));
     if (refusal && !keepsDoubt) throw refusal;
     if (refusal) codes.push(refusal.code);
-    const details = { authorId, senderId };
-    return { entries, flags: codes.map((code) => ({ code, entityType, entityId, details })) };
+    const flags = codes.map((code) => ({ code, details: { authorId, senderId } }));
+    // A record names its till for the seals and the cash-up, and only that till has it to send.
+    if (payload.deviceId && payload.deviceId !== deviceId)
+      flags.push({ code: 'device_differs', details: { senderId, senderDeviceId: deviceId } });
+    return { entries, flags: flags.map((doubt) => ({ ...doubt, entityType, entityId })) };
   };
 };

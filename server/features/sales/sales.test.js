@@ -148,14 +148,20 @@ test('seals may arrive in any order; a changed record, a fork and a broken link 
   assert.deepEqual(await flagsAfter({ ...sell(), number: 'changed afterwards' }), ['seal_wrong']);
   assert.deepEqual(await flagsAfter(createTill(first.deviceId)()), ['seal_forked']);
 
-  const [one, other] = [createTill('twin'), createTill('twin')];
+  const twins = await openSales(t);
+  const [one, other] = [createTill(), createTill()];
   const [ones, others] = [
     [one(), one(), one()],
     [other(), other(), other()],
   ];
-  assert.deepEqual(await flagsAfter(ones[1]), []);
-  assert.deepEqual(await flagsAfter(others[0]), ['seal_unlinked']);
-  assert.deepEqual(await flagsAfter(others[2]), ['seal_unlinked']);
+  assert.deepEqual(await twins.flagsAfter(ones[1]), []);
+  assert.deepEqual(await twins.flagsAfter(others[0]), ['seal_unlinked']);
+  assert.deepEqual(await twins.flagsAfter(others[2]), ['seal_unlinked']);
+});
+
+test('a sale in the name of another till is stored and flagged', async (t) => {
+  const { flagsAfter } = await openSales(t);
+  assert.deepEqual(await flagsAfter(createTill('another-till')()), ['device_differs']);
 });
 
 test('a label does not hide a price far under the catalog’s', async (t) => {
