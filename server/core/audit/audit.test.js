@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { openApi } from '../../../testing/api.js';
+import { openApi, outcomes } from '../../../testing/api.js';
 import { bareSale, createTill, toItem } from '../../../testing/sales.js';
+import { saveUser } from '../../company/staff/users.js';
 
 const entry = (id, changes) => ({
   id,
@@ -79,6 +80,73 @@ test('flags are listed with the number of their sale', async (t) => {
   const [{ number, saleId, details }] = await readAll(manager, '/flags', 'flags', { code: 'price_differs' });
   assert.deepEqual([number, saleId, details], ['A-0001', sale.id, { products: 'Surligneur jaune' }]);
   assert.deepEqual(await readAll(manager, '/flags', 'flags', { storeId: 'store-2' }), []);
+});
+
+test('a flag says which till, who and how much, in the ledger or outside it', async (t) => {
+  const { cashier, manager } = await openApi(t);
+  await cashier.send(toItem('sale', createTill()({ lines: [{ productId: 'mai-101', unitPrice: '1.00' }] })));
+  const lines = [{ productId: 'cav-010', fromLocationId: 'store-1-magasin', qty: 3 }];
+  const madeAt = new Date().toISOString();
+  const writeOff = {
+    id: 'loss',
+    storeId: 'store-1',
+    kind: 'writeOff',
+    reason: 'stolen',
+    madeBy: 'manager',
+    madeAt,
+    lines,
+  };
+  assert.deepEqual(outcomes(await manager.send(toItem('stockOperation', writeOff))), ['ok']);
+
+  const [sold] = await readAll(manager, '/flags', 'flags', { code: 'price_differs' });
+  assert.deepEqual(
+    [sold.deviceId, sold.userName, sold.total],
+    ['cashier-device', cashier.user.displayName, '1.00'],
+  );
+  const [lost] = await readAll(manager, '/flags', 'flags', { code: 'large_loss' });
+  assert.deepEqual(
+    [lost.deviceId, lost.userId, lost.details.amount],
+    ['manager-device', 'manager', '300.00'],
+  );
+});
+
+test('flags are marked as seen once, in the log, and never one that came later', async (t) => {
+  const { cashier, manager } = await openApi(t);
+  await cashier.send(toItem('sale', bareSale()), toItem('sale', bareSale()));
+  const list = async (filters) => (await manager.get('/flags', { storeId: 'store-1', ...filters })).data;
+  const mark = async (body, storeId = 'store-1') =>
+    (await manager.post(`/stores/${storeId}/flags/seen`, body)).data;
+  const { flags, unseenCount } = await list();
+  assert.equal(unseenCount, 4);
+
+  assert.deepEqual(await mark({ seq: flags[1].seq }), { marked: 1 });
+  assert.deepEqual(await mark({ seq: flags[1].seq }), { marked: 0 });
+  assert.equal((await mark({ seq: flags[0].seq }, 'store-2')).code, 'flag_not_found');
+  assert.deepEqual(
+    (await list()).flags.map(({ seenByName }) => seenByName),
+    [null, manager.user.displayName, null, null],
+  );
+
+  const later = bareSale();
+  await cashier.send(toItem('sale', later));
+  assert.deepEqual(await mark({ seq: flags[0].seq, andEarlier: true }), { marked: 3 });
+  const left = await list({ unseen: true });
+  assert.deepEqual([left.unseenCount, left.flags.map(({ entityId }) => entityId)], [2, [later.id, later.id]]);
+  const logged = await readAll(manager, '/audit', 'entries', { action: 'flag.seen', user: 'manager' });
+  assert.deepEqual(logged.map(({ details }) => details.flag ?? details.qty).sort(), [3, flags[1].code]);
+});
+
+test("the log's people include those who left, and nobody from another store", async (t) => {
+  const { server, manager } = await openApi(t);
+  await saveUser(server.services, { id: 'picker', active: false });
+  await saveUser(server.services, {
+    id: 'away',
+    password: 'demo',
+    roles: ['cashier'],
+    storeIds: ['store-2'],
+  });
+  const ids = (await manager.get('/audit/users', { storeId: 'store-1' })).data.users.map(({ id }) => id);
+  assert.deepEqual([ids.includes('picker'), ids.includes('away')], [true, false]);
 });
 
 test('the database refuses to change or delete the log, the ledger, seals and movements', async (t) => {

@@ -1,18 +1,10 @@
 import { Type } from '@sinclair/typebox';
 import { sql } from 'kysely';
-import { ACCESS, DAY_MS } from '../../../rules/index.js';
-import { AuditEntry, Code, Day, Id, Instant, maybe } from '../../../rules/schemas/common.js';
-import { selectByKeys } from '../db/bulk.js';
+import { AuditEntry, Code, Id, maybe } from '../../../rules/schemas/common.js';
 import { storesOf } from '../http/access.js';
-import { pageOf, pageQuery, readPageOfStores, whereGiven } from '../http/paging.js';
-
-const config = { access: { roles: ACCESS.management } };
-
-const filters = (more) =>
-  Type.Partial(Type.Object({ storeId: Id, date: Day, entityId: Id, ...more, ...pageQuery }));
-
-const byId = async (select, ids) =>
-  new Map((await selectByKeys(select, 'id', ids)).map((row) => [row.id, row]));
+import { pageOf, readPageOfStores, whereGiven } from '../http/paging.js';
+import { flagRoutes } from './flags.js';
+import { aroundDay, config, filters, rowsOf, usersById } from './lists.js';
 
 const Entry = Type.Object({
   ...AuditEntry.properties,
@@ -20,12 +12,6 @@ const Entry = Type.Object({
   userName: maybe(Type.String()),
   senderId: maybe(Id),
 });
-
-// No index holds the business day, but in any time zone its instants lie within these bounds.
-const aroundDay = (select, date) => {
-  const bound = (days) => new Date(Date.parse(date) + days * DAY_MS).toISOString();
-  return date ? select.where('at', '>=', bound(-1)).where('at', '<', bound(3)) : select;
-};
 
 // Any action but a sale has fewer rows than a user has, so its index is the one to use. SQLite picks a partial
 // index only for a literal, and `user_id || ''` keeps it from picking the user's.
@@ -35,22 +21,14 @@ const byUserAndAction = (select, user, action) => {
   return user ? ofAction.where(sql`user_id || ''`, '=', user) : ofAction;
 };
 
-// SQLite would rather read a whole store in order than sort one entity's rows. A subquery with a limit is read first.
-const rowsOf = (db, table, storeIds, entityId) => {
-  const all = db.selectFrom(table).selectAll();
-  if (!entityId) return all;
-  const ofEntity = all.where('store_id', 'in', storeIds).where('entity_id', '=', entityId);
-  return db.selectFrom(ofEntity.limit(Number.MAX_SAFE_INTEGER).as('of_entity')).selectAll();
-};
-
 const listAudit = async (db, request) => {
   const { storeId, date, entityId, user, action } = request.query;
   const storeIds = storesOf(request, storeId);
   const all = aroundDay(rowsOf(db, 'audit_entries', storeIds, entityId), date);
   const select = whereGiven(byUserAndAction(all, user, action), { business_day: date });
   const { rows, ...page } = await readPageOfStores(select, storeIds, ['at', 'id'], request.query, 'details');
-  const users = await byId(
-    db.selectFrom('users').select(['id', 'display_name']),
+  const users = await usersById(
+    db,
     rows.map((row) => row.user_id),
   );
   const entries = rows.map((row) => ({
@@ -69,52 +47,20 @@ const listAudit = async (db, request) => {
   return { entries, ...page };
 };
 
-const Flag = Type.Object({
-  id: Type.String(),
-  storeId: Id,
-  code: Code,
-  entityType: Code,
-  entityId: Id,
-  number: maybe(Code),
-  saleId: maybe(Id),
-  at: Instant,
-  details: Type.Object({}, { additionalProperties: true }),
-});
-
-const listFlags = async (db, request) => {
-  const { storeId, date, entityId, code } = request.query;
-  const storeIds = storesOf(request, storeId);
-  const all = aroundDay(rowsOf(db, 'flags', storeIds, entityId), date);
-  const select = whereGiven(all, { business_day: date, code });
-  const { rows, ...page } = await readPageOfStores(
-    select,
-    storeIds,
-    ['at', 'seq', 'store_id'],
-    request.query,
-  );
-  const ledger = await byId(
-    db.selectFrom('ledger').select(['id', 'store_id', 'number', 'sale_id']),
-    rows.map((row) => row.entity_id),
-  );
-  const flags = rows.map((row) => {
-    const found = ledger.get(row.entity_id);
-    const entry = found?.store_id === row.store_id ? found : null;
-    return {
-      id: `${row.store_id}.${row.seq}`,
-      storeId: row.store_id,
-      code: row.code,
-      entityType: row.entity_type,
-      entityId: row.entity_id,
-      number: entry?.number ?? null,
-      saleId: entry?.sale_id ?? null,
-      at: row.at,
-      details: JSON.parse(row.details),
-    };
-  });
-  return { flags, ...page };
+// A grant outlasts its holder's leaving, as their entries do.
+const listPeople = async (db, request) => {
+  const storeIds = storesOf(request, request.query.storeId);
+  const granted = db.selectFrom('grants').select('user_id').where('store_id', 'in', storeIds);
+  const rows = await db
+    .selectFrom('users')
+    .select(['id', 'display_name'])
+    .where('id', 'in', granted)
+    .execute();
+  return { users: rows.map(({ id, display_name: displayName }) => ({ id, displayName })) };
 };
 
-const routes = (api, { db }) => {
+const routes = (api, services) => {
+  const { db } = services;
   const auditSchema = {
     summary: 'The activity log, newest first',
     querystring: filters({ user: Id, action: Code }),
@@ -122,12 +68,16 @@ const routes = (api, { db }) => {
   };
   api.get('/audit', { schema: auditSchema, config }, (request) => listAudit(db, request));
 
-  const flagsSchema = {
-    summary: 'Doubts about stored records, newest first',
-    querystring: filters({ code: Code }),
-    response: { 200: pageOf('flags', Flag) },
+  const peopleSchema = {
+    summary: 'Everyone who works or has worked at a store',
+    querystring: Type.Object({ storeId: Type.Optional(Id) }),
+    response: {
+      200: Type.Object({ users: Type.Array(Type.Object({ id: Id, displayName: Type.String() })) }),
+    },
   };
-  api.get('/flags', { schema: flagsSchema, config }, (request) => listFlags(db, request));
+  api.get('/audit/users', { schema: peopleSchema, config }, (request) => listPeople(db, request));
+
+  flagRoutes(api, services);
 };
 
 export default { routes };

@@ -2,7 +2,7 @@ import { SERVER } from './record.js';
 
 // Accounts, devices, stores and what lies outside the tills change on the server alone.
 const SERVER_SUBJECTS = new Set(
-  'token pin user device store location catalog erp partner archive backup invoice item promotion markdownKey customer priceList giftCard'.split(
+  'token pin user device store location catalog erp partner archive backup invoice item flag promotion markdownKey customer priceList giftCard'.split(
     ' ',
   ),
 );

@@ -13,6 +13,6 @@ export const flagProducts = async (write, doubt, lines) => {
   for (const { productId, name } of lines) if (name) nameById.set(productId, name);
   const names = productIds.map((id) => nameById.get(id) ?? id);
   for (const named of inChunks(names, MAX_NAMED_PRODUCTS)) {
-    await flag(write, { ...doubt, details: { products: named.join(', ') } });
+    await flag(write, { ...doubt, details: { ...doubt.details, products: named.join(', ') } });
   }
 };

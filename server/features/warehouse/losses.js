@@ -1,4 +1,4 @@
-import { Decimal, isLargeLoss, stockValue } from '../../../rules/index.js';
+import { Decimal, isLargeLoss, stockValue, sum, toAmount } from '../../../rules/index.js';
 import { getProducts } from '../../company/products/products.js';
 import { MAX_NAMED_PRODUCTS } from '../../core/audit/record.js';
 import { flagProducts } from '../../core/stock/flagProducts.js';
@@ -21,5 +21,6 @@ export const flagLargeLoss = async (write, subject, lost) => {
   const valued = await withValues(write.trx, write.store, lost, 'qty');
   if (!isLargeLoss(valued, write.store.currency)) return;
   valued.sort((a, b) => new Decimal(b.value).cmp(a.value));
-  await flagProducts(write, { ...subject, code: 'large_loss' }, valued.slice(0, MAX_NAMED_PRODUCTS));
+  const details = { amount: toAmount(sum(valued.map(({ value }) => value)), write.store.currency) };
+  await flagProducts(write, { ...subject, code: 'large_loss', details }, valued.slice(0, MAX_NAMED_PRODUCTS));
 };
