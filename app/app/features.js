@@ -24,8 +24,9 @@ import warehouse from './features/warehouse.js';
  * - `upkeep(data, onError)`: runs each time that the data layer opens
  * - `screens`: by name in `ACCESS`, then by route, `() => require(file)`, or `() => import(file)` for one that a
  *   browser should fetch only when it is opened
- * - `tiles`: by route, `{ icon, waiting?, shown? }`. `waiting` is `{ count(data), topics, label }`, the work that waits
- *   behind the tile, and `shown(store, waitingCount)` may hide it. Home shows tiles in the order of this list.
+ * - `tiles`: by route, `{ icon, waiting?, shown? }`. `waiting` is the work that waits behind the tile: its `label`,
+ *   with `count(data)` and `topics`, or else with `ask(data)` where only the server knows.
+ *   `shown(store, waitingCount)` may hide the tile. Home shows tiles in the order of this list.
  * - `manage`: by route, a row of the Manage hub: `{ icon, load: () => import(file), rank?, shown?(store) }`. Its words
  *   are `manage.rows.<route>.title` and `.hint`. A lower `rank` comes first.
  * - `words`: by language, one or more files of `locales/`

@@ -22,7 +22,7 @@ test('check 1: on a fresh install, a cash sale of 2 items is in the history as p
   await expect(page.getByRole('button', { name: /€5\.50/ }).filter({ hasText: 'Paid' })).toHaveCount(1);
 
   await openModule(page, 'ActivityLog');
-  await filterLog(page, 'Action', 'Sale paid');
+  await filterLog(page, 'Action', 'Sales and returns', 'Sale paid');
   await expect(logEntries(page)).toHaveCount(1);
   await expect(logEntries(page, 'Sale paid')).toContainText('€5.50');
   await expectAccessible(page);

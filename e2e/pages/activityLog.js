@@ -1,7 +1,7 @@
 export const logEntries = (page, text) => page.getByTestId('log-entry').filter({ hasText: text });
 
-/** Picks `choice` in the filter named `label`. */
-export const filterLog = async (page, label, choice) => {
+/** Picks a choice in the filter named `label`, after its group if it has one. */
+export const filterLog = async (page, label, ...path) => {
   await page.getByRole('button', { name: new RegExp(`^${label},`) }).click();
-  await page.getByRole('dialog').getByRole('button', { name: choice, exact: true }).click();
+  for (const name of path) await page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 };

@@ -2,7 +2,7 @@ import { balances } from './balances.js';
 import { cards } from './cards.js';
 import { specialGoods } from './goods.js';
 import { company, products } from './manage.js';
-import { managing, settings } from './managing.js';
+import { managing, overseeing, settings } from './managing.js';
 import { moving } from './moving.js';
 import { cashiers, paying } from './paying.js';
 import { promotions } from './promotions.js';
@@ -29,6 +29,7 @@ export const WALKS = [
   { username: 'counter', walk: counting },
   { username: 'manager', walk: moving },
   { username: 'manager', walk: promotions, twoPanes: true },
+  { username: 'manager', walk: overseeing, twoPanes: true },
   { username: 'manager', walk: managing },
   { username: 'manager', walk: products, twoPanes: true },
   { username: 'manager', walk: company, twoPanes: true },

@@ -1,8 +1,8 @@
 import { bareSale, toItem } from '../../testing/sales.js';
-import { goOffline } from '../fixtures.js';
+import { goOffline, TABLET } from '../fixtures.js';
 import { logEntries } from '../pages/activityLog.js';
 import { choose } from '../pages/history.js';
-import { goBack, openModule, signOut, syncBadge } from '../pages/home.js';
+import { goBack, goHome, openModule, signOut, syncBadge } from '../pages/home.js';
 import { scan } from '../pages/reader.js';
 import { openReaderTest, testedTexts } from '../pages/scanning.js';
 import { enterCredentials, signIn } from '../pages/signIn.js';
@@ -11,22 +11,34 @@ import { wordsOf } from '../pages/words.js';
 
 const PAST_THE_SESSION_MS = 73 * 60 * 60 * 1000;
 
-export const managing = async (page, look, server) => {
+export const overseeing = async (page, look, server) => {
   const t = await wordsOf(page);
+  const cashier = await server.signIn('cashier');
+  await cashier.send(toItem('sale', bareSale({ cashierId: cashier.user.id })));
   await openTill(page);
   await sellForCash(page, 'CAV-004');
+  await goHome(page);
+  await page.getByText(t('home.waiting.flags', { count: 2 })).waitFor();
+  await look('home-figures');
+
   await openModule(page, 'ActivityLog');
   await logEntries(page, '10').first().waitFor();
   await look('activity');
+  await page.getByRole('button', { name: `${t('activity.action')},` }).click();
+  await look('activity-groups');
+  await tap(page, 'common.close');
   await logEntries(page, '10').first().click();
   await look('activity-entry');
-  await tap(page, 'common.close');
-  const cashier = await server.signIn('cashier');
-  await cashier.send(toItem('sale', bareSale({ cashierId: cashier.user.id })));
+  if (page.viewportSize().width < TABLET.width) await tap(page, 'common.close');
   await choose(page, 'activity.tabs.flags');
   await page.getByRole('button', { name: t('flags.seal_missing') }).waitFor();
   await look('flags');
+  await page.getByRole('button', { name: t('flags.seal_missing') }).click();
+  await page.getByRole('button', { name: t('history.receiptCopy') }).waitFor();
+  await look('flagged-sale');
+};
 
+export const managing = async (page, look, server) => {
   await openTill(page);
   server.faults.reject({ status: 409, code: 'id_reused' });
   await sellForCash(page, 'MAI-101');

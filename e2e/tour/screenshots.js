@@ -4,7 +4,7 @@ import { TABLET, test } from '../fixtures.js';
 import { signIn } from '../pages/signIn.js';
 import { cashUp, history, till } from './selling.js';
 import { WALKS } from './index.js';
-import { managing } from './managing.js';
+import { managing, overseeing } from './managing.js';
 import { counting, picking, receiving } from './warehouse.js';
 
 const FOLDER = fileURLToPath(new URL('../../docs/images/', import.meta.url));
@@ -30,7 +30,8 @@ const SETS = [
       [receiving, 'delivery'],
       [picking, 'pick'],
       [counting, 'count-review'],
-      [managing, 'activity', 'sync-error'],
+      [overseeing, 'activity'],
+      [managing, 'sync-error'],
     ],
   },
   {

@@ -5,9 +5,14 @@ import frCompany from '../locales/fr/company.js';
 import frManage from '../locales/fr/manage.js';
 import frProducts from '../locales/fr/products.js';
 
+const countUnknownItems = async (data) =>
+  (await data.api({ url: `/stores/${encodeURIComponent(data.storeId())}/unknown-items` })).items.length;
+
 export default {
   screens: { management: { Manage: () => require('../screens/manage/ManageScreen') } },
-  tiles: { Manage: { icon: 'tune' } },
+  tiles: {
+    Manage: { icon: 'tune', waiting: { ask: countUnknownItems, label: 'home.waiting.unknownItems' } },
+  },
   manage: {
     Products: {
       icon: 'inventory-2',

@@ -1,5 +1,14 @@
-import en from '../locales/en/erp.js';
-import fr from '../locales/fr/erp.js';
+import { countUnseenFlags } from '../data/activity/flags.js';
+import { countQueue } from '../data/outbox/queue.js';
+import enErp from '../locales/en/erp.js';
+import enOverview from '../locales/en/overview.js';
+import frErp from '../locales/fr/erp.js';
+import frOverview from '../locales/fr/overview.js';
+
+const countUnsent = async ({ db }) => {
+  const { pending, failed } = await countQueue(db);
+  return pending + failed;
+};
 
 export default {
   screens: {
@@ -13,6 +22,16 @@ export default {
       ReaderTest: () => require('../screens/settings/ReaderTestScreen'),
     },
   },
-  tiles: { ActivityLog: { icon: 'history' }, SyncCenter: { icon: 'sync' }, Settings: { icon: 'settings' } },
-  words: { en, fr },
+  tiles: {
+    ActivityLog: {
+      icon: 'history',
+      waiting: { ask: countUnseenFlags, label: 'home.waiting.flags' },
+    },
+    SyncCenter: {
+      icon: 'sync',
+      waiting: { count: countUnsent, topics: ['outbox'], label: 'home.waiting.unsent' },
+    },
+    Settings: { icon: 'settings' },
+  },
+  words: { en: [enErp, enOverview], fr: [frErp, frOverview] },
 };

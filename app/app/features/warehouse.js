@@ -2,6 +2,7 @@ import { feed } from '../data/warehouse/feed.js';
 import { migration as lots } from '../data/warehouse/lotsMigration.js';
 import { migration } from '../data/warehouse/migration.js';
 import { migration as scans } from '../data/warehouse/scansMigration.js';
+import { countsInProgress, deliveriesToReceive, ordersToPick } from '../data/warehouse/waiting.js';
 import enMoves from '../locales/en/moves.js';
 import en from '../locales/en/warehouse.js';
 import frMoves from '../locales/fr/moves.js';
@@ -28,9 +29,12 @@ export default {
     stock: { StockLookup: () => require('../screens/warehouse/lookup/StockLookupScreen') },
   },
   tiles: {
-    ReceivingList: { icon: 'local-shipping' },
-    PickingList: { icon: 'shopping-basket' },
-    CountSetup: { icon: 'fact-check' },
+    ReceivingList: {
+      icon: 'local-shipping',
+      waiting: { ...deliveriesToReceive, label: 'home.waiting.deliveries' },
+    },
+    PickingList: { icon: 'shopping-basket', waiting: { ...ordersToPick, label: 'home.waiting.orders' } },
+    CountSetup: { icon: 'fact-check', waiting: { ...countsInProgress, label: 'home.waiting.counts' } },
     StockOperation: { icon: 'swap-horiz' },
     StockLookup: { icon: 'inventory-2' },
   },

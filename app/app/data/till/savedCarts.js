@@ -40,6 +40,13 @@ export const takeParkedCart = async (op, id) => {
 };
 
 /** The store's parked carts on this device, oldest first. Topic: `parked`. */
+export const countParkedCarts = async ({ db, storeId }) =>
+  (
+    await db.get('SELECT count(*) AS carts FROM carts WHERE store_id = ? AND parked_at IS NOT NULL', [
+      storeId(),
+    ])
+  ).carts;
+
 export const listParkedCarts = async (data) => {
   const store = data.store();
   const rows = await data.db.all(

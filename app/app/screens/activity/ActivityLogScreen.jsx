@@ -1,81 +1,105 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import EntryList from './EntryList';
-import FlagList from './FlagList';
 import Chips from '../../components/Chips';
 import ChoiceField from '../../components/ChoiceField';
 import DateField from '../../components/DateField';
+import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
-import { compareText } from '../../data/catalog/index.js';
-import { useSession } from '../../hooks/useData';
+import { useWide } from '../../hooks/useLayout';
+import SaleDetail from '../history/SaleDetail';
+import EntryDetail from './EntryDetail';
+import EntryList from './EntryList';
+import FlagList from './FlagList';
+import { ActionFilter, UserFilter } from './LogFilters';
 
-const byLabel = (a, b) => compareText(a.label, b.label);
+const FIELD = 'grow basis-36';
 
-const ActivityLogScreen = () => {
+const ActivityLogScreen = ({ navigation }) => {
   const { t } = useTranslation();
-  const staff = useSession((session) => session.staff);
+  const wide = useWide();
   const [tab, setTab] = useState('log');
   const [filter, setFilter] = useState({});
-  const setter = (key) => (value) => setFilter({ ...filter, [key]: value });
+  const [unseen, setUnseen] = useState(true);
+  // The row that was tapped, with the `entry` or the `saleId` that it shows.
+  const [opened, setOpened] = useState(null);
+  const field = (key) => ({
+    value: filter[key],
+    onChange: (value) => setFilter({ ...filter, [key]: value }),
+  });
   const handleClear = Object.values(filter).some(Boolean) ? () => setFilter({}) : undefined;
+  const handleClose = () => setOpened(null);
 
-  const users = staff.map(({ id, displayName }) => ({ value: id, label: displayName })).sort(byLabel);
-  // An action is `<subject>.<verb>`, and its locale key has an underscore for the point.
-  const actions = Object.entries(t('audit', { returnObjects: true }))
-    .map(([key, label]) => ({ value: key.replace('_', '.'), label }))
-    .sort(byLabel);
+  const handleTab = (next) => {
+    setTab(next);
+    setOpened(null);
+  };
+  const handleOpenFlag = (shown) =>
+    shown.saleId && !wide ? navigation.navigate('SaleDetail', { saleId: shown.saleId }) : setOpened(shown);
 
-  return (
-    <Screen title={t('home.modules.ActivityLog')}>
-      <View className="gap-2 border-b border-line px-4 py-3">
-        <Chips
-          label={t('home.modules.ActivityLog')}
-          options={['log', 'flags'].map((value) => ({ value, label: t(`activity.tabs.${value}`) }))}
-          value={tab}
-          onChange={setTab}
-        />
-        <View className="flex-row flex-wrap gap-2">
-          {tab === 'log' && (
-            <>
-              <ChoiceField
-                label={t('activity.user')}
-                className="grow basis-36"
-                options={[{ label: t('activity.everyone') }, ...users]}
-                value={filter.user}
-                onChange={setter('user')}
-              />
-              <ChoiceField
-                label={t('activity.action')}
-                className="grow basis-36"
-                options={[{ label: t('activity.everything') }, ...actions]}
-                value={filter.action}
-                onChange={setter('action')}
-              />
-            </>
-          )}
-          <View className="grow basis-56 flex-row gap-2">
-            <DateField
-              label={t('activity.date')}
-              className="flex-1"
-              value={filter.date}
-              onChange={setter('date')}
-            />
-            <IconButton
-              icon="filter-alt-off"
-              label={t('activity.clear')}
-              disabled={!handleClear}
-              onPress={handleClear}
-            />
-          </View>
+  const filters = (
+    <View className="gap-2 border-b border-line px-4 py-3">
+      <Chips
+        label={t('home.modules.ActivityLog')}
+        options={['log', 'flags'].map((value) => ({ value, label: t(`activity.tabs.${value}`) }))}
+        value={tab}
+        onChange={handleTab}
+      />
+      <View className="flex-row flex-wrap gap-2">
+        {tab === 'log' ? (
+          <>
+            <UserFilter className={FIELD} {...field('user')} />
+            <ActionFilter className={FIELD} {...field('action')} />
+          </>
+        ) : (
+          <ChoiceField
+            label={t('activity.shown')}
+            className={FIELD}
+            options={[
+              { value: true, label: t('activity.onlyUnseen') },
+              { value: false, label: t('activity.allFlags') },
+            ]}
+            value={unseen}
+            onChange={setUnseen}
+          />
+        )}
+        <View className="grow basis-56 flex-row gap-2">
+          <DateField label={t('activity.date')} className="flex-1" {...field('date')} />
+          <IconButton
+            icon="filter-alt-off"
+            label={t('activity.clear')}
+            disabled={!handleClear}
+            onPress={handleClear}
+          />
         </View>
       </View>
-      {tab === 'log' ? (
-        <EntryList key={JSON.stringify(filter)} filter={filter} onClear={handleClear} />
-      ) : (
-        <FlagList date={filter.date} onClear={handleClear} />
-      )}
+    </View>
+  );
+  const list = { openId: wide ? opened?.id : undefined, onClear: handleClear };
+
+  return (
+    <Screen title={t('home.modules.ActivityLog')} wide={wide}>
+      <View className="flex-1 flex-row">
+        <View className={wide ? 'w-[44%] min-w-[360px] border-r border-line' : 'flex-1'}>
+          {filters}
+          {tab === 'log' ? (
+            <EntryList key={JSON.stringify(filter)} filter={filter} onOpen={setOpened} {...list} />
+          ) : (
+            <FlagList date={filter.date} unseen={unseen} onOpen={handleOpenFlag} {...list} />
+          )}
+        </View>
+        {wide && (
+          <View className={`flex-1 ${opened ? '' : 'bg-ground'}`}>
+            {!opened && <EmptyState icon="touch-app" title={t('activity.chooseRow')} />}
+            {opened?.entry && <EntryDetail inPane entry={opened.entry} />}
+            {opened?.saleId && (
+              <SaleDetail key={opened.saleId} saleId={opened.saleId} onClose={handleClose} />
+            )}
+          </View>
+        )}
+      </View>
+      {!wide && opened?.entry && <EntryDetail entry={opened.entry} onClose={handleClose} />}
     </Screen>
   );
 };

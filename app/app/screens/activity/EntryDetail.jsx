@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
+import { ScrollView, Text, View } from 'react-native';
 import { getProducts } from '../../data/catalog/index.js';
 import { tillCodeOf } from '../../data/ids.js';
 import { useFormat } from '../../hooks/useFormat';
@@ -11,7 +11,17 @@ import { detailsOf, useEntryWords } from './useEntryWords';
 
 const LINES_SHOWN = 200;
 
-const EntryDetail = ({ entry, onClose }) => {
+const Pane = ({ title, children }) => (
+  <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} contentContainerClassName="gap-3 p-6">
+    <Text role="heading" aria-level={2} className="text-xl font-bold text-ink">
+      {title}
+    </Text>
+    {children}
+  </ScrollView>
+);
+
+const EntryDetail = ({ entry, inPane, onClose }) => {
+  const Frame = inPane ? Pane : Dialog;
   const { t } = useTranslation();
   const format = useFormat();
   const words = useEntryWords();
@@ -23,7 +33,7 @@ const EntryDetail = ({ entry, onClose }) => {
   const named = (figures) => ({ name: products?.get(figures.productId)?.name, ...figures });
 
   return (
-    <Dialog title={words.what(entry)} onClose={onClose}>
+    <Frame title={words.what(entry)} onClose={onClose}>
       <FigureRow label={t('activity.user')} value={words.who(entry)} />
       <FigureRow label={t('activity.date')} value={format.dateTime(entry.at)} />
       {entry.deviceId !== 'server' && !details.tillCode && (
@@ -43,7 +53,7 @@ const EntryDetail = ({ entry, onClose }) => {
           </Text>
         </View>
       ))}
-    </Dialog>
+    </Frame>
   );
 };
 

@@ -10,12 +10,12 @@ import { listLocalLog, mergeLogs } from '../../data/activity/localLog.js';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useServerPages } from '../../hooks/useServerPages';
-import EntryDetail from './EntryDetail';
 import { detailsOf, useEntryWords } from './useEntryWords';
 
 const PAGE_ROWS = 50;
+const REFRESH_MS = 15_000;
 
-const EntryRow = ({ entry, onPress }) => {
+const EntryRow = ({ entry, selected, onOpen }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useEntryWords();
@@ -29,7 +29,8 @@ const EntryRow = ({ entry, onPress }) => {
       testID="log-entry"
       title={words.what(entry)}
       subtitle={`${words.who(entry)} · ${format.dateTime(entry.at)}`}
-      onPress={() => onPress(entry)}
+      selected={selected}
+      onPress={() => onOpen({ id: entry.id, entry })}
     >
       {summary ? (
         <Text numberOfLines={3} className="text-sm text-ink">
@@ -40,11 +41,10 @@ const EntryRow = ({ entry, onPress }) => {
   );
 };
 
-const EntryList = ({ filter, onClear }) => {
+const EntryList = ({ filter, openId, onOpen, onClear }) => {
   const { t } = useTranslation();
   const [limit, setLimit] = useState(PAGE_ROWS);
-  const [opened, setOpened] = useState(null);
-  const remote = useServerPages('/audit', 'entries', filter);
+  const remote = useServerPages('/audit', 'entries', filter, REFRESH_MS);
   const local = useLocalQuery(
     ['log', filter, limit],
     (data) => listLocalLog(data, { ...filter, limit }),
@@ -63,22 +63,22 @@ const EntryList = ({ filter, onClear }) => {
     if (local.data?.length === limit) setLimit(limit + PAGE_ROWS);
   };
 
-  const renderEntry = useCallback(({ item }) => <EntryRow entry={item} onPress={setOpened} />, []);
+  const renderEntry = useCallback(
+    ({ item }) => <EntryRow entry={item} selected={item.id === openId} onOpen={onOpen} />,
+    [openId, onOpen],
+  );
 
   // The device answers at once, and a list that starts empty is laid out twice.
   if (local.isPending) return null;
   return (
-    <>
-      <LongList
-        data={entries}
-        loading={remote.loading}
-        renderItem={renderEntry}
-        onEndReached={handleEnd}
-        ListHeaderComponent={<ServerNotice source={remote} offlineMessage={t('activity.offline')} />}
-        empty={<EmptyState icon="history" actionLabel={t('activity.clear')} onAction={onClear} />}
-      />
-      {opened && <EntryDetail entry={opened} onClose={() => setOpened(null)} />}
-    </>
+    <LongList
+      data={entries}
+      loading={remote.loading}
+      renderItem={renderEntry}
+      onEndReached={handleEnd}
+      ListHeaderComponent={<ServerNotice source={remote} offlineMessage={t('activity.offline')} />}
+      empty={<EmptyState icon="history" actionLabel={t('activity.clear')} onAction={onClear} />}
+    />
   );
 };
 

@@ -38,6 +38,7 @@ const DETAILS = {
   language: 'language',
   reason: 'reason',
   writeOffReason: 'writeOffReason',
+  flag: 'flag',
   note: 'text',
   error: 'error',
   authorId: 'user',
@@ -74,6 +75,8 @@ export const useEntryWords = () => {
     },
     writeOffReason: (reason) => (WRITE_OFF_REASONS.includes(reason) ? t(`moves.reasons.${reason}`) : reason),
     language: (lng) => t('shell.languageName', { lng }),
+    // A flag's sentence may have blanks, which its details filled.
+    flag: (code, { flagDetails }) => t([`flags.${code}`, 'activity.otherFlag'], { replace: flagDetails }),
     user: nameOf,
     error: (code) => errorText({ code }),
   };

@@ -7,11 +7,11 @@ import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import SignOutButton from '../../components/SignOutButton';
 import StatusBadge from '../../components/StatusBadge';
-import { tilesOf } from '../../features.js';
 import { useIsManager, useSession, useSync } from '../../hooks/useData';
 import { useLargeText, useSideways, useWide } from '../../hooks/useLayout';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
 import OtherServerNotice from '../signIn/OtherServerNotice';
+import TodaysTakings from './TodaysTakings';
+import { useTiles } from './useTiles';
 import { BackupWarning, ErpWarning, ServerWarning } from './Warnings';
 
 const SWITCH_STORE = { route: 'SwitchStore', icon: 'storefront' };
@@ -23,11 +23,11 @@ const simulatedIn = ({ demoTerminal, demoMail }) => {
 };
 
 /** The module that this user opens most, as the largest thing on Home. */
-const LeadTile = ({ icon, label, hint, onPress, testID }) => (
+const LeadTile = ({ icon, label, hint, note, onPress, testID }) => (
   <Pressable
     testID={testID}
     role="button"
-    aria-label={label}
+    aria-label={note ? `${label}, ${note}` : label}
     onPress={onPress}
     className="min-h-24 flex-row items-center gap-4 rounded bg-brand p-4 active:bg-brand-dark md:min-h-36 md:px-8"
   >
@@ -37,7 +37,7 @@ const LeadTile = ({ icon, label, hint, onPress, testID }) => (
         {label}
       </Text>
       <Text maxFontSizeMultiplier={1.5} className="text-[16px] leading-[24px] text-surface">
-        {hint}
+        {note ?? hint}
       </Text>
     </View>
     <Icon name="chevron-right" size={32} tone="surface" />
@@ -61,19 +61,6 @@ const ModuleTile = ({ icon, label, note, onPress, testID }) => (
     </View>
   </Pressable>
 );
-
-/** The user's tiles, each with the `count` of the work that waits behind it. */
-const useTiles = (user, store) => {
-  const tiles = tilesOf(user);
-  const { data: counts = [] } = useLocalQuery(
-    ['waiting', ...tiles.map(({ route }) => route)],
-    (data) => Promise.all(tiles.map(({ waiting }) => waiting?.count(data) ?? 0)),
-    tiles.flatMap(({ waiting }) => waiting?.topics ?? []),
-  );
-  return tiles
-    .map((tile, index) => ({ ...tile, count: counts[index] ?? 0 }))
-    .filter(({ shown, count }) => shown?.(store, count) ?? true);
-};
 
 const HomeScreen = ({ navigation }) => {
   const { t } = useTranslation();
@@ -113,6 +100,7 @@ const HomeScreen = ({ navigation }) => {
       {otherServerId && <OtherServerNotice />}
       {isManager && <ErpWarning />}
       {isManager && <BackupWarning />}
+      {isManager && <TodaysTakings />}
       {lead && <LeadTile {...tile(lead)} hint={t(`home.hints.${lead.route}`)} />}
       <View className="-m-1 flex-row flex-wrap">
         {(severalStores ? [...others, SWITCH_STORE] : others).map((module) => (

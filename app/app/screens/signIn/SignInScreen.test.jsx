@@ -24,9 +24,9 @@ test('a phone signs in at the address typed, and Home shows the tiles of that ro
   await screen.findByText('Wrong credentials');
 
   await submit({ Password: 'demo' });
-  await screen.findByRole('button', { name: 'Picking' });
+  await screen.findByRole('button', { name: /^Picking/ });
   expect(screen.queryByRole('button', { name: 'Till' })).toBeNull();
-  expect(screen.queryByRole('button', { name: 'Activity log' })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^Activity log/ })).toBeNull();
 });
 
 test('another address signs nobody in offline, and is kept only once it has answered', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { MAX_ATTEMPTS } from '../../../../rules/index.js';
 import { openDevice, renderApp } from '../../../testing/renderApp';
 import { saveRefunds } from '../../data/cards/refundList.js';
@@ -38,10 +38,14 @@ test('resolving a sale takes its queued card refund off Home', async () => {
   await withRefusedSale('manager', (data, sale) =>
     data.db.transaction((tx) => saveRefunds(tx, data.storeId(), [{ ...request, saleId: sale.id }])),
   );
-  const count = await screen.findByText('1 to do', { includeHiddenElements: true });
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+  await screen.findByRole('button', { name: 'Card refunds, 1 to do' });
+  fireEvent.press(screen.getByTestId('open-SyncCenter'));
+  fireEvent.press(await screen.findByRole('button', { name: 'Resolve' }));
   fireEvent.press(screen.getByRole('button', { name: 'Resolve' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Resolve' }));
-  await waitFor(() => expect(count).not.toBeOnTheScreen());
+  await screen.findByText('Resolved, and written to the activity log');
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+  await screen.findByRole('button', { name: 'Card refunds' });
 });
 
 test('a manager resolves it, and the activity log keeps its figures', async () => {
