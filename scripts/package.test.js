@@ -39,7 +39,7 @@ const checkContents = (folder) => {
     .map((entry) => relative(folder, join(entry.parentPath, entry.name)))
     .filter((file) => !file.startsWith('node_modules'));
   const belongs =
-    /^(package\.json|(README|CHANGELOG)\.md|docs\/[\w-]+\.md|(rules|server)\/[\w/-]+\.js|app\/dist\/[^.].*)$/;
+    /^(package\.json|(README|CHANGELOG)\.md|docs\/[\w/-]+\.md|(rules|server)\/[\w/-]+\.js|app\/dist\/[^.].*)$/;
   assert.deepEqual(
     files.filter((file) => !belongs.test(file)),
     [],
