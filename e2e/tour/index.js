@@ -6,6 +6,7 @@ import { managing, overseeing, settings } from './managing.js';
 import { moving } from './moving.js';
 import { cashiers, paying } from './paying.js';
 import { promotions } from './promotions.js';
+import { reports } from './reports.js';
 import { cart, cashUp, history, oddScans, till } from './selling.js';
 import { counting, picking, receiving } from './warehouse.js';
 
@@ -33,5 +34,6 @@ export const WALKS = [
   { username: 'manager', walk: managing },
   { username: 'manager', walk: products, twoPanes: true },
   { username: 'manager', walk: company, twoPanes: true },
+  { username: 'manager', walk: reports, twoPanes: true },
   { username: 'manager', walk: settings },
 ];
