@@ -26,7 +26,9 @@ const routes = (api, services) => {
   api.post(
     '/sync/outbox',
     {
+      // The limit counts inflated bytes. Brotli is left out, since a few bytes of it can inflate to gigabytes.
       bodyLimit: LIMITS.bodyBytes,
+      decompress: { requestEncodings: ['gzip', 'identity'] },
       // Helmet builds this header for each answer, which is wasted on a busy route that never serves a page.
       helmet: { contentSecurityPolicy: false },
       schema: {

@@ -86,6 +86,7 @@ const sendBatch = async (data, storeId, batch) => {
       method: 'POST',
       url: '/sync/outbox',
       body: `[${bodies.join(',')}]`,
+      compress: true,
       headers: acknowledgedHeader(cursors),
     });
     if (!Array.isArray(results))
