@@ -11,6 +11,7 @@ import Section from '../../components/Section';
 import Spinner from '../../components/Spinner';
 import { moveCash } from '../../data/cashUp/operations.js';
 import { listClosings, readOpenTill } from '../../data/cashUp/reports.js';
+import { useAction } from '../../hooks/useAction';
 import { useData, useIsManager, useSession } from '../../hooks/useData';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
@@ -40,20 +41,17 @@ const CashUpScreen = () => {
     handleClose();
     setShown({ report: closing });
   };
-  const handleReading = () =>
+  // Read afresh: the screen may not show the last movement yet.
+  const reading = useAction(async () =>
     setShown({
-      report: { ...report, createdAt: new Date(data.clock.now()).toISOString() },
+      report: { ...(await readOpenTill(data)), createdAt: new Date(data.clock.now()).toISOString() },
       blind: !isManager,
-    });
+    }),
+  );
 
   const footer = report && (
     <View className="flex-row flex-wrap gap-2">
-      <ActionButton
-        variant="secondary"
-        className="grow"
-        label={t('cashUp.xReport')}
-        onPress={handleReading}
-      />
+      <ActionButton variant="secondary" className="grow" label={t('cashUp.xReport')} onPress={reading.run} />
       <ActionButton className="grow-[3]" label={t('cashUp.close')} onPress={() => setDialog('close')} />
     </View>
   );
