@@ -2,10 +2,10 @@ import { saveProducts } from '../server/company/products/products.js';
 import { writeStore } from '../server/core/db/writeStore.js';
 import { expect, expectAccessible, test } from './fixtures.js';
 import { approveWithPin, frontDialog } from './pages/keypad.js';
-import { scan, scanAll } from './pages/reader.js';
+import { scan, scanAll, scanThenPress } from './pages/reader.js';
 import { openReaderTest, testedTexts } from './pages/scanning.js';
 import { signIn } from './pages/signIn.js';
-import { button, cartLines, cartTotal, openTill, searchField, tap } from './pages/till.js';
+import { button, cartLines, cartTotal, openTill, receipt, searchField, tap } from './pages/till.js';
 
 // At 2.00 and 3.50.
 const PEN = '4006381333931';
@@ -44,6 +44,25 @@ test('a reader fills the cart with no tap first, whatever its suffix, pace or la
   await scanAll(page, ['14006381333938', '2100001027506', '0212345012666']);
   await expect(cartTotal(page)).toHaveText('€184.76');
   await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('a tap straight after scans waits for them, and is dropped when one asks a question', async ({
+  page,
+}) => {
+  await signIn(page, 'cashier');
+  await openTill(page);
+  await scan(page, PEN);
+  await expect(cartTotal(page)).toHaveText('€2.00');
+  const exactCash = await button(page, 'till.exactCash');
+
+  await scanThenPress(exactCash, [PEN, '9529999999993']);
+  await expect(frontDialog(page)).toContainText('9529999999993');
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(cartTotal(page)).toHaveText('€4.00');
+
+  await scanThenPress(exactCash, [SPREAD, SPREAD]);
+  await expect(await receipt(page)).toContainText('€11.00');
 });
 
 test('a scan never lands in an amount or a PIN, where a person can still type', async ({ page }) => {

@@ -31,3 +31,14 @@ export const scanAll = async (page, codes, { suffix = ['Enter'], apartMs = 20, b
 };
 
 export const scan = (page, code, options) => scanAll(page, [code], options);
+
+/** Scans each of `codes` and presses `control`, with no time for the app to do anything in between. */
+export const scanThenPress = (control, codes) =>
+  control.evaluate(
+    (element, keys) => {
+      for (const key of keys)
+        document.body.dispatchEvent(new KeyboardEvent('keydown', { key, bubbles: true }));
+      element.click();
+    },
+    codes.flatMap((code) => [...code, 'Enter']),
+  );

@@ -1,5 +1,6 @@
 import { ActivityIndicator, Pressable, Text } from 'react-native';
 import colors from '../colors.json';
+import { useAfterScans } from '../hooks/useAfterScans';
 import { useLargeText } from '../hooks/useLayout';
 import Icon from './Icon';
 
@@ -26,6 +27,7 @@ const ActionButton = ({
   ...rest
 }) => {
   const largeText = useLargeText();
+  const handlePress = useAfterScans(() => disabled || busy || onPress());
   // Capitals are a third wider, which large text can't spare.
   const type = largeText ? 'text-sm leading-4' : `uppercase ${large ? 'text-row' : 'text-sm'}`;
   const { box, tone, raised } = disabled ? DISABLED : VARIANTS[variant];
@@ -35,7 +37,7 @@ const ActionButton = ({
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={handlePress}
       android_ripple={RIPPLE}
       style={raised ? RAISED : undefined}
       className={`max-w-full flex-row items-center justify-center gap-2 overflow-hidden rounded border py-2 ${largeText ? 'px-2' : 'px-3'} ${large ? 'min-h-14' : 'min-h-12'} ${box} ${className}`}

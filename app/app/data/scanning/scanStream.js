@@ -58,6 +58,12 @@ export const createScanStream = ({ onRefused, onError }) => {
         .catch(onError);
     },
 
+    /** A promise that the scans made so far in `layer` are dealt with, or null if none is waiting. */
+    backlog(layer) {
+      const busy = [...scanListeners].filter(([each, queue]) => each.layer === layer && queue.isLocked());
+      return busy.length > 0 ? Promise.all(busy.map(([, queue]) => queue.waitForUnlock())) : null;
+    },
+
     /** Says whether anyone listened. */
     type(key) {
       const listeners = activeIn(frontOf([...layers]), keyListeners);

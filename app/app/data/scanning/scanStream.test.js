@@ -62,3 +62,15 @@ test('a waiting scan stays with its screen when a dialog opens, and is refused i
   await late;
   assert.deepEqual(log, ['till a', 'refused']);
 });
+
+test('the backlog of a layer lasts until its last scan is dealt with', async () => {
+  const { log, stream, listener } = start();
+  stream.onScan(listener('till', SCREENS, { handle: async (text) => log.push(await nextTurn(text)) }));
+  assert.equal(stream.backlog(SCREENS), null);
+
+  ['first', 'second'].forEach((text) => stream.scan(text));
+  assert.equal(stream.backlog({ order: 1 }), null);
+  await stream.backlog(SCREENS);
+  assert.deepEqual(log, ['first', 'second']);
+  assert.equal(stream.backlog(SCREENS), null);
+});

@@ -7,6 +7,7 @@ import ActionButton from '../../components/ActionButton';
 import Notice from '../../components/Notice';
 import { dismissToast } from '../../components/toast';
 import { useAction } from '../../hooks/useAction';
+import { useAfterScans } from '../../hooks/useAfterScans';
 import { useFormat } from '../../hooks/useFormat';
 import { useLargeText } from '../../hooks/useLayout';
 import { useTypedKeys } from '../../hooks/useScan';
@@ -59,7 +60,8 @@ const CartFooter = ({ cart, onPay, onPaid, onDiscount }) => {
     return sale && onPaid(sale);
   });
 
-  useTypedKeys((key) => key === PAY_KEY && pay.run(false), { enabled: !isEmpty });
+  const handlePayKey = useAfterScans(() => pay.run(false));
+  useTypedKeys((key) => key === PAY_KEY && handlePayKey(), { enabled: !isEmpty });
 
   const approve = useAction(async (approval) => {
     setSubject(null);

@@ -14,6 +14,7 @@ import {
   scanPickLocation,
   setPickedQty,
 } from '../../../data/warehouse/picking.js';
+import { getPickOrder } from '../../../data/warehouse/pickOrders.js';
 import { useAction } from '../../../hooks/useAction';
 import { useData } from '../../../hooks/useData';
 import { useFormat } from '../../../hooks/useFormat';
@@ -24,6 +25,8 @@ import QuantityAndLots from '../lots/QuantityAndLots';
 import PickLineRow from './PickLineRow';
 import PickStep from './PickStep';
 import { usePickSubtitle } from './usePickSubtitle';
+
+const countShort = ({ lines }) => lines.filter(({ leftQty }) => leftQty !== '0').length;
 
 const PickRun = ({ order }) => {
   const { t } = useTranslation();
@@ -37,11 +40,14 @@ const PickRun = ({ order }) => {
   const [doubt, setDoubt] = useState(null);
   const { id: orderId, current, atLocationId } = order;
   const arrived = current?.locationId === atLocationId;
-  const shortCount = order.lines.filter(({ leftQty }) => leftQty !== '0').length;
+  const shortCount = countShort(order);
   const isEmpty = order.lines.every(({ roundQty }) => isZero(roundQty));
 
   const handleConfirm = () => confirmPick(data, { orderId });
-  const confirm = useAction(() => (shortCount > 0 ? setAsking(true) : handleConfirm()));
+  // Read afresh: the screen may not show the last scan yet.
+  const confirm = useAction(async () =>
+    countShort(await getPickOrder(data, orderId)) > 0 ? setAsking(true) : handleConfirm(),
+  );
   const choose = useAction(async (line) => {
     if (line.locationId === atLocationId) setTyping(line);
     else listRef.current.scrollToOffset({ offset: 0 });

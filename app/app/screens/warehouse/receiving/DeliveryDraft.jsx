@@ -7,7 +7,7 @@ import ChoiceField from '../../../components/ChoiceField';
 import LongList from '../../../components/LongList';
 import Notice from '../../../components/Notice';
 import Screen from '../../../components/Screen';
-import { unlistedLine } from '../../../data/warehouse/deliveries.js';
+import { getDelivery, unlistedLine } from '../../../data/warehouse/deliveries.js';
 import { forgetForm, readKeptForm } from '../../../data/warehouse/keptForm.js';
 import {
   discardDelivery,
@@ -65,13 +65,17 @@ const DeliveryDraft = ({ delivery }) => {
   // A scan always shows, whatever the filter.
   const shown = lines.filter((line) => ['all', statusOf(line)].includes(filter) || line.productId === lastId);
 
+  // Read afresh: the screen may not show the last scan yet.
+  const readLines = async () => (await getDelivery(data, deliveryId)).lines;
   const handleValidate = async (unchecked) => {
     const asSent = (line) => ({ ...line, lots: (unchecked === 'accept' && line.sentLots) || [] });
-    if (await mayReceive(lines.map((line) => (line.checked ? line : asSent(line))))) {
+    if (await mayReceive((await readLines()).map((line) => (line.checked ? line : asSent(line))))) {
       await validateDelivery(data, { deliveryId, unchecked });
     }
   };
-  const validate = useAction(() => (uncheckedCount > 0 ? setAsking(true) : handleValidate()));
+  const validate = useAction(async () =>
+    (await readLines()).every(({ checked }) => checked) ? handleValidate() : setAsking(true),
+  );
 
   const handleItem = async ({ product, qty, searched, unweighed, label }) => {
     const listed = lines.find(({ productId }) => productId === product.id);
