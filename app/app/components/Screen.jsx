@@ -60,7 +60,7 @@ const Screen = ({
         {!first && (
           <IconButton testID="back" icon="arrow-back" label={t('common.back')} onPress={navigation.goBack} />
         )}
-        <View className="min-w-[20%] flex-1 py-1.5">
+        <View className="min-w-20 flex-1 py-1.5">
           <Text
             role="heading"
             numberOfLines={2}

@@ -96,15 +96,15 @@ const CartMenu = ({ cart, onOpen, onClose }) => {
           onPress={() => setStep('abandon')}
         />
       )}
+      <BalanceMenuRows onOpen={onOpen} />
+      <EmptiesRow onPress={() => setStep('empties')} />
+      <LooseReturnRow cart={cart} hasLines={hasLines} onQuote={setReturning} />
       <ListRow
         icon="receipt-long"
         title={t('home.modules.SalesHistory')}
         onPress={() => handleGo('SalesHistory')}
       />
       <ListRow icon="payments" title={t('cashUp.title')} onPress={() => handleGo('CashUp')} />
-      <BalanceMenuRows onOpen={onOpen} />
-      <EmptiesRow onPress={() => setStep('empties')} />
-      <LooseReturnRow cart={cart} hasLines={hasLines} onQuote={setReturning} />
       <ListRow icon="switch-account" title={t('cashiers.change')} onPress={() => onOpen('cashier')} />
     </Dialog>
   );

@@ -9,10 +9,11 @@ import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 
-export const ParkedButton = ({ onPress }) => {
+/** With no cart parked, it shows `otherwise`. */
+export const ParkedButton = ({ onPress, otherwise = null }) => {
   const { t } = useTranslation();
   const { data: parked } = useLocalQuery(['parkedCarts'], listParkedCarts, ['parked']);
-  if (!parked?.length) return null;
+  if (!parked?.length) return otherwise;
 
   return (
     <Pressable

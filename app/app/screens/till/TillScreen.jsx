@@ -68,10 +68,12 @@ const Counter = memo(({ cart, onSold }) => {
     scanBehind(text, source);
   };
 
+  // A phone's header has room for one of these two, and the menu holds both.
+  const cashierButton = <CashierButton onPress={() => setDialog('cashier')} />;
   const actions = (
     <>
-      <CashierButton onPress={() => setDialog('cashier')} />
-      <ParkedButton onPress={() => setDialog('parked')} />
+      {wide && cashierButton}
+      <ParkedButton otherwise={wide ? null : cashierButton} onPress={() => setDialog('parked')} />
       <IconButton icon="more-vert" label={t('till.menu')} onPress={() => setDialog('menu')} />
     </>
   );
