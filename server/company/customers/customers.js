@@ -14,6 +14,7 @@ import { oldValues, recordAudit } from '../../core/audit/record.js';
 import { insertRows, selectByKeys } from '../../core/db/bulk.js';
 import { inCompany } from '../../core/feed/writeCompany.js';
 import { refuseIfChanged, refuseIfOwned } from '../../core/http/editing.js';
+import { keepFormerTerms } from './formerTerms.js';
 import { findPriceList } from './priceLists.js';
 
 /** The fields of a customer, and no other: an email that a source sends along is dropped here. */
@@ -40,7 +41,8 @@ export const getCustomers = async (db, ids) => {
 export const findCustomer = async (db, id) => (await getCustomers(db, [id])).get(id);
 
 /** Stores customers as they are given, in the company's write. Gives how many changed. */
-export const saveCustomers = async ({ trx, nextSeq }, customers) => {
+export const saveCustomers = async (company, customers) => {
+  const { trx, nextSeq } = company;
   const byId = new Map(customers.map((customer) => [customer.id, fieldsOf(customer)]));
   const stored = await getCustomers(trx, [...byId.keys()]);
   const rows = [...byId].flatMap(([id, fields]) => {
@@ -55,6 +57,14 @@ export const saveCustomers = async ({ trx, nextSeq }, customers) => {
     };
   });
   await insertRows(trx, 'customers', rows, { replaceOn: ['id'] });
+  const moved = [...stored.values()].filter(
+    ({ id, priceListId }) => priceListId && priceListId !== byId.get(id).priceListId,
+  );
+  await keepFormerTerms(
+    company,
+    'customer',
+    moved.map(({ id, priceListId }) => ({ ownerId: id, terms: priceListId })),
+  );
   return rows.length;
 };
 

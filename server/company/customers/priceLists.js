@@ -5,6 +5,7 @@ import { insertRows } from '../../core/db/bulk.js';
 import { inCompany } from '../../core/feed/writeCompany.js';
 import { refuseIfChanged, refuseIfOwned } from '../../core/http/editing.js';
 import { groupBy } from '../../core/lists.js';
+import { keepFormerTerms } from './formerTerms.js';
 
 const termsOf = ({ name, currency, includesTax, percentOff }) => ({
   name: plainText(name),
@@ -65,7 +66,14 @@ const changedPrices = async (db, { id, prices }) => {
 };
 
 // A product's prices are a row of the feed, so that one new price doesn't send the whole list to every till.
-const store = async ({ trx, nextSeq }, record, changed) => {
+const store = async (company, record, changed) => {
+  const { trx, nextSeq } = company;
+  const replaced = await findPriceList(trx, record.id);
+  if (replaced) {
+    const rows = changed.map(({ productId, before }) => ({ ownerId: record.id, productId, terms: before }));
+    await keepFormerTerms(company, 'list', [{ ownerId: record.id, terms: replaced }]);
+    await keepFormerTerms(company, 'prices', rows);
+  }
   const prices = changed.map(({ productId, rows }) => ({
     list_id: record.id,
     product_id: productId,

@@ -2,8 +2,16 @@ import { insertRows } from '../../core/db/bulk.js';
 import { writeCompany } from '../../core/feed/writeCompany.js';
 
 // Until every till had sent its sales again, a restored card could be spent a second time. No device can send a
-// customer or a manager's block again at all.
-const TABLES = ['customers', 'balances', 'balance_entries', 'balance_holds'];
+// customer, their price list or a manager's block again at all.
+const TABLES = [
+  'customers',
+  'price_lists',
+  'list_prices',
+  'former_terms',
+  'balances',
+  'balance_entries',
+  'balance_holds',
+];
 
 export const readBalanceTables = async (db) => {
   const tables = {};

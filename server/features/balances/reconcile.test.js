@@ -115,7 +115,7 @@ for (const seed of [1, 2, 3]) {
   });
 }
 
-test('a restore keeps today’s customers, balances and blocks, and the replays book nothing twice', async (t) => {
+test('a restore keeps today’s customers, price lists, balances and blocks, and the replays book nothing twice', async (t) => {
   const { till, server, put, firm, balanceOf, flags, manager } = await openBalanceShop(t, {
     persistent: true,
   });
@@ -124,7 +124,9 @@ test('a restore keeps today’s customers, balances and blocks, and the replays 
   const file = join(server.storage.config.data, 'before.backup');
   await backUp(server.storage.config, file);
 
-  await put('customers/late', { ...firm, name: 'Tardif' });
+  const prices = [{ productId: 'mai-101', price: '1.6', minQty: '0' }];
+  await put('price-lists/late', { name: 'Tardif', currency: 'EUR', includesTax: true, prices });
+  await put('customers/late', { ...firm, name: 'Tardif', priceListId: 'late' });
   await till.addPens(20);
   await till.payWith(card, '40.00');
   await till.sync();
@@ -136,6 +138,7 @@ test('a restore keeps today’s customers, balances and blocks, and the replays 
 
   assert.equal((await balanceOf(card.balanceId)).amount, '10.00');
   assert.equal((await manager.get('/stores/store-1/customers/late')).data.name, 'Tardif');
+  assert.deepEqual((await manager.get('/stores/store-1/price-lists/late')).data.prices, prices);
   for (let round = 0; round < 2; round += 1) await till.sync();
   const { amount, isBlocked } = await till.balance('giftCard', card.balanceId);
   assert.deepEqual([amount, isBlocked], ['10.00', true]);

@@ -57,13 +57,14 @@ const linesAboveDue = (lines, due, kind) => {
 };
 
 /** What the promotions that the sale names, and its customer's prices, take off its own list prices. */
-const dueLines = async (write, sale, promotions, products) => {
-  const listPrices = await customerPricesOf(write, sale);
+const dueLines = async (write, sale, promotions, products, since) => {
+  const listPrices = await customerPricesOf(write, sale, since);
   const lines = sale.lines.map((line, place) => {
     const { productId, kind, qty, unit, unitPrice, taxRate, stockQty, hasOwnPrice } = line;
-    const [listed, claimed] = [listPrices[place], line.customerPrice];
-    // A list's price that has fallen since takes nothing from a promotion that was the better one.
-    const customerPrice = listed && claimed && new Decimal(claimed).gt(listed) ? claimed : listed;
+    const claimed = line.customerPrice;
+    const listed = claimed || ofKind(line, 'customerPrice').length > 0 ? listPrices[place] : undefined;
+    // A list's price that has fallen or begun since takes nothing from a promotion that was the better one.
+    const customerPrice = listed && new Decimal(claimed ?? 0).gt(listed) ? claimed : listed;
     const { category } = products.get(productId) ?? {};
     return { productId, kind, category, qty, unit, unitPrice, taxRate, stockQty, hasOwnPrice, customerPrice };
   });
@@ -84,6 +85,7 @@ export const savingDoubts = async (write, sale, products, since) => {
     sale,
     named.filter((each) => !isMarkdownKey(each)),
     products,
+    since,
   );
   const doubted = [
     ['promotion_not_in_force', 'promotion', linesAboveDue(sale.lines, due, 'promotion')],

@@ -7,6 +7,9 @@ import { changeProducts } from '../../company/products/products.js';
 import { changePromotion, removeMarkdownKey, removePromotion } from '../../company/promotions/promotions.js';
 import { writeStore } from '../../core/db/writeStore.js';
 import { withVersion } from '../../core/http/editing.js';
+import { findCustomer, saveCustomers } from '../../company/customers/customers.js';
+import { getPriceList, savePriceLists } from '../../company/customers/priceLists.js';
+import { inCompany } from '../../core/feed/writeCompany.js';
 
 const MINUTE_MS = 60_000;
 
@@ -74,6 +77,30 @@ test("a customer's price is held to that customer's list", async (t) => {
   for (const [lines, customerId] of forged)
     assert.deepEqual(await flagsAfter(lines, { customerId }), ['customer_price_not_in_force']);
 });
+
+for (const [what, changeIt] of Object.entries({
+  'a price goes up': (company, list) =>
+    savePriceLists(company, [{ ...list, prices: [{ productId: 'mai-101', price: '1.90' }] }]),
+  'the list is removed': (company) => savePriceLists(company, [], { complete: true }),
+  'the customer loses the list': async (company) =>
+    saveCustomers(company, [{ ...(await findCustomer(company.trx, 'bistrot')), priceListId: null }]),
+})) {
+  test(`when ${what}, a customer's former price is flagged only in carts that began later`, async (t) => {
+    const { server, flagsAfter, change, at } = await openSales(t);
+    const before = at(-MINUTE_MS);
+    const list = await getPriceList(server.db, 'restaurateurs');
+    await change((write) => inCompany(write, (company) => changeIt(company, list)));
+    server.clock.advance(DAY_MS / 4);
+    const flagsAt = (startedAt, amount, price) =>
+      flagsAfter([taking('mai-101', [customerPrice(amount)], { customerPrice: price })], {
+        customerId: 'bistrot',
+        startedAt,
+      });
+    assert.deepEqual(await flagsAt(before, '0.30', '1.70'), []);
+    assert.deepEqual(await flagsAt(before, '0.50', '1.50'), ['customer_price_not_in_force']);
+    assert.deepEqual(await flagsAt(at(-MINUTE_MS), '0.30', '1.70'), ['customer_price_not_in_force']);
+  });
+}
 
 test('a cart begun on the last day of a promotion is paid after midnight with no flag', async (t) => {
   const { flagsAfter, change } = await openSales(t);
