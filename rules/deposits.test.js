@@ -77,6 +77,14 @@ test('an invoice and its credit note show a deposit at 0%, with the reason', () 
   assert.deepEqual([credit.taxes, credit.total], [invoice.taxes, invoice.total]);
 });
 
+test('an invoice with goods at 0% and a deposit gives both reasons', () => {
+  const sale = sell(STORE, [{ ...BEERS, taxRate: '0' }]);
+  const { taxes, vatExemption } = invoiceAmounts(sale, 'Article 261 du CGI');
+  assert.deepEqual(taxes, [{ rate: '0', net: '16.20', tax: '0.00' }]);
+  assert.match(vatExemption, /^Article 261 du CGI ; sommes hors du champ/);
+  assert.match(invoiceAmounts(sale, null).vatExemption, /^taux zéro ; sommes hors du champ/);
+});
+
 test('deposits are paid in full, and returns of one piece at a time add up to the sale and its tax', () => {
   const cents = (range) => fc.integer(range).map((minor) => fromMinor(minor, 'EUR'));
   const anyLine = fc.record({

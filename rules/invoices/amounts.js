@@ -29,7 +29,8 @@ const toLine = ({ name, sku, productId, qty, taxRate, ...line }, price, discount
 const NO_TURNOVER = 'sommes hors du champ de la TVA (consignes, cartes cadeaux)';
 
 // EN 16931 wants every line in the tax table, so what is no turnover joins the row at 0%.
-const withApartAtZero = ({ lines, taxes, total }) => {
+// That row has one reason, which must then name the goods' own as well.
+const withApartAtZero = ({ lines, taxes, total }, reasonWithGoods) => {
   const apart = amountsApart({ lines, currency: INVOICE_CURRENCY });
   if (apart.length === 0) return { taxes, total };
   const atZero = taxes.find(({ rate }) => isZero(rate));
@@ -37,7 +38,7 @@ const withApartAtZero = ({ lines, taxes, total }) => {
   return {
     taxes: [{ rate: '0', net, tax: '0' }, ...taxes.filter((row) => row !== atZero)],
     total,
-    vatExemption: atZero ? undefined : NO_TURNOVER,
+    vatExemption: atZero ? reasonWithGoods : NO_TURNOVER,
   };
 };
 
@@ -60,9 +61,9 @@ const withTotals = (lines, { taxes, total, vatExemption }, reason) => ({
 
 /**
  * A sale's figures before tax: `{ lines, adjustments, taxes, net, tax, total }`. For each rate, the lines and the
- * signed adjustment add up to the receipt's net.
+ * signed adjustment add up to the receipt's net. `exemption` is why the store's goods at 0% bear no VAT.
  */
-export const invoiceAmounts = (sale) => {
+export const invoiceAmounts = (sale, exemption) => {
   const lines = sale.lines.map((line) => {
     const discount = line.lineDiscount ?? 0;
     if (sale.taxMode === 'exclusive' || !isTurnover(line)) return toLine(line, line.unitPrice, discount);
@@ -71,7 +72,7 @@ export const invoiceAmounts = (sale) => {
   });
   return withTotals(
     lines,
-    withApartAtZero(sale),
+    withApartAtZero(sale, `${exemption ?? 'taux zéro'} ; ${NO_TURNOVER}`),
     new Decimal(sale.cartDiscount ?? 0).gt(0) ? 'discount' : 'rounding',
   );
 };

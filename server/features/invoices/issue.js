@@ -178,6 +178,11 @@ export const issueInvoice = async (write, { saleId, buyer, neverInvoiced, author
     cashRounding: cashRoundingOf(sale),
     onAccount: stillDue(store, sale),
   };
-  const invoice = await storeDocument(write, sold, { ...content, ...invoiceAmounts(sale) }, author);
+  const invoice = await storeDocument(
+    write,
+    sold,
+    { ...content, ...invoiceAmounts(sale, content.vatExemption) },
+    author,
+  );
   await issueCredits(write, invoice, { sale, linked }, 0);
 };
