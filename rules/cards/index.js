@@ -72,6 +72,17 @@ export const cardRefundOutcomes = (linked, requests) => {
 export const cardCorrections = (linked, requests) =>
   cardRefundOutcomes(linked, requests).filter(({ correction }) => new Decimal(correction).gt(0));
 
+/** What leaves the takings for those of a sale's card payments that the terminal declined after a slip said paid. */
+export const unpaidCorrections = (sale, paymentIds) =>
+  sale.payments
+    .filter(({ id, status }) => status === 'approved' && paymentIds.includes(id))
+    .map(({ id, amount }) => ({
+      record: sale,
+      paymentId: id,
+      correction: toAmount(new Decimal(amount).neg(), sale.currency),
+      reason: 'unpaid',
+    }));
+
 /** Statuses in which a refund request still needs someone. `queued` exists on devices only. */
 export const UNSETTLED_REFUNDS = Object.freeze(['queued', 'open', 'held', 'running', 'unknown']);
 

@@ -48,8 +48,8 @@ export const SPANS = Object.freeze({ day: 10, month: 7, year: 4 });
 
 /**
  * A store's totals by `day`, `month` or `year` over the days `from` to `to`, oldest first. `perpetualTotal` is all
- * that the store ever took up to the last of each period's days. `card` holds the `cardCorrections`: refunds
- * that were booked and are never made. `refundedTwice` was booked as paid out for goods that had come back already.
+ * that the store ever took up to the last of each period's days. `card` holds the `cardCorrections`: what
+ * was booked on cards and never moved. `refundedTwice` was booked as paid out for goods that had come back already.
  */
 export const readTotals = async ({ db, registry }, store, { by = 'day', from = '0000', to = '9999' }) => {
   const days = await storedDays(db, store.id)

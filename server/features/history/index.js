@@ -4,6 +4,7 @@ import { Code, Day, Id, oneOf } from '../../../rules/schemas/common.js';
 import { inStore, storesOf } from '../../core/http/access.js';
 import { pageOf, pageQuery } from '../../core/http/paging.js';
 import { entriesOfSale } from '../../core/ledger/entries.js';
+import { unpaidCards } from '../cards/corrections.js';
 import { saleHoldingVoucher } from '../sales/vouchers.js';
 import { listDays, readDay } from './days.js';
 import { listSales } from './listSales.js';
@@ -44,11 +45,22 @@ const routes = (api, { db }) => {
         summary: 'List the business days that have ledger entries, with the position of the latest',
         params: Type.Object({ id: Id }),
         querystring: filters({ from: Day, to: Day }),
-        response: { 200: Type.Object({ days: Type.Array(Type.Object({ day: Day, seq: Type.Integer() })) }) },
+        response: {
+          200: Type.Object({
+            days: Type.Array(Type.Object({ day: Day, seq: Type.Integer() })),
+            unpaidCards: Type.Array(Type.Object({ saleId: Type.String(), paymentId: Type.String() })),
+          }),
+        },
       },
       config,
     },
-    async ({ params, query }) => ({ days: await listDays(db, params.id, query) }),
+    async ({ params, query }) => ({
+      days: await listDays(db, params.id, query),
+      unpaidCards: (await unpaidCards(db, params.id)).map(({ record, paymentId }) => ({
+        saleId: record.id,
+        paymentId,
+      })),
+    }),
   );
 
   api.get(

@@ -1,19 +1,17 @@
 import { fromMinor, sumByTender } from '../../../rules/index.js';
 import { listUsers } from '../../company/staff/users.js';
 import { groupBy } from '../../core/lists.js';
-import { correctionsByDay } from '../cards/corrections.js';
+import { readCardCorrections } from '../cards/corrections.js';
 import { addUp, readSums, readSumsByDay } from './sums.js';
 
 const TAKEN_BACK = ['return', 'looseReturn'];
 
 const having = (rows, ...details) => rows.filter(({ detail }) => details.includes(detail));
 
-const readCorrected = async (db, stores, { from, to }) => {
-  let corrected = 0;
-  for (const store of stores)
-    for (const [day, minor] of await correctionsByDay(db, store))
-      if (day >= from && day <= to) corrected += minor;
-  return corrected;
+const readCorrections = async (db, stores, { from, to }) => {
+  const corrections = [];
+  for (const store of stores) corrections.push(...(await readCardCorrections(db, store)));
+  return corrections.filter(({ day }) => day >= from && day <= to);
 };
 
 const byCashier = (rows, users, amount) => {
@@ -40,7 +38,10 @@ export const salesReport = async (db, { stores, currency, period }) => {
 
   const [hours, rates, gaps] = [await read('hour'), await read('rate'), await read('gap')];
   const days = await readSumsByDay(db, storeIds, 'hour', period);
-  const corrected = await readCorrected(db, stores, period);
+  const corrections = await readCorrections(db, stores, period);
+  const corrected = addUp(corrections, 'minor');
+  // The total already counts a doubled refund once.
+  const beyondTotal = corrections.filter(({ reason }) => reason !== 'doubled');
   const tenders = [...(await read('tender')), { name: 'card', amount_minor: corrected }];
   const gap = (wanted) => addUp(gaps.filter(({ name }) => name === wanted));
 
@@ -59,6 +60,7 @@ export const salesReport = async (db, { stores, currency, period }) => {
     moved: amount(addUp(tenders)),
     cashRounding: amount(gap('rounding')),
     cardCorrections: amount(corrected),
+    correctedTotal: amount(addUp(hours) + addUp(beyondTotal, 'minor')),
     refundedTwice: amount(gap('twice')),
     tillTotal: amount(addUp(hours) - gap('twice')),
     days: [...groupBy(days, ({ day }) => day)].map(([day, rows]) => ({ day, ...takings(rows) })),

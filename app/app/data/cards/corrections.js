@@ -1,4 +1,5 @@
-import { cardCorrections } from '../../../../rules/index.js';
+import { canonical, cardCorrections, unpaidCorrections } from '../../../../rules/index.js';
+import { readMeta, writeMeta } from '../db/meta.js';
 import { readSaleWithLinked } from '../ledger/readSaleWithLinked.js';
 import { refundsOfSale } from './refundList.js';
 
@@ -17,6 +18,26 @@ export const readCardCorrections = async (data) => {
   for (const { sale_id: saleId } of await data.db.all(OVERBOOKED_SALES, [storeId])) {
     const { linked } = await readSaleWithLinked(data.db, storeId, saleId);
     corrections.push(...cardCorrections(linked, await refundsOfSale(data, saleId)));
+  }
+  return corrections;
+};
+
+const unpaidKey = (storeId) => `unpaidCards.${storeId}`;
+
+/** Keeps the server's list of the card payments that a terminal declined after a slip said paid. */
+export const saveUnpaidCards = async (tx, storeId, cards) => {
+  if (canonical(await readMeta(tx, unpaidKey(storeId), [])) === canonical(cards)) return;
+  await writeMeta(tx, unpaidKey(storeId), cards);
+  tx.touch('ledger');
+};
+
+/** The `unpaidCorrections` of every sale of the store that the device holds. Topic: `ledger`. */
+export const readUnpaidCards = async (data) => {
+  const storeId = data.storeId();
+  const corrections = [];
+  for (const { saleId, paymentId } of await readMeta(data.db, unpaidKey(storeId), [])) {
+    const found = await readSaleWithLinked(data.db, storeId, saleId);
+    if (found) corrections.push(...unpaidCorrections(found.sale, [paymentId]));
   }
   return corrections;
 };

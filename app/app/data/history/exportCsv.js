@@ -10,7 +10,7 @@ import {
   sum,
   toAmount,
 } from '../../../../rules/index.js';
-import { readCardCorrections } from '../cards/corrections.js';
+import { readCorrections } from './corrections.js';
 import { listTenders, readPage, standingOfRow } from './list.js';
 import { mergeOtherTills } from './merge.js';
 import { asText, BYTE_ORDER_MARK, DIALECTS, toCsvLines } from './spreadsheet.js';
@@ -49,17 +49,17 @@ const linesOf = (row, { store, language, point, word, nameOf, corrections, metho
     asText(record.cancelReason ?? record.reason),
     asText(record.approval && nameOf(record.approval.approverId)),
   ];
-  const correctionCells = ({ correction, request, reason }) => {
+  const correctionCells = (correction) => {
+    const figures = ['total', 'net', 'tax', 'card'].filter((column) => correction[column]);
     const filled = {
       date,
       time,
       number: asText(record.number),
       kind: word('kinds.correction'),
       saleNumber: asText(record.saleNumber),
-      total: figure(correction),
-      card: figure(correction),
+      ...Object.fromEntries(figures.map((column) => [column, figure(correction[column])])),
       currency: record.currency,
-      reason: reason === 'waived' ? asText(request.note) : '',
+      reason: asText(correction.note),
     };
     return columnsOf(methods).map((column) => filled[column] ?? '');
   };
@@ -87,7 +87,7 @@ export const exportCsv = async (data, filter, { language, word, nameOf, write, a
   if (!hasRole(user, ACCESS.management)) throw new Refusal('forbidden');
   if (!allowPartial && !(await isMerged(data, filter))) return null;
   const { point } = DIALECTS[language];
-  const corrections = await readCardCorrections(data);
+  const corrections = await readCorrections(data, filter);
   const methods = await listTenders(data);
   const toLines = (rows) => toCsvLines(rows, language);
 

@@ -1,4 +1,5 @@
 import { Refusal } from '../../../../rules/index.js';
+import { saveUnpaidCards } from '../cards/corrections.js';
 import { storeEntries } from '../ledger/storeEntry.js';
 import { addDays, today } from './periods.js';
 
@@ -23,7 +24,8 @@ const mergeDay = async (data, store, { day, after, signal }) => {
 export const mergeOtherTills = async (data, { from, to }, signal) => {
   const store = data.store();
   const params = { from: from ?? addDays(today(data), -MERGED_DAYS), to };
-  const { days } = await data.api({ url: `${ledgerUrl(store)}/days`, params, signal });
+  const { days, unpaidCards } = await data.api({ url: `${ledgerUrl(store)}/days`, params, signal });
+  await data.db.transaction((tx) => saveUnpaidCards(tx, store.id, unpaidCards));
   const marks = await data.db.all(
     'SELECT day, seq FROM history_merged_days WHERE store_id = ? AND day >= ?',
     [store.id, params.from],

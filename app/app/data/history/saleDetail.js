@@ -6,6 +6,7 @@ import {
   whyNotCancel,
   whyNotReturn,
 } from '../../../../rules/index.js';
+import { readUnpaidCards } from '../cards/corrections.js';
 import { refundsOfSale } from '../cards/refundList.js';
 import { readSaleWithLinked } from '../ledger/readSaleWithLinked.js';
 import { syncStateOf } from '../outbox/queue.js';
@@ -51,6 +52,7 @@ const readTimeline = async (data, sale, linked) => {
   const logged = await data.db.all('SELECT id, action, user_id, at FROM audit_entries WHERE entity_id = ?', [
     sale.id,
   ]);
+  const unpaid = (await readUnpaidCards(data)).filter(({ record }) => record.id === sale.id);
   const { approval } = sale;
   // Another till's clock may be behind, but nothing is taken back before it is sold.
   const orderOf = ({ type, at }) =>
@@ -60,6 +62,12 @@ const readTimeline = async (data, sale, linked) => {
       ? [{ key: 'discount', type: 'discount', at: approval.at, userId: approval.approverId }]
       : []),
     entryEvent({ kind: 'sale', record: sale }),
+    ...unpaid.map(({ paymentId, correction, reason }) => ({
+      key: paymentId,
+      type: 'correction',
+      at: sale.createdAt,
+      correction: { amount: correction, reason, number: sale.number },
+    })),
     ...linked.flatMap((entry) => takeBackEvents(entry, outcomes)),
     ...logged
       .filter(

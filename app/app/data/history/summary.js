@@ -1,6 +1,6 @@
 import { fromMinor, minorInStore, sumByTender } from '../../../../rules/index.js';
-import { readCardCorrections } from '../cards/corrections.js';
 import { IN_LIST, joinParts } from '../db/bulk.js';
+import { readCorrections } from './corrections.js';
 import { conditionsOf, matchingRows, rangeOf } from './filter.js';
 import { planSearch, stopIfAborted } from './search.js';
 
@@ -60,8 +60,8 @@ const readSums = async (data, storeId, { filter, search }, signal) => {
 };
 
 /** A correction counts wherever the entry that it corrects does: one more sum for each that the filter keeps. */
-const readCorrections = async (data, store, { filter, search }) => {
-  const corrections = await readCardCorrections(data);
+const sumCorrections = async (data, store, { filter, search }) => {
+  const corrections = await readCorrections(data, filter);
   if (corrections.length === 0) return [];
   const ids = JSON.stringify(corrections.map(({ record }) => record.id));
   const named = [`h.position IN (SELECT position FROM ledger WHERE id ${IN_LIST})`, ids];
@@ -71,20 +71,20 @@ const readCorrections = async (data, store, { filter, search }) => {
     `SELECT hour, (SELECT id FROM ledger WHERE ledger.position = h.position) AS id FROM ${source}`,
     params,
   );
-  return corrections.flatMap(({ record, correction }) => {
-    const minor = minorInStore(store, record, correction);
+  return corrections.flatMap(({ record, total, card }) => {
+    const [takings, tendered] = [total, card].map((amount) => minorInStore(store, record, amount));
     const entry = kept.find(({ id }) => id === record.id);
-    return entry
-      ? [{ hour: entry.hour, takings: minor, method: 'card', tendered: minor, corrected: minor }]
-      : [];
+    const sums = { takings, method: 'card', tendered, corrected: tendered, paid_twice: takings - tendered };
+    return entry ? { hour: entry.hour, ...sums } : [];
   });
 };
 
 const addUp = (rows, column) => rows.reduce((sum, row) => sum + (row[column] ?? 0), 0);
 
 /**
- * What the entries of a filter add up to. `sold`, `refunded` and the card refunds that are never made (`corrected`)
- * make up the `takings`; cash rounding is in the `tenders` only.
+ * What the entries of a filter add up to. `sold`, `refunded`, what was booked on cards and never moved (`corrected`)
+ * and what two tills both handed back (`paidTwice`) make up the `takings`. The `tenders` are what really moved:
+ * `takings + cashRounding - paidTwice`.
  * `hours` has the takings of each hour of the store's clock in which something happened.
  * `signal` gives up a long search.
  */
@@ -94,7 +94,7 @@ export const summarize = async (data, filter, signal) => {
   const wanted = { filter, search: await planSearch(data, filter.search) };
   const sums = [
     ...(await readSums(data, id, wanted, signal)),
-    ...(await readCorrections(data, store, wanted)),
+    ...(await sumCorrections(data, store, wanted)),
   ];
   const hours = [...new Set(sums.map(({ hour }) => hour))].sort((a, b) => a - b);
   const sumsOf = (hour) => sums.filter((row) => row.hour === hour);
@@ -105,11 +105,12 @@ export const summarize = async (data, filter, signal) => {
     saleCount: total('sale_count'),
     refundCount: total('refund_count'),
     sold: amount(total('sold')),
-    refunded: amount(total('takings') - total('sold') - total('corrected')),
+    refunded: amount(total('takings') - total('sold') - total('corrected') - total('paid_twice')),
     corrected: amount(total('corrected')),
+    paidTwice: amount(total('paid_twice')),
     takings: amount(total('takings')),
     tenders: sumByTender(tendered, amount),
-    cashRounding: amount(total('tendered') - total('takings')),
+    cashRounding: amount(total('tendered') - total('takings') + total('paid_twice')),
     hours: hours.map((hour) => ({ hour, takings: amount(addUp(sumsOf(hour), 'takings')) })),
   };
 };

@@ -8,6 +8,9 @@ import { askCard, chargeCard, recordSlip } from '../cards/payments.js';
 import { listRefunds } from '../cards/refundList.js';
 import { closeTill } from '../cashUp/operations.js';
 import { readOpenTill } from '../cashUp/reports.js';
+import { mergeOtherTills } from '../history/merge.js';
+import { readSaleDetail } from '../history/saleDetail.js';
+import { summarize } from '../history/summary.js';
 import { openCart } from './cart.js';
 import { awaitsTerminal, setAsideCards } from './cardFollowing.js';
 import { listParkedCarts } from './savedCarts.js';
@@ -103,6 +106,35 @@ test('a card that the terminal declines after a slip said yes is owed again', as
   await answer('decline');
   await cart.followCards();
   assert.equal(cart.state.getState().settlement.remaining, '30.00');
+});
+
+test('a card that is declined after its sale was finished leaves the takings, here and on the server', async (t) => {
+  const { server, data, cart, answer, readSlipOffline } = await stallCard(t, { amount: '10.00' });
+  await readSlipOffline('approved');
+  const { sale } = await cart.payCash('20');
+  await data.sync.once();
+  await answer('decline');
+  await mergeOtherTills(data, {});
+
+  const { sold, corrected, takings, tenders } = await summarize(data, {});
+  assert.deepEqual([sold, corrected, takings, tenders.card], ['30.00', '-10.00', '20.00', '0.00']);
+  const { timeline } = await readSaleDetail(data, sale.id);
+  assert.equal(timeline.find(({ correction }) => correction).correction.reason, 'unpaid');
+  const manager = await server.signIn('manager');
+  const [{ period, card }] = (await manager.get('/stores/store-1/totals')).data.totals;
+  const report = (await manager.get('/reports/sales', { from: period, to: period })).data;
+  assert.deepEqual([card, report.tenders.card, report.correctedTotal], ['0.00', '0.00', '20.00']);
+});
+
+test('a card that is declined while its cart is still open corrects nothing', async (t) => {
+  const { data, cart, answer, readSlipOffline } = await stallCard(t, { amount: '10.00' });
+  await readSlipOffline('approved');
+  await answer('decline');
+  await cart.followCards();
+  await cart.payCash('30');
+  await data.sync.once();
+  await mergeOtherTills(data, {});
+  assert.equal((await summarize(data, {})).takings, '30.00');
 });
 
 test('the refund of a card that turns out never to have paid waits for a manager', async (t) => {

@@ -82,8 +82,11 @@ export default {
       title: 'Card takings corrected',
       waived: '{{amount}} of {{number}} is not refunded: nothing was due.',
       doubled: '{{amount}} of {{number}} is not refunded: it had been asked back already.',
-      total: 'Card refunds not made',
-      included: 'Includes {{amount}} of card refunds not made.',
+      unpaid: '{{amount}} on {{number}}: the terminal declined the card after its slip was recorded.',
+      total: 'Card corrections',
+      included: 'Includes {{amount}} of card corrections.',
+      paidTwice: 'Refunded twice',
+      paidTwiceNote: '{{amount}} was refunded twice, by two tills. The takings count it once.',
     },
     causes: { cancellation: 'Cancellation', return: 'Return', cart: 'Unfinished sale' },
     statuses: {

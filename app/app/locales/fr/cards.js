@@ -85,8 +85,12 @@ export default {
       title: 'Recette carte corrigée',
       waived: '{{amount}} de {{number}} sans remboursement : rien n’était dû.',
       doubled: '{{amount}} de {{number}} sans remboursement : la demande existait déjà.',
-      total: 'Remboursements carte non effectués',
-      included: 'Dont {{amount}} de remboursements carte non effectués.',
+      unpaid: '{{amount}} sur {{number}} : le terminal a refusé la carte après la saisie de son ticket.',
+      total: 'Corrections carte',
+      included: 'Dont {{amount}} de corrections carte.',
+      paidTwice: 'Remboursé deux fois',
+      paidTwiceNote:
+        '{{amount}} remboursés deux fois, par deux caisses. La recette ne les compte qu’une fois.',
     },
     causes: { cancellation: 'Annulation', return: 'Retour', cart: 'Vente non conclue' },
     statuses: {

@@ -11,7 +11,7 @@ import HourChart from './HourChart';
 const SummaryPane = ({ summary }) => {
   const { t } = useTranslation();
   const { money } = useFormat();
-  const { saleCount, sold, refunded, corrected, takings, cashRounding, hours } = summary;
+  const { saleCount, sold, refunded, corrected, paidTwice, takings, cashRounding, hours } = summary;
   const [best] = [...hours].sort((a, b) => new Decimal(b.takings).cmp(a.takings));
 
   return (
@@ -34,6 +34,9 @@ const SummaryPane = ({ summary }) => {
           <FigureRow label={t('history.sold')} value={money(sold)} />
           <FigureRow label={t('history.refunded')} value={money(refunded)} />
           {!isZero(corrected) && <FigureRow label={t('refunds.correction.total')} value={money(corrected)} />}
+          {!isZero(paidTwice) && (
+            <FigureRow label={t('refunds.correction.paidTwice')} value={money(paidTwice)} />
+          )}
           <FigureRow strong label={t('history.takings')} value={money(takings)} />
           {!isZero(cashRounding) && (
             <FigureRow label={t('history.cashRounding')} value={money(cashRounding)} />

@@ -11,7 +11,7 @@ import { useFormat } from '../../hooks/useFormat';
 const Takings = ({ summary, isAdding }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { saleCount, refundCount, takings, tenders, corrected } = summary;
+  const { saleCount, refundCount, takings, tenders, corrected, paidTwice } = summary;
   const figure = `tabular-nums ${isAdding ? 'text-muted' : 'text-ink'}`;
 
   return (
@@ -40,6 +40,11 @@ const Takings = ({ summary, isAdding }) => {
       {!isZero(corrected) && (
         <Text className="text-sm text-muted">
           {t('refunds.correction.included', { amount: format.money(corrected) })}
+        </Text>
+      )}
+      {!isZero(paidTwice) && (
+        <Text className="text-sm text-muted">
+          {t('refunds.correction.paidTwiceNote', { amount: format.money(paidTwice) })}
         </Text>
       )}
     </View>
