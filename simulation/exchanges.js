@@ -8,7 +8,7 @@ export const noteFinishedExchanges = ({ exchanges, model: { carts, takeBacks } }
   }
 };
 
-/** What an exchange takes from its return is what pays its sale, and no money moves both ways. */
+/** What an exchange takes from its return is what pays its sale, and no money moves both ways. An account is no money. */
 export function* checkExchanges({ exchanges, model }, { tenders }) {
   const through = (id, isWanted) =>
     tenders
@@ -18,7 +18,9 @@ export function* checkExchanges({ exchanges, model }, { tenders }) {
     if (!model.takeBacks.has(id)) continue;
     const [out, paid] = [id, cartId].map((entry) => through(entry, (method) => method === 'exchange'));
     if (out + paid !== 0) yield `money: the exchange ${cartId} took ${-out} and paid ${paid}`;
-    const moved = [id, cartId].map((entry) => through(entry, (method) => method !== 'exchange'));
+    const moved = [id, cartId].map((entry) =>
+      through(entry, (method) => !['exchange', 'account'].includes(method)),
+    );
     if (!moved.includes(0)) yield `money: the exchange ${cartId} moved more than its difference`;
   }
 }

@@ -6,11 +6,15 @@ import { tenderOf } from '../tenders.js';
 const amountOf = (list) => sum(list.map(({ amount }) => amount));
 const isCash = ({ method }) => tenderOf(method).givesChange;
 
-// A meal voucher goes back as itself, or an exchange would let it pay for goods that it may not.
-const isCredit = ({ method }) => method !== 'mealVoucher';
+// A meal voucher goes back as itself, or an exchange would let it pay for goods that it may not. So does what
+// was put on account: nobody has paid it, and the return's credit note cancels the invoice that asked for it.
+const isCredit = ({ method }) => !['mealVoucher', 'account'].includes(method);
 
 /** What a quoted return is worth towards new goods. */
 export const exchangeCredit = ({ refunds }) => amountOf(refunds.filter(isCredit));
+
+/** The refunds of a quoted return that go back as they are, whatever the new goods cost. */
+export const refundsApart = ({ refunds }) => refunds.filter((refund) => !isCredit(refund));
 
 /**
  * Spends a quoted return on goods that cost `total`. Gives the return's `refunds` and `cashRounding` as they then

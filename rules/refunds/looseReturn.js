@@ -5,8 +5,8 @@ import { paidShares } from './shares.js';
 // A loose return takes back goods that come without a receipt. It belongs to no sale, and only ever gives store credit.
 
 /** The figures of a loose return: the goods of a `priced` cart, at what they would sell for now. */
-export const priceLooseReturn = ({ id, priced, currency, restock }) => {
-  const shares = paidShares({ ...priced, currency });
+export const priceLooseReturn = ({ id, priced, store: { currency, taxMode }, restock }) => {
+  const shares = paidShares({ ...priced, currency, taxMode });
   return {
     id,
     lines: priced.lines.map((line, place) => ({

@@ -19,7 +19,7 @@ const createCart = async (data, store) => {
   const reprice = repricing(data, core);
   const goods = goodsActions(core);
   const tenders = tenderActions(data, core);
-  const { readPriceOf, renewCustomer, ...customer } = customerActions(data, core);
+  const { readPriceOf, renewCustomer, forCustomer, ...customer } = customerActions(data, core);
   // Both take their turns at once, so nothing comes between a price's reading and its use.
   const priced = (productId, action) =>
     Promise.all([readPriceOf(productId), action()]).then(([, outcome]) => outcome);
@@ -52,7 +52,7 @@ const createCart = async (data, store) => {
     ...markdownActions(core),
     ...tenders,
     payFromBalance: (tender) => tenders.payFromBalance(tender).finally(releaseHolds),
-    ...exchangeActions(core),
+    ...exchangeActions(core, forCustomer),
     ...looseReturnActions(core),
     ...parking,
     resume: async (cartId) => {

@@ -48,6 +48,12 @@ export const customerActions = (data, { state, inTurn, commit, price, store, tod
         await save(await withCustomer(cart, customer), action, { customerId: id, name });
       }),
 
+    /** The cart with that customer, unless it has one already or they no longer buy here. */
+    forCustomer: async (cart, customerId) => {
+      const customer = !cart.customer && customerId && (await findCustomer(data.db, customerId));
+      return customer?.active ? withCustomer(cart, customer) : cart;
+    },
+
     /** Reads the customer's price of a product that is about to join the cart. */
     readPriceOf: (productId) =>
       inTurn(async ({ cart }) => {

@@ -10,6 +10,7 @@ import {
   Refusal,
 } from '../../../../rules/index.js';
 import { bookRefund } from '../history/bookRefund.js';
+import { refreshSale } from '../history/merge.js';
 import { readSaleWithLinked } from '../ledger/readSaleWithLinked.js';
 
 /** What goods that cost `total` leave to pay once the cart's exchange has paid its part. */
@@ -27,6 +28,8 @@ export const checkExchange = async (data, { cart, priced }) => {
   if (priced.lines.length === 0 || cart.lines.some(({ kind }) => kind === 'settlement')) {
     throw new Refusal('exchange_needs_goods');
   }
+  // Another till may have refunded those goods while the cart waited.
+  await refreshSale(data, { saleId: cart.exchange.figures.saleId });
   await checkUnchanged(data.db, data.storeId(), cart.exchange);
 };
 
@@ -55,9 +58,9 @@ export const bookExchange = async (op, cart, total) => {
   };
 };
 
-export const exchangeActions = ({ inTurn, commit }) => ({
-  /** `quote` is the answer of `quoteReturn`, and `approval` is signed over its subject. */
-  startExchange: ({ quote: { figures, linked }, reason, approval }) =>
+export const exchangeActions = ({ inTurn, commit }, forCustomer) => ({
+  /** `quote` is the answer of `quoteReturn`, and `approval` is signed over its subject. The sale's customer follows. */
+  startExchange: ({ quote: { sale, figures, linked }, reason, approval }) =>
     inTurn(async ({ cart }) => {
       if (!reason?.trim()) throw new Refusal('refund_reason_missing', undefined, { field: 'reason' });
       if (canonical(approval?.subject ?? null) !== canonical(refundSubject('return', figures))) {
@@ -66,6 +69,7 @@ export const exchangeActions = ({ inTurn, commit }) => ({
       if (figures.lines.some(({ kind }) => kind === 'giftCard')) throw new Refusal('exchange_gift_card');
       if (cart.exchange || cart.payments.length > 0) throw new Refusal('exchange_till_busy');
       const exchange = { figures, linkedCount: linked.length, reason: reason.trim(), approval };
+      const named = await forCustomer(cart, sale.customerId);
       await commit(async (op) => {
         await checkUnchanged(op.db, op.store.id, exchange);
         op.audit('exchange.started', 'sale', figures.saleId, {
@@ -73,7 +77,7 @@ export const exchangeActions = ({ inTurn, commit }) => ({
           total: figures.total,
           approverId: approval.approverId,
         });
-        return { cart: { ...cart, exchange } };
+        return { cart: { ...named, exchange } };
       });
     }),
 
@@ -85,7 +89,10 @@ export const exchangeActions = ({ inTurn, commit }) => ({
       await commit((op) => {
         const { saleId, saleNumber, total } = exchange.figures;
         op.audit('exchange.dropped', 'sale', saleId, { saleNumber, total });
-        return { cart };
+        // The next customer must not inherit this one's prices.
+        return {
+          cart: cart.lines.length > 0 ? cart : { ...cart, customer: undefined, priceList: undefined },
+        };
       });
     }),
 });

@@ -23,7 +23,7 @@ export const looseReturnActions = ({ state, inTurn, commit, store, newId }) => {
     if (isZero(priced.total) || cart.lines.some(({ kind }) => NO_GOODS.includes(kind))) {
       throw new Refusal('loose_return_unfit');
     }
-    const figures = priceLooseReturn({ id: cart.id, priced, currency: store().currency, restock });
+    const figures = priceLooseReturn({ id: cart.id, priced, store: store(), restock });
     return { figures, subject: looseReturnSubject(figures) };
   };
 

@@ -4,6 +4,7 @@ export default {
   exchange: {
     action: 'Exchange',
     credit: 'Towards the new items',
+    apart: { account: 'Back on the customer’s account', mealVoucher: 'Back as meal vouchers' },
     next: 'Next, scan the new items at the till. Only the difference is paid or handed back.',
     standing: {
       scan: 'Exchange: {{credit}} to spend. Scan the new items.',

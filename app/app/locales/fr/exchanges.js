@@ -4,6 +4,7 @@ export default {
   exchange: {
     action: 'Échanger',
     credit: 'À valoir sur les nouveaux articles',
+    apart: { account: 'Crédité au compte du client', mealVoucher: 'Rendu en titres-restaurant' },
     next: 'Scannez ensuite les nouveaux articles en caisse. Seule la différence est encaissée ou rendue.',
     standing: {
       scan: 'Échange : {{credit}} à valoir. Scannez les nouveaux articles.',

@@ -5,6 +5,7 @@ import { Text, View } from 'react-native';
 import {
   Decimal,
   exchangeCredit,
+  refundsApart,
   followsGoods,
   isMeasured,
   isPriceLabel,
@@ -192,6 +193,9 @@ const ReturnForm = ({ detail: { sale, linked, held, whyNotReturn: closed } }) =>
             label={t('exchange.credit')}
             value={format.money(exchangeCredit(quote.figures))}
           />
+          {refundsApart(quote.figures).map(({ paymentId, method, amount }) => (
+            <FigureRow key={paymentId} label={t(`exchange.apart.${method}`)} value={format.money(amount)} />
+          ))}
           <Text className="text-sm text-muted">{t('exchange.next')}</Text>
         </CancelOrReturn>
       )}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { exchangeCredit } from '../../../../rules/index.js';
 import Notice from '../../components/Notice';
+import { dueAfterEmpties } from '../../data/till/empties';
 import { useFormat } from '../../hooks/useFormat';
 import Confirm from '../../modals/Confirm';
 
@@ -10,10 +11,10 @@ import Confirm from '../../modals/Confirm';
 const ExchangeNotice = ({ cart }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { cart: contents, priced } = useStore(cart.state);
+  const { cart: contents, priced, empties } = useStore(cart.state);
   const [dropping, setDropping] = useState(false);
   const credit = exchangeCredit(contents.exchange.figures);
-  const difference = credit.minus(priced.total);
+  const difference = credit.minus(dueAfterEmpties({ priced, empties }));
   const standing = priced.lines.length === 0 ? 'scan' : difference.gt(0) ? 'back' : 'due';
 
   return (

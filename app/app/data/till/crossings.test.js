@@ -1,0 +1,88 @@
+// Where two of the till's features meet in one cart.
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { saveStore } from '../../../../server/company/stores/stores.js';
+import { writeStore } from '../../../../server/core/db/writeStore.js';
+import { ACCOUNT, openBalanceShop } from '../../../../testing/balances.js';
+import { getProducts } from '../catalog/index.js';
+import { quoteReturn } from '../refunds/cancelOrReturn.js';
+
+const startExchange = async (till, { id: saleId }, qty) => {
+  const quote = await quoteReturn(till.device.data, { saleId, lines: [{ saleLine: 0, qty, restock: true }] });
+  const approval = await till.approve(quote.subject);
+  await (await till.cart()).startExchange({ quote, reason: 'Wrong colour', approval });
+};
+
+const sellPensTo = async (till, customerId, qty) => {
+  await (await till.cart()).setCustomer(customerId);
+  await till.addPens(qty);
+};
+
+test('after an exchange of goods on account, the debt is what the invoices ask for', async (t) => {
+  const { till, server, balanceOf, flags } = await openBalanceShop(t);
+  await sellPensTo(till, 'firm', 20);
+  const { sale } = await till.payWith(ACCOUNT, '40.00');
+  await startExchange(till, sale, '20');
+  await till.addPens(12);
+  const { sale: second } = await till.payWith(ACCOUNT, '24.00');
+  await till.sync();
+
+  const rows = await server.db.selectFrom('invoices').select('document').orderBy('seq').execute();
+  assert.deepEqual(
+    rows.map(({ document }) => JSON.parse(document)).map(({ kind, total }) => `${kind} ${total}`),
+    ['invoice 40.00', 'credit_note 40.00', 'invoice 24.00'],
+  );
+  assert.equal((await balanceOf('firm')).amount, '-24.00');
+  await till.takeBack(second.id, 12);
+  await till.sync();
+  assert.deepEqual([(await balanceOf('firm')).amount, await flags()], ['0.00', []]);
+});
+
+test('a trade customer exchanges at their own price, which the next customer does not get', async (t) => {
+  const { till } = await openBalanceShop(t);
+  await sellPensTo(till, 'bistrot', 2);
+  const sale = await till.payCash();
+  await startExchange(till, sale, '1');
+  await till.addPens(1);
+  assert.deepEqual(
+    [(await till.now()).priced.total, (await till.now()).settlement.remaining],
+    ['1.70', '0.00'],
+  );
+  await (await till.cart()).complete();
+
+  await startExchange(till, sale, '1');
+  await (await till.cart()).dropExchange();
+  await till.addPens(1);
+  assert.equal((await till.now()).priced.total, '2.00');
+});
+
+test('an exchange stops when another till refunded its goods while the cart waited', async (t) => {
+  const { till, addTill } = await openBalanceShop(t);
+  await till.addPens(5);
+  const sale = await till.payCash();
+  await till.sync();
+  await startExchange(till, sale, '5');
+  await till.addPens(1);
+
+  const other = await addTill();
+  await other.takeBack(sale.id, 5);
+  await other.sync();
+  await assert.rejects((await till.cart()).complete(), { code: 'exchange_changed' });
+});
+
+test('a return without a receipt gives a taxed deposit its tax, where tax is added on top', async (t) => {
+  const { till, server } = await openBalanceShop(t);
+  const settings = { taxMode: 'exclusive', depositTaxRate: '20' };
+  await writeStore(server.services, 'store-1', (write) => saveStore(write, settings));
+  await till.sync();
+  const cart = await till.cart();
+  const [product] = (await getProducts(till.device.data, ['con-001'])).values();
+  await cart.add({ product, qty: '10', isAgeChecked: true });
+  assert.deepEqual(
+    cart.quoteLooseReturn().figures.lines.map(({ lineTotal, tax }) => [lineTotal, tax]),
+    [
+      ['30.00', '5.00'],
+      ['2.40', '0.40'],
+    ],
+  );
+});
