@@ -22,6 +22,8 @@ export const searchField = async (page) =>
 
 /** Types each barcode or SKU by hand. None of them may be free of charge or sold by weight. */
 export const addItems = async (page, ...codes) => {
+  // A dialog that has yet to close would keep the focus, and take the keys.
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   const field = await searchField(page);
   for (const code of codes) {
     const before = await cartTotal(page).textContent();

@@ -26,8 +26,6 @@ export default {
       confirm: 'Return without a receipt',
       approve: 'Store credit of {{amount}}, for goods without a receipt. Reason: {{reason}}',
       state: 'State of the goods',
-      sound: 'Back on sale',
-      damaged: 'Damaged',
     },
     exchange: {
       confirm: 'Exchange these items',

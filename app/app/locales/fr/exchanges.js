@@ -26,8 +26,6 @@ export default {
       confirm: 'Retour sans ticket',
       approve: 'Avoir de {{amount}}, pour des articles sans ticket. Motif : {{reason}}',
       state: 'État des articles',
-      sound: 'Remis en vente',
-      damaged: 'Abîmés',
     },
     exchange: {
       confirm: 'Échanger ces articles',

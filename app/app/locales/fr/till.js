@@ -111,7 +111,7 @@ export default {
       exact: 'Appoint',
       exactKey: 'Appoint {{amount}} en espèces',
       noteKey: '{{amount}} en espèces',
-      declined: 'Carte refusée. Réessayez ou proposez un autre moyen de paiement.',
+      declined: 'Carte refusée. Réessayez ou encaissez autrement.',
       status: { approved: 'Réglé', pending: 'En cours', declined: 'Refusé' },
       giveBack: 'Annuler le règlement : {{tender}}',
       givingBack: {

@@ -37,8 +37,8 @@ const LooseReturn = ({ cart, quote, onClose }) => {
       <Chips
         label={t('history.looseReturn.state')}
         options={[
-          { value: true, label: t('history.looseReturn.sound') },
-          { value: false, label: t('history.looseReturn.damaged') },
+          { value: true, label: t('history.return.restock') },
+          { value: false, label: t('history.return.damaged') },
         ]}
         value={restock}
         onChange={setRestock}
