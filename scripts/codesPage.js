@@ -1,8 +1,9 @@
-// Writes docs/codes.md from the app's English words and the refusals in the server's source.
+// Writes docs/codes.md from the app's English words, the refusals in the server's source and the commands.
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { format, resolveConfig } from 'prettier';
 import { i18n } from '../app/app/locales/index.js';
+import { program } from '../server/cli/program.js';
 
 export const CODES_PAGE = fileURLToPath(new URL('../docs/codes.md', import.meta.url));
 const SERVER = new URL('../server/', import.meta.url);
@@ -26,17 +27,26 @@ const table = (sentences) => {
   const byCode = Object.entries(sentences)
     .filter(([key]) => !key.endsWith('_one'))
     .map(([key, sentence]) => [key.replace(/_other$/, ''), sentence]);
-  const rows = byCode.map(([code, sentence]) => `| \`${code}\` | ${withoutBlanks(sentence) || '…'} |`);
+  const rows = byCode.map(
+    ([code, sentence]) => `| \`${code}\` | ${withoutBlanks(sentence) || 'The message gives the cause'} |`,
+  );
   return ['| Code | Says |', '| - | - |', ...rows.sort()].join('\n');
 };
 
-export const codesPage = async () => {
-  const { errors, flags, erp } = i18n.getResourceBundle('en', 'translation');
-  const others = Object.entries(serverMessages()).filter(([code]) => !(code in errors));
-  const page = `# Refusals and flags
+const commandLines = (command, path = []) =>
+  command.commands.flatMap((child) => {
+    const words = [...path, child.name()];
+    if (child.commands.length > 0) return commandLines(child, words);
+    const options = child.options.map(({ long }) => `\`${long}\``).join(', ');
+    return `- **${words.join(' ')}**: ${child.description()}. ${options}`;
+  });
 
-\`npm run docs\` writes this page from the code, so don't edit it. "…" stands for a name or a figure. The options of a
-command are in its \`--help\`.
+export const codesPage = async () => {
+  const { errors, flags, cards, erp } = i18n.getResourceBundle('en', 'translation');
+  const others = Object.entries(serverMessages()).filter(([code]) => !(code in errors));
+  const page = `# Refusals, flags and commands
+
+\`npm run docs\` writes this page from the code, so don't edit it. "…" stands for a name or a figure.
 
 ## Flags
 
@@ -57,11 +67,21 @@ Commands and other programs meet these. The message varies with the cause, and t
 
 ${table(Object.fromEntries(others))}
 
+## Why a card was not charged
+
+${table(cards.reasons)}
+
 ## Causes from an ERP
 
 The Sync center gives one for each posting that the ERP refused, and for each record that a till can't use.
 
 ${table(erp.causes)}
+
+## Commands and their options
+
+\`warehouse-pos COMMAND --help\` explains each option and gives its default.
+
+${commandLines(program).sort().join('\n')}
 `;
   return format(page, { ...(await resolveConfig(CODES_PAGE)), filepath: CODES_PAGE });
 };

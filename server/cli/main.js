@@ -1,17 +1,6 @@
 #!/usr/bin/env node
-import { readdirSync, readFileSync } from 'node:fs';
-import { Command } from 'commander';
 import { Refusal } from '../../rules/index.js';
-
-const COMMANDS = new URL('./commands/', import.meta.url);
-const { description, version } = JSON.parse(readFileSync(new URL('../../package.json', import.meta.url)));
-
-const program = new Command('warehouse-pos').description(description).version(version).showHelpAfterError();
-
-for (const file of readdirSync(COMMANDS).filter((name) => !name.endsWith('.test.js'))) {
-  const { default: register } = await import(new URL(file, COMMANDS));
-  register(program);
-}
+import { program } from './program.js';
 
 try {
   await program.parseAsync();
