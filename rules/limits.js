@@ -22,6 +22,8 @@ export const LIMITS = Object.freeze({
   adjustmentsPerLine: 5,
   paymentsPerSale: 100,
   linesPerDocument: 20000,
+  // Of a delivery or a pick, over all of its lines.
+  lotsPerDocument: 5000,
   auditEntriesPerItem: 1000,
   photoBytes: 1024 * 1024,
   // Of a file that is imported on screen.

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { checkShape, LIMITS, PAYLOADS, REQUEST_TIMEOUT_MS } from './index.js';
+import { checkLotCount, checkShape, LIMITS, PAYLOADS, REQUEST_TIMEOUT_MS } from './index.js';
 
 // Every field at its longest, in the characters that take the most bytes.
 const largest = (schema) => {
@@ -25,6 +25,14 @@ const largest = (schema) => {
   ].find((text) => new RegExp(schema.pattern).test(text));
 };
 
+// The lots' limit is for a whole document, so one line takes them all.
+const largestPayload = (entityType) => {
+  const payload = largest(PAYLOADS[entityType]);
+  if (!payload.lines?.[0].lots) return payload;
+  const [first, ...others] = payload.lines;
+  return { ...payload, lines: [first, ...others.map((line) => ({ ...line, lots: [] }))] };
+};
+
 for (const entityType of [
   'sale',
   'cancellation',
@@ -36,12 +44,20 @@ for (const entityType of [
   'count',
 ]) {
   test(`the largest ${entityType} that the other limits allow fits in an outbox item`, () => {
-    const payload = largest(PAYLOADS[entityType]);
+    const payload = largestPayload(entityType);
     checkShape(PAYLOADS[entityType], payload);
     const bytes = Buffer.byteLength(JSON.stringify(payload));
     assert.ok(bytes < LIMITS.itemBytes, `${bytes} bytes`);
   });
 }
+
+test('one lot more than the largest delivery holds is refused, on whichever line', () => {
+  const { lines } = largestPayload('delivery');
+  checkLotCount(lines);
+  assert.throws(() => checkLotCount([...lines, { lots: [{ lot: 'A', qty: '1' }] }]), {
+    code: 'lots_too_many',
+  });
+});
 
 test('other systems can count on batches of 500 items and on 15 s to answer', () => {
   assert.deepEqual([LIMITS.batchItems, REQUEST_TIMEOUT_MS], [500, 15_000]);

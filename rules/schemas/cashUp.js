@@ -53,7 +53,12 @@ export const payloads = {
     cashRounding: Sum,
     tenders: keyedBy(TENDERS, STANDARD_TENDERS, Sum),
     taxes: Type.Array(Type.Object({ rate: Unsigned, net: Sum, tax: Sum }), { maxItems: TaxTable.maxItems }),
-    mealVouchers: maybe(Type.Object({ count: Type.Integer(), faceValue: Sum })),
+    mealVouchers: maybe(
+      Type.Object({
+        count: Type.Integer({ minimum: -Count.maximum, maximum: Count.maximum }),
+        faceValue: Sum,
+      }),
+    ),
     float: Sum,
     cashIn: Sum,
     cashOut: Sum,

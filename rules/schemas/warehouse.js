@@ -9,7 +9,7 @@ import { Code, Day, Id, Instant, maybe, Name, oneOf, Reason, Signed, text, Unsig
 const lines = (fields) => Type.Array(Type.Object(fields), { minItems: 1, maxItems: LIMITS.linesPerDocument });
 
 const LOT = { lot: maybe(Code), expiry: maybe(Day) };
-const Lots = maybe(Type.Array(Type.Object({ ...LOT, qty: Unsigned }), { maxItems: LIMITS.linesPerDocument }));
+const Lots = maybe(Type.Array(Type.Object({ ...LOT, qty: Unsigned }), { maxItems: LIMITS.lotsPerDocument }));
 
 /** A delivery as the ERP or a file announces it. */
 export const ExpectedDelivery = Type.Object({

@@ -1,6 +1,6 @@
 import { storeTime } from '../businessDay.js';
 import { Decimal, least, sum, toPlain } from '../decimal.js';
-import { DAY_MS } from '../limits.js';
+import { DAY_MS, LIMITS } from '../limits.js';
 import { Refusal } from '../Refusal.js';
 
 // A line's `lots` are `[{ lot?, expiry?, qty }]`. What they leave of its quantity has no lot.
@@ -39,6 +39,14 @@ export const addLot = (lots, added) => {
 export const checkLots = (lots, qty) => {
   if (totalOf(lots ?? []).gt(qty)) {
     throw new Refusal('lots_exceed', 'The lots add up to more than the line’s quantity', { field: 'lots' });
+  }
+};
+
+/** A schema can only bound each line's lots, and that many on every line would not fit in an outbox item. */
+export const checkLotCount = (lines) => {
+  const limit = LIMITS.lotsPerDocument;
+  if (lines.flatMap(({ lots }) => lots ?? []).length > limit) {
+    throw new Refusal('lots_too_many', `A delivery or a pick may name ${limit} lots at most`, { limit });
   }
 };
 

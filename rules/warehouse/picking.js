@@ -1,6 +1,6 @@
 import { Decimal, toPlain } from '../decimal.js';
 import { Refusal } from '../Refusal.js';
-import { addLot, checkLots, splitByLot } from './lots.js';
+import { addLot, checkLotCount, checkLots, splitByLot } from './lots.js';
 import { stockKey } from './stockKey.js';
 
 export const PICK_ORDER_TYPES = Object.freeze(['customer', 'internal']);
@@ -41,6 +41,7 @@ export const retake = (takes, qty, at) => {
 
 /** The order after one more round. Refuses a round that the order has no room for. */
 export const applyPick = (order, pickLines) => {
+  checkLotCount(pickLines);
   const lines = new Map(order.lines.map((line) => [stockKey(line), line]));
   for (const picked of pickLines.filter(({ pickedQty }) => new Decimal(pickedQty).gt(0))) {
     const line = lines.get(stockKey(picked));

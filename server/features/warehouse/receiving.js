@@ -2,6 +2,7 @@ import {
   ACCESS,
   checkDeliveryLine,
   checkDistinctLines,
+  checkLotCount,
   deliveryLineStatus,
   deliveryMovements,
   lotsReceived,
@@ -64,6 +65,7 @@ export const deliveryHandler = {
     }
     if (stored.removed) throw new Refusal('delivery_withdrawn', 'This delivery was withdrawn');
     checkDistinctLines(lines);
+    checkLotCount(lines);
     lines.forEach(checkDeliveryLine);
 
     const at = correctedTime(write, item, validatedAt);

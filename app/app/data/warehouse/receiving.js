@@ -2,6 +2,7 @@ import {
   ACCESS,
   addLot,
   checkDeliveryLine,
+  checkLotCount,
   deliveryMovements,
   fitLots,
   lotOf,
@@ -147,6 +148,7 @@ export const validateDelivery = (data, { deliveryId, unchecked }) =>
     const { noteRef } = delivery;
     const drafted = await readDeliveryLines(op.db, op.store.id, delivery);
     const lines = drafted.map((line) => settleLine(line, unchecked));
+    checkLotCount(lines);
     const validation = { validatedBy: op.user.id, validatedAt: op.now, lines };
 
     const itemId = await op.send({

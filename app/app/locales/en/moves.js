@@ -108,6 +108,7 @@ export default {
     send_needs_store: 'Choose the store to send to.',
     stock_not_kept: 'No stock is kept of this item.',
     not_in_catalog: 'This names an item that the store’s catalog does not have.',
+    lots_too_many: 'A delivery or a pick can name {{limit}} lots at most.',
     lots_exceed: 'The lots add up to more than the line’s quantity. Correct them.',
     lots_need_quantities: 'Give each lot its quantity. Only one can take the rest.',
     count_not_found: 'This count has not reached the server.',

@@ -112,6 +112,7 @@ export default {
     send_needs_store: 'Choisissez le magasin destinataire.',
     stock_not_kept: 'Le stock de cet article n’est pas suivi.',
     not_in_catalog: 'Un article de cette opération manque au catalogue du magasin.',
+    lots_too_many: 'Une livraison ou une préparation peut citer {{limit}} lots au plus.',
     lots_exceed: 'Le total des lots dépasse la quantité de la ligne. Corrigez-les.',
     lots_need_quantities: 'Indiquez la quantité de chaque lot. Un seul peut prendre le reste.',
     count_not_found: 'Cet inventaire n’est pas arrivé sur le serveur.',
