@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { fillIn, openDevice, renderApp } from '../../../testing/renderApp';
 import { signInSchema } from './SignInScreen';
 import { getServerUrl } from '../../devices/server';
@@ -65,7 +66,12 @@ test('another server signs nobody in, until a manager adopts it', async () => {
   await fillIn('Manager’s username', 'manager');
   await fillIn('Manager’s password', 'demo');
   press('Adopt');
-  await screen.findByText('Server adopted. This device is sending its work.');
+  // On a slow machine Home takes longer to open than the toast lasts, so the test listens for it instead.
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Server adopted. This device is sending its work.',
+    ),
+  );
   expect(getServerUrl()).toBe(newUrl);
 });
 

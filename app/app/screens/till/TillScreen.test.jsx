@@ -142,7 +142,7 @@ test('Pay asks for the PIN once the cart has shrunk under its discount', async (
   expect(screen.queryByRole('button', { name: 'Card' })).toBeNull();
 });
 
-test('with no terminal and no mail server, Card and Email are off and say why', async () => {
+test('with no terminal and no mail server, Card is off and says why, and Email says why once tapped', async () => {
   const data = await openTill({ cardMode: 'none', mail: false });
   await act(async () => data.sync.state.setState({ online: true }));
   await scan(PEN);
@@ -151,8 +151,10 @@ test('with no terminal and no mail server, Card and Email are off and say why', 
   expect(button('Card')).toBeDisabled();
   expect(screen.getByText('No card terminal is set up for this store.')).toBeOnTheScreen();
 
-  await pressUntil('Cash', () => expect(button('Email')).toBeDisabled());
-  expect(screen.getByText('Email is unavailable: no mail server is set up.')).toBeOnTheScreen();
+  const noMail = 'Email is unavailable: no mail server is set up.';
+  await pressUntil('Cash', () => expect(button('Email')).toBeOnTheScreen());
+  expect(screen.queryByText(noMail)).toBeNull();
+  await pressUntil('Email', () => expect(screen.getByText(noMail)).toBeOnTheScreen());
 });
 
 test('the demo’s receipt and its email say that they are a demo', async () => {
@@ -160,7 +162,10 @@ test('the demo’s receipt and its email say that they are a demo', async () => 
   await scan(PEN);
   await expectTotal('€2.00');
   fireEvent.press(button('Pay'));
-  await pressUntil('Cash', () => expect(screen.getByText('DEMO - NOT A REAL RECEIPT')).toBeOnTheScreen());
+  await pressUntil('Cash', () => expect(button('Show the receipt')).toBeOnTheScreen());
+  await pressUntil('Show the receipt', () =>
+    expect(screen.getByText('DEMO - NOT A REAL RECEIPT')).toBeOnTheScreen(),
+  );
   await pressUntil('Email', () =>
     expect(screen.getByText('Demo: no email really leaves.')).toBeOnTheScreen(),
   );
