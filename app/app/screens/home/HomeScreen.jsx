@@ -8,7 +8,7 @@ import Screen from '../../components/Screen';
 import SignOutButton from '../../components/SignOutButton';
 import StatusBadge from '../../components/StatusBadge';
 import { useIsManager, useSession, useSync } from '../../hooks/useData';
-import { useLargeText, useSideways, useWide } from '../../hooks/useLayout';
+import { useLargeText, useWide } from '../../hooks/useLayout';
 import OtherServerNotice from '../signIn/OtherServerNotice';
 import TodaysTakings from './TodaysTakings';
 import { useTiles } from './useTiles';
@@ -52,7 +52,7 @@ const ModuleTile = ({ icon, label, note, onPress, testID }) => (
     onPress={onPress}
     className="min-h-14 grow flex-row items-center gap-2 rounded border border-line bg-surface px-2 py-1 active:bg-brand-soft md:min-h-20 md:gap-3 md:p-4"
   >
-    <View className="h-10 w-10 items-center justify-center rounded bg-brand-soft">
+    <View className="h-8 w-8 items-center justify-center rounded bg-brand-soft md:h-10 md:w-10">
       <Icon name={icon} tone="brand" />
     </View>
     <View className="flex-1 gap-1">
@@ -65,7 +65,6 @@ const ModuleTile = ({ icon, label, note, onPress, testID }) => (
 const HomeScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const largeText = useLargeText();
-  const cramped = useSideways() || largeText;
   const user = useSession((session) => session.user);
   const isManager = useIsManager();
   const store = useSession((session) => session.store);
@@ -86,16 +85,10 @@ const HomeScreen = ({ navigation }) => {
     onPress: () => navigation.navigate(route),
   });
 
-  const footer = (
-    <View className="flex-row flex-wrap items-center justify-between gap-y-2">
-      <LanguageSwitch />
-      <SignOutButton />
-    </View>
-  );
   const subtitle = store.demo ? t('home.inDemo', { name: user.displayName }) : user.displayName;
 
   return (
-    <Screen title={store.name} subtitle={subtitle} footer={!cramped && footer} scroll>
+    <Screen title={store.name} subtitle={subtitle} scroll>
       {isManager && <ServerWarning />}
       {otherServerId && <OtherServerNotice />}
       {isManager && <ErpWarning />}
@@ -110,7 +103,10 @@ const HomeScreen = ({ navigation }) => {
         ))}
       </View>
       {store.demo && <Notice message={t(`home.demo.${simulatedIn(store)}`)} />}
-      {cramped && footer}
+      <View className="mt-auto flex-row flex-wrap items-center justify-between gap-y-2">
+        <LanguageSwitch />
+        <SignOutButton />
+      </View>
     </Screen>
   );
 };
