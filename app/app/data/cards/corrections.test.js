@@ -8,6 +8,7 @@ import { exportCsv } from '../history/exportCsv.js';
 import { mergeOtherTills } from '../history/merge.js';
 import { readSaleDetail } from '../history/saleDetail.js';
 import { summarize } from '../history/summary.js';
+import { takingsOfStore } from '../history/todaysTakings.js';
 import { cancelSale, quoteCancellation, quoteReturn, returnGoods } from '../refunds/cancelOrReturn.js';
 import { listRefunds } from './refundList.js';
 import { refundOnTerminal, settleRefund } from './refunds.js';
@@ -128,6 +129,9 @@ test('two tills that cancel one card sale leave card takings of nothing', async 
     });
   }
   assert.deepEqual(await reported(server), [{ card: '0.00', cardCorrections: '30.00' }]);
+  const manager = await startDevice({ server, username: 'manager' });
+  t.after(() => manager.stop());
+  assert.equal((await takingsOfStore(manager.data)).takings, '0.00');
 });
 
 test('an export has a line for each correction', async (t) => {
