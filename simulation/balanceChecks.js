@@ -35,6 +35,11 @@ const expectedBalances = (world, records) => {
   for (const [id, { saleId, total: minor }] of model.takeBacks) {
     const isWithoutReceipt = saleId.endsWith('-elsewhere');
     if (isWithoutReceipt) add(records.get(id)?.refunds[0].balanceId, minor);
+    // What an exchange paid goes back on a new store credit, whose share of the refund the slip tells.
+    const isByExchange = (paymentId) =>
+      records.get(saleId)?.payments.some((each) => each.id === paymentId && each.method === 'exchange');
+    for (const { paymentId, balanceId, amount } of records.get(id)?.refunds ?? [])
+      if (balanceId && isByExchange(paymentId)) add(balanceId, cents(amount));
   }
   return expected;
 };

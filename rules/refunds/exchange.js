@@ -1,5 +1,5 @@
 import { Decimal, least, sum, toAmount } from '../decimal.js';
-import { tenderOf } from '../tenders.js';
+import { tenderOf, tendersOf } from '../tenders.js';
 
 // An exchange is a return and a sale. The `exchange` tender leaves the one and pays the other, so it adds up to zero.
 
@@ -9,6 +9,15 @@ const isCash = ({ method }) => tenderOf(method).givesChange;
 // A meal voucher goes back as itself, or an exchange would let it pay for goods that it may not. So does what
 // was put on account: nobody has paid it, and the return's credit note cancels the invoice that asked for it.
 const isCredit = ({ method }) => !['mealVoucher', 'account'].includes(method);
+
+/** How the `exchange` tender can go back, should the new goods be returned too. */
+export const EXCHANGE_REFUNDS = Object.freeze(['voucher', 'storeCredit', 'cash']);
+
+// Only cash is cash again, and a card can't be refunded from another sale. Store credit keeps that money on the books.
+const refundsAsOf = (store, method) => {
+  if (EXCHANGE_REFUNDS.includes(method)) return method;
+  return tendersOf(store).includes('storeCredit') ? 'storeCredit' : 'voucher';
+};
 
 /** What a quoted return is worth towards new goods. */
 export const exchangeCredit = ({ refunds }) => amountOf(refunds.filter(isCredit));
@@ -21,7 +30,8 @@ export const refundsApart = ({ refunds }) => refunds.filter((refund) => !isCredi
  * are, and the `payments` of the new sale. Vouchers are spent first and cash last. The cash that is left goes down
  * to the store's step, so that it is never more than was paid.
  */
-export const planExchange = (quoted, total, { currency, cashRounding: step }) => {
+export const planExchange = (quoted, total, store) => {
+  const { currency, cashRounding: step } = store;
   const spell = (amount) => toAmount(amount, currency);
   let due = new Decimal(total);
   const refunds = quoted.refunds.flatMap((refund) => {
@@ -35,10 +45,9 @@ export const planExchange = (quoted, total, { currency, cashRounding: step }) =>
       ...(back.gt(0) ? [{ ...refund, amount: spell(back) }] : []),
     ];
   });
-  // Should the new goods come back too, only what was cash is cash again.
-  const payments = ['voucher', 'cash'].flatMap((refundsAs) => {
+  const payments = EXCHANGE_REFUNDS.flatMap((refundsAs) => {
     const spent = refunds.filter(
-      ({ method, insteadOf }) => method === 'exchange' && (insteadOf === 'cash') === (refundsAs === 'cash'),
+      ({ method, insteadOf }) => method === 'exchange' && refundsAsOf(store, insteadOf) === refundsAs,
     );
     return spent.length > 0 ? { method: 'exchange', amount: spell(amountOf(spent)), refundsAs } : [];
   });

@@ -6,7 +6,7 @@ const amountOf = (list) => sum(list.map(({ amount }) => amount));
 const isCash = ({ method }) => tenderOf(method).givesChange;
 const isMealVoucher = ({ method }) => method === 'mealVoucher';
 
-// Goods that an exchange paid for go back as what first paid: cash as cash, and anything else as a voucher.
+// Goods that an exchange paid for go back as `planExchange` noted.
 const asRefundable = (payment) =>
   payment.method === 'exchange' ? { ...payment, method: payment.refundsAs ?? 'voucher' } : payment;
 

@@ -1,5 +1,6 @@
 import { Type } from '@sinclair/typebox';
 import { LIMITS } from '../limits.js';
+import { EXCHANGE_REFUNDS } from '../refunds/exchange.js';
 import { TAX_MODES } from '../money/index.js';
 import { TENDERS } from '../tenders.js';
 import { ADJUSTMENT_KINDS, LINE_KINDS } from '../saleLine.js';
@@ -108,7 +109,7 @@ export const Payment = Type.Object({
   // What a meal voucher is worth, which may be more than it paid.
   faceValue: maybe(Unsigned),
   // How the `exchange` tender goes back.
-  refundsAs: maybe(oneOf(['cash', 'voucher'])),
+  refundsAs: maybe(oneOf(EXCHANGE_REFUNDS)),
   status: oneOf(['approved', 'declined', 'pending']),
   terminalRef: maybe(Code),
   // This cash is what a payout owed for empties, and never left the drawer.

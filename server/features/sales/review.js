@@ -116,7 +116,7 @@ export const reviewSale = async (write, { item, record: sale, priced }, products
     ...catalogDoubts(sale, products, write.store, former),
     ...(await savingDoubts(write, sale, products, since)),
     ...figureDoubts(sale, priced, write.store),
-    ...tenderDoubts(sale, write.store),
+    ...(await tenderDoubts(write, sale)),
     ...(await discountDoubts(write, sale)),
   ].map((doubt) => ({ ...doubt, entityType: 'sale', entityId: sale.id }));
 };

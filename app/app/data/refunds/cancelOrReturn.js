@@ -11,7 +11,6 @@ import {
   withDeposits,
 } from '../../../../rules/index.js';
 import { reserveCardsForRefund } from '../customers/balances.js';
-import { newCard } from '../ledger/balances.js';
 import { readSaleWithLinked } from '../ledger/readSaleWithLinked.js';
 import { bookRefund } from '../history/bookRefund.js';
 import { refreshSale } from '../history/merge.js';
@@ -40,14 +39,6 @@ export const quoteCancellation = (data, { saleId }) => quoteNow(data, { kind: 'c
 /** The same for a return of `lines`: `[{ saleLine, qty, restock }]`. */
 export const quoteReturn = (data, { saleId, lines }) => quoteNow(data, { kind: 'return', saleId, lines });
 
-const isNewCredit = ({ method, balanceId }) => method === 'storeCredit' && !balanceId;
-
-/** All that goes to store credit goes on one new card. */
-const withNewCredit = async (op, refunds) => {
-  const card = refunds.some(isNewCredit) && (await newCard(op, 'storeCredit'));
-  return refunds.map((refund) => (isNewCredit(refund) ? { ...refund, ...card } : refund));
-};
-
 const takeBack = async (data, { kind, id, saleId, lines, toStoreCredit, reason, approval }, describe) => {
   if (!reason?.trim()) throw new Refusal('refund_reason_missing', 'A reason is needed', { field: 'reason' });
   if (!approval) throw new Refusal('refund_approval_missing');
@@ -71,8 +62,7 @@ const takeBack = async (data, { kind, id, saleId, lines, toStoreCredit, reason, 
       at: op.now,
     });
     if (canonical(approval.subject) !== canonical(subject)) throw new Refusal('refund_changed');
-    const refunds = await withNewCredit(op, figures.refunds);
-    const fields = { ...figures, refunds, ...describe(op, reason.trim()), approval };
+    const fields = { ...figures, ...describe(op, reason.trim()), approval };
     return bookRefund(op, kind, { sale, linked }, fields);
   });
 };

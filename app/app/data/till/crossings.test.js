@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { saveStore } from '../../../../server/company/stores/stores.js';
 import { writeStore } from '../../../../server/core/db/writeStore.js';
 import { ACCOUNT, openBalanceShop } from '../../../../testing/balances.js';
+import { toItem } from '../../../../testing/sales.js';
 import { getProducts } from '../catalog/index.js';
 import { quoteReturn } from '../refunds/cancelOrReturn.js';
 
@@ -68,6 +69,47 @@ test('an exchange stops when another till refunded its goods while the cart wait
   await other.takeBack(sale.id, 5);
   await other.sync();
   await assert.rejects((await till.cart()).complete(), { code: 'exchange_changed' });
+});
+
+test('what a gift card first paid comes back as store credit, through one exchange after another', async (t) => {
+  const { till, balanceOf, flags } = await openBalanceShop(t);
+  const card = await till.sellCard('50.00');
+  await till.addPens(10);
+  let { sale } = await till.payWith(card, '20.00');
+  for (const qty of [10, 6]) {
+    await startExchange(till, sale, '10');
+    await till.addPens(qty);
+    ({ sale } = await (await till.cart()).complete());
+  }
+  const leftOver = await till.handOver();
+  await till.takeBack(sale.id, 6);
+  const credit = await till.handOver();
+  await till.sync();
+  const amounts = await Promise.all([card, leftOver, credit].map(({ balanceId }) => balanceOf(balanceId)));
+  assert.deepEqual(
+    amounts.map(({ amount }) => amount),
+    ['30.00', '8.00', '12.00'],
+  );
+  assert.deepEqual(await flags(), []);
+});
+
+test('a sale that is paid by an exchange with no return of its own is stored and flagged', async (t) => {
+  const { till, server, flags } = await openBalanceShop(t);
+  await till.addPens(5);
+  await startExchange(till, await till.payCash(), '5');
+  await till.addPens(5);
+  const { sale } = await (await till.cart()).complete();
+  await till.sync();
+  assert.deepEqual(await flags(), []);
+
+  const { lines, total, cashierId, storeId, createdAt } = sale;
+  const cashier = await server.signIn('cashier');
+  for (const [id, exchange] of [['none'], ['borrowed', sale.exchange]]) {
+    const payments = [{ id, saleId: id, method: 'exchange', amount: total, status: 'approved' }];
+    const copy = { id, storeId, cashierId, createdAt, status: 'paid', lines, total, payments, exchange };
+    await cashier.send(toItem('sale', copy));
+  }
+  assert.equal((await flags()).filter((code) => code === 'exchange_without_return').length, 2);
 });
 
 test('a return without a receipt gives a taxed deposit its tax, where tax is added on top', async (t) => {

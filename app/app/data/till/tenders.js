@@ -2,6 +2,7 @@ import {
   acceptTender,
   checkNonePending,
   drawsOnBalance,
+  EXCHANGE_REFUNDS,
   isZero,
   LIMITS,
   paysOnce,
@@ -81,7 +82,8 @@ export const tenderActions = (data, core) => {
       const next = { ...cart, payments: [...cart.payments, payment] };
       if (tender.method === 'cash') checkCashCeiling(store(), next, price(next).settlement);
       // The last place is kept for the tender that finishes the sale.
-      const places = LIMITS.paymentsPerSale - (cart.exchange ? 2 : 0);
+      const places =
+        LIMITS.paymentsPerSale - (cart.exchange ? EXCHANGE_REFUNDS.length : 0) - (now.empties ? 1 : 0);
       if (next.payments.length >= places && !price(next).settlement.isPaid) {
         throw new Refusal('too_many_tenders', 'Pay all that remains with one tender');
       }

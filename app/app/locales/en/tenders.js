@@ -59,6 +59,7 @@ export default {
     transfer_reference_missing: 'Enter the transfer’s reference.',
   },
   flags: {
+    exchange_without_return: 'A sale was paid by an exchange whose return is missing or smaller',
     cash_over_ceiling: 'A sale took more cash than the store’s ceiling',
     meal_vouchers_over: 'Meal vouchers paid more than the eligible goods or the cap',
   },

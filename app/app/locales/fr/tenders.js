@@ -63,6 +63,7 @@ export default {
     transfer_reference_missing: 'Saisissez la référence du virement.',
   },
   flags: {
+    exchange_without_return: 'Une vente a été réglée par un échange dont le retour manque ou ne suffit pas',
     cash_over_ceiling: 'Une vente a dépassé le plafond des espèces du magasin',
     meal_vouchers_over: 'Des titres-restaurant ont payé plus que les produits éligibles ou le plafond',
   },

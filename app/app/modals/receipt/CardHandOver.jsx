@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { balanceEntries, cardDocument } from '../../../../rules/index.js';
+import { balanceEntries, cardDocument, exchangeRefunds } from '../../../../rules/index.js';
 import ActionButton from '../../components/ActionButton';
 import Dialog from '../../components/Dialog';
 import Notice from '../../components/Notice';
@@ -42,12 +42,13 @@ export const NewCards = ({ balanceIds }) => {
   );
 };
 
-/** The gift cards that a ledger entry sold, and the store credit that it issued. */
+/** The gift cards that a ledger entry sold, and the store credit that it or its exchange issued. */
 const CardHandOver = ({ kind, record }) => {
   const credited = balanceEntries(kind, record).filter(
     (entry) => entry.minor > 0 && entry.kind !== 'account',
   );
-  return credited.length > 0 ? <NewCards balanceIds={credited.map(({ balanceId }) => balanceId)} /> : null;
+  const balanceIds = [...credited, ...exchangeRefunds(record)].flatMap(({ balanceId }) => balanceId ?? []);
+  return balanceIds.length > 0 ? <NewCards balanceIds={balanceIds} /> : null;
 };
 
 export default CardHandOver;
