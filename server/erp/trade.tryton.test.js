@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 import { nanoid } from 'nanoid';
+import { businessDay, DAY_MS, priceReturn } from '../../rules/index.js';
 import { runCommand } from '../../testing/cli.js';
 import { openShop } from '../../testing/erp/shop.js';
 import { startWithTryton } from '../../testing/erp/tryton.js';
@@ -15,6 +16,7 @@ const describeTrade = (series) => {
   let admin;
 
   const now = () => new Date().toISOString();
+  const till = { tillSessionId: 'trading', createdAt: new Date(Date.now() - DAY_MS).toISOString() };
   const operate = async (kind, sku, line, fields) => {
     const id = nanoid();
     const lines = [{ productId: (await shop.product(sku)).id, ...line }];
@@ -59,7 +61,7 @@ const describeTrade = (series) => {
       storeCredit: '5.00',
       account: '65.50',
     };
-    await shop.sell({}, { lines, paid, customerId: `party-${party}` });
+    await shop.sell({}, { ...till, lines, paid, customerId: `party-${party}` });
     await assertSettled(erp, shop);
     assert.deepEqual(await erp.books.balances(), {
       'POS Cheque': '1.00',
@@ -80,7 +82,7 @@ const describeTrade = (series) => {
       id,
       storeId: shop.store.id,
       cashierId: shop.client.user.id,
-      createdAt: now(),
+      ...till,
       currency: 'EUR',
       customerId: `party-${party}`,
       customerName: 'Trade customer',
@@ -103,7 +105,7 @@ const describeTrade = (series) => {
         id,
         storeId: shop.store.id,
         cashierId: shop.client.user.id,
-        createdAt: now(),
+        ...till,
         reason: 'Unwanted',
         currency: 'EUR',
         taxMode: 'inclusive',
@@ -129,6 +131,51 @@ const describeTrade = (series) => {
       'Main Tax': '-9.78',
     });
     assert.equal((await erp.books.stock())['COFFEE at FLOOR'], '13');
+  });
+
+  test('an exchange nets to zero, and the books of a day of all these equal its Z report', async () => {
+    const sale = await shop.sell({ SOAP: '1' }, till);
+    const lines = [{ saleLine: 0, qty: '1', restock: true }];
+    await shop.send('return', sale.id, {
+      id: nanoid(),
+      storeId: shop.store.id,
+      cashierId: shop.client.user.id,
+      currency: 'EUR',
+      ...till,
+      ...priceReturn({ store: shop.store, sale, linked: [], lines }),
+      reason: 'Size',
+      refunds: [{ paymentId: sale.payments[0].id, method: 'exchange', insteadOf: 'cash', amount: '2.49' }],
+    });
+    await assertSettled(erp, shop);
+    assert.equal((await erp.books.balances())['POS Exchange'], '-2.49');
+    await shop.sell({ COFFEE: '3' }, { ...till, paid: { exchange: '2.49', cash: '10.11' } });
+    const { taxes, tenders } = await shop.close(till);
+    await assertSettled(erp, shop);
+    assert.equal((await erp.books.balances())['POS Exchange'], undefined);
+    const { cash, card, voucher } = tenders;
+    assert.equal(cash, '72.40');
+    assert.deepEqual(await erp.books.totals(businessDay(shop.store, till.createdAt)), {
+      taxes,
+      tenders: { cash, card, voucher },
+    });
+  });
+
+  test("the till's sales end, and Tryton's own buttons find nothing left to invoice or to ship", async () => {
+    // Tryton's tax on seven soaps leaves a gap, so this sale has a Rounding line.
+    await shop.cancel(await shop.sell({ SOAP: '7' }));
+    await assertSettled(erp, shop);
+    assert.notDeepEqual(await admin.search('sale.line', [['description', '=', 'Rounding']]), []);
+    const ids = await admin.search('sale.sale', [['reference', 'like', 'POS:%']]);
+    const moves = await admin.search('stock.move', []);
+    const buttons = series === '6.0' ? ['process'] : ['process', 'manual_invoice', 'manual_shipment'];
+    for (const button of buttons) await admin.run('sale.sale', button, ids);
+    assert.equal(await erp.books.invoiceCount(), 0);
+    assert.deepEqual(await admin.search('stock.move', []), moves);
+    const sales = await admin.read('sale.sale', ids, ['state', 'reference']);
+    assert.deepEqual(
+      sales.filter(({ state }) => state !== 'done'),
+      [],
+    );
   });
 
   test('goods that come without an order, are moved or are written off change the same levels', async () => {
@@ -209,12 +256,13 @@ const describeTrade = (series) => {
       runCommand(['erp', 'check', '--erp-url', erpUrl, '--erp-user', erpUser, '--erp-password', erpPassword]);
     assert.match((await check()).stdout, /^Tryton is ready/);
     await erp.edit('account.invoice.payment.method', [['name', '=', 'POS Card']], { name: 'Bank' });
+    await erp.edit('account.invoice.payment.method', [['name', '=', 'POS Exchange']], { name: 'Swap' });
     await erp.edit('stock.location', [['code', '=', 'DP']], { lost_found_location: null });
     const { code, stdout } = await check();
     assert.equal(code, 1);
     assert.match(
       stdout,
-      /"POS Card"\.\n {2}Create it.*\n.*"Depot" has no Lost and Found location\.\n {2}Set one/,
+      /"POS Card"\.\n {2}Create it.*\n.*"POS Exchange"\.\n.*\n.*"Depot" has no Lost and Found location\.\n {2}Set one/,
     );
   });
 };

@@ -7,6 +7,9 @@ import { idOf } from './names.js';
 
 const GROUPS = ['Sales', 'Stock', 'Stock Force Assignment', 'Account'];
 
+// No store switches exchanges on or off.
+const TENDERS_OF_ANY_STORE = [...STANDARD_TENDERS, 'exchange'];
+
 const unless = (isFine, problem, mend) => (isFine ? [] : [{ problem, mend }]);
 
 const checkModules = async (rpc) => {
@@ -47,7 +50,7 @@ const checkBooks = async (rpc) => {
       `No party has the code ${PARTY_CODE} and an address.`,
       'Create one. Anonymous sales are made out to it.',
     ),
-    ...STANDARD_TENDERS.map(methodName).flatMap((name) =>
+    ...TENDERS_OF_ANY_STORE.map(methodName).flatMap((name) =>
       unless(
         methods.has(name),
         `No invoice payment method is named "${name}".`,

@@ -2,6 +2,7 @@ import { Decimal, spreadAmount, sum } from '../../../../rules/index.js';
 import { groupBy } from '../../../core/lists.js';
 import { refused } from '../../errors.js';
 import { findOpenPeriod, methodAccount, readAccounts, revenueAccount } from './accounts.js';
+import { BILLING_FIELD, isBilledAtTill } from './billing.js';
 import { holdAll, listOf, MOVES, SALES } from './holders.js';
 import { tagOf } from './names.js';
 import { advance } from './records.js';
@@ -120,7 +121,8 @@ const withoutInvoiced = async (rpc, postings) => {
     ['invoice_method', '=', 'order'],
     ['state', '!=', 'draft'],
   ];
-  const sales = await rpc.find(SALES.model, domain, ['reference', 'rec_name', 'state']);
+  const found = await rpc.find(SALES.model, domain, ['reference', 'rec_name', 'state', BILLING_FIELD]);
+  const sales = found.filter((sale) => !isBilledAtTill(sale));
   const open = sales.find(({ state }) => state !== 'done');
   if (open) {
     throw refused(`"${open.rec_name}" has an invoice in Tryton, which must be posted and paid there.`, {

@@ -2,6 +2,7 @@ import { Decimal, sum } from '../../../../rules/index.js';
 import { groupBy } from '../../../core/lists.js';
 import { refused } from '../../errors.js';
 import { mergeEntries } from '../../merge.js';
+import { readBilling } from './billing.js';
 import { lostAndFound, readWarehouse } from './company.js';
 import { findHolders, holdAll, listOf, SALES } from './holders.js';
 import { withLots } from './lots.js';
@@ -64,7 +65,7 @@ const toLine = (rpc, facts, line, { goods, party, date }) => {
   return { ...values, product: product.id, unit: product.default_uom, moves: [['create', moves]] };
 };
 
-const drawSale = async (rpc, facts, group) => {
+const drawSale = async (rpc, facts, billing, group) => {
   const { store, postings, lines } = group;
   if (lines.length === 0) return null;
   const [{ record, history }] = postings.map(({ document }) => document);
@@ -84,12 +85,11 @@ const drawSale = async (rpc, facts, group) => {
       shipment_address: party.addresses[0],
       warehouse: trytonId('warehouse', store.id),
       sale_date: day(about.date),
-      // The receipt, or the invoice that this server issues, is the sale's one legal document.
-      invoice_method: 'manual',
+      invoice_method: billing.method,
       // The goods left over the counter, so the lines bring their own moves and need no shipment.
       shipment_method: 'manual',
     },
-    lines: lines.map((line) => toLine(rpc, facts, line, about)),
+    lines: lines.map((line) => billing.settle(toLine(rpc, facts, line, about), party.id)),
   };
 };
 
@@ -99,13 +99,19 @@ const roundDrafts = async (rpc, held) => {
     ['id', 'in', [...held.keys()]],
     ['state', '=', 'draft'],
   ]);
-  const rounded = (await readAll(rpc, SALES.model, drafts, ['total_amount', 'comment'])).flatMap((sale) => {
+  const sales = await readAll(rpc, SALES.model, drafts, ['total_amount', 'comment', 'party', 'currency']);
+  const gaps = sales.flatMap((sale) => {
     const postings = held.get(sale.id);
     // After a restore, the till's total is unknown until all of a draft's sales are back.
     if ((sale.comment || null) !== listOf({ postings })) return [];
     const gap = sum(mergeEntries(postings).map(({ total }) => total)).minus(sale.total_amount);
+    return gap.eq(0) ? [] : [{ sale, gap }];
+  });
+  if (gaps.length === 0) return;
+  const { settle } = await readBilling(rpc, gaps[0].sale);
+  const rounded = gaps.map(({ sale, gap }) => {
     const rounding = { description: 'Rounding', quantity: 1, unit_price: decimal(gap.toFixed()) };
-    return gap.eq(0) ? [] : [[sale, { lines: [['create', [rounding]]] }]];
+    return [sale, { lines: [['create', [settle(rounding, sale.party)]]] }];
   });
   await writeUnchanged(rpc, SALES.model, ...rounded);
 };
@@ -114,8 +120,9 @@ const roundDrafts = async (rpc, held) => {
 export const postSales = async (rpc, postings) => {
   const held = await holdAll(rpc, SALES, postings, async (groups) => {
     const facts = await readSaleFacts(rpc, groups);
+    const billing = await readBilling(rpc, facts);
     const drawn = [];
-    for (const group of groups) drawn.push(await drawSale(rpc, facts, group));
+    for (const group of groups) drawn.push(await drawSale(rpc, facts, billing, group));
     return drawn;
   });
   const ids = [...held.keys()];
