@@ -1,3 +1,4 @@
+import { decimal } from '../../server/erp/connectors/tryton/rpc.js';
 import { startWithTryton } from '../../testing/erp/tryton.js';
 import { serverView } from '../../testing/erp/shop.js';
 import { BARCODES, PASSWORD } from '../../testing/tryton/company.js';
@@ -109,4 +110,34 @@ test("a day's work reaches Tryton exactly, though it is stopped for part of it",
       voucher: '0.00',
     });
   }
+});
+
+test('a manager reads what Tryton holds that the till cannot use, until it is put right', async ({
+  page,
+  erp,
+}) => {
+  test.setTimeout(300_000);
+  const lists = Array.from({ length: 51 }, (_, place) => ({
+    name: `Trade ${place + 10}`,
+    lines: [['create', [{ formula: 'cost_price * 2' }]]],
+  }));
+  const ids = await erp.tryton.admin.run('product.price_list', 'create', lists);
+  await erp.edit('account.tax', [['name', '=', 'VAT 20%']], { type: 'fixed', amount: decimal('1') });
+  await page.goto('/');
+  await enterCredentials(page, 'manager', PASSWORD);
+  await page.getByTestId('store').filter({ hasText: 'Shop' }).click();
+  await openModule(page, 'SyncCenter');
+
+  const count = figure(page, 'In Tryton, but not usable at the till');
+  const notices = page.getByRole('listitem');
+  await expect(count).toHaveText(/till52$/, WHILE_POSTING);
+  await expect(notices.first()).toHaveText(
+    'The price list “Trade 10” is not appliedA till can’t apply its rule “cost_price * 2”.',
+  );
+  await expect(page.getByText('And 2 more')).toBeVisible();
+
+  await erp.tryton.admin.run('product.price_list', 'write', ids, { active: false });
+  await expect(count).toHaveText(/till1$/, WHILE_POSTING);
+  await expect(notices).toHaveText(/“Soap” is not on saleIts tax in the ERP/);
+  await expectAccessible(page);
 });

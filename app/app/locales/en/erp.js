@@ -21,6 +21,8 @@ export default {
     home_other: '{{name}} refused {{count}} operations.',
     review: 'Review',
     unsupported: 'In {{name}}, but not usable at the till',
+    moreNotices_one: 'And {{count}} more, which shows once these are put right.',
+    moreNotices_other: 'And {{count}} more, which show as these are put right.',
     notices: {
       product: '“{{name}}” is not on sale',
       priceList: 'The price list “{{name}}” is not applied',
@@ -69,6 +71,7 @@ export default {
       photo: 'Delivery photo',
       pick: 'Pick',
       count: 'Count',
+      stockOperation: 'Stock operation',
       closing: 'Till closing',
       payout: 'Empties paid out',
       settlement: 'Account payment',

@@ -21,6 +21,8 @@ export default {
     home_other: '{{name}} a refusé {{count}} opérations.',
     review: 'Voir',
     unsupported: 'Dans {{name}}, mais inutilisable en caisse',
+    moreNotices_one: 'Et {{count}} autre, qui s’affichera après correction de ceux-ci.',
+    moreNotices_other: 'Et {{count}} autres, qui s’afficheront après correction de ceux-ci.',
     notices: {
       product: '« {{name}} » n’est pas en vente',
       priceList: 'Le tarif « {{name}} » n’est pas appliqué',
@@ -73,6 +75,7 @@ export default {
       photo: 'Photo de livraison',
       pick: 'Préparation',
       count: 'Inventaire',
+      stockOperation: 'Mouvement de stock',
       closing: 'Clôture de caisse',
       payout: 'Consignes remboursées',
       settlement: 'Règlement de compte',

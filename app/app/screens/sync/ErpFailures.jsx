@@ -13,6 +13,7 @@ import { useIsManager } from '../../hooks/useData';
 import { useErpStatus } from '../../hooks/useErpStatus';
 import { useFormat } from '../../hooks/useFormat';
 import Confirm from '../../modals/Confirm';
+import ErpNotices from './ErpNotices';
 
 const REFRESH_MS = 5000;
 
@@ -64,7 +65,7 @@ const ErpFailures = () => {
   };
 
   if (!status?.name) return null;
-  const { name, syncedAt, problem, pending, failed, failures, unsupported, notices } = status;
+  const { name, syncedAt, problem, pending, failed, failures } = status;
 
   return (
     <Section title={t('erp.title', { name })} className="pt-4">
@@ -92,19 +93,7 @@ const ErpFailures = () => {
           onDismiss={() => setDismissing(failure.reference)}
         />
       ))}
-      {isManager && unsupported > 0 && (
-        <>
-          <FigureRow label={t('erp.unsupported', { name })} value={format.qty(unsupported)} />
-          {notices.map((notice) => (
-            <Notice
-              key={`${notice.kind} ${notice.id}`}
-              tone="warn"
-              title={t(`erp.notices.${notice.kind}`, { name: notice.name })}
-              message={refusalText(t, notice.cause)}
-            />
-          ))}
-        </>
-      )}
+      {isManager && status.unsupported > 0 && <ErpNotices {...status} />}
       {dismissing && (
         <Confirm
           danger
