@@ -43,7 +43,7 @@ const TenderTiles = ({ methods, wide, obstacleOf, onPick }) => {
   const { t } = useTranslation();
   const largeText = useLargeText();
   const [listing, setListing] = useState(false);
-  const fit = largeText ? 3 : wide ? 7 : 4;
+  const fit = largeText ? 3 : wide ? 6 : 4;
   const shown = methods.length > fit ? methods.slice(0, fit - 1) : methods;
   const others = methods.slice(shown.length);
   const lookOf = (method) => (obstacleOf(method) ? 'disabled' : entryOf(method) ? 'asks' : 'atOnce');

@@ -29,7 +29,7 @@ const LeadTile = ({ icon, label, hint, note, onPress, testID }) => (
     role="button"
     aria-label={note ? `${label}, ${note}` : label}
     onPress={onPress}
-    className="min-h-24 flex-row items-center gap-4 rounded bg-brand p-4 active:bg-brand-dark md:min-h-36 md:px-8"
+    className="min-h-24 flex-row items-center gap-4 rounded bg-brand p-4 active:bg-brand-dark md:max-h-60 md:min-h-36 md:grow md:px-8"
   >
     <Icon name={icon} size={48} tone="surface" />
     <View className="flex-1">
@@ -50,7 +50,7 @@ const ModuleTile = ({ icon, label, note, onPress, testID }) => (
     role="button"
     aria-label={note ? `${label}, ${note}` : label}
     onPress={onPress}
-    className="min-h-14 grow flex-row items-center gap-2 rounded border border-line bg-surface px-2 py-1 active:bg-brand-soft md:min-h-20 md:gap-3 md:p-4"
+    className="min-h-14 grow flex-row items-center gap-2 rounded border border-line bg-surface px-2 py-1 active:bg-brand-soft md:min-h-24 md:gap-3 md:p-4"
   >
     <View className="h-8 w-8 items-center justify-center rounded bg-brand-soft md:h-10 md:w-10">
       <Icon name={icon} tone="brand" />
