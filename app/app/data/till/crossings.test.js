@@ -128,3 +128,31 @@ test('a return without a receipt gives a taxed deposit its tax, where tax is add
     ],
   );
 });
+
+test('an exchange that a gift card partly paid outlives a change of cashier and of store', async (t) => {
+  const { till, balanceOf, flags } = await openBalanceShop(t);
+  const { session } = till.device.data;
+  const card = await till.sellCard('50.00');
+  await till.addPens(5);
+  await startExchange(till, await till.payCash(), '5');
+  await till.addPens(20);
+  await till.payWith(card, '25.00');
+
+  await session.stepAside();
+  await till.device.signIn('manager');
+  await session.chooseStore('store-2');
+  await till.sync();
+  await till.addPens(1);
+  const { sale: elsewhere } = await till.payWith(card, (await till.now()).settlement.remaining);
+  await session.chooseStore('store-1');
+  await till.sync();
+  const sale = await till.payCash();
+  await till.sync();
+
+  assert.deepEqual(
+    [sale.cashierId, ...sale.payments.map(({ method, amount }) => `${method} ${amount}`)],
+    ['manager', 'exchange 10.00', 'giftCard 25.00', 'cash 5.00'],
+  );
+  const { amount, reserved } = await balanceOf(card.balanceId);
+  assert.deepEqual([amount, reserved, await flags()], [(25 - elsewhere.total).toFixed(2), '0.00', []]);
+});
