@@ -134,6 +134,9 @@ test('a manager reads what Tryton holds that the till cannot use, until it is pu
   await expect(notices.first()).toHaveText(
     'The price list “Trade 10” is not appliedA till can’t apply its rule “cost_price * 2”.',
   );
+  await expect(notices).toHaveCount(3);
+  await tap(page, 'erp.showNotices');
+  await expect(notices).toHaveCount(50);
   await expect(page.getByText('And 2 more')).toBeVisible();
 
   await erp.tryton.admin.run('product.price_list', 'write', ids, { active: false });

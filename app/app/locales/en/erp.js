@@ -21,6 +21,7 @@ export default {
     home_other: '{{name}} refused {{count}} operations.',
     review: 'Review',
     unsupported: 'In {{name}}, but not usable at the till',
+    showNotices: 'Show more',
     moreNotices_one: 'And {{count}} more, which shows once these are put right.',
     moreNotices_other: 'And {{count}} more, which show as these are put right.',
     notices: {

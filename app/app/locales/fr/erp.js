@@ -21,6 +21,7 @@ export default {
     home_other: '{{name}} a refusé {{count}} opérations.',
     review: 'Voir',
     unsupported: 'Dans {{name}}, mais inutilisable en caisse',
+    showNotices: 'Voir la suite',
     moreNotices_one: 'Et {{count}} autre, qui s’affichera après correction de ceux-ci.',
     moreNotices_other: 'Et {{count}} autres, qui s’afficheront après correction de ceux-ci.',
     notices: {
