@@ -5,7 +5,7 @@ import { expect, test } from './fixtures.js';
 import { expectSynced } from './pages/home.js';
 import { openPayment, payBy, remaining } from './pages/payment.js';
 import { signIn } from './pages/signIn.js';
-import { addItems, openTill, receipt, sellForCash, skipReceipt } from './pages/till.js';
+import { addItems, openTill, receipt, sellForCash, skipReceipt, tap } from './pages/till.js';
 
 /** Chromium on a profile that is really on disk, with a way to `kill -9` every one of its processes. */
 const launch = async ({ playwright, launchOptions, viewport, server }, profile) => {
@@ -54,6 +54,7 @@ test('kill -9 of the browser in the middle of a card payment loses nothing and c
   const { page, context } = await start();
   await page.goto('/');
   await page.getByTestId('open-Till').click();
+  await tap(page, 'receipts.preview');
   await expect(await receipt(page)).toContainText('30.00');
   await skipReceipt(page);
   await expectSynced(page);
