@@ -73,9 +73,13 @@ test('the server stores a closing once, and flags it for as long as one of its s
   const till = await startTill(t);
   await sell(till, '5.00');
   const payload = await close(till, '5.00');
-  const cashier = await till.server.signIn('cashier');
   const item = { entityType: 'till_closing', entityId: payload.id, payload };
-  const results = await cashier.send({ ...item, id: 'one' }, { ...item, id: 'two' });
+  const { data: results } = await till.server.request({
+    method: 'POST',
+    url: '/sync/outbox',
+    token: till.device.data.session.token(),
+    body: ['one', 'two'].map((id) => ({ ...item, id })),
+  });
 
   assert.deepEqual(
     results.map(({ status }) => status),
