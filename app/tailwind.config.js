@@ -10,7 +10,7 @@ const spacing = Object.fromEntries(
 );
 
 module.exports = {
-  content: ['./app/**/*.{js,jsx}', '!./app/{data,locales}/**'],
+  content: ['./app/**/*.{js,jsx}', '!./app/{data,devices,locales}/**'],
   presets: [require('nativewind/preset')],
   // The app is light only. With "media", NativeWind's web runtime throws when it sets the scheme.
   darkMode: 'class',
