@@ -131,7 +131,9 @@ export async function* checkQueues({ tills, model, server }) {
 /** Everything that must hold once the network has healed, as sentences about what does not. */
 export async function* checkWorld(world) {
   const { server, model } = world;
-  const inHistory = (id, { till }) => till.disk.read('SELECT 1 FROM ledger WHERE id = ?', id).length > 0;
+  // A cart whose tender was cut short may end as a return without a receipt, under the same id.
+  const inHistory = (id, { till }) =>
+    till.disk.read("SELECT 1 FROM ledger WHERE id = ? AND kind <> 'looseReturn'", id).length > 0;
   noteFinishedExchanges(world);
   const facts = {
     saleIds: [...model.carts]
